@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { idField, textField } from '../input/fields';
+import { membershipSchema } from './member';
+
+export const googleSignInSchema = z.object({ id_token: z.string() });
+export const codeExchangeSchema = z.object({
+  code: textField(1, 2048, 'not_allowed_value'),
+  code_verifier: textField(1, 128, 'not_allowed_value'),
+});
+export type CodeExchange = z.input<typeof codeExchangeSchema>;
+export const organisationSwitchSchema = z.object({ org_id: idField });
+
+export const signedInSchema = z.object({ token: z.string(), memberships: z.array(membershipSchema) });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const meSchema = z.object({
+  membership: membershipSchema.nullable(),
+  memberships: z.array(membershipSchema),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export const healthSchema = z.object({
+  status: z.literal('ok'),
+  trial: z.boolean().meta({ description: 'Whether this is the trial, with its sample fleet' }),
+});
+export type Health = z.infer<typeof healthSchema>;

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { registrationKey } from '../fleet/registration';
+import { says } from '../input/check';
+import { cursorField, dateField, idField, parameter, searchField, textLength } from '../input/fields';
+import { FLAGS, type Flag } from './flags';
+import { SEVERITIES, type Severity } from './severity';
+import { CLOSED_STATUSES, OPEN_STATUSES, STATUSES, type Status } from './status';
+
+export const SORTS = ['priority', 'age', 'newest'] as const;
+export type Sort = (typeof SORTS)[number];
+
+/** The filters of `GET /cases`, as a caller writes them. */
+export interface CaseFilters {
+  status?: (Status | 'open' | 'closed')[];
+  severity?: (Severity | 'none')[];
+  category?: string;
+  vehicle?: string;
+  depot?: string;
+  /** A member's id, or `me`. */
+  assignee?: string;
+  flag?: Flag;
+  from?: string;
+  to?: string;
+  date?: 'created' | 'closed';
+  q?: string;
+  sort?: Sort;
+}
+
+const STATUS_GROUPS = { open: OPEN_STATUSES, closed: CLOSED_STATUSES };
+
+function commaSeparated<const Name extends string>(names: readonly Name[]): z.ZodType<Name[], string> {
+  return z
+    .string()
+    .transform((list) => list.split(',').map((name) => name.trim()))
+    .pipe(z.array(z.enum(names)));
+}
+
+function expandStatuses(names: NonNullable<CaseFilters['status']>): Status[] {
+  const wanted = names.flatMap((name) =>
+    name === 'open' || name === 'closed' ? STATUS_GROUPS[name] : [name],
+  );
+  return STATUSES.filter((status) => wanted.includes(status));
+}
+
+export const caseQuerySchema = z
+  .object({
+    status: parameter(commaSeparated([...STATUSES, 'open', 'closed']).transform(expandStatuses)),
+    severity: parameter(
+      commaSeparated([...SEVERITIES, 'none']).transform((names) =>
+        [...new Set(names)].map((name) => (name === 'none' ? null : name)),
+      ),
+    ),
+    category: parameter(idField),
+    vehicle: parameter(idField),
+    depot: parameter(idField),
+    assignee: parameter(z.union([z.literal('me'), idField], says('bad_id'))),
+    flag: parameter(z.enum(FLAGS)),
+    from: parameter(dateField),
+    to: parameter(dateField),
+    date: parameter(z.enum(['created', 'closed'])),
+    q: parameter(searchField),
+    sort: parameter(z.enum(SORTS)),
+    cursor: parameter(cursorField),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], ...says('period_order') });
+export type CaseQuery = z.output<typeof caseQuerySchema>;
+
+export const overviewQuerySchema = z.object({ depot: parameter(idField) });
+
+const MIN_DESCRIPTION_SEARCH = 3;
+
+/** The three things that a search text can match. Each is literal; null means that it matches nothing. */
+export interface SearchTerms {
+  number: number | null;
+  /** Part of a `registrationKey`. */
+  registration: string | null;
+  /** Part of a description, ignoring case. */
+  description: string | null;
+}
+
+export function searchTerms(q: string): SearchTerms {
+  const digits = /^#?\s*(\d{1,9})$/.exec(q)?.[1];
+  return {
+    number: digits === undefined ? null : Number(digits),
+    registration: registrationKey(q) || null,
+    description: textLength(q) >= MIN_DESCRIPTION_SEARCH ? q.normalize('NFC') : null,
+  };
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { idField, nameField, textField, wholeNumberField } from '../input/fields';
+import { registrationField } from './registration';
+
+export const CATEGORY_KINDS = ['fault', 'damage', 'other'] as const;
+export type CategoryKind = (typeof CATEGORY_KINDS)[number];
+
+const stored = { id: z.uuid(), org_id: z.uuid(), active: z.boolean() };
+
+export const organisationSchema = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  time_zone: z.string(),
+  created_at: z.iso.datetime(),
+});
+export type Organisation = z.infer<typeof organisationSchema>;
+/** Whether the zone exists is checked by `canonicalTimeZone`, which needs zone data that phones lack. */
+export const organisationChangeSchema = z
+  .object({ name: nameField, time_zone: textField(1, 100, 'bad_time_zone') })
+  .partial();
+export type OrganisationChange = z.input<typeof organisationChangeSchema>;
+
+export const depotSchema = z.object({ ...stored, name: z.string() });
+export type Depot = z.infer<typeof depotSchema>;
+export const newDepotSchema = z.object({ name: nameField, active: z.boolean().optional() });
+export type NewDepot = z.input<typeof newDepotSchema>;
+
+export const fleetVehicleSchema = z.object({
+  ...stored,
+  depot_id: z.uuid(),
+  registration: z.string(),
+  make: z.string(),
+  model: z.string(),
+  year: z.int().nullable(),
+});
+export type Vehicle = z.infer<typeof fleetVehicleSchema>;
+export const newVehicleSchema = z.object({
+  depot_id: idField,
+  registration: registrationField,
+  make: nameField,
+  model: nameField,
+  year: wholeNumberField(1900, 2100, 'year_range').nullish(),
+  active: z.boolean().optional(),
+});
+export type NewVehicle = z.input<typeof newVehicleSchema>;
+
+export const categorySchema = z.object({ ...stored, kind: z.enum(CATEGORY_KINDS), name: z.string() });
+export type Category = z.infer<typeof categorySchema>;
+export const newCategorySchema = z.object({
+  kind: z.enum(CATEGORY_KINDS),
+  name: nameField,
+  active: z.boolean().optional(),
+});
+export type NewCategory = z.input<typeof newCategorySchema>;

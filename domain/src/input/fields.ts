@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import type { MessageKey } from '../messages/messages';
+import { says } from './check';
+
+// With the `u` flag, the surrogate range matches only a half that has lost its pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const PLAUSIBLE_YEAR = /^(19|2\d)\d\d-/;
+
+/** The length of a text as every limit counts it: trimmed, in code points. */
+export function textLength(text: string): number {
+  return Array.from(text.trim()).length;
+}
+
+export function textField(min: number, max: number, problem: MessageKey): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => !UNSTORABLE.test(text), says('bad_characters'))
+    .refine((text) => textLength(text) >= min && textLength(text) <= max, says(problem))
+    .meta({ minLength: min, maxLength: max });
+}
+
+export function wholeNumberField(min: number, max: number, problem: MessageKey): z.ZodInt {
+  return z.int(says(problem)).min(min, says(problem)).max(max, says(problem));
+}
+
+export const idField = z.guid(says('bad_id')).toLowerCase();
+export const nameField = textField(1, 100, 'name_length');
+export const searchField = textField(0, 200, 'search_length');
+export const cursorField = textField(0, 1000, 'bad_cursor');
+export const dateField = z.iso.date(says('bad_date')).regex(PLAUSIBLE_YEAR, says('bad_date'));
+
+/** Any ISO 8601 time with a zone, given back in UTC with milliseconds. */
+export const timeField = z.iso
+  .datetime({ offset: true, ...says('bad_time') })
+  .regex(PLAUSIBLE_YEAR, says('bad_time'))
+  .transform((time) => new Date(time).toISOString());
+
+/** A query parameter, where an empty value is the same as none. */
+export function parameter<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodOptional<z.ZodType<z.output<Schema> | undefined>> {
+  const blankToNone = (value: unknown): unknown =>
+    typeof value === 'string' && value.trim() === '' ? undefined : value;
+  return z.preprocess(blankToNone, schema.optional()).optional();
+}

@@ -1,0 +1,42 @@
+import type { Catalogue } from './language';
+
+export const accessMessages = {
+  unauthenticated: {
+    en: 'Your session has ended. Sign in again.',
+    sv: 'Din session har gått ut. Logga in igen.',
+  },
+  sign_in_failed: {
+    en: 'Sign-in did not succeed. Try again.',
+    sv: 'Inloggningen lyckades inte. Försök igen.',
+  },
+  sign_in_unavailable: {
+    en: 'Google cannot be reached right now. Try again in a moment.',
+    sv: 'Google går inte att nå just nu. Försök igen om en stund.',
+  },
+  bad_return_url: {
+    en: 'Sign-in may not return to this address. The operator lists the allowed ones in APP_RETURN_URLS.',
+    sv: 'Inloggningen får inte återvända till den adressen. Driftansvarig anger de tillåtna i APP_RETURN_URLS.',
+  },
+  forbidden: { en: 'Your role does not allow this.', sv: 'Din roll tillåter inte det här.' },
+  no_membership: {
+    en: 'Join an organisation with an invite code first.',
+    sv: 'Gå först med i en organisation med en inbjudningskod.',
+  },
+  last_admin: {
+    en: 'An organisation needs one active admin. Make someone else an admin first.',
+    sv: 'En organisation behöver en aktiv administratör. Gör någon annan till administratör först.',
+  },
+  invalid_invite: {
+    en: 'The code is wrong, expired or used up. Ask your admin for a new one.',
+    sv: 'Koden är fel, har gått ut eller är förbrukad. Be din administratör om en ny.',
+  },
+  already_member: {
+    en: 'You already belong to this organisation. If you were deactivated, ask its admin to reactivate you.',
+    sv: 'Du tillhör redan organisationen. Om du har inaktiverats kan dess administratör aktivera dig igen.',
+  },
+  invite_uses: { en: 'Give 1 to 1,000 uses.', sv: 'Ange 1 till 1 000 användningar.' },
+  invite_expiry: {
+    en: 'Choose an expiry in the future, at most a year away.',
+    sv: 'Välj ett slutdatum i framtiden, högst ett år bort.',
+  },
+} satisfies Catalogue;

@@ -1,0 +1,17 @@
+import { accessMessages } from './access';
+import { caseMessages } from './cases';
+import { inputMessages } from './input';
+import type { Language } from './language';
+import { serviceMessages } from './service';
+
+const MESSAGES = { ...inputMessages, ...caseMessages, ...accessMessages, ...serviceMessages };
+
+export type MessageKey = keyof typeof MESSAGES;
+
+export function messageText(key: MessageKey, language: Language): string {
+  return MESSAGES[key][language];
+}
+
+export function isMessageKey(text: string): text is MessageKey {
+  return Object.hasOwn(MESSAGES, text);
+}

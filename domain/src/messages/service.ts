@@ -1,0 +1,23 @@
+import type { Catalogue } from './language';
+
+export const serviceMessages = {
+  not_found: { en: 'This was not found.', sv: 'Det här hittades inte.' },
+  malformed_body: { en: 'The request body is not valid JSON.', sv: 'Anropets innehåll är inte giltig JSON.' },
+  too_large: { en: 'The request is too large.', sv: 'Anropet är för stort.' },
+  rate_limited: {
+    en: 'Too many attempts. Wait a while and try again.',
+    sv: 'För många försök. Vänta en stund och försök igen.',
+  },
+  too_many_streams: {
+    en: 'This session has too many live connections open.',
+    sv: 'Sessionen har för många direktanslutningar öppna.',
+  },
+  unavailable: {
+    en: 'The server cannot reach its database. Try again in a moment.',
+    sv: 'Servern når inte sin databas. Försök igen om en stund.',
+  },
+  internal: {
+    en: 'Something went wrong on the server. Try again.',
+    sv: 'Något gick fel på servern. Försök igen.',
+  },
+} satisfies Catalogue;
