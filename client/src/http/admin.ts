@@ -1,0 +1,84 @@
+import type {
+  AdminLogEntry,
+  Category,
+  Depot,
+  Invite,
+  ListQuery,
+  MemberChange,
+  MemberRow,
+  NewCategory,
+  NewDepot,
+  NewInvite,
+  NewVehicle,
+  Organisation,
+  OrganisationChange,
+  Page,
+  SlaHours,
+  Vehicle,
+} from '@vehicle-cases/domain';
+import { MAX_PAGE_SIZE } from '@vehicle-cases/domain';
+import { path, type Transport } from './transport';
+
+export type Listing<Row> = (query?: ListQuery) => Promise<Page<Row>>;
+
+export interface FleetCalls<Row, New> {
+  list: Listing<Row>;
+  create(values: New): Promise<Row>;
+  change(id: string, values: Partial<New>): Promise<Row>;
+}
+
+export interface AdminCalls {
+  depots: FleetCalls<Depot, NewDepot>;
+  vehicles: FleetCalls<Vehicle, NewVehicle>;
+  categories: FleetCalls<Category, NewCategory>;
+  members: { list: Listing<MemberRow>; change(id: string, values: MemberChange): Promise<MemberRow> };
+  invites: {
+    list: Listing<Invite>;
+    create(values: NewInvite): Promise<Invite>;
+    revoke(code: string): Promise<null>;
+  };
+  sla: { get(): Promise<SlaHours>; set(hours: SlaHours): Promise<SlaHours> };
+  organisation: { get(): Promise<Organisation>; change(values: OrganisationChange): Promise<Organisation> };
+  adminLog: { list: Listing<AdminLogEntry> };
+}
+
+export function adminCalls(transport: Transport): AdminCalls {
+  function calls<Row, New>(base: string): FleetCalls<Row, New> {
+    return {
+      list: (query) => transport.json('GET', base, { query }),
+      create: (json) => transport.json('POST', base, { json }),
+      change: (id, json) => transport.json('PATCH', base + path`/${id}`, { json }),
+    };
+  }
+  return {
+    depots: calls('/depots'),
+    vehicles: calls('/vehicles'),
+    categories: calls('/categories'),
+    members: calls<MemberRow, MemberChange>('/members'),
+    invites: {
+      ...calls<Invite, NewInvite>('/invites'),
+      revoke: (code) => transport.json('DELETE', path`/invites/${code}`),
+    },
+    sla: {
+      get: () => transport.json('GET', '/sla'),
+      set: (json) => transport.json('PUT', '/sla', { json }),
+    },
+    organisation: {
+      get: () => transport.json('GET', '/organisation'),
+      change: (json) => transport.json('PATCH', '/organisation', { json }),
+    },
+    adminLog: calls<AdminLogEntry, never>('/admin-log'),
+  };
+}
+
+/** Every row of a list, for filling a picker. */
+export async function listAll<Row>(list: Listing<Row>): Promise<Row[]> {
+  const rows: Row[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await list({ limit: MAX_PAGE_SIZE, cursor });
+    rows.push(...page.items);
+    cursor = page.next_cursor ?? undefined;
+  } while (cursor);
+  return rows;
+}

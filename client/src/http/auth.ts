@@ -1,0 +1,25 @@
+import type { CodeExchange, Me, Member, SignedIn } from '@vehicle-cases/domain';
+import type { Transport } from './transport';
+
+export interface AuthCalls {
+  /** Where a browser begins signing in. */
+  startUrl(): string;
+  exchange(exchange: CodeExchange): Promise<{ id_token: string }>;
+  signIn(idToken: string): Promise<SignedIn>;
+  switchTo(orgId: string): Promise<{ token: string }>;
+  signOut(): Promise<null>;
+  me(): Promise<Me>;
+  redeem(code: string): Promise<Member>;
+}
+
+export function authCalls(transport: Transport): AuthCalls {
+  return {
+    startUrl: () => transport.url('/auth/start'),
+    exchange: (exchange) => transport.json('POST', '/auth/exchange', { json: exchange }),
+    signIn: (id_token) => transport.json('POST', '/auth/google', { json: { id_token } }),
+    switchTo: (org_id) => transport.json('POST', '/auth/switch', { json: { org_id } }),
+    signOut: () => transport.json('POST', '/auth/sign-out'),
+    me: () => transport.json('GET', '/me'),
+    redeem: (code) => transport.json('POST', '/invites/redeem', { json: { code } }),
+  };
+}

@@ -1,0 +1,41 @@
+import type { CaseExport, Fairness, Health, Stats, StatsQuery } from '@vehicle-cases/domain';
+import type { CaseCalls } from '../api/cases';
+import { adminCalls, type AdminCalls } from './admin';
+import { authCalls, type AuthCalls } from './auth';
+import { caseCalls } from './cases';
+import { followCases, type Follower } from './follow';
+import { photoCalls, type PhotoCalls } from './photos';
+import { readStream } from './stream';
+import { path, Transport, type HttpOptions } from './transport';
+
+/** Every call to the backend, in parts by feature. */
+export interface CaseApi extends AdminCalls {
+  auth: AuthCalls;
+  cases: CaseCalls;
+  photos: PhotoCalls;
+  statistics: {
+    figures(query?: StatsQuery): Promise<Stats>;
+    fairness(query?: StatsQuery): Promise<Fairness>;
+  };
+  exportCase(id: string): Promise<CaseExport>;
+  health(): Promise<Health>;
+  /** Follows changes until the function that it gives is called. */
+  follow(follower: Follower): () => void;
+}
+
+export function createHttpCaseApi(options: HttpOptions): CaseApi {
+  const transport = new Transport(options);
+  return {
+    ...adminCalls(transport),
+    auth: authCalls(transport),
+    cases: caseCalls(transport),
+    photos: photoCalls(transport),
+    statistics: {
+      figures: (query) => transport.json('GET', '/stats', { query }),
+      fairness: (query) => transport.json('GET', '/stats/fairness', { query }),
+    },
+    exportCase: (id) => transport.json('GET', path`/cases/${id}/export`),
+    health: () => transport.json('GET', '/health'),
+    follow: (follower) => followCases((listener, stop) => readStream(transport, listener, stop), follower),
+  };
+}
