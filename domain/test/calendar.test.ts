@@ -1,0 +1,51 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { canonicalTimeZone, dayEnd, dayStart, localDate, statsPeriod, weekStarts } from '../src/calendar';
+
+it('bounds a day by its zone, also when the clocks change or skip midnight', () => {
+  expect(dayStart('2026-03-29', 'Europe/Stockholm')).toBe('2026-03-28T23:00:00.000Z');
+  expect(dayEnd('2026-03-29', 'Europe/Stockholm')).toBe('2026-03-29T22:00:00.000Z');
+  expect(dayStart('2018-11-04', 'America/Sao_Paulo')).toBe('2018-11-04T03:00:00.000Z');
+});
+
+it('puts every instant inside its own local date', () => {
+  const instant = fc.date({ min: new Date('2015-01-01'), max: new Date('2035-01-01'), noInvalidDate: true });
+  const zone = fc.constantFrom(
+    'UTC',
+    'Europe/Stockholm',
+    'Asia/Kathmandu',
+    'Pacific/Kiritimati',
+    'America/Santiago',
+  );
+  fc.assert(
+    fc.property(instant, zone, (time, name) => {
+      const date = localDate(time, name);
+      return dayStart(date, name) <= time.toISOString() && time.toISOString() < dayEnd(date, name);
+    }),
+  );
+});
+
+it("counts a period back from the organisation's today, both ends included", () => {
+  const now = new Date('2026-11-30T23:30:00Z');
+  expect(statsPeriod({}, now, 'UTC')).toEqual({ from: '2026-11-01', to: '2026-11-30' });
+  expect(statsPeriod({ period: '12m' }, now, 'Europe/Stockholm')).toEqual({
+    from: '2025-12-02',
+    to: '2026-12-01',
+  });
+  expect(statsPeriod({ from: '2001-01-01' }, now, 'UTC').refusal.fields).toEqual({ to: 'period_length' });
+});
+
+it('starts weeks on Monday', () => {
+  expect(weekStarts({ from: '2026-11-01', to: '2026-11-09' })).toEqual([
+    '2026-10-26',
+    '2026-11-02',
+    '2026-11-09',
+  ]);
+});
+
+it.each([
+  ['europe/stockholm', 'Europe/Stockholm'],
+  ['UTC', 'UTC'],
+  ['+01:00', null],
+  ['Mars/Olympus', null],
+])('reads the zone %j as %j', (typed, expected) => expect(canonicalTimeZone(typed)).toBe(expected));
