@@ -1,0 +1,23 @@
+import type { Category, Depot, Member, SlaHours, Vehicle } from '@vehicle-cases/domain';
+
+/** The one organisation that an in-memory API knows. */
+export interface MemoryFleet {
+  org_id: string;
+  time_zone: string;
+  sla: SlaHours;
+  depots: Pick<Depot, 'id' | 'name'>[];
+  vehicles: Pick<Vehicle, 'id' | 'depot_id' | 'registration' | 'make' | 'model'>[];
+  categories: Pick<Category, 'id' | 'kind' | 'name'>[];
+  members: Pick<Member, 'id' | 'role' | 'display_name' | 'active'>[];
+}
+
+export function findById<Row extends { id: string }>(rows: Row[], id: string | null): Row | undefined {
+  return rows.find((row) => row.id === id);
+}
+
+/** For ids that a stored case holds, which were checked when it was stored. */
+export function getById<Row extends { id: string }>(rows: Row[], id: string): Row {
+  const row = findById(rows, id);
+  if (!row) throw new Error(`The fleet has no row with id ${id}`);
+  return row;
+}

@@ -1,0 +1,122 @@
+import {
+  byPriority,
+  can,
+  canSeeCase,
+  caseRowSchema,
+  fieldRefusal,
+  isClosed,
+  OLDEST_OPEN_COUNT,
+  OPEN_STATUSES,
+  PAGE_SIZE,
+  refusal,
+  registrationKey,
+  searchTerms,
+  STATUSES,
+  type CaseQuery,
+  type CaseRow,
+  type Flag,
+  type Overview,
+  type Page,
+  type Status,
+} from '@vehicle-cases/domain';
+import { localDate, periodEndingOn } from '@vehicle-cases/domain/calendar';
+import { refuse } from './refuse';
+import type { Visit } from './store';
+import { caseRow } from './views';
+
+type Place = Pick<CaseRow, 'severity' | 'created_at' | 'closed_at' | 'number'>;
+
+export function listCases(visit: Visit, query: CaseQuery): Page<CaseRow> {
+  if (query.flag && !can(visit.actor.role, 'see_all_cases')) refuse(refusal('forbidden'));
+  const after = query.cursor === undefined ? null : readCursor(query.cursor);
+  const rows = matchingRows(visit, query).filter((row) => !after || order(query)(after, row) < 0);
+  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return { items: rows.slice(0, PAGE_SIZE), next_cursor: last ? writeCursor(last) : null };
+}
+
+export function overview(visit: Visit, depot: string | undefined): Overview {
+  const { from } = periodEndingOn(localDate(visit.now, visit.fleet.time_zone), '30d');
+  const open = matchingRows(visit, { depot, status: [...OPEN_STATUSES], sort: 'age' });
+  const closed = matchingRows(visit, { depot, date: 'closed', from });
+  const inStatus = (status: Status): number =>
+    (isClosed(status) ? closed : open).filter((row) => row.status === status).length;
+  const flagged = (flag: Flag): number => open.filter(({ flags }) => flags.includes(flag)).length;
+  return {
+    counts: Object.fromEntries(STATUSES.map((status) => [status, inStatus(status)])) as Overview['counts'],
+    closed_from: from,
+    overdue: flagged('overdue'),
+    needs_triage: flagged('needs_triage'),
+    needs_owner: flagged('needs_owner'),
+    oldest_open: open.slice(0, OLDEST_OPEN_COUNT),
+  };
+}
+
+function matchingRows(visit: Visit, query: CaseQuery): CaseRow[] {
+  return [...visit.cases.values()]
+    .filter((state) => canSeeCase(visit.actor, state))
+    .map((state) => caseRow(visit, state))
+    .filter(
+      (row) =>
+        matchesFilters(visit, row, query) && matchesDates(visit, row, query) && matchesSearch(row, query),
+    )
+    .sort(order(query));
+}
+
+function matchesFilters({ actor }: Visit, row: CaseRow, query: CaseQuery): boolean {
+  const wanted = [
+    [query.category, row.category_id],
+    [query.vehicle, row.vehicle_id],
+    [query.depot, row.depot_id],
+    [query.assignee === 'me' ? actor.id : query.assignee, row.assignee_id],
+  ];
+  return (
+    wanted.every(([id, actual]) => id === undefined || id === actual) &&
+    (query.status?.includes(row.status) ?? true) &&
+    (query.severity?.includes(row.severity) ?? true) &&
+    (query.flag === undefined || row.flags.includes(query.flag))
+  );
+}
+
+function matchesDates({ fleet }: Visit, row: CaseRow, query: CaseQuery): boolean {
+  const time = timeOf(row, query);
+  if (time === null) return false;
+  if (!query.from && !query.to) return true;
+  const date = localDate(new Date(time), fleet.time_zone);
+  return date >= (query.from ?? date) && date <= (query.to ?? date);
+}
+
+function matchesSearch(row: CaseRow, { q }: CaseQuery): boolean {
+  if (q === undefined) return true;
+  const { number, registration, description } = searchTerms(q);
+  return (
+    number === row.number ||
+    (registration !== null && registrationKey(row.registration).includes(registration)) ||
+    (description !== null &&
+      row.description.normalize('NFC').toLowerCase().includes(description.toLowerCase()))
+  );
+}
+
+function order(query: CaseQuery): (a: Place, b: Place) => number {
+  if ((query.sort ?? 'priority') === 'priority') return byPriority;
+  const direction = query.sort === 'newest' ? -1 : 1;
+  const ms = (place: Place): number => Date.parse(timeOf(place, query) ?? '');
+  return (a, b) => direction * (ms(a) - ms(b) || a.number - b.number);
+}
+
+function timeOf(place: Place, { date }: CaseQuery): string | null {
+  return date === 'closed' ? place.closed_at : place.created_at;
+}
+
+function writeCursor({ severity, created_at, closed_at, number }: Place): string {
+  return JSON.stringify({ severity, created_at, closed_at, number });
+}
+
+function readCursor(cursor: string): Place {
+  try {
+    return caseRowSchema
+      .pick({ severity: true, created_at: true, closed_at: true, number: true })
+      .parse(JSON.parse(cursor));
+  } catch {
+    return refuse(fieldRefusal({ cursor: 'bad_cursor' }));
+  }
+}
