@@ -1,0 +1,17 @@
+// Bundles the server for the package. The package's own dependencies are installed, not bundled.
+import { rmSync } from 'node:fs';
+import { build } from 'esbuild';
+import manifest from '../package.json' with { type: 'json' };
+
+rmSync('dist/server', { recursive: true, force: true });
+await build({
+  entryPoints: ['server/src/cli.ts'],
+  outdir: 'dist/server',
+  bundle: true,
+  // Keeps the trial in a file of its own, which `serve` never loads.
+  splitting: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(manifest.dependencies),
+});
