@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { registrationKey } from '../fleet/registration';
 import { says } from '../input/check';
-import { cursorField, dateField, idField, parameter, searchField, textLength } from '../input/fields';
+import {
+  cursorField,
+  dateField,
+  foldCase,
+  idField,
+  parameter,
+  searchField,
+  textLength,
+} from '../input/fields';
 import { FLAGS, type Flag } from './flags';
 import { SEVERITIES, type Severity } from './severity';
 import { CLOSED_STATUSES, OPEN_STATUSES, STATUSES, type Status } from './status';
@@ -74,7 +82,7 @@ export interface SearchTerms {
   number: number | null;
   /** Part of a `registrationKey`. */
   registration: string | null;
-  /** Part of a description, ignoring case. */
+  /** Part of the `foldCase` of a description. */
   description: string | null;
 }
 
@@ -83,6 +91,6 @@ export function searchTerms(q: string): SearchTerms {
   return {
     number: digits === undefined ? null : Number(digits),
     registration: registrationKey(q) || null,
-    description: textLength(q) >= MIN_DESCRIPTION_SEARCH ? q.normalize('NFC') : null,
+    description: textLength(q) >= MIN_DESCRIPTION_SEARCH ? foldCase(q) : null,
   };
 }

@@ -11,6 +11,11 @@ export function textLength(text: string): number {
   return Array.from(text.trim()).length;
 }
 
+/** A text as a search compares it. Lower-casing gives a Greek sigma two forms, by its place in the word. */
+export function foldCase(text: string): string {
+  return text.toLowerCase().normalize('NFC').replace(/ς/g, 'σ');
+}
+
 export function textField(min: number, max: number, problem: MessageKey): z.ZodString {
   return z
     .string()

@@ -65,6 +65,10 @@ export const caseMessages = {
     sv: 'Filen är inte en hel JPEG- eller PNG-bild.',
   },
   photo_pixels: { en: 'A photo has at most 25 megapixels.', sv: 'Ett foto får ha högst 25 megapixlar.' },
+  photo_memory: {
+    en: 'This photo is too large to process. Send a smaller copy.',
+    sv: 'Fotot är för stort för att bearbetas. Skicka en mindre kopia.',
+  },
   photo_bytes: { en: 'A photo is at most 1.5 MB.', sv: 'Ett foto får vara högst 1,5 MB.' },
   photo_form: {
     en: 'Send multipart form data: a client_id field, then a file.',

@@ -1,0 +1,3 @@
+import type { Routes } from '../platform/routes';
+
+export const adminRoutes: Routes = async () => {};

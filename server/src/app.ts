@@ -1,0 +1,52 @@
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import { adminRoutes } from './admin/routes';
+import { authRoutes } from './auth/routes';
+import { caseRoutes } from './cases/routes';
+import type { Database } from './db/database';
+import { liveRoutes } from './live/routes';
+import { photoRoutes } from './photos/routes';
+import type { PhotoStore } from './photos/store';
+import type { Clock } from './platform/clock';
+import { ChangeFeed } from './platform/feed';
+import { guardRoutes } from './platform/guard';
+import { serveHealth } from './platform/health';
+import { createHttpServer } from './platform/http';
+import { serveOpenApi } from './platform/openapi';
+import { liveSessionFinder, sessionFinder } from './platform/sessions';
+import type { ServerSettings } from './platform/settings';
+import { webApp } from './platform/web-app';
+import { statisticsRoutes } from './statistics/routes';
+
+export interface AppParts {
+  database: Database;
+  photoStore: PhotoStore;
+  settings: ServerSettings;
+  clock: Clock;
+  logger: FastifyBaseLogger;
+  /** The app's web build. While it is missing, /app/ answers 404. */
+  webFolder: string;
+  trial: boolean;
+}
+
+/** The whole server, not yet listening. Closing it leaves the database open. */
+export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
+  const { database, photoStore, settings, clock, logger } = parts;
+  const app = await createHttpServer(settings, clock, logger);
+  await guardRoutes(app, sessionFinder(database, clock), settings.rateLimitPerMinute);
+  await serveOpenApi(app);
+  serveHealth(app, database, parts.trial);
+  await app.register(webApp, { folder: parts.webFolder });
+
+  const feed = new ChangeFeed(database, logger);
+  app.addHook('onReady', () => feed.open());
+  app.addHook('onClose', () => feed.close());
+
+  const services = { database, clock, feed, settings };
+  await app.register(authRoutes, services);
+  await app.register(adminRoutes, services);
+  await app.register(caseRoutes, services);
+  await app.register(photoRoutes, { ...services, photoStore });
+  await app.register(liveRoutes, { ...services, liveSessions: liveSessionFinder(database, clock) });
+  await app.register(statisticsRoutes, services);
+  return app;
+}

@@ -1,0 +1,92 @@
+import type { Actor } from '@vehicle-cases/domain';
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { Connection, Engine } from './engine';
+import { migrate } from './migrate';
+import { statementName } from './prepared';
+import { databaseRole } from './roles';
+import type { Tables } from './tables';
+
+/** A query builder on one connection. Queries started together go out together, and run in that order. */
+export type Db = Kysely<Tables>;
+type Work<T> = (db: Db) => Promise<T>;
+
+/** The one door for routes. Never open a door inside another: the embedded database has one connection. */
+export interface MemberDoor {
+  /** A transaction under row security, as this member. */
+  asMember<T>(member: Actor & { org_id: string }, work: Work<T>): Promise<T>;
+}
+
+export interface Database extends MemberDoor, Pick<Engine, 'listen' | 'close'> {
+  /** A transaction that sees every organisation, for sign-in and commands. `snapshot` reads one moment only. */
+  asOwner<T>(work: Work<T>, options?: { snapshot: boolean }): Promise<T>;
+  /** As the owner, with each statement standing alone. */
+  withoutTransaction<T>(work: Work<T>): Promise<T>;
+}
+
+export async function openDatabase(engine: Engine): Promise<Database> {
+  const database: Database = {
+    asMember({ id, org_id, role }, work) {
+      const opening = `begin;
+        set local role ${databaseRole(role)};
+        set local vehicle_cases.org_id = ${pg.escapeLiteral(org_id)};
+        set local vehicle_cases.member_id = ${pg.escapeLiteral(id)}`;
+      return transaction(engine, opening, databaseRole(role), work);
+    },
+    asOwner(work, options) {
+      const opening = options?.snapshot ? 'begin isolation level repeatable read read only' : 'begin';
+      return transaction(engine, opening, 'owner', work);
+    },
+    async withoutTransaction(work) {
+      const connection = await engine.connect();
+      return lend(connection, 'owner', work).finally(() => connection.release());
+    },
+    listen: engine.listen,
+    close: engine.close,
+  };
+  await migrate(database).catch(async (error: unknown) => {
+    await engine.close();
+    throw error;
+  });
+  return database;
+}
+
+async function transaction<T>(engine: Engine, opening: string, role: string, work: Work<T>): Promise<T> {
+  const connection = await engine.connect();
+  let broken = false;
+  try {
+    // The work's first statement follows the opening without waiting for it. A failed opening aborts both.
+    const [opened, done] = await Promise.allSettled([
+      connection.query(opening),
+      lend(connection, role, work),
+    ]);
+    if (opened.status === 'rejected') throw opened.reason;
+    if (done.status === 'rejected') throw done.reason;
+    const { command } = await connection.query('commit');
+    if (command === 'ROLLBACK') throw new Error('A statement failed, so the transaction was rolled back');
+    return done.value;
+  } catch (error) {
+    await connection.query('rollback').catch(() => (broken = true));
+    throw error;
+  } finally {
+    connection.release(broken);
+  }
+}
+
+/** A query that outlived its work would run in the next borrower's transaction, so it is refused. */
+async function lend<T>(connection: Connection, role: string, work: Work<T>): Promise<T> {
+  let returned = false;
+  const client = {
+    query(text: string, values: readonly unknown[]) {
+      if (returned) throw new Error('This transaction has ended');
+      return connection.query(text, values, statementName(text, role));
+    },
+    release() {},
+  } as PostgresPoolClient;
+  const pool = { connect: async () => client, end: async () => {} };
+  try {
+    return await work(new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }));
+  } finally {
+    returned = true;
+  }
+}

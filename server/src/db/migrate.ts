@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import type { Database, Db } from './database';
+import { organisations } from './migrations/001-organisations';
+import { signIn } from './migrations/002-sign-in';
+import { cases } from './migrations/003-cases';
+import { caseQueries } from './migrations/004-case-queries';
+import { CREATE_ROLES } from './roles';
+import { ROW_SECURITY } from './row-security';
+
+/** In order. A released migration is never edited. */
+const MIGRATIONS = [organisations, signIn, cases, caseQueries];
+const OLDEST_POSTGRES = 15;
+
+/** Brings the schema, the roles and row security up to date. Processes that start together take turns. */
+export async function migrate(database: Database): Promise<void> {
+  await database.asOwner(async (db) => {
+    await checkServer(db);
+    await sql.raw(CREATE_ROLES).execute(db);
+  });
+  await database.asOwner(async (db) => {
+    await sql`select pg_advisory_xact_lock(hashtext('vehicle_cases.migrate'))`.execute(db);
+    const applied = await appliedCount(db);
+    if (applied > MIGRATIONS.length) {
+      throw new Error('A newer version of vehicle-cases has upgraded this database. Run that version.');
+    }
+    for (const [place, script] of MIGRATIONS.slice(applied).entries()) {
+      await sql.raw(script).execute(db);
+      await sql`insert into migrations values (${applied + place + 1})`.execute(db);
+    }
+    await sql.raw(ROW_SECURITY).execute(db);
+  });
+}
+
+async function checkServer(db: Db): Promise<void> {
+  const { rows } = await sql<{ suitable: boolean }>`
+    select current_setting('server_version_num')::integer >= ${OLDEST_POSTGRES * 10_000}
+      and current_setting('server_encoding') = 'UTF8' as suitable`.execute(db);
+  if (!rows[0]?.suitable) {
+    throw new Error(`DATABASE_URL must name a UTF8 database on PostgreSQL ${OLDEST_POSTGRES} or later.`);
+  }
+}
+
+async function appliedCount(db: Db): Promise<number> {
+  await sql`create table if not exists migrations (number integer primary key)`.execute(db);
+  const { rows } = await sql<{ count: number }>`select count(*) from migrations`.execute(db);
+  return rows[0]?.count ?? 0;
+}

@@ -1,0 +1,105 @@
+import { ADMIN, REPORTER, STAFF } from './roles';
+import type { Tables } from './tables';
+
+const ALL_STAFF = `${STAFF}, ${ADMIN}`;
+const EVERYONE = `${REPORTER}, ${ALL_STAFF}`;
+
+/** What a comment or a photo changes on a case, and all that a reporter may change. */
+export const CHAIN_COLUMNS = ['updated_at', 'last_seq', 'fingerprint', 'photo_count'] as const;
+export const HANDLING_COLUMNS = [
+  'status',
+  'severity',
+  'assignee_id',
+  'resolution_note',
+  'reject_reason',
+  'due_at',
+  'closed_at',
+  'first_rated_at',
+  'first_assigned_at',
+  'closed_ms',
+  'lasting_flags',
+] as const;
+
+const GRANTS = `
+grant usage on schema public to ${EVERYONE};
+grant select on organisations, sla_settings, depots, vehicles, categories to ${EVERYONE};
+grant select (id, org_id, display_name, role, depot_id, active) on members to ${EVERYONE};
+grant select, insert on cases, case_counters, case_texts, case_events, action_receipts, photos to ${EVERYONE};
+grant update (last_number) on case_counters to ${EVERYONE};
+grant update (${CHAIN_COLUMNS.join()}) on cases to ${EVERYONE};
+grant update (${HANDLING_COLUMNS.join()}) on cases to ${ALL_STAFF};
+
+grant update (name, time_zone) on organisations to ${ADMIN};
+grant update on sla_settings to ${ADMIN};
+grant insert, update on depots, vehicles, categories to ${ADMIN};
+grant select, update (role, depot_id, display_name, active) on members to ${ADMIN};
+grant select, insert, update, delete on invites to ${ADMIN};
+grant select, insert on admin_log to ${ADMIN};
+
+revoke execute on function cases_with_text, queue_place, end_sessions from public;
+grant execute on function cases_with_text, queue_place to ${EVERYONE};
+`;
+
+// As subqueries, these are worked out once for a statement and not once for each row.
+const ORG = '(select caller_org())';
+const ME = '(select caller_member())';
+const IN_ORG = `org_id = ${ORG}`;
+const ON_VISIBLE_CASE = `${IN_ORG} and exists (select from cases where cases.id = case_id)`;
+
+const WHOLE_ORG = { own_organisation: `to ${EVERYONE} using (${IN_ORG})` };
+const FOR_ADMINS = { for_admins: `to ${ADMIN} using (${IN_ORG})` };
+const FOR_STAFF = { for_staff: `to ${ALL_STAFF} using (${IN_ORG})` };
+const OWN_REPORTS = { for_reporters: `to ${REPORTER} using (${IN_ORG} and reporter_id = ${ME})` };
+const OF_OWN_REPORTS = { for_reporters: `to ${REPORTER} using (${ON_VISIBLE_CASE})` };
+const OWNER_ONLY = {};
+
+function writtenAs(column: string): Record<string, string> {
+  return { in_own_name: `as restrictive for insert to ${EVERYONE} with check (${column} = ${ME})` };
+}
+
+/** Every table, so that a new one does not compile without a decision. To change a policy, drop it in a migration. */
+const POLICIES: Record<keyof Tables, Record<string, string>> = {
+  organisations: { own_organisation: `to ${EVERYONE} using (id = ${ORG})` },
+  sla_settings: WHOLE_ORG,
+  depots: WHOLE_ORG,
+  vehicles: WHOLE_ORG,
+  categories: WHOLE_ORG,
+  members: WHOLE_ORG,
+  case_counters: WHOLE_ORG,
+  invites: FOR_ADMINS,
+  admin_log: { ...FOR_ADMINS, ...writtenAs('actor_id') },
+  cases: { ...FOR_STAFF, ...OWN_REPORTS, ...writtenAs('reporter_id') },
+  case_texts: { ...FOR_STAFF, ...OWN_REPORTS },
+  case_events: { ...FOR_STAFF, ...OF_OWN_REPORTS, ...writtenAs('actor_id') },
+  photos: { ...FOR_STAFF, ...OF_OWN_REPORTS },
+  action_receipts: { own_receipts: `to ${EVERYONE} using (${IN_ORG} and member_id = ${ME})` },
+  users: OWNER_ONLY,
+  sessions: OWNER_ONLY,
+  sign_in_attempts: OWNER_ONLY,
+  used_id_tokens: OWNER_ONLY,
+  invite_failures: OWNER_ONLY,
+  photo_store: OWNER_ONLY,
+};
+
+/**
+ * Runs at every start, because a dump restored into a cluster without the roles loses its grants and policies.
+ * It locks a table only when something is missing. Without FORCE, the owner and its backups see every row.
+ */
+export const ROW_SECURITY = `${GRANTS}
+do $$ begin
+  ${Object.entries(POLICIES).flatMap(secureTable).join('\n')}
+end $$`;
+
+function secureTable([table, policies]: [string, Record<string, string>]): string[] {
+  return [
+    `if not (select relrowsecurity from pg_class where oid = '${table}'::regclass) then
+      alter table ${table} enable row level security;
+    end if;`,
+    ...Object.entries(policies).map(
+      ([name, rule]) =>
+        `if not exists (select from pg_policy where polrelid = '${table}'::regclass and polname = '${name}') then
+          create policy ${name} on ${table} ${rule};
+        end if;`,
+    ),
+  ];
+}

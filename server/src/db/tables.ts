@@ -1,0 +1,65 @@
+import type {
+  AdminLogEntry,
+  CaseEvent,
+  CaseState,
+  Category,
+  Depot,
+  Invite,
+  Member,
+  Organisation,
+  Photo,
+  SlaHours,
+  Vehicle,
+} from '@vehicle-cases/domain';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+/** Times are read and written as ISO strings. Ids and times come from the server process, never from defaults. */
+export interface Tables {
+  organisations: Organisation;
+  sla_settings: SlaHours & { org_id: string };
+  depots: Depot;
+  /** `search_key` is the `registrationKey` of the registration. */
+  vehicles: Vehicle & { search_key: string };
+  categories: Category;
+  members: Member & { last_used_at: Generated<string | null> };
+  invites: Invite & { created_by: string | null; created_at: string };
+  /** `seq` orders entries that share a time. */
+  admin_log: Omit<AdminLogEntry, 'actor_name'> & { org_id: string; seq: GeneratedAlways<number> };
+
+  users: { id: string; issuer: string; subject: string; email: string; name: string; created_at: string };
+  sessions: {
+    token_hash: string;
+    user_id: string;
+    org_id: string | null;
+    member_id: string | null;
+    created_at: string;
+    last_used_at: string;
+  };
+  sign_in_attempts: {
+    id: string;
+    return_url: string;
+    state: string | null;
+    code_challenge: string;
+    code_hash: string | null;
+    expires_at: string;
+  };
+  used_id_tokens: { token_hash: string; expires_at: string };
+  invite_failures: { user_id: string; failed_at: string };
+
+  /** `priority` is the `priorityRank` of the severity. */
+  cases: CaseState & { priority: GeneratedAlways<number> };
+  case_counters: { org_id: string; last_number: number };
+  /** `folded` is the `foldCase` of the description. */
+  case_texts: { org_id: string; number: number; reporter_id: string; folded: string };
+  case_events: CaseEvent;
+  action_receipts: {
+    org_id: string;
+    member_id: string;
+    client_id: string;
+    key_hash: string;
+    case_id: string;
+  };
+  photos: Photo & { org_id: string; client_id: string };
+  /** One row, made by the first migration. */
+  photo_store: { marker: string };
+}

@@ -1,0 +1,114 @@
+import type { CaseNotice } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
+import type { BaseLogger } from 'pino';
+import type { Database } from '../db/database';
+import { runPrepared } from '../db/prepared';
+
+const CHANNEL = 'vehicle_cases';
+const RETRY_MS = 1000;
+// PostgreSQL takes a payload of under 8,000 bytes.
+const NOTICES_IN_A_PAYLOAD = 30;
+
+/** Every subscriber on every server hears every notice, so each must filter on organisation and reporter. */
+export type Notice =
+  | ({ type: 'case'; org_id: string; reporter_id: string } & CaseNotice)
+  | { type: 'session_ended'; token_hash: string }
+  | { type: 'member_changed'; member_id: string }
+  /** Notices may have been missed. */
+  | { type: 'gap' };
+
+/** Carries changes between servers, over LISTEN and NOTIFY. */
+export class ChangeFeed {
+  private readonly subscribers = new Set<(notice: Notice) => void>();
+  private waiting: Notice[] = [];
+  private sending: Promise<void> | null = null;
+  private stopListening: (() => Promise<void>) | null = null;
+  private closed = false;
+
+  constructor(
+    private readonly database: Database,
+    private readonly log: Pick<BaseLogger, 'warn' | 'error'>,
+  ) {}
+
+  /** Call it after the commit: NOTIFY inside a writing transaction makes all writers commit one by one. */
+  publish(notice: Notice): void {
+    if (this.closed) return;
+    this.waiting.push(notice);
+    this.sending ??= this.sendWaiting();
+  }
+
+  /** Gives a function that ends the subscription. */
+  subscribe(subscriber: (notice: Notice) => void): () => void {
+    this.subscribers.add(subscriber);
+    return () => this.subscribers.delete(subscriber);
+  }
+
+  async open(): Promise<void> {
+    this.stopListening = await this.database.listen(CHANNEL, {
+      onMessage: (payload) => this.receive(payload),
+      onLost: () => {
+        if (!this.closed) this.log.warn('the change feed lost its connection');
+        this.later(() => this.reopen());
+      },
+    });
+    if (this.closed) await this.stopListening();
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    await this.sending;
+    await this.stopListening?.();
+  }
+
+  private reopen(): void {
+    this.open().then(
+      () => this.deliver({ type: 'gap' }),
+      () => this.later(() => this.reopen()),
+    );
+  }
+
+  /** What is published while one statement is under way goes out together in the next. */
+  private async sendWaiting(): Promise<void> {
+    try {
+      while (this.waiting.length > 0) {
+        const payloads: string[] = [];
+        while (this.waiting.length > 0)
+          payloads.push(JSON.stringify(this.waiting.splice(0, NOTICES_IN_A_PAYLOAD)));
+        await this.database.withoutTransaction((db) =>
+          runPrepared(
+            db,
+            sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`,
+          ),
+        );
+      }
+    } catch (error) {
+      this.log.warn({ err: error }, 'changes could not be announced');
+      this.waiting = [];
+      this.later(() => this.publish({ type: 'gap' }));
+    } finally {
+      this.sending = null;
+    }
+  }
+
+  private receive(payload: string): void {
+    try {
+      for (const notice of JSON.parse(payload) as Notice[]) this.deliver(notice);
+    } catch (error) {
+      this.log.error({ err: error }, 'a notice could not be read');
+    }
+  }
+
+  private deliver(notice: Notice): void {
+    for (const subscriber of this.subscribers) {
+      try {
+        subscriber(notice);
+      } catch (error) {
+        this.log.error({ err: error }, 'a notice could not be delivered');
+      }
+    }
+  }
+
+  private later(retry: () => void): void {
+    setTimeout(() => this.closed || retry(), RETRY_MS).unref();
+  }
+}

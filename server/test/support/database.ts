@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import type { Database } from '../../src/db/database';
+import { openPostgres } from '../../src/db/postgres';
+
+export interface TestDatabase {
+  database: Database;
+  /** Null on PGlite. */
+  url: string | null;
+  drop(): Promise<void>;
+}
+
+/** A migrated, empty database: a new one beside TEST_DATABASE_URL if that is set, or else PGlite in memory. */
+export async function freshDatabase(): Promise<TestDatabase> {
+  if (!process.env.TEST_DATABASE_URL) {
+    const { openEmbedded } = await import('../../src/db/embedded');
+    const database = await openEmbedded();
+    return { database, url: null, drop: database.close };
+  }
+  const { url, drop } = await emptyPostgres();
+  const database = await openPostgres(url);
+  return { database, url, drop: () => database.close().then(drop) };
+}
+
+/** A new database beside TEST_DATABASE_URL, with no schema yet. `options` go to CREATE DATABASE. */
+export async function emptyPostgres(options = ''): Promise<{ url: string; drop(): Promise<void> }> {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await onCluster(`create database ${name} ${options}`);
+  const url = new URL(process.env.TEST_DATABASE_URL ?? '');
+  url.pathname = name;
+  return { url: url.href, drop: () => dropDatabase(name) };
+}
+
+async function dropDatabase(name: string): Promise<void> {
+  // FORCE fails for an ordinary owner while autovacuum is at work, so only our own connections are ended.
+  await onCluster(
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`,
+  );
+  await onCluster(`drop database ${name}`);
+}
+
+async function onCluster(statement: string): Promise<void> {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}

@@ -1,0 +1,86 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { FastifyInstance } from 'fastify';
+import { buildApp, type AppParts } from '../../src/app';
+import type { Database } from '../../src/db/database';
+import { folderStore } from '../../src/photos/folder-store';
+import type { PhotoStore } from '../../src/photos/store';
+import { createLogger } from '../../src/platform/logger';
+import { readServerSettings } from '../../src/platform/settings';
+import { callWith, type Call } from './call';
+import { TestClock } from './clock';
+import { freshDatabase } from './database';
+
+export interface TestServer {
+  app: FastifyInstance;
+  database: Database;
+  /** Null on PGlite. */
+  databaseUrl: string | null;
+  photoStore: PhotoStore;
+  clock: TestClock;
+  /** Where it listens, on loopback. */
+  url: string;
+  /** Calls without a session. */
+  call: Call;
+  close(): Promise<void>;
+}
+
+interface Options extends Partial<Pick<AppParts, 'photoStore' | 'logger' | 'webFolder' | 'trial'>> {
+  /** Settings, by their names in the environment. */
+  env?: Record<string, string>;
+  /** Makes this a second server, on the other's database, clock and photo store. */
+  beside?: TestServer;
+}
+
+/** The real app on a fresh database. Set TEST_LOG=error to see why something answers 500. */
+export async function startServer({ env, beside, ...overrides }: Options = {}): Promise<TestServer> {
+  const own = beside ? null : await freshDatabase();
+  const { database } = own ?? beside!;
+  const clock = beside?.clock ?? new TestClock();
+  const folder = await mkdtemp(join(tmpdir(), 'vehicle-cases-'));
+  const settings = readServerSettings({
+    PORT: String(await freePort()),
+    GOOGLE_CLIENT_ID: 'test-client',
+    GOOGLE_CLIENT_SECRET: 'test-secret',
+    RATE_LIMIT_PER_MINUTE: '1000000',
+    ...env,
+  });
+  const parts: AppParts = {
+    database,
+    settings,
+    clock: clock.now,
+    photoStore: beside?.photoStore ?? folderStore(folder),
+    logger: createLogger(process.env.TEST_LOG ?? 'silent'),
+    webFolder: join(folder, 'web'),
+    trial: false,
+    ...overrides,
+  };
+  const app = await buildApp(parts);
+  const url = await app.listen({ host: settings.host, port: settings.port });
+  return {
+    app,
+    database,
+    databaseUrl: own?.url ?? beside?.databaseUrl ?? null,
+    photoStore: parts.photoStore,
+    clock,
+    url,
+    call: callWith(app, () => null),
+    async close() {
+      await app.close();
+      await own?.drop();
+      await rm(folder, { recursive: true });
+    },
+  };
+}
+
+// The server has to know its address before it listens, for the addresses that sign-in returns to.
+function freePort(): Promise<number> {
+  return new Promise((resolve) => {
+    const probe = createServer().listen(0, '127.0.0.1', () => {
+      const { port } = probe.address() as AddressInfo;
+      probe.close(() => resolve(port));
+    });
+  });
+}
