@@ -1,3 +1,143 @@
-import type { Routes } from '../platform/routes';
+import {
+  caseActionSchema,
+  caseExportSchema,
+  caseQuerySchema,
+  caseRowSchema,
+  fullCaseSchema,
+  newReportSchema,
+  overviewQuerySchema,
+  overviewSchema,
+  pageSchema,
+  takeNextSchema,
+  type FullCase,
+} from '@vehicle-cases/domain';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Db } from '../db/database';
+import { callerOf } from '../platform/guard';
+import { idParams, type Routes } from '../platform/routes';
+import type { Caller } from '../platform/sessions';
+import { act, type Outcome } from './act';
+import { readCase } from './detail';
+import { exportCase } from './export';
+import { listCases } from './list';
+import { readOverview } from './overview';
+import { fileReport } from './report';
+import { caseNotice } from './store';
+import { takeNext } from './take-next';
 
-export const caseRoutes: Routes = async () => {};
+export const caseRoutes: Routes = async (app, { database, clock, feed }) => {
+  // These answers are built field by field, and checking a page against its schema costs more than its query.
+  app.setSerializerCompiler(() => JSON.stringify);
+
+  function asCaller<T>(request: FastifyRequest, work: (db: Db, caller: Caller) => Promise<T>): Promise<T> {
+    const caller = callerOf(request);
+    return database.asMember(caller, (db) => work(db, caller));
+  }
+
+  function announced({ shown, changed }: Outcome): FullCase {
+    if (changed) feed.publish(caseNotice(shown));
+    return shown;
+  }
+
+  app.post(
+    '/cases',
+    {
+      config: { access: 'report' },
+      schema: {
+        summary: 'Report a case. A repeated client_id gives the existing one, with 200',
+        body: newReportSchema,
+        response: { 200: fullCaseSchema, 201: fullCaseSchema },
+      },
+    },
+    async (request, reply) => {
+      const { id, created } = await asCaller(request, (db, caller) =>
+        fileReport(db, caller, request.body, clock),
+      );
+      if (created) feed.publish(caseNotice(created));
+      reply.code(created ? 201 : 200);
+      return asCaller(request, (db, caller) => readCase(db, caller, id, clock()));
+    },
+  );
+
+  app.post(
+    '/cases/:id/actions',
+    {
+      config: { access: 'comment' },
+      schema: {
+        summary: 'Act on a case. Everything but a comment is for staff',
+        params: idParams,
+        body: caseActionSchema,
+        response: { 200: fullCaseSchema },
+      },
+    },
+    async (request) =>
+      announced(
+        await asCaller(request, (db, caller) => act(db, caller, request.params.id, request.body, clock)),
+      ),
+  );
+
+  app.post(
+    '/cases/take-next',
+    {
+      config: { access: 'handle_cases' },
+      schema: {
+        summary: 'Take the first New case in priority order. 204 when none is waiting',
+        body: takeNextSchema,
+        response: { 200: fullCaseSchema, 204: z.null() },
+      },
+    },
+    async (request, reply) => {
+      const outcome = await asCaller(request, (db, caller) => takeNext(db, caller, request.body, clock));
+      return outcome ? announced(outcome) : reply.code(204).send(null);
+    },
+  );
+
+  app.get(
+    '/cases',
+    {
+      config: { access: 'read_cases' },
+      schema: {
+        summary: 'List, filter and search cases',
+        querystring: caseQuerySchema,
+        response: { 200: pageSchema(caseRowSchema) },
+      },
+    },
+    (request) => asCaller(request, (db, caller) => listCases(db, caller, request.query, clock())),
+  );
+
+  app.get(
+    '/cases/:id',
+    {
+      config: { access: 'read_cases' },
+      schema: {
+        summary: 'A case with its events and photos',
+        params: idParams,
+        response: { 200: fullCaseSchema },
+      },
+    },
+    (request) => asCaller(request, (db, caller) => readCase(db, caller, request.params.id, clock())),
+  );
+
+  app.get(
+    '/cases/:id/export',
+    {
+      config: { access: 'read_cases' },
+      schema: { summary: 'A case for its PDF', params: idParams, response: { 200: caseExportSchema } },
+    },
+    (request) => asCaller(request, (db, caller) => exportCase(db, caller, request.params.id, clock())),
+  );
+
+  app.get(
+    '/overview',
+    {
+      config: { access: 'handle_cases' },
+      schema: {
+        summary: 'Counts by status and flag, and the oldest open cases',
+        querystring: overviewQuerySchema,
+        response: { 200: overviewSchema },
+      },
+    },
+    (request) => asCaller(request, (db, caller) => readOverview(db, caller, request.query.depot, clock())),
+  );
+};

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database, Db } from './database';
+import { takeTurns } from './lock';
 import { organisations } from './migrations/001-organisations';
 import { signIn } from './migrations/002-sign-in';
 import { cases } from './migrations/003-cases';
@@ -18,7 +19,7 @@ export async function migrate(database: Database): Promise<void> {
     await sql.raw(CREATE_ROLES).execute(db);
   });
   await database.asOwner(async (db) => {
-    await sql`select pg_advisory_xact_lock(hashtext('vehicle_cases.migrate'))`.execute(db);
+    await takeTurns(db, 'migrate');
     const applied = await appliedCount(db);
     if (applied > MIGRATIONS.length) {
       throw new Error('A newer version of vehicle-cases has upgraded this database. Run that version.');

@@ -40,8 +40,10 @@ export async function startServer({ env, beside, ...overrides }: Options = {}): 
   const { database } = own ?? beside!;
   const clock = beside?.clock ?? new TestClock();
   const folder = await mkdtemp(join(tmpdir(), 'vehicle-cases-'));
+  const port = await freePort();
   const settings = readServerSettings({
-    PORT: String(await freePort()),
+    PORT: String(port),
+    GOOGLE_ISSUER: `http://127.0.0.1:${port}/no-issuer`,
     GOOGLE_CLIENT_ID: 'test-client',
     GOOGLE_CLIENT_SECRET: 'test-secret',
     RATE_LIMIT_PER_MINUTE: '1000000',

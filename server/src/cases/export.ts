@@ -1,0 +1,36 @@
+import type { CaseExport, FullCase } from '@vehicle-cases/domain';
+import { utcOffsetMinutes } from '@vehicle-cases/domain/calendar';
+import type { Db } from '../db/database';
+import type { Caller } from '../platform/sessions';
+import { readCase } from './detail';
+
+export async function exportCase(db: Db, caller: Caller, id: string, now: Date): Promise<CaseExport> {
+  const shown = await readCase(db, caller, id, now);
+  const { name, time_zone } = await db
+    .selectFrom('organisations')
+    .select(['name', 'time_zone'])
+    .where('id', '=', caller.org_id)
+    .executeTakeFirstOrThrow();
+  const exported_at = now.toISOString();
+  const offsets = [exported_at, ...timesIn(shown)].map((time) => [
+    time,
+    utcOffsetMinutes(new Date(time), time_zone),
+  ]);
+  return { case: shown, org_name: name, time_zone, exported_at, utc_offsets: Object.fromEntries(offsets) };
+}
+
+function timesIn(shown: FullCase): string[] {
+  return [
+    shown.reported_at,
+    shown.created_at,
+    shown.updated_at,
+    shown.due_at,
+    shown.closed_at,
+    ...shown.events.flatMap(({ created_at, details }) => [
+      created_at,
+      details.from_due_at,
+      details.to_due_at,
+    ]),
+    ...shown.photos.map(({ created_at }) => created_at),
+  ].filter((time) => time != null);
+}

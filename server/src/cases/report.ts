@@ -1,0 +1,60 @@
+import { fieldRefusal, openCase, type CaseState, type Report } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+import { takeTurns } from '../db/lock';
+import { runPrepared } from '../db/prepared';
+import type { Clock } from '../platform/clock';
+import { refuse } from '../platform/errors';
+import type { Caller } from '../platform/sessions';
+import { penFor, saveNewCase } from './store';
+
+interface Filing {
+  id: string;
+  /** Null when this `client_id` had made its case already. */
+  created: CaseState | null;
+}
+
+interface Known {
+  earlier_id: string | null;
+  depot_id: string | null;
+  category_exists: boolean;
+}
+
+/** Every other report in the organisation waits from here until the commit, so end the transaction at once. */
+export async function fileReport(db: Db, caller: Caller, report: Report, clock: Clock): Promise<Filing> {
+  const [, known] = await Promise.all([
+    takeTurns(db, `report ${caller.id} ${report.client_id}`),
+    lookUp(db, caller, report),
+  ]);
+  if (known.earlier_id) return { id: known.earlier_id, created: null };
+  if (!known.depot_id) refuse(fieldRefusal({ vehicle_id: 'unknown_id' }));
+  if (!known.category_exists) refuse(fieldRefusal({ category_id: 'unknown_id' }));
+
+  const filed = { ...report, depot_id: known.depot_id, number: await nextNumber(db, caller.org_id) };
+  const change = openCase(caller.org_id, filed, penFor(caller, clock()));
+  await saveNewCase(db, change);
+  return { id: change.state.id, created: change.state };
+}
+
+async function lookUp(db: Db, { id, org_id }: Caller, report: Report): Promise<Known> {
+  const [known] = await runPrepared(
+    db,
+    sql<Known>`select
+      (select id from cases where reporter_id = ${id} and client_id = ${report.client_id}) as earlier_id,
+      (select depot_id from vehicles where org_id = ${org_id} and id = ${report.vehicle_id}) as depot_id,
+      exists (select from categories where org_id = ${org_id} and id = ${report.category_id}) as category_exists`,
+  );
+  return known!;
+}
+
+/** A row and not a sequence, so that a report that rolls back gives its number back. */
+async function nextNumber(db: Db, orgId: string): Promise<number> {
+  const [counter] = await runPrepared(
+    db,
+    sql<{ last_number: number }>`
+      insert into case_counters (org_id, last_number) values (${orgId}, 1)
+      on conflict (org_id) do update set last_number = case_counters.last_number + 1
+      returning last_number`,
+  );
+  return counter!.last_number;
+}
