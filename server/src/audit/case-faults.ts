@@ -1,0 +1,55 @@
+import { isDeepStrictEqual } from 'node:util';
+import { firstBrokenLink, replay, type CaseState, type Photo, type PhotoRecord } from '@vehicle-cases/domain';
+import type { PhotoStore } from '../photos/store';
+import { sha256 } from '../platform/hash';
+import type { CaseRecord } from './records';
+
+/** What is wrong with one case. Broken events are no measure for its row or photos, so they are all that is said. */
+export async function caseFaults(record: CaseRecord, store: PhotoStore): Promise<string[]> {
+  const { row, events } = record;
+  const broken = firstBrokenLink(events, sha256);
+  if (broken !== null) return [`event ${broken} has been changed or removed`];
+  if (events.length < row.last_seq) return [`its events from ${events.length + 1} onwards are missing`];
+  const replayed = replay(events);
+  if (!replayed) return ['its events do not begin with a report'];
+  return [...rowFaults(row, replayed), ...(await photoFaults(record, store))];
+}
+
+function rowFaults(row: CaseState, replayed: CaseState): string[] {
+  const fields = Object.keys(replayed) as (keyof CaseState)[];
+  const differing = fields.filter(
+    (field) => row[field] !== replayed[field] && !isDeepStrictEqual(row[field], replayed[field]),
+  );
+  return differing.length > 0 ? [`its events give a different ${differing.join(', ')}`] : [];
+}
+
+async function photoFaults({ events, photos }: CaseRecord, store: PhotoStore): Promise<string[]> {
+  const recorded = events.flatMap(({ details }) => details.photo ?? []);
+  const unrecorded = photos.filter((photo) => !recorded.some(({ id }) => id === photo.id));
+  const faults = await Promise.all(
+    recorded.map((photo) =>
+      photoFault(
+        photo,
+        photos.find(({ id }) => id === photo.id),
+        store,
+      ),
+    ),
+  );
+  return [
+    ...faults.flatMap((fault) => fault ?? []),
+    ...unrecorded.map(({ id }) => `photo ${id} has no event`),
+  ];
+}
+
+async function photoFault(
+  recorded: PhotoRecord,
+  row: Photo | undefined,
+  store: PhotoStore,
+): Promise<string | null> {
+  if (!row) return `photo ${recorded.id} is missing from the database`;
+  const bytes = await store.get(row.storage_path);
+  if (!bytes) return `photo ${row.storage_path} is missing from the photo store`;
+  const same =
+    sha256(bytes) === recorded.sha256 && row.width === recorded.width && row.height === recorded.height;
+  return same ? null : `photo ${row.storage_path} has been changed`;
+}

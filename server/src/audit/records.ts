@@ -1,0 +1,42 @@
+import type { CaseEvent, CaseState, Photo } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+
+const BATCH_SIZE = 500;
+
+/** All that the database holds of one case. */
+export interface CaseRecord {
+  row: CaseState;
+  events: CaseEvent[];
+  photos: Photo[];
+}
+
+export async function* caseBatches(db: Db, orgId: string): AsyncGenerator<CaseRecord[]> {
+  let after = -1;
+  for (;;) {
+    const rows = await db
+      .selectFrom('cases')
+      .selectAll()
+      .where('org_id', '=', orgId)
+      .where('number', '>', after)
+      .orderBy('number')
+      .limit(BATCH_SIZE)
+      .execute();
+    const last = rows.at(-1);
+    if (!last) return;
+    after = last.number;
+    yield await withRecords(db, rows);
+  }
+}
+
+export async function withRecords(db: Db, rows: CaseState[]): Promise<CaseRecord[]> {
+  const records = new Map<string, CaseRecord>(rows.map((row) => [row.id, { row, events: [], photos: [] }]));
+  const ofTheseCases = sql<boolean>`case_id = any(${[...records.keys()]}::uuid[])`;
+  const [events, photos] = await Promise.all([
+    db.selectFrom('case_events').selectAll().where(ofTheseCases).orderBy('case_id').orderBy('seq').execute(),
+    db.selectFrom('photos').selectAll().where(ofTheseCases).execute(),
+  ]);
+  for (const event of events) records.get(event.case_id)?.events.push(event);
+  for (const photo of photos) records.get(photo.case_id)?.photos.push(photo);
+  return [...records.values()];
+}

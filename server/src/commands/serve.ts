@@ -1,0 +1,47 @@
+import type { FastifyInstance } from 'fastify';
+import { buildApp } from '../app';
+import { openPhotoStore } from '../photos/open-store';
+import { systemClock } from '../platform/clock';
+import { createLogger } from '../platform/logger';
+import { readDatabaseUrl, readPhotoSettings, readServerSettings } from '../platform/settings';
+import { stopSignal } from './stop-signal';
+import { withDatabase } from './with-database';
+
+const GRACE_MS = 8000;
+
+export async function serve({ webFolder }: { webFolder: string }): Promise<void> {
+  readDatabaseUrl(process.env);
+  const settings = readServerSettings(process.env);
+  const photoSettings = readPhotoSettings(process.env);
+  const logger = createLogger(settings.logLevel);
+
+  await withDatabase(async (database) => {
+    const photoStore = await openPhotoStore(photoSettings, database);
+    const app = await buildApp({
+      database,
+      photoStore,
+      settings,
+      logger,
+      webFolder,
+      clock: systemClock,
+      trial: false,
+    });
+    const stopped = stopSignal();
+    try {
+      await app.listen({ host: settings.host, port: settings.port });
+      await stopped;
+      logger.info('stopping');
+    } finally {
+      await closeGracefully(app);
+    }
+  });
+}
+
+/** Requests under way may finish, within the ten seconds that container runtimes allow. */
+async function closeGracefully(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}

@@ -1,0 +1,20 @@
+import { resolve } from 'node:path';
+import { startTrial } from '../trial/trial';
+import { stopSignal } from './stop-signal';
+
+export async function trial({ reset, webFolder }: { reset: boolean; webFolder: string }): Promise<void> {
+  const folder = resolve(process.env.TRIAL_DIR?.trim() || '.trial');
+  const running = await startTrial({
+    folder,
+    port: process.env.PORT,
+    reset,
+    webFolder,
+    onProgress: console.log,
+  });
+  const stopped = stopSignal();
+  console.log(
+    `\nThe trial is ready. Open it in a browser, and stop it with Ctrl-C:\n\n  ${running.address}\n`,
+  );
+  await stopped;
+  await running.close();
+}

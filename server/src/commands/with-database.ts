@@ -1,0 +1,9 @@
+import type { Database } from '../db/database';
+import { openPostgres } from '../db/postgres';
+import { readDatabaseUrl } from '../platform/settings';
+
+/** Runs a command on the database that DATABASE_URL names, with its schema up to date. */
+export async function withDatabase<T>(work: (database: Database) => Promise<T>): Promise<T> {
+  const database = await openPostgres(readDatabaseUrl(process.env));
+  return work(database).finally(() => database.close());
+}
