@@ -17,10 +17,21 @@ export const accessMessages = {
     en: 'Sign-in may not return to this address. The operator lists the allowed ones in APP_RETURN_URLS.',
     sv: 'Inloggningen får inte återvända till den adressen. Driftansvarig anger de tillåtna i APP_RETURN_URLS.',
   },
+  sign_in_expired: {
+    en: 'This sign-in has expired or is already finished. Start again from the app.',
+    sv: 'Inloggningen har gått ut eller är redan klar. Börja om från appen.',
+  },
+  sign_in_stopped: { en: 'Sign-in did not finish', sv: 'Inloggningen slutfördes inte' },
+  back_to_app: { en: 'Back to the app', sv: 'Tillbaka till appen' },
+  open_web_app: { en: 'Open it in this browser instead', sv: 'Öppna den i den här webbläsaren i stället' },
   forbidden: { en: 'Your role does not allow this.', sv: 'Din roll tillåter inte det här.' },
   no_membership: {
     en: 'Join an organisation with an invite code first.',
     sv: 'Gå först med i en organisation med en inbjudningskod.',
+  },
+  not_your_organisation: {
+    en: 'You are not an active member of this organisation.',
+    sv: 'Du är inte aktiv medlem i den organisationen.',
   },
   last_admin: {
     en: 'An organisation needs one active admin. Make someone else an admin first.',

@@ -1,3 +1,8 @@
 import type { Routes } from '../platform/routes';
+import { fleetRoutes } from './fleet-routes';
+import { organisationRoutes } from './organisation-routes';
+import { peopleRoutes } from './people-routes';
 
-export const adminRoutes: Routes = async () => {};
+export const adminRoutes: Routes = async (app, services) => {
+  for (const routes of [fleetRoutes, peopleRoutes, organisationRoutes]) await app.register(routes, services);
+};

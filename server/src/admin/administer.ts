@@ -1,0 +1,50 @@
+import { can, refusal } from '@vehicle-cases/domain';
+import type { FastifyRequest } from 'fastify';
+import type { Db } from '../db/database';
+import { refuse } from '../platform/errors';
+import { callerOf } from '../platform/guard';
+import type { Services } from '../platform/routes';
+
+/** Who makes a change, where and when. An operator's command has no actor. */
+export interface Author {
+  orgId: string;
+  actorId: string | null;
+  now: Date;
+}
+
+/**
+ * Every admin change runs here, one at a time for each organisation. The caller's role is read again after the
+ * wait, so an admin who was demoted meanwhile can neither demote in return nor leave an invite behind.
+ */
+export function administer<T>(
+  { database, clock }: Services,
+  request: FastifyRequest,
+  change: (db: Db, author: Author) => Promise<T>,
+): Promise<T> {
+  const caller = callerOf(request);
+  return database.asMember(caller, async (db) => {
+    await db
+      .selectFrom('organisations')
+      .select('id')
+      .where('id', '=', caller.org_id)
+      .forNoKeyUpdate()
+      .execute();
+    const { role, active } = await db
+      .selectFrom('members')
+      .select(['role', 'active'])
+      .where('id', '=', caller.id)
+      .executeTakeFirstOrThrow();
+    if (!active) refuse(refusal('unauthenticated'));
+    if (!can(role, 'administer')) refuse(refusal('forbidden'));
+    return change(db, { orgId: caller.org_id, actorId: caller.id, now: clock() });
+  });
+}
+
+export function readOrganisation<T>(
+  { database }: Services,
+  request: FastifyRequest,
+  read: (db: Db, orgId: string) => Promise<T>,
+): Promise<T> {
+  const caller = callerOf(request);
+  return database.asMember(caller, (db) => read(db, caller.org_id));
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import type { Depot, ListQuery, NewDepot, Page } from '@vehicle-cases/domain';
+import type { Db } from '../db/database';
+import type { Author } from './administer';
+import { holds, pageByName } from './listing';
+import { logChange, logEntry } from './log';
+import { notFound } from './refusals';
+
+export function listDepots(db: Db, orgId: string, query: ListQuery): Promise<Page<Depot>> {
+  const depots = db
+    .selectFrom('depots')
+    .selectAll()
+    .where('org_id', '=', orgId)
+    .where(holds(query.q, 'name'));
+  return pageByName(depots, 'name', query);
+}
+
+export async function createDepot(db: Db, author: Author, values: NewDepot): Promise<Depot> {
+  const after = { active: true, ...values };
+  const depot = { id: randomUUID(), org_id: author.orgId, ...after };
+  await db.insertInto('depots').values(depot).execute();
+  await logEntry(db, author, { subject: 'depot', subject_name: depot.name, action: 'created', after });
+  return depot;
+}
+
+export async function changeDepot(
+  db: Db,
+  author: Author,
+  id: string,
+  values: Partial<NewDepot>,
+): Promise<Depot> {
+  const before = await db
+    .selectFrom('depots')
+    .selectAll()
+    .where((is) => is.and({ id, org_id: author.orgId }))
+    .executeTakeFirstOrThrow(notFound);
+  const depot = { ...before, ...values };
+  await db.updateTable('depots').set(depot).where('id', '=', id).execute();
+  await logChange(db, author, { subject: 'depot', subject_name: depot.name }, before, depot);
+  return depot;
+}

@@ -1,0 +1,45 @@
+import {
+  fieldRefusal,
+  SEVERITIES,
+  type Organisation,
+  type OrganisationChange,
+  type SlaHours,
+} from '@vehicle-cases/domain';
+import { canonicalTimeZone } from '@vehicle-cases/domain/calendar';
+import type { Db } from '../db/database';
+import { refuse } from '../platform/errors';
+import type { Author } from './administer';
+import { logChange } from './log';
+
+export function findOrganisation(db: Db, orgId: string): Promise<Organisation> {
+  return db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirstOrThrow();
+}
+
+export async function changeOrganisation(
+  db: Db,
+  author: Author,
+  values: OrganisationChange,
+): Promise<Organisation> {
+  const before = await findOrganisation(db, author.orgId);
+  const name = values.name ?? before.name;
+  const time_zone = values.time_zone === undefined ? before.time_zone : knownTimeZone(values.time_zone);
+  await db.updateTable('organisations').set({ name, time_zone }).where('id', '=', author.orgId).execute();
+  const organisation = { ...before, name, time_zone };
+  await logChange(db, author, { subject: 'organisation', subject_name: name }, before, organisation);
+  return organisation;
+}
+
+export async function changeSla(db: Db, author: Author, hours: SlaHours): Promise<SlaHours> {
+  const before = await db
+    .selectFrom('sla_settings')
+    .select(SEVERITIES)
+    .where('org_id', '=', author.orgId)
+    .executeTakeFirstOrThrow();
+  await db.updateTable('sla_settings').set(hours).where('org_id', '=', author.orgId).execute();
+  await logChange(db, author, { subject: 'sla', subject_name: 'SLA' }, before, hours);
+  return hours;
+}
+
+export function knownTimeZone(name: string): string {
+  return canonicalTimeZone(name) ?? refuse(fieldRefusal({ time_zone: 'bad_time_zone' }));
+}

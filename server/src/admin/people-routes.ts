@@ -1,0 +1,95 @@
+import {
+  can,
+  inviteCodeField,
+  inviteSchema,
+  listQuerySchema,
+  memberChangeSchema,
+  memberRowSchema,
+  newInviteSchema,
+  pageSchema,
+} from '@vehicle-cases/domain';
+import { z } from 'zod';
+import { callerOf } from '../platform/guard';
+import { idParams, type Routes } from '../platform/routes';
+import { administer, readOrganisation } from './administer';
+import { issueInvite, listInvites, revokeInvite } from './invites';
+import { changeMember, listMembers, listStaff } from './members';
+
+export const peopleRoutes: Routes = async (app, services) => {
+  app.route({
+    method: 'GET',
+    url: '/members',
+    config: { access: 'handle_cases' },
+    schema: {
+      summary: 'List the members for an admin, and the staff for other staff',
+      querystring: listQuerySchema,
+      response: { 200: pageSchema(memberRowSchema) },
+    },
+    handler(request) {
+      const list = can(callerOf(request).role, 'administer') ? listMembers : listStaff;
+      return readOrganisation(services, request, (db, orgId) => list(db, orgId, request.query));
+    },
+  });
+
+  app.route({
+    method: 'PATCH',
+    url: '/members/:id',
+    config: { access: 'administer' },
+    schema: {
+      summary: 'Change, deactivate or reactivate a member',
+      params: idParams,
+      body: memberChangeSchema,
+      response: { 200: memberRowSchema },
+    },
+    async handler(request) {
+      const { member, accessChanged } = await administer(services, request, (db, author) =>
+        changeMember(db, author, request.params.id, request.body),
+      );
+      if (accessChanged) services.feed.publish({ type: 'member_changed', member_id: member.id });
+      return member;
+    },
+  });
+
+  app.route({
+    method: 'GET',
+    url: '/invites',
+    config: { access: 'administer' },
+    schema: {
+      summary: 'List the invites that can still be redeemed',
+      querystring: listQuerySchema,
+      response: { 200: pageSchema(inviteSchema) },
+    },
+    handler: (request) =>
+      readOrganisation(services, request, (db, orgId) =>
+        listInvites(db, orgId, request.query, services.clock()),
+      ),
+  });
+
+  app.route({
+    method: 'POST',
+    url: '/invites',
+    config: { access: 'administer' },
+    schema: { summary: 'Make an invite', body: newInviteSchema, response: { 201: inviteSchema } },
+    async handler(request, reply) {
+      const invite = await administer(services, request, (db, author) =>
+        issueInvite(db, author, request.body),
+      );
+      return reply.code(201).send(invite);
+    },
+  });
+
+  app.route({
+    method: 'DELETE',
+    url: '/invites/:code',
+    config: { access: 'administer' },
+    schema: {
+      summary: 'Revoke an invite',
+      params: z.object({ code: inviteCodeField }),
+      response: { 204: z.undefined() },
+    },
+    async handler(request, reply) {
+      await administer(services, request, (db, author) => revokeInvite(db, author, request.params.code));
+      return reply.code(204).send();
+    },
+  });
+};

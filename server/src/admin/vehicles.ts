@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import {
+  fleetVehicleSchema,
+  registrationKey,
+  type ListQuery,
+  type NewVehicle,
+  type Page,
+  type Vehicle,
+} from '@vehicle-cases/domain';
+import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
+import type { Author } from './administer';
+import { holds, pageByName } from './listing';
+import { logChange, logEntry } from './log';
+import { notFound, refuseViolation } from './refusals';
+
+const COLUMNS = fleetVehicleSchema.keyof().options;
+
+export function listVehicles(db: Db, orgId: string, query: ListQuery): Promise<Page<Vehicle>> {
+  const key = registrationKey(query.q ?? '');
+  const byModel = holds(query.q, 'make', 'model');
+  const vehicles = db
+    .selectFrom('vehicles')
+    .select(COLUMNS)
+    .where('org_id', '=', orgId)
+    .where((is) => (key ? is.or([holds(key, 'search_key'), byModel]) : byModel));
+  return pageByName(vehicles, 'registration', query);
+}
+
+export async function createVehicle(db: Db, author: Author, values: NewVehicle): Promise<Vehicle> {
+  const after = { year: null, active: true, ...values };
+  const vehicle = { id: randomUUID(), org_id: author.orgId, ...after };
+  await db.insertInto('vehicles').values(searchable(vehicle)).execute().catch(refuseViolation);
+  await logEntry(db, author, {
+    subject: 'vehicle',
+    subject_name: vehicle.registration,
+    action: 'created',
+    after,
+  });
+  return vehicle;
+}
+
+export async function changeVehicle(
+  db: Db,
+  author: Author,
+  id: string,
+  values: Partial<NewVehicle>,
+): Promise<Vehicle> {
+  const before = await db
+    .selectFrom('vehicles')
+    .select(COLUMNS)
+    .where((is) => is.and({ id, org_id: author.orgId }))
+    .executeTakeFirstOrThrow(notFound);
+  const vehicle = { ...before, ...values };
+  await db
+    .updateTable('vehicles')
+    .set(searchable(vehicle))
+    .where('id', '=', id)
+    .execute()
+    .catch(refuseViolation);
+  await logChange(db, author, { subject: 'vehicle', subject_name: vehicle.registration }, before, vehicle);
+  return vehicle;
+}
+
+function searchable(vehicle: Vehicle): Tables['vehicles'] {
+  return { ...vehicle, search_key: registrationKey(vehicle.registration) };
+}

@@ -1,0 +1,49 @@
+import { memberSchema, type Membership } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+
+const MEMBER_COLUMNS = memberSchema.keyof().options.map((column) => `members.${column}` as const);
+
+/** By organisation name. */
+export function activeMemberships(db: Db, userId: string): Promise<Membership[]> {
+  return db
+    .selectFrom('members')
+    .innerJoin('organisations', 'organisations.id', 'members.org_id')
+    .select([...MEMBER_COLUMNS, 'organisations.name as org_name', 'organisations.time_zone'])
+    .where('user_id', '=', userId)
+    .where('active', '=', true)
+    .orderBy('org_name')
+    .orderBy('members.id')
+    .execute();
+}
+
+/**
+ * Marks the user's active membership of an organisation as used; with none named, the one used last.
+ * The row stays locked, so a deactivation either comes first, or waits and then ends the new session too.
+ */
+export async function enterMembership(
+  db: Db,
+  userId: string,
+  orgId: string | null,
+  now: Date,
+): Promise<{ id: string; org_id: string } | null> {
+  const member = await db
+    .selectFrom('members')
+    .select(['id', 'org_id'])
+    .where('user_id', '=', userId)
+    .where('active', '=', true)
+    .$if(orgId !== null, (query) => query.where('org_id', '=', orgId))
+    .orderBy('last_used_at', (order) => order.desc().nullsLast())
+    .limit(1)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!member) return null;
+  // Later than the user's other memberships, also when the server that marked them has a faster clock.
+  const latest = sql`(select max(last_used_at) + interval '1 ms' from members where user_id = ${userId})`;
+  await db
+    .updateTable('members')
+    .set({ last_used_at: sql`greatest(${now.toISOString()}::timestamptz, ${latest})` })
+    .where('id', '=', member.id)
+    .execute();
+  return member;
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { memberSchema, refusal, type Member } from '@vehicle-cases/domain';
+import type { Database, Db } from '../db/database';
+import { refuse } from '../platform/errors';
+import type { Session } from '../platform/sessions';
+import { enterMembership } from './memberships';
+import { noteFailure, throttleGuesses } from './throttle';
+
+export async function redeemInvite(
+  database: Database,
+  session: Session,
+  code: string,
+  now: Date,
+): Promise<Member> {
+  // A wrong code is refused only after the commit, which keeps the count of failures.
+  const member = await database.asOwner(async (db) => {
+    await throttleGuesses(db, session.user_id, now);
+    const joined = await joinOrganisation(db, session.user_id, code, now);
+    if (!joined) await noteFailure(db, session.user_id, now);
+    else if (!session.member) await bindSession(db, session, joined, now);
+    return joined;
+  });
+  return member ?? refuse(refusal('invalid_invite'));
+}
+
+/** Null when the code is wrong, expired, revoked or used up. */
+export async function joinOrganisation(
+  db: Db,
+  userId: string,
+  code: string,
+  now: Date,
+): Promise<Member | null> {
+  const invite = await db
+    .updateTable('invites')
+    .set((column) => ({ uses_left: column('uses_left', '-', 1) }))
+    .where('code', '=', code)
+    .where('uses_left', '>', 0)
+    .where('expires_at', '>', now.toISOString())
+    .returning(['org_id', 'role', 'depot_id'])
+    .executeTakeFirst();
+  if (!invite) return null;
+
+  const user = await db
+    .selectFrom('users')
+    .select(['id as user_id', 'name as display_name', 'email'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const member = await db
+    .insertInto('members')
+    .values({ id: randomUUID(), ...invite, ...user, active: true })
+    .onConflict((conflict) => conflict.constraint('members_user_unique').doNothing())
+    .returning(memberSchema.keyof().options)
+    .executeTakeFirst();
+  if (!member) refuse(refusal('already_member'));
+  await logJoining(db, member, code, now);
+  return member;
+}
+
+async function logJoining(db: Db, member: Member, code: string, now: Date): Promise<void> {
+  const { id, org_id, display_name, role, depot_id } = member;
+  await db
+    .insertInto('admin_log')
+    .values({
+      id: randomUUID(),
+      org_id,
+      actor_id: id,
+      subject: 'member',
+      subject_name: display_name,
+      action: 'joined',
+      after: { role, depot_id, code },
+      created_at: now.toISOString(),
+    })
+    .execute();
+}
+
+async function bindSession(db: Db, session: Session, { id, org_id }: Member, now: Date): Promise<void> {
+  await enterMembership(db, session.user_id, org_id, now);
+  await db
+    .updateTable('sessions')
+    .set({ org_id, member_id: id })
+    .where('token_hash', '=', session.token_hash)
+    .where('member_id', 'is', null)
+    .execute();
+}

@@ -1,0 +1,16 @@
+import type { Db } from '../db/database';
+import { SESSION_IDLE_MS } from '../platform/sessions';
+import { FAILURE_WINDOW_MS } from './throttle';
+
+// A spent ID token must stay on record for as long as any server's clock would still accept it.
+const GRACE_MS = 3_600_000;
+
+/** Only frees space: every check compares times by itself. */
+export async function sweepExpired(db: Db, now: Date): Promise<void> {
+  const ago = (ms: number): string => new Date(now.getTime() - ms - GRACE_MS).toISOString();
+  await db.deleteFrom('sign_in_attempts').where('expires_at', '<', ago(0)).execute();
+  await db.deleteFrom('used_id_tokens').where('expires_at', '<', ago(0)).execute();
+  await db.deleteFrom('invites').where('expires_at', '<', ago(0)).execute();
+  await db.deleteFrom('invite_failures').where('failed_at', '<', ago(FAILURE_WINDOW_MS)).execute();
+  await db.deleteFrom('sessions').where('last_used_at', '<', ago(SESSION_IDLE_MS)).execute();
+}

@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import type { JWTPayload } from 'jose';
+import type { Answer } from '../support/call';
+import type { TestServer } from '../support/server';
+import type { SignInRig } from './sign-in-rig';
+import { challengeOf } from './test-issuer';
+
+export const APP_URL = 'vehiclecases://sign-in';
+
+export interface Begun {
+  answer: Answer<unknown>;
+  /** Where the browser was sent. */
+  location: string;
+  code_verifier: string;
+}
+
+/** Opens the start route as the app does. An undefined value leaves its parameter out. */
+export async function begin(
+  server: TestServer,
+  changes: Record<string, string | undefined> = {},
+): Promise<Begun> {
+  const code_verifier = randomBytes(32).toString('base64url');
+  const parameters = Object.entries({
+    redirect_uri: APP_URL,
+    state: 'app-state',
+    nonce: 'app-nonce',
+    code_challenge: challengeOf(code_verifier),
+    code_challenge_method: 'S256',
+    ...changes,
+  }).filter((entry): entry is [string, string] => entry[1] !== undefined);
+  const answer = await server.call('GET', `/auth/start?${new URLSearchParams(parameters)}`);
+  return { answer, location: String(answer.headers.location), code_verifier };
+}
+
+/** Follows the issuer's redirect to the callback. */
+export function follow(server: TestServer, callback: URL): Promise<Answer<unknown>> {
+  return server.call('GET', callback.pathname + callback.search);
+}
+
+export function returned({ headers }: Answer<unknown>): Record<string, string> {
+  return Object.fromEntries(new URL(String(headers.location)).searchParams);
+}
+
+/** Everything up to the exchange. */
+export async function obtainCode(
+  { server, issuer }: SignInRig,
+  claims?: JWTPayload,
+): Promise<{ code: string; code_verifier: string }> {
+  const { location, code_verifier } = await begin(server);
+  const { code = '' } = returned(await follow(server, issuer.approve(location, claims)));
+  return { code, code_verifier };
+}

@@ -1,0 +1,50 @@
+import type { SignedIn } from '@vehicle-cases/domain';
+import type { JWTPayload } from 'jose';
+import { callWith, succeeded, type Call } from '../support/call';
+import { startServer, type TestServer } from '../support/server';
+import { TestIssuer } from './test-issuer';
+
+type ServerOptions = NonNullable<Parameters<typeof startServer>[0]>;
+
+/** A server whose Google is a test issuer on the same clock. */
+export interface SignInRig {
+  server: TestServer;
+  issuer: TestIssuer;
+  signIn(claims?: JWTPayload): Promise<SignedIn & { call: Call }>;
+  /** Another server behind the same public address, on the same database. Closed with the rig. */
+  addServer(options?: ServerOptions): Promise<TestServer>;
+  close(): Promise<void>;
+}
+
+export const PUBLIC_URL = 'http://localhost:8080';
+
+export async function startSignInRig(options: ServerOptions = {}): Promise<SignInRig> {
+  const issuer = await TestIssuer.start();
+  const env = {
+    PUBLIC_URL,
+    GOOGLE_ISSUER: issuer.url,
+    GOOGLE_CLIENT_ID: issuer.clientId,
+    GOOGLE_CLIENT_SECRET: issuer.clientSecret,
+  };
+  const server = await startServer({ ...options, env: { ...env, ...options.env } });
+  issuer.now = server.clock.now;
+  const others: TestServer[] = [];
+  return {
+    server,
+    issuer,
+    async signIn(claims) {
+      const id_token = await issuer.idToken(claims);
+      const signedIn = succeeded(await server.call<SignedIn>('POST', '/auth/google', { id_token }));
+      return { ...signedIn, call: callWith(server.app, () => signedIn.token) };
+    },
+    async addServer(more = {}) {
+      const other = await startServer({ ...more, beside: server, env: { ...env, ...more.env } });
+      others.push(other);
+      return other;
+    },
+    async close() {
+      await Promise.all(others.map((other) => other.close()));
+      await Promise.all([server.close(), issuer.stop()]);
+    },
+  };
+}
