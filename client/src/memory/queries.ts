@@ -4,6 +4,7 @@ import {
   canSeeCase,
   caseRowSchema,
   fieldRefusal,
+  foldCase,
   isClosed,
   OLDEST_OPEN_COUNT,
   OPEN_STATUSES,
@@ -91,8 +92,7 @@ function matchesSearch(row: CaseRow, { q }: CaseQuery): boolean {
   return (
     number === row.number ||
     (registration !== null && registrationKey(row.registration).includes(registration)) ||
-    (description !== null &&
-      row.description.normalize('NFC').toLowerCase().includes(description.toLowerCase()))
+    (description !== null && foldCase(row.description).includes(description))
   );
 }
 

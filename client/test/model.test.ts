@@ -1,0 +1,101 @@
+import { DEFAULT_SLA_HOURS, replay } from '@vehicle-cases/domain';
+import fc from 'fast-check';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { startServer } from '../../server/test/support/server';
+import { moves } from './moves';
+import { allPages, PEOPLE, sampleReport, twinWorlds } from './worlds';
+
+const LONG_AGO = '2000-01-01T00:00:00.000Z';
+// Each version makes its own ids, and hashes follow from ids.
+const OWN_TO_EACH = new Set(['id', 'case_id', 'hash', 'fingerprint']);
+let server;
+
+beforeAll(async () => {
+  server = await startServer();
+});
+afterAll(() => server.close());
+
+it('the server and the in-memory version agree on any history', async () => {
+  const outcomes = new Set();
+  await fc.assert(
+    fc.asyncProperty(moves, async (history) => {
+      const worlds = await twinWorlds(server);
+      for (const move of history) outcomes.add(await play(worlds, move));
+      await expectRowsToFollowFromEvents(worlds);
+    }),
+    { numRuns: 20 },
+  );
+  expect([...outcomes]).toEqual(
+    expect.arrayContaining([
+      ...['new', 'assigned', 'in_progress', 'waiting', 'resolved', 'rejected'],
+      ...['stale', 'forbidden', 'not_found', 'invalid_transition', 'severity_required', 'text_required'],
+      ...['invalid_assignee', 'client_id_reused'],
+    ]),
+  );
+});
+
+/** Plays a move on both versions. Gives the refusal's code or the case's status. */
+async function play(worlds, move) {
+  if (move.move === 'wait') return wait(worlds, move.ms);
+  if (move.move === 'changeRole') return worlds.changeRole('handler', move.role);
+  if (move.move === 'changeSla') return worlds.changeSla({ ...DEFAULT_SLA_HOURS, critical: move.hours });
+  const client_id = move.client_id ?? crypto.randomUUID();
+  const [actual, expected] = await Promise.all(
+    [worlds.http, worlds.memory].map((world) => attempt(world, worlds.org, { ...move, client_id })),
+  );
+  expect(comparable(actual)).toEqual(comparable(expected));
+  return actual?.code ?? actual?.status;
+}
+
+async function attempt(world, org, move) {
+  const before = await everyCase(world);
+  try {
+    return await call(world[move.by], org, move, before);
+  } catch (error) {
+    if (error.name !== 'ApiRefusal') throw error;
+    expect(await everyCase(world)).toEqual(before);
+    return { code: error.code, status: error.status, message: error.message };
+  }
+}
+
+function call(calls, org, move, cases) {
+  const { client_id } = move;
+  const depot = org.depots[move.depot]?.id;
+  if (move.move === 'list') return allPages(calls, { ...move.filters, depot });
+  if (move.move === 'overview') return calls.overview(depot);
+  if (move.move === 'takeNext') return calls.takeNext({ depot_id: depot, client_id });
+  if (move.move === 'report') {
+    const { description, drivable } = move;
+    const chosen = { vehicle_id: org.vehicles[move.vehicle].id, category_id: org.categories[move.kind].id };
+    return calls.report(sampleReport(org, { ...chosen, description, drivable, client_id }));
+  }
+  const target = cases[move.target % Math.min(cases.length, 4)] ?? { id: org.id, updated_at: LONG_AGO };
+  return calls.act(target.id, {
+    type: move.type,
+    to: move.type === 'assign' ? org[move.assignee].id : move.severity,
+    text: move.text,
+    expected_updated_at: move.stale ? LONG_AGO : target.updated_at,
+    client_id,
+  });
+}
+
+// Everyone calls after a wait, since a session that goes unused for 30 days ends.
+async function wait({ http }, ms) {
+  server.clock.advance(ms);
+  for (const name of PEOPLE) await http[name].list();
+}
+
+async function expectRowsToFollowFromEvents({ http, org }) {
+  const stored = await server.database.asOwner((db) =>
+    db.selectFrom('cases').selectAll().where('org_id', '=', org.id).execute(),
+  );
+  for (const row of stored) expect(row).toMatchObject(replay((await http.admin.get(row.id)).events));
+}
+
+async function everyCase(world) {
+  return (await allPages(world.admin, { sort: 'newest' })).flat();
+}
+
+function comparable(answer) {
+  return JSON.parse(JSON.stringify(answer, (key, value) => (OWN_TO_EACH.has(key) ? undefined : value)));
+}
