@@ -1,0 +1,76 @@
+import { afterAll, describe, expect, test } from 'vitest';
+import { SEARCH_WINDOW } from '../../src/cases/search';
+import { reportCase } from '../support/cases';
+import { makeOrganisation } from '../support/organisation';
+import { startServer } from '../support/server';
+import { numbers, oneTo, storeCases } from './helpers';
+
+const server = await startServer();
+afterAll(() => server.close());
+
+const DESCRIPTIONS = [
+  'Battery shows 100% but is flat',
+  'Battery shows 1000 volts',
+  'Fault code a_b on the screen',
+  'Fault code axb on the screen',
+  'HÖGER DÖRR går inte att låsa',
+  'Vänster do\u0308rr, typed with a combining mark',
+  'Path C:\\logs is full',
+];
+
+// The same searches are answered by reading the top of the list, and by the indexes when the list is long.
+describe.each([
+  ['a short list', 0],
+  ['behind a long list of other cases', SEARCH_WINDOW],
+])('search in %s', async (_, others) => {
+  const org = await makeOrganisation(server);
+  const createdAt = server.clock.now();
+  const descriptions = [...oneTo(others).map(() => 'Nothing special'), ...DESCRIPTIONS];
+  await storeCases(
+    server,
+    org,
+    descriptions.map((description) => ({ createdAt, description })),
+  );
+  await server.database.asOwner((db) =>
+    db.insertInto('case_counters').values({ org_id: org.id, last_number: descriptions.length }).execute(),
+  );
+  await reportCase(
+    org,
+    { vehicle_id: org.vehicles[2].id, description: 'Dörren skramlar' },
+    org.otherReporter,
+  );
+  await reportCase(await makeOrganisation(server), { description: DESCRIPTIONS.join() });
+
+  async function found(q: string, by = org.handler): Promise<number[]> {
+    return (await numbers(by, `sort=age&q=${encodeURIComponent(q)}`)).map((number) => number - others);
+  }
+
+  test.each([
+    ['100%', [1]],
+    ['a_b', [3]],
+    [':\\l', [7]],
+    ['%%%', []],
+    ['BATTERY SHOWS', [1, 2]],
+    ['dörr', [5, 6, 8]],
+    ['LÅSA', [5]],
+    ['dorr', []],
+    ['ba', []],
+    ['äö 7', [8]],
+    ['åäö-789', [8]],
+    [`#${others + 4}`, [4]],
+    [`${others + 5}`, [5]],
+  ])('%s finds %j', async (q, expected) => {
+    expect(await found(q)).toEqual(expected);
+  });
+
+  test('a reporter finds only their own cases', async () => {
+    expect(await found('dörr', org.reporter)).toEqual([5, 6]);
+    expect(await found(`#${others + 8}`, org.reporter)).toEqual([]);
+    expect(await found('789', org.reporter)).not.toContain(8);
+  });
+
+  test('no match is cut off, however many pages they fill', async () => {
+    expect(await numbers(org.handler, 'sort=age&q=abc123')).toEqual(oneTo(descriptions.length));
+    expect(await numbers(org.handler, 'sort=newest&q=special')).toEqual(oneTo(others).reverse());
+  });
+});
