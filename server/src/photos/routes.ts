@@ -1,4 +1,61 @@
-import type { PhotoStore } from './store';
-import type { Routes } from '../platform/routes';
+import multipart from '@fastify/multipart';
+import { idField, photoSchema, refusal } from '@vehicle-cases/domain';
+import { z } from 'zod';
+import { refuse } from '../platform/errors';
+import { callerOf } from '../platform/guard';
+import { idParams, type Routes } from '../platform/routes';
+import { downloadPhoto } from './download';
+import { photoFormSchema, readPhotoForm } from './form';
+import { PhotoStoreError, type PhotoStore } from './store';
+import { uploadPhoto } from './upload';
 
-export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async () => {};
+const STORE_RETRY_SECONDS = 30;
+const image = { schema: z.custom<Buffer>().meta({ type: 'string', format: 'binary' }) };
+
+export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, services) => {
+  await app.register(multipart);
+
+  app.post(
+    '/cases/:id/photos',
+    {
+      config: { access: 'report' },
+      schema: {
+        summary: 'Add a photo to your own report. A repeated client_id gives the same photo.',
+        consumes: ['multipart/form-data'],
+        params: idParams,
+        body: photoFormSchema,
+        response: { 200: photoSchema, 201: photoSchema },
+      },
+      preValidation: readPhotoForm,
+    },
+    async (request, reply) => {
+      const { client_id: clientId, file } = request.body;
+      const upload = { caller: callerOf(request), caseId: request.params.id, clientId, file };
+      const { photo, isNew } = await uploadPhoto(services, upload).catch(explainStoreFailure);
+      return reply.code(isNew ? 201 : 200).send(photo);
+    },
+  );
+
+  app.get(
+    '/cases/:id/photos/:photo_id',
+    {
+      config: { access: 'read_cases' },
+      schema: {
+        summary: 'The image of a photo',
+        params: idParams.extend({ photo_id: idField }),
+        response: { 200: { content: { 'image/jpeg': image, 'image/png': image } } },
+      },
+    },
+    async (request, reply) => {
+      const found = await downloadPhoto(services, callerOf(request), request.params).catch(
+        explainStoreFailure,
+      );
+      return reply.type(found.mediaType).send(found.bytes);
+    },
+  );
+};
+
+function explainStoreFailure(cause: unknown): never {
+  if (!(cause instanceof PhotoStoreError)) throw cause;
+  refuse(refusal('photo_store_unavailable'), { cause, retryAfterSeconds: STORE_RETRY_SECONDS });
+}

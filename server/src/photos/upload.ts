@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { addPhoto, photoRefusal, type CaseState, type Photo } from '@vehicle-cases/domain';
+import { caseNotice, lockCase, penFor, saveChange } from '../cases/store';
+import type { Db } from '../db/database';
+import { refuse, Refused } from '../platform/errors';
+import { sha256 } from '../platform/hash';
+import type { Services } from '../platform/routes';
+import type { Caller } from '../platform/sessions';
+import { prepareImage } from './image';
+import { photoKey, type PhotoStore } from './store';
+
+type PhotoServices = Services & { photoStore: PhotoStore };
+
+interface Upload {
+  caller: Caller;
+  caseId: string;
+  clientId: string;
+  file: Buffer;
+}
+
+interface Outcome {
+  photo: Photo;
+  isNew: boolean;
+}
+
+type StoredFile = Pick<Photo, 'id' | 'storage_path' | 'width' | 'height'> & { sha256: string };
+
+/** The bytes are stored between two short transactions, so a row never names a file that is not there. */
+export async function uploadPhoto(services: PhotoServices, upload: Upload): Promise<Outcome> {
+  const { database, photoStore } = services;
+  const { earlier } = await database.asMember(upload.caller, (db) => admit(db, upload));
+  if (earlier) return { photo: earlier, isNew: false };
+
+  const file = await storeFile(photoStore, upload.file);
+  // A file that no row names does no harm, so failing to remove it changes no answer.
+  const discard = (): Promise<unknown> => photoStore.remove(file.storage_path).catch(() => null);
+  try {
+    const outcome = await attach(services, upload, file);
+    if (!outcome.isNew) await discard();
+    return outcome;
+  } catch (error) {
+    // After any other error the commit may have gone through, and then the file is needed.
+    if (error instanceof Refused) await discard();
+    throw error;
+  }
+}
+
+/** Locks the case, and refuses unless the upload is a retry or the case can take it. */
+async function admit(
+  db: Db,
+  { caller, caseId, clientId }: Upload,
+): Promise<{ state: CaseState; earlier: Photo | undefined }> {
+  const state = await lockCase(db, caller, caseId);
+  const earlier = await db
+    .selectFrom('photos')
+    .selectAll()
+    .where('case_id', '=', caseId)
+    .where('client_id', '=', clientId)
+    .executeTakeFirst();
+  const refused = photoRefusal(state, caller);
+  const isRetryOnFullCase = earlier !== undefined && refused?.code === 'too_many_photos';
+  return refused && !isRetryOnFullCase ? refuse(refused) : { state, earlier };
+}
+
+async function storeFile(store: PhotoStore, upload: Buffer): Promise<StoredFile> {
+  const image = await prepareImage(upload);
+  if ('refusal' in image) refuse(image.refusal);
+  const id = randomUUID();
+  const storage_path = photoKey(id, image.extension);
+  await store.put(storage_path, image.bytes);
+  return { id, storage_path, width: image.width, height: image.height, sha256: sha256(image.bytes) };
+}
+
+async function attach(
+  { database, clock, feed }: Services,
+  upload: Upload,
+  file: StoredFile,
+): Promise<Outcome> {
+  const { caller, caseId: case_id, clientId: client_id } = upload;
+  const { id, storage_path, width, height } = file;
+  const { photo, change } = await database.asMember(caller, async (db) => {
+    const { state, earlier } = await admit(db, upload);
+    if (earlier) return { photo: earlier, change: null };
+    const now = clock();
+    const added = addPhoto(state, { id, sha256: file.sha256, width, height }, penFor(caller, now));
+    const row = { id, case_id, storage_path, width, height, created_at: now.toISOString() };
+    await db
+      .insertInto('photos')
+      .values({ ...row, org_id: caller.org_id, client_id })
+      .execute();
+    await saveChange(db, added);
+    return { photo: row, change: added };
+  });
+  if (change) feed.publish(caseNotice(change.state));
+  return { photo, isNew: change !== null };
+}
