@@ -1,0 +1,114 @@
+import { can, canSeeCase } from '@vehicle-cases/domain';
+import type { BaseLogger } from 'pino';
+import type { Notice } from '../platform/feed';
+import type { LiveSessions } from '../platform/sessions';
+import type { Stream } from './stream';
+
+const GATHER_MS = 50;
+const HEARTBEAT = ':\n\n';
+// An event without data is never dispatched.
+const GAP = 'event: gap\ndata: {}\n\n';
+
+type ChangedCase = Extract<Notice, { type: 'case' }>;
+
+/** The streams that are open on this server, and what each is told. */
+export class OpenStreams {
+  private readonly streams = new Set<Stream>();
+  private readonly gathered = new Map<string, ChangedCase[]>();
+
+  constructor(
+    private readonly liveSessions: LiveSessions,
+    private readonly log: Pick<BaseLogger, 'warn'>,
+  ) {}
+
+  countFor(tokenHash: string): number {
+    return this.where((stream) => stream.tokenHash === tokenHash).length;
+  }
+
+  add(stream: Stream): void {
+    this.streams.add(stream);
+    // Access may have been taken away between the request's own check and now.
+    void this.recheck([stream]);
+  }
+
+  forget(stream: Stream): void {
+    this.streams.delete(stream);
+  }
+
+  hear(notice: Notice): void {
+    switch (notice.type) {
+      case 'case':
+        return this.gather(notice);
+      case 'session_ended':
+        return this.end(this.where((stream) => stream.tokenHash === notice.token_hash));
+      case 'member_changed':
+        return this.end(this.where((stream) => stream.member.id === notice.member_id));
+      case 'gap':
+        return this.tellAll(GAP);
+    }
+  }
+
+  beat(): void {
+    this.tellAll(HEARTBEAT);
+  }
+
+  endAll(): void {
+    this.end([...this.streams]);
+  }
+
+  private tellAll(text: string): void {
+    for (const stream of this.streams) stream.send(text);
+    void this.recheck([...this.streams]);
+  }
+
+  /** Catches what no notice told of: a session that expired, or a change whose notice was lost. */
+  private async recheck(streams: Stream[]): Promise<void> {
+    if (streams.length === 0) return;
+    try {
+      const roles = await this.liveSessions(streams.map((stream) => stream.tokenHash));
+      this.end(streams.filter((stream) => roles.get(stream.tokenHash) !== stream.member.role));
+    } catch (error) {
+      this.log.warn({ err: error }, 'the sessions of open streams could not be checked');
+      // Their readers fall back on polling, which checks the session each time.
+      this.end(streams);
+    }
+  }
+
+  /** A busy moment costs each stream one write, however many cases change in it. */
+  private gather(changed: ChangedCase): void {
+    if (this.gathered.size === 0) setTimeout(() => this.sendGathered(), GATHER_MS).unref();
+    const inOrganisation = this.gathered.get(changed.org_id);
+    if (inOrganisation) inOrganisation.push(changed);
+    else this.gathered.set(changed.org_id, [changed]);
+  }
+
+  private sendGathered(): void {
+    const news = new Map(
+      [...this.gathered].map(([orgId, cases]) => [orgId, { cases, whole: Buffer.from(caseEvents(cases)) }]),
+    );
+    this.gathered.clear();
+    for (const stream of this.streams) {
+      const { member } = stream;
+      const ours = news.get(member.org_id);
+      if (!ours) continue;
+      const text = can(member.role, 'see_all_cases')
+        ? ours.whole
+        : caseEvents(ours.cases.filter((changed) => canSeeCase(member, changed)));
+      if (text.length > 0) stream.send(text);
+    }
+  }
+
+  private end(streams: Stream[]): void {
+    for (const stream of streams) if (this.streams.delete(stream)) stream.end();
+  }
+
+  private where(matches: (stream: Stream) => boolean): Stream[] {
+    return [...this.streams].filter(matches);
+  }
+}
+
+function caseEvents(cases: ChangedCase[]): string {
+  return cases
+    .map(({ id, updated_at }) => `event: case\ndata: ${JSON.stringify({ id, updated_at })}\n\n`)
+    .join('');
+}

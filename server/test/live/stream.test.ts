@@ -1,0 +1,127 @@
+import { once } from 'node:events';
+import { createServer, type ServerResponse } from 'node:http';
+import { connect, type AddressInfo } from 'node:net';
+import { setImmediate } from 'node:timers/promises';
+import { DEFAULT_SLA_HOURS } from '@vehicle-cases/domain';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { Stream } from '../../src/live/stream';
+import { succeeded } from '../support/call';
+import { act, reportCase } from '../support/cases';
+import { DAY } from '../support/clock';
+import { makeOrganisation, type TestOrganisation } from '../support/organisation';
+import { startServer, type TestServer } from '../support/server';
+import { soon, watch } from './watch';
+
+let server: TestServer;
+let org: TestOrganisation;
+beforeAll(async () => {
+  server = await startServer();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  org = await makeOrganisation(server);
+});
+
+describe('a stream', () => {
+  test('opens with 2 KB of comment, and headers that keep proxies from holding it', async () => {
+    const stream = await watch(server, org.reporter);
+    expect(Object.fromEntries(stream.response.headers)).toMatchObject({
+      'content-type': 'text/event-stream',
+      'cache-control': 'no-store',
+      'x-accel-buffering': 'no',
+      'x-server-time': server.clock.now().toISOString(),
+    });
+    await soon(() => expect(stream.text).toMatch(/^: {2048}\n\n/));
+  });
+
+  test('tells staff of every change, by id and version alone', async () => {
+    const stream = await watch(server, org.handler);
+    const reported = await reportCase(org);
+    const taken = await act(org.manager, reported, 'take');
+    await soon(() =>
+      expect(stream.cases()).toEqual([reported, taken].map(({ id, updated_at }) => ({ id, updated_at }))),
+    );
+  });
+
+  test("tells nothing of another reporter's case, or another organisation's", async () => {
+    const elsewhere = await makeOrganisation(server);
+    const [reporter, outsider] = [await watch(server, org.reporter), await watch(server, elsewhere.admin)];
+    await act(org.handler, await reportCase(org, {}, org.otherReporter), 'take');
+    // Notices keep their order, so a leak would arrive before these.
+    const own = await reportCase(org);
+    const theirs = await reportCase(elsewhere);
+    await soon(() => expect(reporter.cases()).toEqual([{ id: own.id, updated_at: own.updated_at }]));
+    await soon(() => expect(outsider.cases()).toEqual([{ id: theirs.id, updated_at: theirs.updated_at }]));
+  });
+
+  test('is refused as the eleventh of a session, until another closes', async () => {
+    const [first] = await Promise.all(Array.from({ length: 10 }, () => watch(server, org.handler)));
+    const { response } = await watch(server, org.handler);
+    expect([response.status, response.headers.get('retry-after')]).toEqual([429, '15']);
+    expect((await watch(server, org.manager)).response.status).toBe(200);
+    first!.hangUp();
+    await soon(async () => expect((await watch(server, org.handler)).response.status).toBe(200));
+  });
+});
+
+describe('a stream ends', () => {
+  test("at sign-out, while the same member's other session goes on", async () => {
+    const other = await watch(server, org.handler);
+    await org.handler.signInAgain();
+    const stream = await watch(server, org.handler);
+    succeeded(await org.handler.call('POST', '/auth/sign-out'));
+    await soon(() => expect(stream.ended).toBe(true));
+    await reportCase(org);
+    await soon(() => expect(other.cases()).toHaveLength(1));
+  });
+
+  test.each([{ role: 'reporter' }, { active: false }])('when its member is changed to %o', async (change) => {
+    const stream = await watch(server, org.handler);
+    succeeded(await org.admin.call('PATCH', `/members/${org.handler.id}`, change));
+    await reportCase(org);
+    await soon(() => expect(stream.ended).toBe(true));
+    expect(stream.cases()).toEqual([]);
+  });
+
+  test('at a heartbeat, if its access changed or ran out without a notice', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    const beating = await startServer({ beside: server });
+    onTestFinished(() => beating.close().finally(() => vi.useRealTimers()));
+    const [demoted, idle] = [await watch(beating, org.handler), await watch(beating, org.manager)];
+    await server.database.asOwner((db) =>
+      db.updateTable('members').set({ role: 'reporter' }).where('id', '=', org.handler.id).execute(),
+    );
+
+    vi.advanceTimersByTime(15_000);
+    await soon(() =>
+      expect([demoted.ended, idle.ended, idle.text.endsWith('\n\n:\n\n')]).toEqual([true, false, true]),
+    );
+    server.clock.advance(30 * DAY);
+    vi.advanceTimersByTime(15_000);
+    await soon(() => expect(idle.ended).toBe(true));
+  });
+
+  test('when its server shuts down, without holding it up', async () => {
+    const closing = await startServer({ beside: server });
+    const stream = await watch(closing, org.handler);
+    await closing.close();
+    await soon(() => expect(stream.ended).toBe(true));
+  });
+
+  test('when its reader stops reading, before much is buffered', async () => {
+    const bare = createServer().listen(0, '127.0.0.1');
+    await once(bare, 'listening');
+    const reader = connect((bare.address() as AddressInfo).port, '127.0.0.1').pause();
+    onTestFinished(() => void bare.close(() => reader.destroy()));
+    reader.write('GET / HTTP/1.1\r\nHost: localhost\r\n\r\n');
+    const [, response] = (await once(bare, 'request')) as [unknown, ServerResponse];
+    const stream = new Stream({ ...org.handler, time_zone: 'UTC', sla: DEFAULT_SLA_HOURS }, 'hash', response);
+
+    for (let sent = 0; sent < 10_000 && !response.destroyed; sent++) {
+      expect(response.writableLength).toBeLessThan(100_000);
+      stream.send(Buffer.alloc(10_000));
+      await setImmediate();
+    }
+    expect(response.destroyed).toBe(true);
+  });
+});
