@@ -1,3 +1,42 @@
+import { fairnessSchema, statsQuerySchema, statsSchema } from '@vehicle-cases/domain';
+import { callerOf } from '../platform/guard';
 import type { Routes } from '../platform/routes';
+import { readFairness } from './fairness';
+import { scopeOf } from './scope';
+import { readStats } from './stats';
 
-export const statisticsRoutes: Routes = async () => {};
+export const statisticsRoutes: Routes = async (app, { database, clock }) => {
+  app.get(
+    '/stats',
+    {
+      config: { access: 'see_statistics' },
+      schema: {
+        summary: 'Cases by week, category and vehicle, the median time to resolve and the share within SLA',
+        querystring: statsQuerySchema,
+        response: { 200: statsSchema },
+      },
+    },
+    async (request) => {
+      const caller = callerOf(request);
+      const scope = scopeOf(request.query, caller, clock());
+      return database.asMember(caller, (db) => readStats(db, scope));
+    },
+  );
+
+  app.get(
+    '/stats/fairness',
+    {
+      config: { access: 'see_statistics' },
+      schema: {
+        summary: 'Depots side by side within each severity, and how many cases carry each lasting flag',
+        querystring: statsQuerySchema,
+        response: { 200: fairnessSchema },
+      },
+    },
+    async (request) => {
+      const caller = callerOf(request);
+      const scope = scopeOf(request.query, caller, clock());
+      return database.asMember(caller, (db) => readFairness(db, scope));
+    },
+  );
+};

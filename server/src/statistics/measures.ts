@@ -1,0 +1,16 @@
+import { sql, type RawBuilder } from 'kysely';
+
+/** Of the resolved cases that have a deadline, the percentage that met it. */
+export const WITHIN_SLA_PERCENT = sql`
+  100 * count(*) filter (where status = 'resolved' and closed_at <= due_at)::float8
+    / nullif(count(due_at) filter (where status = 'resolved'), 0)`;
+
+/** Seconds from the report to a later time of the case. `extract` would work in numeric, several times slower. */
+export function secondsUntil(column: string): RawBuilder<number> {
+  return sql`date_part('epoch', ${sql.ref(column)} - created_at)`;
+}
+
+/** Leaves out nulls. Times are whole milliseconds, so rounding to microseconds removes only floating-point noise. */
+export function median(seconds: RawBuilder<number>): RawBuilder<number | null> {
+  return sql`round(percentile_cont(0.5) within group (order by ${seconds}) * 1e6) / 1e6`;
+}

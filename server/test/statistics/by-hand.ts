@@ -1,0 +1,121 @@
+// The figures worked out plainly from each case's timeline, sharing no code with the server.
+import { LASTING_FLAGS, type Fairness, type FullCase, type Stats } from '@vehicle-cases/domain';
+import { DAY } from '../support/clock';
+
+interface Period {
+  from: string;
+  to: string;
+}
+
+export function statsByHand(cases: FullCase[], period: Period, zone: string): Stats {
+  const created = cases.filter((item) => within(item.created_at, period, zone));
+  const resolved = cases.filter(
+    (item) => item.status === 'resolved' && within(item.closed_at!, period, zone),
+  );
+  const weeks = [];
+  for (let week = mondayOf(period.from); week <= period.to; week = addDays(week, 7)) weeks.push(week);
+  return {
+    ...period,
+    per_week: weeks.map((week_start) => ({
+      week_start,
+      count: created.filter((item) => mondayOf(dateIn(zone, item.created_at)) === week_start).length,
+    })),
+    by_category: largestFirst(created, 'category_name').map(({ first, all }) => ({
+      category_id: first.category_id,
+      name: first.category_name,
+      kind: first.category_kind,
+      count: all.length,
+    })),
+    top_vehicles: largestFirst(created, 'registration').map(({ first, all }) => ({
+      vehicle_id: first.vehicle_id,
+      registration: first.registration,
+      count: all.length,
+    })),
+    resolved_count: resolved.length,
+    median_resolve_seconds: medianSeconds(resolved.map(timeOpen)),
+    within_sla_percent: withinSla(resolved),
+  };
+}
+
+export function fairnessByHand(cases: FullCase[], period: Period, zone: string): Fairness {
+  const created = cases.filter((item) => within(item.created_at, period, zone));
+  const groups = ['critical', null, 'high', 'medium', 'low']
+    .flatMap((severity) =>
+      groupBy(
+        created.filter((item) => item.severity === severity),
+        'depot_name',
+      ),
+    )
+    .map(({ first, all }) => ({
+      depot_id: first.depot_id,
+      depot_name: first.depot_name,
+      severity: first.severity,
+      count: all.length,
+      median_first_rating_seconds: medianSeconds(all.flatMap((item) => timeToFirst('severity_set', item))),
+      median_first_assignment_seconds: medianSeconds(all.flatMap((item) => timeToFirst('assigned', item))),
+      within_sla_percent: withinSla(all),
+      rejected_percent: (100 * all.filter((item) => item.status === 'rejected').length) / all.length,
+    }));
+  const flags = LASTING_FLAGS.map((flag) => [
+    flag,
+    created.filter((item) => item.flags.includes(flag)).length,
+  ]);
+  return { ...period, groups, flags: Object.fromEntries(flags) };
+}
+
+export function addDays(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
+}
+
+function timeOpen({ events }: FullCase): number {
+  let total = 0;
+  for (const { type, to_value, created_at } of events) {
+    if (type === 'created' || type === 'reopened') total -= Date.parse(created_at);
+    if (to_value === 'resolved' || to_value === 'rejected') total += Date.parse(created_at);
+  }
+  return total;
+}
+
+function timeToFirst(type: string, { events, created_at }: FullCase): number[] {
+  const first = events.find((event) => event.type === type);
+  return first ? [Date.parse(first.created_at) - Date.parse(created_at)] : [];
+}
+
+function withinSla(cases: FullCase[]): number | null {
+  const rated = cases.filter((item) => item.status === 'resolved' && item.severity !== null);
+  return rated.length === 0
+    ? null
+    : (100 * rated.filter((item) => item.closed_at! <= item.due_at!).length) / rated.length;
+}
+
+function medianSeconds(times: number[]): number | null {
+  const sorted = times.toSorted((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return sorted.length === 0 ? null : (sorted[Math.floor(middle)]! + sorted[Math.ceil(middle)]!) / 2000;
+}
+
+type Name = 'category_name' | 'registration' | 'depot_name';
+type Group = { first: FullCase; all: FullCase[] };
+
+function largestFirst(cases: FullCase[], name: Name): Group[] {
+  return groupBy(cases, name).sort((a, b) => b.all.length - a.all.length);
+}
+
+function groupBy(cases: FullCase[], name: Name): Group[] {
+  return [...new Set(cases.map((item) => item[name]))].sort().map((value) => {
+    const all = cases.filter((item) => item[name] === value);
+    return { first: all[0]!, all };
+  });
+}
+
+function within(time: string, { from, to }: Period, zone: string): boolean {
+  return dateIn(zone, time) >= from && dateIn(zone, time) <= to;
+}
+
+function dateIn(timeZone: string, time: string): string {
+  return new Date(time).toLocaleDateString('sv-SE', { timeZone });
+}
+
+function mondayOf(date: string): string {
+  return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+}

@@ -1,0 +1,71 @@
+import { SEVERITIES, type ActionType, type FullCase } from '@vehicle-cases/domain';
+import fc from 'fast-check';
+import { act, reportCase } from '../support/cases';
+import { DAY, HOUR } from '../support/clock';
+import type { TestOrganisation } from '../support/organisation';
+import type { TestServer } from '../support/server';
+
+const QUARTER = HOUR / 4;
+
+// Whole quarters of an hour land exactly on deadlines and on local midnights, and 1 ms lands beside them.
+function span(longest: number): fc.Arbitrary<number> {
+  const quarters = fc.noBias(fc.nat(longest / QUARTER));
+  return fc.tuple(quarters, fc.constantFrom(0, 0, 1)).map(([count, extra]) => count * QUARTER + extra);
+}
+
+const step = fc.record({
+  after: fc.oneof(fc.constantFrom(0, 4 * HOUR, 24 * HOUR), span(2 * DAY)),
+  choice: fc.noBias(fc.nat(59)),
+  severity: fc.constantFrom(...SEVERITIES),
+});
+
+export const histories = fc.array(
+  fc.record({
+    after: span(20 * DAY),
+    vehicle: fc.constantFrom(0, 1, 2),
+    kind: fc.constantFrom('fault', 'damage', 'other'),
+    byHandler: fc.boolean(),
+    steps: fc.array(step, { maxLength: 7, size: 'max' }),
+  }),
+  { minLength: 8, maxLength: 16, size: 'max' },
+);
+type Histories = typeof histories extends fc.Arbitrary<infer Value> ? Value : never;
+
+const LIKELY_NEXT: Record<FullCase['status'], ActionType[]> = {
+  new: ['set_severity', 'set_severity', 'take', 'take', 'take', 'reject'],
+  assigned: ['set_severity', 'resolve', 'resolve', 'reject'],
+  in_progress: ['resolve'],
+  waiting: ['resolve'],
+  resolved: ['reopen', 'comment'],
+  rejected: ['reopen', 'comment'],
+};
+
+/** Plays each history through the API, and gives the cases as they end up. */
+export async function play(
+  { clock }: TestServer,
+  org: TestOrganisation,
+  start: string,
+  all: Histories,
+): Promise<FullCase[]> {
+  const cases: FullCase[] = [];
+  for (const { after, vehicle, kind, byHandler, steps } of all) {
+    clock.set(new Date(Date.parse(start) + after));
+    const by = byHandler ? org.handler : org.reporter;
+    await Promise.all([by.signInAgain(), org.handler.signInAgain()]);
+    let item = await reportCase(
+      org,
+      { vehicle_id: org.vehicles[vehicle].id, category_id: org.categories[kind].id },
+      by,
+    );
+    for (const { after: pause, choice, severity } of steps) {
+      clock.advance(pause);
+      const options = LIKELY_NEXT[item.status];
+      item = await act(org.handler, item, options[choice % options.length]!, {
+        to: severity,
+        text: 'As agreed',
+      });
+    }
+    cases.push(item);
+  }
+  return cases;
+}
