@@ -22,6 +22,11 @@ export async function freshDatabase(): Promise<TestDatabase> {
   return { database, url, drop: () => database.close().then(drop) };
 }
 
+export async function existingDatabase(url: string): Promise<TestDatabase> {
+  const database = await openPostgres(url);
+  return { database, url, drop: database.close };
+}
+
 /** A new database beside TEST_DATABASE_URL, with no schema yet. `options` go to CREATE DATABASE. */
 export async function emptyPostgres(options = ''): Promise<{ url: string; drop(): Promise<void> }> {
   const name = `test_${randomUUID().replaceAll('-', '')}`;

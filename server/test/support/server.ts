@@ -11,7 +11,7 @@ import { createLogger } from '../../src/platform/logger';
 import { readServerSettings } from '../../src/platform/settings';
 import { callWith, type Call } from './call';
 import { TestClock } from './clock';
-import { freshDatabase } from './database';
+import { existingDatabase, freshDatabase } from './database';
 
 export interface TestServer {
   app: FastifyInstance;
@@ -32,11 +32,18 @@ interface Options extends Partial<Pick<AppParts, 'photoStore' | 'logger' | 'webF
   env?: Record<string, string>;
   /** Makes this a second server, on the other's database, clock and photo store. */
   beside?: TestServer;
+  /** A PostgreSQL database to use, and leave in place, instead of a fresh one. */
+  databaseUrl?: string;
 }
 
 /** The real app on a fresh database. Set TEST_LOG=error to see why something answers 500. */
-export async function startServer({ env, beside, ...overrides }: Options = {}): Promise<TestServer> {
-  const own = beside ? null : await freshDatabase();
+export async function startServer({
+  env,
+  beside,
+  databaseUrl,
+  ...overrides
+}: Options = {}): Promise<TestServer> {
+  const own = beside ? null : await (databaseUrl ? existingDatabase(databaseUrl) : freshDatabase());
   const { database } = own ?? beside!;
   const clock = beside?.clock ?? new TestClock();
   const folder = await mkdtemp(join(tmpdir(), 'vehicle-cases-'));

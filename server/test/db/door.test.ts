@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { priorityRank, PRIORITY_ORDER } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
+import { afterAll, expect, test } from 'vitest';
+import type { Db } from '../../src/db/database';
+import { runPlanned, runPrepared } from '../../src/db/prepared';
+import { caseIn } from '../cases/helpers';
+import { makeOrganisation } from '../support/organisation';
+import { startServer } from '../support/server';
+
+const server = await startServer();
+const { database } = server;
+const org = await makeOrganisation(server);
+afterAll(() => server.close());
+
+function addDepot(db: Db, name: string): Promise<unknown> {
+  return db.insertInto('depots').values({ id: randomUUID(), org_id: org.id, name, active: true }).execute();
+}
+
+function depotsNamed(name: string): Promise<unknown[]> {
+  return database.asOwner((db) => db.selectFrom('depots').select('id').where('name', '=', name).execute());
+}
+
+test('work that throws is rolled back, and leaves others’ work alone', async () => {
+  const failing = database.asMember(org.admin, async (db) => {
+    await addDepot(db, 'Undone');
+    throw new Error('Changed my mind');
+  });
+  const succeeding = database.asMember(org.admin, (db) => addDepot(db, 'Done'));
+
+  await expect(failing).rejects.toThrow('Changed my mind');
+  await succeeding;
+  expect([(await depotsNamed('Undone')).length, (await depotsNamed('Done')).length]).toEqual([0, 1]);
+});
+
+test('work that hides a failed statement is not taken for committed', async () => {
+  const work = database.asMember(org.admin, async (db) => {
+    await addDepot(db, 'Lost');
+    await runPlanned(db, sql`select 1 / 0`).catch(() => null);
+  });
+  await expect(work).rejects.toThrow('rolled back');
+});
+
+test('a query builder cannot be used after its transaction', async () => {
+  const kept = await database.asMember(org.admin, async (db) => ({ db }));
+  await expect(addDepot(kept.db, 'Late')).rejects.toThrow('has ended');
+});
+
+test('a member’s role and organisation do not outlast the transaction', async () => {
+  await database.asMember(org.reporter, (db) => runPlanned(db, sql`select 1`));
+  const after = await database.withoutTransaction((db) =>
+    runPlanned(db, sql`select current_user = session_user as is_owner, caller_org()`),
+  );
+  expect(after).toEqual([{ is_owner: true, caller_org: null }]);
+});
+
+test('queries started together run in the order in which they were started', async () => {
+  const append = (letter: string): ReturnType<typeof sql> =>
+    sql`select set_config('test.order', concat(current_setting('test.order', true), ${letter}::text), true) as seen`;
+  const results = await database.asMember(org.handler, (db) =>
+    Promise.all([runPrepared(db, append('a')), runPlanned(db, append('b')), runPrepared(db, append('c'))]),
+  );
+  expect(results.flat()).toEqual([{ seen: 'a' }, { seen: 'ab' }, { seen: 'abc' }]);
+});
+
+test('times are ISO strings with milliseconds, dates are dates, and counts are numbers', async () => {
+  const [row] = await database.asOwner((db) =>
+    runPlanned(
+      db,
+      sql`select '2026-03-01 01:00+01'::timestamptz as whole, '2026-03-01 00:00:00.12Z'::timestamptz as part,
+        '2026-03-01'::date as day, count(*), 1.5::numeric as mean`,
+    ),
+  );
+  expect(row).toEqual({
+    whole: '2026-03-01T00:00:00.000Z',
+    part: '2026-03-01T00:00:00.120Z',
+    day: '2026-03-01',
+    count: 1,
+    mean: 1.5,
+  });
+});
+
+test.each(PRIORITY_ORDER)('the database ranks the severity %s as the domain does', async (severity) => {
+  const { id } = await caseIn(org, 'new', severity);
+  const row = await database.asOwner((db) =>
+    db.selectFrom('cases').select('priority').where('id', '=', id).executeTakeFirst(),
+  );
+  expect(row).toEqual({ priority: priorityRank(severity) });
+});

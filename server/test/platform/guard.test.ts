@@ -1,0 +1,96 @@
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { guardRoutes } from '../../src/platform/guard';
+import { createHttpServer } from '../../src/platform/http';
+import { createLogger } from '../../src/platform/logger';
+import { readServerSettings } from '../../src/platform/settings';
+import { DAY } from '../support/clock';
+import { makeOrganisation } from '../support/organisation';
+import { makeNewcomer, type Person } from '../support/person';
+import { startServer, type TestServer } from '../support/server';
+
+const server = await startServer();
+afterAll(() => server.close());
+
+test('a route that does not say who may call it cannot be added', async () => {
+  const settings = readServerSettings({ GOOGLE_CLIENT_ID: 'id', GOOGLE_CLIENT_SECRET: 'secret' });
+  const app = await createHttpServer(settings, server.clock.now, createLogger('silent'));
+  await guardRoutes(app, async () => null, 10);
+  expect(() => app.get('/forgotten', async () => 'secret')).toThrow('GET /forgotten does not declare');
+});
+
+describe('a session', () => {
+  const statusOf = async ({ call }: Pick<Person, 'call'>): Promise<number> =>
+    (await call('GET', '/overview')).status;
+
+  function change({ id }: Person, values: Partial<Pick<Person, 'role' | 'active'>>): Promise<unknown> {
+    return server.database.asOwner((db) =>
+      db.updateTable('members').set(values).where('id', '=', id).execute(),
+    );
+  }
+
+  test('is needed, with a membership, and its stored hash is no token', async () => {
+    const newcomer = await makeNewcomer(server);
+    const { token_hash } = await server.database.asOwner((db) =>
+      db.selectFrom('sessions').selectAll().where('user_id', '=', newcomer.user_id).executeTakeFirstOrThrow(),
+    );
+    expect(await statusOf(server)).toBe(401);
+    expect((await newcomer.call('GET', '/cases')).body.code).toBe('no_membership');
+    expect(
+      (await server.call('GET', '/cases', undefined, { authorization: `Bearer ${token_hash}` })).status,
+    ).toBe(401);
+  });
+
+  test('lasts while it is used, and ends after 30 days unused', async () => {
+    const { handler, manager } = await makeOrganisation(server);
+    server.clock.advance(30 * DAY - 1);
+    expect(await statusOf(handler)).toBe(200);
+    server.clock.advance(1);
+    expect([await statusOf(handler), await statusOf(manager)]).toEqual([200, 401]);
+  });
+
+  test('follows a change of role at once, and stays ended after a deactivation', async () => {
+    const { handler } = await makeOrganisation(server);
+    await change(handler, { role: 'reporter' });
+    expect(await statusOf(handler)).toBe(403);
+    await change(handler, { active: false });
+    expect(await statusOf(handler)).toBe(401);
+    await change(handler, { active: true });
+    expect(await statusOf(handler)).toBe(401);
+  });
+});
+
+describe('the rate limit', () => {
+  async function limitedServer(env: Record<string, string> = {}): Promise<TestServer> {
+    const limited = await startServer({ beside: server, env: { RATE_LIMIT_PER_MINUTE: '2', ...env } });
+    onTestFinished(limited.close);
+    return limited;
+  }
+
+  async function statuses(limited: TestServer, headers: Record<string, string>[]): Promise<number[]> {
+    const seen = [];
+    for (const sent of headers) seen.push((await limited.call('GET', '/cases', undefined, sent)).status);
+    return seen;
+  }
+
+  const bearer = (token: string): Record<string, string> => ({ authorization: `Bearer ${token}` });
+  const forwarded = ['192.0.2.1', '192.0.2.1', '192.0.2.2', '192.0.2.9, 192.0.2.1'].map((address) => ({
+    'x-forwarded-for': address,
+  }));
+
+  test('counts each session apart, and made-up tokens against their address', async () => {
+    const limited = await limitedServer();
+    const { handler, manager } = await makeOrganisation(limited);
+    const tokens = ['a', 'b', 'c', handler.token, handler.token, handler.token, manager.token];
+
+    expect(await statuses(limited, tokens.map(bearer))).toEqual([401, 401, 429, 200, 200, 429, 200]);
+    const { headers, body } = await handler.call('GET', '/cases');
+    expect([body.code, Number(headers['retry-after']) > 0]).toEqual(['rate_limited', true]);
+  });
+
+  test('ignores a forwarded address, unless the proxy is trusted', async () => {
+    expect(await statuses(await limitedServer(), forwarded)).toEqual([401, 401, 429, 429]);
+    expect(await statuses(await limitedServer({ TRUST_PROXY: '127.0.0.1' }), forwarded)).toEqual([
+      401, 401, 401, 429,
+    ]);
+  });
+});
