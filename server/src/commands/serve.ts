@@ -16,7 +16,7 @@ export async function serve({ webFolder }: { webFolder: string }): Promise<void>
   const logger = createLogger(settings.logLevel);
 
   await withDatabase(async (database) => {
-    const photoStore = await openPhotoStore(photoSettings, database);
+    const photoStore = await database.asOwner((db) => openPhotoStore(photoSettings, db));
     const app = await buildApp({
       database,
       photoStore,

@@ -11,7 +11,7 @@ export async function verifyAudit({ fingerprint }: { fingerprint?: string }): Pr
   const hash = fingerprint === undefined ? null : asHash(fingerprint);
   const photoSettings = readPhotoSettings(process.env);
   const sound = await withDatabase(async (database) => {
-    const store = await openPhotoStore(photoSettings, database);
+    const store = await database.asOwner((db) => openPhotoStore(photoSettings, db));
     return database.asOwner((db) => (hash ? checkFingerprint(db, store, hash) : checkAll(db, store)), {
       snapshot: true,
     });
