@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, makeStyles, space } from '@/lib/theme';
+
+/** A frame that needs neither a navigator nor a session, for starting and for failing. */
+export function BareFrame({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <SafeAreaView role="main" style={styles.ground}>
+      <ScrollView contentContainerStyle={styles.column}>{children}</ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  column: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    gap: space.lg,
+    padding: space.lg,
+  },
+}));

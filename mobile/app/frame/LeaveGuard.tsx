@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+
+/** Asks before a screen with unsaved text is left. Switch it off while saving, so that success can leave. */
+export function LeaveGuard({ when }: { when: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+
+  function discard(): void {
+    setLeaving(null);
+    if (leaving) navigation.dispatch(leaving);
+  }
+
+  return (
+    <ConfirmDialog
+      open={leaving !== null}
+      title={t('common.leave.title')}
+      message={t('common.leave.message')}
+      confirm={{ label: t('common.leave.discard'), danger: true, onPress: discard }}
+      cancelLabel={t('common.leave.stay')}
+      onCancel={() => setLeaving(null)}
+    />
+  );
+}

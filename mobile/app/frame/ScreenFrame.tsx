@@ -1,0 +1,75 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use, useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, makeStyles, space } from '@/lib/theme';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { TrialBanner } from './TrialBanner';
+
+interface Props extends ScreenHeaderProps {
+  children: ReactNode;
+  /** False for content that scrolls and pads itself, such as `PagedList`. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Stays between the header and the content. */
+  pinned?: ReactNode;
+  /** Stays below the content and above the keyboard: a `ButtonPair`, perhaps after a `Notice`. */
+  footer?: ReactNode;
+}
+
+export function ScreenFrame({
+  children,
+  scroll = true,
+  scrollRef,
+  pinned,
+  footer,
+  ...header
+}: Props): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const safeArea = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: aboveTabBar ? 0 : bottom,
+    paddingLeft: left,
+  };
+
+  useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
+
+  return (
+    <View role="main" style={[styles.ground, safeArea]}>
+      <TrialBanner />
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <ScreenHeader {...header} />
+        <OfflineBanner />
+        {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  fill: { flex: 1 },
+  pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+}));

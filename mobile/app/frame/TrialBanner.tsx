@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { CONTENT_WIDTH, makeStyles, space, TOUCH_TARGET } from '@/lib/theme';
+import { useConnection } from '@/store/connection';
+import { useSession } from '@/store/session';
+import { switchAccount } from '@/store/sign-in';
+
+export function TrialBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const trial = useConnection((connection) => connection.trial);
+  const signedIn = useSession((session) => session.token !== null);
+  if (!trial) return null;
+  return (
+    <View style={styles.banner}>
+      <View style={styles.row}>
+        <AppText variant="labelMedium" muted>
+          {t('common.frame.trial')}
+        </AppText>
+        {signedIn && <Button mode="text" label={t('common.frame.switchAccount')} onPress={switchAccount} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  banner: { backgroundColor: colors.card },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+}));

@@ -1,0 +1,3 @@
+import type { Topic } from '../navigation/routes';
+
+export const homeTopic: Topic = { tabs: [] };

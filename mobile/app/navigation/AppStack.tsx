@@ -1,0 +1,44 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { entryAddress } from '@/lib/addresses';
+import { useColors, useScheme } from '@/lib/theme';
+import type { Linking } from './linking';
+import type { StackParams } from './routes';
+import { guardScreen } from './ScreenGuard';
+
+export const Stack = createNativeStackNavigator<StackParams>();
+
+interface Props {
+  linking: Linking;
+  onReady?: () => void;
+  children: ReactNode;
+}
+
+/** Starts at the address that the app was opened at, never at one that the last member left behind. */
+export function AppStack({ linking, onReady, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { ground, primary, text, divider } = useColors();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const [initialState] = useState(() => linking.getStateFromPath(entryAddress() ?? '', linking.config));
+  const appName = t('common.appName');
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={initialState}
+      onReady={onReady}
+      theme={{
+        ...base,
+        colors: { ...base.colors, background: ground, card: ground, border: divider, primary, text },
+      }}
+      documentTitle={{
+        formatter: (options) => [...new Set([options?.title ?? appName, appName])].join(' · '),
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+        {children}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ComponentType, ReactElement } from 'react';
+import { forgetEntryAddress } from '@/lib/addresses';
+import { usePickersKeptReady } from '@/store/pickers';
+import { useMembership } from '@/store/session';
+import { AppStack, Stack } from './AppStack';
+import { memberLinking } from './linking';
+import { RoleTabs } from './RoleTabs';
+import { screensFor, SERVICES } from './topics';
+import { UnavailableScreen } from './UnavailableScreen';
+
+export function MemberNavigator(): ReactElement {
+  const { role } = useMembership();
+  usePickersKeptReady();
+  return (
+    <>
+      {SERVICES.map((Service, place) => (
+        <Service key={place} />
+      ))}
+      <AppStack linking={memberLinking(role)} onReady={forgetEntryAddress}>
+        <Stack.Screen name="Tabs" component={RoleTabs} />
+        {screensFor(role).map(({ name, component }) => (
+          // `ScreenEntry` has already matched each component with its name.
+          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+        <Stack.Screen name="Unavailable" component={UnavailableScreen} />
+      </AppStack>
+    </>
+  );
+}

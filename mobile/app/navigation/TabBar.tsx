@@ -1,0 +1,55 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Glyph } from '@/components/common/Glyph';
+import { Touchable } from '@/components/common/Touchable';
+import { CONTENT_WIDTH, makeStyles, radius, space } from '@/lib/theme';
+import type { TabEntry } from './routes';
+
+/** Material 3's bar, with its tabs kept as close together as the content above them. */
+export function TabBar({
+  tabs,
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps & { tabs: TabEntry[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const safeArea = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <View role="navigation" style={[styles.bar, safeArea]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ name, icon }, place) => {
+          const selected = place === state.index;
+          const tone = selected ? 'blue' : 'neutral';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.indicator, selected && styles.selected]}>
+                <Glyph name={icon} size={22} tone={tone} />
+              </View>
+              <AppText variant="labelMedium" tone={tone} bold={selected} centred maxFontSizeMultiplier={1.3}>
+                {t(`common.tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.card, backgroundColor: colors.ground },
+  tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  indicator: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: radius.sheet },
+  selected: { backgroundColor: colors.tones.blue.tint },
+}));

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { Section } from '@/components/common/Section';
+import { switchOrganisation } from '@/store/account';
+import { useOffline } from '@/store/connection';
+import { errorText } from '@/store/errors';
+import { useMembership, useSession } from '@/store/session';
+
+export function OrganisationsSection(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const current = useMembership();
+  const others = useSession((session) => session.me?.memberships)?.filter(({ id }) => id !== current.id);
+  const switching = useMutation({ mutationFn: switchOrganisation });
+  const disabled = useOffline() || switching.isPending;
+  return (
+    <Section title={t('session.profile.organisations')}>
+      <Notice message={switching.error && errorText(switching.error)} />
+      {others?.map(({ id, org_id, org_name, role }) => (
+        <ListRow
+          key={id}
+          icon="swap-horizontal"
+          title={t('session.profile.switchTo', { name: org_name })}
+          detail={t(`common.role.${role}`)}
+          disabled={disabled}
+          onPress={() => switching.mutate(org_id)}
+        />
+      ))}
+      <ListRow
+        icon="domain-plus"
+        title={t('session.profile.joinAnother')}
+        disabled={disabled}
+        onPress={() => navigation.navigate('Join')}
+      />
+    </Section>
+  );
+}

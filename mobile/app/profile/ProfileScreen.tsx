@@ -1,0 +1,52 @@
+import { LANGUAGES, type Language } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/common/Card';
+import { Choices } from '@/components/common/Choices';
+import { Fact } from '@/components/common/Fact';
+import { Pill } from '@/components/common/Pill';
+import { Section } from '@/components/common/Section';
+import { useLanguage } from '@/lib/i18n';
+import { useMarks } from '@/lib/marks';
+import { useDepots } from '@/store/pickers';
+import { chooseLanguage } from '@/store/preferences';
+import { useMembership } from '@/store/session';
+import { ScreenFrame } from '../frame/ScreenFrame';
+import { OrganisationsSection } from './OrganisationsSection';
+import { SignOutButton } from './SignOutButton';
+
+/** Each in its own language, so that it can be found by someone who cannot read the present one. */
+const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', sv: 'Svenska' };
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const language = useLanguage();
+  const member = useMembership();
+  const depot = useDepots().data?.find(({ id }) => id === member.depot_id);
+  return (
+    <ScreenFrame title={t('common.tabs.Profile')} footer={<SignOutButton />}>
+      <Section title={t('session.profile.account')}>
+        <Card>
+          <Fact label={t('session.profile.name')}>{member.display_name}</Fact>
+          <Fact label={t('session.profile.email')}>{member.email}</Fact>
+          <Fact label={t('session.profile.organisation')}>{member.org_name}</Fact>
+          {depot && <Fact label={t('session.profile.depot')}>{depot.name}</Fact>}
+          <Fact label={t('session.profile.role')}>
+            <Pill {...marks.role(member.role)} />
+          </Fact>
+        </Card>
+      </Section>
+      <Section title={t('session.profile.language')}>
+        <Choices
+          hideLabel
+          label={t('session.profile.language')}
+          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+          value={language}
+          onChange={chooseLanguage}
+        />
+      </Section>
+      <OrganisationsSection />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { INVITE_CODE_LENGTH, inviteCodeField } from '@vehicle-cases/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ButtonPair } from '@/components/common/ButtonPair';
+import { EmptyCard } from '@/components/common/EmptyCard';
+import { TextField } from '@/components/common/TextField';
+import { joinOrganisation, signOut } from '@/store/account';
+import { useOffline } from '@/store/connection';
+import { errorText } from '@/store/errors';
+import { useSession } from '@/store/session';
+import { ScreenFrame } from '../frame/ScreenFrame';
+
+export function JoinScreen(): ReactElement {
+  const { t } = useTranslation();
+  const offline = useOffline();
+  const isMember = useSession((session) => Boolean(session.me?.membership));
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState<string | null>(null);
+  const join = useMutation({
+    mutationFn: joinOrganisation,
+    onError: (error) => setProblem(errorText(error)),
+  });
+
+  function type(text: string): void {
+    setTyped(text);
+    setProblem(null);
+  }
+
+  function submit(): void {
+    if (join.isPending) return;
+    // Failed tries are limited, so a code that cannot be right is not sent.
+    const code = inviteCodeField.safeParse(typed).data;
+    if (code?.length === INVITE_CODE_LENGTH) join.mutate(code);
+    else setProblem(t('session.join.codeLength'));
+  }
+
+  const footer = (
+    <ButtonPair
+      secondary={isMember ? undefined : { label: t('session.signOut.action'), onPress: signOut }}
+      primary={{ label: t('session.join.submit'), busy: join.isPending, disabled: offline, onPress: submit }}
+    />
+  );
+  return (
+    <ScreenFrame title={t('session.join.title')} footer={footer}>
+      <TextField
+        label={t('session.join.code')}
+        value={typed}
+        onChange={type}
+        error={problem}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+        style={styles.code}
+      />
+      <EmptyCard
+        icon="ticket-confirmation-outline"
+        title={t('session.join.heading')}
+        hint={t('session.join.hint')}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { minHeight: 64, fontSize: 28, fontWeight: '600', letterSpacing: 6, textAlign: 'center' },
+});

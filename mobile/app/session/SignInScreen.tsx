@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { Welcome } from '@/components/session/Welcome';
+import { useSession } from '@/store/session';
+import { signIn, useSignIn } from '@/store/sign-in';
+import { ScreenFrame } from '../frame/ScreenFrame';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { step, failure } = useSignIn();
+  const lost = useSession((session) => session.lost);
+  const footer = (
+    <>
+      {failure ? (
+        <Notice message={failure} action={{ label: t('common.retry'), onPress: signIn }} />
+      ) : (
+        lost && <Notice tone="amber" message={t('session.signIn.ended')} />
+      )}
+      <Button icon="google" label={t('session.signIn.google')} busy={step !== 'idle'} onPress={signIn} />
+    </>
+  );
+  return (
+    <ScreenFrame title={t('common.appName')} subtitle={t('session.signIn.title')} footer={footer}>
+      <Welcome />
+    </ScreenFrame>
+  );
+}

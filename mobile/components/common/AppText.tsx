@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native-paper';
+import { makeStyles, useToneStyles, type Tone } from '@/lib/theme';
+
+interface Props extends TextProps<never> {
+  tone?: Tone;
+  muted?: boolean;
+  bold?: boolean;
+  centred?: boolean;
+}
+
+export function AppText({
+  tone,
+  muted,
+  bold,
+  centred,
+  variant = 'bodyMedium',
+  style,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { ink } = useToneStyles(tone ?? 'neutral');
+  return (
+    <Text
+      {...rest}
+      variant={variant}
+      style={[
+        styles.text,
+        muted && styles.muted,
+        tone && ink,
+        bold && styles.bold,
+        centred && styles.centred,
+        style,
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  text: { flexShrink: 1, letterSpacing: 0 },
+  muted: { color: colors.muted },
+  bold: { fontWeight: '600' },
+  centred: { textAlign: 'center' },
+}));

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles, radius, space, useToneStyles, type Tone } from '@/lib/theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  children: ReactNode;
+  tone?: Tone;
+  /** Makes the whole card a button, which must then hold no other. */
+  onPress?: () => void;
+  disabled?: boolean;
+  spokenLabel?: string;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({ children, tone, onPress, disabled, spokenLabel, testID, style }: Props): ReactElement {
+  const styles = useStyles();
+  const { tint } = useToneStyles(tone ?? 'neutral');
+  const shared = { children, testID, style: [styles.card, tone && tint, style] };
+  return onPress ? (
+    <Touchable {...shared} aria-label={spokenLabel} disabled={disabled} onPress={() => onPress()} />
+  ) : (
+    <View {...shared} />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { gap: space.sm, padding: space.md, borderRadius: radius.card, backgroundColor: colors.card },
+}));

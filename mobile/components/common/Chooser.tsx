@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { ChooserList } from './ChooserList';
+import type { FieldProps } from './Field';
+import { FieldButton } from './FieldButton';
+import type { Option } from './option';
+
+interface Props extends FieldProps {
+  options: readonly Option[];
+  value: string | null;
+  onChange: (value: string | null) => void;
+  placeholder?: string;
+  searchLabel?: string;
+  clearable?: boolean;
+}
+
+/** A field that opens a searchable list, for more options than a picker can hold. */
+export function Chooser(props: Props): ReactElement {
+  const { options, value, onChange, searchLabel, clearable, ...field } = props;
+  const [open, setOpen] = useState(false);
+
+  function choose(chosen: string): void {
+    setOpen(false);
+    onChange(chosen);
+  }
+
+  return (
+    <>
+      <FieldButton
+        {...field}
+        text={options.find((option) => option.value === value)?.label}
+        icon="magnify"
+        onPress={() => setOpen(true)}
+        onClear={clearable ? () => onChange(null) : undefined}
+      />
+      {open && (
+        <ChooserList
+          title={field.label}
+          searchLabel={searchLabel}
+          options={options}
+          value={value}
+          onChoose={choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { registrationKey } from '@vehicle-cases/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, KeyboardAvoidingView, Modal, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, makeStyles, space } from '@/lib/theme';
+import { EmptyCard } from './EmptyCard';
+import { ListRow } from './ListRow';
+import type { Option } from './option';
+import { PanelHeading } from './PanelHeading';
+import { SearchField } from './SearchField';
+
+interface Props {
+  title: string;
+  searchLabel?: string;
+  options: readonly Option[];
+  value: string | null;
+  onChoose: (value: string) => void;
+  onClose: () => void;
+}
+
+export function ChooserList({ title, searchLabel, options, value, onChoose, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [search, setSearch] = useState('');
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <SafeAreaProvider>
+        <SafeAreaView style={styles.ground}>
+          <KeyboardAvoidingView behavior="padding" style={styles.column}>
+            <PanelHeading title={title} onClose={onClose} />
+            <View style={styles.search}>
+              <SearchField label={searchLabel ?? t('common.search')} value={search} onChange={setSearch} />
+            </View>
+            <FlatList
+              data={matching(options, search)}
+              keyExtractor={(option) => option.value}
+              initialNumToRender={14}
+              windowSize={7}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.list}
+              ListEmptyComponent={
+                <EmptyCard icon="magnify" title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
+              }
+              renderItem={({ item }) => (
+                <ListRow
+                  title={item.label}
+                  detail={item.detail}
+                  icon={item.icon}
+                  trailingIcon={item.value === value ? 'check' : null}
+                  onPress={() => onChoose(item.value)}
+                />
+              )}
+            />
+          </KeyboardAvoidingView>
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+/** Ignores case, spaces and hyphens, and puts matches in the label before those in the detail. */
+function matching(options: readonly Option[], search: string): readonly Option[] {
+  const wanted = registrationKey(search);
+  if (wanted === '') return options;
+  const has = (text = ''): boolean => registrationKey(text).includes(wanted);
+  return [
+    ...new Set([
+      ...options.filter(({ label }) => has(label)),
+      ...options.filter(({ detail }) => has(detail)),
+    ]),
+  ];
+}
+
+const useStyles = makeStyles((colors) => ({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  list: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+}));

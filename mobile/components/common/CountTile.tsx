@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/lib/format';
+import type { Mark } from '@/lib/marks';
+import { space } from '@/lib/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Glyph } from './Glyph';
+
+interface Props extends Mark {
+  /** Null shows as a dash. */
+  count: number | null;
+  onPress?: () => void;
+  /** Tints the whole tile, for a number that needs attention. */
+  alarming?: boolean;
+}
+
+export function CountTile({ tone, icon, label, count, onPress, alarming }: Props): ReactElement {
+  const format = useFormat();
+  const shown = count === null ? '–' : format.number(count);
+  return (
+    <Card
+      tone={alarming ? tone : undefined}
+      onPress={onPress}
+      spokenLabel={`${label}: ${shown}`}
+      style={styles.tile}
+    >
+      <View style={styles.top}>
+        <AppText variant="headlineSmall" bold tone={alarming ? tone : undefined}>
+          {shown}
+        </AppText>
+        <Glyph name={icon} tone={tone} />
+      </View>
+      <AppText variant="labelMedium" bold tone={alarming ? tone : 'neutral'}>
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+/** One row of equal tiles, which wraps when their words no longer fit. */
+export function TileRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: { flexGrow: 1, flexBasis: 76, gap: 0, paddingHorizontal: space.sm, paddingVertical: space.sm },
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { makeStyles, radius, space } from '@/lib/theme';
+import { AppText } from './AppText';
+
+interface Props {
+  open: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  buttons: ReactNode;
+}
+
+// The platform's modal, unlike Paper's, holds the keyboard's focus and answers to Back and Escape.
+export function Dialog({ open, title, onClose, children, buttons }: Props): ReactElement | null {
+  const styles = useStyles();
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={styles.backdrop}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={styles.dialog}>
+          <AppText role="heading" aria-level={2} variant="titleLarge" bold style={styles.title}>
+            {title}
+          </AppText>
+          <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+          {buttons}
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.lg,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '85%',
+    gap: space.lg,
+    padding: space.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  title: { flexShrink: 0 },
+  body: { gap: space.md },
+}));

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyCard } from './EmptyCard';
+
+interface Props {
+  message: string;
+  onRetry: () => unknown;
+  title?: string;
+}
+
+export function ErrorCard({ message, onRetry, title }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="alert">
+      <EmptyCard
+        icon="alert-circle-outline"
+        tone="red"
+        title={title ?? t('common.errors.notLoaded')}
+        hint={message}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      />
+    </View>
+  );
+}

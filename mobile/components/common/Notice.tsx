@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/lib/marks';
+import { radius, space, useToneStyles, type Tone } from '@/lib/theme';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Glyph } from './Glyph';
+
+const ICONS: Partial<Record<Tone, IconName>> = { red: 'alert-circle', amber: 'alert', green: 'check-circle' };
+
+interface Props {
+  /** Nothing is shown without a message or a title, so an error that may be null can go straight in. */
+  message?: string | null;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ButtonProps;
+}
+
+export function Notice({ message, title, tone = 'red', icon, action }: Props): ReactElement | null {
+  const { tint } = useToneStyles(tone);
+  if (!message && !title) return null;
+  return (
+    <View role={tone === 'red' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, tint]}>
+      <View style={styles.words}>
+        <Glyph name={icon ?? ICONS[tone] ?? 'information'} tone={tone} />
+        <View style={styles.text}>
+          {title ? (
+            <AppText tone={tone} bold>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? <AppText>{message}</AppText> : null}
+        </View>
+      </View>
+      {action && <Button mode="text" {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', borderRadius: radius.card },
+  words: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 200,
+    gap: space.sm,
+    padding: space.md,
+  },
+  text: { flex: 1 },
+  action: { marginLeft: 'auto', maxWidth: '100%' },
+});

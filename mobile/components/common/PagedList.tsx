@@ -1,0 +1,81 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import type { Paged } from '@/lib/paged';
+import { space } from '@/lib/theme';
+import { ADD_BUTTON_ROOM, AddButton, type AddButtonProps } from './AddButton';
+import { EmptyCard, type EmptyCardProps } from './EmptyCard';
+import { ErrorCard } from './ErrorCard';
+import { Notice } from './Notice';
+import { Skeleton } from './Skeleton';
+
+type Tuning<Row> = Pick<
+  FlatListProps<Row>,
+  'onViewableItemsChanged' | 'viewabilityConfig' | 'maintainVisibleContentPosition' | 'onScroll' | 'testID'
+>;
+
+interface Props<Row> extends Tuning<Row> {
+  list: Paged<Row>;
+  keyOf: (row: Row) => string;
+  renderRow: (row: Row) => ReactElement;
+  empty: EmptyCardProps;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  add?: AddButtonProps;
+}
+
+/** A list in all its states. It fills a `ScreenFrame` that has `scroll={false}`. */
+export function PagedList<Row>({
+  list,
+  keyOf,
+  renderRow,
+  empty,
+  header,
+  add,
+  ...tuning
+}: Props<Row>): ReactElement {
+  const { t } = useTranslation();
+  const [pulled, setPulled] = useState(false);
+  const { rows, error } = list;
+
+  function refresh(): void {
+    setPulled(true);
+    void list.reload().finally(() => setPulled(false));
+  }
+
+  const waiting = error ? <ErrorCard message={error} onRetry={list.reload} /> : <Skeleton />;
+  return (
+    <View style={styles.fill}>
+      <FlatList
+        {...tuning}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={rows ? <EmptyCard {...empty} /> : waiting}
+        ListFooterComponent={list.loadingMore ? <Skeleton rows={1} /> : null}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1.5}
+        windowSize={9}
+        refreshing={pulled}
+        onRefresh={refresh}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.rows, add && styles.aboveButton]}
+      />
+      {rows && error && (
+        <View style={[styles.failure, add && styles.aboveButton]}>
+          <Notice message={error} action={{ label: t('common.retry'), onPress: list.reload }} />
+        </View>
+      )}
+      {add && <AddButton {...add} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: space.md, paddingBottom: space.xs },
+  rows: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  aboveButton: { paddingBottom: ADD_BUTTON_ROOM },
+  failure: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles, radius, space } from '@/lib/theme';
+import { Card } from './Card';
+
+export function Skeleton({ rows = 4 }: { rows?: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+      {Array.from({ length: rows }, (_, row) => (
+        <Card key={row} style={styles.card}>
+          <View style={[styles.line, styles.title]} />
+          <View style={styles.line} />
+          <View style={[styles.line, styles.short]} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  list: { gap: space.sm },
+  card: { gap: space.md, padding: space.lg },
+  line: { height: 12, borderRadius: radius.round, backgroundColor: colors.tones.neutral.tint },
+  title: { width: '45%', height: 16 },
+  short: { width: '70%' },
+}));

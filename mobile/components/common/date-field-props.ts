@@ -1,0 +1,7 @@
+import type { FieldProps } from './Field';
+
+export interface DateFieldProps extends FieldProps {
+  /** As `YYYY-MM-DD`. */
+  value: string | null;
+  onChange: (date: string | null) => void;
+}

@@ -1,0 +1,3 @@
+import { defineTexts } from './define';
+
+export const admin = defineTexts({ en: {}, sv: {} });

@@ -1,0 +1,17 @@
+import type { Language } from '@vehicle-cases/domain';
+import { admin } from './admin';
+import { cases } from './cases';
+import { common } from './common';
+import { home } from './home';
+import { overview } from './overview';
+import { report } from './report';
+import { session } from './session';
+import { statistics } from './statistics';
+
+const TOPICS = { admin, cases, common, home, overview, report, session, statistics };
+
+export type EnglishTexts = { [Topic in keyof typeof TOPICS]: (typeof TOPICS)[Topic]['en'] };
+
+export function textsIn(language: Language): object {
+  return Object.fromEntries(Object.entries(TOPICS).map(([topic, texts]) => [topic, texts[language]]));
+}

@@ -1,0 +1,82 @@
+import { defineTexts } from './define';
+
+export const session = defineTexts({
+  en: {
+    signIn: {
+      title: 'Sign in',
+      headline: 'Report it once. Follow it to the fix.',
+      pitch: 'Faults and damage on your fleet’s vehicles, handled in a fair order.',
+      google: 'Continue with Google',
+      cancelled: 'Sign-in was not completed. Try again.',
+      ended: 'Your session has ended. Sign in again. Unsent reports are kept.',
+    },
+    join: {
+      title: 'Join organisation',
+      heading: 'Enter your invite code',
+      hint: 'It has 6 letters and digits. Your fleet’s admin can give you one.',
+      code: 'Invite code',
+      codeLength: 'An invite code has 6 letters and digits.',
+      submit: 'Join',
+    },
+    profile: {
+      account: 'Account',
+      name: 'Name',
+      email: 'Email',
+      organisation: 'Organisation',
+      role: 'Role',
+      depot: 'Depot',
+      language: 'Language',
+      organisations: 'Organisations',
+      switchTo: 'Switch to {{name}}',
+      joinAnother: 'Join another organisation',
+    },
+    signOut: {
+      action: 'Sign out',
+      question: 'Sign out?',
+      unsent_one:
+        '{{count}} report has not been sent. It stays on this device and is sent when you sign in again.',
+      unsent_other:
+        '{{count}} reports have not been sent. They stay on this device and are sent when you sign in again.',
+      googleStays: 'Google stays signed in in the browser. On a shared device, sign out of Google too.',
+    },
+  },
+  sv: {
+    signIn: {
+      title: 'Logga in',
+      headline: 'Anmäl en gång. Följ det tills det är löst.',
+      pitch: 'Fel och skador på era fordon, hanterade i rättvis ordning.',
+      google: 'Fortsätt med Google',
+      cancelled: 'Inloggningen slutfördes inte. Försök igen.',
+      ended: 'Din session har gått ut. Logga in igen. Anmälningar som inte har skickats finns kvar.',
+    },
+    join: {
+      title: 'Gå med',
+      heading: 'Ange din inbjudningskod',
+      hint: 'Den har 6 bokstäver och siffror. Du får den av organisationens administratör.',
+      code: 'Inbjudningskod',
+      codeLength: 'En inbjudningskod har 6 bokstäver och siffror.',
+      submit: 'Gå med',
+    },
+    profile: {
+      account: 'Konto',
+      name: 'Namn',
+      email: 'E-post',
+      organisation: 'Organisation',
+      role: 'Roll',
+      depot: 'Depå',
+      language: 'Språk',
+      organisations: 'Organisationer',
+      switchTo: 'Byt till {{name}}',
+      joinAnother: 'Gå med i en annan organisation',
+    },
+    signOut: {
+      action: 'Logga ut',
+      question: 'Logga ut?',
+      unsent_one:
+        '{{count}} anmälan har inte skickats. Den ligger kvar på enheten och skickas när du loggar in igen.',
+      unsent_other:
+        '{{count}} anmälningar har inte skickats. De ligger kvar på enheten och skickas när du loggar in igen.',
+      googleStays: 'Google förblir inloggat i webbläsaren. Logga ut även från Google om enheten delas.',
+    },
+  },
+});

@@ -1,0 +1,17 @@
+import { SIGN_IN_RETURN_URL } from './addresses';
+
+export const GOOGLE_STAYS_SIGNED_IN = true;
+
+// Read before the navigator tidies the address.
+const openedAt = location.href;
+
+/** Leaves the page, since a popup's link to its opener is easily cut. It settles only if Back restores the page. */
+export function openSignInPage(url: string): Promise<string | null> {
+  location.assign(url);
+  return new Promise((resolve) => addEventListener('pageshow', () => resolve(null), { once: true }));
+}
+
+export function onSignInReturn(listener: (url: string) => void): () => void {
+  if (openedAt.startsWith(`${SIGN_IN_RETURN_URL}?`)) listener(openedAt);
+  return () => undefined;
+}

@@ -1,0 +1,136 @@
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+
+export type Scheme = 'light' | 'dark';
+export type Tone = 'neutral' | 'blue' | 'teal' | 'violet' | 'amber' | 'red' | 'green';
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const radius = { field: 8, card: 12, sheet: 24, round: 999 };
+export const TOUCH_TARGET = 44;
+export const CONTENT_WIDTH = 720;
+
+export interface Colors {
+  /** For fills and bars. Blue text takes the blue tone's `ink`, which also reads on a card. */
+  primary: string;
+  onPrimary: string;
+  ground: string;
+  card: string;
+  text: string;
+  muted: string;
+  outline: string;
+  divider: string;
+  backdrop: string;
+  /** `ink` reads on its own `tint`, on the ground and on a card. */
+  tones: Record<Tone, { ink: string; tint: string }>;
+}
+
+export const COLORS: Record<Scheme, Colors> = {
+  light: {
+    primary: '#196EC8',
+    onPrimary: '#FFFFFF',
+    ground: '#F8FAFF',
+    card: '#E8EEFA',
+    text: '#14181E',
+    muted: '#414855',
+    outline: '#6E7887',
+    divider: '#BEC6D2',
+    backdrop: 'rgba(20, 28, 44, 0.5)',
+    tones: {
+      neutral: { ink: '#414855', tint: '#D6DDEB' },
+      blue: { ink: '#0F539E', tint: '#CCE0FC' },
+      teal: { ink: '#005C6B', tint: '#BFE8F0' },
+      violet: { ink: '#54399E', tint: '#DFD8FA' },
+      amber: { ink: '#8A4D00', tint: '#FFE3B3' },
+      red: { ink: '#BA1A1A', tint: '#FFDAD6' },
+      green: { ink: '#1B6B3A', tint: '#C9ECD3' },
+    },
+  },
+  dark: {
+    primary: '#96C8FF',
+    onPrimary: '#002D5A',
+    ground: '#12161C',
+    card: '#222A35',
+    text: '#E1E6F0',
+    muted: '#BEC8D7',
+    outline: '#8791A0',
+    divider: '#3C4655',
+    backdrop: 'rgba(0, 0, 0, 0.65)',
+    tones: {
+      neutral: { ink: '#BEC8D7', tint: '#364050' },
+      blue: { ink: '#96C8FF', tint: '#173F6B' },
+      teal: { ink: '#7FDCEE', tint: '#0D4550' },
+      violet: { ink: '#CDBEFF', tint: '#403473' },
+      amber: { ink: '#FFC864', tint: '#553800' },
+      red: { ink: '#FFB4AB', tint: '#6B1C1A' },
+      green: { ink: '#8FD9A4', tint: '#17472B' },
+    },
+  },
+};
+
+export const MATERIAL_THEMES: Record<Scheme, MD3Theme> = {
+  light: materialTheme(MD3LightTheme, COLORS.light),
+  dark: materialTheme(MD3DarkTheme, COLORS.dark),
+};
+
+export function useScheme(): Scheme {
+  return useTheme().dark ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  return COLORS[useScheme()];
+}
+
+/** A hook that gives a style sheet for the present scheme. Both sheets are made once. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(build(COLORS.light)),
+    dark: StyleSheet.create(build(COLORS.dark)),
+  };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}
+
+export function useToneStyles(tone: Tone): { ink: TextStyle; tint: ViewStyle } {
+  const { ink, tint } = useColors().tones[tone];
+  return { ink: { color: ink }, tint: { backgroundColor: tint } };
+}
+
+function materialTheme(base: MD3Theme, colors: Colors): MD3Theme {
+  const { blue, red } = colors.tones;
+  const { card } = colors;
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      primaryContainer: blue.tint,
+      onPrimaryContainer: blue.ink,
+      secondaryContainer: blue.tint,
+      onSecondaryContainer: blue.ink,
+      background: colors.ground,
+      onBackground: colors.text,
+      surface: colors.ground,
+      onSurface: colors.text,
+      surfaceVariant: card,
+      onSurfaceVariant: colors.muted,
+      outline: colors.outline,
+      outlineVariant: colors.divider,
+      error: red.ink,
+      errorContainer: red.tint,
+      onErrorContainer: red.ink,
+      backdrop: colors.backdrop,
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { can, type Me, type Membership, type Permission } from '@vehicle-cases/domain';
+import { create } from 'zustand';
+import { clearImageCaches } from '@/lib/image-caches';
+import { readJson, writeJson } from '@/lib/key-value';
+import { cacheStorage } from '@/lib/storage';
+import { readToken, writeToken } from '@/lib/token';
+import { queryClient } from './query-client';
+
+const ME = 'me';
+
+interface Session {
+  token: string | null;
+  /** Null until the server has said whose the token is. */
+  me: Me | null;
+  /** The server ended the last session; the user did not. */
+  lost: boolean;
+}
+
+export const useSession = create<Session>(() => ({ token: null, me: null, lost: false }));
+
+const wipeListeners = new Set<() => void>();
+
+/** For screens and services that exist only while someone is signed in to an organisation. */
+export function useMembership(): Membership {
+  const membership = useSession((session) => session.me?.membership);
+  if (!membership) throw new Error('There is no membership');
+  return membership;
+}
+
+export function useCan(permission: Permission): boolean {
+  return can(useMembership().role, permission);
+}
+
+export function currentToken(): string | null {
+  return useSession.getState().token;
+}
+
+export function currentMembership(): Membership | null {
+  return useSession.getState().me?.membership ?? null;
+}
+
+/** Calls back whenever what was cached must go: at sign-out, a 401, a switch or a change of role. */
+export function onCacheWipe(listener: () => void): void {
+  wipeListeners.add(listener);
+}
+
+export function restoreSession(): void {
+  const token = readToken();
+  useSession.setState({ token, me: token === null ? null : readJson<Me>(cacheStorage, ME), lost: false });
+}
+
+export function beginSession(token: string): void {
+  replaceSession({ token, me: null, lost: false });
+}
+
+export function endSession({ lost }: Pick<Session, 'lost'>): void {
+  replaceSession({ token: null, me: null, lost });
+}
+
+export function adoptMe(me: Me): void {
+  const known = useSession.getState().me;
+  if (JSON.stringify(known) === JSON.stringify(me)) return;
+  if (known !== null && accessKey(known) !== accessKey(me)) wipeCaches();
+  writeJson(cacheStorage, ME, me);
+  useSession.setState({ me });
+}
+
+/** Changes exactly when what the user may see does. */
+export function accessKey({ membership }: Me): string {
+  return membership ? `${membership.id}:${membership.role}` : 'no-membership';
+}
+
+function replaceSession(session: Session): void {
+  wipeCaches();
+  writeToken(session.token);
+  useSession.setState(session);
+}
+
+function wipeCaches(): void {
+  queryClient.clear();
+  for (const key of cacheStorage.keys()) cacheStorage.removeItem(key);
+  clearImageCaches();
+  for (const listener of wipeListeners) listener();
+}
