@@ -2,11 +2,13 @@ import {
   can,
   CLOSED_STATUSES,
   isClosed,
+  LASTING_FLAGS,
   OPEN_STATUSES,
   priorityRank,
   triageCutoff,
   type CaseQuery,
   type Flag,
+  type LastingFlag,
   type Severity,
   type Status,
 } from '@vehicle-cases/domain';
@@ -45,19 +47,31 @@ export function filterCondition(caller: Caller, query: CaseQuery, now: Date): Co
   ]);
 }
 
-/** The domain's `caseFlags` in SQL. */
-export function flagCondition(flag: Flag, { org_id, sla }: Caller, now: Date): Condition {
+/** The domain's `caseFlags` in SQL, for a case that is known to be open. */
+export function openFlagCondition(
+  flag: Exclude<Flag, LastingFlag>,
+  { org_id, sla }: Caller,
+  now: Date,
+): Condition {
   switch (flag) {
     case 'overdue':
-      return sql`${OPEN} and c.due_at < ${now.toISOString()}`;
+      return sql`c.due_at < ${now.toISOString()}`;
     case 'needs_triage':
-      return sql`${OPEN} and ${severityCondition([null])} and c.created_at < ${triageCutoff(sla, now)}`;
+      return sql`${severityCondition([null])} and c.created_at < ${triageCutoff(sla, now)}`;
     case 'needs_owner':
-      return sql`${OPEN} and c.assignee_id in (
-        select m.id from members m where m.org_id = ${org_id} and not ${activeStaff('m')})`;
-    default:
-      return sql`c.lasting_flags <> '{}' and ${sql.lit(flag)} = any(c.lasting_flags)`;
+      return sql`c.assignee_id in (select m.id from members m where m.org_id = ${org_id} and not ${activeStaff('m')})`;
   }
+}
+
+function flagCondition(flag: Flag, caller: Caller, now: Date): Condition {
+  if (!isLasting(flag)) return allOf([OPEN, openFlagCondition(flag, caller, now)]);
+  const bit = 1 << LASTING_FLAGS.indexOf(flag);
+  const everyValue = Array.from({ length: 1 << LASTING_FLAGS.length }, (_, value) => value);
+  return sql`c.flag_bits in (${sql.join(everyValue.filter((value) => value & bit).map((value) => sql.lit(value)))})`;
+}
+
+function isLasting(flag: Flag): flag is LastingFlag {
+  return LASTING_FLAGS.some((lasting) => lasting === flag);
 }
 
 function statusCondition(statuses: Status[]): Condition {

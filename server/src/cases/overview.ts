@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned } from '../db/prepared';
 import type { Caller } from '../platform/sessions';
-import { filterCondition, flagCondition, type Condition } from './filters';
+import { filterCondition, openFlagCondition, type Condition } from './filters';
 import { listCases } from './list';
 
 const COUNTED_FLAGS = ['overdue', 'needs_triage', 'needs_owner'] as const;
@@ -26,7 +26,7 @@ export async function readOverview(
   const { from } = periodEndingOn(localDate(now, caller.time_zone), '30d');
   const open: CaseQuery = { depot, status: [...OPEN_STATUSES], sort: 'age' };
   const closed: CaseQuery = { depot, date: 'closed', from };
-  const flags = COUNTED_FLAGS.map((flag) => [flag, flagCondition(flag, caller, now)] as const);
+  const flags = COUNTED_FLAGS.map((flag) => [flag, openFlagCondition(flag, caller, now)] as const);
 
   const [{ overdue, needs_triage, needs_owner, ...openCounts }, closedCounts, oldest] = await Promise.all([
     count(db, filterCondition(caller, open, now), [...OPEN_STATUSES.map(inStatus), ...flags]),

@@ -1,6 +1,6 @@
 import { fieldRefusal, openCase, type CaseState, type Report } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import type { Db } from '../db/database';
+import { commitNow, type Db } from '../db/database';
 import { takeTurns } from '../db/lock';
 import { runPrepared } from '../db/prepared';
 import type { Clock } from '../platform/clock';
@@ -20,7 +20,7 @@ interface Known {
   category_exists: boolean;
 }
 
-/** Every other report in the organisation waits from here until the commit, so end the transaction at once. */
+/** It ends the transaction, since every other report in the organisation waits for its number until then. */
 export async function fileReport(db: Db, caller: Caller, report: Report, clock: Clock): Promise<Filing> {
   const [, known] = await Promise.all([
     takeTurns(db, `report ${caller.id} ${report.client_id}`),
@@ -32,7 +32,7 @@ export async function fileReport(db: Db, caller: Caller, report: Report, clock: 
 
   const filed = { ...report, depot_id: known.depot_id, number: await nextNumber(db, caller.org_id) };
   const change = openCase(caller.org_id, filed, penFor(caller, clock()));
-  await saveNewCase(db, change);
+  await Promise.all([saveNewCase(db, change), commitNow(db)]);
   return { id: change.state.id, created: change.state };
 }
 

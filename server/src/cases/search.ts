@@ -5,7 +5,10 @@ import { runPlanned } from '../db/prepared';
 import type { Condition } from './filters';
 import type { Order } from './order';
 
-export const SEARCH_WINDOW = 1000;
+// How many rows from the top of the list are read, at first and when those hold a few matches.
+export const FIRST_LOOK = 500;
+const LONGER_LOOK = 10_000;
+const PROMISING_MATCHES = 2;
 
 export interface Selection {
   where: Condition;
@@ -20,16 +23,22 @@ export interface Selection {
  */
 export async function searchCondition(db: Db, q: string, selection: Selection): Promise<Condition> {
   const terms = searchTerms(q);
-  const numbers = await matchesAtTop(db, terms, selection);
-  return numbers ? sql`c.number = any(${numbers})` : sql`c.number = any(array(${allMatches(terms)}))`;
+  let top = await matchesAtTop(db, terms, selection, FIRST_LOOK);
+  if (!top.suffices && top.numbers.length >= PROMISING_MATCHES) {
+    top = await matchesAtTop(db, terms, selection, LONGER_LOOK);
+  }
+  return top.suffices
+    ? sql`c.number = any(${top.numbers})`
+    : sql`c.number = any(array(${allMatches(terms)}))`;
 }
 
-/** Null when the page is short and the list goes on beyond the window. */
+/** They suffice when they fill the page, or when the list ends above `depth`. The row at `depth` shows that it did not. */
 async function matchesAtTop(
   db: Db,
   terms: SearchTerms,
   { where, order, limit }: Selection,
-): Promise<number[] | null> {
+  depth: number,
+): Promise<{ numbers: number[]; suffices: boolean }> {
   const matches = sql`(
     c.number = ${terms.number}
     or c.vehicle_id in (${matchingVehicles(terms)})
@@ -40,12 +49,13 @@ async function matchesAtTop(
     sql<{ number: number; place: number }>`
       select c.number, c.place from (
         select ${order.columns}, c.org_id, c.vehicle_id, row_number() over (${order.clause} rows current row) as place
-        from cases c where ${where} ${order.clause} limit ${SEARCH_WINDOW}
+        from cases c where ${where} ${order.clause} limit ${depth}
       ) c
-      where c.place = ${SEARCH_WINDOW} or ${matches}
+      where c.place = ${depth} or ${matches}
       ${order.clause} limit ${limit}`,
   );
-  return rows.at(-1)?.place === SEARCH_WINDOW ? null : rows.map(({ number }) => number);
+  const numbers = rows.filter(({ place }) => place < depth).map(({ number }) => number);
+  return { numbers, suffices: numbers.length === rows.length };
 }
 
 function allMatches(terms: SearchTerms): RawBuilder<number> {

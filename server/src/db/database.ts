@@ -1,11 +1,13 @@
 import type { Actor } from '@vehicle-cases/domain';
-import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { Kysely, PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import type { Connection, Engine } from './engine';
+import type { Connection, Engine, QueryResult } from './engine';
 import { migrate } from './migrate';
-import { statementName } from './prepared';
+import { runPlanned, statementName } from './prepared';
 import { databaseRole } from './roles';
 import type { Tables } from './tables';
+
+const COMMIT = 'commit';
 
 /** A query builder on one connection. Queries started together go out together, and run in that order. */
 export type Db = Kysely<Tables>;
@@ -39,7 +41,9 @@ export async function openDatabase(engine: Engine): Promise<Database> {
     },
     async withoutTransaction(work) {
       const connection = await engine.connect();
-      return lend(connection, 'owner', work).finally(() => connection.release());
+      return lend(connection, 'owner')
+        .run(work)
+        .finally(() => connection.release());
     },
     listen: engine.listen,
     close: engine.close,
@@ -51,18 +55,21 @@ export async function openDatabase(engine: Engine): Promise<Database> {
   return database;
 }
 
+/** Started with a work's last statements, it frees their locks a round trip sooner. No query may follow it. */
+export function commitNow(db: Db): Promise<unknown> {
+  return runPlanned(db, sql.raw(COMMIT));
+}
+
 async function transaction<T>(engine: Engine, opening: string, role: string, work: Work<T>): Promise<T> {
   const connection = await engine.connect();
+  const loan = lend(connection, role);
   let broken = false;
   try {
     // The work's first statement follows the opening without waiting for it. A failed opening aborts both.
-    const [opened, done] = await Promise.allSettled([
-      connection.query(opening),
-      lend(connection, role, work),
-    ]);
+    const [opened, done] = await Promise.allSettled([connection.query(opening), loan.run(work)]);
     if (opened.status === 'rejected') throw opened.reason;
     if (done.status === 'rejected') throw done.reason;
-    const { command } = await connection.query('commit');
+    const { command } = await (loan.commit ?? connection.query(COMMIT));
     if (command === 'ROLLBACK') throw new Error('A statement failed, so the transaction was rolled back');
     return done.value;
   } catch (error) {
@@ -73,20 +80,33 @@ async function transaction<T>(engine: Engine, opening: string, role: string, wor
   }
 }
 
-/** A query that outlived its work would run in the next borrower's transaction, so it is refused. */
-async function lend<T>(connection: Connection, role: string, work: Work<T>): Promise<T> {
+interface Loan {
+  run<T>(work: Work<T>): Promise<T>;
+  /** Set once the work has called `commitNow`. */
+  commit?: Promise<QueryResult>;
+}
+
+/** A query that outlived its transaction would run as the owner, or as the next borrower, so it is refused. */
+function lend(connection: Connection, role: string): Loan {
   let returned = false;
   const client = {
     query(text: string, values: readonly unknown[]) {
-      if (returned) throw new Error('This transaction has ended');
-      return connection.query(text, values, statementName(text, role));
+      if (returned || loan.commit) throw new Error('This transaction has ended');
+      const result = connection.query(text, values, statementName(text, role));
+      if (text === COMMIT) loan.commit = result;
+      return result;
     },
     release() {},
   } as PostgresPoolClient;
   const pool = { connect: async () => client, end: async () => {} };
-  try {
-    return await work(new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }));
-  } finally {
-    returned = true;
-  }
+  const loan: Loan = {
+    async run(work) {
+      try {
+        return await work(new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }));
+      } finally {
+        returned = true;
+      }
+    },
+  };
+  return loan;
 }

@@ -40,8 +40,13 @@ function clientConfig(connectionString: string): pg.ClientConfig {
 
 function connection(client: pg.PoolClient): Connection {
   return {
-    query: (text, values, name) =>
-      client.query({ text, values: values as unknown[], name }).catch(failed) as Promise<QueryResult>,
+    query(text, values, name) {
+      // Statements started together leave in one write, which costs more than a small query does.
+      const { stream } = client.connection;
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+      return client.query({ text, values: values as unknown[], name }).catch(failed) as Promise<QueryResult>;
+    },
     release: (broken) => client.release(broken),
   };
 }

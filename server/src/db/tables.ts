@@ -46,8 +46,8 @@ export interface Tables {
   used_id_tokens: { token_hash: string; expires_at: string };
   invite_failures: { user_id: string; failed_at: string };
 
-  /** `priority` is the `priorityRank` of the severity. */
-  cases: CaseState & { priority: GeneratedAlways<number> };
+  /** `priority` is the `priorityRank` of the severity. `flag_bits` has a bit for each of `LASTING_FLAGS`. */
+  cases: CaseState & { priority: GeneratedAlways<number>; flag_bits: GeneratedAlways<number> };
   case_counters: { org_id: string; last_number: number };
   /** `folded` is the `foldCase` of the description. */
   case_texts: { org_id: string; number: number; reporter_id: string; folded: string };

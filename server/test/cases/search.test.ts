@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
-import { SEARCH_WINDOW } from '../../src/cases/search';
+import { FIRST_LOOK } from '../../src/cases/search';
 import { reportCase } from '../support/cases';
 import { makeOrganisation } from '../support/organisation';
 import { startServer } from '../support/server';
@@ -21,7 +21,7 @@ const DESCRIPTIONS = [
 // The same searches are answered by reading the top of the list, and by the indexes when the list is long.
 describe.each([
   ['a short list', 0],
-  ['behind a long list of other cases', SEARCH_WINDOW],
+  ['behind a long list of other cases', FIRST_LOOK],
 ])('search in %s', async (_, others) => {
   const org = await makeOrganisation(server);
   const createdAt = server.clock.now();
@@ -73,4 +73,17 @@ describe.each([
     expect(await numbers(org.handler, 'sort=age&q=abc123')).toEqual(oneTo(descriptions.length));
     expect(await numbers(org.handler, 'sort=newest&q=special')).toEqual(oneTo(others).reverse());
   });
+});
+
+test('matches spread thinly through a long list are all found', async () => {
+  const org = await makeOrganisation(server);
+  const createdAt = server.clock.now();
+  const isMatch = (number: number): boolean => number % 20 === 0;
+  const all = oneTo(FIRST_LOOK + 200);
+  await storeCases(
+    server,
+    org,
+    all.map((number) => ({ createdAt, description: isMatch(number) ? 'A rare rattle' : undefined })),
+  );
+  expect(await numbers(org.handler, 'q=rattle')).toEqual(all.filter(isMatch));
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { priorityRank, PRIORITY_ORDER } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import type { Db } from '../../src/db/database';
+import { commitNow, type Db } from '../../src/db/database';
 import { runPlanned, runPrepared } from '../../src/db/prepared';
 import { caseIn } from '../cases/helpers';
 import { makeOrganisation } from '../support/organisation';
@@ -44,6 +44,14 @@ test('work that hides a failed statement is not taken for committed', async () =
 test('a query builder cannot be used after its transaction', async () => {
   const kept = await database.asMember(org.admin, async (db) => ({ db }));
   await expect(addDepot(kept.db, 'Late')).rejects.toThrow('has ended');
+});
+
+test('an early commit keeps what came before it, and lets nothing follow', async () => {
+  const work = database.asMember(org.admin, (db) =>
+    Promise.all([addDepot(db, 'Early'), commitNow(db)]).then(() => addDepot(db, 'After')),
+  );
+  await expect(work).rejects.toThrow('has ended');
+  expect([(await depotsNamed('Early')).length, (await depotsNamed('After')).length]).toEqual([1, 0]);
 });
 
 test('a member’s role and organisation do not outlast the transaction', async () => {

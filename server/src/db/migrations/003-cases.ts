@@ -22,6 +22,15 @@ create table cases (
   priority smallint not null generated always as (
     case severity when 'critical' then 0 when 'high' then 2 when 'medium' then 3 when 'low' then 4 else 1 end
   ) stored,
+  -- Under row security a test on an array gets neither an index nor statistics, and one on a number gets both.
+  flag_bits smallint not null generated always as (
+    ('out_of_turn' = any(lasting_flags))::integer
+    + ('downgraded' = any(lasting_flags))::integer * 2
+    + ('rejected_overdue' = any(lasting_flags))::integer * 4
+    + ('resolved_unrated' = any(lasting_flags))::integer * 8
+    + ('reopened' = any(lasting_flags))::integer * 16
+    + ('self_handled' = any(lasting_flags))::integer * 32
+  ) stored,
   drivable boolean not null,
   status text not null check (status in ('new', 'assigned', 'in_progress', 'waiting', 'resolved', 'rejected')),
   severity text check (severity in ('critical', 'high', 'medium', 'low')),
