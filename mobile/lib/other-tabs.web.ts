@@ -1,0 +1,4 @@
+export function onOtherTabWrite(listener: () => void): () => void {
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
+}

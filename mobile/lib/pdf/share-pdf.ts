@@ -1,0 +1,16 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { PAGE_MARGIN } from './page-style';
+
+const A4 = { width: 595, height: 842 };
+// Only iOS reads these. Android takes the same from the page's own style.
+const MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
+
+/** Renders a page to `<name>.pdf` and opens the share sheet with it. */
+export async function sharePdf(html: string, name: string): Promise<void> {
+  const { uri } = await printToFileAsync({ html, ...A4, margins: MARGINS });
+  const pdf = new File(Paths.cache, `${name}.pdf`);
+  await new File(uri).move(pdf, { overwrite: true });
+  await shareAsync(pdf.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: pdf.name });
+}

@@ -1,0 +1,25 @@
+import { MAX_PHOTO_BYTES } from '@vehicle-cases/domain';
+import { randomUUID } from 'expo-crypto';
+import { inTurn } from '../in-turn';
+import type { PhotoFile } from '../report/draft';
+import { writeDraftFile } from './draft-files';
+import { jpegBytes } from './jpeg';
+import { UPLOAD_FITS } from './jpeg-fit';
+
+/** Stores a taken or picked image as a JPEG that the server accepts. One at a time, to spare memory. */
+export function keepPhoto(uri: string): Promise<PhotoFile> {
+  return inTurn('encode-photo', async () => {
+    const id = randomUUID();
+    const file = `${id}.jpg`;
+    await writeDraftFile(file, await smallEnough(uri));
+    return { id, file };
+  });
+}
+
+async function smallEnough(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  for (const fit of UPLOAD_FITS) {
+    const jpeg = await jpegBytes(uri, fit);
+    if (jpeg.byteLength <= MAX_PHOTO_BYTES) return jpeg;
+  }
+  throw new Error('The photo cannot be made small enough');
+}

@@ -1,0 +1,203 @@
+import { ApiRefusal } from '@vehicle-cases/client';
+import {
+  canSend,
+  DRAFT_VERSION,
+  type Draft,
+  type NewDraft,
+  type PhotoFile,
+  type PhotoProblem,
+} from '../../lib/report/draft';
+import { DraftShelf } from './draft-shelf';
+import type { OutboxPorts } from './ports';
+import { afterFailure, isFinalRefusal, waitLeft } from './retry';
+
+// Keeps a storage that refuses every write from turning retries into a busy loop.
+const SHORTEST_PAUSE_MS = 1000;
+
+/** Gets one member's reports to the server, each once and with all its photos, for as long as one session lasts. */
+export class Outbox {
+  private readonly ports: OutboxPorts;
+  private readonly shelf: DraftShelf;
+  private readonly sending = new Set<string>();
+  private cancelTimer = (): void => undefined;
+  private stopped = false;
+
+  constructor(ports: OutboxPorts) {
+    this.ports = ports;
+    this.shelf = new DraftShelf(ports.storage, ports.memberId);
+  }
+
+  /** Saves the draft before returning, or throws. The promise gives the case's id if the first try files it. */
+  submit({ photos, ...report }: NewDraft): Promise<string | null> {
+    if (!this.shelf.find(report.client_id)) {
+      this.shelf.put({
+        ...report,
+        version: DRAFT_VERSION,
+        photos: photos.map((photo) => ({ ...photo, problem: null })),
+        filed: null,
+        refused: false,
+        attempts: 0,
+        due_at: this.ports.clock.now(),
+        last_error: null,
+      });
+    }
+    return this.send(report.client_id);
+  }
+
+  /** Sends what the stored times say is due. */
+  sendDue(): void {
+    for (const draft of this.shelf.all()) if (this.isDue(draft)) void this.send(draft.client_id);
+    this.settle();
+  }
+
+  /** Sends one draft, or on reconnecting all of them, without waiting for its time. */
+  sendNow(id?: string): void {
+    for (const draft of this.shelf.all().filter(canSend)) {
+      if (id === undefined || id === draft.client_id)
+        this.shelf.put({ ...draft, due_at: this.ports.clock.now() });
+    }
+    this.sendDue();
+  }
+
+  /** Hands a refused draft over and forgets it. No other may leave, since the server may have it already. */
+  withdraw(id: string, takeOver: (draft: Draft) => void): void {
+    const draft = this.shelf.find(id);
+    if (!draft?.refused) return;
+    takeOver(draft);
+    this.shelf.remove(id);
+    this.settle();
+  }
+
+  discard(id: string): void {
+    this.withdraw(id, ({ photos }) => photos.forEach((photo) => void this.removeFile(photo)));
+  }
+
+  /** Gives up a refused or missing photo, and nothing else of its draft. */
+  dropPhoto(id: string, photoId: string): void {
+    const photo = this.shelf.find(id)?.photos.find((each) => each.id === photoId);
+    if (photo?.problem) void this.forgetPhoto(id, photo);
+    this.settle();
+  }
+
+  /** A request already on its way ends under its own session. Nothing follows it. */
+  stop(): void {
+    this.stopped = true;
+    this.cancelTimer();
+  }
+
+  // Reports and photos queue apart, so that a slow upload never holds up a new report.
+  private async send(id: string): Promise<string | null> {
+    if (this.sending.has(id)) return null;
+    this.sending.add(id);
+    this.settle();
+    const caseId = await this.attempt('reports', id, (draft) => this.fileReport(draft));
+    const rest = caseId === null ? null : this.attempt('photos', id, () => this.sendPhotos(id, caseId));
+    void Promise.resolve(rest).then(() => {
+      this.sending.delete(id);
+      this.settle();
+    });
+    return caseId;
+  }
+
+  private attempt<Result>(
+    queue: string,
+    id: string,
+    work: (draft: Draft) => Promise<Result>,
+  ): Promise<Result | null> {
+    const turn = this.ports.inTurn(`outbox.${this.ports.memberId}.${queue}`, async () => {
+      // Another tab may have sent or postponed it while this one waited its turn.
+      const draft = this.shelf.find(id);
+      if (!draft || !this.isDue(draft)) return null;
+      return work(draft).catch((error: unknown) => this.postpone(draft, error));
+    });
+    // Only a failing storage rejects here. The draft is then as it was, and is tried again.
+    return turn.catch(() => null);
+  }
+
+  private async fileReport({ client_id, payload, filed }: Draft): Promise<string | null> {
+    if (filed) return filed.id;
+    try {
+      const made = await this.ports.api.cases.report({ client_id, ...payload });
+      const { id, number } = made;
+      this.shelf.change(client_id, () => ({ filed: { id, number }, attempts: 0, last_error: null }));
+      if (!this.stopped) this.ports.onFiled(made);
+      this.settle();
+      return id;
+    } catch (error) {
+      if (!isFinalRefusal(error)) throw error;
+      const last_error = Object.values(error.fields).join(' ') || error.message;
+      this.shelf.change(client_id, () => ({ refused: true, last_error }));
+      return null;
+    }
+  }
+
+  private async sendPhotos(id: string, caseId: string): Promise<void> {
+    for (const photo of this.shelf.find(id)?.photos ?? []) {
+      if (photo.problem) continue;
+      const file = await this.ports.files.read(photo.file);
+      if (this.stopped) return;
+      const problem = file ? await this.upload(caseId, photo, file) : ({ kind: 'missing' } as const);
+      if (problem) {
+        this.shelf.change(id, ({ photos }) => ({
+          photos: photos.map((each) => (each.id === photo.id ? { ...each, problem } : each)),
+        }));
+      } else {
+        await this.forgetPhoto(id, photo);
+      }
+      this.settle();
+    }
+  }
+
+  private async upload(caseId: string, photo: PhotoFile, file: Blob): Promise<PhotoProblem | null> {
+    try {
+      await this.ports.api.photos.upload(caseId, photo.id, file);
+    } catch (error) {
+      if (isFinalRefusal(error)) return { kind: 'refused', message: error.message };
+      throw error;
+    }
+    if (!this.stopped) this.ports.onPhotoAdded(caseId);
+    return null;
+  }
+
+  private async postpone(tried: Draft, error: unknown): Promise<null> {
+    if (error instanceof ApiRefusal && error.status === 401) this.stop();
+    if (this.stopped) return null;
+    const offline = await this.ports.isOffline();
+    this.shelf.change(tried.client_id, (draft) =>
+      // A reconnection during the try has made it due again, and this failure was the old link's.
+      draft.due_at === tried.due_at ? afterFailure(draft, error, this.ports.clock.now(), offline) : {},
+    );
+    return null;
+  }
+
+  // The record goes before the file, so that a crash between them cannot look like a missing photo.
+  private forgetPhoto(id: string, photo: PhotoFile): Promise<void> {
+    this.shelf.change(id, ({ photos }) => ({
+      photos: photos.filter((each) => each.id !== photo.id),
+      attempts: 0,
+      last_error: null,
+    }));
+    return this.removeFile(photo);
+  }
+
+  // A file that cannot be removed only takes up space.
+  private removeFile({ file }: PhotoFile): Promise<void> {
+    return this.ports.files.remove(file).catch(() => undefined);
+  }
+
+  private isDue(draft: Draft): boolean {
+    return !this.stopped && waitLeft(draft, this.ports.clock.now()) === 0;
+  }
+
+  /** Shows the drafts as they now are, and sets the timer for the next one due. */
+  private settle(): void {
+    if (this.stopped) return;
+    const { clock, onChange } = this.ports;
+    const drafts = this.shelf.all();
+    const resting = drafts.filter(({ client_id }) => !this.sending.has(client_id));
+    const wait = Math.min(...resting.map((draft) => waitLeft(draft, clock.now())));
+    this.cancelTimer();
+    if (wait < Infinity) this.cancelTimer = clock.after(wait || SHORTEST_PAUSE_MS, () => this.sendDue());
+    onChange({ drafts, sending: [...this.sending] });
+  }
+}
