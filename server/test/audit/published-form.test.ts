@@ -1,0 +1,71 @@
+// An outsider's view: written from docs/audit-record.md, with none of the product's hashing code.
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { upload } from '../photos/upload';
+import { succeeded } from '../support/call';
+import { act, readCase, reportCase } from '../support/cases';
+import { makeOrganisation } from '../support/organisation';
+import { startServer, type TestServer } from '../support/server';
+
+const HASHED_FIELDS =
+  'id org_id case_id seq type actor_id actor_role from_value to_value text details created_at'.split(' ');
+
+function sha256(content: string | Buffer): string {
+  return createHash('sha256').update(content).digest('hex');
+}
+
+function canonical(value: unknown): string {
+  if (value === null || typeof value !== 'object') return JSON.stringify(value);
+  const members = Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1));
+  return `{${members.map(([key, member]) => `${JSON.stringify(key)}:${canonical(member)}`).join(',')}}`;
+}
+
+function chain(events: Record<string, unknown>[]): string[] {
+  let previous = '';
+  return events.map((event) => {
+    const content = Object.fromEntries(HASHED_FIELDS.map((field) => [field, event[field]]));
+    previous = sha256(previous + canonical(content));
+    return previous;
+  });
+}
+
+let server: TestServer;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.close());
+
+test("the published form gives the API's hashes for every type of event", async () => {
+  const org = await makeOrganisation(server);
+  let subject = await reportCase(org, {
+    category_id: org.categories.damage.id,
+    description: 'Tread <2 mm & "worn"\n\tvänster bak 🚚 \\ \u2028 \u001f end',
+    drivable: false,
+    lat: 59.329323500000004,
+    lng: -1e-7,
+    reported_at: '2026-03-29T03:30:00+02:00',
+  });
+  const photo = succeeded(await upload(org.reporter, subject));
+  subject = await act(org.reporter, subject, 'comment', { text: 'Står vid grinden' });
+  subject = await act(org.handler, subject, 'set_severity', { to: 'low', text: 'Only cosmetic' });
+  subject = await act(org.handler, subject, 'take');
+  subject = await act(org.handler, subject, 'resolve', { text: 'Tyre replaced' });
+  await act(org.handler, subject, 'reopen');
+
+  for (const reader of [org.reporter, org.manager]) {
+    const { events, fingerprint } = await readCase(reader, subject);
+    expect(new Set(events.map(({ type }) => type)).size).toBe(7);
+    expect(chain(events)).toEqual(events.map(({ hash }) => hash));
+    expect(chain(events).at(-1)).toBe(fingerprint);
+    const { bytes } = await reader.call('GET', `/cases/${subject.id}/photos/${photo.id}`);
+    expect(events[1]?.details.photo?.sha256).toBe(sha256(bytes));
+  }
+});
+
+test('the worked example follows the published form', async () => {
+  const page = await readFile(new URL('../../../docs/audit-record.md', import.meta.url), 'utf8');
+  const steps = [...page.matchAll(/^printf '%s' '(\w*(\{.*\}))' \| sha256sum\n# (\w+)$/gm)];
+  const shown = steps.map(([, , , hash]) => hash);
+  expect(shown).toHaveLength(2);
+  expect(steps.map(([, text = '']) => sha256(text))).toEqual(shown);
+  expect(chain(steps.map(([, , json = '']) => JSON.parse(json)))).toEqual(shown);
+});

@@ -1,0 +1,71 @@
+import { execFile } from 'node:child_process';
+import { chown } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { onTestFinished } from 'vitest';
+import { freePort, scratchFolder } from '../commands/program';
+
+const execute = promisify(execFile);
+
+/** A PostgreSQL of the test's own, which it may stop. It is prepared as docs/operating.md says. */
+export interface Cluster {
+  /** As an ordinary owner of an empty database. */
+  url: string;
+  start(): Promise<void>;
+  stop(mode: 'fast' | 'immediate'): Promise<void>;
+}
+
+export async function startCluster(): Promise<Cluster> {
+  const folder = await scratchFolder();
+  const port = await freePort();
+  const account = await unprivilegedAccount();
+  if (account) await chown(folder, account.uid, account.gid);
+  const data = join(folder, 'data');
+  const asServer = (tool: string, args: string[]): Promise<void> =>
+    postgresTool(tool, args, { ...account, cwd: folder });
+
+  const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=''`;
+  const cluster: Cluster = {
+    url: `postgres://vehicle_cases@127.0.0.1:${port}/vehicle_cases`,
+    start: () => asServer('pg_ctl', ['start', '-w', '-D', data, '-l', join(folder, 'log'), '-o', options]),
+    stop: (mode) => asServer('pg_ctl', ['stop', '-w', '-D', data, '-m', mode]),
+  };
+
+  await asServer('initdb', [
+    '-D',
+    data,
+    '-U',
+    'postgres',
+    '-A',
+    'trust',
+    '-E',
+    'UTF8',
+    '--locale=C.UTF-8',
+    '--no-sync',
+  ]);
+  await cluster.start();
+  // A test that failed may have left it stopped.
+  onTestFinished(() => cluster.stop('immediate').catch(() => undefined));
+  await postgresTool('psql', [
+    `postgres://postgres@127.0.0.1:${port}/postgres`,
+    '--command=CREATE ROLE vehicle_cases LOGIN CREATEROLE',
+    '--command=CREATE DATABASE vehicle_cases OWNER vehicle_cases',
+  ]);
+  return cluster;
+}
+
+export async function postgresToolFolder(): Promise<string> {
+  return (await execute('pg_config', ['--bindir'])).stdout.trim();
+}
+
+async function postgresTool(name: string, args: string[], options = {}): Promise<void> {
+  await execute(join(await postgresToolFolder(), name), args, options);
+}
+
+/** PostgreSQL refuses to run as root. */
+async function unprivilegedAccount(): Promise<{ uid: number; gid: number } | null> {
+  if (process.getuid?.() !== 0) return null;
+  const id = async (flag: string): Promise<number> =>
+    Number((await execute('id', [flag, 'postgres'])).stdout);
+  return { uid: await id('-u'), gid: await id('-g') };
+}

@@ -1,0 +1,83 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { delimiter } from 'node:path';
+import { promisify } from 'node:util';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { photoFile, reportOn } from '../commands/fleet';
+import { Installation } from '../commands/installation';
+import { scratchFolder } from '../commands/program';
+import { soon } from '../live/watch';
+import { postgresToolFolder, startCluster } from './cluster';
+import { Load } from './load';
+
+test('while PostgreSQL is down the answer is 503, and the server and its streams recover by themselves', async () => {
+  const cluster = await startCluster();
+  const site = await Installation.create(cluster.url);
+  const server = await site.serve();
+  const api = (await site.found(server)).on(server);
+  const follower = { onCase: vi.fn(), onRefetch: vi.fn() };
+  onTestFinished(api.follow(follower));
+  const load = await Load.start(api);
+
+  // An orderly stop, then a crash.
+  for (const mode of ['fast', 'immediate'] as const) {
+    await load.progress();
+    await cluster.stop(mode);
+    for (const call of [api.health, api.cases.list]) {
+      await expect(call()).rejects.toMatchObject({ status: 503, code: 'unavailable' });
+    }
+    follower.onRefetch.mockClear();
+    await cluster.start();
+    await soon(async () => expect(await api.health()).toMatchObject({ status: 'ok' }));
+    await soon(() => expect(follower.onRefetch).toHaveBeenCalled());
+    follower.onCase.mockClear();
+    await vi.waitFor(() => expect(follower.onCase).toHaveBeenCalled(), { timeout: 40_000 });
+  }
+
+  await load.expectNothingLostOrDoubled();
+  expect(await site.run(['verify-audit'])).toMatchObject({ code: 0, stdout: load.auditLine() });
+});
+
+test("the manual's backup, restored into a fresh cluster, serves the same cases and passes verify-audit", async () => {
+  const [oldCluster, freshCluster, backups] = await Promise.all([
+    startCluster(),
+    startCluster(),
+    scratchFolder(),
+  ]);
+  const original = await Installation.create(oldCluster.url);
+  const server = await original.serve();
+  const admin = await original.found(server);
+  const driver = await original.enrol(server, admin, 'reporter');
+  const file = await photoFile();
+  const { id } = await reportOn(driver.on(server));
+  const photo = await driver.on(server).photos.upload(id, randomUUID(), file);
+  await reportOn(admin.on(server));
+  const before = await admin.on(server).cases.get(id);
+
+  await followManual('Backup', original, backups);
+  await server.program.stop();
+  await oldCluster.stop('fast');
+  const restored = await Installation.create(freshCluster.url);
+  await followManual('Restore', restored, backups);
+
+  expect(await restored.run(['verify-audit'])).toMatchObject({
+    code: 0,
+    stdout: 'Checked 2 cases, 3 events and 1 photo. The record is sound.\n',
+  });
+  const successor = await restored.serve();
+  expect(await admin.on(successor).cases.get(id)).toEqual(before);
+  expect(await driver.on(successor).photos.download(photo)).toEqual(await file.arrayBuffer());
+  expect((await driver.on(successor).cases.list({ q: 'brakes' })).items).toMatchObject([{ id }]);
+  expect(await reportOn(driver.on(successor))).toMatchObject({ number: 3 });
+});
+
+/** Runs the first block of commands under this heading of the operator's page. */
+async function followManual(heading: string, site: Installation, cwd: string): Promise<void> {
+  const page = await readFile(new URL('../../../docs/operating.md', import.meta.url), 'utf8');
+  const commands = new RegExp(`^## ${heading}$.*?^\`\`\`sh$(.*?)^\`\`\`$`, 'ms').exec(page)?.[1];
+  if (!commands) throw new Error(`The page has no commands under ${heading}`);
+  const PATH = [await postgresToolFolder(), process.env.PATH].join(delimiter);
+  const env = { PATH, DATABASE_URL: site.databaseUrl, PHOTO_DIR: site.photoDir };
+  await promisify(execFile)('sh', ['-ec', commands], { cwd, env });
+}

@@ -1,0 +1,61 @@
+import { FLAGS, STATUSES, type CaseRow, type Depot, type Page, type Stats } from '@vehicle-cases/domain';
+import { describe, afterAll, beforeAll, expect, test } from 'vitest';
+import { verifyAll } from '../../src/audit/verify';
+import { seedSample } from '../../src/trial/sample/seed';
+import { makePerson, type Person } from '../support/person';
+import { startServer, type TestServer } from '../support/server';
+
+describe.each(['2027-01-01T00:05:00Z', '2028-07-16T21:50:00Z'])('the sample made at %s', (now) => {
+  let server: TestServer;
+  let manager: Person;
+
+  async function items<Row>(url: string): Promise<Row[]> {
+    return (await manager.call<Page<Row>>('GET', url)).body.items;
+  }
+
+  beforeAll(async () => {
+    server = await startServer();
+    server.clock.set(now);
+    const { org_id } = await server.database.asOwner(async (db) => {
+      await seedSample(db, server.photoStore, 'https://issuer.example', server.clock.now());
+      return db.selectFrom('depots').select('org_id').executeTakeFirstOrThrow();
+    });
+    manager = await makePerson(server, { org_id, role: 'manager' });
+  });
+  afterAll(() => server.close());
+
+  test('has 300 cases with a sound record', async () => {
+    const observer = { onFault: expect.fail, onProgress() {} };
+    const tally = await server.database.asOwner((db) => verifyAll(db, server.photoStore, observer));
+    expect(tally).toMatchObject({ cases: 300, faults: 0 });
+    expect(tally.photos).toBeGreaterThan(50);
+  });
+
+  test('has nothing that happens in the future', async () => {
+    const later = await server.database.asOwner((db) =>
+      db.selectFrom('case_events').select('id').where('created_at', '>', now).execute(),
+    );
+    expect(later).toEqual([]);
+  });
+
+  test('shows every flag and status, unrated cases, and answers a search', async () => {
+    const filters = [
+      ...FLAGS.map((flag) => `flag=${flag}`),
+      ...STATUSES.map((status) => `status=${status}`),
+      'status=open&severity=none',
+      'q=windscreen',
+    ];
+    for (const filter of filters) expect(await items<CaseRow>(`/cases?${filter}`), filter).not.toEqual([]);
+  });
+
+  test('has one depot that is plainly later than the others', async () => {
+    const shares = new Map<string, number>();
+    for (const { id, name } of await items<Depot>('/depots')) {
+      const { body } = await manager.call<Stats>('GET', `/stats?level=depot&id=${id}&period=90d`);
+      shares.set(name, body.within_sla_percent ?? Number.NaN);
+    }
+    expect(shares.get('Harbour Depot')).toBeLessThan(60);
+    expect(shares.get('North Depot')).toBeGreaterThan(80);
+    expect(shares.get('Central Depot')).toBeGreaterThan(75);
+  });
+});
