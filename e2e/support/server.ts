@@ -1,0 +1,59 @@
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { folderStore } from '../../server/src/photos/folder-store';
+import { createLogger } from '../../server/src/platform/logger';
+import { claimPort } from '../../server/src/trial/site';
+import type { StandInAccount } from '../../server/src/trial/stand-in/pages';
+import { callWith } from '../../server/test/support/call';
+import { freshDatabase } from '../../server/test/support/database';
+import type { TestServer } from '../../server/test/support/server';
+import { RunningClock } from './clock';
+
+const webFolder = fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+export interface BrowserServer extends TestServer {
+  clock: RunningClock;
+  issuer: string;
+  /** Whom the stand-in for Google offers. */
+  accounts: StandInAccount[];
+}
+
+/** The real server in this process, with the web build and the stand-in for Google on its one port. */
+export async function startBrowserServer({ trial }: { trial: boolean }): Promise<BrowserServer> {
+  if (!existsSync(join(webFolder, 'index.html')))
+    throw new Error(`Build the web app first: ${webFolder} is empty`);
+  const { database, url: databaseUrl, drop } = await freshDatabase();
+  const photoFolder = await mkdtemp(join(tmpdir(), 'vehicle-cases-'));
+  const photoStore = folderStore(photoFolder);
+  const clock = new RunningClock();
+  const accounts: StandInAccount[] = [];
+  const site = await claimPort({ PORT: '0', RATE_LIMIT_PER_MINUTE: '1000000' });
+  const app = await site.open({
+    database,
+    photoStore,
+    webFolder,
+    trial,
+    clock: clock.now,
+    logger: createLogger(process.env.TEST_LOG ?? 'error'),
+    accounts: async () => accounts,
+  });
+  return {
+    app,
+    database,
+    databaseUrl,
+    photoStore,
+    clock,
+    accounts,
+    url: site.settings.publicUrl,
+    issuer: site.settings.google.issuer,
+    call: callWith(app, () => null),
+    async close() {
+      await site.close();
+      await drop();
+      await rm(photoFolder, { recursive: true });
+    },
+  };
+}
