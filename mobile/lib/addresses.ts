@@ -8,14 +8,15 @@ export const BASE_PATH: string | undefined = undefined;
 
 export const SIGN_IN_RETURN_URL = process.env.EXPO_PUBLIC_SIGN_IN_RETURN_URL || `${APP_URL}sign-in`;
 
-let entered = false;
+let followed: string | null = null;
 
 /** The address that the app was opened at, until `forgetEntryAddress`. */
 export function entryAddress(): string | null {
-  const url = entered ? null : getLinkingURL();
+  const url = getLinkingURL();
+  if (url === followed) return null;
   return url?.startsWith(APP_URL) && !url.startsWith(SIGN_IN_RETURN_URL) ? url.slice(APP_URL.length) : null;
 }
 
 export function forgetEntryAddress(): void {
-  entered = true;
+  followed = getLinkingURL();
 }

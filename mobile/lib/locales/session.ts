@@ -4,7 +4,7 @@ export const session = defineTexts({
   en: {
     signIn: {
       title: 'Sign in',
-      headline: 'Report it once. Follow it to the fix.',
+      headline: 'Report it once.\nFollow it to the fix.',
       pitch: 'Faults and damage on your fleet’s vehicles, handled in a fair order.',
       google: 'Continue with Google',
       cancelled: 'Sign-in was not completed. Try again.',
@@ -43,7 +43,7 @@ export const session = defineTexts({
   sv: {
     signIn: {
       title: 'Logga in',
-      headline: 'Anmäl en gång. Följ det tills det är löst.',
+      headline: 'Anmäl en gång.\nFölj det tills det är löst.',
       pitch: 'Fel och skador på era fordon, hanterade i rättvis ordning.',
       google: 'Fortsätt med Google',
       cancelled: 'Inloggningen slutfördes inte. Försök igen.',

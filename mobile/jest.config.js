@@ -1,0 +1,34 @@
+// Packages that ship only ES modules or uncompiled source.
+const COMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  'standard-navigation',
+  '@noble',
+];
+
+function project(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/test'],
+    testEnvironment: '<rootDir>/test/support/environment.js',
+    resolver: '<rootDir>/test/support/resolver.js',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    setupFilesAfterEnv: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/set-up.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${COMPILED.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/test/support/start-server.js',
+  globalTeardown: '<rootDir>/test/support/stop-server.js',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,46 @@
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '@/app/App';
+import { APP_URL, forgetEntryAddress } from '@/lib/addresses';
+import { useConnection } from '@/store/connection';
+import { chooseLanguage } from '@/store/preferences';
+import { queryClient } from '@/store/query-client';
+import { beginSession, endSession } from '@/store/session';
+import { useSignIn } from '@/store/sign-in';
+import { links } from './device/linking';
+import type { SignedIn } from './server';
+
+afterEach(async () => {
+  cleanup();
+  endSession({ lost: false });
+  chooseLanguage('en');
+  useSignIn.setState(useSignIn.getInitialState());
+  useConnection.setState(useConnection.getInitialState());
+});
+
+/** Starts the whole app with this session on the phone, and waits for its first screen. */
+export async function openAs({ token }: SignedIn, address?: string): Promise<void> {
+  cleanup();
+  beginSession(token);
+  await restartApp(address);
+}
+
+/** Starts the app with nothing but what is in the phone's storage. */
+export async function restartApp(address?: string): Promise<void> {
+  cleanup();
+  queryClient.clear();
+  links.openedAt = null;
+  forgetEntryAddress();
+  if (address !== undefined) links.openedAt = APP_URL + address;
+  render(<App />);
+  await screen.findAllByRole('heading');
+  await act(async () => undefined);
+}
+
+/** Presses a control once it is there and enabled. */
+export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function type(label: string | RegExp, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,35 @@
+// The real server, a stand-in for Google, and a backstage door through which tests ask for sample data.
+import Fastify from 'fastify';
+import { TestIssuer } from '../../../server/test/auth/test-issuer';
+import { makeOrganisation } from '../../../server/test/support/organisation';
+import { makeNewcomer, makePerson } from '../../../server/test/support/person';
+import { startServer } from '../../../server/test/support/server';
+
+const issuer = await TestIssuer.start();
+const server = await startServer({
+  env: {
+    GOOGLE_ISSUER: issuer.url,
+    GOOGLE_CLIENT_ID: issuer.clientId,
+    GOOGLE_CLIENT_SECRET: issuer.clientSecret,
+  },
+});
+const ticking = setInterval(() => server.clock.set(new Date()), 20);
+
+type Body<Make extends (...values: never[]) => unknown> = { Body: Parameters<Make>[1] };
+
+const backstage = Fastify({ forceCloseConnections: true });
+backstage.post<Body<typeof makeOrganisation>>('/organisation', ({ body }) => makeOrganisation(server, body));
+backstage.post<Body<typeof makePerson>>('/person', ({ body }) => makePerson(server, body));
+backstage.post('/newcomer', () => makeNewcomer(server));
+backstage.post<{ Body: { url: string; claims: Record<string, string> } }>('/approval', ({ body }) => ({
+  url: issuer.approve(body.url, body.claims).href,
+}));
+
+process.send?.({
+  serverUrl: server.url,
+  backstageUrl: await backstage.listen({ host: '127.0.0.1', port: 0 }),
+});
+process.once('disconnect', async () => {
+  clearInterval(ticking);
+  await Promise.all([backstage.close(), server.close(), issuer.stop()]);
+});

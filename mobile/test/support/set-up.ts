@@ -1,0 +1,36 @@
+import { cleanup, configure } from '@testing-library/react-native/pure';
+import { AppState } from 'react-native';
+import { links } from './device/linking';
+import { stores } from './device/mmkv';
+import { network, phoneFetch } from './device/network';
+import { keychain } from './device/secure-store';
+
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-crypto', () => require('./device/crypto'));
+jest.mock('expo-linking', () => require('./device/linking'));
+jest.mock('expo-network', () => require('./device/network'));
+jest.mock('expo-secure-store', () => require('./device/secure-store'));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('react-native-mmkv', () => require('./device/mmkv'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 20_000 });
+AppState.currentState = 'active';
+
+beforeEach(() => {
+  // Answers from a real server arrive when they will, not inside `act`.
+  Object.assign(globalThis, { fetch: phoneFetch, IS_REACT_ACT_ENVIRONMENT: false });
+  network.goOnline();
+});
+
+afterEach(() => {
+  cleanup();
+  network.goOffline();
+  for (const { values } of stores.values()) values.clear();
+  keychain.secrets.delete('session-token');
+  keychain.locked = false;
+  links.openedAt = null;
+});
