@@ -9,6 +9,21 @@ const LISTENER_CHECK_MS = 15_000;
 // Lost connection, out of disk or memory, shutdown or timeout, I/O failure, and a standby that takes no writes.
 const UNAVAILABLE_CODES = /^(08|53|57|58|25006)/;
 
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  'datestyle=ISO',
+  'search_path=public',
+  // Compiling a query takes longer than any of ours runs.
+  'jit=off',
+  // The default assumes spinning disks, and would scan tables where an index is faster.
+  'random_page_cost=1.1',
+  // A server that vanishes while it holds a lock is given up after a minute, and not after two hours.
+  'tcp_keepalives_idle=30',
+  'tcp_keepalives_interval=10',
+  'tcp_keepalives_count=3',
+  'tcp_user_timeout=60000',
+];
+
 /** Connects to a PostgreSQL server and brings its schema up to date. */
 export function openPostgres(url: string): Promise<Database> {
   const config = clientConfig(url);
@@ -33,8 +48,7 @@ function clientConfig(connectionString: string): pg.ClientConfig {
     keepAliveInitialDelayMillis: WAIT_LIMIT_MS,
     connectionTimeoutMillis: WAIT_LIMIT_MS,
     fallback_application_name: 'vehicle-cases',
-    // Compiling a query takes longer than any of ours runs.
-    options: '-c timezone=UTC -c datestyle=ISO -c search_path=public -c jit=off -c random_page_cost=1.1',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   };
 }
 

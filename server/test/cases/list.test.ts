@@ -111,7 +111,7 @@ describe('in an organisation where everything has happened', () => {
     const late = await caseIn(org, 'new', 'critical');
     server.clock.advance(5 * HOUR);
     await act(org.handler, late, 'reject', { text: 'Too late now' });
-    for (const _ of oneTo(4)) await reportCase(org);
+    await Promise.all(oneTo(4).map(() => reportCase(org)));
   });
 
   test('each flag’s filter finds exactly the rows that show it', async () => {
