@@ -9,6 +9,7 @@ const FLAG_COUNTS = LASTING_FLAGS.map(
   (flag) => sql`count(*) filter (where ${sql.lit(flag)} = any(lasting_flags)) as ${sql.id(flag)}`,
 );
 
+/** Each group is read as its own range of one index, so that the period's cases are never sorted into groups. */
 export async function readFairness(db: Db, scope: Scope): Promise<Fairness> {
   const [groups, [flags]] = await Promise.all([
     runPlanned(

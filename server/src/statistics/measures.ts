@@ -1,5 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 
+/** With the default of 4 MB, a large fleet's year is sorted on disk. */
+export const ROOM_TO_SORT = sql`set local work_mem = '32MB'`;
+
 /** Of the resolved cases that have a deadline, the percentage that met it. */
 export const WITHIN_SLA_PERCENT = sql`
   100 * count(*) filter (where status = 'resolved' and closed_at <= due_at)::float8

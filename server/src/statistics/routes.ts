@@ -2,8 +2,9 @@ import { fairnessSchema, statsQuerySchema, statsSchema } from '@vehicle-cases/do
 import { callerOf } from '../platform/guard';
 import type { Routes } from '../platform/routes';
 import { readFairness } from './fairness';
+import { countReported } from './reported';
+import { measureResolved } from './resolved';
 import { scopeOf } from './scope';
-import { readStats } from './stats';
 
 export const statisticsRoutes: Routes = async (app, { database, clock }) => {
   app.get(
@@ -19,7 +20,12 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
     async (request) => {
       const caller = callerOf(request);
       const scope = scopeOf(request.query, caller, clock());
-      return database.asMember(caller, (db) => readStats(db, scope));
+      // The halves are about different cases and take equally long, so each gets a connection.
+      const [counts, resolving] = await Promise.all([
+        database.asMember(caller, (db) => countReported(db, scope)),
+        database.asMember(caller, (db) => measureResolved(db, scope)),
+      ]);
+      return { ...scope.period, ...counts, ...resolving };
     },
   );
 

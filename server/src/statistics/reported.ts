@@ -3,24 +3,26 @@ import { dayStart, weekStarts } from '@vehicle-cases/domain/calendar';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned } from '../db/prepared';
-import { median, secondsUntil, WITHIN_SLA_PERCENT } from './measures';
+import { ROOM_TO_SORT } from './measures';
 import type { Scope } from './scope';
 
-type Figures = Omit<Stats, 'from' | 'to' | 'per_week'> & { by_week: Record<number, number> };
+type Counts = Pick<Stats, 'per_week' | 'by_category' | 'top_vehicles'>;
+type Row = Omit<Counts, 'per_week'> & { by_week: Record<number, number> };
 
-/** One statement, so that all figures describe the same moment. */
-export async function readStats(db: Db, scope: Scope): Promise<Stats> {
+/** Counts the cases reported in the period three ways, in one pass. */
+export async function countReported(db: Db, scope: Scope): Promise<Counts> {
   const weeks = weekStarts(scope.period);
   // The server places the weeks, since the database's own table of time zones may be older or newer.
   const weekBounds = weeks.map((monday) => dayStart(monday, scope.zone));
-  const [figures] = await runPlanned(
+  await runPlanned(db, ROOM_TO_SORT);
+  const [row] = await runPlanned(
     db,
-    sql<Figures>`
+    sql<Row>`
       with counts as (
         select week, category_id, vehicle_id, count(*) from (
           select width_bucket(created_at, ${weekBounds}::timestamptz[]) - 1 as week, category_id, vehicle_id
           from cases where ${scope.created}
-        ) created
+        ) reported
         group by grouping sets (week, category_id, vehicle_id)
       ), by_category as (
         select category_id, name, kind, count from counts join categories on id = category_id
@@ -33,13 +35,9 @@ export async function readStats(db: Db, scope: Scope): Promise<Stats> {
         (select coalesce(json_agg(by_category order by count desc, name collate "C", category_id), '[]')
           from by_category) as by_category,
         (select coalesce(json_agg(top_vehicles order by count desc, registration), '[]')
-          from top_vehicles) as top_vehicles,
-        count(*) as resolved_count,
-        ${median(sql`${secondsUntil('closed_at')} - closed_ms / 1000::float8`)} as median_resolve_seconds,
-        ${WITHIN_SLA_PERCENT} as within_sla_percent
-      from cases where ${scope.closed} and status = 'resolved'`,
+          from top_vehicles) as top_vehicles`,
   );
-  const { by_week, ...rest } = figures!;
+  const { by_week, by_category, top_vehicles } = row!;
   const per_week = weeks.map((week_start, week) => ({ week_start, count: by_week[week] ?? 0 }));
-  return { ...scope.period, per_week, ...rest };
+  return { per_week, by_category, top_vehicles };
 }
