@@ -4,7 +4,7 @@ import type { Notice } from '../platform/feed';
 import type { LiveSessions } from '../platform/sessions';
 import type { Stream } from './stream';
 
-const GATHER_MS = 50;
+const PAUSE_BETWEEN_SENDS_MS = 50;
 const HEARTBEAT = ':\n\n';
 // An event without data is never dispatched.
 const GAP = 'event: gap\ndata: {}\n\n';
@@ -15,6 +15,7 @@ type ChangedCase = Extract<Notice, { type: 'case' }>;
 export class OpenStreams {
   private readonly streams = new Set<Stream>();
   private readonly gathered = new Map<string, ChangedCase[]>();
+  private nextSendAt = 0;
 
   constructor(
     private readonly liveSessions: LiveSessions,
@@ -76,7 +77,9 @@ export class OpenStreams {
 
   /** A busy moment costs each stream one write, however many cases change in it. */
   private gather(changed: ChangedCase): void {
-    if (this.gathered.size === 0) setTimeout(() => this.sendGathered(), GATHER_MS).unref();
+    if (this.gathered.size === 0) {
+      setTimeout(() => this.sendGathered(), Math.max(this.nextSendAt - performance.now(), 0)).unref();
+    }
     const inOrganisation = this.gathered.get(changed.org_id);
     if (inOrganisation) inOrganisation.push(changed);
     else this.gathered.set(changed.org_id, [changed]);
@@ -96,6 +99,7 @@ export class OpenStreams {
         : caseEvents(ours.cases.filter((changed) => canSeeCase(member, changed)));
       if (text.length > 0) stream.send(text);
     }
+    this.nextSendAt = performance.now() + PAUSE_BETWEEN_SENDS_MS;
   }
 
   private end(streams: Stream[]): void {

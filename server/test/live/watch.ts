@@ -1,6 +1,5 @@
 import type { CaseNotice } from '@vehicle-cases/domain';
 import { onTestFinished, vi } from 'vitest';
-import type { TestServer } from '../support/server';
 
 export interface Watch {
   response: Response;
@@ -12,7 +11,7 @@ export interface Watch {
 }
 
 /** Opens the stream over a real socket, and keeps reading it until the test ends. */
-export async function watch(server: TestServer, { token }: { token: string }): Promise<Watch> {
+export async function watch(server: { url: string }, { token }: { token: string }): Promise<Watch> {
   const connection = new AbortController();
   const headers = { Authorization: `Bearer ${token}` };
   const response = await fetch(`${server.url}/cases/stream`, { headers, signal: connection.signal });
