@@ -1,0 +1,56 @@
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { bucketStore } from '../../src/photos/bucket-store';
+import { openPhotoStore } from '../../src/photos/open-store';
+import type { PhotoStore } from '../../src/photos/store';
+import { succeeded } from '../support/call';
+import { reportCase } from '../support/cases';
+import { makeOrganisation } from '../support/organisation';
+import { startServer } from '../support/server';
+import { startSeaweed, type Seaweed } from './seaweed';
+import { download, JPEG, upload } from './upload';
+
+let seaweed: Seaweed;
+beforeAll(async () => {
+  seaweed = await startSeaweed();
+});
+afterAll(() => seaweed.stop());
+
+test('a bucket gives back what was put in it, until that is removed', async () => {
+  const store = bucketStore(seaweed.bucket);
+  await store.put('ab/photo.jpg', JPEG);
+  expect(await store.get('ab/photo.jpg')).toEqual(JPEG);
+  await store.remove('ab/photo.jpg');
+  expect(await store.get('ab/photo.jpg')).toBeNull();
+});
+
+test('a wrong key or bucket is named as that, and not taken for a missing photo', async () => {
+  const { bucket } = seaweed;
+  await expect(bucketStore({ ...bucket, secretAccessKey: 'wrong' }).get('a.jpg')).rejects.toThrow(
+    'SignatureDoesNotMatch',
+  );
+  await expect(bucketStore({ ...bucket, bucketUrl: `${bucket.bucketUrl}-old` }).get('a.jpg')).rejects.toThrow(
+    'NoSuchBucket',
+  );
+});
+
+test('servers share the photos of their marked bucket, and answer 503 once it is down', async () => {
+  const base = await startServer();
+  const open = (path: string): Promise<PhotoStore> =>
+    base.database.asOwner((db) =>
+      openPhotoStore({ ...seaweed.bucket, bucketUrl: seaweed.bucket.bucketUrl + path }, db),
+    );
+  const server = await startServer({ beside: base, photoStore: await open('/fleet/') });
+  onTestFinished(() => server.close().then(base.close));
+  const org = await makeOrganisation(server);
+  const item = await reportCase(org);
+
+  const photo = succeeded(await upload(org.reporter, item));
+  expect((await download(org.handler, photo)).bytes).toEqual(JPEG);
+  expect(await (await open('/fleet')).get(photo.storage_path)).toEqual(JPEG);
+  await expect(open('/elsewhere')).rejects.toThrow(/S3_BUCKET_URL.*marker/);
+
+  await seaweed.stop();
+  for (const { status, body } of [await upload(org.reporter, item), await download(org.handler, photo)]) {
+    expect([status, body.code]).toEqual([503, 'photo_store_unavailable']);
+  }
+});

@@ -1,0 +1,92 @@
+import { existsSync, writeFileSync } from 'node:fs';
+import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import type { Database } from '../../src/db/database';
+import { folderStore } from '../../src/photos/folder-store';
+import { openPhotoStore } from '../../src/photos/open-store';
+import { PhotoStoreError, type PhotoStore } from '../../src/photos/store';
+import { succeeded } from '../support/call';
+import { readCase, reportCase } from '../support/cases';
+import { freshDatabase } from '../support/database';
+import { makeOrganisation, type TestOrganisation } from '../support/organisation';
+import { startServer, type TestServer } from '../support/server';
+import { download, JPEG, photoForm, storedFiles, upload } from './upload';
+
+vi.mock('node:fs/promises', { spy: true });
+
+const home = await mkdtemp(join(tmpdir(), 'photo-stores-'));
+const folder = join(home, 'data', 'photos');
+let base: TestServer;
+let server: TestServer;
+let org: TestOrganisation;
+
+function open(place: string, database: Database = base.database): Promise<PhotoStore> {
+  return database.asOwner((db) => openPhotoStore({ folder: place }, db));
+}
+
+beforeAll(async () => {
+  base = await startServer();
+  server = await startServer({ beside: base, photoStore: await open(folder) });
+  org = await makeOrganisation(server);
+  succeeded(await upload(org.reporter, await reportCase(org)));
+});
+afterAll(async () => {
+  await server.close().then(base.close);
+  await rm(home, { recursive: true });
+});
+
+test('a database with photos opens its own store again, and refuses a missing one without making it', async () => {
+  const [key] = await storedFiles(folder);
+  expect(await (await open(folder)).get(key!)).toEqual(JPEG);
+  await expect(open(join(home, 'mistyped'))).rejects.toThrow(/PHOTO_DIR.*mistyped.*marker/);
+  expect(existsSync(join(home, 'mistyped'))).toBe(false);
+});
+
+test("it refuses another database's store, and a new database cannot take its own away from it", async () => {
+  const other = await freshDatabase();
+  onTestFinished(other.drop);
+  await open(join(home, 'other'), other.database);
+  await expect(open(join(home, 'other'))).rejects.toThrow(PhotoStoreError);
+  await open(folder, other.database);
+  await expect(open(folder)).resolves.toBeDefined();
+});
+
+test('while the store is gone or empty the answer is 503, and a retry succeeds once it is back', async () => {
+  const item = await reportCase(org);
+  const photo = succeeded(await upload(org.reporter, item));
+  const form = photoForm();
+  async function expectUnavailable(): Promise<void> {
+    for (const { status, body } of [
+      await upload(org.reporter, item, form),
+      await download(org.reporter, photo),
+    ]) {
+      expect([status, body.code]).toEqual([503, 'photo_store_unavailable']);
+    }
+  }
+
+  await rename(folder, join(home, 'away'));
+  await expectUnavailable();
+  await expect(folderStore(folder).put('ab/photo.jpg', JPEG)).rejects.toThrow(PhotoStoreError);
+  expect(existsSync(folder)).toBe(false);
+  await mkdir(folder);
+  await expectUnavailable();
+
+  await rm(folder, { recursive: true });
+  await rename(join(home, 'away'), folder);
+  expect((await upload(org.reporter, item, form)).status).toBe(201);
+});
+
+test('a disk that fills up midway gives 503, and leaves no part of the photo', async () => {
+  const item = await reportCase(org);
+  const before = await storedFiles(folder);
+  vi.mocked(writeFile).mockImplementationOnce(async (path) => {
+    writeFileSync(String(path), JPEG.subarray(0, 100));
+    throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  });
+  const { status, body } = await upload(org.reporter, item);
+  expect([status, body.code]).toEqual([503, 'photo_store_unavailable']);
+  expect(await storedFiles(folder)).toEqual(before);
+  expect(await readCase(org.reporter, item)).toEqual(item);
+});

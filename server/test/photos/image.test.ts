@@ -1,0 +1,128 @@
+import { MAX_PHOTO_BYTES } from '@vehicle-cases/domain';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { prepareImage, type Image } from '../../src/photos/image';
+import { blank, grain, picture, redCorner } from './pictures';
+
+const PLACE = { IFD0: { Make: 'Sample phone' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '59/1 19/1 0/1' } };
+
+async function accepted(upload: Buffer): Promise<Image> {
+  const image = await prepareImage(upload);
+  if ('refusal' in image) throw new Error(`Refused as ${image.refusal.message}`);
+  return image;
+}
+
+describe('an image that is accepted', () => {
+  test.each([
+    ['a baseline JPEG', picture().jpeg(), 'jpg'],
+    ['a progressive JPEG', picture().jpeg({ progressive: true }), 'jpg'],
+    ['a greyscale JPEG', picture().toColourspace('b-w').jpeg(), 'jpg'],
+    ['a PNG', picture().png(), 'png'],
+    ['an interlaced PNG', picture().png({ progressive: true }), 'png'],
+    ['a palette PNG', picture().png({ palette: true }), 'png'],
+    ['a 16-bit PNG', picture().toColourspace('rgb16').png(), 'png'],
+    ['a PNG with transparency', picture().ensureAlpha(0.5).png(), 'png'],
+  ])('keeps every byte of %s without metadata', async (_, source, extension) => {
+    const bytes = await source.toBuffer();
+    expect(await accepted(bytes)).toEqual({ bytes, extension, width: 64, height: 48 });
+  });
+
+  test.each([
+    [1, 'top left', 64, 48],
+    [2, 'top right', 64, 48],
+    [3, 'bottom right', 64, 48],
+    [4, 'bottom left', 64, 48],
+    [5, 'top left', 48, 64],
+    [6, 'top right', 48, 64],
+    [7, 'bottom right', 48, 64],
+    [8, 'bottom left', 48, 64],
+  ])('has orientation %i worked into its pixels', async (orientation, corner, width, height) => {
+    for (const format of ['jpeg', 'png'] as const) {
+      const image = await accepted(await picture().withMetadata({ orientation }).toFormat(format).toBuffer());
+      const stored = await sharp(image.bytes).metadata();
+      expect([image.width, image.height]).toEqual([width, height]);
+      expect([stored.width, stored.height, stored.orientation]).toEqual([width, height, undefined]);
+      expect(await redCorner(image.bytes)).toBe(corner);
+    }
+  });
+
+  test.each(['jpeg', 'png'] as const)(
+    'loses its place and camera, wherever a %s holds them',
+    async (format) => {
+      const plain = await picture().toFormat(format).toBuffer();
+      const inExif = await picture().withExif(PLACE).toFormat(format).toBuffer();
+      const inXmp = await picture()
+        .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">Sample phone</x:xmpmeta>')
+        .toFormat(format)
+        .toBuffer();
+      const inTrailer = Buffer.concat([plain, Buffer.from('Sample phone'), plain]);
+      for (const upload of [inExif, inXmp, inTrailer]) {
+        const { bytes } = await accepted(upload);
+        const { exif, xmp } = await sharp(bytes).metadata();
+        expect([exif, xmp, bytes.includes('Sample phone')]).toEqual([undefined, undefined, false]);
+        expect(await redCorner(bytes)).toBe('top left');
+      }
+    },
+  );
+
+  test('goes from CMYK, which phones show wrongly, to sRGB', async () => {
+    const { bytes } = await accepted(await picture().toColourspace('cmyk').jpeg().toBuffer());
+    expect((await sharp(bytes).metadata()).space).toBe('srgb');
+    expect(await redCorner(bytes)).toBe('top left');
+  });
+
+  test('may have stray bytes between its blocks, as from some cameras', async () => {
+    const jpeg = await picture().jpeg().toBuffer();
+    const scan = jpeg.indexOf(Buffer.from([0xff, 0xda]));
+    const upload = Buffer.concat([jpeg.subarray(0, scan), Buffer.alloc(3), jpeg.subarray(scan)]);
+    expect(await accepted(upload)).toMatchObject({ width: 64, height: 48 });
+  });
+
+  test('stays within the byte limit when it is encoded again', async () => {
+    const upload = await grain(2200, 1650).withExif(PLACE).jpeg({ quality: 50 }).toBuffer();
+    expect((await sharp(upload).jpeg({ quality: 90 }).toBuffer()).length).toBeGreaterThan(MAX_PHOTO_BYTES);
+    expect((await accepted(upload)).bytes.length).toBeLessThanOrEqual(MAX_PHOTO_BYTES);
+  });
+
+  test('may have exactly 25 megapixels', async () => {
+    expect(await accepted(await blank(5000, 5000).jpeg().toBuffer())).toMatchObject({ width: 5000 });
+  });
+});
+
+describe('an image that is refused', () => {
+  test.each([
+    ['WebP', picture().webp(), 'invalid_photo'],
+    ['GIF', picture().gif(), 'invalid_photo'],
+    ['over 25 megapixels', blank(5001, 5000).jpeg(), 'photo_pixels'],
+    ['a very long strip', blank(20_000, 2).png(), 'photo_memory'],
+    [
+      'too large to hold whole',
+      blank(4000, 4000).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }),
+      'photo_memory',
+    ],
+  ])('is %s', async (_, source, message) => {
+    expect(await prepareImage(await source.toBuffer())).toEqual({
+      refusal: { code: 'invalid_photo', message },
+    });
+  });
+
+  test.each([
+    ['a baseline JPEG', grain(300, 200).jpeg()],
+    ['a progressive JPEG', grain(300, 200).jpeg({ progressive: true })],
+    ['a JPEG with metadata', grain(300, 200).withExif(PLACE).jpeg()],
+    ['a PNG', grain(300, 200).png()],
+  ])('is %s cut short', async (_, source) => {
+    const whole = await source.toBuffer();
+    for (const length of [8, 200, whole.length >> 1, whole.length - 100]) {
+      expect(await prepareImage(whole.subarray(0, length))).toMatchObject({
+        refusal: { code: 'invalid_photo' },
+      });
+    }
+  });
+
+  test('is a PNG with a piece missing from its middle', async () => {
+    const whole = await grain(300, 200).png().toBuffer();
+    const holed = Buffer.concat([whole.subarray(0, -5000), whole.subarray(-2000)]);
+    expect(await prepareImage(holed)).toMatchObject({ refusal: { code: 'invalid_photo' } });
+  });
+});
