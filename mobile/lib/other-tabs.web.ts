@@ -1,4 +1,5 @@
-export function onOtherTabWrite(listener: () => void): () => void {
-  window.addEventListener('storage', listener);
-  return () => window.removeEventListener('storage', listener);
+export function onOtherTabWrite(listener: (key: string) => void): () => void {
+  const hear = ({ key }: StorageEvent): void => listener(key ?? '');
+  window.addEventListener('storage', hear);
+  return () => window.removeEventListener('storage', hear);
 }

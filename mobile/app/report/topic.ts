@@ -1,5 +1,10 @@
 import type { Topic } from '../navigation/routes';
+import { ReportScreen } from './ReportScreen';
+import { ReportService } from './ReportService';
 
 export type ReportParams = { Report: undefined };
 
-export const reportTopic: Topic = { screens: [] };
+export const reportTopic: Topic = {
+  screens: [{ name: 'Report', path: 'report', permission: 'report', component: ReportScreen }],
+  Service: ReportService,
+};

@@ -2,13 +2,15 @@ import type { Language } from '@vehicle-cases/domain';
 import { admin } from './admin';
 import { cases } from './cases';
 import { common } from './common';
+import { handling } from './handling';
 import { home } from './home';
 import { overview } from './overview';
+import { pdf } from './pdf';
 import { report } from './report';
 import { session } from './session';
 import { statistics } from './statistics';
 
-const TOPICS = { admin, cases, common, home, overview, report, session, statistics };
+const TOPICS = { admin, cases, common, handling, home, overview, pdf, report, session, statistics };
 
 export type EnglishTexts = { [Topic in keyof typeof TOPICS]: (typeof TOPICS)[Topic]['en'] };
 

@@ -1,6 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { newId } from '../ids';
 import type { JpegFit } from './jpeg-fit';
 
 /** Any image as an upright JPEG. Only its pixels are kept, so GPS and other EXIF tags go. */
@@ -9,7 +9,7 @@ export function jpegBytes(uri: string, fit: JpegFit): Promise<Uint8Array<ArrayBu
 }
 
 export async function jpegDataUri(image: ArrayBuffer, fit: JpegFit): Promise<string> {
-  const original = new File(Paths.cache, `${randomUUID()}.jpg`);
+  const original = new File(Paths.cache, `${newId()}.jpg`);
   await original.write(new Uint8Array(image));
   try {
     return `data:image/jpeg;base64,${await encode(original.uri, fit, (file) => file.base64())}`;

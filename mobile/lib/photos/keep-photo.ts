@@ -1,5 +1,5 @@
 import { MAX_PHOTO_BYTES } from '@vehicle-cases/domain';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '../ids';
 import { inTurn } from '../in-turn';
 import type { PhotoFile } from '../report/draft';
 import { writeDraftFile } from './draft-files';
@@ -9,7 +9,7 @@ import { UPLOAD_FITS } from './jpeg-fit';
 /** Stores a taken or picked image as a JPEG that the server accepts. One at a time, to spare memory. */
 export function keepPhoto(uri: string): Promise<PhotoFile> {
   return inTurn('encode-photo', async () => {
-    const id = randomUUID();
+    const id = newId();
     const file = `${id}.jpg`;
     await writeDraftFile(file, await smallEnough(uri));
     return { id, file };

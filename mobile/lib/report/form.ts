@@ -12,7 +12,6 @@ import {
   chosenVehicleSchema,
   DRAFT_VERSION,
   photoFileSchema,
-  type ChosenVehicle,
   type Draft,
   type NewDraft,
 } from './draft';
@@ -25,6 +24,8 @@ export const reportFormSchema = z.object({
   version: z.literal(DRAFT_VERSION),
   client_id: z.string(),
   step: z.enum(STEPS),
+  /** Why the server refused the draft that this form was made from. */
+  refusal: z.string().nullable(),
   vehicle: chosenVehicleSchema.nullable(),
   kind: z.enum(CATEGORY_KINDS).nullable(),
   category: chosenCategorySchema.nullable(),
@@ -49,12 +50,13 @@ const wholeSchema = subjectSchema.extend({
   location_text: locationTextField,
 });
 
-export function blankForm(clientId: string, vehicle: ChosenVehicle | null): ReportForm {
+export function blankForm(clientId: string): ReportForm {
   return {
     version: DRAFT_VERSION,
     client_id: clientId,
     step: 'subject',
-    vehicle,
+    refusal: null,
+    vehicle: null,
     kind: null,
     category: null,
     drivable: null,
@@ -66,22 +68,15 @@ export function blankForm(clientId: string, vehicle: ChosenVehicle | null): Repo
   };
 }
 
-/** Whether the form holds work that would be missed: more than the taps of the first step. */
+/** Whether there is a report to come back to. The vehicle does not count, since it may be preselected. */
 export function isBegun(form: ReportForm): boolean {
-  const typed = form.description + form.odometer + form.location_text;
-  return typed.trim() !== '' || form.photos.length > 0 || form.position !== null;
+  return form.kind !== null;
 }
 
-/** What stands in the way of leaving a step. */
-export function stepProblems(form: ReportForm, step: Step): FieldProblems {
-  const checked = checkInput(step === 'subject' ? subjectSchema : wholeSchema, form);
+/** What stands in the way of leaving the form's present step. */
+export function stepProblems(form: ReportForm): FieldProblems {
+  const checked = checkInput(form.step === 'subject' ? subjectSchema : wholeSchema, form);
   return checked.ok ? {} : checked.fields;
-}
-
-/** The step to show: the stored one, or an earlier one that still has a problem. */
-export function currentStep(form: ReportForm): Step {
-  const unfinished = (step: Step): boolean => Object.keys(stepProblems(form, step)).length > 0;
-  return STEPS.find((step) => step === form.step || unfinished(step)) ?? form.step;
 }
 
 /** The finished form as a draft, or null while anything is missing. */
@@ -103,11 +98,13 @@ export function draftOf(form: ReportForm, now: Date): NewDraft | null {
   return { client_id: form.client_id, payload, vehicle, category, photos: form.photos };
 }
 
-export function formOf({ client_id, payload, vehicle, category, photos }: Draft): ReportForm {
+export function formOf({ client_id, payload, vehicle, category, photos, last_error }: Draft): ReportForm {
   const { lat, lng } = payload;
   return {
-    ...blankForm(client_id, vehicle),
+    ...blankForm(client_id),
     step: 'review',
+    refusal: last_error,
+    vehicle,
     kind: category.kind,
     category,
     drivable: payload.drivable,

@@ -1,15 +1,15 @@
+import { readJson, writeJson, type KeyValueStorage } from '../../lib/key-value';
 import { draftSchema, type Draft } from '../../lib/report/draft';
-import { parseStored, type TextStorage } from '../../lib/report/stored';
 
 /**
  * One member's drafts in storage. Each has a key of its own and is read afresh before every change, so two
  * browser tabs never write over each other's. One that this version cannot read is left as it is.
  */
 export class DraftShelf {
-  private readonly storage: TextStorage;
+  private readonly storage: KeyValueStorage;
   private readonly prefix: string;
 
-  constructor(storage: TextStorage, memberId: string) {
+  constructor(storage: KeyValueStorage, memberId: string) {
     this.storage = storage;
     this.prefix = `draft.${memberId}.`;
   }
@@ -17,20 +17,20 @@ export class DraftShelf {
   /** Oldest first. */
   all(): Draft[] {
     return this.storage
-      .getAllKeys()
+      .keys()
       .filter((key) => key.startsWith(this.prefix))
       .flatMap((key) => this.find(key.slice(this.prefix.length)) ?? [])
       .sort((a, b) => Date.parse(a.payload.reported_at) - Date.parse(b.payload.reported_at));
   }
 
   find(id: string): Draft | null {
-    return parseStored(draftSchema, this.storage.getString(this.prefix + id));
+    return draftSchema.safeParse(readJson(this.storage, this.prefix + id)).data ?? null;
   }
 
   /** A draft leaves the shelf when its case is confirmed and no photo is left. */
   put(draft: Draft): void {
     if (draft.filed && draft.photos.length === 0) this.remove(draft.client_id);
-    else this.storage.set(this.prefix + draft.client_id, JSON.stringify(draft));
+    else writeJson(this.storage, this.prefix + draft.client_id, draft);
   }
 
   change(id: string, changes: (draft: Draft) => Partial<Draft>): void {
@@ -39,6 +39,6 @@ export class DraftShelf {
   }
 
   remove(id: string): void {
-    this.storage.remove(this.prefix + id);
+    this.storage.removeItem(this.prefix + id);
   }
 }

@@ -1,7 +1,7 @@
 import type { CaseApi } from '@vehicle-cases/client';
 import type { FullCase } from '@vehicle-cases/domain';
+import type { KeyValueStorage } from '../../lib/key-value';
 import type { Draft } from '../../lib/report/draft';
-import type { TextStorage } from '../../lib/report/stored';
 
 export interface OutboxView {
   drafts: Draft[];
@@ -14,7 +14,7 @@ export interface OutboxPorts {
   memberId: string;
   /** Bound to one session of that member, so that no change of user can redirect a draft on its way. */
   api: { cases: Pick<CaseApi['cases'], 'report'>; photos: Pick<CaseApi['photos'], 'upload'> };
-  storage: TextStorage;
+  storage: KeyValueStorage;
   files: { read(name: string): Promise<Blob | null>; remove(name: string): Promise<void> };
   clock: {
     now(): number;
@@ -22,7 +22,7 @@ export interface OutboxPorts {
     after(ms: number, call: () => void): () => void;
   };
   inTurn<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
-  /** Whether the device itself has no network. A server that is down does not count. */
+  /** Asked after a failure: whether nothing gets through, or only that request failed. */
   isOffline(): Promise<boolean>;
   onChange(view: OutboxView): void;
   onFiled(filed: FullCase): void;

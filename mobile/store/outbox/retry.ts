@@ -2,7 +2,7 @@ import { ApiRefusal } from '@vehicle-cases/client';
 import { canSend, type Draft } from '../../lib/report/draft';
 
 const RETRY_AFTER_MS = [5_000, 30_000, 120_000];
-// For a wait that uses no attempt. Offline, it only matters when the phone fails to announce its reconnection.
+// For a wait that uses no attempt. Offline it hardly matters, since reconnecting sends at once.
 const FREE_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
 const WORTH_REPEATING = [401, 408, 429];

@@ -56,10 +56,10 @@ export class Phone {
       memberId: id,
       api: createHttpCaseApi({ baseUrl: this.url, token: () => token, fetch: send }),
       storage: {
-        getString: (key) => this.stored.get(key),
-        getAllKeys: () => [...this.stored.keys()],
-        set: (key, value) => alive(() => this.stored.set(key, value)),
-        remove: (key) => alive(() => this.stored.delete(key)),
+        getItem: (key) => this.stored.get(key) ?? null,
+        keys: () => [...this.stored.keys()],
+        setItem: (key, value) => alive(() => this.stored.set(key, value)),
+        removeItem: (key) => alive(() => this.stored.delete(key)),
       },
       files: {
         read: async (name) =>

@@ -1,0 +1,30 @@
+import type { FullCase } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/common/Notice';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import { api } from '@/store/api';
+import { useOffline } from '@/store/connection';
+import { useDrafts } from '@/store/drafts';
+
+/** A case's photos, and a word about those that this device has yet to send. */
+export function CasePhotos({ item }: { item: Pick<FullCase, 'id' | 'photos'> }): ReactElement {
+  const { t } = useTranslation();
+  const offline = useOffline();
+  const unsent = useDrafts(
+    ({ drafts }) => drafts.find(({ filed }) => filed?.id === item.id)?.photos.length ?? 0,
+  );
+  const pictures = item.photos.map((photo) => {
+    const { uri, headers } = api.photos.source(photo);
+    return { id: photo.id, uri, authorization: headers.Authorization };
+  });
+  return (
+    <>
+      {/* The key gives a photo that failed offline another try. */}
+      {(pictures.length > 0 || unsent === 0) && <PhotoStrip key={String(offline)} pictures={pictures} />}
+      {unsent > 0 && (
+        <Notice tone="amber" icon="cloud-upload" message={t('report.photos.toSend', { count: unsent })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { DESCRIPTION_LENGTH } from '@vehicle-cases/domain';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { Choices } from '@/components/common/Choices';
+import { TextField } from '@/components/common/TextField';
+import { LocationField } from '@/components/report/LocationField';
+import { SafetyCard } from '@/components/report/SafetyCard';
+import type { ReportForm } from '@/lib/report/form';
+import { space } from '@/lib/theme';
+import { changeForm, useReportForm } from '@/store/report-form';
+import { usePhotoIntake } from '@/store/report-photos';
+import { PhotosField } from './PhotosField';
+import { StepFrame } from './StepFrame';
+import { useStepCheck } from './use-step-check';
+
+interface Props {
+  form: ReportForm;
+  onBack: () => void;
+  onNext: () => void;
+}
+
+export function DetailsStep({ form, onBack, onNext }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { errors, check } = useStepCheck(form);
+  const preparing = usePhotoIntake((intake) => intake.preparing > 0);
+  const scroll = useRef<ScrollView>(null);
+  const heights = useRef({ drivable: 0, description: 0 });
+
+  function next(): void {
+    const [first] = check();
+    if (first === undefined) return onNext();
+    const { drivable, description } = heights.current;
+    const y = first === 'drivable' ? 0 : drivable + (first === 'description' ? 0 : description);
+    scroll.current?.scrollTo({ y });
+  }
+
+  return (
+    <StepFrame
+      form={form}
+      onBack={onBack}
+      scrollRef={scroll}
+      primary={{ label: t('common.next'), busy: preparing, onPress: next }}
+    >
+      <View
+        style={styles.group}
+        onLayout={(event) => (heights.current.drivable = event.nativeEvent.layout.height)}
+      >
+        <Choices
+          label={t('report.drivableQuestion')}
+          options={[
+            { value: 'yes', label: t('common.yes'), icon: 'car' },
+            { value: 'no', label: t('common.no'), icon: 'car-off' },
+          ]}
+          value={form.drivable === null ? null : form.drivable ? 'yes' : 'no'}
+          onChange={(answer) => changeForm({ drivable: answer === 'yes' })}
+          error={errors.drivable}
+        />
+        {form.drivable === false && <SafetyCard />}
+      </View>
+      <View onLayout={(event) => (heights.current.description = event.nativeEvent.layout.height)}>
+        <TextField
+          multiline
+          label={t('report.description')}
+          placeholder={t('report.descriptionHint')}
+          limit={DESCRIPTION_LENGTH.max}
+          value={form.description}
+          onChange={(description) => changeForm({ description })}
+          error={errors.description}
+        />
+      </View>
+      <TextField
+        label={t('report.odometerField')}
+        inputMode="numeric"
+        value={form.odometer}
+        onChange={(odometer) => changeForm({ odometer })}
+        error={errors.odometer}
+      />
+      <LocationField
+        value={form}
+        // A position that is found after this report was submitted must not land in the next.
+        onChange={(place) => useReportForm.getState().client_id === form.client_id && changeForm(place)}
+        error={errors.location_text}
+      />
+      <PhotosField photos={form.photos} />
+    </StepFrame>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: space.md } });

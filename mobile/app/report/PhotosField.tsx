@@ -1,0 +1,85 @@
+import { MAX_PHOTOS } from '@vehicle-cases/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { Field } from '@/components/common/Field';
+import { Notice } from '@/components/common/Notice';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { Viewfinder } from '@/components/photos/Viewfinder';
+import { visitSettings, type Denial } from '@/lib/permission';
+import { askForCamera } from '@/lib/photos/camera';
+import { pickFromGallery } from '@/lib/photos/gallery';
+import type { PhotoFile } from '@/lib/report/draft';
+import { space } from '@/lib/theme';
+import { removePhoto } from '@/store/report-form';
+import { addPhotos, useDraftPictures, usePhotoIntake } from '@/store/report-photos';
+
+export function PhotosField({ photos }: { photos: PhotoFile[] }): ReactElement {
+  const { t } = useTranslation();
+  const pictures = useDraftPictures(photos);
+  const { preparing, unreadable, tooMany } = usePhotoIntake();
+  const [camera, setCamera] = useState<'closed' | 'open' | 'unavailable' | Denial>('closed');
+  const room = MAX_PHOTOS - photos.length - preparing;
+  const button = { mode: 'tonal', disabled: room <= 0, style: styles.button } as const;
+  const settings = { label: t('report.openSettings'), onPress: () => void visitSettings().then(openCamera) };
+
+  function openCamera(): void {
+    askForCamera().then(
+      (denial) => setCamera(denial ?? 'open'),
+      () => setCamera('unavailable'),
+    );
+  }
+
+  function openGallery(): void {
+    setCamera('closed');
+    void addPhotos(pickFromGallery(room));
+  }
+
+  function keep(uri: string): void {
+    setCamera('closed');
+    void addPhotos([uri]);
+  }
+
+  return (
+    <Field
+      label={t('report.photos.field')}
+      count={t('report.photos.count', { total: photos.length, max: MAX_PHOTOS })}
+    >
+      <View style={styles.parts}>
+        <View style={styles.buttons}>
+          <Button {...button} icon="camera" label={t('report.photos.camera')} onPress={openCamera} />
+          <Button
+            {...button}
+            icon="image-multiple"
+            label={t('report.photos.gallery')}
+            onPress={openGallery}
+          />
+        </View>
+        {camera !== 'closed' && camera !== 'open' && (
+          <Notice
+            tone="amber"
+            message={t(camera === 'unavailable' ? 'report.photos.noCamera' : 'report.photos.denied')}
+            action={camera === 'blocked' ? settings : undefined}
+          />
+        )}
+        {tooMany && <Notice tone="amber" message={t('report.photos.tooMany', { max: MAX_PHOTOS })} />}
+        {unreadable > 0 && <Notice message={t('report.photos.unreadable', { count: unreadable })} />}
+        <PhotoGrid pictures={pictures} preparing={preparing} onRemove={removePhoto} />
+      </View>
+      {camera === 'open' && (
+        <Viewfinder
+          onTaken={keep}
+          onUnavailable={() => setCamera('unavailable')}
+          onClose={() => setCamera('closed')}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { gap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyCard } from '@/components/common/EmptyCard';
+import { CategoryFields } from '@/components/report/CategoryFields';
+import { VehicleField } from '@/components/report/VehicleField';
+import type { ReportForm } from '@/lib/report/form';
+import { likelyVehicle, vehiclesToOffer } from '@/lib/report/vehicle-order';
+import { useCategories, useVehicles } from '@/store/pickers';
+import { recentVehicles } from '@/store/recent-vehicles';
+import { changeForm } from '@/store/report-form';
+import { useCan, useMembership } from '@/store/session';
+import { Loaded } from '../frame/Loaded';
+import { StepFrame } from './StepFrame';
+import { useStepCheck } from './use-step-check';
+
+export function SubjectStep({ form, onNext }: { form: ReportForm; onNext: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const fleet = useVehicles();
+  const allCategories = useCategories();
+  const { depot_id } = useMembership();
+  const hint = t(useCan('administer') ? 'report.addInAdmin' : 'report.askAdmin');
+  const [recentIds] = useState(recentVehicles);
+  const vehicles = vehiclesToOffer(fleet.data ?? [], recentIds, depot_id);
+  const categories = allCategories.data?.filter(({ active }) => active) ?? [];
+  const vehicle = form.vehicle ?? likelyVehicle(vehicles, recentIds);
+  const { errors, check } = useStepCheck({ ...form, vehicle });
+
+  function next(): void {
+    if (check().length > 0) return;
+    changeForm({ vehicle });
+    onNext();
+  }
+
+  if (vehicles.length === 0 || categories.length === 0) {
+    const lacksVehicles = vehicles.length === 0;
+    return (
+      <StepFrame form={form}>
+        <Loaded<unknown> query={lacksVehicles ? fleet : allCategories}>
+          {() => (
+            <EmptyCard
+              icon={lacksVehicles ? 'truck-outline' : 'shape-outline'}
+              title={t(lacksVehicles ? 'report.noVehicles' : 'report.noCategories')}
+              hint={hint}
+            />
+          )}
+        </Loaded>
+      </StepFrame>
+    );
+  }
+  return (
+    <StepFrame form={form} primary={{ label: t('common.next'), onPress: next }}>
+      <VehicleField
+        vehicles={vehicles}
+        recentIds={recentIds}
+        value={vehicle}
+        onChange={(chosen) => changeForm({ vehicle: chosen })}
+        error={errors.vehicle}
+      />
+      <CategoryFields
+        categories={categories}
+        value={form}
+        onChange={(choice) => changeForm({ ...choice, vehicle })}
+        errors={errors}
+      />
+    </StepFrame>
+  );
+}

@@ -1,0 +1,48 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { space } from '@/lib/theme';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+
+/** Pictures are seen on black in both schemes. */
+export const DARKROOM = { ground: '#000000', ink: '#FFFFFF' };
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  controls: ReactNode;
+}
+
+/** The black screen of the camera and the viewer. */
+export function Darkroom({ title, onClose, children, controls }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <StatusBar style="light" />
+      <SafeAreaProvider>
+        <SafeAreaView style={styles.ground}>
+          <View style={styles.heading}>
+            <AppText role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" color={DARKROOM.ink} label={t('common.close')} onPress={onClose} />
+          </View>
+          <View style={styles.picture}>{children}</View>
+          <View style={styles.controls}>{controls}</View>
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: DARKROOM.ground },
+  heading: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
+  title: { flex: 1, color: DARKROOM.ink },
+  picture: { flex: 1 },
+  controls: { flexDirection: 'row', justifyContent: 'space-evenly', padding: space.lg },
+});

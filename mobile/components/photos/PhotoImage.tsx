@@ -1,0 +1,57 @@
+import { Image } from 'expo-image';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Picture } from '@/lib/photos/picture';
+import { makeStyles, space } from '@/lib/theme';
+import { AppText } from '../common/AppText';
+import { Glyph } from '../common/Glyph';
+
+interface Props {
+  picture: Picture;
+  label: string;
+  fit: 'cover' | 'contain';
+}
+
+/** Fills its parent with a photo, or says that it cannot. */
+export function PhotoImage({ picture: { uri, authorization }, label, fit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [failed, setFailed] = useState(false);
+  // In a browser, each new source object fetches the image again.
+  const source = useMemo(
+    () => (uri ? { uri, headers: authorization ? { Authorization: authorization } : undefined } : null),
+    [uri, authorization],
+  );
+
+  if (failed || uri === null) {
+    return (
+      <View style={styles.missing}>
+        <Glyph name="image-off" size={28} />
+        <AppText variant="bodySmall" muted centred>
+          {t('report.photos.unavailable')}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <Image
+      source={source}
+      alt={label}
+      contentFit={fit}
+      onError={() => setFailed(true)}
+      style={styles.image}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  image: { flex: 1 },
+  missing: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    backgroundColor: colors.card,
+  },
+}));

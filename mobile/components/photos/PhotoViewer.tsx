@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Picture } from '@/lib/photos/picture';
+import { IconButton } from '../common/IconButton';
+import { Darkroom, DARKROOM } from './Darkroom';
+import { PhotoImage } from './PhotoImage';
+
+interface Props {
+  pictures: Picture[];
+  /** Null while the viewer is closed. */
+  place: number | null;
+  onMove: (place: number | null) => void;
+}
+
+export function PhotoViewer({ pictures, place, onMove }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const picture = place === null ? undefined : pictures[place];
+  if (place === null || !picture) return null;
+  const total = pictures.length;
+  const title = t('report.photos.numbered', { number: place + 1, total });
+  const controls = total > 1 && (
+    <>
+      <IconButton
+        icon="chevron-left"
+        color={DARKROOM.ink}
+        label={t('report.photos.previous')}
+        onPress={() => onMove((place + total - 1) % total)}
+      />
+      <IconButton
+        icon="chevron-right"
+        color={DARKROOM.ink}
+        label={t('report.photos.next')}
+        onPress={() => onMove((place + 1) % total)}
+      />
+    </>
+  );
+  return (
+    <Darkroom title={title} onClose={() => onMove(null)} controls={controls}>
+      <PhotoImage key={picture.id} picture={picture} label={title} fit="contain" />
+    </Darkroom>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/lib/format';
+import type { Mark } from '@/lib/marks';
+import type { Draft, DraftState } from '@/lib/report/draft';
+import type { ButtonProps } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { DraftCard } from './DraftCard';
+
+const LOOKS: Record<DraftState, Omit<Mark, 'label'>> = {
+  sending: { tone: 'blue', icon: 'cloud-upload' },
+  offline: { tone: 'amber', icon: 'cloud-off-outline' },
+  retrying: { tone: 'amber', icon: 'clock-outline' },
+  stopped: { tone: 'red', icon: 'cloud-alert' },
+  refused: { tone: 'red', icon: 'alert-circle' },
+  photo_problem: { tone: 'red', icon: 'image-off' },
+};
+
+interface Props {
+  draft: Draft;
+  state: DraftState;
+  onSend: () => void;
+  onEdit: () => void;
+  onDiscard: () => void;
+  onDropPhoto: (photoId: string) => void;
+}
+
+export function OutboxCard({ draft, state, onSend, onEdit, onDiscard, onDropPhoto }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { vehicle, category, payload, photos, filed } = draft;
+  const count = photos.length;
+  const progress = filed && t('report.drafts.filed', { number: filed.number, count });
+  const photoCount = !filed && count > 0 && t('report.photos.pill', { count });
+  const send = [{ label: t('report.drafts.sendNow'), icon: 'send', onPress: onSend } as const];
+  const actions: Partial<Record<DraftState, ButtonProps[]>> = {
+    retrying: send,
+    stopped: send,
+    refused: [
+      { label: t('report.drafts.discard'), danger: true, onPress: onDiscard },
+      { label: t('common.edit'), icon: 'pencil', onPress: onEdit },
+    ],
+  };
+  return (
+    <DraftCard
+      title={`${vehicle.registration} · ${category.name}`}
+      note={[format.dateTime(payload.reported_at), photoCount].filter(Boolean).join(' · ')}
+      excerpt={payload.description}
+      state={{ ...LOOKS[state], label: t(`report.drafts.state.${state}`) }}
+      explanation={[progress, state !== 'sending' && draft.last_error].filter(Boolean).join(' ')}
+      actions={actions[state] ?? []}
+    >
+      {photos.map(
+        ({ id, problem }) =>
+          problem && (
+            <Notice
+              key={id}
+              icon="image-off"
+              message={problem.kind === 'missing' ? t('report.drafts.missingPhoto') : problem.message}
+              action={{ label: t('report.drafts.dropPhoto'), danger: true, onPress: () => onDropPhoto(id) }}
+            />
+          ),
+      )}
+    </DraftCard>
+  );
+}

@@ -1,0 +1,59 @@
+import { typedOdometerField } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/lib/i18n';
+import { useMarks } from '@/lib/marks';
+import type { Picture } from '@/lib/photos/picture';
+import type { ReportForm, Step } from '@/lib/report/form';
+import { formatOdometer, formatPosition, vehicleName } from '@/lib/report/format';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Fact } from '../common/Fact';
+import { IconButton } from '../common/IconButton';
+import { Pill } from '../common/Pill';
+import { Section } from '../common/Section';
+import { PhotoStrip } from '../photos/PhotoStrip';
+
+interface Props {
+  form: ReportForm;
+  pictures: Picture[];
+  /** Without it, the pencils are switched off. */
+  onEdit?: (step: Step) => void;
+}
+
+export function ReportSummary({ form, pictures, onEdit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const language = useLanguage();
+  const { vehicle, category, position } = form;
+  const km = typedOdometerField.safeParse(form.odometer).data;
+  const pencil = (label: string, step: Step): ReactElement => (
+    <IconButton icon="pencil" tone="blue" label={label} disabled={!onEdit} onPress={() => onEdit?.(step)} />
+  );
+  return (
+    <>
+      <Section title={t('report.steps.subject')} action={pencil(t('report.editSubject'), 'subject')}>
+        <Card>
+          <Fact label={t('report.vehicle')}>{vehicle && vehicleName(vehicle)}</Fact>
+          <Fact label={t('report.category')}>
+            {category && `${marks.kind(category.kind).label} · ${category.name}`}
+          </Fact>
+        </Card>
+      </Section>
+      <Section title={t('report.details')} action={pencil(t('report.editDetails'), 'details')}>
+        <Card>
+          <AppText variant="bodyLarge">{form.description.trim()}</AppText>
+          <Fact label={t('report.drivable')}>
+            {form.drivable ? t('common.yes') : <Pill {...marks.notDrivable} />}
+          </Fact>
+          <Fact label={t('report.odometer')}>{km == null ? null : formatOdometer(km, language)}</Fact>
+          <Fact label={t('report.location.label')}>{form.location_text.trim() || null}</Fact>
+          {position && <Fact label={t('report.location.position')}>{formatPosition(position)}</Fact>}
+        </Card>
+      </Section>
+      <Section title={t('report.photos.title')} action={pencil(t('report.editPhotos'), 'details')}>
+        <PhotoStrip pictures={pictures} />
+      </Section>
+    </>
+  );
+}

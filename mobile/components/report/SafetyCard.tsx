@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/lib/theme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Glyph } from '../common/Glyph';
+
+const ADVICE = [
+  ['standClear', 'hazard-lights'],
+  ['emergency', 'phone-alert'],
+  ['noHelp', 'tow-truck'],
+] as const;
+
+export function SafetyCard(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="alert" aria-live="polite">
+      <Card tone="red">
+        <AppText variant="titleMedium" tone="red" bold>
+          {t('report.safety.title')}
+        </AppText>
+        {ADVICE.map(([advice, icon]) => (
+          <View key={advice} style={styles.advice}>
+            <Glyph name={icon} tone="red" />
+            <AppText>{t(`report.safety.${advice}`)}</AppText>
+          </View>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ advice: { flexDirection: 'row', gap: space.md } });

@@ -1,0 +1,48 @@
+import { defineTexts } from './define';
+
+export const pdf = defineTexts({
+  en: {
+    title: 'Case #{{number}}',
+    exported: 'Exported {{time}}. All times are in {{zone}}.',
+    handling: 'Handling',
+    status: 'Status',
+    severity: 'Severity',
+    assignee: 'Assignee',
+    due: 'Due',
+    closed: 'Closed',
+    resolutionNote: 'Resolution note',
+    rejectReason: 'Reason for rejecting',
+    report: 'Report',
+    depot: 'Depot',
+    reporter: 'Reported by',
+    received: 'Received',
+    written: 'Written on the phone',
+    photos: 'Photos ({{total}})',
+    timeline: 'Timeline',
+    fingerprint: 'Fingerprint after event {{seq}}',
+    fingerprintHint:
+      'Keep this page. With its fingerprint, the operator can check that the record is unchanged.',
+  },
+  sv: {
+    title: 'Ärende #{{number}}',
+    exported: 'Exporterat {{time}}. Alla tider är i {{zone}}.',
+    handling: 'Handläggning',
+    status: 'Status',
+    severity: 'Allvarlighetsgrad',
+    assignee: 'Ansvarig',
+    due: 'Tidsgräns',
+    closed: 'Stängt',
+    resolutionNote: 'Lösning',
+    rejectReason: 'Skäl till avvisning',
+    report: 'Anmälan',
+    depot: 'Depå',
+    reporter: 'Anmält av',
+    received: 'Mottaget',
+    written: 'Skrivet i telefonen',
+    photos: 'Foton ({{total}})',
+    timeline: 'Tidslinje',
+    fingerprint: 'Fingeravtryck efter händelse {{seq}}',
+    fingerprintHint:
+      'Spara sidan. Med fingeravtrycket kan driftansvarig kontrollera att historiken är oförändrad.',
+  },
+});

@@ -1,0 +1,108 @@
+import { notableReportTime, type CaseExport, type FullCase, type Language } from '@vehicle-cases/domain';
+import type { TFunction } from 'i18next';
+import { eventSentence } from '../cases/event-sentence';
+import { formatsFor } from '../format';
+import { i18n } from '../i18n';
+import { formatOdometer, formatPosition, vehicleName } from '../report/format';
+import { markup, type Markup } from './markup';
+import { PAGE_STYLE } from './page-style';
+
+interface Voice {
+  t: TFunction;
+  language: Language;
+  time: (iso: string) => string;
+}
+
+/** The page that becomes a case's PDF. `photos` are data URIs. */
+export function casePage(exported: CaseExport, photos: string[], language: Language): string {
+  const { case: item, org_name, time_zone, exported_at } = exported;
+  const voice = { t: i18n.getFixedT(language), language, time: zonedTime(exported, language) };
+  const { t, time } = voice;
+  const title = t('pdf.title', { number: item.number });
+  return markup`<!DOCTYPE html>
+<html lang="${language}">
+<head><meta charset="utf-8"><title>${title}</title><style>${{ html: PAGE_STYLE }}</style></head>
+<body>
+  <header>
+    <h1>${title}</h1>
+    <p>${item.registration} · ${item.category_name} · ${org_name}</p>
+    <p class="muted">${t('pdf.exported', { time: time(exported_at), zone: time_zone })}</p>
+  </header>
+  <h2>${t('pdf.report')}</h2>
+  ${reportFacts(item, voice)}
+  <h2>${t('report.description')}</h2>
+  <p class="typed boxed">${item.description}</p>
+  <h2>${t('pdf.handling')}</h2>
+  ${handlingFacts(item, voice)}
+  <h2>${t('pdf.photos', { total: photos.length })}</h2>
+  <div>${photos.length > 0 ? photos.map((uri) => markup`<img alt="" src="${uri}">`) : t('report.photos.none')}</div>
+  <h2>${t('pdf.timeline')}</h2>
+  ${timeline(item, voice)}
+  <footer>
+    ${t('pdf.fingerprint', { seq: item.last_seq })}<code>${item.fingerprint}</code>
+    <p class="muted">${t('pdf.fingerprintHint')}</p>
+  </footer>
+</body>
+</html>`.html;
+}
+
+function reportFacts(item: FullCase, { t, language, time }: Voice): Markup {
+  const { lat, lng, odometer_km } = item;
+  const written = notableReportTime(item);
+  return facts([
+    [t('report.vehicle'), vehicleName(item)],
+    [t('pdf.depot'), item.depot_name],
+    [t('report.category'), `${t(`common.kind.${item.category_kind}`)} · ${item.category_name}`],
+    [t('report.drivable'), t(item.drivable ? 'common.yes' : 'common.no')],
+    [t('report.odometer'), odometer_km === null ? null : formatOdometer(odometer_km, language)],
+    [t('report.location.label'), item.location_text],
+    [t('report.location.position'), lat === null || lng === null ? null : formatPosition({ lat, lng })],
+    [t('pdf.reporter'), item.reporter_name],
+    [t('pdf.received'), time(item.created_at)],
+    [t('pdf.written'), written && time(written)],
+  ]);
+}
+
+function handlingFacts(item: FullCase, { t, time }: Voice): Markup {
+  const overdue = item.overdue ? ` · ${t('common.flag.overdue')}` : '';
+  return facts([
+    [t('pdf.status'), t(`common.status.${item.status}`)],
+    [t('pdf.severity'), t(`common.severity.${item.severity ?? 'none'}`)],
+    [t('pdf.assignee'), item.assignee_name ?? '–'],
+    [t('pdf.due'), item.due_at && time(item.due_at) + overdue],
+    [t('pdf.closed'), item.closed_at && time(item.closed_at)],
+    [t('pdf.resolutionNote'), item.resolution_note],
+    [t('pdf.rejectReason'), item.reject_reason],
+  ]);
+}
+
+function facts(rows: [label: string, value: string | null][]): Markup {
+  const present = rows.filter(([, value]) => value !== null);
+  const cells = present.map(
+    ([label, value]) => markup`<tr><th>${label}</th><td class="typed">${value}</td></tr>`,
+  );
+  return markup`<table>${cells}</table>`;
+}
+
+function timeline({ events }: FullCase, { t, language, time }: Voice): Markup {
+  const rows = events.map(
+    (event) => markup`<tr>
+      <th class="muted">${event.seq} · ${time(event.created_at)}</th>
+      <td>
+        <b>${event.actor_name}</b> (${t(`common.role.${event.actor_role}`)}) ${eventSentence(event, language, time)}
+        ${event.text ? markup`<p class="typed quoted">${event.text}</p>` : null}
+      </td>
+    </tr>`,
+  );
+  return markup`<table>${rows}</table>`;
+}
+
+// The wall-clock time is cut from the ISO text, so the device's own zone and its summer time play no part.
+function zonedTime({ utc_offsets }: CaseExport, language: Language): Voice['time'] {
+  const { date } = formatsFor(language);
+  return (iso) => {
+    const offset = utc_offsets[iso];
+    const wall = new Date(Date.parse(iso) + (offset ?? 0) * 60_000).toISOString();
+    return `${date(wall.slice(0, 10))} ${wall.slice(11, 16)}${offset === undefined ? ' UTC' : ''}`;
+  };
+}

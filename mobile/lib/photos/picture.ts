@@ -1,0 +1,7 @@
+/** A photo to show, from the device or the server. */
+export interface Picture {
+  id: string;
+  /** Undefined while it is being looked up, and null when the file is gone. */
+  uri: string | null | undefined;
+  authorization?: string;
+}

@@ -1,0 +1,13 @@
+import type { Vehicle } from '@vehicle-cases/domain';
+
+/** The vehicles that can be reported: the last used first, then the member's own depot's, then the rest. */
+export function vehiclesToOffer(fleet: Vehicle[], recentIds: string[], ownDepotId: string | null): Vehicle[] {
+  const active = fleet.filter((vehicle) => vehicle.active);
+  const recent = recentIds.flatMap((id) => active.find((vehicle) => vehicle.id === id) ?? []);
+  return [...new Set([...recent, ...active.filter(({ depot_id }) => depot_id === ownDepotId), ...active])];
+}
+
+/** The vehicle that a new report starts with: the last used, or the only one. */
+export function likelyVehicle([first, ...others]: Vehicle[], recentIds: string[]): Vehicle | null {
+  return first && (first.id === recentIds[0] || others.length === 0) ? first : null;
+}
