@@ -20,9 +20,6 @@ import { activeStaff } from './columns';
 /** About a case called `c`. Fixed values are written out, so that a kept plan can use the partial indexes. */
 export type Condition = RawBuilder<unknown>;
 
-const OPEN = sql`c.closed_at is null`;
-const CLOSED = sql`c.closed_at is not null`;
-
 export function allOf(conditions: (Condition | false | null | undefined | '')[]): Condition {
   return sql.join(conditions.filter(Boolean), sql` and `);
 }
@@ -34,6 +31,7 @@ export function filterCondition(caller: Caller, query: CaseQuery, now: Date): Co
   return allOf([
     sql`c.org_id = ${caller.org_id}`,
     !can(caller.role, 'see_all_cases') && sql`c.reporter_id = ${caller.id}`,
+    sideCondition(query),
     status && statusCondition(status),
     severity && severityCondition(severity),
     category && sql`c.category_id = ${category}`,
@@ -41,7 +39,6 @@ export function filterCondition(caller: Caller, query: CaseQuery, now: Date): Co
     depot && sql`c.depot_id = ${depot}`,
     assignee && sql`c.assignee_id = ${assignee === 'me' ? caller.id : assignee}`,
     flag && flagCondition(flag, caller, now),
-    date === 'closed' && CLOSED,
     from && sql`${time} >= ${dayStart(from, caller.time_zone)}`,
     to && sql`${time} < ${dayEnd(to, caller.time_zone)}`,
   ]);
@@ -59,12 +56,20 @@ export function openFlagCondition(
     case 'needs_triage':
       return sql`${severityCondition([null])} and c.created_at < ${triageCutoff(sla, now)}`;
     case 'needs_owner':
-      return sql`c.assignee_id in (select m.id from members m where m.org_id = ${org_id} and not ${activeStaff('m')})`;
+      return sql`c.assignee_id = any(array(
+        select m.id from members m
+        where m.org_id = ${org_id} and not ${activeStaff('m')}
+          and (select true from cases held where held.assignee_id = m.id and held.closed_at is null limit 1)))`;
   }
 }
 
 function flagCondition(flag: Flag, caller: Caller, now: Date): Condition {
-  if (!isLasting(flag)) return allOf([OPEN, openFlagCondition(flag, caller, now)]);
+  if (flag === 'needs_owner') {
+    // Such cases are few or none, so they are gathered first. In the list's order, every open case would be read.
+    const unowned = sql`c.closed_at is null and ${openFlagCondition(flag, caller, now)}`;
+    return sql`c.number = any(array(select c.number from cases c where ${unowned}))`;
+  }
+  if (!isLasting(flag)) return openFlagCondition(flag, caller, now);
   const bit = 1 << LASTING_FLAGS.indexOf(flag);
   const everyValue = Array.from({ length: 1 << LASTING_FLAGS.length }, (_, value) => value);
   return sql`c.flag_bits in (${sql.join(everyValue.filter((value) => value & bit).map((value) => sql.lit(value)))})`;
@@ -74,11 +79,18 @@ function isLasting(flag: Flag): flag is LastingFlag {
   return LASTING_FLAGS.some((lasting) => lasting === flag);
 }
 
-function statusCondition(statuses: Status[]): Condition {
-  const named = sql`c.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
-  if (statuses.every(isClosed)) return allOf([CLOSED, statuses.length < CLOSED_STATUSES.length && named]);
-  if (statuses.some(isClosed)) return named;
-  return allOf([OPEN, statuses.length < OPEN_STATUSES.length && named]);
+/** Open or closed, where the filters settle it. The planner would search in earnest for a case that is both. */
+function sideCondition({ status, flag, date }: CaseQuery): Condition | null {
+  const onlyOpen = (status && !status.some(isClosed)) || (flag && !isLasting(flag));
+  const onlyClosed = status?.every(isClosed) || date === 'closed';
+  if (onlyOpen) return onlyClosed ? sql`false` : sql`c.closed_at is null`;
+  return onlyClosed ? sql`c.closed_at is not null` : null;
+}
+
+/** Null for all open or all closed statuses. Saying that twice would spoil the planner's estimates. */
+function statusCondition(statuses: Status[]): Condition | null {
+  const isWholeSide = [OPEN_STATUSES, CLOSED_STATUSES].some((side) => side.join() === statuses.join());
+  return isWholeSide ? null : sql`c.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
 }
 
 function severityCondition(severities: (Severity | null)[]): Condition {

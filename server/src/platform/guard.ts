@@ -6,9 +6,9 @@ import { sha256 } from './hash';
 import type { Caller, FindSession, Session } from './sessions';
 
 /** Who may call a route: anyone, any signed-in user, or a member whose role has this permission. */
-export type Access = 'public' | 'session' | Permission;
+type Access = 'public' | 'session' | Permission;
 
-export interface GuardedRoute {
+interface GuardedRoute {
   method: string;
   url: string;
   access: Access;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 type Environment = Record<string, string | undefined>;
 
 /** Its message names each setting that is missing or wrong, and is meant for the operator. */
-export class SettingsError extends Error {
+class SettingsError extends Error {
   override readonly name = 'SettingsError';
 }
 

@@ -37,6 +37,8 @@ describe('filters', () => {
       ['assignee=me', [1, 3]],
       [`assignee=${org.manager.id}`, [2]],
       ['date=closed', [2, 3]],
+      ['date=closed&status=new,rejected', [3]],
+      ['date=closed&status=open', []],
       ['assignee=me&status=closed&severity=low&q=brakes', [3]],
     ];
     for (const [query, found] of expected) {
