@@ -7,29 +7,32 @@ import { challengeOf } from './test-issuer';
 
 export const APP_URL = 'vehiclecases://sign-in';
 
-export interface Begun {
+interface Begun {
   answer: Answer<unknown>;
   /** Where the browser was sent. */
   location: string;
   code_verifier: string;
 }
 
+type Changes = Record<string, string | undefined>;
+
 /** Opens the start route as the app does. An undefined value leaves its parameter out. */
-export async function begin(
-  server: TestServer,
-  changes: Record<string, string | undefined> = {},
-): Promise<Begun> {
+export async function begin(server: TestServer, changes: Changes = {}): Promise<Begun> {
   const code_verifier = randomBytes(32).toString('base64url');
-  const parameters = Object.entries({
+  const answer = await server.call('GET', startAddress(code_verifier, changes));
+  return { answer, location: String(answer.headers.location), code_verifier };
+}
+
+export function startAddress(verifier: string, changes: Changes = {}): string {
+  const parameters = Object.entries<string | undefined>({
     redirect_uri: APP_URL,
     state: 'app-state',
     nonce: 'app-nonce',
-    code_challenge: challengeOf(code_verifier),
+    code_challenge: challengeOf(verifier),
     code_challenge_method: 'S256',
     ...changes,
   }).filter((entry): entry is [string, string] => entry[1] !== undefined);
-  const answer = await server.call('GET', `/auth/start?${new URLSearchParams(parameters)}`);
-  return { answer, location: String(answer.headers.location), code_verifier };
+  return `/auth/start?${new URLSearchParams(parameters)}`;
 }
 
 /** Follows the issuer's redirect to the callback. */

@@ -1,6 +1,7 @@
-import type { SignedIn } from '@vehicle-cases/domain';
+import type { Invite, Member, NewInvite, SignedIn } from '@vehicle-cases/domain';
 import type { JWTPayload } from 'jose';
 import { callWith, succeeded, type Call } from '../support/call';
+import type { TestOrganisation } from '../support/organisation';
 import { startServer, type TestServer } from '../support/server';
 import { TestIssuer } from './test-issuer';
 
@@ -47,4 +48,20 @@ export async function startSignInRig(options: ServerOptions = {}): Promise<SignI
       await Promise.all([server.close(), issuer.stop()]);
     },
   };
+}
+
+export async function invite(
+  { admin }: Pick<TestOrganisation, 'admin'>,
+  terms: Partial<NewInvite> = {},
+): Promise<Invite> {
+  return succeeded(await admin.call<Invite>('POST', '/invites', { role: 'reporter', ...terms }));
+}
+
+export async function join(
+  { call }: { call: Call },
+  org: TestOrganisation,
+  terms?: Partial<NewInvite>,
+): Promise<Member> {
+  const { code } = await invite(org, terms);
+  return succeeded(await call<Member>('POST', '/invites/redeem', { code }));
 }

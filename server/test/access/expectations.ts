@@ -1,0 +1,73 @@
+export const CALLERS = [
+  'no token',
+  'no membership',
+  'reporter',
+  'handler',
+  'manager',
+  'admin',
+  'another reporter',
+  "another organisation's admin",
+  'deactivated admin',
+] as const;
+
+/**
+ * What each caller gets for a well-formed request about the reporter's case and the organisation's rows.
+ * Written out by hand, and never worked out from the permission table. A name after the route tells
+ * two requests to it apart.
+ */
+// prettier-ignore
+export const EXPECTED = {
+  //                                     none  new  rep  han  man  adm  rep2 org2 gone
+  'GET /':                               [302, 302, 302, 302, 302, 302, 302, 302, 302],
+  'GET /app':                            [302, 302, 302, 302, 302, 302, 302, 302, 302],
+  'GET /app/*':                          [200, 200, 200, 200, 200, 200, 200, 200, 200],
+  'GET /health':                         [200, 200, 200, 200, 200, 200, 200, 200, 200],
+  'GET /openapi.json':                   [200, 200, 200, 200, 200, 200, 200, 200, 200],
+  'GET /auth/start':                     [302, 302, 302, 302, 302, 302, 302, 302, 302],
+  'GET /auth/callback':                  [302, 302, 302, 302, 302, 302, 302, 302, 302],
+  'POST /auth/exchange':                 [200, 200, 200, 200, 200, 200, 200, 200, 200],
+  'POST /auth/google':                   [200, 200, 200, 200, 200, 200, 200, 200, 200],
+
+  'GET /me':                             [401, 200, 200, 200, 200, 200, 200, 200, 401],
+  'POST /auth/sign-out':                 [401, 204, 204, 204, 204, 204, 204, 204, 401],
+  'POST /auth/switch':                   [401, 422, 200, 200, 200, 200, 200, 422, 401],
+  'POST /invites/redeem':                [401, 200, 422, 422, 422, 422, 422, 200, 401],
+
+  'POST /cases':                         [401, 403, 201, 201, 201, 201, 201, 422, 401],
+  'GET /cases':                          [401, 403, 200, 200, 200, 200, 200, 200, 401],
+  'GET /cases (by flag)':                [401, 403, 403, 200, 200, 200, 403, 200, 401],
+  'GET /cases/stream':                   [401, 403, 200, 200, 200, 200, 200, 200, 401],
+  'GET /cases/:id':                      [401, 403, 200, 200, 200, 200, 404, 404, 401],
+  'GET /cases/:id/export':               [401, 403, 200, 200, 200, 200, 404, 404, 401],
+  'POST /cases/:id/actions (comment)':   [401, 403, 200, 200, 200, 200, 404, 404, 401],
+  'POST /cases/:id/actions (take)':      [401, 403, 403, 200, 200, 200, 404, 404, 401],
+  'POST /cases/:id/actions (reassign)':  [401, 403, 403, 403, 200, 200, 404, 404, 401],
+  'POST /cases/take-next':               [401, 403, 403, 200, 200, 200, 403, 204, 401],
+  'POST /cases/:id/photos':              [401, 403, 201, 403, 403, 403, 404, 404, 401],
+  'GET /cases/:id/photos/:photo_id':     [401, 403, 200, 200, 200, 200, 404, 404, 401],
+  'GET /overview':                       [401, 403, 403, 200, 200, 200, 403, 200, 401],
+  'GET /stats':                          [401, 403, 403, 403, 200, 200, 403, 200, 401],
+  'GET /stats/fairness':                 [401, 403, 403, 403, 200, 200, 403, 200, 401],
+
+  'GET /depots':                         [401, 403, 200, 200, 200, 200, 200, 200, 401],
+  'POST /depots':                        [401, 403, 403, 403, 403, 201, 403, 201, 401],
+  'PATCH /depots/:id':                   [401, 403, 403, 403, 403, 200, 403, 404, 401],
+  'GET /vehicles':                       [401, 403, 200, 200, 200, 200, 200, 200, 401],
+  'POST /vehicles':                      [401, 403, 403, 403, 403, 201, 403, 422, 401],
+  'PATCH /vehicles/:id':                 [401, 403, 403, 403, 403, 200, 403, 404, 401],
+  'GET /categories':                     [401, 403, 200, 200, 200, 200, 200, 200, 401],
+  'POST /categories':                    [401, 403, 403, 403, 403, 201, 403, 201, 401],
+  'PATCH /categories/:id':               [401, 403, 403, 403, 403, 200, 403, 404, 401],
+  'GET /members':                        [401, 403, 403, 200, 200, 200, 403, 200, 401],
+  'PATCH /members/:id':                  [401, 403, 403, 403, 403, 200, 403, 404, 401],
+  'GET /invites':                        [401, 403, 403, 403, 403, 200, 403, 200, 401],
+  'POST /invites':                       [401, 403, 403, 403, 403, 201, 403, 201, 401],
+  'DELETE /invites/:code':               [401, 403, 403, 403, 403, 204, 403, 404, 401],
+  'GET /sla':                            [401, 403, 200, 200, 200, 200, 200, 200, 401],
+  'PUT /sla':                            [401, 403, 403, 403, 403, 200, 403, 200, 401],
+  'GET /organisation':                   [401, 403, 200, 200, 200, 200, 200, 200, 401],
+  'PATCH /organisation':                 [401, 403, 403, 403, 403, 200, 403, 200, 401],
+  'GET /admin-log':                      [401, 403, 403, 403, 403, 200, 403, 200, 401],
+};
+
+export type RequestName = keyof typeof EXPECTED;

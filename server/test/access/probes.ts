@@ -1,0 +1,89 @@
+import { photoForm } from '../photos/upload';
+import type { Call } from '../support/call';
+import { sampleReport } from '../support/cases';
+import type { Scene } from './scene';
+
+export function idsOf(scene: Scene): Record<Kind, string> {
+  return {
+    organisation: scene.id,
+    depot: scene.depots[0].id,
+    vehicle: scene.vehicles[0].id,
+    category: scene.categories.fault.id,
+    member: scene.handler.id,
+    case: scene.report.id,
+    photo: scene.photo.id,
+    invite: scene.invite.code,
+  };
+}
+
+type Kind = 'organisation' | 'depot' | 'vehicle' | 'category' | 'member' | 'case' | 'photo' | 'invite';
+
+export interface Probe {
+  /** The route and the field, as the OpenAPI document names them. */
+  place: string;
+  kind: Kind;
+  /** An otherwise sound request within the caller's own organisation. */
+  request(id: string, own: Scene): [url: string, payload?: Parameters<Call>[2]];
+}
+
+const VEHICLE = { registration: 'NEW-1', make: 'Scania', model: 'R450' };
+const DEACTIVATE = { active: false };
+
+function probe(place: string, kind: Kind, request: Probe['request']): Probe {
+  return { place, kind, request };
+}
+
+/** Every place where a request can name a row. */
+export const PROBES = [
+  probe('POST /auth/switch org_id', 'organisation', (org_id) => ['/auth/switch', { org_id }]),
+
+  probe('POST /cases vehicle_id', 'vehicle', (vehicle_id, own) => [
+    '/cases',
+    sampleReport(own, { vehicle_id }),
+  ]),
+  probe('POST /cases category_id', 'category', (id, own) => [
+    '/cases',
+    sampleReport(own, { category_id: id }),
+  ]),
+  probe('GET /cases category', 'category', (id) => [`/cases?category=${id}`]),
+  probe('GET /cases vehicle', 'vehicle', (id) => [`/cases?vehicle=${id}`]),
+  probe('GET /cases depot', 'depot', (id) => [`/cases?depot=${id}`]),
+  probe('GET /cases assignee', 'member', (id) => [`/cases?assignee=${id}`]),
+  probe('GET /cases/{id} id', 'case', (id) => [`/cases/${id}`]),
+  probe('GET /cases/{id}/export id', 'case', (id) => [`/cases/${id}/export`]),
+  probe('POST /cases/{id}/actions id', 'case', (id) => [
+    `/cases/${id}/actions`,
+    { type: 'comment', text: 'Hi' },
+  ]),
+  probe('POST /cases/{id}/actions to', 'member', (to, { report }) => [
+    `/cases/${report.id}/actions`,
+    { type: 'assign', to, expected_updated_at: report.updated_at },
+  ]),
+  probe('POST /cases/take-next depot_id', 'depot', (depot_id) => ['/cases/take-next', { depot_id }]),
+  probe('POST /cases/{id}/photos id', 'case', (id) => [`/cases/${id}/photos`, photoForm()]),
+  probe('GET /cases/{id}/photos/{photo_id} id', 'case', (id, own) => [`/cases/${id}/photos/${own.photo.id}`]),
+  probe('GET /cases/{id}/photos/{photo_id} photo_id', 'photo', (id, own) => [
+    `/cases/${own.report.id}/photos/${id}`,
+  ]),
+  probe('GET /overview depot', 'depot', (id) => [`/overview?depot=${id}`]),
+  probe('GET /stats id', 'depot', (id) => [`/stats?level=depot&id=${id}`]),
+  probe('GET /stats id', 'vehicle', (id) => [`/stats?level=vehicle&id=${id}`]),
+  probe('GET /stats/fairness id', 'depot', (id) => [`/stats/fairness?level=depot&id=${id}`]),
+  probe('GET /stats/fairness id', 'vehicle', (id) => [`/stats/fairness?level=vehicle&id=${id}`]),
+
+  probe('PATCH /depots/{id} id', 'depot', (id) => [`/depots/${id}`, DEACTIVATE]),
+  probe('POST /vehicles depot_id', 'depot', (depot_id) => ['/vehicles', { ...VEHICLE, depot_id }]),
+  probe('PATCH /vehicles/{id} id', 'vehicle', (id) => [`/vehicles/${id}`, DEACTIVATE]),
+  probe('PATCH /vehicles/{id} depot_id', 'depot', (depot_id, own) => [
+    `/vehicles/${own.vehicles[2].id}`,
+    { depot_id },
+  ]),
+  probe('PATCH /categories/{id} id', 'category', (id) => [`/categories/${id}`, DEACTIVATE]),
+  probe('PATCH /members/{id} id', 'member', (id) => [`/members/${id}`, DEACTIVATE]),
+  probe('PATCH /members/{id} depot_id', 'depot', (depot_id, own) => [
+    `/members/${own.handler.id}`,
+    { depot_id },
+  ]),
+  probe('POST /invites depot_id', 'depot', (depot_id) => ['/invites', { role: 'reporter', depot_id }]),
+  probe('DELETE /invites/{code} code', 'invite', (code) => [`/invites/${code}`]),
+];

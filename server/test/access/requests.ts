@@ -1,0 +1,64 @@
+import { begin, obtainCode, startAddress } from '../auth/browser';
+import { invite, type SignInRig } from '../auth/sign-in-rig';
+import { photoForm } from '../photos/upload';
+import { act, reportCase, sampleReport } from '../support/cases';
+import type { RequestName } from './expectations';
+import type { Scene } from './scene';
+
+interface Request {
+  /** The route's own pattern, when left out. */
+  url?: string;
+  body?: object;
+}
+type MakeRequest = (scene: Scene, rig: SignInRig) => Request | Promise<Request>;
+
+/** Each is called afresh for every caller. A request that is not listed has no parameters. */
+export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
+  'GET /app/*': () => ({ url: '/app/cases' }),
+  'GET /auth/start': () => ({ url: startAddress('any verifier') }),
+  'GET /auth/callback': async (_, { server, issuer }) => ({
+    url: `/auth/callback${issuer.approve((await begin(server)).location).search}`,
+  }),
+  'POST /auth/exchange': async (_, rig) => ({ body: await obtainCode(rig) }),
+  'POST /auth/google': async (_, { issuer }) => ({ body: { id_token: await issuer.idToken() } }),
+  'POST /auth/switch': (scene) => ({ body: { org_id: scene.id } }),
+  'POST /invites/redeem': async (scene) => ({ body: { code: (await invite(scene)).code } }),
+
+  'POST /cases': (scene) => ({ body: sampleReport(scene) }),
+  'GET /cases (by flag)': () => ({ url: '/cases?flag=downgraded' }),
+  'GET /cases/:id': ({ report }) => ({ url: `/cases/${report.id}` }),
+  'GET /cases/:id/export': ({ report }) => ({ url: `/cases/${report.id}/export` }),
+  'POST /cases/:id/actions (comment)': ({ report }) => ({
+    url: `/cases/${report.id}/actions`,
+    body: { type: 'comment', text: 'Any news?' },
+  }),
+  'POST /cases/:id/actions (take)': async (scene) => {
+    const { id, updated_at } = await reportCase(scene);
+    return { url: `/cases/${id}/actions`, body: { type: 'take', expected_updated_at: updated_at } };
+  },
+  'POST /cases/:id/actions (reassign)': async (scene) => {
+    const { id, updated_at } = await act(scene.handler, await reportCase(scene), 'take');
+    const body = { type: 'assign', to: scene.manager.id, expected_updated_at: updated_at };
+    return { url: `/cases/${id}/actions`, body };
+  },
+  'POST /cases/take-next': (scene) => reportCase(scene).then(() => ({})),
+  'POST /cases/:id/photos': ({ report }) => ({ url: `/cases/${report.id}/photos`, body: photoForm() }),
+  'GET /cases/:id/photos/:photo_id': ({ photo }) => ({ url: `/cases/${photo.case_id}/photos/${photo.id}` }),
+
+  'POST /depots': () => ({ body: { name: 'Harbour' } }),
+  'PATCH /depots/:id': ({ depots }) => ({ url: `/depots/${depots[0].id}`, body: { active: false } }),
+  'POST /vehicles': ({ depots }) => ({
+    body: { depot_id: depots[0].id, registration: 'NEW-1', make: 'Scania', model: 'R450' },
+  }),
+  'PATCH /vehicles/:id': ({ vehicles }) => ({ url: `/vehicles/${vehicles[0].id}`, body: { active: false } }),
+  'POST /categories': () => ({ body: { kind: 'fault', name: 'Tail lift' } }),
+  'PATCH /categories/:id': ({ categories }) => ({
+    url: `/categories/${categories.fault.id}`,
+    body: { active: false },
+  }),
+  'PATCH /members/:id': ({ handler }) => ({ url: `/members/${handler.id}`, body: { role: 'admin' } }),
+  'POST /invites': () => ({ body: { role: 'admin' } }),
+  'DELETE /invites/:code': async (scene) => ({ url: `/invites/${(await invite(scene)).code}` }),
+  'PUT /sla': () => ({ body: { critical: 1, high: 2, medium: 3, low: 4 } }),
+  'PATCH /organisation': () => ({ body: { name: 'Renamed' } }),
+};

@@ -1,0 +1,37 @@
+import type { FullCase, Invite, Photo } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
+import { upload } from '../photos/upload';
+import { succeeded } from '../support/call';
+import { readCase, reportCase } from '../support/cases';
+import { makeOrganisation, type TestOrganisation } from '../support/organisation';
+import type { TestServer } from '../support/server';
+
+/** An organisation with something of every kind in it. Its `reporter` made the report and the photo. */
+export interface Scene extends TestOrganisation {
+  report: FullCase;
+  photo: Photo;
+  invite: Invite;
+}
+
+export async function makeScene(server: TestServer): Promise<Scene> {
+  const org = await makeOrganisation(server);
+  const report = await reportCase(org);
+  const photo = succeeded(await upload(org.reporter, report));
+  const invite = succeeded(await org.admin.call<Invite>('POST', '/invites', { role: 'reporter' }));
+  return { ...org, report: await readCase(org.admin, report), photo, invite };
+}
+
+/** Every row that an organisation has in any table, for showing that nothing changed. */
+export function everyRowOf({ database }: TestServer, { id }: { id: string }): Promise<string[]> {
+  return database.asOwner(async (db) => {
+    const { rows: tables } = await sql<{ name: string }>`
+      select attrelid::regclass::text as name from pg_attribute join pg_class on pg_class.oid = attrelid
+      where attname = 'org_id' and relkind = 'r'`.execute(db);
+    const selections = [
+      sql`select o::text as content from organisations o where id = ${id}`,
+      ...tables.map(({ name }) => sql`select whole::text from ${sql.table(name)} whole where org_id = ${id}`),
+    ];
+    const { rows } = await sql<{ content: string }>`${sql.join(selections, sql` union all `)}`.execute(db);
+    return rows.map(({ content }) => content).sort();
+  });
+}

@@ -1,0 +1,41 @@
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { DAY, HOUR, MINUTE } from '../support/clock';
+import { makeOrganisation } from '../support/organisation';
+import { begin } from './browser';
+import { invite, startSignInRig, type SignInRig } from './sign-in-rig';
+
+const TABLES = ['sign_in_attempts', 'used_id_tokens', 'invite_failures', 'invites', 'sessions'] as const;
+
+let rig: SignInRig;
+beforeAll(async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  rig = await startSignInRig();
+});
+afterAll(async () => {
+  await rig.close();
+  vi.useRealTimers();
+});
+
+async function leaveRowsInEveryTable(): Promise<void> {
+  await begin(rig.server);
+  await (await rig.signIn()).call('POST', '/invites/redeem', { code: 'wrong' });
+  await invite(await makeOrganisation(rig.server));
+}
+
+function rowCounts(): Promise<number[]> {
+  return rig.server.database.asOwner((db) =>
+    Promise.all(TABLES.map(async (table) => (await db.selectFrom(table).selectAll().execute()).length)),
+  );
+}
+
+it('removes what has expired every ten minutes, and keeps the rest', async () => {
+  await leaveRowsInEveryTable();
+  const oneRound = await rowCounts();
+  rig.server.clock.advance(30 * DAY + 2 * HOUR);
+  await leaveRowsInEveryTable();
+  expect(oneRound).not.toContain(0);
+  expect(await rowCounts()).toEqual(oneRound.map((count) => 2 * count));
+
+  vi.advanceTimersByTime(10 * MINUTE);
+  await vi.waitFor(async () => expect(await rowCounts()).toEqual(oneRound), { timeout: 60_000 });
+});
