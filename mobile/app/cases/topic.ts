@@ -1,5 +1,33 @@
+import type { FilterParams } from '@/lib/cases/filter-params';
 import type { Topic } from '../navigation/routes';
+import { CaseActionScreen } from './CaseActionScreen';
+import { CaseDetailScreen } from './CaseDetailScreen';
+import { CaseListScreen } from './CaseListScreen';
+import { FilteredCasesScreen } from './FilteredCasesScreen';
+import { HistoryScreen } from './HistoryScreen';
+import { LiveUpdates } from './LiveUpdates';
 
-export type CasesParams = { CaseDetail: { id: string } };
+export type CasesParams = {
+  CaseDetail: { id: string };
+  CaseAction: { id: string; action: string };
+  FilteredCases: FilterParams | undefined;
+};
 
-export const casesTopic: Topic = { tabs: [], screens: [] };
+export const casesTopic: Topic = {
+  tabs: [
+    {
+      name: 'Cases',
+      path: 'cases',
+      icon: 'clipboard-list',
+      permission: 'see_all_cases',
+      component: CaseListScreen,
+    },
+    { name: 'History', path: 'history', icon: 'history', component: HistoryScreen },
+  ],
+  screens: [
+    { name: 'CaseDetail', path: 'cases/:id', component: CaseDetailScreen },
+    { name: 'CaseAction', path: 'cases/:id/:action', component: CaseActionScreen },
+    { name: 'FilteredCases', path: 'case-list', component: FilteredCasesScreen },
+  ],
+  Service: LiveUpdates,
+};

@@ -1,0 +1,57 @@
+import type { ActionType, FullCase, Severity } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AssigneePicker } from '@/components/cases/AssigneePicker';
+import { SeverityPicker } from '@/components/cases/SeverityPicker';
+import { Notice } from '@/components/common/Notice';
+import { ratingDeparture } from '@/lib/cases/action-form';
+import { useNow } from '@/store/clock';
+import { useDepots, useSlaHours, useStaff } from '@/store/pickers';
+import { useMembership } from '@/store/session';
+import { Loaded } from '../frame/Loaded';
+
+interface Props {
+  item: FullCase;
+  value: string | null;
+  onChange: (value: string | null) => void;
+}
+
+/** The severity or the assignee, for the two actions that take one. */
+export function ActionChoice({ type, ...choice }: Props & { type: ActionType }): ReactElement | null {
+  if (type === 'set_severity') return <SeverityChoice {...choice} />;
+  return type === 'assign' ? <AssigneeChoice {...choice} /> : null;
+}
+
+function SeverityChoice({ item, value, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const severity = value as Severity | null;
+  const departure = ratingDeparture(item, severity);
+  return (
+    <>
+      <Loaded query={useSlaHours()}>
+        {(sla) => <SeverityPicker item={item} sla={sla} now={now} value={severity} onChange={onChange} />}
+      </Loaded>
+      <Notice tone="amber" message={departure && t(`handling.severity.${departure}`)} />
+    </>
+  );
+}
+
+function AssigneeChoice({ item, value, onChange }: Props): ReactElement {
+  const ownId = useMembership().id;
+  const { data: depots = [] } = useDepots();
+  return (
+    <Loaded query={useStaff()}>
+      {(staff) => (
+        <AssigneePicker
+          staff={staff.filter(({ id }) => id !== item.assignee_id)}
+          depotNames={Object.fromEntries(depots.map(({ id, name }) => [id, name]))}
+          depotId={item.depot_id}
+          ownId={ownId}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </Loaded>
+  );
+}

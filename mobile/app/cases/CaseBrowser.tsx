@@ -1,0 +1,107 @@
+import { CLOSED_STATUSES, STATUSES, type CaseFilters } from '@vehicle-cases/domain';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActiveFilters } from '@/components/cases/ActiveFilters';
+import { FilterFields } from '@/components/cases/FilterFields';
+import { ButtonPair } from '@/components/common/ButtonPair';
+import type { EmptyCardProps } from '@/components/common/EmptyCard';
+import { Sheet } from '@/components/common/Sheet';
+import { toParams } from '@/lib/cases/filter-params';
+import { cleared } from '@/lib/cases/filters';
+import { useCaseList } from '@/store/case-list';
+import { useCan } from '@/store/session';
+import { ScreenFrame } from '../frame/ScreenFrame';
+import { CaseRows } from './CaseRows';
+import { CaseSearch } from './CaseSearch';
+import { useFilterOptions } from './use-filter-options';
+
+interface Props {
+  title: string;
+  filters: CaseFilters;
+  onChange: (filters: CaseFilters) => void;
+  /** What Reset goes back to. */
+  starting: CaseFilters;
+  /** Shown when the starting filters find nothing. */
+  empty?: EmptyCardProps;
+  closedOnly?: boolean;
+}
+
+/** A list of cases with its search, filters and order. */
+export function CaseBrowser({ title, filters, onChange, starting, empty, closedOnly }: Props): ReactElement {
+  const { t } = useTranslation();
+  const options = useFilterOptions();
+  const withFlags = useCan('see_all_cases');
+  const [choosing, setChoosing] = useState(false);
+  const close = (): void => setChoosing(false);
+  const noMatch: EmptyCardProps = {
+    icon: 'magnify',
+    title: t('cases.list.noMatch'),
+    hint: t('cases.list.noMatchHint'),
+    action: sameFilters(filters, cleared(filters))
+      ? undefined
+      : { label: t('cases.list.searchAll'), onPress: () => onChange(cleared(filters)) },
+  };
+  return (
+    <ScreenFrame
+      title={title}
+      subtitle={t(`cases.sort.${filters.date ?? 'created'}.${filters.sort ?? 'priority'}`)}
+      scroll={false}
+      pinned={
+        <CaseSearch
+          current={filters.q}
+          onSearch={(q) => onChange({ ...filters, q })}
+          onOpenFilters={() => setChoosing(true)}
+        />
+      }
+    >
+      <Results
+        key={spelled(filters)}
+        filters={closedOnly ? { ...filters, status: filters.status ?? ['closed'] } : filters}
+        empty={empty && sameFilters(filters, starting) ? empty : noMatch}
+        header={<ActiveFilters filters={filters} options={options} onChange={onChange} />}
+      />
+      <Sheet
+        open={choosing}
+        title={t('cases.filter.title')}
+        onClose={close}
+        footer={
+          <ButtonPair
+            secondary={{
+              label: t('cases.filter.reset'),
+              onPress: () => onChange({ ...starting, q: filters.q }),
+            }}
+            primary={{ label: t('cases.filter.show'), onPress: close }}
+          />
+        }
+      >
+        <FilterFields
+          filters={filters}
+          options={options}
+          statuses={closedOnly ? CLOSED_STATUSES : STATUSES}
+          withFlags={withFlags}
+          onChange={onChange}
+        />
+      </Sheet>
+    </ScreenFrame>
+  );
+}
+
+/** Mounted afresh for each set of filters, so that a new list starts at its top. */
+function Results({
+  filters,
+  ...parts
+}: {
+  filters: CaseFilters;
+  empty: EmptyCardProps;
+  header: ReactNode;
+}): ReactElement {
+  return <CaseRows {...parts} list={useCaseList(filters)} />;
+}
+
+function sameFilters(a: CaseFilters, b: CaseFilters): boolean {
+  return spelled(a) === spelled(b);
+}
+
+function spelled(filters: CaseFilters): string {
+  return JSON.stringify(toParams(filters));
+}

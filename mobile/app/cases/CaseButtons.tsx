@@ -1,0 +1,89 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  can,
+  isClosed,
+  likelyAction,
+  messageText,
+  offeredActions,
+  statusRefusal,
+  type ActionType,
+  type FullCase,
+} from '@vehicle-cases/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActionLooks } from '@/components/cases/action-looks';
+import { ActionSheet, type SheetAction } from '@/components/cases/ActionSheet';
+import { ButtonPair } from '@/components/common/ButtonPair';
+import { Notice } from '@/components/common/Notice';
+import { checkAction, needsForm } from '@/lib/cases/action-form';
+import { useLanguage } from '@/lib/i18n';
+import { actionFailureText, type ActionSender } from '@/store/case-actions';
+import { useCasePdf } from '@/store/case-pdf';
+import { useNow } from '@/store/clock';
+import { useOffline } from '@/store/connection';
+import { errorText } from '@/store/errors';
+import { useMembership } from '@/store/session';
+import { useTakeNextButton } from './use-take-next-button';
+
+/** The likely next action, filled, and the rest behind More. Once the case is closed, the next case follows. */
+export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSender }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role, id: memberId } = useMembership();
+  const language = useLanguage();
+  const now = useNow();
+  const disabled = useOffline() || sender.busy;
+  const lookOf = useActionLooks(item.status);
+  const pdf = useCasePdf(item.id);
+  const takeNext = useTakeNextButton((id) => navigation.dispatch(StackActions.replace('CaseDetail', { id })));
+  const [firstSeq] = useState(item.last_seq);
+  const [showingMore, setShowingMore] = useState(false);
+  const [tried, setTried] = useState<ActionType | null>(null);
+
+  function choose(type: ActionType): void {
+    if (sender.busy) return;
+    sender.reset();
+    const blocked = statusRefusal(item, type, now) !== null;
+    setTried(blocked ? type : null);
+    if (blocked) return;
+    if (needsForm(type, item)) return navigation.navigate('CaseAction', { id: item.id, action: type });
+    const checked = checkAction(item, { type });
+    if (checked.ok) sender.send({ shown: item, action: checked.value });
+  }
+
+  const button = (type: ActionType): SheetAction => ({ ...lookOf(type), onPress: () => choose(type) });
+  const exportPdf: SheetAction = {
+    label: t('handling.exportPdf'),
+    icon: 'file-pdf-box',
+    onPress: () => pdf.mutate(),
+  };
+  const justClosed =
+    isClosed(item.status) &&
+    item.events.some(
+      ({ seq, type, actor_id }) => seq > firstSeq && type === 'status_changed' && actor_id === memberId,
+    );
+  const likely = justClosed && can(role, 'handle_cases') ? null : likelyAction(item, role, now);
+  const others = offeredActions(item, role, now).filter((type) => type !== likely);
+  const more = {
+    label: t('handling.more'),
+    icon: 'dots-horizontal',
+    onPress: () => setShowingMore(true),
+  } as const;
+  const refusal = tried && statusRefusal(item, tried, now);
+  return (
+    <>
+      <Notice message={refusal ? messageText(refusal.message, language) : actionFailureText(sender.error)} />
+      <Notice message={pdf.error && errorText(pdf.error)} />
+      <Notice {...takeNext.notice} />
+      <ButtonPair
+        secondary={{ ...(others.length > 0 ? more : exportPdf), disabled, busy: pdf.isPending }}
+        primary={likely ? { ...button(likely), disabled, busy: sender.busy } : takeNext.button}
+      />
+      <ActionSheet
+        open={showingMore}
+        actions={[...others.map(button), exportPdf]}
+        onClose={() => setShowingMore(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import type { ViewToken } from 'react-native';
+import { CaseCard } from '@/components/cases/CaseCard';
+import type { AddButtonProps } from '@/components/common/AddButton';
+import type { EmptyCardProps } from '@/components/common/EmptyCard';
+import { PagedList } from '@/components/common/PagedList';
+import type { CaseList } from '@/store/case-list';
+import { useNow } from '@/store/clock';
+
+// A scrolled list holds still as cases come and go above it. One at its top shows what arrives.
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 24 };
+const ANY_PART_VISIBLE = { itemVisiblePercentThreshold: 1 };
+
+interface Props {
+  list: CaseList;
+  empty: EmptyCardProps;
+  header?: ReactNode;
+  add?: AddButtonProps;
+  queuePlaces?: Record<string, number | undefined>;
+}
+
+export function CaseRows({ list, queuePlaces, ...parts }: Props): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { onRowsShown } = list;
+  const open = (id: string): void => navigation.navigate('CaseDetail', { id });
+
+  // The list throws if this callback ever changes.
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
+      const shown = viewableItems.flatMap(({ index }) => index ?? []);
+      if (shown.length > 0) onRowsShown({ first: Math.min(...shown), last: Math.max(...shown) });
+    },
+    [onRowsShown],
+  );
+
+  return (
+    <PagedList
+      {...parts}
+      testID="case-rows"
+      list={list}
+      keyOf={({ id }) => id}
+      renderRow={(row) => <CaseCard row={row} now={now} onPress={open} queuePlace={queuePlaces?.[row.id]} />}
+      maintainVisibleContentPosition={KEEP_PLACE}
+      viewabilityConfig={ANY_PART_VISIBLE}
+      onViewableItemsChanged={onViewableItemsChanged}
+    />
+  );
+}

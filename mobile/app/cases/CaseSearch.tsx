@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/common/IconButton';
+import { SearchField } from '@/components/common/SearchField';
+import { space } from '@/lib/theme';
+
+const TYPING_PAUSE_MS = 300;
+
+interface Props {
+  current: string | undefined;
+  onSearch: (q: string | undefined) => void;
+  onOpenFilters: () => void;
+}
+
+export function CaseSearch({ current, onSearch, onOpenFilters }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState(current ?? '');
+  const search = useEffectEvent((q: string | undefined) => {
+    if (q !== current) onSearch(q);
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => search(text.trim() || undefined), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.field}>
+        <SearchField label={t('cases.list.search')} value={text} onChange={setText} />
+      </View>
+      <IconButton icon="tune-variant" tone="blue" label={t('cases.filter.title')} onPress={onOpenFilters} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginRight: -space.sm },
+  field: { flex: 1 },
+});

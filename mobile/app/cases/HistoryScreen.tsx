@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STARTING_FILTERS, useTabFilters } from '@/store/case-filters';
+import { CaseBrowser } from './CaseBrowser';
+
+export function HistoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [filters, setFilters] = useTabFilters('history');
+  return (
+    <CaseBrowser
+      closedOnly
+      title={t('cases.list.history')}
+      filters={filters}
+      onChange={setFilters}
+      starting={STARTING_FILTERS.history}
+      empty={{ icon: 'history', title: t('cases.list.noClosed'), hint: t('cases.list.noClosedHint') }}
+    />
+  );
+}

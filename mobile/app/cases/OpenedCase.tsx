@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyCard } from '@/components/common/EmptyCard';
+import { useCaseReading, type OpenCase } from '@/store/case-reading';
+import { Loaded } from '../frame/Loaded';
+import { ScreenFrame } from '../frame/ScreenFrame';
+
+interface Props {
+  id: string;
+  children: (open: OpenCase) => ReactElement;
+}
+
+/** The screen for a case once there is one to show, and until then its skeleton or what went wrong. */
+export function OpenedCase({ id, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reading = useCaseReading(id);
+  if (reading.data && !reading.missing) return children(reading.data);
+  return (
+    <ScreenFrame title={t('handling.untitled')}>
+      {reading.missing ? (
+        <EmptyCard
+          icon="file-search-outline"
+          title={t('handling.missing')}
+          hint={t('handling.missingHint')}
+          action={{ label: t('common.back'), onPress: navigation.goBack }}
+        />
+      ) : (
+        <Loaded query={reading}>{() => null}</Loaded>
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,37 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { FullCase } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CaseCard } from '@/components/cases/CaseCard';
+import { Button } from '@/components/common/Button';
+import { Section } from '@/components/common/Section';
+import { useOtherOpenCases } from '@/store/case-glances';
+import { useNow } from '@/store/clock';
+import { useOpenCaseList } from './use-open-case-list';
+
+const MOST_SHOWN = 3;
+
+/** So that one dent does not become five jobs. */
+export function OtherOpenCases({ item }: { item: FullCase }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openList = useOpenCaseList();
+  const now = useNow();
+  const others = useOtherOpenCases(item);
+  if (others.length === 0) return null;
+  const open = (id: string): void => navigation.dispatch(StackActions.push('CaseDetail', { id }));
+  return (
+    <Section title={t('handling.section.sameVehicle', { registration: item.registration })}>
+      {others.slice(0, MOST_SHOWN).map((row) => (
+        <CaseCard key={row.id} row={row} now={now} onPress={open} />
+      ))}
+      {others.length > MOST_SHOWN && (
+        <Button
+          mode="text"
+          label={t('handling.seeAll')}
+          onPress={() => openList({ vehicle: item.vehicle_id, status: ['open'] })}
+        />
+      )}
+    </Section>
+  );
+}

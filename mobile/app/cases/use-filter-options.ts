@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import type { FilterOptions } from '@/components/cases/filter-options';
+import { useCategories, useDepots, useStaff, useVehicles } from '@/store/pickers';
+import { useCan, useMembership } from '@/store/session';
+
+/** Deactivated depots, vehicles and categories are offered too, since their cases remain. */
+export function useFilterOptions(): FilterOptions {
+  const { t } = useTranslation();
+  const ownId = useMembership().id;
+  const isStaff = useCan('handle_cases');
+  const { data: depots = [] } = useDepots();
+  const { data: vehicles = [] } = useVehicles();
+  const { data: categories = [] } = useCategories();
+  const { data: staff = [] } = useStaff();
+  const colleagues = staff
+    .filter(({ id }) => id !== ownId)
+    .map(({ id, display_name }) => ({ value: id, label: display_name }));
+  return {
+    depot: depots.map(({ id, name }) => ({ value: id, label: name })),
+    vehicle: vehicles.map(({ id, registration, make, model }) => ({
+      value: id,
+      label: registration,
+      detail: `${make} ${model}`,
+    })),
+    category: categories.map(({ id, kind, name }) => ({
+      value: id,
+      label: `${t(`common.kind.${kind}`)} · ${name}`,
+    })),
+    assignee: isStaff ? [{ value: 'me', label: t('cases.filter.me') }, ...colleagues] : undefined,
+  };
+}

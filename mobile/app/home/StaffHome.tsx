@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ButtonPair } from '@/components/common/ButtonPair';
+import type { EmptyCardProps } from '@/components/common/EmptyCard';
+import { Notice } from '@/components/common/Notice';
+import { Tabs } from '@/components/common/Tabs';
+import { useCaseList } from '@/store/case-list';
+import { useDepotFilter } from '@/store/depot-filter';
+import { useVehicles } from '@/store/pickers';
+import { useCan, useMembership } from '@/store/session';
+import { CaseRows } from '../cases/CaseRows';
+import { useTakeNextButton } from '../cases/use-take-next-button';
+import { ScreenFrame } from '../frame/ScreenFrame';
+import { DraftList } from '../report/DraftList';
+import { HomeLinks } from './HomeLinks';
+import { QueueCounts } from './QueueCounts';
+
+const TABS = ['queue', 'mine'] as const;
+type Tab = (typeof TABS)[number];
+
+export function StaffHome(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { org_name } = useMembership();
+  const { depotId } = useDepotFilter();
+  const [tab, setTab] = useState<Tab>('queue');
+  // Mine ignores the depot: a case of one's own must not hide because its vehicle stands elsewhere.
+  const list = useCaseList(
+    tab === 'queue' ? { status: ['new'], depot: depotId ?? undefined } : { status: ['open'], assignee: 'me' },
+  );
+  const takeNext = useTakeNextButton((id) => navigation.navigate('CaseDetail', { id }));
+  const empty = useEmptyCard(tab);
+  return (
+    <ScreenFrame
+      title={t('home.title')}
+      subtitle={org_name}
+      scroll={false}
+      footer={
+        <>
+          <Notice {...takeNext.notice} />
+          <ButtonPair
+            secondary={{ label: t('home.report'), onPress: () => navigation.navigate('Report') }}
+            primary={takeNext.button}
+          />
+        </>
+      }
+    >
+      <CaseRows
+        list={list}
+        empty={empty}
+        header={
+          <>
+            <HomeLinks />
+            <QueueCounts />
+            <DraftList />
+            <Tabs
+              options={TABS.map((value) => ({ value, label: t(`home.${value}`) }))}
+              value={tab}
+              onChange={setTab}
+            />
+          </>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+function useEmptyCard(tab: Tab): EmptyCardProps {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { depotId } = useDepotFilter();
+  const isAdmin = useCan('administer');
+  const { data: vehicles } = useVehicles();
+  if (isAdmin && vehicles?.length === 0) {
+    const action = { label: t('home.setUpAction'), onPress: () => navigation.navigate('Admin') };
+    return { icon: 'truck-plus', title: t('home.setUp'), hint: t('home.setUpHint'), action };
+  }
+  if (tab === 'mine')
+    return { icon: 'account-check', title: t('home.emptyMine'), hint: t('home.emptyMineHint') };
+  return {
+    icon: 'check-all',
+    title: t('home.emptyQueue'),
+    hint: t(depotId ? 'home.emptyDepotHint' : 'home.emptyQueueHint'),
+  };
+}

@@ -1,0 +1,76 @@
+import type { CaseFilters } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { cleared, toggled } from '@/lib/cases/filters';
+import { useFormat } from '@/lib/format';
+import { useMarks } from '@/lib/marks';
+import { space } from '@/lib/theme';
+import type { FilterOptions } from './filter-options';
+import { FilterChip } from './FilterChip';
+
+interface Props {
+  filters: CaseFilters;
+  options: FilterOptions;
+  onChange: (filters: CaseFilters) => void;
+}
+
+interface Chip {
+  name: string;
+  /** The change that removes it. */
+  without: CaseFilters;
+}
+
+export function ActiveFilters({ filters, options, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const chips = useChips(filters, options);
+  return (
+    <View style={styles.chips}>
+      {chips.map(({ name, without }) => (
+        <FilterChip
+          key={JSON.stringify([Object.keys(without), name])}
+          name={name}
+          onRemove={() => onChange({ ...filters, ...without })}
+        />
+      ))}
+      {chips.length > 1 && (
+        <Button mode="text" label={t('cases.filter.clear')} onPress={() => onChange(cleared(filters))} />
+      )}
+    </View>
+  );
+}
+
+function useChips(filters: CaseFilters, options: FilterOptions): Chip[] {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const format = useFormat();
+  const { status = [], severity = [], flag, date = 'created' } = filters;
+  return [
+    ...status.map((one) => ({
+      name: one === 'open' || one === 'closed' ? t(`cases.group.${one}`) : marks.status(one).label,
+      without: { status: toggled(status, one) },
+    })),
+    ...severity.map((one) => ({
+      name: marks.severity(one).label,
+      without: { severity: toggled(severity, one) },
+    })),
+    ...(flag ? [{ name: marks.flag(flag).label, without: { flag: undefined } }] : []),
+    ...(['depot', 'vehicle', 'category', 'assignee'] as const)
+      .filter((by) => filters[by] !== undefined)
+      .map((by) => ({
+        name: options[by]?.find(({ value }) => value === filters[by])?.label ?? t(`cases.filter.${by}`),
+        without: { [by]: undefined },
+      })),
+    ...(['from', 'to'] as const).flatMap((end) => {
+      const day = filters[end];
+      return day
+        ? [{ name: `${t(`cases.filter.${date}.${end}`)} ${format.date(day)}`, without: { [end]: undefined } }]
+        : [];
+    }),
+  ];
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+});

@@ -1,0 +1,60 @@
+import { isClosed, type CaseRow } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Pill } from '@/components/common/Pill';
+import { useFormat } from '@/lib/format';
+import { useMarks } from '@/lib/marks';
+import { makeStyles, space } from '@/lib/theme';
+import { CasePills } from './CasePills';
+
+const FLAGS_TO_ACT_ON = ['needs_triage', 'needs_owner'] as const;
+
+interface Props {
+  row: CaseRow;
+  now: Date;
+  onPress: (id: string) => void;
+  queuePlace?: number;
+}
+
+export function CaseCard({ row, now, onPress, queuePlace }: Props): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const marks = useMarks();
+  const standsStill = !row.drivable && !isClosed(row.status);
+  return (
+    <Card
+      testID="case-row"
+      onPress={() => onPress(row.id)}
+      style={[styles.card, standsStill && styles.standsStill]}
+    >
+      <View style={styles.heading}>
+        <AppText variant="titleMedium" bold>
+          {`#${row.number} · ${row.registration}`}
+        </AppText>
+        {!row.drivable && <Pill {...marks.notDrivable} tone={standsStill ? 'red' : 'neutral'} />}
+        <AppText variant="bodySmall" muted style={styles.when}>
+          {row.closed_at === null ? format.ago(row.created_at, now) : format.date(row.closed_at)}
+        </AppText>
+      </View>
+      <AppText variant="bodySmall" muted numberOfLines={1}>
+        {[row.category_name, row.depot_name, row.assignee_name].filter(Boolean).join(' · ')}
+      </AppText>
+      <AppText numberOfLines={2} style={styles.excerpt}>
+        {row.description}
+      </AppText>
+      <CasePills row={row} now={now} flags={FLAGS_TO_ACT_ON} queuePlace={queuePlace} />
+    </Card>
+  );
+}
+
+const EDGE = 4;
+
+const useStyles = makeStyles((colors) => ({
+  card: { gap: 0, paddingVertical: space.sm },
+  standsStill: { borderLeftWidth: EDGE, borderColor: colors.tones.red.ink, paddingLeft: space.md - EDGE },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  when: { marginLeft: 'auto' },
+  excerpt: { marginTop: 2, marginBottom: space.xs },
+}));

@@ -1,0 +1,52 @@
+import { isClosed, isOverdue, type CaseRow, type Flag } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill, PillRow } from '@/components/common/Pill';
+import { useFormat } from '@/lib/format';
+import { useMarks } from '@/lib/marks';
+
+interface Props {
+  row: CaseRow;
+  now: Date;
+  /** Which of the case's flags to show. Overdue follows the clock instead, between refreshes too. */
+  flags: readonly Flag[];
+  queuePlace?: number;
+}
+
+export function CasePills({ row, now, flags, queuePlace }: Props): ReactElement {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const open = !isClosed(row.status);
+  return (
+    <PillRow>
+      <Pill {...marks.status(row.status)} />
+      {(open || row.severity !== null) && <Pill {...marks.severity(row.severity)} />}
+      {open && row.due_at !== null && (
+        <DeadlinePill dueAt={row.due_at} overdue={isOverdue(row, now)} now={now} />
+      )}
+      {queuePlace !== undefined && (
+        <Pill
+          tone="neutral"
+          icon="format-list-numbered"
+          label={queuePlace === 1 ? t('cases.row.next') : t('cases.row.place', { position: queuePlace })}
+        />
+      )}
+      {row.flags
+        .filter((flag) => flag !== 'overdue' && flags.includes(flag))
+        .map((flag) => (
+          <Pill key={flag} {...marks.flag(flag)} />
+        ))}
+    </PillRow>
+  );
+}
+
+function DeadlinePill({ dueAt, overdue, now }: { dueAt: string; overdue: boolean; now: Date }): ReactElement {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const time = useFormat().duration(Date.parse(dueAt) - now.getTime());
+  return overdue ? (
+    <Pill {...marks.flag('overdue')} label={t('cases.row.overdue', { time })} />
+  ) : (
+    <Pill tone="neutral" icon="clock-outline" label={t('cases.row.left', { time })} />
+  );
+}

@@ -1,0 +1,37 @@
+import { FLAGS, type FullCase } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Pill } from '@/components/common/Pill';
+import { useMarks } from '@/lib/marks';
+import { space } from '@/lib/theme';
+import { CasePills } from './CasePills';
+
+export function CaseSummary({ item, now }: { item: FullCase; now: Date }): ReactElement {
+  const marks = useMarks();
+  return (
+    <Card testID="case-summary">
+      <View style={styles.heading}>
+        <AppText variant="titleMedium" bold>
+          {`${marks.kind(item.category_kind).label} · ${item.category_name}`}
+        </AppText>
+        {!item.drivable && <Pill {...marks.notDrivable} />}
+      </View>
+      <CasePills row={item} now={now} flags={FLAGS} />
+      <AppText variant="bodyLarge" selectable>
+        {item.description}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+});

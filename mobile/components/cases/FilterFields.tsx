@@ -1,0 +1,86 @@
+import { FLAGS, SEVERITIES, SORTS, type CaseFilters, type Status } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choices } from '@/components/common/Choices';
+import { Chooser } from '@/components/common/Chooser';
+import { DateField } from '@/components/common/DateField';
+import { Select } from '@/components/common/Select';
+import { chosenStatuses, toggled, withDate, withStatusToggled } from '@/lib/cases/filters';
+import { useMarks } from '@/lib/marks';
+import type { FilterOptions } from './filter-options';
+
+interface Props {
+  filters: CaseFilters;
+  options: FilterOptions;
+  statuses: readonly Status[];
+  withFlags: boolean;
+  onChange: (filters: CaseFilters) => void;
+}
+
+export function FilterFields({ filters, options, statuses, withFlags, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const { date = 'created' } = filters;
+  const change = (part: CaseFilters): void => onChange({ ...filters, ...part });
+  const all = t('common.all');
+  return (
+    <>
+      <Choices
+        label={t('cases.sort.title')}
+        options={SORTS.map((value) => ({ value, label: t(`cases.sort.${date}.${value}`) }))}
+        value={filters.sort ?? 'priority'}
+        onChange={(sort) => change({ sort })}
+      />
+      <Choices
+        label={t('cases.filter.status')}
+        options={statuses.map((value) => ({ value, ...marks.status(value) }))}
+        value={chosenStatuses(filters.status)}
+        onChange={(status) => change({ status: withStatusToggled(filters.status, status) })}
+      />
+      <Choices
+        label={t('cases.filter.severity')}
+        options={[...SEVERITIES, 'none' as const].map((value) => ({ value, ...marks.severity(value) }))}
+        value={filters.severity ?? []}
+        onChange={(severity) => change({ severity: toggled(filters.severity, severity) })}
+      />
+      <Chooser
+        clearable
+        label={t('cases.filter.vehicle')}
+        placeholder={all}
+        options={options.vehicle ?? []}
+        value={filters.vehicle ?? null}
+        onChange={(vehicle) => change({ vehicle: vehicle ?? undefined })}
+      />
+      {(['depot', 'category', 'assignee'] as const).map(
+        (by) =>
+          options[by] && (
+            <Select
+              key={by}
+              label={t(`cases.filter.${by}`)}
+              placeholder={all}
+              options={options[by]}
+              value={filters[by] ?? null}
+              onChange={(id) => change({ [by]: id ?? undefined })}
+            />
+          ),
+      )}
+      {withFlags && (
+        <Select
+          label={t('cases.filter.flag')}
+          placeholder={all}
+          options={FLAGS.map((value) => ({ value, label: marks.flag(value).label }))}
+          value={filters.flag ?? null}
+          onChange={(flag) => change({ flag: flag ?? undefined })}
+        />
+      )}
+      {(['from', 'to'] as const).map((end) => (
+        <DateField
+          key={end}
+          label={t(`cases.filter.${date}.${end}`)}
+          value={filters[end] ?? null}
+          onChange={(day) => onChange(withDate(filters, end, day))}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { notableReportTime, type FullCase } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/common/Card';
+import { Fact } from '@/components/common/Fact';
+import { useFormat } from '@/lib/format';
+import { useLanguage } from '@/lib/i18n';
+import { formatOdometer, formatPosition } from '@/lib/report/format';
+
+export function ReportFacts({ item }: { item: FullCase }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const language = useLanguage();
+  const { lat, lng, odometer_km } = item;
+  const place = [item.location_text, lat !== null && lng !== null && formatPosition({ lat, lng })].filter(
+    Boolean,
+  );
+  const writtenAt = notableReportTime(item);
+  return (
+    <Card>
+      <Fact label={t('handling.field.depot')}>{item.depot_name}</Fact>
+      <Fact label={t('handling.field.drivable')}>{t(item.drivable ? 'common.yes' : 'common.no')}</Fact>
+      {odometer_km !== null && (
+        <Fact label={t('handling.field.odometer')}>{formatOdometer(odometer_km, language)}</Fact>
+      )}
+      {place.length > 0 && <Fact label={t('handling.field.location')}>{place.join('\n')}</Fact>}
+      <Fact label={t('handling.field.reporter')}>{item.reporter_name}</Fact>
+      <Fact label={t('handling.field.received')}>{format.dateTime(item.created_at)}</Fact>
+      {writtenAt !== null && <Fact label={t('handling.field.written')}>{format.dateTime(writtenAt)}</Fact>}
+    </Card>
+  );
+}

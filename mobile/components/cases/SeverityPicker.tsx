@@ -1,0 +1,102 @@
+import {
+  dueAt,
+  isOverdue,
+  SEVERITIES,
+  type FullCase,
+  type Severity,
+  type SlaHours,
+} from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Glyph } from '@/components/common/Glyph';
+import { Pill, PillRow } from '@/components/common/Pill';
+import { Touchable } from '@/components/common/Touchable';
+import { useFormat } from '@/lib/format';
+import { useMarks } from '@/lib/marks';
+import { makeStyles, radius, space } from '@/lib/theme';
+
+interface Props {
+  item: FullCase;
+  sla: SlaHours;
+  now: Date;
+  value: Severity | null;
+  onChange: (severity: Severity) => void;
+}
+
+/** The scale, with what each level means and the deadline that it would give this case. */
+export function SeverityPicker(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={t('handling.severity.label')} style={styles.scale}>
+      {SEVERITIES.map((severity) => (
+        <Level key={severity} {...props} severity={severity} />
+      ))}
+    </View>
+  );
+}
+
+function Level({ item, sla, now, value, onChange, severity }: Props & { severity: Severity }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const marks = useMarks();
+  const chosen = severity === value;
+  const current = severity === item.severity;
+  // Choosing the present level changes nothing, even if its hours have been changed since.
+  const due_at = (current ? item.due_at : null) ?? dueAt(item.created_at, severity, sla);
+  const late = isOverdue({ status: item.status, due_at }, now);
+  const terms = { hours: sla[severity], time: format.moment(due_at, now) };
+  const note = current
+    ? 'current'
+    : item.severity === null && severity === item.suggested_severity && 'suggested';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      onPress={() => onChange(severity)}
+      style={[styles.level, chosen && styles.chosen]}
+    >
+      <View style={styles.words}>
+        <PillRow>
+          <Pill {...marks.severity(severity)} />
+          {note && (
+            <AppText variant="labelMedium" tone="blue" bold>
+              {t(`handling.severity.${note}`)}
+            </AppText>
+          )}
+        </PillRow>
+        <AppText>{t(`handling.severity.means.${severity}`)}</AppText>
+        <AppText variant="bodySmall" tone={late ? 'red' : 'neutral'} bold={late}>
+          {current
+            ? t('handling.severity.standing', terms)
+            : t(late ? 'handling.severity.overdueAtOnce' : 'handling.severity.due', terms)}
+        </AppText>
+      </View>
+      <Glyph
+        name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
+        size={24}
+        tone={chosen ? 'blue' : 'neutral'}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scale: { gap: space.sm },
+  level: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.primary },
+  words: { flex: 1, gap: 2 },
+}));

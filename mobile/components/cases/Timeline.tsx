@@ -1,0 +1,28 @@
+import type { TimelineEvent } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { TimelineEntry } from './TimelineEntry';
+
+interface Props {
+  label: string;
+  events: TimelineEvent[];
+  /** Those of the events to mark as new to the reader. */
+  news?: TimelineEvent[];
+  now: Date;
+}
+
+export function Timeline({ label, events, news = [], now }: Props): ReactElement {
+  return (
+    <View role="list" aria-label={label}>
+      {events.map((event, place) => (
+        <TimelineEntry
+          key={event.id}
+          event={event}
+          now={now}
+          isNew={news.some(({ id }) => id === event.id)}
+          continues={place < events.length - 1}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Severity, Status, TimelineEvent } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Glyph } from '@/components/common/Glyph';
+import { eventSentence } from '@/lib/cases/event-sentence';
+import { useFormat } from '@/lib/format';
+import { useLanguage } from '@/lib/i18n';
+import { useMarks, type Mark } from '@/lib/marks';
+import { makeStyles, radius, space, useToneStyles } from '@/lib/theme';
+
+interface Props {
+  event: TimelineEvent;
+  now: Date;
+  isNew?: boolean;
+  /** Draws the line down to the next entry. */
+  continues: boolean;
+}
+
+export function TimelineEntry({ event, now, isNew, continues }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const { icon, tone } = useEventLook(event);
+  const { tint } = useToneStyles(tone);
+  const sentence = eventSentence(event, useLanguage(), (time) => format.moment(time, now));
+  return (
+    <View role="listitem" style={styles.entry}>
+      <View style={styles.rail}>
+        <View style={[styles.badge, tint]}>
+          <Glyph name={icon} size={16} tone={tone} />
+        </View>
+        {continues && <View style={styles.line} />}
+      </View>
+      <View style={[styles.words, continues && styles.aboveNext]}>
+        <AppText>
+          <AppText bold>{event.actor_name}</AppText> {sentence}
+        </AppText>
+        <AppText variant="bodySmall" muted>
+          {`${t(`common.role.${event.actor_role}`)} · ${format.moment(event.created_at, now)}`}
+          {isNew && (
+            <AppText variant="bodySmall" tone="amber" bold>{` · ${t('handling.timeline.isNew')}`}</AppText>
+          )}
+        </AppText>
+        {event.text !== null && (
+          <View style={event.type === 'comment' ? styles.comment : styles.reason}>
+            <AppText selectable>{event.text}</AppText>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function useEventLook({ type, to_value }: TimelineEvent): Pick<Mark, 'icon' | 'tone'> {
+  const marks = useMarks();
+  switch (type) {
+    case 'created':
+      return marks.status('new');
+    case 'assigned':
+      return { ...marks.status('assigned'), icon: 'account-arrow-right' };
+    case 'severity_set':
+      return marks.severity(to_value as Severity);
+    case 'status_changed':
+      return marks.status(to_value as Status);
+    case 'reopened':
+      return marks.flag('reopened');
+    case 'comment':
+      return { icon: 'comment-text', tone: 'blue' };
+    case 'photo_added':
+      return { icon: 'camera', tone: 'neutral' };
+  }
+}
+
+const useStyles = makeStyles((colors) => ({
+  entry: { flexDirection: 'row', gap: space.md },
+  rail: { alignItems: 'center' },
+  badge: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  line: { flex: 1, width: 2, backgroundColor: colors.divider },
+  words: { flex: 1 },
+  aboveNext: { paddingBottom: space.md },
+  comment: {
+    marginTop: space.xs,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderTopLeftRadius: 2,
+    backgroundColor: colors.tones.blue.tint,
+  },
+  reason: { marginTop: space.xs, paddingLeft: space.sm, borderLeftWidth: 2, borderColor: colors.outline },
+}));
