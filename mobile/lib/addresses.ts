@@ -1,6 +1,6 @@
 import { getLinkingURL } from 'expo-linking';
 
-export const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost:8080').replace(/\/+$/, '');
+export const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL || 'http://127.0.0.1:8080').replace(/\/+$/, '');
 
 /** What every address of the app begins with, and the part of that which is a path. */
 export const APP_URL = 'vehiclecases://';

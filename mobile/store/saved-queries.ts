@@ -32,15 +32,16 @@ function restore(query: Query): void {
 
 function save(query: Query, kind: Kind): void {
   const { data } = query.state;
-  if (lastSaved.get(query) === data) return;
-  lastSaved.set(query, data);
   const key = `query:${query.queryHash}`;
-  const others = (readJson<string[]>(cacheStorage, `kept:${kind}`) ?? []).filter((kept) => kept !== key);
+  const kept = readJson<string[]>(cacheStorage, `kept:${kind}`) ?? [];
+  const others = kept.filter((other) => other !== key);
   const newestFirst = [key, ...others];
   for (const dropped of newestFirst.slice(ROOM[kind])) cacheStorage.removeItem(dropped);
   try {
     writeJson(cacheStorage, `kept:${kind}`, newestFirst.slice(0, ROOM[kind]));
+    if (kept.includes(key) && lastSaved.get(query) === data) return;
     writeJson(cacheStorage, key, isPaged(data) ? firstPage(data) : data);
+    lastSaved.set(query, data);
   } catch {
     // Full storage costs only the offline copy, and an outdated one should not stand in for it.
     cacheStorage.removeItem(key);

@@ -20,6 +20,7 @@ let lastReturn: string | null = null;
 
 export async function signIn(): Promise<void> {
   if (useSignIn.getState().step !== 'idle') return;
+  lastReturn = null;
   useSignIn.setState({ step: 'browser', failure: null });
   try {
     // Without this, a server that is down would show as the browser's own error page, with no Retry.

@@ -28,7 +28,7 @@ export function SignOutButton(): ReactElement {
         open={asking}
         title={t('session.signOut.question')}
         message={t('session.signOut.unsent', { count })}
-        confirm={{ label, onPress: signOut }}
+        confirm={{ label: t('session.signOut.anyway'), onPress: signOut }}
         onCancel={() => setAsking(false)}
       />
     </>

@@ -3,8 +3,8 @@ import { INVITE_CODE_LENGTH, inviteCodeField } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
-import { EmptyCard } from '@/components/common/EmptyCard';
 import { TextField } from '@/components/common/TextField';
 import { joinOrganisation, signOut } from '@/store/account';
 import { useOffline } from '@/store/connection';
@@ -44,22 +44,21 @@ export function JoinScreen(): ReactElement {
   );
   return (
     <ScreenFrame title={t('session.join.title')} footer={footer}>
+      <AppText variant="bodyLarge" muted>
+        {t('session.join.hint')}
+      </AppText>
       <TextField
         label={t('session.join.code')}
         value={typed}
         onChange={type}
         error={problem}
+        autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={submit}
         style={styles.code}
-      />
-      <EmptyCard
-        icon="ticket-confirmation-outline"
-        title={t('session.join.heading')}
-        hint={t('session.join.hint')}
       />
     </ScreenFrame>
   );

@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import emblem from '@/assets/emblem.png';
 import { useMarks } from '@/lib/marks';
-import { makeStyles, space, useColors } from '@/lib/theme';
+import { space } from '@/lib/theme';
 import { AppText } from '../common/AppText';
 import { Glyph } from '../common/Glyph';
 import { Pill } from '../common/Pill';
 
 export function Welcome(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const marks = useMarks();
-  const { onPrimary } = useColors();
   return (
     <View style={styles.welcome}>
-      <View style={styles.emblem}>
-        <Glyph name="truck-check" size={60} color={onPrimary} />
-      </View>
+      <Image aria-hidden source={emblem} style={styles.emblem} />
       <AppText variant="headlineSmall" bold centred>
         {t('session.signIn.headline')}
       </AppText>
@@ -34,9 +31,9 @@ export function Welcome(): ReactElement {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg },
-  emblem: { padding: 20, borderRadius: 28, backgroundColor: colors.primary },
+  emblem: { width: 104, height: 104 },
   journey: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -44,4 +41,4 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     gap: space.xs,
   },
-}));
+});

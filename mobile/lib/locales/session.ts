@@ -12,8 +12,7 @@ export const session = defineTexts({
     },
     join: {
       title: 'Join organisation',
-      heading: 'Enter your invite code',
-      hint: 'It has 6 letters and digits. Your fleet’s admin can give you one.',
+      hint: 'Your fleet’s admin gives you a code of 6 letters and digits. It decides which organisation you join, and in what role.',
       code: 'Invite code',
       codeLength: 'An invite code has 6 letters and digits.',
       submit: 'Join',
@@ -33,6 +32,7 @@ export const session = defineTexts({
     signOut: {
       action: 'Sign out',
       question: 'Sign out?',
+      anyway: 'Sign out anyway',
       unsent_one:
         '{{count}} report has not been sent. It stays on this device and is sent when you sign in again.',
       unsent_other:
@@ -51,8 +51,7 @@ export const session = defineTexts({
     },
     join: {
       title: 'Gå med',
-      heading: 'Ange din inbjudningskod',
-      hint: 'Den har 6 bokstäver och siffror. Du får den av organisationens administratör.',
+      hint: 'Du får en kod med 6 bokstäver och siffror av er administratör. Den avgör vilken organisation du går med i, och i vilken roll.',
       code: 'Inbjudningskod',
       codeLength: 'En inbjudningskod har 6 bokstäver och siffror.',
       submit: 'Gå med',
@@ -72,6 +71,7 @@ export const session = defineTexts({
     signOut: {
       action: 'Logga ut',
       question: 'Logga ut?',
+      anyway: 'Logga ut ändå',
       unsent_one:
         '{{count}} anmälan har inte skickats. Den ligger kvar på enheten och skickas när du loggar in igen.',
       unsent_other:

@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { APP_URL, forgetEntryAddress } from '@/lib/addresses';
 import { useConnection } from '@/store/connection';
@@ -10,7 +10,7 @@ import { links } from './device/linking';
 import type { SignedIn } from './server';
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   endSession({ lost: false });
   chooseLanguage('en');
   useSignIn.setState(useSignIn.getInitialState());
@@ -19,21 +19,20 @@ afterEach(async () => {
 
 /** Starts the whole app with this session on the phone, and waits for its first screen. */
 export async function openAs({ token }: SignedIn, address?: string): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   beginSession(token);
   await restartApp(address);
 }
 
 /** Starts the app with nothing but what is in the phone's storage. */
 export async function restartApp(address?: string): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   links.openedAt = null;
   forgetEntryAddress();
   if (address !== undefined) links.openedAt = APP_URL + address;
   render(<App />);
   await screen.findAllByRole('heading');
-  await act(async () => undefined);
 }
 
 /** Presses a control once it is there and enabled. */

@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { AppState } from 'react-native';
 import { links } from './device/linking';
 import { stores } from './device/mmkv';
@@ -6,6 +6,11 @@ import { network, phoneFetch } from './device/network';
 import { keychain } from './device/secure-store';
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateWheel',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => require('./device/crypto'));
 jest.mock('expo-linking', () => require('./device/linking'));
 jest.mock('expo-network', () => require('./device/network'));
@@ -26,8 +31,8 @@ beforeEach(() => {
   network.goOnline();
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   network.goOffline();
   for (const { values } of stores.values()) values.clear();
   keychain.secrets.delete('session-token');
