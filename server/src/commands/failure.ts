@@ -1,11 +1,18 @@
 import { messageText } from '@vehicle-cases/domain';
+import pg from 'pg';
 import { DatabaseUnavailable } from '../db/engine';
+import { PhotoStoreError } from '../photos/store';
 import { Refused } from '../platform/errors';
 
 /** Why a command failed, for its operator. Faults of the system get the name of the setting behind them. */
 export function failureText(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
-  if (error instanceof DatabaseUnavailable) return `DATABASE_URL: ${error.message}`;
+  if (error instanceof DatabaseUnavailable || error instanceof pg.DatabaseError)
+    return `DATABASE_URL: ${error.message}`;
+  if (error instanceof PhotoStoreError) {
+    const setting = process.env.S3_BUCKET_URL?.trim() ? 'S3_BUCKET_URL' : 'PHOTO_DIR';
+    return error.message.startsWith(setting) ? error.message : `${setting}: ${error.message}`;
+  }
   if (error instanceof Refused) return refusalText(error);
   const { syscall, code, port } = error as NodeJS.ErrnoException & { port?: number };
   if (syscall === 'listen' && code === 'EADDRINUSE')

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { startTrial } from '../trial/trial';
 import { stopSignal } from './stop-signal';
@@ -11,6 +12,8 @@ export async function trial({ reset, webFolder }: { reset: boolean; webFolder: s
     webFolder,
     onProgress: console.log,
   });
+  if (!existsSync(webFolder))
+    console.log('The web app is not built, so only the API answers. `npm start` builds it.');
   const stopped = stopSignal();
   console.log(
     `\nThe trial is ready. Open it in a browser, and stop it with Ctrl-C:\n\n  ${running.address}\n`,

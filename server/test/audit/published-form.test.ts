@@ -40,7 +40,7 @@ test("the published form gives the API's hashes for every type of event", async 
     category_id: org.categories.damage.id,
     description: 'Tread <2 mm & "worn"\n\tvänster bak 🚚 \\ \u2028 \u001f end',
     drivable: false,
-    lat: 59.329323500000004,
+    lat: 59 + 1 / 3,
     lng: -1e-7,
     reported_at: '2026-03-29T03:30:00+02:00',
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import { request, type IncomingMessage } from 'node:http';
 import pg from 'pg';
 import { expect, test } from 'vitest';
@@ -76,6 +77,13 @@ test('serve names PORT when the port is busy', async () => {
   const { port, letGo } = await holdPort();
   const ending = await site.run(['serve'], { ...site.serverSettings(), PORT: port }).finally(letGo);
   expect(ending).toMatchObject({ code: 1, stderr: `PORT: ${port} is in use. Set PORT to a free port.\n` });
+});
+
+test('serve names PHOTO_DIR when the folder cannot be made', async () => {
+  const site = await Installation.create();
+  await writeFile(site.photoDir, 'a file in the way');
+  const ending = await site.run(['serve'], site.serverSettings());
+  expect(ending).toMatchObject({ code: 1, stderr: expect.stringMatching(/^PHOTO_DIR: .*\n$/) });
 });
 
 test('a stopping server ends its streams, finishes the request under way, and has logged no token', async () => {

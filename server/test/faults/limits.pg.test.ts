@@ -36,7 +36,7 @@ test('each stated limit refuses, stores nothing, and leaves the server serving o
   );
 
   const fileHeader = '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
-  const longFile = Buffer.concat([Buffer.from(fileHeader), Buffer.alloc(1_600_000)]);
+  const longFile = Buffer.concat([Buffer.from(fileHeader), Buffer.alloc(1_500_100)]);
   const photosUrl = `${server.url}/cases/${subject.id}/photos`;
   expect(await statusOfEndlessPost(photosUrl, admin, 'multipart/form-data; boundary=edge', longFile)).toBe(
     413,

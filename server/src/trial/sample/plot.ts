@@ -60,7 +60,7 @@ function pastCases(now: number, dice: Dice): Plot[] {
       storyline: USUAL_MIX[place % USUAL_MIX.length] ?? 'plain',
       byHandler: place % 40 === 3,
     };
-    const trouble = dice.pick(TROUBLES);
+    const trouble = dice.pick(troublesFor(outline.storyline));
     const span = DEFAULT_SLA_HOURS[trouble.severity] * outline.depot.pace * dice.between(0.3, 1.3) * HOUR_MS;
     const plot = plotCase(outline, trouble, dice, span);
     return { ...plot, deeds: plot.deeds.filter(({ at }) => at < now) };
@@ -80,11 +80,20 @@ function openCases(now: number, dice: Dice): Plot[] {
       storyline,
       handler: leftBehind.includes(open) ? FORMER_HANDLER : undefined,
     };
-    const trouble = dice.pick(TROUBLES.filter((one) => one.severity === severity));
+    const trouble = dice.pick(troublesFor(storyline).filter((one) => one.severity === severity));
     const span = hoursAgo * HOUR_MS * (storyline === 'reopened' ? 0.5 : 1);
     const plot = plotCase(outline, trouble, dice, span);
     return { ...plot, deeds: plot.deeds.slice(0, deedsDone) };
   });
+}
+
+/** Nobody puts off failed brakes, or drives another round with them. */
+function troublesFor(storyline: Storyline): Trouble[] {
+  if (storyline === 'dropped' || storyline === 'unrated')
+    return TROUBLES.filter(({ severity }) => severity === 'low');
+  if (storyline === 'question' || storyline === 'downgraded')
+    return TROUBLES.filter(({ drivable }) => drivable);
+  return TROUBLES;
 }
 
 function plotCase(outline: Outline, trouble: Trouble, dice: Dice, spanMs: number): Plot {

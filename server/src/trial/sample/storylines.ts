@@ -90,7 +90,7 @@ export const STORYLINES = {
 
   dropped: (setting) => [
     ...pickedUp(setting),
-    [3.5, { by: setting.handler, type: 'reject', text: 'Left until the next planned service.' }],
+    [2.5, { by: setting.handler, type: 'reject', text: 'Left until the next planned service.' }],
   ],
 } satisfies Record<string, (setting: Setting) => Beat[]>;
 
