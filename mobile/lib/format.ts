@@ -17,6 +17,8 @@ export interface Formats {
   date(when: When): string;
   /** 6 Jan */
   dayAndMonth(when: When): string;
+  /** Jan 2027 */
+  monthAndYear(when: When): string;
   /** 6 Jan 2027 14:00 */
   dateTime(when: When): string;
   /** The shortest form that is clear today: Tue 14:00, 6 Jan 14:00 or 6 Jan 2026 14:00. */
@@ -56,6 +58,7 @@ export function formatsFor(language: Language): Formats {
   return {
     date: (when) => show(when, 'd MMM yyyy'),
     dayAndMonth: (when) => show(when, 'd MMM'),
+    monthAndYear: (when) => show(when, 'MMM yyyy'),
     dateTime: (when) => show(when, 'd MMM yyyy HH:mm'),
     moment: (when, now) => show(when, momentPattern(asDate(when), now)),
     duration: (milliseconds) => durationParts(milliseconds).join(' '),
