@@ -1,5 +1,11 @@
 import type { Topic } from '../navigation/routes';
+import type { SelectionParams } from './selection';
+import { StatisticsScreen } from './StatisticsScreen';
 
-export type StatisticsParams = { Statistics: undefined };
+export type StatisticsParams = { Statistics: SelectionParams | undefined };
 
-export const statisticsTopic: Topic = { screens: [] };
+export const statisticsTopic: Topic = {
+  screens: [
+    { name: 'Statistics', path: 'statistics', permission: 'see_statistics', component: StatisticsScreen },
+  ],
+};

@@ -1,3 +1,28 @@
 import { defineTexts } from './define';
 
-export const overview = defineTexts({ en: {}, sv: {} });
+export const overview = defineTexts({
+  en: {
+    hint: {
+      overdue: 'Open and past the deadline',
+      needs_triage: 'Unrated for longer than a critical case may take',
+      needs_owner: 'The assignee is no longer active staff',
+    },
+    open: 'Open cases',
+    closed: 'Closed in the last 30 days',
+    oldest: 'Oldest open cases',
+    empty: { title: 'No open cases', hint: 'New reports appear here as they arrive.' },
+    allOpen: 'Show all {{count}} open cases',
+  },
+  sv: {
+    hint: {
+      overdue: 'Öppna och över tidsgränsen',
+      needs_triage: 'Obedömda längre än ett kritiskt ärende får ta',
+      needs_owner: 'Den ansvariga är inte längre aktiv personal',
+    },
+    open: 'Öppna ärenden',
+    closed: 'Stängda senaste 30 dagarna',
+    oldest: 'Äldsta öppna ärenden',
+    empty: { title: 'Inga öppna ärenden', hint: 'Nya anmälningar visas här så fort de kommer in.' },
+    allOpen: 'Visa alla {{count}} öppna ärenden',
+  },
+});

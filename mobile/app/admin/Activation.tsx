@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { useOffline } from '@/store/connection';
+import { errorText } from '@/store/errors';
+import { useQuestion } from './use-question';
+
+interface Props {
+  name: string;
+  active: boolean;
+  /** What deactivating would do, for the question. */
+  consequence: string;
+  setActive: (active: boolean) => Promise<unknown>;
+}
+
+/** Deactivates after a question, or reactivates at once. The form around it keeps what was typed. */
+export function Activation({ name, active, consequence, setActive }: Props): ReactElement {
+  const { t } = useTranslation();
+  const offline = useOffline();
+  const { ask, dialog } = useQuestion();
+  const { mutate, isPending, error } = useMutation({ mutationFn: setActive });
+  const shared = { mode: 'outlined', busy: isPending, disabled: offline } as const;
+  const label = t('admin.deactivate');
+
+  async function deactivate(): Promise<void> {
+    const title = t('admin.deactivateQuestion', { name });
+    if (await ask({ title, message: consequence, confirmLabel: label, danger: true })) mutate(false);
+  }
+
+  return (
+    <>
+      <Notice message={error && errorText(error)} />
+      {active ? (
+        <Button {...shared} danger icon="cancel" label={label} onPress={deactivate} />
+      ) : (
+        <Button {...shared} icon="restore" label={t('admin.reactivate')} onPress={() => mutate(true)} />
+      )}
+      {dialog}
+    </>
+  );
+}

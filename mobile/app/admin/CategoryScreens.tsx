@@ -1,0 +1,58 @@
+import { CATEGORY_KINDS, newCategorySchema, type CategoryKind } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordRow } from '@/components/admin/RecordRow';
+import { Choices } from '@/components/common/Choices';
+import { TextField } from '@/components/common/TextField';
+import { useMarks } from '@/lib/marks';
+import { CATEGORIES } from '@/store/admin-sources';
+import type { ScreenProps } from '../navigation/routes';
+import { FleetEditor, NEW } from './FleetEditor';
+import { ListScreen } from './ListScreen';
+
+const BLANK: { name: string; kind: CategoryKind | null } = { name: '', kind: null };
+
+export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): ReactElement {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const open = (id: string): void => navigation.navigate('Category', { id });
+  return (
+    <ListScreen
+      topic="categories"
+      source={CATEGORIES}
+      add={{ label: t('admin.categories.add'), onPress: () => open(NEW) }}
+      renderRow={({ id, name, kind, active }) => (
+        <RecordRow
+          title={name}
+          detail={marks.kind(kind).label}
+          icon={marks.kind(kind).icon}
+          active={active}
+          onPress={() => open(id)}
+        />
+      )}
+    />
+  );
+}
+
+export function CategoryScreen({ route }: ScreenProps<'Category'>): ReactElement {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const kinds = CATEGORY_KINDS.map((value) => ({ value, ...marks.kind(value) }));
+  return (
+    <FleetEditor
+      id={route.params.id}
+      source={CATEGORIES}
+      schema={newCategorySchema}
+      blank={BLANK}
+      valuesOf={({ name, kind }) => ({ name, kind })}
+      nameOf={({ name }) => name}
+    >
+      {(form) => (
+        <>
+          <TextField label={t('admin.field.name')} {...form.field('name')} />
+          <Choices label={t('admin.field.kind')} options={kinds} {...form.field('kind')} />
+        </>
+      )}
+    </FleetEditor>
+  );
+}

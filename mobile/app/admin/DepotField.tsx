@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Select } from '@/components/common/Select';
+import { useDepots } from '@/store/pickers';
+
+interface Props {
+  value: string | null;
+  onChange: (id: string | null) => void;
+  error?: string;
+  hint?: string;
+  optional?: boolean;
+}
+
+/** Offers the active depots, and a deactivated one only to what already belongs there. */
+export function DepotField({ optional, ...field }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [original] = useState(field.value);
+  const depots = useDepots().data?.filter(({ id, active }) => active || id === original) ?? [];
+  return (
+    <Select
+      {...field}
+      label={t('admin.field.depot_id')}
+      placeholder={optional ? t('admin.noDepot') : undefined}
+      options={depots.map(({ id, name }) => ({ value: id, label: name }))}
+    />
+  );
+}
+
+export function useDepotName(): (id: string | null) => string | undefined {
+  const depots = useDepots().data;
+  return (id) => depots?.find((depot) => depot.id === id)?.name;
+}

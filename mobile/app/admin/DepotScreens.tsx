@@ -1,0 +1,40 @@
+import { newDepotSchema } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordRow } from '@/components/admin/RecordRow';
+import { TextField } from '@/components/common/TextField';
+import { DEPOTS } from '@/store/admin-sources';
+import type { ScreenProps } from '../navigation/routes';
+import { FleetEditor, NEW } from './FleetEditor';
+import { ListScreen } from './ListScreen';
+
+export function DepotsScreen({ navigation }: ScreenProps<'Depots'>): ReactElement {
+  const { t } = useTranslation();
+  const open = (id: string): void => navigation.navigate('Depot', { id });
+  return (
+    <ListScreen
+      topic="depots"
+      source={DEPOTS}
+      add={{ label: t('admin.depots.add'), onPress: () => open(NEW) }}
+      renderRow={({ id, name, active }) => (
+        <RecordRow title={name} active={active} onPress={() => open(id)} />
+      )}
+    />
+  );
+}
+
+export function DepotScreen({ route }: ScreenProps<'Depot'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FleetEditor
+      id={route.params.id}
+      source={DEPOTS}
+      schema={newDepotSchema}
+      blank={{ name: '' }}
+      valuesOf={({ name }) => ({ name })}
+      nameOf={({ name }) => name}
+    >
+      {(form) => <TextField label={t('admin.field.name')} {...form.field('name')} />}
+    </FleetEditor>
+  );
+}

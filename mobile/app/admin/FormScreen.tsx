@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { questionUnload } from '@/lib/unload';
+import { useOffline } from '@/store/connection';
+import { useForm, type Form } from '@/store/form';
+import { LeaveGuard } from '../frame/LeaveGuard';
+import { ScreenFrame } from '../frame/ScreenFrame';
+import { useQuestion, type Question } from './use-question';
+
+interface Props<Values, Checked, Saved> {
+  title: string;
+  subtitle?: string;
+  saveLabel?: string;
+  initial: Values;
+  schema: z.ZodType<Checked>;
+  toInput?: (values: Values) => unknown;
+  /** Asked before saving, when there is cause. */
+  question?: (checked: Checked) => Question | null;
+  /** `edited` has only the fields that this admin touched, so that another admin's change is not undone. */
+  save: (checked: Checked, edited: Partial<Checked>) => Promise<Saved>;
+  /** In place of going back. */
+  onSaved?: (saved: Saved) => void;
+  children: (form: Form<Values>) => ReactNode;
+}
+
+/** Every admin form: a pinned Save that needs a connection, and a question before anything typed is lost. */
+export function FormScreen<Values extends Record<string, unknown>, Checked extends object, Saved>(
+  props: Props<Values, Checked, Saved>,
+): ReactElement {
+  const { title, subtitle, saveLabel, schema, toInput, question, save, onSaved, children } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const { ask, dialog } = useQuestion();
+  const [initial] = useState(props.initial);
+
+  const form: Form<Values> = useForm({
+    initial,
+    schema,
+    toInput,
+    async onSubmit(checked) {
+      const doubt = question?.(checked);
+      if (doubt && !(await ask(doubt))) return;
+      const edited = Object.entries(checked).filter(([name]) => form.values[name] !== initial[name]);
+      const saved = await save(checked, Object.fromEntries(edited) as Partial<Checked>);
+      if (!navigation.isFocused()) return;
+      if (onSaved) onSaved(saved);
+      else navigation.goBack();
+    },
+  });
+
+  useEffect(() => (form.changed ? questionUnload() : undefined), [form.changed]);
+
+  const footer = (
+    <>
+      <Notice message={form.error} />
+      <Button
+        label={saveLabel ?? t('common.save')}
+        busy={form.busy}
+        disabled={offline}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <ScreenFrame title={title} subtitle={subtitle} footer={footer}>
+      {children(form)}
+      {dialog}
+      <LeaveGuard when={form.changed && !form.busy} />
+    </ScreenFrame>
+  );
+}

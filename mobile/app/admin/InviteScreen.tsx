@@ -1,0 +1,85 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Invite } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ADMIN_ICONS } from '@/components/admin/icons';
+import { InviteCard } from '@/components/admin/InviteCard';
+import { ButtonPair } from '@/components/common/ButtonPair';
+import { Notice } from '@/components/common/Notice';
+import { SERVER_URL } from '@/lib/addresses';
+import { useFormat } from '@/lib/format';
+import { shareText } from '@/lib/share-text';
+import { INVITES, revokeInvite } from '@/store/admin-sources';
+import { useOffline } from '@/store/connection';
+import { errorText } from '@/store/errors';
+import { useMembership } from '@/store/session';
+import { ScreenFrame } from '../frame/ScreenFrame';
+import type { ScreenProps } from '../navigation/routes';
+import { useDepotName } from './DepotField';
+import { OpenedRow } from './OpenedRow';
+import { useQuestion } from './use-question';
+
+export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): ReactElement {
+  const { t } = useTranslation();
+  const gone = {
+    icon: ADMIN_ICONS.invites,
+    title: t('admin.invites.goneTitle'),
+    hint: t('admin.invites.goneHint'),
+  };
+  return (
+    <OpenedRow title={t('admin.invites.one')} source={INVITES} rowKey={route.params.code} missing={gone}>
+      {(invite) => <OpenInvite invite={invite} onRevoked={navigation.goBack} />}
+    </OpenedRow>
+  );
+}
+
+function OpenInvite({ invite, onRevoked }: { invite: Invite; onRevoked: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const offline = useOffline();
+  const depotName = useDepotName();
+  const { org_name } = useMembership();
+  const { ask, dialog } = useQuestion();
+  const sharing = useMutation({ mutationFn: shareText });
+  const revoking = useMutation({ mutationFn: revokeInvite });
+  const { code } = invite;
+  const revokeLabel = t('admin.invites.revoke');
+
+  function share(): void {
+    const time = format.dateTime(invite.expires_at);
+    sharing.mutate(t('admin.invites.message', { organisation: org_name, address: SERVER_URL, code, time }));
+  }
+
+  async function revoke(): Promise<void> {
+    const title = t('admin.invites.revokeQuestion', { code });
+    if (
+      await ask({ title, message: t('admin.invites.revocation'), confirmLabel: revokeLabel, danger: true })
+    ) {
+      revoking.mutate(code, { onSuccess: () => onRevoked() });
+    }
+  }
+
+  const footer = (
+    <>
+      <Notice message={revoking.error && errorText(revoking.error)} />
+      {sharing.isError && <Notice message={t('admin.invites.shareFailed')} />}
+      {sharing.data === 'copied' && <Notice tone="green" message={t('admin.invites.copied')} />}
+      <ButtonPair
+        secondary={{
+          label: revokeLabel,
+          danger: true,
+          busy: revoking.isPending,
+          disabled: offline,
+          onPress: revoke,
+        }}
+        primary={{ label: t('admin.invites.share'), icon: 'share-variant', onPress: share }}
+      />
+    </>
+  );
+  return (
+    <ScreenFrame title={t('admin.invites.one')} subtitle={org_name} footer={footer}>
+      <InviteCard invite={invite} depotName={depotName(invite.depot_id)} />
+      {dialog}
+    </ScreenFrame>
+  );
+}

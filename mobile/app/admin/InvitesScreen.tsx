@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InviteRow } from '@/components/admin/InviteRow';
+import { INVITES } from '@/store/admin-sources';
+import type { ScreenProps } from '../navigation/routes';
+import { useDepotName } from './DepotField';
+import { ListScreen } from './ListScreen';
+
+export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElement {
+  const { t } = useTranslation();
+  const depotName = useDepotName();
+  return (
+    <ListScreen
+      topic="invites"
+      source={INVITES}
+      add={{ label: t('admin.invites.add'), onPress: () => navigation.navigate('NewInvite') }}
+      renderRow={(invite) => (
+        <InviteRow
+          invite={invite}
+          depotName={depotName(invite.depot_id)}
+          onPress={() => navigation.navigate('Invite', { code: invite.code })}
+        />
+      )}
+    />
+  );
+}

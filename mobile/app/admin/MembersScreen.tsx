@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MemberListRow } from '@/components/admin/MemberListRow';
+import { MEMBERS } from '@/store/admin-sources';
+import { useMembership } from '@/store/session';
+import type { ScreenProps } from '../navigation/routes';
+import { useDepotName } from './DepotField';
+import { ListScreen } from './ListScreen';
+
+export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElement {
+  const { t } = useTranslation();
+  const me = useMembership();
+  const depotName = useDepotName();
+  return (
+    <ListScreen
+      topic="members"
+      source={MEMBERS}
+      add={{ label: t('admin.members.add'), onPress: () => navigation.navigate('NewMember') }}
+      renderRow={(member) => (
+        <MemberListRow
+          member={member}
+          depotName={depotName(member.depot_id)}
+          isSelf={member.id === me.id}
+          onPress={() => navigation.navigate('Member', { id: member.id })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  invertedSlaPair,
+  SEVERITIES,
+  slaHoursSchema,
+  type Severity,
+  type SlaHours,
+} from '@vehicle-cases/domain';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/common/Notice';
+import { TextField } from '@/components/common/TextField';
+import { useFormat } from '@/lib/format';
+import { changeSlaHours } from '@/store/admin-sources';
+import { useSlaHours } from '@/store/pickers';
+import { Loaded } from '../frame/Loaded';
+import { ScreenFrame } from '../frame/ScreenFrame';
+import { FormScreen } from './FormScreen';
+import { typedNumber } from './typed-number';
+import type { Question } from './use-question';
+
+const HOUR_MS = 3_600_000;
+
+export function SlaScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const sla = useSlaHours();
+  const heading = { title: t('admin.sla.title'), subtitle: t('admin.sla.about') };
+  // The form keeps the values that it starts with, so it waits while saved ones are being renewed.
+  const hours = sla.isFetching && !sla.isFetchedAfterMount ? undefined : sla.data;
+
+  function inDays(typed: string): string | undefined {
+    const count = typedNumber(typed);
+    return typeof count === 'number' && count >= 24 ? format.duration(count * HOUR_MS) : undefined;
+  }
+
+  if (!hours) {
+    return (
+      <ScreenFrame {...heading}>
+        <Loaded query={{ ...sla, data: undefined }}>{() => null}</Loaded>
+      </ScreenFrame>
+    );
+  }
+  return (
+    <FormScreen
+      {...heading}
+      initial={bySeverity(hours, String)}
+      schema={slaHoursSchema}
+      toInput={(typed) => bySeverity(typed, typedNumber)}
+      question={(scale) => invertedScaleQuestion(scale, t)}
+      save={(_, edited) => changeSlaHours(edited)}
+    >
+      {(form) => (
+        <>
+          <Notice tone="blue" message={t('admin.sla.standing')} />
+          {SEVERITIES.map((severity) => (
+            <TextField
+              key={severity}
+              label={t('admin.sla.label', { severity: t(`common.severity.${severity}`) })}
+              hint={inDays(form.values[severity])}
+              inputMode="numeric"
+              {...form.field(severity)}
+            />
+          ))}
+        </>
+      )}
+    </FormScreen>
+  );
+}
+
+function invertedScaleQuestion(hours: SlaHours, t: TFunction): Question | null {
+  const pair = invertedSlaPair(hours);
+  if (!pair) return null;
+  return {
+    title: t('admin.sla.invertedQuestion'),
+    message: t('admin.sla.inverted', {
+      graver: t(`common.severity.${pair.graver}`),
+      graverHours: hours[pair.graver],
+      milder: t(`common.severity.${pair.milder}`),
+      milderHours: hours[pair.milder],
+    }),
+    confirmLabel: t('admin.sla.saveAnyway'),
+    cancelLabel: t('common.leave.stay'),
+  };
+}
+
+function bySeverity<From, To>(
+  values: Record<Severity, From>,
+  convert: (value: From) => To,
+): Record<Severity, To> {
+  return Object.fromEntries(SEVERITIES.map((severity) => [severity, convert(values[severity])])) as Record<
+    Severity,
+    To
+  >;
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { OPEN_STATUSES, type CaseFilters } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CaseCard } from '@/components/cases/CaseCard';
+import { Button } from '@/components/common/Button';
+import { EmptyCard } from '@/components/common/EmptyCard';
+import { Section } from '@/components/common/Section';
+import { OverviewCounts } from '@/components/overview/OverviewCounts';
+import { space } from '@/lib/theme';
+import { useOverview } from '@/store/case-overview';
+import { useNow } from '@/store/clock';
+import { useDepotFilter } from '@/store/depot-filter';
+import { useMembership } from '@/store/session';
+import { DepotFilter } from '../cases/DepotFilter';
+import { useOpenCaseList } from '../cases/use-open-case-list';
+import { Loaded } from '../frame/Loaded';
+import { ScreenFrame } from '../frame/ScreenFrame';
+
+export function OverviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { org_name } = useMembership();
+  const { depotId } = useDepotFilter();
+  const overview = useOverview(depotId);
+  const openList = useOpenCaseList();
+  const open = (filters: CaseFilters): void => openList({ ...filters, depot: depotId ?? undefined });
+  const openCount = OPEN_STATUSES.reduce((sum, status) => sum + (overview.data?.counts[status] ?? 0), 0);
+  const controls = (
+    <View style={styles.controls}>
+      <DepotFilter />
+      <Button
+        mode="text"
+        icon="chart-bar"
+        label={t('statistics.title')}
+        onPress={() => navigation.navigate('Statistics')}
+      />
+    </View>
+  );
+  return (
+    <ScreenFrame title={t('common.tabs.Overview')} subtitle={org_name} pinned={controls}>
+      <Loaded query={overview}>
+        {(data) => (
+          <>
+            <OverviewCounts overview={data} onOpen={open} />
+            <Section title={t('overview.oldest')}>
+              {openCount === 0 && (
+                <EmptyCard
+                  icon="check-circle-outline"
+                  tone="green"
+                  title={t('overview.empty.title')}
+                  hint={t('overview.empty.hint')}
+                />
+              )}
+              {data.oldest_open.map((row) => (
+                <CaseCard
+                  key={row.id}
+                  row={row}
+                  now={now}
+                  onPress={(id) => navigation.navigate('CaseDetail', { id })}
+                />
+              ))}
+              {openCount > data.oldest_open.length && (
+                <Button
+                  mode="text"
+                  label={t('overview.allOpen', { count: openCount })}
+                  onPress={() => open({ status: ['open'], sort: 'age' })}
+                />
+              )}
+            </Section>
+          </>
+        )}
+      </Loaded>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -1,0 +1,65 @@
+import type { CaseFilters, Stats, StatsQuery } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/common/Card';
+import { EmptyCard } from '@/components/common/EmptyCard';
+import { BarList } from '@/components/statistics/BarList';
+import { FigureSection } from '@/components/statistics/FigureSection';
+import { KeyFigures } from '@/components/statistics/KeyFigures';
+import { WeeklyCases } from '@/components/statistics/WeeklyCases';
+import { useOpenCaseList } from '../cases/use-open-case-list';
+import { EqualTreatment } from './EqualTreatment';
+import { casesBehind } from './selection';
+
+export function Figures({ query, stats }: { query: StatsQuery; stats: Stats }): ReactElement {
+  const { t } = useTranslation();
+  const openList = useOpenCaseList();
+  const open = (filters: CaseFilters = {}): void =>
+    openList({ ...casesBehind(query, stats), sort: 'newest', ...filters });
+  const reported = stats.per_week.reduce((sum, { count }) => sum + count, 0);
+  const categories = stats.by_category.map(({ category_id: category, name, kind, count }) => ({
+    key: category,
+    label: name,
+    detail: t(`common.kind.${kind}`),
+    count,
+    onPress: () => open({ category }),
+  }));
+  const vehicles = stats.top_vehicles.map(({ vehicle_id: vehicle, registration, count }) => ({
+    key: vehicle,
+    label: registration,
+    count,
+    onPress: () => open({ vehicle }),
+  }));
+  return (
+    <>
+      <KeyFigures
+        stats={stats}
+        reported={reported}
+        onOpenReported={open}
+        onOpenResolved={() => open({ status: ['resolved'], date: 'closed' })}
+      />
+      {reported === 0 ? (
+        <EmptyCard icon="chart-bar" title={t('statistics.empty.title')} hint={t('statistics.empty.hint')} />
+      ) : (
+        <>
+          <FigureSection figure="weeks">
+            <WeeklyCases stats={stats} onOpen={open} />
+          </FigureSection>
+          <EqualTreatment query={query} slaPercent={stats.within_sla_percent} onOpen={open} />
+          <FigureSection figure="categories">
+            <Card>
+              <BarList rows={categories} />
+            </Card>
+          </FigureSection>
+          {query.level !== 'vehicle' && (
+            <FigureSection figure="vehicles">
+              <Card>
+                <BarList rows={vehicles} />
+              </Card>
+            </FigureSection>
+          )}
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chooser } from '@/components/common/Chooser';
+import { DateField } from '@/components/common/DateField';
+import { Select } from '@/components/common/Select';
+import { space } from '@/lib/theme';
+import { useDepots, useVehicles } from '@/store/pickers';
+import { PERIOD_CHOICES, type Selection } from './selection';
+
+interface Props {
+  selection: Selection;
+  rangeError: string | undefined;
+  onChange: (change: Partial<Selection>) => void;
+}
+
+export function SelectionFields({ selection, rangeError, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { level, id, period, from, to } = selection;
+  const subject = {
+    value: id ?? null,
+    onChange: (chosen: string | null) => onChange({ level, id: chosen ?? undefined }),
+  };
+  return (
+    <View style={styles.fields}>
+      <View style={styles.row}>
+        {level !== 'organisation' && (
+          <View style={styles.field}>
+            {level === 'depot' ? <DepotSelect {...subject} /> : <VehicleChooser {...subject} />}
+          </View>
+        )}
+        <View style={styles.field}>
+          <Select
+            label={t('statistics.periodLabel')}
+            options={PERIOD_CHOICES.map((value) => ({ value, label: t(`statistics.period.${value}`) }))}
+            value={period}
+            onChange={(chosen) => onChange({ period: chosen ?? period })}
+          />
+        </View>
+      </View>
+      {period === 'custom' && (
+        <View style={styles.row}>
+          <View style={styles.field}>
+            <DateField
+              label={t('statistics.from')}
+              value={from ?? null}
+              onChange={(date) => onChange({ from: date ?? undefined })}
+            />
+          </View>
+          <View style={styles.field}>
+            <DateField
+              label={t('statistics.to')}
+              error={rangeError}
+              value={to ?? null}
+              onChange={(date) => onChange({ to: date ?? undefined })}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface SubjectProps {
+  value: string | null;
+  onChange: (id: string | null) => void;
+}
+
+// Deactivated depots and vehicles are offered too: their past cases are still worth counting.
+function DepotSelect(field: SubjectProps): ReactElement {
+  const { t } = useTranslation();
+  const options = useDepots().data?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
+  return <Select label={t('statistics.level.depot')} options={options} {...field} />;
+}
+
+function VehicleChooser(field: SubjectProps): ReactElement {
+  const { t } = useTranslation();
+  const options =
+    useVehicles().data?.map(({ id, registration, make, model }) => ({
+      value: id,
+      label: registration,
+      detail: `${make} ${model}`,
+    })) ?? [];
+  return <Chooser label={t('statistics.level.vehicle')} options={options} {...field} />;
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});

@@ -1,0 +1,68 @@
+import { ApiRefusal } from '@vehicle-cases/client';
+import { STATS_LEVELS } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyCard } from '@/components/common/EmptyCard';
+import { Tabs } from '@/components/common/Tabs';
+import { useFormat } from '@/lib/format';
+import { useDepotFilter } from '@/store/depot-filter';
+import { useStats } from '@/store/statistics';
+import { Loaded } from '../frame/Loaded';
+import { ScreenFrame } from '../frame/ScreenFrame';
+import type { ScreenProps } from '../navigation/routes';
+import { Figures } from './Figures';
+import { queryFor, readSelection, type Selection } from './selection';
+import { SelectionFields } from './SelectionFields';
+
+export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const selection = readSelection(route.params ?? {}, useDepotFilter().depotId);
+  const query = queryFor(selection);
+  const stats = useStats(query);
+  const rangeError = stats.error instanceof ApiRefusal ? stats.error.fields.to : undefined;
+  const shown = stats.data;
+  const missing = selection.level !== 'organisation' && !selection.id ? selection.level : 'range';
+
+  // A custom range starts as the period on show, so that the figures stay while it is adjusted.
+  function choose(change: Partial<Selection>): void {
+    const custom = change.period === 'custom';
+    const range = change.period && {
+      from: custom ? shown?.from : undefined,
+      to: custom ? shown?.to : undefined,
+    };
+    navigation.setParams({ ...range, ...change });
+  }
+
+  return (
+    <ScreenFrame
+      title={t('statistics.title')}
+      subtitle={
+        shown
+          ? `${format.date(shown.from)} – ${format.date(shown.to)}`
+          : t(`statistics.period.${selection.period}`)
+      }
+      pinned={
+        <Tabs
+          options={STATS_LEVELS.map((value) => ({ value, label: t(`statistics.level.${value}`) }))}
+          value={selection.level}
+          onChange={(level) => choose({ level, id: level === selection.level ? selection.id : undefined })}
+        />
+      }
+    >
+      <SelectionFields selection={selection} rangeError={rangeError} onChange={choose} />
+      {!query && (
+        <EmptyCard
+          icon="chart-bar"
+          title={t(`statistics.choose.${missing}`)}
+          hint={t('statistics.chooseHint')}
+        />
+      )}
+      {query && !rangeError && (
+        <Loaded query={stats}>
+          {(data) => <Figures key={JSON.stringify(query)} query={query} stats={data} />}
+        </Loaded>
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Invite } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Fact } from '@/components/common/Fact';
+import { Pill } from '@/components/common/Pill';
+import { useFormat } from '@/lib/format';
+import { useMarks } from '@/lib/marks';
+import { space } from '@/lib/theme';
+
+export function InviteCard({
+  invite,
+  depotName,
+}: {
+  invite: Invite;
+  depotName: string | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const marks = useMarks();
+  return (
+    <>
+      <Card tone="blue" style={styles.ticket}>
+        <AppText variant="labelLarge" bold tone="blue">
+          {t('admin.invites.code')}
+        </AppText>
+        <AppText
+          selectable
+          testID="invite-code"
+          variant="displayMedium"
+          bold
+          maxFontSizeMultiplier={1}
+          style={styles.code}
+        >
+          {invite.code}
+        </AppText>
+        <AppText centred>{t('admin.invites.howTo')}</AppText>
+      </Card>
+      <Card>
+        <Fact label={t('admin.field.role')}>
+          <Pill {...marks.role(invite.role)} />
+        </Fact>
+        <Fact label={t('admin.field.depot_id')}>{depotName ?? t('admin.noDepot')}</Fact>
+        <Fact label={t('admin.invites.usesLeftLabel')}>{format.number(invite.uses_left)}</Fact>
+        <Fact label={t('admin.field.expires_at')}>{format.dateTime(invite.expires_at)}</Fact>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticket: { alignItems: 'center', paddingVertical: space.xl },
+  code: { letterSpacing: 4 },
+});

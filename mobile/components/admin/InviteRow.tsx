@@ -1,0 +1,27 @@
+import type { Invite } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/lib/format';
+import { useMarks } from '@/lib/marks';
+import { depotPill, RecordRow } from './RecordRow';
+
+interface Props {
+  invite: Invite;
+  depotName: string | undefined;
+  onPress: () => void;
+}
+
+export function InviteRow({ invite, depotName, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const marks = useMarks();
+  const uses = t('admin.invites.usesLeft', { count: invite.uses_left });
+  return (
+    <RecordRow
+      title={invite.code}
+      detail={`${uses} · ${t('admin.invites.until', { time: format.dateTime(invite.expires_at) })}`}
+      pills={[marks.role(invite.role), depotPill(depotName)]}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { AdminLogEntry } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { useFormat } from '@/lib/format';
+import { logDetails, logSentence, type LogWording } from './log-words';
+
+interface Props extends Pick<LogWording, 'depotName'> {
+  entry: AdminLogEntry;
+}
+
+export function LogEntryCard({ entry, depotName }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { dateTime } = useFormat();
+  return (
+    <Card style={styles.card}>
+      <AppText variant="bodySmall" muted>
+        {dateTime(entry.created_at)}
+      </AppText>
+      <AppText variant="bodyLarge" bold>
+        {logSentence(entry, t)}
+      </AppText>
+      {logDetails(entry, { t, depotName, dateTime }).map((line) => (
+        <AppText key={line}>{line}</AppText>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 2 } });

@@ -1,0 +1,12 @@
+import type { IconName } from '@/lib/marks';
+
+export const ADMIN_ICONS = {
+  depots: 'warehouse',
+  vehicles: 'truck',
+  categories: 'shape',
+  members: 'account-group',
+  invites: 'ticket-confirmation',
+  sla: 'timer-outline',
+  organisation: 'domain',
+  log: 'clipboard-text-clock',
+} as const satisfies Record<string, IconName>;

@@ -1,0 +1,70 @@
+import { CATEGORY_KINDS, ROLES, SEVERITIES, type AdminLogEntry } from '@vehicle-cases/domain';
+import type { TFunction } from 'i18next';
+
+/** In the order that they are read out. */
+const FIELDS = [
+  'name',
+  'display_name',
+  'registration',
+  'kind',
+  'role',
+  'depot_id',
+  'make',
+  'model',
+  'year',
+  'time_zone',
+  'uses_left',
+  'expires_at',
+  'code',
+] as const;
+
+type Field = (typeof FIELDS)[number] | (typeof SEVERITIES)[number];
+type Value = NonNullable<AdminLogEntry['after']>[string] | undefined;
+
+export interface LogWording {
+  t: TFunction;
+  depotName: (id: string) => string | undefined;
+  dateTime: (time: string) => string;
+}
+
+export function logSentence(entry: AdminLogEntry, t: TFunction): string {
+  const actor = entry.actor_name ?? t('admin.log.operator');
+  const subject = t(`admin.log.subject.${entry.subject}`, { name: entry.subject_name });
+  return t(`admin.log.deed.${deedOf(entry)}`, { actor, subject });
+}
+
+/** One line for each field, leaving out what the sentence has said already. */
+export function logDetails(entry: AdminLogEntry, wording: LogWording): string[] {
+  const { t } = wording;
+  const { before, after } = entry;
+  const values = after ?? before ?? {};
+  return [...FIELDS, ...SEVERITIES].flatMap((name) => {
+    if (!(name in values)) return [];
+    const field = isOneOf(SEVERITIES, name) ? t(`common.severity.${name}`) : t(`admin.field.${name}`);
+    const value = valueText(name, values[name], wording);
+    if (before && after)
+      return t('admin.log.change', { field, before: valueText(name, before[name], wording), after: value });
+    return values[name] === null || values[name] === entry.subject_name
+      ? []
+      : t('admin.log.value', { field, value });
+  });
+}
+
+function deedOf({ action, after }: AdminLogEntry): AdminLogEntry['action'] | 'deactivated' | 'reactivated' {
+  if (action !== 'changed' || after?.active === undefined) return action;
+  return after.active ? 'reactivated' : 'deactivated';
+}
+
+function valueText(field: Field, value: Value, { t, depotName, dateTime }: LogWording): string {
+  if (value == null) return t('admin.log.none');
+  const text = String(value);
+  if (field === 'role' && isOneOf(ROLES, text)) return t(`common.role.${text}`);
+  if (field === 'kind' && isOneOf(CATEGORY_KINDS, text)) return t(`common.kind.${text}`);
+  if (field === 'depot_id') return depotName(text) ?? '–';
+  if (field === 'expires_at') return dateTime(text);
+  return isOneOf(SEVERITIES, field) ? t('common.time.hours', { value: text }) : text;
+}
+
+function isOneOf<Name extends string>(names: readonly Name[], text: string): text is Name {
+  return names.some((name) => name === text);
+}

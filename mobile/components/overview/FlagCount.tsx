@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Glyph } from '@/components/common/Glyph';
+import { useFormat } from '@/lib/format';
+import type { Mark } from '@/lib/marks';
+import { space } from '@/lib/theme';
+
+interface Props extends Mark {
+  hint: string;
+  count: number;
+  /** Tints the whole row, for a number that needs attention. */
+  alarming?: boolean;
+  onPress: () => void;
+}
+
+/** How many cases carry a flag, with what the flag means. */
+export function FlagCount({ tone, icon, label, hint, count, alarming, onPress }: Props): ReactElement {
+  const shown = useFormat().number(count);
+  const tint = alarming ? tone : undefined;
+  return (
+    <Card tone={tint} spokenLabel={`${label}: ${shown}`} onPress={onPress} style={styles.row}>
+      <Glyph name={icon} size={24} tone={count > 0 ? tone : 'neutral'} />
+      <View style={styles.words}>
+        <AppText variant="titleSmall" bold tone={tint}>
+          {label}
+        </AppText>
+        <AppText variant="bodySmall" muted>
+          {hint}
+        </AppText>
+      </View>
+      <AppText variant="headlineSmall" bold muted={count === 0} tone={tint} style={styles.count}>
+        {shown}
+      </AppText>
+      <Glyph name="chevron-right" tone={tint} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm, paddingRight: space.sm },
+  words: { flex: 1, marginLeft: space.xs },
+  count: { flexShrink: 0 },
+});

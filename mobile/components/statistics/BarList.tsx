@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Touchable } from '@/components/common/Touchable';
+import { useFormat } from '@/lib/format';
+import { space } from '@/lib/theme';
+import { countAxis } from './chart-geometry';
+import { Instalments } from './Instalments';
+import { LevelBar } from './LevelBar';
+
+export interface BarRow {
+  key: string;
+  label: string;
+  detail?: string;
+  count: number;
+  onPress: () => void;
+}
+
+/** Counts of cases as bars on one scale. Each opens its cases. */
+export function BarList({ rows }: { rows: BarRow[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { top } = countAxis(Math.max(0, ...rows.map(({ count }) => count)));
+  return (
+    <View>
+      <View aria-hidden style={styles.words}>
+        <AppText variant="bodySmall" muted>
+          0
+        </AppText>
+        <AppText variant="bodySmall" muted>
+          {t('statistics.cases', { count: top })}
+        </AppText>
+      </View>
+      <Instalments items={rows} first={10}>
+        {({ key, label, detail, count, onPress }) => (
+          <Touchable
+            key={key}
+            aria-label={`${[label, detail].filter(Boolean).join(', ')}: ${t('statistics.cases', { count })}`}
+            onPress={onPress}
+            style={styles.row}
+          >
+            <View style={styles.words}>
+              <AppText bold>
+                {label}
+                {detail && <AppText muted>{`  ${detail}`}</AppText>}
+              </AppText>
+              <AppText bold style={styles.count}>
+                {format.number(count)}
+              </AppText>
+            </View>
+            <LevelBar percent={(100 * count) / top} />
+          </Touchable>
+        )}
+      </Instalments>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', gap: space.xs, paddingVertical: space.xs },
+  words: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  count: { flexShrink: 0 },
+});

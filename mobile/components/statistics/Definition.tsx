@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Dialog } from '@/components/common/Dialog';
+import { IconButton } from '@/components/common/IconButton';
+import type { EnglishTexts } from '@/lib/locales';
+import { MIN_CASES_TO_COMPARE } from './depot-comparison';
+
+export type FigureName = keyof EnglishTexts['statistics']['figure'];
+
+/** The button beside a figure that says how it is worked out. */
+export function Definition({ figure }: { figure: FigureName }): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const title = t(`statistics.figure.${figure}`);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <IconButton
+        icon="information-outline"
+        label={t('statistics.explain', { figure: title })}
+        onPress={() => setOpen(true)}
+      />
+      <Dialog
+        open={open}
+        title={title}
+        onClose={close}
+        buttons={<Button label={t('common.close')} onPress={close} />}
+      >
+        <AppText variant="bodyLarge">
+          {t(`statistics.definition.${figure}`, { minimum: MIN_CASES_TO_COMPARE })}
+        </AppText>
+      </Dialog>
+    </>
+  );
+}

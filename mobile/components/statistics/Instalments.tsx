@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+
+const STEP = 50;
+
+interface Props<Item> {
+  items: Item[];
+  first: number;
+  children: (item: Item) => ReactElement;
+}
+
+/** The first few items, and a button for more. */
+export function Instalments<Item>({ items, first, children }: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(first);
+  const count = Math.min(items.length - limit, STEP);
+  return (
+    <>
+      {items.slice(0, limit).map(children)}
+      {count > 0 && (
+        <Button
+          mode="text"
+          icon="chevron-down"
+          label={t('statistics.showMore', { count })}
+          onPress={() => setLimit(limit + STEP)}
+        />
+      )}
+    </>
+  );
+}

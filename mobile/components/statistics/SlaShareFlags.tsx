@@ -1,0 +1,51 @@
+import { LASTING_FLAGS, type Fairness, type LastingFlag } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { FlagCount } from '@/components/overview/FlagCount';
+import { useMarks } from '@/lib/marks';
+import { space } from '@/lib/theme';
+import { LevelBar } from './LevelBar';
+import { useFigureText } from './use-figure-text';
+
+interface Props {
+  percent: number | null;
+  flags: Fairness['flags'];
+  onOpen: (flag: LastingFlag) => void;
+}
+
+/** The SLA share never stands alone, since each of these flags is a way to improve it without being quicker. */
+export function SlaShareFlags({ percent, flags, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const text = useFigureText();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.share}>
+        <AppText variant="bodyLarge">
+          <AppText variant="headlineSmall" bold>
+            {text.percent(percent)}
+          </AppText>
+          {`  ${t('statistics.slaShare')}`}
+        </AppText>
+        <LevelBar percent={percent ?? 0} tone="green" />
+      </View>
+      {LASTING_FLAGS.map((flag) => (
+        <FlagCount
+          key={flag}
+          {...marks.flag(flag)}
+          hint={t(`statistics.flagHint.${flag}`)}
+          count={flags[flag]}
+          onPress={() => onOpen(flag)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  share: { gap: space.sm, padding: space.md },
+});
