@@ -24,12 +24,7 @@ export async function redeemInvite(
 }
 
 /** Null when the code is wrong, expired, revoked or used up. */
-export async function joinOrganisation(
-  db: Db,
-  userId: string,
-  code: string,
-  now: Date,
-): Promise<Member | null> {
+async function joinOrganisation(db: Db, userId: string, code: string, now: Date): Promise<Member | null> {
   const invite = await db
     .updateTable('invites')
     .set((column) => ({ uses_left: column('uses_left', '-', 1) }))

@@ -7,8 +7,8 @@ import { makeOrganisation, type TestOrganisation } from '../support/organisation
 import { makeNewcomer } from '../support/person';
 import { startServer, type TestServer } from '../support/server';
 
-vi.mock(import('node:crypto'), async (original) => {
-  const crypto = await original();
+vi.mock('node:crypto', async (original) => {
+  const crypto = await original<{ randomInt: typeof randomInt }>();
   return { ...crypto, randomInt: vi.fn(crypto.randomInt) };
 });
 

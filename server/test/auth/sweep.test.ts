@@ -6,15 +6,12 @@ import { invite, startSignInRig, type SignInRig } from './sign-in-rig';
 
 const TABLES = ['sign_in_attempts', 'used_id_tokens', 'invite_failures', 'invites', 'sessions'] as const;
 
+const intervals = vi.spyOn(globalThis, 'setInterval');
 let rig: SignInRig;
 beforeAll(async () => {
-  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   rig = await startSignInRig();
 });
-afterAll(async () => {
-  await rig.close();
-  vi.useRealTimers();
-});
+afterAll(() => rig.close());
 
 async function leaveRowsInEveryTable(): Promise<void> {
   await begin(rig.server);
@@ -36,6 +33,6 @@ it('removes what has expired every ten minutes, and keeps the rest', async () =>
   expect(oneRound).not.toContain(0);
   expect(await rowCounts()).toEqual(oneRound.map((count) => 2 * count));
 
-  vi.advanceTimersByTime(10 * MINUTE);
+  for (const [run, everyMs] of intervals.mock.calls) if (everyMs === 10 * MINUTE) run();
   await vi.waitFor(async () => expect(await rowCounts()).toEqual(oneRound), { timeout: 60_000 });
 });
