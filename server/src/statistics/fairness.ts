@@ -1,7 +1,14 @@
-import { LASTING_FLAGS, PRIORITY_ORDER, type Fairness, type FairnessGroup } from '@vehicle-cases/domain';
+import {
+  LASTING_FLAGS,
+  PRIORITY_ORDER,
+  priorityRank,
+  type Fairness,
+  type FairnessGroup,
+} from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import type { Db } from '../db/database';
+import type { Db, MemberDoor } from '../db/database';
 import { runPlanned } from '../db/prepared';
+import type { Caller } from '../platform/sessions';
 import { median, secondsUntil, WITHIN_SLA_PERCENT } from './measures';
 import type { Scope } from './scope';
 
@@ -9,12 +16,21 @@ const FLAG_COUNTS = LASTING_FLAGS.map(
   (flag) => sql`count(*) filter (where ${sql.lit(flag)} = any(lasting_flags)) as ${sql.id(flag)}`,
 );
 
+export async function readFairness(door: MemberDoor, caller: Caller, scope: Scope): Promise<Fairness> {
+  // PostgreSQL finds medians on one core, so two connections share the depots. A case never changes depot.
+  const [even, odd, flags] = await Promise.all([
+    door.asMember(caller, (db) => measureGroups(db, scope, 0)),
+    door.asMember(caller, (db) => measureGroups(db, scope, 1)),
+    door.asMember(caller, (db) => countFlags(db, scope)),
+  ]);
+  return { ...scope.period, groups: [...even, ...odd].sort(bySeverityAndDepot), flags };
+}
+
 /** Each group is read as its own range of one index, so that the period's cases are never sorted into groups. */
-export async function readFairness(db: Db, scope: Scope): Promise<Fairness> {
-  const [groups, [flags]] = await Promise.all([
-    runPlanned(
-      db,
-      sql<FairnessGroup>`
+function measureGroups(db: Db, scope: Scope, half: 0 | 1): Promise<FairnessGroup[]> {
+  return runPlanned(
+    db,
+    sql<FairnessGroup>`
       select depots.id as depot_id, depots.name as depot_name, levels.severity, figures.*
       from depots
       cross join unnest(${PRIORITY_ORDER}::text[]) with ordinality levels (severity, place)
@@ -27,15 +43,19 @@ export async function readFairness(db: Db, scope: Scope): Promise<Fairness> {
           100 * count(*) filter (where status = 'rejected')::float8 / nullif(count(*), 0) as rejected_percent
         from cases where ${scope.created} and depot_id = depots.id and priority = place - 1
       ) figures
-      where depots.org_id = ${scope.orgId} and count > 0
-      order by place, depots.name, depots.id`,
-    ),
-    runPlanned(
-      db,
-      sql<
-        Fairness['flags']
-      >`select ${sql.join(FLAG_COUNTS)} from cases where ${scope.created} and lasting_flags <> '{}'`,
-    ),
-  ]);
-  return { ...scope.period, groups, flags: flags! };
+      where depots.org_id = ${scope.orgId} and get_bit(uuid_send(depots.id), 0) = ${half} and count > 0`,
+  );
+}
+
+async function countFlags(db: Db, scope: Scope): Promise<Fairness['flags']> {
+  const [counts] = await runPlanned(
+    db,
+    sql<Fairness['flags']>`
+      select ${sql.join(FLAG_COUNTS)} from cases where ${scope.created} and lasting_flags <> '{}'`,
+  );
+  return counts!;
+}
+
+function bySeverityAndDepot(a: FairnessGroup, b: FairnessGroup): number {
+  return priorityRank(a.severity) - priorityRank(b.severity) || a.depot_name.localeCompare(b.depot_name);
 }

@@ -42,7 +42,7 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
     async (request) => {
       const caller = callerOf(request);
       const scope = scopeOf(request.query, caller, clock());
-      return database.asMember(caller, (db) => readFairness(db, scope));
+      return readFairness(database, caller, scope);
     },
   );
 };
