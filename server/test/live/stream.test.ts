@@ -25,7 +25,7 @@ beforeEach(async () => {
 describe('a stream', () => {
   test('opens with 2 KB of comment, and headers that keep proxies from holding it', async () => {
     const stream = await watch(server, org.reporter);
-    expect(Object.fromEntries(stream.response.headers)).toMatchObject({
+    expect(stream.response.headers).toMatchObject({
       'content-type': 'text/event-stream',
       'cache-control': 'no-store',
       'x-accel-buffering': 'no',
@@ -57,7 +57,7 @@ describe('a stream', () => {
   test('is refused as the eleventh of a session, until another closes', async () => {
     const [first] = await Promise.all(Array.from({ length: 10 }, () => watch(server, org.handler)));
     const { response } = await watch(server, org.handler);
-    expect([response.status, response.headers.get('retry-after')]).toEqual([429, '15']);
+    expect([response.status, response.headers['retry-after']]).toEqual([429, '15']);
     expect((await watch(server, org.manager)).response.status).toBe(200);
     first!.hangUp();
     await soon(async () => expect((await watch(server, org.handler)).response.status).toBe(200));
