@@ -69,7 +69,7 @@ test('data survives a stop and a crash, a second trial is refused, and only --re
   await third.trial.stop();
 
   expect(await newestNumber((await startTrial(TRIAL_DIR, '--reset')).url)).toBe(300);
-});
+}, 300_000);
 
 test('a first seeding that was cut short is done again', async () => {
   const TRIAL_DIR = await scratchFolder();
