@@ -1,5 +1,4 @@
 // Draws the icons in this folder: npx tsx mobile/assets/draw.mts
-import { join } from 'node:path';
 import sharp from 'sharp';
 
 const BLUE = '#196EC8';
@@ -36,5 +35,5 @@ async function draw(
     </svg>`;
   await sharp(Buffer.from(svg))
     .png({ palette: true })
-    .toFile(join(import.meta.dirname, name));
+    .toFile(`${import.meta.dirname}/${name}`);
 }

@@ -4,6 +4,7 @@ import { useMembership } from '@/store/session';
 import type { TabParams } from './routes';
 import { guardScreen } from './ScreenGuard';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 import { tabsFor } from './topics';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -13,7 +14,7 @@ export function RoleTabs(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={guardScreen}
+      screenLayout={(screen) => <TabScene>{guardScreen(screen)}</TabScene>}
       tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
     >
       {tabs.map(({ name, component }) => (

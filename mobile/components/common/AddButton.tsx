@@ -17,7 +17,7 @@ export function AddButton({ label, onPress, disabled }: AddButtonProps): ReactEl
   const styles = useStyles();
   const { onPrimary } = useColors();
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
       <Glyph name="plus" size={24} color={onPrimary} />
       <AppText variant="titleMedium" bold style={styles.label}>
         {label}

@@ -31,7 +31,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[mode], danger && mode === 'filled' && styles.danger, style]}
     >
       {busy ? <ActivityIndicator aria-hidden {...ink} /> : icon && <Glyph name={icon} {...ink} />}

@@ -19,7 +19,7 @@ export function Card({ children, tone, onPress, disabled, spokenLabel, testID, s
   const { tint } = useToneStyles(tone ?? 'neutral');
   const shared = { children, testID, style: [styles.card, tone && tint, style] };
   return onPress ? (
-    <Touchable {...shared} aria-label={spokenLabel} disabled={disabled} onPress={() => onPress()} />
+    <Touchable {...shared} aria-label={spokenLabel} disabled={disabled} onPress={onPress} />
   ) : (
     <View {...shared} />
   );

@@ -1,12 +1,13 @@
 import { registrationKey } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, KeyboardAvoidingView, Modal, View } from 'react-native';
+import { FlatList, KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, makeStyles, space } from '@/lib/theme';
 import { EmptyCard } from './EmptyCard';
 import { ListRow } from './ListRow';
 import type { Option } from './option';
+import { Overlay } from './Overlay';
 import { PanelHeading } from './PanelHeading';
 import { SearchField } from './SearchField';
 
@@ -24,7 +25,7 @@ export function ChooserList({ title, searchLabel, options, value, onChoose, onCl
   const styles = useStyles();
   const [search, setSearch] = useState('');
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <SafeAreaProvider>
         <SafeAreaView style={styles.ground}>
           <KeyboardAvoidingView behavior="padding" style={styles.column}>
@@ -55,7 +56,7 @@ export function ChooserList({ title, searchLabel, options, value, onChoose, onCl
           </KeyboardAvoidingView>
         </SafeAreaView>
       </SafeAreaProvider>
-    </Modal>
+    </Overlay>
   );
 }
 

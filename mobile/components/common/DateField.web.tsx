@@ -43,5 +43,5 @@ const INPUT: CSSProperties = {
   border: 0,
   borderRadius: radius.field,
   background: 'transparent',
-  font: '16px system-ui, sans-serif',
+  font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { AppText } from './AppText';
+import { Overlay } from './Overlay';
 
 interface Props {
   open: boolean;
@@ -11,18 +12,11 @@ interface Props {
   buttons: ReactNode;
 }
 
-// The platform's modal, unlike Paper's, holds the keyboard's focus and answers to Back and Escape.
 export function Dialog({ open, title, onClose, children, buttons }: Props): ReactElement | null {
   const styles = useStyles();
   if (!open) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <View style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.dialog}>
@@ -33,7 +27,7 @@ export function Dialog({ open, title, onClose, children, buttons }: Props): Reac
           {buttons}
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnounced } from '@/lib/announce';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { AppText } from './AppText';
 
@@ -18,6 +19,7 @@ interface Props extends FieldProps {
 /** The label above a control, where it can wrap, and the error or hint beneath it. */
 export function Field({ label, error, hint, count, children }: Props): ReactElement {
   const styles = useStyles();
+  useAnnounced(error);
   return (
     <View style={styles.field}>
       <AppText variant="labelLarge" muted bold>

@@ -17,7 +17,7 @@ export interface IconButtonProps {
 
 export function IconButton({ icon, label, onPress, tone, color, disabled }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
       <Glyph name={icon} size={24} tone={tone} color={color} />
     </Touchable>
   );

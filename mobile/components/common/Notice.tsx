@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnounced } from '@/lib/announce';
 import type { IconName } from '@/lib/marks';
 import { radius, space, useToneStyles, type Tone } from '@/lib/theme';
 import { AppText } from './AppText';
@@ -19,6 +20,7 @@ interface Props {
 
 export function Notice({ message, title, tone = 'red', icon, action }: Props): ReactElement | null {
   const { tint } = useToneStyles(tone);
+  useAnnounced(message);
   if (!message && !title) return null;
   return (
     <View role={tone === 'red' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, tint]}>

@@ -1,0 +1,35 @@
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const CoverOverlayBeneath = createContext<((covered: boolean) => void) | null>(null);
+
+/** The platform's modal. Unlike Paper's, it holds the keyboard's focus and answers to Back and Escape. */
+export function Overlay({ label, onClose, children }: Props): ReactElement {
+  // A browser would still read out an overlay that another has opened over.
+  const [covered, setCovered] = useState(false);
+  const coverBeneath = use(CoverOverlayBeneath);
+  useEffect(() => {
+    coverBeneath?.(true);
+    return () => coverBeneath?.(false);
+  }, [coverBeneath]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      aria-hidden={Platform.OS === 'web' && covered}
+      onRequestClose={onClose}
+    >
+      <CoverOverlayBeneath value={setCovered}>{children}</CoverOverlayBeneath>
+    </Modal>
+  );
+}
