@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { questionUnload } from '@/lib/unload';
 
 /** Asks before a screen with unsaved text is left. Switch it off while saving, so that success can leave. */
 export function LeaveGuard({ when }: { when: boolean }): ReactElement {
@@ -9,6 +10,7 @@ export function LeaveGuard({ when }: { when: boolean }): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  useEffect(() => (when ? questionUnload() : undefined), [when]);
 
   function discard(): void {
     setLeaving(null);

@@ -1,26 +1,42 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Notice } from '@/components/common/Notice';
-import { space } from '@/lib/theme';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Glyph } from '@/components/common/Glyph';
+import { makeStyles, radius, space } from '@/lib/theme';
 import { useOffline } from '@/store/connection';
 import { useSession } from '@/store/session';
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const offline = useOffline();
   const isMember = useSession((session) => Boolean(session.me?.membership));
   if (!offline) return null;
   return (
-    <View style={styles.banner}>
-      <Notice
-        tone="amber"
-        icon="cloud-off-outline"
-        title={t('common.frame.offline')}
-        message={t(isMember ? 'common.frame.offlineHint' : 'common.frame.offlineSignedOut')}
-      />
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <Glyph name="cloud-off-outline" size={18} tone="amber" />
+      <AppText tone="amber" bold>
+        {t('common.frame.offline')}
+      </AppText>
+      <AppText variant="bodySmall" style={styles.hint}>
+        {t(isMember ? 'common.frame.offlineHint' : 'common.frame.offlineSignedOut')}
+      </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingHorizontal: space.lg, paddingBottom: space.sm } });
+const useStyles = makeStyles((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.tones.amber.tint,
+  },
+  hint: { flex: 1 },
+}));

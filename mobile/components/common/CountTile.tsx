@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '@/lib/format';
 import type { Mark } from '@/lib/marks';
 import { space } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Glyph } from './Glyph';
+
+/** Four fit across the smallest phone. */
+const NARROWEST = 76;
 
 interface Props extends Mark {
   /** Null shows as a dash. */
@@ -17,13 +20,14 @@ interface Props extends Mark {
 
 export function CountTile({ tone, icon, label, count, onPress, alarming }: Props): ReactElement {
   const format = useFormat();
+  const width = { flexBasis: NARROWEST * useWindowDimensions().fontScale };
   const shown = count === null ? '–' : format.number(count);
   return (
     <Card
       tone={alarming ? tone : undefined}
       onPress={onPress}
       spokenLabel={`${label}: ${shown}`}
-      style={styles.tile}
+      style={[styles.tile, width]}
     >
       <View style={styles.top}>
         <AppText variant="headlineSmall" bold tone={alarming ? tone : undefined}>
@@ -31,7 +35,7 @@ export function CountTile({ tone, icon, label, count, onPress, alarming }: Props
         </AppText>
         <Glyph name={icon} tone={tone} />
       </View>
-      <AppText variant="labelMedium" bold tone={alarming ? tone : 'neutral'}>
+      <AppText variant="labelMedium" bold tone={alarming ? tone : 'neutral'} style={styles.label}>
         {label}
       </AppText>
     </Card>
@@ -45,6 +49,7 @@ export function TileRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, flexBasis: 76, gap: 0, paddingHorizontal: space.sm, paddingVertical: space.sm },
+  tile: { flexGrow: 1, gap: 0, paddingHorizontal: space.sm, paddingVertical: space.sm },
+  label: { marginRight: -space.sm },
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

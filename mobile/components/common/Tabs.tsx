@@ -37,9 +37,9 @@ export function Tabs<Value extends string>({ options, value, onChange }: Props<V
 }
 
 const useStyles = makeStyles((colors) => ({
-  tabs: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.divider },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1, borderColor: colors.divider },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderBottomWidth: 3,
