@@ -48,7 +48,8 @@ export function useSetupStep(): SetupStep | null {
   const invites = useAdminList(INVITES).rows;
   if (depots?.length === 0) return 'depot';
   if (depots && vehicles?.length === 0) return 'vehicle';
-  return depots && vehicles && members?.length === 1 && invites?.length === 0 ? 'invite' : null;
+  const isAlone = members?.length === 1 && invites?.every(({ role }) => role === 'admin');
+  return depots && vehicles && isAlone ? 'invite' : null;
 }
 
 function shownRows<Row>({ name }: Source<Row>): Row[] {

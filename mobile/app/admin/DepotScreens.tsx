@@ -4,12 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { RecordRow } from '@/components/admin/RecordRow';
 import { TextField } from '@/components/common/TextField';
 import { DEPOTS } from '@/store/admin-sources';
+import { useVehicles } from '@/store/pickers';
 import type { ScreenProps } from '../navigation/routes';
 import { FleetEditor, NEW } from './FleetEditor';
 import { ListScreen } from './ListScreen';
 
 export function DepotsScreen({ navigation }: ScreenProps<'Depots'>): ReactElement {
   const { t } = useTranslation();
+  const vehicles = useVehicles().data;
+  const size = (id: string): string | undefined =>
+    vehicles &&
+    t('admin.depots.vehicles', {
+      count: vehicles.filter(({ depot_id, active }) => active && depot_id === id).length,
+    });
   const open = (id: string): void => navigation.navigate('Depot', { id });
   return (
     <ListScreen
@@ -17,7 +24,7 @@ export function DepotsScreen({ navigation }: ScreenProps<'Depots'>): ReactElemen
       source={DEPOTS}
       add={{ label: t('admin.depots.add'), onPress: () => open(NEW) }}
       renderRow={({ id, name, active }) => (
-        <RecordRow title={name} active={active} onPress={() => open(id)} />
+        <RecordRow title={name} detail={size(id)} active={active} onPress={() => open(id)} />
       )}
     />
   );

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { questionUnload } from '@/lib/unload';
 import { useOffline } from '@/store/connection';
 import { useForm, type Form } from '@/store/form';
 import { LeaveGuard } from '../frame/LeaveGuard';
 import { ScreenFrame } from '../frame/ScreenFrame';
+import { useProblemInView } from './use-problem-in-view';
 import { useQuestion, type Question } from './use-question';
 
 interface Props<Values, Checked, Saved> {
@@ -53,21 +53,21 @@ export function FormScreen<Values extends Record<string, unknown>, Checked exten
     },
   });
 
-  useEffect(() => (form.changed ? questionUnload() : undefined), [form.changed]);
+  const { scrollRef, submit } = useProblemInView(form);
 
   const footer = (
     <>
       <Notice message={form.error} />
       <Button
         label={saveLabel ?? t('common.save')}
-        busy={form.busy}
+        busy={form.busy && !dialog}
         disabled={offline}
-        onPress={form.submit}
+        onPress={submit}
       />
     </>
   );
   return (
-    <ScreenFrame title={title} subtitle={subtitle} footer={footer}>
+    <ScreenFrame title={title} subtitle={subtitle} footer={footer} scrollRef={scrollRef}>
       {children(form)}
       {dialog}
       <LeaveGuard when={form.changed && !form.busy} />

@@ -6,7 +6,7 @@ import {
   type SlaHours,
 } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
@@ -27,7 +27,8 @@ export function SlaScreen(): ReactElement {
   const sla = useSlaHours();
   const heading = { title: t('admin.sla.title'), subtitle: t('admin.sla.about') };
   // The form keeps the values that it starts with, so it waits while saved ones are being renewed.
-  const hours = sla.isFetching && !sla.isFetchedAfterMount ? undefined : sla.data;
+  const [outdated] = useState(sla.isFetching);
+  const hours = outdated && !sla.isFetchedAfterMount ? undefined : sla.data;
 
   function inDays(typed: string): string | undefined {
     const count = typedNumber(typed);
@@ -80,7 +81,6 @@ function invertedScaleQuestion(hours: SlaHours, t: TFunction): Question | null {
       milderHours: hours[pair.milder],
     }),
     confirmLabel: t('admin.sla.saveAnyway'),
-    cancelLabel: t('common.leave.stay'),
   };
 }
 

@@ -5,7 +5,6 @@ export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
   danger?: boolean;
 }
 
@@ -26,7 +25,6 @@ export function useQuestion(): { ask: (question: Question) => Promise<boolean>; 
         title={asked.title}
         message={asked.message}
         confirm={{ label: asked.confirmLabel, danger: asked.danger, onPress: () => answer(true) }}
-        cancelLabel={asked.cancelLabel}
         onCancel={() => answer(false)}
       />
     ),

@@ -42,10 +42,10 @@ export function Figures({ query, stats }: { query: StatsQuery; stats: Stats }): 
         <EmptyCard icon="chart-bar" title={t('statistics.empty.title')} hint={t('statistics.empty.hint')} />
       ) : (
         <>
+          <EqualTreatment query={query} slaPercent={stats.within_sla_percent} onOpen={open} />
           <FigureSection figure="weeks">
             <WeeklyCases stats={stats} onOpen={open} />
           </FigureSection>
-          <EqualTreatment query={query} slaPercent={stats.within_sla_percent} onOpen={open} />
           <FigureSection figure="categories">
             <Card>
               <BarList rows={categories} />

@@ -31,7 +31,7 @@ export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'
       from: custom ? shown?.from : undefined,
       to: custom ? shown?.to : undefined,
     };
-    navigation.setParams({ ...range, ...change });
+    navigation.setParams({ level: selection.level, id: selection.id, ...range, ...change });
   }
 
   return (

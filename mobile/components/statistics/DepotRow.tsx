@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Glyph } from '@/components/common/Glyph';
-import { space } from '@/lib/theme';
+import { makeStyles, space } from '@/lib/theme';
 import { MEASURES, type ComparedDepot } from './depot-comparison';
 import { LevelBar } from './LevelBar';
 import { useFigureText } from './use-figure-text';
@@ -18,6 +18,7 @@ interface Props {
 /** One depot's figures for one severity, in the same columns as its neighbours'. */
 export function DepotRow({ depot, highlighted, onPress }: Props): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const text = useFigureText();
   const cases = t('statistics.cases', { count: depot.count });
   const cells = MEASURES.map((measure) => ({
@@ -30,10 +31,9 @@ export function DepotRow({ depot, highlighted, onPress }: Props): ReactElement {
   );
   return (
     <Card
-      tone={highlighted ? 'blue' : undefined}
       spokenLabel={[`${depot.depot_name}: ${cases}`, ...spoken].join(', ')}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, highlighted && styles.highlighted]}
     >
       <View style={styles.heading}>
         <AppText variant="titleSmall" bold>
@@ -63,11 +63,12 @@ export function DepotRow({ depot, highlighted, onPress }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
+  highlighted: { borderWidth: 2, borderColor: colors.primary, padding: space.md - 2 },
   card: { gap: space.xs },
   heading: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   cases: { flexShrink: 0 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   cell: { flexGrow: 1, flexBasis: 0, minWidth: 68 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-});
+}));

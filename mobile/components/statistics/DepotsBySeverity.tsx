@@ -1,7 +1,6 @@
 import type { FairnessGroup, Severity } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Choices } from '@/components/common/Choices';
+import { Tabs } from '@/components/common/Tabs';
 import { useMarks } from '@/lib/marks';
 import { compareDepots, SEVERITY_GROUPS, standouts } from './depot-comparison';
 import { DepotRow } from './DepotRow';
@@ -9,14 +8,13 @@ import { Instalments } from './Instalments';
 
 interface Props {
   groups: FairnessGroup[];
-  /** Goes first, and is tinted. */
+  /** Goes first, and is outlined. */
   depotId?: string;
   onOpen: (group: FairnessGroup) => void;
 }
 
 /** The depots of one severity at a time. It opens on the severity where one stands out. */
 export function DepotsBySeverity({ groups, depotId, onOpen }: Props): ReactElement {
-  const { t } = useTranslation();
   const marks = useMarks();
   const [chosen, setChosen] = useState<Severity | 'none' | null>(null);
   const present = SEVERITY_GROUPS.filter((severity) => groups.some((group) => group.severity === severity));
@@ -31,13 +29,7 @@ export function DepotsBySeverity({ groups, depotId, onOpen }: Props): ReactEleme
   );
   return (
     <>
-      <Choices
-        hideLabel
-        label={t('statistics.severityLabel')}
-        options={options}
-        value={shown}
-        onChange={setChosen}
-      />
+      <Tabs options={options} value={shown} onChange={setChosen} />
       <Instalments key={shown} items={depots} first={5}>
         {(depot) => (
           <DepotRow

@@ -14,10 +14,12 @@ interface Props<Item> {
 export function Instalments<Item>({ items, first, children }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(first);
-  const count = Math.min(items.length - limit, STEP);
+  // A button would take as much room as the one item that it hides.
+  const shown = items.length === limit + 1 ? items.length : limit;
+  const count = Math.min(items.length - shown, STEP);
   return (
     <>
-      {items.slice(0, limit).map(children)}
+      {items.slice(0, shown).map(children)}
       {count > 0 && (
         <Button
           mode="text"

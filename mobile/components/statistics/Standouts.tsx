@@ -1,21 +1,10 @@
 import type { FairnessGroup } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
-import { Glyph } from '@/components/common/Glyph';
 import { Notice } from '@/components/common/Notice';
-import { space } from '@/lib/theme';
-import {
-  canCompare,
-  isLateAfterAssignment,
-  MIN_CASES_TO_COMPARE,
-  standouts,
-  type ComparedDepot,
-} from './depot-comparison';
+import { canCompare, MIN_CASES_TO_COMPARE, standouts } from './depot-comparison';
+import { Finding } from './Finding';
 import { Instalments } from './Instalments';
-import { useFigureText } from './use-figure-text';
 
 interface Props {
   groups: FairnessGroup[];
@@ -37,44 +26,8 @@ export function Standouts({ groups, depotId, onOpen }: Props): ReactElement {
     );
   }
   return (
-    <Instalments items={found} first={3}>
-      {(depot) => (
-        <Finding key={`${depot.depot_id} ${depot.severity}`} depot={depot} onPress={() => onOpen(depot)} />
-      )}
+    <Instalments items={found} first={2}>
+      {(depot) => <Finding key={depot.depot_id} depot={depot} onPress={() => onOpen(depot)} />}
     </Instalments>
   );
 }
-
-function Finding({ depot, onPress }: { depot: ComparedDepot; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const text = useFigureText();
-  const sentences = depot.gaps.map(({ measure, value, others }) =>
-    t(`statistics.gap.${measure}`, {
-      value: text.measure(measure, value),
-      others: text.measure(measure, others),
-    }),
-  );
-  return (
-    <Card tone="amber" onPress={onPress} style={styles.finding}>
-      <Glyph name="alert" tone="amber" />
-      <View style={styles.words}>
-        <AppText variant="titleSmall" bold tone="amber">
-          {[
-            depot.depot_name,
-            t(`common.severity.${depot.severity ?? 'none'}`),
-            t('statistics.cases', { count: depot.count }),
-          ].join(' · ')}
-        </AppText>
-        {sentences.map((sentence) => (
-          <AppText key={sentence}>{sentence}</AppText>
-        ))}
-        {isLateAfterAssignment(depot) && <AppText>{t('statistics.gap.afterAssignment')}</AppText>}
-      </View>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  finding: { flexDirection: 'row' },
-  words: { flex: 1, gap: space.xs },
-});

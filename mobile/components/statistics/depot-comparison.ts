@@ -3,6 +3,8 @@ import { SEVERITIES, type FairnessGroup, type Severity } from '@vehicle-cases/do
 /** With fewer cases than this, one bad day would make a depot stand out. */
 export const MIN_CASES_TO_COMPARE = 5;
 const MIN_POINTS_APART = 15;
+const MIN_CASES_APART = 3;
+const MIN_TIMES_LONGER = 1.5;
 const MIN_SECONDS_APART = 30 * 60;
 
 export const SEVERITY_GROUPS = [...SEVERITIES, null] as const;
@@ -15,15 +17,15 @@ export const MEASURES = [
 ] as const;
 export type Measure = (typeof MEASURES)[number];
 
-const STANDS_OUT: Record<Measure, (value: number, others: number) => boolean> = {
-  within_sla_percent: (value, others) => others - value >= MIN_POINTS_APART,
+const STANDS_OUT: Record<Measure, (value: number, others: number, cases: number) => boolean> = {
+  within_sla_percent: (value, others, cases) => sharesDiffer(others - value, cases),
   median_first_rating_seconds: waitsLonger,
   median_first_assignment_seconds: waitsLonger,
-  rejected_percent: (value, others) => value - others >= MIN_POINTS_APART,
+  rejected_percent: (value, others, cases) => sharesDiffer(value - others, cases),
 };
 
 /** A figure that is markedly worse than the median of the other depots. */
-export interface Gap {
+interface Gap {
   measure: Measure;
   value: number;
   others: number;
@@ -31,6 +33,10 @@ export interface Gap {
 
 export interface ComparedDepot extends FairnessGroup {
   gaps: Gap[];
+}
+
+export interface Standout extends ComparedDepot {
+  alsoAt: (Severity | null)[];
 }
 
 /** The depots of one severity: those that stand out first, then by the lowest share within SLA. */
@@ -46,12 +52,22 @@ export function compareDepots(groups: FairnessGroup[], severity: Severity | null
     );
 }
 
-/** Every depot that stands out: the late ones first, and among those the gravest severity. */
-export function standouts(groups: FairnessGroup[], depotId?: string): ComparedDepot[] {
+/** One for each depot that stands out, told by the severity where most of its cases are late. */
+export function standouts(groups: FairnessGroup[], depotId?: string): Standout[] {
   const found = SEVERITY_GROUPS.flatMap((severity) => compareDepots(groups, severity)).filter(
     ({ gaps, depot_id }) => gaps.length > 0 && (depotId ?? depot_id) === depot_id,
   );
-  return [...found.filter(isLate), ...found.filter((depot) => !isLate(depot))];
+  return [...found]
+    .sort((a, b) => lateness(b) - lateness(a))
+    .filter(
+      (depot, place, ranked) => ranked.findIndex(({ depot_id }) => depot_id === depot.depot_id) === place,
+    )
+    .map((depot) => ({
+      ...depot,
+      alsoAt: found
+        .filter((other) => other !== depot && other.depot_id === depot.depot_id)
+        .map(({ severity }) => severity),
+    }));
 }
 
 /** Whether finding nothing means equal treatment, and not merely too few cases. */
@@ -66,8 +82,14 @@ export function isLateAfterAssignment(depot: ComparedDepot): boolean {
   return isLate(depot) && !depot.gaps.some(({ measure }) => measure.endsWith('_seconds'));
 }
 
-function isLate({ gaps }: ComparedDepot): boolean {
-  return gaps.some(({ measure }) => measure === 'within_sla_percent');
+export function isLate(depot: ComparedDepot): boolean {
+  return lateness(depot) > 0;
+}
+
+/** Grows with the number of cases that would have been in time at another depot. */
+function lateness({ gaps, count }: ComparedDepot): number {
+  const gap = gaps.find(({ measure }) => measure === 'within_sla_percent');
+  return gap ? count * (gap.others - gap.value) : 0;
 }
 
 function gapsOf(depot: FairnessGroup, groups: FairnessGroup[]): Gap[] {
@@ -75,7 +97,7 @@ function gapsOf(depot: FairnessGroup, groups: FairnessGroup[]): Gap[] {
   return MEASURES.flatMap((measure) => {
     const value = depot[measure];
     const others = median(peers.flatMap((peer) => peer[measure] ?? []));
-    return value !== null && others !== null && STANDS_OUT[measure](value, others)
+    return value !== null && others !== null && STANDS_OUT[measure](value, others, depot.count)
       ? [{ measure, value, others }]
       : [];
   });
@@ -91,8 +113,12 @@ function peersOf(depot: FairnessGroup, groups: FairnessGroup[]): FairnessGroup[]
   );
 }
 
+function sharesDiffer(points: number, cases: number): boolean {
+  return points >= MIN_POINTS_APART && (points * cases) / 100 >= MIN_CASES_APART;
+}
+
 function waitsLonger(seconds: number, others: number): boolean {
-  return seconds >= 2 * others && seconds - others >= MIN_SECONDS_APART;
+  return seconds >= MIN_TIMES_LONGER * others && seconds - others >= MIN_SECONDS_APART;
 }
 
 function median(values: number[]): number | null {

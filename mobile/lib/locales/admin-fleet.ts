@@ -8,10 +8,12 @@ export const fleet = defineTexts({
       add: 'Add depot',
       edit: 'Edit depot',
       search: 'Search depots',
+      vehicles_one: '{{count}} vehicle',
+      vehicles_other: '{{count}} vehicles',
       emptyTitle: 'No depots yet',
       emptyHint: 'Add a depot, then the vehicles that belong to it.',
       deactivation:
-        'The depot is hidden wherever one is chosen. Its vehicles can still be reported on, and its cases stay.',
+        'The depot is no longer offered for vehicles, members or invites. Its vehicles can still be reported on, and its cases stay.',
     },
     vehicles: {
       title: 'Vehicles',
@@ -43,10 +45,12 @@ export const fleet = defineTexts({
       add: 'Lägg till depå',
       edit: 'Ändra depå',
       search: 'Sök depå',
+      vehicles_one: '{{count}} fordon',
+      vehicles_other: '{{count}} fordon',
       emptyTitle: 'Inga depåer än',
       emptyHint: 'Lägg till en depå och sedan fordonen som hör dit.',
       deactivation:
-        'Depån döljs överallt där man väljer depå. Dess fordon går fortfarande att anmäla ärenden på, och ärendena finns kvar.',
+        'Depån går inte längre att välja för fordon, medlemmar eller inbjudningar. Dess fordon går fortfarande att anmäla ärenden på, och ärendena finns kvar.',
     },
     vehicles: {
       title: 'Fordon',

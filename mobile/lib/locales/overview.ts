@@ -4,8 +4,8 @@ export const overview = defineTexts({
   en: {
     hint: {
       overdue: 'Open and past the deadline',
-      needs_triage: 'Unrated for longer than a critical case may take',
-      needs_owner: 'The assignee is no longer active staff',
+      needs_triage: 'Unrated beyond the critical SLA',
+      needs_owner: 'The assignee is no longer staff',
     },
     open: 'Open cases',
     closed: 'Closed in the last 30 days',
@@ -16,8 +16,8 @@ export const overview = defineTexts({
   sv: {
     hint: {
       overdue: 'Öppna och över tidsgränsen',
-      needs_triage: 'Obedömda längre än ett kritiskt ärende får ta',
-      needs_owner: 'Den ansvariga är inte längre aktiv personal',
+      needs_triage: 'Obedömda längre än kritisk SLA',
+      needs_owner: 'Ansvarig är inte längre personal',
     },
     open: 'Öppna ärenden',
     closed: 'Stängda senaste 30 dagarna',

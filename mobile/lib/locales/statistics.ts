@@ -42,7 +42,7 @@ export const statistics = defineTexts({
       categories: 'Cases reported in the period, by the category that the reporter chose.',
       vehicles: 'The ten vehicles with the most cases reported in the period. Ties go by registration.',
       fairness:
-        'Cases of the same severity should be handled alike at every depot. Each depot is set against the median of the others, counting only depots with at least {{minimum}} cases of that severity reported in the period.\n\nA depot stands out when a share is at least 15 points worse, or a wait is at least twice as long and 30 minutes longer. No person is ranked.',
+        'Cases of the same severity should be handled alike at every depot. Each depot is set against the median of the others, counting only depots with at least {{minimum}} cases of that severity reported in the period.\n\nA depot stands out when a share is worse by at least 15 points and 3 cases, or a wait is longer by at least half and by 30 minutes. No person is ranked.',
       flags:
         'A good SLA share can hide unequal handling. These are the cases reported in the period that carry each flag. None of them is forbidden, and a flag stays for good.',
       depots:
@@ -58,12 +58,16 @@ export const statistics = defineTexts({
     flagHint: {
       out_of_turn: 'Taken while others stood ahead',
       downgraded: 'Severity was lowered',
-      rejected_overdue: 'Rejected after the deadline',
+      rejected_overdue: 'Late, but left out of the share',
       resolved_unrated: 'Never had a deadline',
       reopened: 'Closed, then opened again',
       self_handled: 'Closed by its own reporter',
     },
-    severityLabel: 'Severity',
+    finding: {
+      late: '{{depot}} is late',
+      other: '{{depot}} stands out',
+      also: 'It also stands out at: {{severities}}.',
+    },
     measure: {
       within_sla_percent: 'Within SLA',
       median_first_rating_seconds: 'To rating',
@@ -127,14 +131,14 @@ export const statistics = defineTexts({
       vehicles:
         'De tio fordon som har flest anmälda ärenden under perioden. Vid lika avgör registreringsnumret.',
       fairness:
-        'Ärenden med samma allvarlighetsgrad ska hanteras lika på alla depåer. Varje depå jämförs med medianen av de andra, och bara depåer med minst {{minimum}} anmälda ärenden av den graden under perioden räknas.\n\nEn depå sticker ut när en andel är minst 15 procentenheter sämre, eller en väntan är minst dubbelt så lång och 30 minuter längre. Ingen person rangordnas.',
+        'Ärenden med samma allvarlighetsgrad ska hanteras lika på alla depåer. Varje depå jämförs med medianen av de andra, och bara depåer med minst {{minimum}} anmälda ärenden av den graden under perioden räknas.\n\nEn depå sticker ut när en andel är minst 15 procentenheter och 3 ärenden sämre, eller en väntan är minst 50 % och 30 minuter längre. Ingen person rangordnas.',
       flags:
         'En bra SLA-andel kan dölja olika behandling. Här räknas periodens anmälda ärenden som har respektive flagga. Inget av detta är förbjudet, och en flagga sitter kvar.',
       depots:
         'Ärenden som anmäldes under perioden, per depå och nuvarande allvarlighetsgrad.\n\nInom SLA: andelen av de nu lösta som stängdes inom sin tidsgräns.\n\nBedömt och Tilldelat: mediantiden från anmälan till första allvarlighetsgrad och till första ansvarig.\n\nAvvisade: andelen som nu är avvisad.',
     },
     weeks: {
-      summary: 'Flest: veckan från {{week}}, med {{cases}}.',
+      summary: 'Flest under veckan från {{week}}: {{cases}}.',
       week: 'Veckan från {{date}}',
       showList: 'Visa vecka för vecka',
       hideList: 'Dölj veckorna',
@@ -143,12 +147,16 @@ export const statistics = defineTexts({
     flagHint: {
       out_of_turn: 'Togs när andra stod före',
       downgraded: 'Allvarlighetsgraden sänktes',
-      rejected_overdue: 'Avvisades efter tidsgränsen',
+      rejected_overdue: 'Sena, men räknas inte i andelen',
       resolved_unrated: 'Fick aldrig en tidsgräns',
       reopened: 'Stängdes och öppnades igen',
       self_handled: 'Stängdes av anmälaren själv',
     },
-    severityLabel: 'Allvarlighetsgrad',
+    finding: {
+      late: '{{depot}} ligger efter',
+      other: '{{depot}} sticker ut',
+      also: 'Sticker även ut vid: {{severities}}.',
+    },
     measure: {
       within_sla_percent: 'Inom SLA',
       median_first_rating_seconds: 'Bedömt',
@@ -156,7 +164,7 @@ export const statistics = defineTexts({
       rejected_percent: 'Avvisade',
     },
     gap: {
-      within_sla_percent: '{{value}} löses inom SLA, mot {{others}} på andra depåer.',
+      within_sla_percent: '{{value}} löses inom SLA, mot {{others}} hos övriga.',
       median_first_rating_seconds: 'De väntar {{value}} på bedömning, mot {{others}}.',
       median_first_assignment_seconds: 'De väntar {{value}} på en ansvarig, mot {{others}}.',
       rejected_percent: '{{value}} avvisas, mot {{others}}.',

@@ -1,6 +1,8 @@
 import { addWeeks, format } from 'date-fns';
 import fc from 'fast-check';
+import '../../../domain/test/seed';
 import { barsOutline, countAxis, uprightBars } from '@/components/statistics/chart-geometry';
+import { wholePercent } from '@/components/statistics/use-figure-text';
 import { weekAxis } from '@/components/statistics/week-axis';
 
 const LABEL_WIDTH = { day: 52, month: 56, year: 40 };
@@ -99,4 +101,8 @@ describe('the week axis', () => {
   ])('labels %i weeks by %s', (count, unit) => {
     expect(weekAxis(mondays(count), 280, LABEL_WIDTH, OVERHANG).unit).toBe(unit);
   });
+});
+
+test('a rounded share is 0 or 100 only when it really is', () => {
+  expect([0, 0.2, 66.67, 75, 99.7, 100].map(wholePercent)).toEqual([0, 1, 67, 75, 99, 100]);
 });

@@ -1,5 +1,6 @@
 import type { FairnessGroup } from '@vehicle-cases/domain';
 import fc from 'fast-check';
+import '../../../domain/test/seed';
 import { canCompare, compareDepots, standouts } from '@/components/statistics/depot-comparison';
 
 const HOUR = 3600;
@@ -44,6 +45,15 @@ describe('comparing depots', () => {
     expect(standouts([group('East', { count: 4 }), group('West', { within_sla_percent: 0 })])).toEqual([]);
   });
 
+  it('needs a gap in a share to be worth three cases', () => {
+    const rejecting = (count: number): FairnessGroup[] => [
+      group('East'),
+      group('West', { count, rejected_percent: 25 }),
+    ];
+    expect(standouts(rejecting(14))).toEqual([]);
+    expect(standouts(rejecting(15))).toHaveLength(1);
+  });
+
   it('ignores a wait that doubles but stays short, and a figure with no data', () => {
     const quick = group('East', { median_first_rating_seconds: 120 });
     const slower = group('West', { median_first_rating_seconds: 600, within_sla_percent: null });
@@ -62,6 +72,17 @@ describe('comparing depots', () => {
       'East low',
       'West critical',
     ]);
+  });
+
+  it('speaks of a depot once, at the severity where most of its cases are late', () => {
+    const groups = [
+      group('East', { severity: 'critical' }),
+      group('West', { severity: 'critical', count: 5, within_sla_percent: 20 }),
+      group('East', { severity: 'low' }),
+      group('West', { severity: 'low', count: 40, within_sla_percent: 50 }),
+    ];
+    expect(standouts(groups)).toMatchObject([{ depot_name: 'West', severity: 'low', alsoAt: ['critical'] }]);
+    expect(standouts(groups, 'East')).toEqual([]);
   });
 
   it('keeps each of up to 50 depots once, in an order that does not depend on the answer’s', () => {
