@@ -11,6 +11,9 @@ export interface OpenCase extends Reading {
   /** Moves on to the newer version. It is there only while one exists. */
   catchUp?: () => void;
   dismissNews(): void;
+  /** Why the server could not be asked for a newer version. */
+  error: Error | null;
+  refetch(): unknown;
 }
 
 interface CaseReading {
@@ -58,6 +61,8 @@ export function useCaseReading(id: string): CaseReading {
       ? undefined
       : () => setReading(caughtUp(version, latest)),
     dismissNews: () => setReading({ version, news: [] }),
+    error,
+    refetch,
   };
   return { data, error, missing, refetch };
 }
@@ -72,10 +77,13 @@ function isQuietOrOlder(shown: FullCase, latest: FullCase, memberId: string): bo
 
 function addReader(id: string): () => void {
   readers.set(id, (readers.get(id) ?? 0) + 1);
-  return () => {
-    const left = (readers.get(id) ?? 1) - 1;
-    if (left > 0) return void readers.set(id, left);
-    readers.delete(id);
-    useReadings.setState({ [id]: undefined });
-  };
+  // Not at once, so that the reading passes to a screen that replaces this one.
+  return () => void setTimeout(removeReader, 0, id);
+}
+
+function removeReader(id: string): void {
+  const left = (readers.get(id) ?? 1) - 1;
+  if (left > 0) return void readers.set(id, left);
+  readers.delete(id);
+  useReadings.setState({ [id]: undefined });
 }

@@ -41,6 +41,7 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
 
   const to = chosen ?? preselected(type, item);
   const blocker = sender.busy || sender.done ? null : actionBlocker(item, type, role, now);
+  const wantsText = asksForText(type, item, to);
   // When someone else's change has ruled the action out, what was typed can still reach the case.
   const sentAs = blocker && text.trim() !== '' ? 'comment' : type;
 
@@ -65,11 +66,12 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
       subtitle={`#${item.number} · ${item.registration} · ${item.category_name}`}
       open={open}
       sender={sender}
+      showsEnd={chosen !== null && wantsText}
       footer={
         <>
           <Notice tone="amber" message={blocker && messageText(blocker, language)} />
           <Notice message={unchosen ?? actionFailureText(sender.error)} />
-          <ButtonPair secondary={{ label: t('common.back'), onPress: onLeave }} primary={confirm} />
+          <ButtonPair secondary={{ label: t('common.cancel'), onPress: onLeave }} primary={confirm} />
         </>
       }
     >
@@ -85,7 +87,7 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
           }}
         />
       )}
-      {(text !== '' || (!blocker && asksForText(type, item, to))) && (
+      {(text !== '' || (wantsText && !blocker)) && (
         <ActionTextField
           type={type}
           byStaff={can(role, 'handle_cases')}

@@ -35,7 +35,9 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
   const disabled = useOffline() || sender.busy;
   const lookOf = useActionLooks(item.status);
   const pdf = useCasePdf(item.id);
-  const takeNext = useTakeNextButton((id) => navigation.dispatch(StackActions.replace('CaseDetail', { id })));
+  const takeNext = useTakeNextButton((id) => {
+    if (navigation.isFocused()) navigation.dispatch(StackActions.replace('CaseDetail', { id }));
+  });
   const [firstSeq] = useState(item.last_seq);
   const [showingMore, setShowingMore] = useState(false);
   const [tried, setTried] = useState<ActionType | null>(null);

@@ -46,10 +46,10 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
       <Section title={t('handling.section.handling')}>
         <HandlingFacts item={item} canReopen={offeredActions(item, role, now).includes('reopen')} />
       </Section>
-      <OtherOpenCases item={item} />
       <Section title={t('handling.section.photos')}>
         <CasePhotos item={item} />
       </Section>
+      <OtherOpenCases item={item} />
       <Section title={t('handling.section.report')}>
         <ReportFacts item={item} />
       </Section>

@@ -6,6 +6,7 @@ import { Notice } from '@/components/common/Notice';
 import { isConflict } from '@/store/case-actions';
 import type { OpenCase } from '@/store/case-reading';
 import { useNow } from '@/store/clock';
+import { useOffline } from '@/store/connection';
 import { errorText } from '@/store/errors';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
@@ -15,24 +16,34 @@ interface Props {
   open: OpenCase;
   /** The screen's own action: while it is under way, the newer version is most likely its result. */
   sender: { busy: boolean; error: Error | null; reset(): void };
+  /** Scrolls down on becoming true, to show a field that has just appeared. */
+  showsEnd?: boolean;
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a case being read: it tells of a newer version or a conflict, and shows what changed. */
-export function CaseFrame({ open, sender, children, ...frame }: Props): ReactElement {
+export function CaseFrame({ open, sender, showsEnd, children, ...frame }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const scroll = useRef<ScrollView>(null);
-  const { news, catchUp, dismissNews } = open;
+  const offline = useOffline();
+  const { news, catchUp, dismissNews, error, refetch } = open;
+  const conflict = isConflict(sender.error);
 
   useEffect(() => {
-    if (news.length > 0) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [news]);
+    if (conflict || news.length > 0) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [conflict, news]);
+
+  useEffect(() => {
+    if (!showsEnd) return;
+    const frame = requestAnimationFrame(() => scroll.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frame);
+  }, [showsEnd]);
 
   function dismiss(): void {
     dismissNews();
-    if (isConflict(sender.error)) sender.reset();
+    if (conflict) sender.reset();
   }
 
   const newer = catchUp && !sender.busy && (
@@ -43,11 +54,16 @@ export function CaseFrame({ open, sender, children, ...frame }: Props): ReactEle
       action={{ label: t('handling.news.show'), onPress: catchUp }}
     />
   );
+  const unchecked = error && !offline && (
+    <Notice
+      tone="amber"
+      message={t('handling.news.unchecked')}
+      action={{ label: t('common.retry'), onPress: refetch }}
+    />
+  );
   return (
-    <ScreenFrame {...frame} scrollRef={scroll} pinned={newer}>
-      {isConflict(sender.error) && (
-        <Notice title={errorText(sender.error)} message={t('handling.news.notDone')} />
-      )}
+    <ScreenFrame {...frame} scrollRef={scroll} pinned={newer || unchecked}>
+      {conflict && <Notice title={errorText(sender.error)} message={t('handling.news.notDone')} />}
       <NewsCard news={news} now={now} onDismiss={dismiss} />
       {children}
     </ScreenFrame>

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { SearchField } from '@/components/common/SearchField';
 import { space } from '@/lib/theme';
-
-const TYPING_PAUSE_MS = 300;
+import { useSettled } from '@/lib/use-settled';
 
 interface Props {
   current: string | undefined;
@@ -16,14 +15,12 @@ interface Props {
 export function CaseSearch({ current, onSearch, onOpenFilters }: Props): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(current ?? '');
+  const settled = useSettled(text.trim());
   const search = useEffectEvent((q: string | undefined) => {
     if (q !== current) onSearch(q);
   });
 
-  useEffect(() => {
-    const timer = setTimeout(() => search(text.trim() || undefined), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  useEffect(() => search(settled || undefined), [settled]);
 
   return (
     <View style={styles.bar}>

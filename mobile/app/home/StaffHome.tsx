@@ -74,7 +74,7 @@ function useEmptyCard(tab: Tab): EmptyCardProps {
   const { data: vehicles } = useVehicles();
   if (isAdmin && vehicles?.length === 0) {
     const action = { label: t('home.setUpAction'), onPress: () => navigation.navigate('Admin') };
-    return { icon: 'truck-plus', title: t('home.setUp'), hint: t('home.setUpHint'), action };
+    return { icon: 'truck-outline', title: t('home.setUp'), hint: t('home.setUpHint'), action };
   }
   if (tab === 'mine')
     return { icon: 'account-check', title: t('home.emptyMine'), hint: t('home.emptyMineHint') };

@@ -41,6 +41,7 @@ export const handling = defineTexts({
     news: {
       newer: 'There is a newer version of this case.',
       show: 'Show',
+      unchecked: 'This case could not be checked for changes.',
       title: 'What changed',
       notDone: 'Your action was not carried out. Read what changed, then decide again.',
       dismiss: 'Got it',
@@ -114,7 +115,7 @@ export const handling = defineTexts({
       standing: 'Stays due {{time}}',
       why: 'High is suggested: the vehicle is damaged and not drivable.',
       lowering: 'Lowering the severity is recorded and shown to managers.',
-      departing: 'This differs from the suggestion, which the timeline will say.',
+      departing: 'This differs from the suggestion. The timeline will say so.',
     },
     assign: {
       label: 'Assignee',
@@ -167,6 +168,7 @@ export const handling = defineTexts({
     news: {
       newer: 'Det finns en nyare version av ärendet.',
       show: 'Visa',
+      unchecked: 'Det gick inte att se om ärendet har ändrats.',
       title: 'Det här har ändrats',
       notDone: 'Din åtgärd utfördes inte. Läs vad som har ändrats och ta ställning igen.',
       dismiss: 'Uppfattat',

@@ -1,0 +1,289 @@
+import type { Page } from '@playwright/test';
+import { button, chooseFromMore, rate, rows, shown, summary, timeline } from './handling-steps';
+import { act, DAY, expect, expectAccessible, HOUR, readCase, reportCase, test } from './support';
+
+test('a new driver joins and reports, a handler resolves, and the driver sees it', async ({
+  page,
+  org,
+  apiOf,
+  signIn,
+  openAs,
+}) => {
+  const { code } = await apiOf(org.admin).invites.create({ role: 'reporter' });
+  await signIn(page);
+  await page.getByLabel('Invite code').fill(code);
+  await button(page, 'Join').click();
+  await expect(shown(page, 'No cases yet — report one')).toBeVisible();
+
+  await button(page, 'Report case').click();
+  await page.getByRole('button', { name: /^Vehicle/ }).click();
+  await page.getByRole('button', { name: /DEF-456/ }).click();
+  await page.getByRole('radio', { name: 'Fault' }).click();
+  await button(page, 'Next').click();
+  await page.getByRole('radio', { name: 'Yes' }).click();
+  await page.getByLabel('Description').fill('The brake pedal feels soft');
+  await button(page, 'Next').click();
+  await button(page, 'Submit').click();
+  await expect(shown(page, 'Next at North')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(rows(page)).toHaveText([/New.*Next in queue/]);
+
+  const workshop = await openAs(org.handler);
+  await rows(workshop).click();
+  await rate(workshop, 'High');
+  await button(workshop, 'Take').click();
+  await button(workshop, 'Start work').click();
+  await button(workshop, 'Resolve').click();
+  await button(workshop, 'Part replaced').click();
+  await button(workshop, 'Resolve case').click();
+  await expect(summary(workshop)).toContainText('Resolved');
+
+  await expect(rows(page)).toHaveText([/Resolved/]);
+  await rows(page).click();
+  await expect(timeline(page)).toHaveText([
+    /Nils Sample reported the case.*Reporter/,
+    /Hanna Handler set severity to high; due .*Handler/,
+    /Hanna Handler took the case/,
+    /Hanna Handler moved the case to Assigned/,
+    /Hanna Handler started work/,
+    /Hanna Handler resolved the case.*Part replaced\./,
+  ]);
+});
+
+test('acceptance check 5: work cannot start unrated, and high is due in 24 hours', async ({
+  org,
+  openAs,
+}) => {
+  const reported = await reportCase(org);
+  const page = await openAs(org.handler, `cases/${reported.id}`);
+
+  await chooseFromMore(page, 'Start work');
+  await expect(page.getByRole('alert')).toContainText(
+    'Set a severity and take the case before starting work.',
+  );
+  expect((await readCase(org.handler, reported)).status).toBe('new');
+
+  await rate(page, 'High');
+  await expect(summary(page)).toContainText('High');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  const { due_at, created_at } = await readCase(org.handler, reported);
+  expect(Date.parse(due_at ?? '') - Date.parse(created_at)).toBe(24 * HOUR);
+});
+
+test('acceptance check 6: resolving needs a note, and then closes the case', async ({ org, openAs }) => {
+  const rated = await act(org.handler, await reportCase(org), 'set_severity', { to: 'medium' });
+  const started = await act(org.handler, await act(org.handler, rated, 'take'), 'start');
+  const page = await openAs(org.handler, `cases/${started.id}`);
+
+  await button(page, 'Resolve').click();
+  await button(page, 'Resolve case').click();
+  await expect(page.getByRole('alert')).toHaveText('Write at least 5 characters.');
+  expect((await readCase(org.handler, started)).status).toBe('in_progress');
+  await expectAccessible(page);
+
+  await page.getByLabel('Resolution note').fill('New pads fitted');
+  await expect(shown(page, '15 / 2,000')).toBeVisible();
+  await button(page, 'Resolve case').click();
+  await expect(timeline(page).last()).toHaveText(/Hanna Handler resolved the case.*New pads fitted/);
+  const resolved = await readCase(org.handler, started);
+  expect(resolved).toMatchObject({
+    status: 'resolved',
+    closed_at: expect.any(String),
+    last_seq: started.last_seq + 1,
+  });
+  await expect(shown(page, resolved.fingerprint)).toBeVisible();
+  await expect(shown(page, `Fingerprint after event ${resolved.last_seq}`)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('acceptance check 7: Reopen is offered after 13 days, and not after 15', async ({
+  org,
+  openAs,
+  clock,
+}) => {
+  async function resolvedDaysAgo(days: number): Promise<string> {
+    clock.advance(-days * DAY);
+    const { id } = await act(org.handler, await act(org.handler, await reportCase(org), 'take'), 'resolve', {
+      text: 'Mended',
+    });
+    clock.reset();
+    return `cases/${id}`;
+  }
+  const old = await resolvedDaysAgo(15);
+  const recent = await resolvedDaysAgo(13);
+
+  const page = await openAs(org.handler, old);
+  expect(await buttonsOffered(page)).toEqual(['Export PDF', 'Comment']);
+  await expect(shown(page, 'Can be reopened until')).toHaveCount(0);
+
+  await page.goto(recent);
+  await expect(shown(page, 'Can be reopened until')).toBeVisible();
+  await button(page, 'Reopen').click();
+  await expect(shown(page, /^This case can be reopened until \d/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Reopen case').click();
+  await expect(summary(page)).toContainText('Assigned');
+});
+
+test('each role is offered exactly its actions, in every status', async ({ org, openAs }) => {
+  const fresh = await reportCase(org);
+  const assigned = async (): ReturnType<typeof act> =>
+    act(org.handler, await act(org.handler, await reportCase(org), 'set_severity', { to: 'low' }), 'take');
+  const taken = await assigned();
+  const started = await act(org.handler, await assigned(), 'start');
+  const waiting = await act(org.handler, await act(org.handler, await assigned(), 'start'), 'wait');
+  const rejected = await act(org.handler, await assigned(), 'reject', { text: 'Normal wear' });
+  const forStaff = (reassign: string[]): string[][] => [
+    ['Take', 'Assign', 'Start work', 'Reject', 'Comment', 'Export PDF', 'Set severity'],
+    [...reassign, 'Set severity', 'Resolve', 'Reject', 'Comment', 'Export PDF', 'Start work'],
+    [...reassign, 'Set severity', 'Wait for parts', 'Comment', 'Export PDF', 'Resolve'],
+    [...reassign, 'Set severity', 'Resolve', 'Comment', 'Export PDF', 'Resume'],
+    ['Comment', 'Export PDF', 'Reopen'],
+  ];
+  const expected = {
+    reporter: Array.from({ length: 5 }, () => ['Export PDF', 'Comment']),
+    handler: forStaff([]),
+    manager: forStaff(['Reassign']),
+    admin: forStaff(['Reassign']),
+  };
+  test.slow();
+
+  for (const role of ['reporter', 'handler', 'manager', 'admin'] as const) {
+    const page = await openAs(org[role]);
+    const offered = [];
+    for (const { id } of [fresh, taken, started, waiting, rejected]) {
+      await page.goto(`cases/${id}`);
+      offered.push(await buttonsOffered(page));
+    }
+    expect(offered, role).toEqual(expected[role]);
+    await page.close();
+  }
+});
+
+test("an action's address gives nothing to a role that lacks the action", async ({ org, openAs }) => {
+  const taken = await act(org.handler, await reportCase(org), 'take');
+  const driver = await openAs(org.reporter, `cases/${taken.id}/resolve`);
+  await expect(shown(driver, 'There is nothing here for you')).toBeVisible();
+
+  const handler = await openAs(org.handler, `cases/${taken.id}/assign`);
+  await expect(shown(handler, 'Only a manager or an admin can reassign a case.')).toBeVisible();
+  await expect(button(handler, 'Assign case')).toBeDisabled();
+});
+
+test('the suggestion is preselected and explained, and a departure from it asks why', async ({
+  org,
+  openAs,
+  clock,
+}) => {
+  clock.advance(-5 * HOUR);
+  const { id } = await reportCase(org, { category_id: org.categories.damage.id, drivable: false });
+  clock.reset();
+  const page = await openAs(org.handler, `cases/${id}`);
+  await expect(summary(page)).toHaveText(/Not drivable.*Needs triage/);
+
+  await button(page, 'Set severity').click();
+  await expect(page.getByRole('radio', { checked: true })).toHaveText(/High.*Suggested.*24 h · due/);
+  await expect(shown(page, 'High is suggested: the vehicle is damaged and not drivable.')).toBeVisible();
+  await expect(page.getByRole('radio', { name: /^Critical/ })).toContainText(
+    '4 h · would be overdue at once',
+  );
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+
+  await page.getByRole('radio', { name: /^Medium/ }).click();
+  await page.getByLabel('Reason (optional)').fill('A spare truck covers the route');
+  await expectAccessible(page);
+  await button(page, 'Save severity').click();
+  await expect(timeline(page).last()).toHaveText(
+    /medium, where high was suggested.*A spare truck covers the route/,
+  );
+
+  await chooseFromMore(page, 'Set severity');
+  await page.getByRole('radio', { name: /^Low/ }).click();
+  await expect(page.getByLabel('Reason (optional)')).toHaveValue('');
+  await button(page, 'Save severity').click();
+  await expect(timeline(page).last()).toHaveText(
+    /lowered severity from medium to low; now due .* \(was .*\)/,
+  );
+  await expect(summary(page)).toContainText('Downgraded');
+});
+
+test('going out of turn first says how many stand ahead, and is recorded', async ({ org, openAs }) => {
+  await reportCase(org);
+  await reportCase(org);
+  const third = await reportCase(org);
+  const page = await openAs(org.manager, `cases/${third.id}`);
+  await expect(shown(page, 'No. 3 at North')).toBeVisible();
+  await expect(rows(page), "the vehicle's other open cases").toHaveCount(2);
+
+  await chooseFromMore(page, 'Take');
+  await expect(shown(page, /^2 cases at North stand ahead of this one/)).toBeVisible();
+  await button(page, 'Back').click();
+
+  await chooseFromMore(page, 'Assign');
+  await expect(page.getByRole('radio')).toHaveText([/Ada Admin/, /Hanna Handler/, /Mats Manager \(you\)/]);
+  await button(page, 'Assign case').click();
+  await expect(page.getByRole('alert')).toContainText('Choose who gets the case.');
+  await page.getByRole('radio', { name: /Hanna Handler/ }).click();
+  await page.getByLabel('Reason (optional)').fill('Already on the lift');
+  await expectAccessible(page);
+  await button(page, 'Assign case').click();
+  await expect(timeline(page).nth(1)).toHaveText(
+    /assigned the case to Hanna Handler, ahead of 2 cases in the queue.*Already on the lift/,
+  );
+  await expect(summary(page)).toContainText('Out of turn');
+});
+
+test('closing one case leads straight to the next, until the queue is empty', async ({ org, openAs }) => {
+  await reportCase(org);
+  await reportCase(org);
+  const page = await openAs(org.handler);
+
+  for (const number of [1, 2]) {
+    await button(page, 'Take next').click();
+    await expect(page.getByRole('heading', { name: `Case #${number}` })).toBeVisible();
+    await chooseFromMore(page, 'Reject');
+    await button(page, 'Already reported').click();
+    await button(page, 'Reject case').click();
+  }
+  await button(page, 'Take next').click();
+  await expect(shown(page, 'No case is waiting in the queue.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'The queue is empty')).toBeVisible();
+});
+
+test("time left follows the server's clock, and ticks without a new answer", async ({ org, openAs }) => {
+  const { id } = await act(org.handler, await reportCase(org), 'set_severity', { to: 'critical' });
+  const page = await openAs(org.handler, 'profile', { timezoneId: 'Asia/Tokyo' });
+  await page.clock.install({ time: Date.now() + HOUR });
+  await page.goto('home');
+  await expect(rows(page)).toHaveText([/(4 h|3 h 59 min) left/]);
+  await rows(page).click();
+  await expect(page).toHaveURL(new RegExp(id));
+  await expect(summary(page)).toHaveText(/(4 h|3 h 59 min) left/);
+
+  await page.context().setOffline(true);
+  await expect(button(page, 'Take')).toBeDisabled();
+  await page.clock.fastForward(6 * HOUR);
+  await expect(summary(page)).toHaveText(/2 h( \d min)? overdue/);
+});
+
+test('a description is shown character for character in the list and the detail', async ({ org, openAs }) => {
+  const description = 'Tread <2 mm & "worn" <b>badly</b>';
+  await reportCase(org, { description });
+  const page = await openAs(org.reporter);
+  await expect(rows(page).getByText(description, { exact: true })).toBeVisible();
+  await rows(page).click();
+  await expect(summary(page).getByText(description, { exact: true })).toBeVisible();
+});
+
+/** Those behind More, or else the outlined one; and last the filled one. */
+async function buttonsOffered(page: Page): Promise<string[]> {
+  const namesIn = (area: ReturnType<Page['locator']>): Promise<string[]> =>
+    area.getByRole('button').evaluateAll((all) => all.map((one) => one.getAttribute('aria-label') ?? ''));
+  await summary(page).waitFor();
+  const [outlined = '', filled = ''] = (await namesIn(page.getByRole('main'))).slice(-2);
+  if (outlined !== 'More') return [outlined, filled];
+  await button(page, 'More').click();
+  await button(page, 'Export PDF').waitFor();
+  return [...(await namesIn(page.getByRole('dialog'))).filter((name) => name !== 'Close'), filled];
+}
