@@ -8,7 +8,7 @@ import type { CasesParams } from '../cases/topic';
 import type { ReportParams } from '../report/topic';
 import type { StatisticsParams } from '../statistics/topic';
 
-export type TabName = 'Home' | 'Cases' | 'History' | 'Overview' | 'Profile';
+type TabName = 'Home' | 'Cases' | 'History' | 'Overview' | 'Profile';
 export type TabParams = Record<TabName, undefined>;
 
 type TopicParams = AdminParams & CasesParams & ReportParams & StatisticsParams & { Join: undefined };

@@ -14,7 +14,7 @@ export function SignOutButton(): ReactElement {
   return (
     <>
       {GOOGLE_STAYS_SIGNED_IN && (
-        <AppText variant="bodySmall" muted centred>
+        <AppText variant="bodySmall" muted centred maxFontSizeMultiplier={1.3}>
           {t('session.signOut.googleStays')}
         </AppText>
       )}

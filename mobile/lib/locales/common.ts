@@ -3,12 +3,10 @@ import { defineTexts } from './define';
 export const common = defineTexts({
   en: {
     appName: 'Vehicle Cases',
-    add: 'Add',
     all: 'All',
     back: 'Back',
     cancel: 'Cancel',
     choose: 'Choose…',
-    clear: 'Clear',
     clearField: 'Clear {{label}}',
     close: 'Close',
     done: 'Done',
@@ -83,12 +81,10 @@ export const common = defineTexts({
   },
   sv: {
     appName: 'Vehicle Cases',
-    add: 'Lägg till',
     all: 'Alla',
     back: 'Tillbaka',
     cancel: 'Avbryt',
     choose: 'Välj…',
-    clear: 'Rensa',
     clearField: 'Rensa {{label}}',
     close: 'Stäng',
     done: 'Klar',

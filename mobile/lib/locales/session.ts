@@ -37,7 +37,7 @@ export const session = defineTexts({
         '{{count}} report has not been sent. It stays on this device and is sent when you sign in again.',
       unsent_other:
         '{{count}} reports have not been sent. They stay on this device and are sent when you sign in again.',
-      googleStays: 'Google stays signed in in the browser. On a shared device, sign out of Google too.',
+      googleStays: 'The browser stays signed in to Google. On a shared device, sign out of Google too.',
     },
   },
   sv: {
@@ -76,7 +76,7 @@ export const session = defineTexts({
         '{{count}} anmälan har inte skickats. Den ligger kvar på enheten och skickas när du loggar in igen.',
       unsent_other:
         '{{count}} anmälningar har inte skickats. De ligger kvar på enheten och skickas när du loggar in igen.',
-      googleStays: 'Google förblir inloggat i webbläsaren. Logga ut även från Google om enheten delas.',
+      googleStays: 'Webbläsaren förblir inloggad på Google. Logga ut även från Google om enheten delas.',
     },
   },
 });

@@ -4,7 +4,7 @@ import { cacheStorage, deviceStorage } from '@/lib/storage';
 import { useUnsentReports } from '@/store/account';
 import { api, apiFor } from '@/store/api';
 import { serverNow } from '@/store/clock';
-import { currentMembership, currentToken } from '@/store/session';
+import { beginSession, currentMembership, currentToken } from '@/store/session';
 import {
   apiOf,
   makeOrganisation,
@@ -98,9 +98,9 @@ test('sign-out works offline, warns about unsent reports and empties the cache',
 });
 
 test('an answer that arrives for the last member is dropped, and their 401 does not sign out the next', async () => {
-  await openAs(org.manager, 'profile');
+  beginSession(org.manager.token);
   const late = api.members.list().catch(() => 'dropped');
-  await openAs(org.reporter, 'profile');
+  beginSession(org.reporter.token);
   expect(await late).toBe('dropped');
 
   await apiOf(org.manager).auth.signOut();

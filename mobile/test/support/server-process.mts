@@ -2,7 +2,7 @@
 import Fastify from 'fastify';
 import { TestIssuer } from '../../../server/test/auth/test-issuer';
 import { makeOrganisation } from '../../../server/test/support/organisation';
-import { makeNewcomer, makePerson } from '../../../server/test/support/person';
+import { makePerson } from '../../../server/test/support/person';
 import { startServer } from '../../../server/test/support/server';
 
 const issuer = await TestIssuer.start();
@@ -20,7 +20,6 @@ type Body<Make extends (...values: never[]) => unknown> = { Body: Parameters<Mak
 const backstage = Fastify({ forceCloseConnections: true });
 backstage.post<Body<typeof makeOrganisation>>('/organisation', ({ body }) => makeOrganisation(server, body));
 backstage.post<Body<typeof makePerson>>('/person', ({ body }) => makePerson(server, body));
-backstage.post('/newcomer', () => makeNewcomer(server));
 backstage.post<{ Body: { url: string; claims: Record<string, string> } }>('/approval', ({ body }) => ({
   url: issuer.approve(body.url, body.claims).href,
 }));
