@@ -12,7 +12,6 @@ export function useStats(query: StatsQuery | null): UseQueryResult<Stats> {
     queryKey: [KEY, 'figures', query],
     queryFn: () => api.statistics.figures(query ?? {}),
     enabled: query !== null,
-    meta: { keep: 'list' },
   });
 }
 
@@ -20,7 +19,6 @@ export function useFairness(query: StatsQuery): UseQueryResult<Fairness> {
   return useLiveQuery({
     queryKey: [KEY, 'fairness', query],
     queryFn: () => fetchFairness(query),
-    meta: { keep: 'list' },
   });
 }
 

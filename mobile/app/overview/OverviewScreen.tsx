@@ -17,6 +17,7 @@ import { DepotFilter } from '../cases/DepotFilter';
 import { useOpenCaseList } from '../cases/use-open-case-list';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
+import { OutdatedNotice } from './OutdatedNotice';
 
 export function OverviewScreen(): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ export function OverviewScreen(): ReactElement {
   );
   return (
     <ScreenFrame title={t('common.tabs.Overview')} subtitle={org_name} pinned={controls}>
+      <OutdatedNotice query={overview} />
       <Loaded query={overview}>
         {(data) => (
           <>

@@ -10,6 +10,7 @@ import { useStats } from '@/store/statistics';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import type { ScreenProps } from '../navigation/routes';
+import { OutdatedNotice } from '../overview/OutdatedNotice';
 import { Figures } from './Figures';
 import { queryFor, readSelection, type Selection } from './selection';
 import { SelectionFields } from './SelectionFields';
@@ -51,6 +52,7 @@ export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'
       }
     >
       <SelectionFields selection={selection} rangeError={rangeError} onChange={choose} />
+      <OutdatedNotice query={stats} />
       {!query && (
         <EmptyCard
           icon="chart-bar"

@@ -1,6 +1,6 @@
 export type WeekLabelUnit = 'day' | 'month' | 'year';
 
-export interface WeekTick {
+interface WeekTick {
   /** The Monday of the labelled week. */
   date: string;
   /** The middle of that week's bar. */
