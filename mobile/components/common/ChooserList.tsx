@@ -44,13 +44,15 @@ export function ChooserList({ title, searchLabel, options, value, onChoose, onCl
                 <EmptyCard icon="magnify" title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
               }
               renderItem={({ item }) => (
-                <ListRow
-                  title={item.label}
-                  detail={item.detail}
-                  icon={item.icon}
-                  trailingIcon={item.value === value ? 'check' : null}
-                  onPress={() => onChoose(item.value)}
-                />
+                <View style={styles.cell}>
+                  <ListRow
+                    title={item.label}
+                    detail={item.detail}
+                    icon={item.icon}
+                    trailingIcon={item.value === value ? 'check' : null}
+                    onPress={() => onChoose(item.value)}
+                  />
+                </View>
               )}
             />
           </KeyboardAvoidingView>
@@ -77,5 +79,6 @@ const useStyles = makeStyles((colors) => ({
   ground: { flex: 1, backgroundColor: colors.ground },
   column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  list: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  cell: { paddingBottom: space.sm },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

@@ -50,7 +50,7 @@ export function PagedList<Row>({
         {...tuning}
         data={rows}
         keyExtractor={keyOf}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={rows ? <EmptyCard {...empty} /> : waiting}
         ListFooterComponent={list.loadingMore ? <Skeleton rows={1} /> : null}
@@ -74,8 +74,10 @@ export function PagedList<Row>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { gap: space.md, paddingBottom: space.xs },
-  rows: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  header: { gap: space.md, paddingBottom: space.md },
+  // Not a gap: the list finds no row at an offset inside one, and then mounts hundreds.
+  cell: { paddingBottom: space.sm },
+  rows: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   aboveButton: { paddingBottom: ADD_BUTTON_ROOM },
   failure: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });
