@@ -2,11 +2,13 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { exportApp } from './expo';
 
 const SOURCES = ['mobile', 'client/src', 'domain/src'];
 const NOT_SOURCES = new Set(['node_modules', 'dist', 'test', 'android', 'ios', '.expo']);
 const OUTPUT = 'dist/web';
+const COMPRESSIBLE = /\.(js|ttf)$/;
 const STAMP = 'dist/web.sha256';
 
 const digest = sourceDigest();
@@ -16,6 +18,9 @@ if (!existsSync(OUTPUT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !==
   mkdirSync('dist', { recursive: true });
   rmSync(OUTPUT, { recursive: true, force: true });
   renameSync('mobile/dist/web', OUTPUT);
+  for (const file of filesUnder(OUTPUT).filter((name) => COMPRESSIBLE.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
   writeFileSync(STAMP, digest);
 }
 

@@ -8,7 +8,12 @@ const HASHED_FILE = /[.-][\da-f]{32}(@\dx)?\.[a-z\d]+$/;
 
 /** The app's web build under /app/. An address that names no file is a screen, and gets the page. */
 export const webApp: FastifyPluginAsync<{ folder: string }> = async (app, { folder }) => {
-  await app.register(fastifyStatic, { root: resolve(folder), serve: false, cacheControl: false });
+  await app.register(fastifyStatic, {
+    root: resolve(folder),
+    serve: false,
+    cacheControl: false,
+    preCompressed: true,
+  });
   const open = { config: { access: 'public', rateLimit: false }, schema: { hide: true } } as const;
 
   app.get('/', open, (_request, reply) => reply.redirect('/app/'));
@@ -20,6 +25,7 @@ export const webApp: FastifyPluginAsync<{ folder: string }> = async (app, { fold
 
   app.addHook('onSend', async (request, reply) => {
     if (reply.statusCode !== 200 && reply.statusCode !== 304) return;
+    reply.header('Vary', 'Accept-Encoding');
     const unchanging = HASHED_FILE.test(request.url);
     reply.header('Cache-Control', unchanging ? 'public, max-age=31536000, immutable' : 'no-cache');
   });
