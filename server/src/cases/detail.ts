@@ -6,74 +6,63 @@ import {
   suggestedSeverity,
   type FullCase,
   type NamedCase,
-  type Photo,
-  type TimelineEvent,
 } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import type { Db } from '../db/database';
+import { commitWith, type Db } from '../db/database';
 import { runPrepared } from '../db/prepared';
 import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
 import { NAME_JOINS, NAMED_CASE } from './columns';
 
-type Header = NamedCase &
-  Pick<FullCase, 'make' | 'model' | 'last_seq' | 'fingerprint' | 'queue_position'> & {
+type Stored = NamedCase &
+  Pick<FullCase, 'make' | 'model' | 'last_seq' | 'fingerprint' | 'queue_position' | 'events' | 'photos'> & {
     passed_over: number | null;
   };
 
+// Inside JSON, a time would come in the database's own form.
+const CREATED_AT = `to_char(created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as created_at`;
+
+const EVENTS = sql.raw(`
+  select id, org_id, case_id, seq, type, actor_id, actor_role, from_value, to_value, text, details, hash,
+    ${CREATED_AT},
+    (select display_name from members where id = actor_id) as actor_name,
+    case when type = 'assigned' then (select display_name from members where id = from_value::uuid) end as from_name,
+    case when type = 'assigned' then (select display_name from members where id = to_value::uuid) end as to_name
+  from case_events where case_id = c.id order by seq`);
+
+const PHOTOS = sql.raw(`
+  select id, case_id, storage_path, width, height, ${CREATED_AT}
+  from photos where c.photo_count > 0 and case_id = c.id`);
+
+/** One statement, so that the row, its events and its photos are of the same moment. It ends the transaction. */
 export async function readCase(db: Db, caller: Caller, id: string, now: Date): Promise<FullCase> {
-  const [[header], allEvents] = await Promise.all([readHeader(db, caller, id), readEvents(db, caller, id)]);
-  if (!header || !canSeeCase(caller, header)) refuse(refusal('not_found'));
-  // Someone may have added an event between the two statements. It belongs to the next version.
-  const events = allEvents.filter(({ seq }) => seq <= header.last_seq);
+  const [stored] = await commitWith(db, readStored(db, caller, id));
+  if (!stored || !canSeeCase(caller, stored)) refuse(refusal('not_found'));
+  const { events, photos } = stored;
   return {
-    ...presentCase(header, { role: caller.role, now, sla: caller.sla }),
-    make: header.make,
-    model: header.model,
+    ...presentCase(stored, { role: caller.role, now, sla: caller.sla }),
+    make: stored.make,
+    model: stored.model,
     events,
-    photos: header.photo_count > 0 ? await readPhotos(db, id, events) : [],
-    suggested_severity: suggestedSeverity(header),
-    queue_position: header.queue_position,
-    would_pass_over: can(caller.role, 'handle_cases') ? header.passed_over : null,
-    last_seq: header.last_seq,
-    fingerprint: header.fingerprint,
+    photos: events.flatMap(({ details }) => photos.filter((photo) => photo.id === details.photo?.id)),
+    suggested_severity: suggestedSeverity(stored),
+    queue_position: stored.queue_position,
+    would_pass_over: can(caller.role, 'handle_cases') ? stored.passed_over : null,
+    last_seq: stored.last_seq,
+    fingerprint: stored.fingerprint,
   };
 }
 
-function readHeader(db: Db, caller: Caller, id: string): Promise<Header[]> {
+function readStored(db: Db, caller: Caller, id: string): Promise<Stored[]> {
   return runPrepared(
     db,
-    sql<Header>`
+    sql<Stored>`
       select ${NAMED_CASE}, vehicle.make, vehicle.model, c.last_seq, c.fingerprint,
-        place.queue_position, place.passed_over
+        place.queue_position, place.passed_over,
+        to_json(array(select event from (${EVENTS}) event)) as events,
+        to_json(array(select photo from (${PHOTOS}) photo)) as photos
       from cases c ${NAME_JOINS}
       cross join queue_place(case when c.status = 'new' then c.id end) place
       where c.id = ${id} and c.org_id = ${caller.org_id}`,
   );
-}
-
-function readEvents(db: Db, caller: Caller, id: string): Promise<TimelineEvent[]> {
-  return runPrepared(
-    db,
-    sql<TimelineEvent>`
-      select e.id, e.org_id, e.case_id, e.seq, e.type, e.actor_id, e.actor_role, e.from_value, e.to_value,
-        e.text, e.details, e.created_at, e.hash,
-        (select display_name from members where id = e.actor_id) as actor_name,
-        case when e.type = 'assigned' then (select display_name from members where id = e.from_value::uuid) end
-          as from_name,
-        case when e.type = 'assigned' then (select display_name from members where id = e.to_value::uuid) end
-          as to_name
-      from case_events e
-      where e.case_id = ${id} and e.org_id = ${caller.org_id}
-      order by e.seq`,
-  );
-}
-
-/** The photos that these events added, in that order. */
-async function readPhotos(db: Db, caseId: string, events: TimelineEvent[]): Promise<Photo[]> {
-  const photos = await runPrepared(
-    db,
-    sql<Photo>`select id, case_id, storage_path, width, height, created_at from photos where case_id = ${caseId}`,
-  );
-  return events.flatMap(({ details }) => photos.filter(({ id }) => id === details.photo?.id));
 }

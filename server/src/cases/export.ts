@@ -5,12 +5,12 @@ import type { Caller } from '../platform/sessions';
 import { readCase } from './detail';
 
 export async function exportCase(db: Db, caller: Caller, id: string, now: Date): Promise<CaseExport> {
-  const shown = await readCase(db, caller, id, now);
   const { name, time_zone } = await db
     .selectFrom('organisations')
     .select(['name', 'time_zone'])
     .where('id', '=', caller.org_id)
     .executeTakeFirstOrThrow();
+  const shown = await readCase(db, caller, id, now);
   const exported_at = now.toISOString();
   const offsets = [exported_at, ...timesIn(shown)].map((time) => [
     time,

@@ -9,7 +9,7 @@ import {
   type Page,
 } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import type { Db } from '../db/database';
+import { commitWith, type Db } from '../db/database';
 import { runPlanned, runPrepared } from '../db/prepared';
 import { pageOf } from '../platform/cursor';
 import { refuse } from '../platform/errors';
@@ -19,6 +19,7 @@ import { allOf, filterCondition } from './filters';
 import { orderOf } from './order';
 import { searchCondition } from './search';
 
+/** It ends the transaction. */
 export async function listCases(
   db: Db,
   caller: Caller,
@@ -33,13 +34,11 @@ export async function listCases(
   const found = query.q && (await searchCondition(db, query.q, { where, order, limit }));
 
   const run = isEverydayList(query) ? runPrepared : runPlanned;
-  const rows = await run(
-    db,
-    sql<NamedCase>`
-      select ${NAMED_CASE}
-      from (select * from cases c where ${allOf([where, found])} ${order.clause} limit ${sql.lit(limit)}) c
-      ${NAME_JOINS} ${order.clause}`,
-  );
+  const page = sql<NamedCase>`
+    select ${NAMED_CASE}
+    from (select * from cases c where ${allOf([where, found])} ${order.clause} limit ${sql.lit(limit)}) c
+    ${NAME_JOINS} ${order.clause}`;
+  const rows = await commitWith(db, run(db, page));
   const viewpoint = { role: caller.role, now, sla: caller.sla };
   return pageOf(
     rows.map((row) => presentCase(row, viewpoint)),

@@ -1,6 +1,6 @@
 import { fieldRefusal, openCase, type CaseState, type Report } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import { commitNow, type Db } from '../db/database';
+import { commitWith, type Db } from '../db/database';
 import { takeTurns } from '../db/lock';
 import { runPrepared } from '../db/prepared';
 import type { Clock } from '../platform/clock';
@@ -32,7 +32,7 @@ export async function fileReport(db: Db, caller: Caller, report: Report, clock: 
 
   const filed = { ...report, depot_id: known.depot_id, number: await nextNumber(db, caller.org_id) };
   const change = openCase(caller.org_id, filed, penFor(caller, clock()));
-  await Promise.all([saveNewCase(db, change), commitNow(db)]);
+  await commitWith(db, saveNewCase(db, change));
   return { id: change.state.id, created: change.state };
 }
 
@@ -49,12 +49,16 @@ async function lookUp(db: Db, { id, org_id }: Caller, report: Report): Promise<K
 
 /** A row and not a sequence, so that a report that rolls back gives its number back. */
 async function nextNumber(db: Db, orgId: string): Promise<number> {
-  const [counter] = await runPrepared(
-    db,
-    sql<{ last_number: number }>`
-      insert into case_counters (org_id, last_number) values (${orgId}, 1)
-      on conflict (org_id) do update set last_number = case_counters.last_number + 1
-      returning last_number`,
-  );
+  const [, [counter]] = await Promise.all([
+    // Left to wait for the row itself, every report in line would wake and try again at each commit.
+    takeTurns(db, `number ${orgId}`),
+    runPrepared(
+      db,
+      sql<{ last_number: number }>`
+        insert into case_counters (org_id, last_number) values (${orgId}, 1)
+        on conflict (org_id) do update set last_number = case_counters.last_number + 1
+        returning last_number`,
+    ),
+  ]);
   return counter!.last_number;
 }

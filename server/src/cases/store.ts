@@ -9,7 +9,7 @@ import {
   type Change,
   type Pen,
 } from '@vehicle-cases/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { runPrepared } from '../db/prepared';
 import { CHAIN_COLUMNS, HANDLING_COLUMNS } from '../db/row-security';
@@ -43,30 +43,29 @@ export async function saveChange(db: Db, { state, events }: Change): Promise<voi
   // The database lets a reporter set only the columns that a comment or a photo changes.
   const onlyAdds = events.every(({ type }) => type === 'comment' || type === 'photo_added');
   const columns = onlyAdds ? CHAIN : CHAIN_AND_HANDLING;
-  await Promise.all([
-    runPrepared(
-      db,
-      sql`update cases
+  await runPrepared(
+    db,
+    sql`with changed as (
+        update cases
         set (${columns}) = (select ${columns} from json_populate_record(null::cases, ${JSON.stringify(state)}))
-        where id = ${state.id} and org_id = ${state.org_id}`,
-    ),
-    saveEvents(db, events),
-  ]);
+        where id = ${state.id} and org_id = ${state.org_id}
+      ) ${insertEvents(events)}`,
+  );
 }
 
 export async function saveNewCase(db: Db, { state, events }: Change): Promise<void> {
   await Promise.all([
     runPrepared(
       db,
-      sql`insert into cases (${STATE})
+      sql`with searchable as (
+          insert into case_texts (org_id, reporter_id, number, folded)
+          values (${state.org_id}, ${state.reporter_id}, ${state.number}, ${foldCase(state.description)})
+        )
+        insert into cases (${STATE})
         select ${STATE} from json_populate_record(null::cases, ${JSON.stringify(state)})`,
     ),
-    runPrepared(
-      db,
-      sql`insert into case_texts (org_id, reporter_id, number, folded)
-        values (${state.org_id}, ${state.reporter_id}, ${state.number}, ${foldCase(state.description)})`,
-    ),
-    saveEvents(db, events),
+    // A statement of its own, since row security lets a reporter add events only to a case that is there.
+    runPrepared(db, insertEvents(events)),
   ]);
 }
 
@@ -80,9 +79,6 @@ export function caseNotice({
   return { type: 'case', id, org_id, reporter_id, updated_at };
 }
 
-function saveEvents(db: Db, events: CaseEvent[]): Promise<unknown> {
-  return runPrepared(
-    db,
-    sql`insert into case_events select * from json_populate_recordset(null::case_events, ${JSON.stringify(events)})`,
-  );
+function insertEvents(events: CaseEvent[]): RawBuilder<unknown> {
+  return sql`insert into case_events select * from json_populate_recordset(null::case_events, ${JSON.stringify(events)})`;
 }

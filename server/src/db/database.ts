@@ -55,9 +55,13 @@ export async function openDatabase(engine: Engine): Promise<Database> {
   return database;
 }
 
-/** Started with a work's last statements, it frees their locks a round trip sooner. No query may follow it. */
-export function commitNow(db: Db): Promise<unknown> {
-  return runPlanned(db, sql.raw(COMMIT));
+/**
+ * Sends the commit along with a work's last statements, which saves a round trip and frees their locks sooner.
+ * `last` must have started them all, since no query may follow.
+ */
+export async function commitWith<T>(db: Db, last: Promise<T>): Promise<T> {
+  const [result] = await Promise.all([last, runPlanned(db, sql.raw(COMMIT))]);
+  return result;
 }
 
 async function transaction<T>(engine: Engine, opening: string, role: string, work: Work<T>): Promise<T> {
@@ -82,7 +86,7 @@ async function transaction<T>(engine: Engine, opening: string, role: string, wor
 
 interface Loan {
   run<T>(work: Work<T>): Promise<T>;
-  /** Set once the work has called `commitNow`. */
+  /** Set once the work has called `commitWith`. */
   commit?: Promise<QueryResult>;
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { priorityRank, PRIORITY_ORDER } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import { commitNow, type Db } from '../../src/db/database';
+import { commitWith, type Db } from '../../src/db/database';
 import { runPlanned, runPrepared } from '../../src/db/prepared';
 import { caseIn } from '../cases/helpers';
 import { makeOrganisation } from '../support/organisation';
@@ -48,7 +48,7 @@ test('a query builder cannot be used after its transaction', async () => {
 
 test('an early commit keeps what came before it, and lets nothing follow', async () => {
   const work = database.asMember(org.admin, (db) =>
-    Promise.all([addDepot(db, 'Early'), commitNow(db)]).then(() => addDepot(db, 'After')),
+    commitWith(db, addDepot(db, 'Early')).then(() => addDepot(db, 'After')),
   );
   await expect(work).rejects.toThrow('has ended');
   expect([(await depotsNamed('Early')).length, (await depotsNamed('After')).length]).toEqual([1, 0]);
