@@ -147,11 +147,13 @@ test('History holds the closed cases, latest closed first, and filters by closin
 
 test('a scrolled list keeps its place, and refreshes only the pages on screen', async ({ org, openAs }) => {
   const reported = [];
-  for (let count = 0; count < 130; count++) reported.push(await reportCase(org));
+  for (let count = 0; count < 200; count++) reported.push(await reportCase(org));
   const page = await openAs(org.handler, 'cases');
   const row = (number: number): ReturnType<typeof rows> =>
     rows(page).filter({ hasText: new RegExp(`^#${number} `) });
-  await scrollUntil(page, row(100));
+  await scrollUntil(page, row(200));
+  await expect(row(100), 'rows far off screen are not kept').toHaveCount(0);
+  await scrollUntil(page, row(100), -600);
   await row(100).evaluate((element) => element.scrollIntoView({ block: 'center' }));
   const place = await restingPlace(row(100));
   const cursors: (string | null)[] = [];
@@ -173,7 +175,7 @@ test('a scrolled list keeps its place, and refreshes only the pages on screen', 
   await button(page, 'Back').click();
   expect(await restingPlace(row(100))).toBeCloseTo(place, -1);
 
-  await scrollUntil(page, row(130));
+  await scrollUntil(page, row(200));
   await page
     .getByTestId('case-rows')
     .filter({ visible: true })
@@ -186,12 +188,12 @@ async function chooseVehicle(page: Page, registration: string): Promise<void> {
   await page.getByRole('dialog', { name: 'Vehicle' }).getByRole('button', { name: registration }).click();
 }
 
-async function scrollUntil(page: Page, row: ReturnType<typeof rows>): Promise<void> {
+async function scrollUntil(page: Page, row: ReturnType<typeof rows>, step = 600): Promise<void> {
   const list = page.getByTestId('case-rows').filter({ visible: true });
   await expect
     .poll(
       async () => {
-        await list.evaluate((element) => (element.scrollTop += 600));
+        await list.evaluate((element, by) => (element.scrollTop += by), step);
         return row.count();
       },
       { intervals: [100], timeout: 60_000 },

@@ -32,7 +32,7 @@ function SeverityChoice({ item, value, onChange }: Props): ReactElement {
       <Loaded query={useSlaHours()}>
         {(sla) => <SeverityPicker item={item} sla={sla} now={now} value={severity} onChange={onChange} />}
       </Loaded>
-      <Notice tone="amber" message={departure && t(`handling.severity.${departure}`)} />
+      <Notice tone="amber" message={departure && t(`rating.${departure}`)} />
     </>
   );
 }

@@ -51,8 +51,7 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
     if (checked.ok) sender.send({ shown: item, action: checked.value });
   }
 
-  const unchosen =
-    problems.to && t(type === 'assign' ? 'handling.assign.choose' : 'handling.severity.choose');
+  const unchosen = problems.to && t(type === 'assign' ? 'handling.assign.choose' : 'rating.choose');
   const confirm = {
     label: sentAs === type ? t(`handling.confirm.${type}`) : t('handling.asComment'),
     danger: sentAs === 'reject',

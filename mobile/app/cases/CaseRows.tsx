@@ -5,6 +5,7 @@ import { CaseCard } from '@/components/cases/CaseCard';
 import type { AddButtonProps } from '@/components/common/AddButton';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { PagedList } from '@/components/common/PagedList';
+import { keepPlace } from '@/lib/cases/keep-place';
 import type { CaseList } from '@/store/case-list';
 import { useNow } from '@/store/clock';
 
@@ -38,6 +39,7 @@ export function CaseRows({ list, queuePlaces, ...parts }: Props): ReactElement {
   return (
     <PagedList
       {...parts}
+      ref={keepPlace}
       testID="case-rows"
       list={list}
       keyOf={({ id }) => id}

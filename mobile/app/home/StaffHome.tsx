@@ -7,8 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { Tabs } from '@/components/common/Tabs';
 import { useCaseList } from '@/store/case-list';
 import { useDepotFilter } from '@/store/depot-filter';
-import { useVehicles } from '@/store/pickers';
-import { useCan, useMembership } from '@/store/session';
+import { useMembership } from '@/store/session';
 import { CaseRows } from '../cases/CaseRows';
 import { useTakeNextButton } from '../cases/use-take-next-button';
 import { ScreenFrame } from '../frame/ScreenFrame';
@@ -36,6 +35,7 @@ export function StaffHome(): ReactElement {
       title={t('home.title')}
       subtitle={org_name}
       scroll={false}
+      pinned={<HomeLinks />}
       footer={
         <>
           <Notice {...takeNext.notice} />
@@ -51,7 +51,6 @@ export function StaffHome(): ReactElement {
         empty={empty}
         header={
           <>
-            <HomeLinks />
             <QueueCounts />
             <DraftList />
             <Tabs
@@ -68,14 +67,7 @@ export function StaffHome(): ReactElement {
 
 function useEmptyCard(tab: Tab): EmptyCardProps {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { depotId } = useDepotFilter();
-  const isAdmin = useCan('administer');
-  const { data: vehicles } = useVehicles();
-  if (isAdmin && vehicles?.length === 0) {
-    const action = { label: t('home.setUpAction'), onPress: () => navigation.navigate('Admin') };
-    return { icon: 'truck-outline', title: t('home.setUp'), hint: t('home.setUpHint'), action };
-  }
   if (tab === 'mine')
     return { icon: 'account-check', title: t('home.emptyMine'), hint: t('home.emptyMineHint') };
   return {

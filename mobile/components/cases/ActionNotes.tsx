@@ -28,7 +28,7 @@ export function ActionNotes({ type, item }: { type: ActionType; item: FullCase }
       {deadline && (
         <Notice tone="blue" message={t('handling.reopenNote', { time: format.dateTime(deadline) })} />
       )}
-      {suggests && <Notice tone="blue" icon="lightbulb-on-outline" message={t('handling.severity.why')} />}
+      {suggests && <Notice tone="blue" icon="lightbulb-on-outline" message={t('rating.why')} />}
     </>
   );
 }

@@ -30,7 +30,7 @@ export function SeverityPicker(props: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={t('handling.severity.label')} style={styles.scale}>
+    <View role="radiogroup" aria-label={t('rating.label')} style={styles.scale}>
       {SEVERITIES.map((severity) => (
         <Level key={severity} {...props} severity={severity} />
       ))}
@@ -64,15 +64,13 @@ function Level({ item, sla, now, value, onChange, severity }: Props & { severity
           <Pill {...marks.severity(severity)} />
           {note && (
             <AppText variant="labelMedium" tone="blue" bold>
-              {t(`handling.severity.${note}`)}
+              {t(`rating.${note}`)}
             </AppText>
           )}
         </PillRow>
-        <AppText>{t(`handling.severity.means.${severity}`)}</AppText>
+        <AppText>{t(`rating.means.${severity}`)}</AppText>
         <AppText variant="bodySmall" tone={late ? 'red' : 'neutral'} bold={late}>
-          {current
-            ? t('handling.severity.standing', terms)
-            : t(late ? 'handling.severity.overdueAtOnce' : 'handling.severity.due', terms)}
+          {current ? t('rating.standing', terms) : t(late ? 'rating.overdueAtOnce' : 'rating.due', terms)}
         </AppText>
       </View>
       <Glyph

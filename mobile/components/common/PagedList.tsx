@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import type { Paged } from '@/lib/paged';
@@ -15,6 +15,7 @@ type Tuning<Row> = Pick<
 >;
 
 interface Props<Row> extends Tuning<Row> {
+  ref?: Ref<FlatList<Row>>;
   list: Paged<Row>;
   keyOf: (row: Row) => string;
   renderRow: (row: Row) => ReactElement;

@@ -6,11 +6,12 @@ import { handling } from './handling';
 import { home } from './home';
 import { overview } from './overview';
 import { pdf } from './pdf';
+import { rating } from './rating';
 import { report } from './report';
 import { session } from './session';
 import { statistics } from './statistics';
 
-const TOPICS = { admin, cases, common, handling, home, overview, pdf, report, session, statistics };
+const TOPICS = { admin, cases, common, handling, home, overview, pdf, rating, report, session, statistics };
 
 export type EnglishTexts = { [Topic in keyof typeof TOPICS]: (typeof TOPICS)[Topic]['en'] };
 
