@@ -48,7 +48,7 @@ export function runOutbox(memberId: string, token: string): () => void {
   }
 
   running = outbox;
-  outbox.sendDue();
+  outbox.start();
   return stop;
 }
 

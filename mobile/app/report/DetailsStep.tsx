@@ -1,7 +1,7 @@
 import { DESCRIPTION_LENGTH } from '@vehicle-cases/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { Choices } from '@/components/common/Choices';
 import { TextField } from '@/components/common/TextField';
 import { LocationField } from '@/components/report/LocationField';
@@ -16,16 +16,18 @@ import { useStepCheck } from './use-step-check';
 
 interface Props {
   form: ReportForm;
+  /** Opens scrolled to the photos. */
+  atPhotos: boolean;
   onBack: () => void;
   onNext: () => void;
 }
 
-export function DetailsStep({ form, onBack, onNext }: Props): ReactElement {
+export function DetailsStep({ form, atPhotos, onBack, onNext }: Props): ReactElement {
   const { t } = useTranslation();
   const { errors, check } = useStepCheck(form);
   const preparing = usePhotoIntake((intake) => intake.preparing > 0);
   const scroll = useRef<ScrollView>(null);
-  const heights = useRef({ drivable: 0, description: 0 });
+  const heights = useRef({ drivable: 0, description: 0, photos: atPhotos ? 0 : Infinity });
 
   function next(): void {
     const [first] = check();
@@ -33,6 +35,12 @@ export function DetailsStep({ form, onBack, onNext }: Props): ReactElement {
     const { drivable, description } = heights.current;
     const y = first === 'drivable' ? 0 : drivable + (first === 'description' ? 0 : description);
     scroll.current?.scrollTo({ y });
+  }
+
+  // On a small phone, a new photo or a word about the camera would appear out of sight.
+  function revealPhotos({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > heights.current.photos) scroll.current?.scrollToEnd();
+    heights.current.photos = layout.height;
   }
 
   return (
@@ -82,7 +90,9 @@ export function DetailsStep({ form, onBack, onNext }: Props): ReactElement {
         onChange={(place) => useReportForm.getState().client_id === form.client_id && changeForm(place)}
         error={errors.location_text}
       />
-      <PhotosField photos={form.photos} />
+      <View onLayout={revealPhotos}>
+        <PhotosField photos={form.photos} />
+      </View>
     </StepFrame>
   );
 }

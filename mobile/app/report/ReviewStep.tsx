@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
-import { ReportSummary } from '@/components/report/ReportSummary';
+import { ReportSummary, type ReportPart } from '@/components/report/ReportSummary';
 import type { ReportForm } from '@/lib/report/form';
-import { changeForm } from '@/store/report-form';
+
 import { useDraftPictures } from '@/store/report-photos';
 import { submitReport } from '@/store/report-submit';
 import type { ScreenProps } from '../navigation/routes';
@@ -12,11 +12,11 @@ import { StepFrame } from './StepFrame';
 
 interface Props {
   form: ReportForm;
-  onBack: () => void;
+  onEdit: (part: ReportPart) => void;
   onSubmitted: () => void;
 }
 
-export function ReviewStep({ form, onBack, onSubmitted }: Props): ReactElement {
+export function ReviewStep({ form, onEdit, onSubmitted }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Report'>['navigation']>();
   const pictures = useDraftPictures(form.photos);
@@ -49,15 +49,11 @@ export function ReviewStep({ form, onBack, onSubmitted }: Props): ReactElement {
   return (
     <StepFrame
       form={form}
-      onBack={busy ? undefined : onBack}
+      onBack={busy ? undefined : () => onEdit('details')}
       notice={<Notice message={failed ? t('report.notSaved') : null} />}
       primary={{ label: t('report.submit'), icon: 'send', busy, onPress: submit }}
     >
-      <ReportSummary
-        form={form}
-        pictures={pictures}
-        onEdit={busy ? undefined : (step) => changeForm({ step })}
-      />
+      <ReportSummary form={form} pictures={pictures} onEdit={busy ? undefined : onEdit} />
     </StepFrame>
   );
 }

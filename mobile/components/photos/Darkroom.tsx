@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { space } from '@/lib/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { Overlay } from '../common/Overlay';
 
 /** Pictures are seen on black in both schemes. */
 export const DARKROOM = { ground: '#000000', ink: '#FFFFFF' };
@@ -21,7 +22,7 @@ interface Props {
 export function Darkroom({ title, onClose, children, controls }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <StatusBar style="light" />
       <SafeAreaProvider>
         <SafeAreaView style={styles.ground}>
@@ -35,7 +36,7 @@ export function Darkroom({ title, onClose, children, controls }: Props): ReactEl
           <View style={styles.controls}>{controls}</View>
         </SafeAreaView>
       </SafeAreaProvider>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -37,7 +37,7 @@ export function PhotoImage({ picture: { uri, authorization }, label, fit }: Prop
   return (
     <Image
       source={source}
-      alt={label}
+      accessibilityLabel={label}
       contentFit={fit}
       onError={() => setFailed(true)}
       style={styles.image}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/lib/i18n';
 import { useMarks } from '@/lib/marks';
 import type { Picture } from '@/lib/photos/picture';
-import type { ReportForm, Step } from '@/lib/report/form';
+import type { ReportForm } from '@/lib/report/form';
 import { formatOdometer, formatPosition, vehicleName } from '@/lib/report/format';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -14,11 +14,13 @@ import { Pill } from '../common/Pill';
 import { Section } from '../common/Section';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
+export type ReportPart = 'subject' | 'details' | 'photos';
+
 interface Props {
   form: ReportForm;
   pictures: Picture[];
   /** Without it, the pencils are switched off. */
-  onEdit?: (step: Step) => void;
+  onEdit?: (part: ReportPart) => void;
 }
 
 export function ReportSummary({ form, pictures, onEdit }: Props): ReactElement {
@@ -26,9 +28,10 @@ export function ReportSummary({ form, pictures, onEdit }: Props): ReactElement {
   const marks = useMarks();
   const language = useLanguage();
   const { vehicle, category, position } = form;
+  const place = form.location_text.trim() || null;
   const km = typedOdometerField.safeParse(form.odometer).data;
-  const pencil = (label: string, step: Step): ReactElement => (
-    <IconButton icon="pencil" tone="blue" label={label} disabled={!onEdit} onPress={() => onEdit?.(step)} />
+  const pencil = (label: string, part: ReportPart): ReactElement => (
+    <IconButton icon="pencil" tone="blue" label={label} disabled={!onEdit} onPress={() => onEdit?.(part)} />
   );
   return (
     <>
@@ -47,11 +50,11 @@ export function ReportSummary({ form, pictures, onEdit }: Props): ReactElement {
             {form.drivable ? t('common.yes') : <Pill {...marks.notDrivable} />}
           </Fact>
           <Fact label={t('report.odometer')}>{km == null ? null : formatOdometer(km, language)}</Fact>
-          <Fact label={t('report.location.label')}>{form.location_text.trim() || null}</Fact>
+          {(place || !position) && <Fact label={t('report.location.label')}>{place}</Fact>}
           {position && <Fact label={t('report.location.position')}>{formatPosition(position)}</Fact>}
         </Card>
       </Section>
-      <Section title={t('report.photos.title')} action={pencil(t('report.editPhotos'), 'details')}>
+      <Section title={t('report.photos.title')} action={pencil(t('report.editPhotos'), 'photos')}>
         <PhotoStrip pictures={pictures} />
       </Section>
     </>

@@ -30,7 +30,7 @@ export const pdf = defineTexts({
     status: 'Status',
     severity: 'Allvarlighetsgrad',
     assignee: 'Ansvarig',
-    due: 'Tidsgräns',
+    due: 'Ska vara klart',
     closed: 'Stängt',
     resolutionNote: 'Lösning',
     rejectReason: 'Skäl till avvisning',

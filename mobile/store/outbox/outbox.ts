@@ -44,6 +44,14 @@ export class Outbox {
     return this.send(report.client_id);
   }
 
+  /** The link may have come back while the app was not running, so a draft that only waited for it goes at once. */
+  start(): void {
+    for (const { client_id, attempts, last_error } of this.shelf.all()) {
+      if (attempts === 0 && last_error === null) this.shelf.change(client_id, () => ({ due_at: 0 }));
+    }
+    this.sendDue();
+  }
+
   /** Sends what the stored times say is due. */
   sendDue(): void {
     for (const draft of this.shelf.all()) if (this.isDue(draft)) void this.send(draft.client_id);

@@ -121,6 +121,16 @@ describe('retries', () => {
     expect((await filed()).map(([id]) => id)).toEqual([first, second]);
   });
 
+  test('a draft made offline goes at once when the app is next started online', async () => {
+    Object.assign(phone, { offline: true, link: losingRequest });
+    await submit();
+    app.kill();
+    Object.assign(phone, { offline: false, link: working });
+    phone.launch(org.reporter);
+    await phone.wait();
+    expect(await filed()).toHaveLength(1);
+  });
+
   test('a 429 waits as long as it is told, and uses no attempts', async () => {
     phone.link = answering(429, { 'Retry-After': '60' });
     await submit();

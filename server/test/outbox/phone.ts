@@ -90,7 +90,7 @@ export class Phone {
     const app: App = { outbox, view: { drafts: [], sending: [] }, working: 0, kill };
     this.apps.add(app);
     this.launched.push(app);
-    outbox.sendDue();
+    outbox.start();
     return app;
   }
 

@@ -1,0 +1,61 @@
+import './devices';
+import { screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { newId } from '@/lib/ids';
+import { makeOrganisation, openAs, press, reportCase } from '../support';
+import { apiFor } from '@/store/api';
+import { cachedImage, JPEG_BASE64 } from './manipulator';
+
+beforeEach(() => {
+  jest.mocked(shareAsync).mockClear();
+  jest.mocked(printToFileAsync).mockImplementation(async (options) => {
+    const printed = new File(Paths.cache, `${newId()}.pdf`);
+    printed.write(`%PDF ${options?.html}`);
+    return { uri: printed.uri, numberOfPages: 1 };
+  });
+});
+
+test('acceptance check 11: the share sheet receives the printed PDF, also a second time', async () => {
+  const org = await makeOrganisation();
+  const { id } = await reportCase(org, { description: 'Tread <2 mm & "worn" <b>badly</b>' });
+  await apiFor(org.reporter.token).photos.upload(id, newId(), new File(cachedImage()));
+  const { cases } = apiFor(org.handler.token);
+  const { updated_at } = await cases.get(id);
+  const closed = await cases.act(id, {
+    type: 'reject',
+    expected_updated_at: updated_at,
+    text: 'Within limits',
+  });
+  await openAs(org.reporter, `cases/${id}`);
+
+  for (const times of [1, 2]) {
+    await press('Export PDF');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(times));
+  }
+  const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(uri).toMatch(/\/case-1\.pdf$/);
+  expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+  const shared = await new File(uri).text();
+  for (const part of [
+    '%PDF',
+    'Case #1',
+    `data:image/jpeg;base64,${JPEG_BASE64}`,
+    'Within limits',
+    closed.fingerprint,
+  ]) {
+    expect(shared).toContain(part);
+  }
+  expect(shared).not.toContain('<b>badly');
+});
+
+test('a PDF that cannot be printed says so, and nothing is shared', async () => {
+  const org = await makeOrganisation();
+  await openAs(org.reporter, `cases/${(await reportCase(org)).id}`);
+  jest.mocked(printToFileAsync).mockRejectedValue(new Error('Printing failed'));
+  await press('Export PDF');
+  await screen.findByText('Something went wrong. Try again.');
+  expect(shareAsync).not.toHaveBeenCalled();
+});
