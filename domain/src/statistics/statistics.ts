@@ -47,6 +47,12 @@ const fairnessGroupSchema = z.object({
   depot_name: z.string(),
   severity: z.enum(SEVERITIES).nullable(),
   count: z.int(),
+  resolved_count: z.int(),
+  within_sla_count: z.int(),
+  rejected_count: z.int(),
+  overdue_count: z.int(),
+  /** Of those resolved late or overdue, the ones that had no assignee halfway to their deadline. */
+  slow_start_count: z.int(),
   median_first_rating_seconds: figure,
   median_first_assignment_seconds: figure,
   within_sla_percent: figure,

@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import type { Db, MemberDoor } from '../db/database';
 import { runPlanned } from '../db/prepared';
 import type { Caller } from '../platform/sessions';
-import { median, secondsUntil, WITHIN_SLA_PERCENT } from './measures';
+import { median, secondsUntil, WITHIN_SLA_COUNT, WITHIN_SLA_PERCENT } from './measures';
 import type { Scope } from './scope';
 
 const FLAG_COUNTS = LASTING_FLAGS.map(
@@ -28,6 +28,7 @@ export async function readFairness(door: MemberDoor, caller: Caller, scope: Scop
 
 /** Each group is read as its own range of one index, so that the period's cases are never sorted into groups. */
 function measureGroups(db: Db, scope: Scope, half: 0 | 1): Promise<FairnessGroup[]> {
+  const now = scope.now.toISOString();
   return runPlanned(
     db,
     sql<FairnessGroup>`
@@ -37,6 +38,14 @@ function measureGroups(db: Db, scope: Scope, half: 0 | 1): Promise<FairnessGroup
       cross join lateral (
         select
           count(*),
+          count(*) filter (where status = 'resolved') as resolved_count,
+          ${WITHIN_SLA_COUNT} as within_sla_count,
+          count(*) filter (where status = 'rejected') as rejected_count,
+          count(*) filter (where closed_at is null and due_at < ${now}) as overdue_count,
+          count(*) filter (
+            where due_at < coalesce(closed_at, ${now}) and status <> 'rejected'
+              and (first_assigned_at is null or first_assigned_at - created_at > due_at - first_assigned_at)
+          ) as slow_start_count,
           ${median(secondsUntil('first_rated_at'))} as median_first_rating_seconds,
           ${median(secondsUntil('first_assigned_at'))} as median_first_assignment_seconds,
           ${WITHIN_SLA_PERCENT} as within_sla_percent,

@@ -8,6 +8,7 @@ import type { Caller } from '../platform/sessions';
 export interface Scope {
   orgId: string;
   zone: string;
+  now: Date;
   period: Period;
   created: RawBuilder<boolean>;
   closed: RawBuilder<boolean>;
@@ -27,6 +28,7 @@ export function scopeOf(query: StatsQuery, { org_id, time_zone: zone }: Caller, 
   return {
     orgId: org_id,
     zone,
+    now,
     period,
     created: during(sql`cases.created_at`),
     closed: during(sql`cases.closed_at`),

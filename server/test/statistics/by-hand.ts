@@ -37,7 +37,7 @@ export function statsByHand(cases: FullCase[], period: Period, zone: string): St
   };
 }
 
-export function fairnessByHand(cases: FullCase[], period: Period, zone: string): Fairness {
+export function fairnessByHand(cases: FullCase[], period: Period, zone: string, now: Date): Fairness {
   const created = cases.filter((item) => within(item.created_at, period, zone));
   const groups = ['critical', null, 'high', 'medium', 'low']
     .flatMap((severity) =>
@@ -51,6 +51,12 @@ export function fairnessByHand(cases: FullCase[], period: Period, zone: string):
       depot_name: first.depot_name,
       severity: first.severity,
       count: all.length,
+      resolved_count: all.filter((item) => item.status === 'resolved').length,
+      within_sla_count: all.filter((item) => item.status === 'resolved' && item.due_at && !isLate(item, now))
+        .length,
+      rejected_count: all.filter((item) => item.status === 'rejected').length,
+      overdue_count: all.filter((item) => item.closed_at === null && isLate(item, now)).length,
+      slow_start_count: all.filter((item) => isLate(item, now) && startedSlowly(item)).length,
       median_first_rating_seconds: medianSeconds(all.flatMap((item) => timeToFirst('severity_set', item))),
       median_first_assignment_seconds: medianSeconds(all.flatMap((item) => timeToFirst('assigned', item))),
       within_sla_percent: withinSla(all),
@@ -79,6 +85,15 @@ function timeOpen({ events }: FullCase): number {
 function timeToFirst(type: string, { events, created_at }: FullCase): number[] {
   const first = events.find((event) => event.type === type);
   return first ? [Date.parse(first.created_at) - Date.parse(created_at)] : [];
+}
+
+function isLate({ status, due_at, closed_at }: FullCase, now: Date): boolean {
+  return status !== 'rejected' && due_at !== null && (closed_at ?? now.toISOString()) > due_at;
+}
+
+function startedSlowly(item: FullCase): boolean {
+  const [waited = Infinity] = timeToFirst('assigned', item);
+  return waited > (Date.parse(item.due_at!) - Date.parse(item.created_at)) / 2;
 }
 
 function withinSla(cases: FullCase[]): number | null {

@@ -42,7 +42,7 @@ test.each([
           const stats = await org.manager.call<Stats>('GET', `/stats?${query}`);
           const fairness = await org.manager.call<Fairness>('GET', `/stats/fairness?${query}`);
           expect(stats.body).toEqual(statsByHand(atLevel, period, time_zone));
-          expect(fairness.body).toEqual(fairnessByHand(atLevel, period, time_zone));
+          expect(fairness.body).toEqual(fairnessByHand(atLevel, period, time_zone, server.clock.now()));
         }
       }
     }),

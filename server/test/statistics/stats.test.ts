@@ -127,6 +127,34 @@ test('the top vehicles are ten, with ties by registration', async () => {
   expect(ranking.join('')).toBe('LABCDEFGHI');
 });
 
+test('a group counts its late cases, open or resolved, and those that waited half their time for an owner', async () => {
+  const rated = async (): Promise<FullCase> =>
+    act(org.handler, await reportCase(org), 'set_severity', { to: 'high' });
+  const [inTime, halfway, slow, dropped] = [await rated(), await rated(), await rated(), await rated()];
+  await rated();
+  server.clock.advance(12 * HOUR);
+  await act(org.handler, halfway, 'take');
+  server.clock.advance(1);
+  await act(org.handler, await act(org.handler, inTime, 'take'), 'resolve', NOTE);
+  const taken = await act(org.handler, slow, 'take');
+  const group = async (): Promise<unknown> =>
+    succeeded(await org.manager.call<Fairness>('GET', '/stats/fairness')).groups[0];
+
+  server.clock.advance(12 * HOUR - 1);
+  expect(await group()).toMatchObject({ within_sla_percent: 100, overdue_count: 0, slow_start_count: 0 });
+  server.clock.advance(1);
+  await act(org.handler, taken, 'resolve', NOTE);
+  await act(org.handler, dropped, 'reject', NOTE);
+  expect(await group()).toMatchObject({
+    count: 5,
+    resolved_count: 2,
+    within_sla_count: 1,
+    rejected_count: 1,
+    overdue_count: 2,
+    slow_start_count: 2,
+  });
+});
+
 test('a case stays with its depot when its vehicle moves', async () => {
   await reportCase(org);
   const [north, south] = org.depots;
