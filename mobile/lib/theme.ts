@@ -1,5 +1,5 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 export type Scheme = 'light' | 'dark';
 export type Tone = 'neutral' | 'blue' | 'teal' | 'violet' | 'amber' | 'red' | 'green';
@@ -8,6 +8,8 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { field: 8, card: 12, sheet: 24, round: 999 };
 export const TOUCH_TARGET = 44;
 export const CONTENT_WIDTH = 720;
+/** Paper stops enlarging the text of its fields at 1.5 times unless told otherwise. */
+export const LARGEST_TEXT = 2;
 
 export interface Colors {
   /** For fills and bars. Blue text takes the blue tone's `ink`, which also reads on a card. */
@@ -103,6 +105,7 @@ function materialTheme(base: MD3Theme, colors: Colors): MD3Theme {
   const { card } = colors;
   return {
     ...base,
+    fonts: configureFonts({ config: { letterSpacing: 0 } }),
     colors: {
       ...base.colors,
       primary: colors.primary,

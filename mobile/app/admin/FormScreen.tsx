@@ -8,7 +8,6 @@ import { useOffline } from '@/store/connection';
 import { useForm, type Form } from '@/store/form';
 import { LeaveGuard } from '../frame/LeaveGuard';
 import { ScreenFrame } from '../frame/ScreenFrame';
-import { useProblemInView } from './use-problem-in-view';
 import { useQuestion, type Question } from './use-question';
 
 interface Props<Values, Checked, Saved> {
@@ -53,8 +52,6 @@ export function FormScreen<Values extends Record<string, unknown>, Checked exten
     },
   });
 
-  const { scrollRef, submit } = useProblemInView(form);
-
   const footer = (
     <>
       <Notice message={form.error} />
@@ -62,12 +59,12 @@ export function FormScreen<Values extends Record<string, unknown>, Checked exten
         label={saveLabel ?? t('common.save')}
         busy={form.busy && !dialog}
         disabled={offline}
-        onPress={submit}
+        onPress={form.submit}
       />
     </>
   );
   return (
-    <ScreenFrame title={title} subtitle={subtitle} footer={footer} scrollRef={scrollRef}>
+    <ScreenFrame title={title} subtitle={subtitle} footer={footer}>
       {children(form)}
       {dialog}
       <LeaveGuard when={form.changed && !form.busy} />

@@ -1,18 +1,20 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, makeStyles, space } from '@/lib/theme';
+import { RoleNotice } from '../session/RoleNotice';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollingBody } from './ScrollingBody';
 import { TrialBanner } from './TrialBanner';
 
 interface Props extends ScreenHeaderProps {
   children: ReactNode;
   /** False for content that scrolls and pads itself, such as `PagedList`. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<ScrollView | null>;
   /** Stays between the header and the content. */
   pinned?: ReactNode;
   /** Stays below the content and above the keyboard: a `ButtonPair`, perhaps after a `Notice`. */
@@ -40,26 +42,25 @@ export function ScreenFrame({
 
   useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
 
+  const below = footer ? <View style={styles.footer}>{footer}</View> : null;
   return (
     <View role="main" style={[styles.ground, safeArea]}>
       <TrialBanner />
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <ScreenHeader {...header} />
         <OfflineBanner />
+        <RoleNotice />
         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <ScrollingBody scrollRef={scrollRef} footer={below}>
             {children}
-          </ScrollView>
+          </ScrollingBody>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <>
+            <View style={styles.fill}>{children}</View>
+            {below}
+          </>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -70,6 +71,5 @@ const useStyles = makeStyles((colors) => ({
   column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   fill: { flex: 1 },
   pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
 }));

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
+import { FAB } from 'react-native-paper';
 import { makeStyles, radius, space, useColors } from '@/lib/theme';
-import { AppText } from './AppText';
-import { Glyph } from './Glyph';
-import { Touchable } from './Touchable';
 
 /** The room that a list leaves after its last row, so that the button covers nothing. */
 export const ADD_BUTTON_ROOM = 88;
@@ -15,14 +13,18 @@ export interface AddButtonProps {
 
 export function AddButton({ label, onPress, disabled }: AddButtonProps): ReactElement {
   const styles = useStyles();
-  const { onPrimary } = useColors();
+  const { onPrimary, muted } = useColors();
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
-      <Glyph name="plus" size={24} color={onPrimary} />
-      <AppText variant="titleMedium" bold style={styles.label}>
-        {label}
-      </AppText>
-    </Touchable>
+    <FAB
+      icon="plus"
+      mode="flat"
+      animated={false}
+      label={label}
+      color={disabled ? muted : onPrimary}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, disabled && styles.disabled]}
+    />
   );
 }
 
@@ -31,15 +33,9 @@ const useStyles = makeStyles((colors) => ({
     position: 'absolute',
     right: space.lg,
     bottom: space.lg,
-    maxWidth: '90%',
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingLeft: space.lg,
-    paddingRight: space.xl,
     borderRadius: radius.round,
     backgroundColor: colors.primary,
   },
-  label: { color: colors.onPrimary },
+  // Paper's own is see-through, and rows pass beneath it.
+  disabled: { backgroundColor: colors.tones.neutral.tint },
 }));

@@ -37,7 +37,7 @@ export function AppText({
 }
 
 const useStyles = makeStyles((colors) => ({
-  text: { flexShrink: 1, letterSpacing: 0 },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   muted: { color: colors.muted },
   bold: { fontWeight: '600' },
   centred: { textAlign: 'center' },

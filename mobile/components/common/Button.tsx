@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '@/lib/marks';
 import { makeStyles, radius, space, useColors } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
+import { ProblemsInView } from './problems-in-view';
 import { Touchable } from './Touchable';
+
+const RIPPLE_ALPHA = '33';
 
 export interface ButtonProps {
   label: string;
@@ -20,18 +23,27 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-// Paper's own button is 40 points high and cuts a long label short.
+// Paper's own button cuts a label short after one line.
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, mode = 'filled', icon, danger, disabled, busy, spokenLabel, style } = props;
   const styles = useStyles();
   const colors = useColors();
   const ink = { color: mode === 'filled' ? colors.onPrimary : colors.tones[danger ? 'red' : 'blue'].ink };
+  const problems = use(ProblemsInView);
+
+  function press(): void {
+    onPress();
+    // A second refusal changes no field, so nothing else would bring it back into view.
+    if (mode === 'filled') problems?.reveal();
+  }
+
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={onPress}
+      onPress={press}
+      rippleColor={ink.color + RIPPLE_ALPHA}
       style={[styles.button, styles[mode], danger && mode === 'filled' && styles.danger, style]}
     >
       {busy ? <ActivityIndicator aria-hidden {...ink} /> : icon && <Glyph name={icon} {...ink} />}

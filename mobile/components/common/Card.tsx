@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Surface } from 'react-native-paper';
 import { makeStyles, radius, space, useToneStyles, type Tone } from '@/lib/theme';
 import { Touchable } from './Touchable';
 
@@ -21,7 +22,7 @@ export function Card({ children, tone, onPress, disabled, spokenLabel, testID, s
   return onPress ? (
     <Touchable {...shared} aria-label={spokenLabel} disabled={disabled} onPress={onPress} />
   ) : (
-    <View {...shared} />
+    <Surface {...shared} mode="flat" container />
   );
 }
 

@@ -20,7 +20,7 @@ interface Props extends Mark {
 
 export function CountTile({ tone, icon, label, count, onPress, alarming }: Props): ReactElement {
   const format = useFormat();
-  const width = { flexBasis: NARROWEST * useWindowDimensions().fontScale };
+  const width = { width: NARROWEST * useWindowDimensions().fontScale };
   const shown = count === null ? '–' : format.number(count);
   return (
     <Card

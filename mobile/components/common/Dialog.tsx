@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Overlay } from './Overlay';
@@ -23,6 +24,7 @@ export function Dialog({ open, title, onClose, children, buttons }: Props): Reac
           <AppText role="heading" aria-level={2} variant="titleLarge" bold style={styles.title}>
             {title}
           </AppText>
+          <Divider bold />
           <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
           {buttons}
         </View>
@@ -43,11 +45,11 @@ const useStyles = makeStyles((colors) => ({
     width: '100%',
     maxWidth: 420,
     maxHeight: '85%',
-    gap: space.lg,
+    gap: space.md,
     padding: space.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
   title: { flexShrink: 0 },
-  body: { gap: space.md },
+  body: { gap: space.md, paddingBottom: space.sm },
 }));

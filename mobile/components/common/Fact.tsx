@@ -20,7 +20,7 @@ export function Fact({ label, children }: Props): ReactElement {
       {typeof value === 'object' ? (
         value
       ) : (
-        <AppText selectable variant="bodyLarge" style={styles.value}>
+        <AppText selectable variant="bodyLarge">
           {value}
         </AppText>
       )}
@@ -30,6 +30,5 @@ export function Fact({ label, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  value: { minWidth: 0, maxWidth: '100%' },
   label: { minWidth: 104 },
 });

@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { HelperText } from 'react-native-paper';
 import { useAnnounced } from '@/lib/announce';
-import { makeStyles, radius, space } from '@/lib/theme';
+import { LARGEST_TEXT, makeStyles, radius, space } from '@/lib/theme';
 import { AppText } from './AppText';
+import { useRevealedWhen } from './problems-in-view';
+
+const HELP = { padding: 'none', maxFontSizeMultiplier: LARGEST_TEXT } as const;
 
 export interface FieldProps {
   label: string;
@@ -18,10 +22,10 @@ interface Props extends FieldProps {
 
 /** The label above a control, where it can wrap, and the error or hint beneath it. */
 export function Field({ label, error, hint, count, children }: Props): ReactElement {
-  const styles = useStyles();
+  const field = useRevealedWhen(Boolean(error));
   useAnnounced(error);
   return (
-    <View style={styles.field}>
+    <View ref={field} collapsable={false} style={styles.field}>
       <AppText variant="labelLarge" muted bold>
         {label}
       </AppText>
@@ -29,30 +33,39 @@ export function Field({ label, error, hint, count, children }: Props): ReactElem
       {Boolean(error || hint || count) && (
         <View style={styles.beneath}>
           {error ? (
-            <AppText role="alert" aria-live="polite" tone="red">
+            <HelperText
+              key="error"
+              {...HELP}
+              type="error"
+              role="alert"
+              aria-live="polite"
+              style={styles.error}
+            >
               {error}
-            </AppText>
+            </HelperText>
           ) : (
-            <AppText variant="bodySmall" muted>
+            <HelperText {...HELP} type="info" style={styles.hint}>
               {hint}
-            </AppText>
+            </HelperText>
           )}
-          <AppText variant="bodySmall" muted style={styles.count}>
+          <HelperText {...HELP} type="info" style={styles.count}>
             {count}
-          </AppText>
+          </HelperText>
         </View>
       )}
     </View>
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   field: { gap: space.xs },
   beneath: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
-  count: { flexShrink: 0 },
-}));
+  error: { flexShrink: 1, paddingVertical: 0, fontSize: 14 },
+  hint: { flexShrink: 1, paddingVertical: 0 },
+  count: { paddingVertical: 0 },
+});
 
-/** The outlined box that every kind of field shares. */
+/** The outlined box of the fields that are not typed in, drawn as Paper draws a text input's. */
 export const useBoxStyles = makeStyles((colors) => ({
   box: {
     flexDirection: 'row',
@@ -63,21 +76,5 @@ export const useBoxStyles = makeStyles((colors) => ({
     borderRadius: radius.field,
     backgroundColor: colors.ground,
   },
-  focused: {
-    borderColor: colors.primary,
-    outlineColor: colors.primary,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-  },
-  invalid: { borderColor: colors.tones.red.ink, outlineColor: colors.tones.red.ink },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    paddingHorizontal: space.md,
-    fontSize: 16,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  invalid: { borderWidth: 2, borderColor: colors.tones.red.ink },
 }));

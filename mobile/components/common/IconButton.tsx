@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton, type IconButtonProps as PaperProps } from 'react-native-paper';
 import type { IconName } from '@/lib/marks';
-import { radius, type Tone } from '@/lib/theme';
-import { Glyph } from './Glyph';
-import { Touchable } from './Touchable';
+import { radius, TOUCH_TARGET, useColors, type Tone } from '@/lib/theme';
 
 export interface IconButtonProps {
   icon: IconName;
@@ -15,14 +14,30 @@ export interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone, color, disabled }: IconButtonProps): ReactElement {
+export function IconButton(props: IconButtonProps): ReactElement {
+  const { icon, label, onPress, tone = 'neutral', color, disabled } = props;
+  const { tones } = useColors();
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
-      <Glyph name={icon} size={24} tone={tone} color={color} />
-    </Touchable>
+    <PaperIconButton
+      {...THUMB_SIZED}
+      icon={icon}
+      iconColor={color ?? tones[tone].ink}
+      accessibilityLabel={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: radius.round },
+  // The button clips whatever lies outside it, a browser's focus ring included.
+  ripple: { borderRadius: radius.round, outlineOffset: -2 },
 });
+
+/** Paper's icon buttons are 40 points across, with a slop that a browser ignores and a neighbour overlaps. */
+export const THUMB_SIZED = {
+  hitSlop: 0,
+  style: styles.button,
+  contentStyle: styles.ripple,
+} satisfies Partial<PaperProps>;

@@ -1,18 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { List } from 'react-native-paper';
 import type { IconName } from '@/lib/marks';
-import { space } from '@/lib/theme';
+import { makeStyles, radius, space } from '@/lib/theme';
 import { AppText } from './AppText';
-import { Card } from './Card';
 import { Glyph } from './Glyph';
 
 interface Props {
   title: string;
   detail?: string;
   icon?: IconName;
-  /** A chevron by default, where the row can be pressed. */
   trailingIcon?: IconName | null;
-  onPress?: () => void;
+  onPress: () => void;
   disabled?: boolean;
   spokenLabel?: string;
   /** Beneath the words, such as pills. */
@@ -20,24 +18,52 @@ interface Props {
 }
 
 export function ListRow(props: Props): ReactElement {
-  const { title, detail, icon, onPress, disabled, spokenLabel, children } = props;
-  const trailingIcon = props.trailingIcon === undefined && onPress ? 'chevron-right' : props.trailingIcon;
+  const {
+    title,
+    detail,
+    icon,
+    trailingIcon = 'chevron-right',
+    onPress,
+    disabled,
+    spokenLabel,
+    children,
+  } = props;
+  const styles = useStyles();
   return (
-    <Card onPress={onPress} disabled={disabled} spokenLabel={spokenLabel} style={styles.row}>
-      {icon && <Glyph name={icon} size={24} tone="blue" />}
-      <View style={styles.words}>
+    <List.Item
+      borderless
+      role="button"
+      aria-label={spokenLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      title={() => (
         <AppText variant="titleMedium" bold>
           {title}
         </AppText>
-        {detail ? <AppText muted>{detail}</AppText> : null}
-        {children}
-      </View>
-      {trailingIcon && <Glyph name={trailingIcon} size={24} />}
-    </Card>
+      )}
+      description={() => (
+        <>
+          {detail ? <AppText muted>{detail}</AppText> : null}
+          {children}
+        </>
+      )}
+      left={() => icon && <Glyph name={icon} size={24} tone="blue" />}
+      right={() => trailingIcon && <Glyph name={trailingIcon} size={24} />}
+      style={[styles.card, disabled && styles.disabled]}
+      containerStyle={styles.row}
+      contentStyle={styles.words}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, gap: 2 },
-});
+const useStyles = makeStyles((colors) => ({
+  card: {
+    paddingLeft: space.md,
+    paddingRight: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  disabled: { opacity: 0.45 },
+  row: { alignItems: 'center', gap: space.md, marginVertical: space.xs },
+  words: { flexBasis: 0, gap: 2, paddingLeft: 0 },
+}));

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
+import { ProblemsInView } from './problems-in-view';
 
 interface Props {
   label: string;
@@ -29,7 +30,9 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
-      <CoverOverlayBeneath value={setCovered}>{children}</CoverOverlayBeneath>
+      <CoverOverlayBeneath value={setCovered}>
+        <ProblemsInView value={null}>{children}</ProblemsInView>
+      </CoverOverlayBeneath>
     </Modal>
   );
 }

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { makeStyles, radius, space, useColors } from '@/lib/theme';
-import { useBoxStyles } from './Field';
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { LARGEST_TEXT, makeStyles, radius, space, TOUCH_TARGET, useColors } from '@/lib/theme';
 import { Glyph } from './Glyph';
-import { IconButton } from './IconButton';
+import { THUMB_SIZED } from './IconButton';
 
 interface Props {
   /** Also the placeholder. */
@@ -15,42 +15,46 @@ interface Props {
 
 export function SearchField({ label, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const box = useBoxStyles();
   const styles = useStyles();
-  const colors = useColors();
-  const [focused, setFocused] = useState(false);
+  const { card } = useColors();
+  const clear = value !== '' && (
+    <TextInput.Icon
+      {...THUMB_SIZED}
+      icon="close"
+      accessibilityLabel={t('common.clearField', { label })}
+      onPress={() => onChange('')}
+    />
+  );
   return (
-    <View style={[box.box, styles.search, focused && box.focused]}>
-      <Glyph name="magnify" size={22} />
+    <View style={styles.search}>
       <TextInput
+        mode="outlined"
+        dense
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={200}
-        style={[box.input, styles.input]}
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        right={clear}
+        outlineColor={card}
+        outlineStyle={styles.outline}
+        contentStyle={styles.input}
       />
-      {value !== '' && (
-        <IconButton icon="close" label={t('common.clearField', { label })} onPress={() => onChange('')} />
-      )}
+      <View style={styles.glass}>
+        <Glyph name="magnify" size={22} />
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  search: {
-    minHeight: 46,
-    paddingLeft: space.md,
-    borderRadius: radius.sheet,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-  },
-  input: { minHeight: 44, paddingHorizontal: space.sm },
+  search: { justifyContent: 'center' },
+  outline: { borderRadius: radius.sheet, backgroundColor: colors.card },
+  input: { paddingLeft: TOUCH_TARGET },
+  glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
 }));

@@ -16,7 +16,7 @@ export function Section({ title, action, children }: Props): ReactElement {
     <View style={styles.section}>
       <View>
         <View style={styles.heading}>
-          <AppText role="heading" aria-level={2} variant="titleLarge" style={styles.title}>
+          <AppText role="heading" aria-level={2} variant="titleLarge" bold style={styles.title}>
             {title}
           </AppText>
           {action}

@@ -1,52 +1,59 @@
 import { textLength } from '@vehicle-cases/domain';
-import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
 import { useFormat } from '@/lib/format';
-import { space, useColors } from '@/lib/theme';
-import { Field, useBoxStyles, type FieldProps } from './Field';
-import { IconButton, type IconButtonProps } from './IconButton';
+import { LARGEST_TEXT, radius, space, useColors } from '@/lib/theme';
+import { Field, type FieldProps } from './Field';
+import { THUMB_SIZED, type IconButtonProps } from './IconButton';
 
-interface Props extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'onFocus' | 'onBlur'> {
+interface Props extends FieldProps, Omit<TextInputProps, 'label' | 'error' | 'onChange' | 'onChangeText'> {
   value: string;
   onChange: (text: string) => void;
   /** Shows a live count against this limit. Longer text is not cut off. */
   limit?: number;
-  trailing?: IconButtonProps & { busy?: boolean };
+  trailing?: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'> & { busy?: boolean };
 }
 
 export function TextField(props: Props): ReactElement {
   const { label, error, hint, value, onChange, limit, trailing, style, ...input } = props;
-  const box = useBoxStyles();
-  const colors = useColors();
+  const { ink } = useColors().tones.blue;
   const format = useFormat();
-  const [focused, setFocused] = useState(false);
   const count =
     limit === undefined ? undefined : `${format.number(textLength(value))} / ${format.number(limit)}`;
+  const button = trailing && (
+    <TextInput.Icon
+      {...THUMB_SIZED}
+      icon={trailing.busy ? () => <ActivityIndicator aria-hidden color={ink} /> : trailing.icon}
+      color={ink}
+      accessibilityLabel={trailing.label}
+      disabled={trailing.busy}
+      forceTextInputFocus={false}
+      onPress={() => trailing.onPress()}
+    />
+  );
   return (
     <Field label={label} error={error} hint={hint} count={count}>
-      <View style={[box.box, focused && box.focused, Boolean(error) && box.invalid]}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          placeholderTextColor={colors.muted}
-          {...input}
-          value={value}
-          onChangeText={onChange}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={[box.input, input.multiline && styles.multiline, style]}
-        />
-        {trailing?.busy ? (
-          <ActivityIndicator aria-label={trailing.label} color={colors.primary} style={styles.spinner} />
-        ) : (
-          trailing && <IconButton tone="blue" {...trailing} />
-        )}
-      </View>
+      <TextInput
+        mode="outlined"
+        dense
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        error={Boolean(error)}
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        {...input}
+        value={value}
+        onChangeText={onChange}
+        right={button}
+        outlineStyle={styles.outline}
+        contentStyle={[styles.input, input.multiline && styles.multiline, style]}
+      />
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 112, maxHeight: 240, paddingVertical: space.md, textAlignVertical: 'top' },
-  spinner: { marginHorizontal: space.md },
+  outline: { borderRadius: radius.field },
+  input: { minHeight: 50, paddingLeft: space.md },
+  multiline: { minHeight: 112, maxHeight: 240, paddingTop: space.md, paddingBottom: space.md },
 });

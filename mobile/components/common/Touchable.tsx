@@ -1,21 +1,18 @@
-import type { KeyboardEvent, ReactElement } from 'react';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/lib/theme';
 
-interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+interface Props extends Omit<TouchableRippleProps, 'style' | 'onPress' | 'children'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
-/** The base of all that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ style, disabled, role = 'button', onPress, ...rest }: Props): ReactElement {
+/** Paper's ripple, large enough for a thumb. */
+export function Touchable(props: Props): ReactElement {
+  const { style, disabled, role = 'button', onPress, children, ...rest } = props;
+
   // The web build answers Space only on a button, yet that is the key for a radio, a checkbox or a tab.
   function onKeyDown(event: KeyboardEvent): void {
     if (event.key !== ' ' || role === 'button' || disabled) return;
@@ -24,19 +21,21 @@ export function Touchable({ style, disabled, role = 'button', onPress, ...rest }
   }
 
   return (
-    <Pressable
+    <TouchableRipple
+      borderless
       {...rest}
       {...(Platform.OS === 'web' && { onKeyDown })}
       onPress={() => onPress()}
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
-    />
+      style={[styles.target, style, disabled && styles.disabled]}
+    >
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-  pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

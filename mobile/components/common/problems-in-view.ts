@@ -1,0 +1,63 @@
+import { createContext, use, useEffect, useRef, type RefObject } from 'react';
+import type { ScrollView, View } from 'react-native';
+import { space } from '@/lib/theme';
+
+interface Problems {
+  /** Notes a refused field, and gives the function that forgets it. */
+  add(field: View): () => void;
+  /** Scrolls to the first refused field, if there is one. */
+  reveal(): void;
+}
+
+/** Buttons are pinned, so a field that they refuse may be out of sight. The screen's frame provides this. */
+export const ProblemsInView = createContext<Problems | null>(null);
+
+/** The ref for a field, which is scrolled into view when it is refused. */
+export function useRevealedWhen(refused: boolean): RefObject<View | null> {
+  const problems = use(ProblemsInView);
+  const field = useRef<View>(null);
+  useEffect(() => (refused && field.current ? problems?.add(field.current) : undefined), [refused, problems]);
+  return field;
+}
+
+interface Scrolled {
+  scroll: ScrollView | null;
+  content: View | null;
+  height: number;
+}
+
+export function trackProblems(): Problems & { watch(scrolled: Scrolled): void } {
+  let watched: Scrolled = { scroll: null, content: null, height: 0 };
+  const fields = new Set<View>();
+
+  async function scrollToFirst(): Promise<void> {
+    const { scroll, content, height } = watched;
+    if (!content) return;
+    const places = await Promise.all([...fields].map((field) => placeOf(field, content)));
+    const [first] = places.sort((a, b) => a.top - b.top);
+    if (!first) return;
+    // Centred, unless the field is so tall that this would hide the message beneath it.
+    const y = Math.max((first.top + first.bottom - height) / 2, first.bottom + space.lg - height, 0);
+    scroll?.scrollTo({ y });
+  }
+
+  function reveal(): void {
+    if (fields.size > 0) requestAnimationFrame(() => void scrollToFirst());
+  }
+
+  return {
+    reveal,
+    watch: (scrolled) => (watched = scrolled),
+    add(field) {
+      fields.add(field);
+      reveal();
+      return () => void fields.delete(field);
+    },
+  };
+}
+
+function placeOf(field: View, content: View): Promise<{ top: number; bottom: number }> {
+  return new Promise((resolve) =>
+    field.measureLayout(content, (_left, top, _width, height) => resolve({ top, bottom: top + height })),
+  );
+}
