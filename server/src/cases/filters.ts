@@ -64,18 +64,13 @@ export function openFlagCondition(
 }
 
 function flagCondition(flag: Flag, caller: Caller, now: Date): Condition {
-  if (flag === 'needs_owner') {
-    // Such cases are few or none, so they are gathered first. In the list's order, every open case would be read.
-    const unowned = sql`c.closed_at is null and ${openFlagCondition(flag, caller, now)}`;
-    return sql`c.number = any(array(select c.number from cases c where ${unowned}))`;
-  }
   if (!isLasting(flag)) return openFlagCondition(flag, caller, now);
   const bit = 1 << LASTING_FLAGS.indexOf(flag);
   const everyValue = Array.from({ length: 1 << LASTING_FLAGS.length }, (_, value) => value);
   return sql`c.flag_bits in (${sql.join(everyValue.filter((value) => value & bit).map((value) => sql.lit(value)))})`;
 }
 
-function isLasting(flag: Flag): flag is LastingFlag {
+export function isLasting(flag: Flag): flag is LastingFlag {
   return LASTING_FLAGS.some((lasting) => lasting === flag);
 }
 
@@ -93,6 +88,9 @@ function statusCondition(statuses: Status[]): Condition | null {
   return isWholeSide ? null : sql`c.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
 }
 
+/** The lower bound lets a list in priority order start at its first severity, and not read its way there. */
 function severityCondition(severities: (Severity | null)[]): Condition {
-  return sql`c.priority in (${sql.join(severities.map((severity) => sql.lit(priorityRank(severity))))})`;
+  const ranks = severities.map(priorityRank);
+  const listed = sql`c.priority in (${sql.join(ranks.map((rank) => sql.lit(rank)))})`;
+  return ranks.length > 1 ? sql`${listed} and c.priority >= ${sql.lit(Math.min(...ranks))}` : listed;
 }

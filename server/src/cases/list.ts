@@ -8,16 +8,16 @@ import {
   type NamedCase,
   type Page,
 } from '@vehicle-cases/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { commitWith, type Db } from '../db/database';
 import { runPlanned, runPrepared } from '../db/prepared';
 import { pageOf } from '../platform/cursor';
 import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
 import { NAME_JOINS, NAMED_CASE } from './columns';
-import { allOf, filterCondition } from './filters';
-import { orderOf } from './order';
+import { allOf } from './filters';
 import { searchCondition } from './search';
+import { firstCases, selectionOf } from './selection';
 
 /** It ends the transaction. */
 export async function listCases(
@@ -28,17 +28,19 @@ export async function listCases(
   size = PAGE_SIZE,
 ): Promise<Page<CaseRow>> {
   if (query.flag && !can(caller.role, 'see_all_cases')) refuse(refusal('forbidden'));
-  const order = orderOf(query);
+  const selection = selectionOf(caller, query, now);
+  const { where, order } = selection;
   const limit = size + 1;
-  const where = allOf([filterCondition(caller, query, now), query.cursor && order.after(query.cursor)]);
-  const found = query.q && (await searchCondition(db, query.q, { where, order, limit }));
+  const found = query.q && (await searchCondition(db, query.q, selection, limit));
+  const first = firstCases({ ...selection, where: allOf([where, found]) }, limit);
 
-  const run = isEverydayList(query) ? runPrepared : runPlanned;
-  const page = sql<NamedCase>`
-    select ${NAMED_CASE}
-    from (select * from cases c where ${allOf([where, found])} ${order.clause} limit ${sql.lit(limit)}) c
-    ${NAME_JOINS} ${order.clause}`;
-  const rows = await commitWith(db, run(db, page));
+  const named = (cases: RawBuilder<unknown>): RawBuilder<NamedCase> =>
+    sql`select ${NAMED_CASE} from ${cases} c ${NAME_JOINS} ${order.clause}`;
+  // A filter may pass over many cases. Asked only for numbers, it can do so within an index.
+  const page = isEverydayList(query)
+    ? runPrepared(db, named(first))
+    : runPlanned(db, named(sql`(select cases.* from ${first} numbers join cases using (org_id, number))`));
+  const rows = await commitWith(db, page);
   const viewpoint = { role: caller.role, now, sla: caller.sla };
   return pageOf(
     rows.map((row) => presentCase(row, viewpoint)),

@@ -8,31 +8,38 @@ import {
 } from '@vehicle-cases/domain';
 import { localDate, periodEndingOn } from '@vehicle-cases/domain/calendar';
 import { sql } from 'kysely';
-import type { Db } from '../db/database';
+import type { Db, MemberDoor } from '../db/database';
 import { runPlanned } from '../db/prepared';
 import type { Caller } from '../platform/sessions';
 import { filterCondition, openFlagCondition, type Condition } from './filters';
 import { listCases } from './list';
 
-const COUNTED_FLAGS = ['overdue', 'needs_triage', 'needs_owner'] as const;
-
 /** Each number is counted with the conditions of the list that its tile opens. */
 export async function readOverview(
-  db: Db,
+  door: MemberDoor,
   caller: Caller,
   depot: string | undefined,
   now: Date,
 ): Promise<Overview> {
   const { from } = periodEndingOn(localDate(now, caller.time_zone), '30d');
   const open: CaseQuery = { depot, status: [...OPEN_STATUSES], sort: 'age' };
-  const closed: CaseQuery = { depot, date: 'closed', from };
-  const flags = COUNTED_FLAGS.map((flag) => [flag, openFlagCondition(flag, caller, now)] as const);
+  const among = (query: CaseQuery): Condition => filterCondition(caller, query, now);
+  const flags = (['overdue', 'needs_triage'] as const).map(
+    (flag) => [flag, openFlagCondition(flag, caller, now)] as const,
+  );
 
-  const [{ overdue, needs_triage, needs_owner, ...openCounts }, closedCounts, oldest] = await Promise.all([
-    count(db, filterCondition(caller, open, now), [...OPEN_STATUSES.map(inStatus), ...flags]),
-    count(db, filterCondition(caller, closed, now), CLOSED_STATUSES.map(inStatus)),
-    listCases(db, caller, open, now, OLDEST_OPEN_COUNT),
-  ]);
+  // The pass over every open case takes longer than all the rest, so it gets a connection of its own.
+  const [{ overdue, needs_triage, ...openCounts }, [closedCounts, { needs_owner }, oldest]] =
+    await Promise.all([
+      door.asMember(caller, (db) => count(db, among(open), [...OPEN_STATUSES.map(inStatus), ...flags])),
+      door.asMember(caller, (db) =>
+        Promise.all([
+          count(db, among({ depot, date: 'closed', from }), CLOSED_STATUSES.map(inStatus)),
+          count(db, among({ depot, flag: 'needs_owner' }), [['needs_owner', sql`true`]]),
+          listCases(db, caller, open, now, OLDEST_OPEN_COUNT),
+        ]),
+      ),
+    ]);
   return {
     counts: { ...openCounts, ...closedCounts },
     closed_from: from,

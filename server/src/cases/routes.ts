@@ -138,6 +138,6 @@ export const caseRoutes: Routes = async (app, { database, clock, feed }) => {
         response: { 200: overviewSchema },
       },
     },
-    (request) => asCaller(request, (db, caller) => readOverview(db, caller, request.query.depot, clock())),
+    (request) => readOverview(database, callerOf(request), request.query.depot, clock()),
   );
 };

@@ -3,29 +3,28 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned } from '../db/prepared';
 import type { Condition } from './filters';
-import type { Order } from './order';
+import { firstCases, type Selection } from './selection';
 
 // How many rows from the top of the list are read, at first and when those hold a few matches.
 export const FIRST_LOOK = 500;
 const LONGER_LOOK = 10_000;
 const PROMISING_MATCHES = 2;
 
-export interface Selection {
-  where: Condition;
-  order: Order;
-  limit: number;
-}
-
 /**
  * A condition that holds for the first matches of a selection, and for no case that does not match.
  * A common word fills a page from the top of the list, where the indexes would gather all its matches.
  * So the top is read first, and the indexes are asked only when that leaves the page short.
  */
-export async function searchCondition(db: Db, q: string, selection: Selection): Promise<Condition> {
+export async function searchCondition(
+  db: Db,
+  q: string,
+  selection: Selection,
+  limit: number,
+): Promise<Condition> {
   const terms = searchTerms(q);
-  let top = await matchesAtTop(db, terms, selection, FIRST_LOOK);
+  let top = await matchesAtTop(db, terms, selection, limit, FIRST_LOOK);
   if (!top.suffices && top.numbers.length >= PROMISING_MATCHES) {
-    top = await matchesAtTop(db, terms, selection, LONGER_LOOK);
+    top = await matchesAtTop(db, terms, selection, limit, LONGER_LOOK);
   }
   return top.suffices
     ? sql`c.number = any(${top.numbers})`
@@ -36,9 +35,11 @@ export async function searchCondition(db: Db, q: string, selection: Selection): 
 async function matchesAtTop(
   db: Db,
   terms: SearchTerms,
-  { where, order, limit }: Selection,
+  selection: Selection,
+  limit: number,
   depth: number,
 ): Promise<{ numbers: number[]; suffices: boolean }> {
+  const { order } = selection;
   const matches = sql`(
     c.number = ${terms.number}
     or c.vehicle_id in (${matchingVehicles(terms)})
@@ -49,7 +50,7 @@ async function matchesAtTop(
     sql<{ number: number; place: number }>`
       select c.number, c.place from (
         select ${order.columns}, c.org_id, c.vehicle_id, row_number() over (${order.clause} rows current row) as place
-        from cases c where ${where} ${order.clause} limit ${depth}
+        from ${firstCases(selection, depth)} c
       ) c
       where c.place = ${depth} or ${matches}
       ${order.clause} limit ${limit}`,

@@ -8,12 +8,13 @@ create index cases_open_by_age on cases (org_id, created_at, number) where close
 create index cases_open_by_assignee on cases (assignee_id, priority, created_at, number) where closed_at is null;
 create index cases_new_by_priority on cases (org_id, priority, created_at, number) where status = 'new';
 create index cases_new_by_depot on cases (depot_id, priority, created_at, number) where status = 'new';
-create index cases_by_priority on cases (org_id, priority, created_at, number);
+create index cases_by_priority on cases (org_id, priority, created_at, number) include (status, closed_at);
 create index cases_by_reporter on cases (reporter_id, created_at, number);
 create index cases_by_assignee on cases (assignee_id, created_at) where assignee_id is not null;
 create index cases_by_vehicle on cases (vehicle_id, created_at);
 create index cases_by_category on cases (category_id, created_at);
-create index cases_by_flags on cases (org_id, flag_bits, created_at) where flag_bits > 0;
+create index cases_by_flags on cases (org_id, flag_bits, created_at)
+  include (number, priority, status, closed_at, depot_id, vehicle_id, category_id, assignee_id) where flag_bits > 0;
 
 -- These also hold every column that statistics read.
 create index cases_flagged on cases (org_id, created_at)
@@ -59,7 +60,7 @@ begin
   return query
     select number from case_texts
     where org_id = org and (only_reporter is null or reporter_id = only_reporter)
-      and (case when indexed then folded else folded || '' end) like pattern;
+      and case when indexed then folded like pattern else (folded like pattern) is true end;
 end $$;
 
 -- Runs as the owner, since a reporter's place counts cases that they may not see.
