@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { CaseNotice } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { BaseLogger } from 'pino';
@@ -6,6 +7,7 @@ import { runPrepared } from '../db/prepared';
 
 const CHANNEL = 'vehicle_cases';
 const RETRY_MS = 1000;
+const PAUSE_BETWEEN_SENDS_MS = 10;
 // PostgreSQL takes a payload of under 8,000 bytes.
 const NOTICES_IN_A_PAYLOAD = 30;
 
@@ -67,7 +69,7 @@ export class ChangeFeed {
     );
   }
 
-  /** What is published while one statement is under way goes out together in the next. */
+  /** What is published during one statement, or the pause after it, goes out together in the next. */
   private async sendWaiting(): Promise<void> {
     try {
       while (this.waiting.length > 0) {
@@ -80,6 +82,7 @@ export class ChangeFeed {
             sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`,
           ),
         );
+        await pause(PAUSE_BETWEEN_SENDS_MS);
       }
     } catch (error) {
       this.log.warn({ err: error }, 'changes could not be announced');
