@@ -1,3 +1,4 @@
+import type { FullCase, Severity } from '@vehicle-cases/domain';
 import { button, expectListOf, handled, shown } from './managing-steps';
 import { act, DAY, expect, expectAccessible, HOUR, reportCase, test } from './support';
 
@@ -87,16 +88,58 @@ test('Equal treatment names the late depot and the step where it loses time', as
 
   const page = await openAs(await org.addPerson('manager', { depot_id: org.depots[0].id }), 'statistics');
   await expect(page.getByLabel('Depot', { exact: true })).toHaveValue(org.depots[0].id);
-  await expect(page.getByText('This depot does not stand out')).toBeVisible();
-  await expectListOf(page, /^South: 5 cases/, atSouth);
+  await expect(page.getByText('This depot is not clearly behind the others')).toBeVisible();
+  await expectListOf(
+    page,
+    /^South: 5 cases, 5 resolved late, Within SLA 0\s%, To rating 0\smin, To owner 30\sh/,
+    atSouth,
+  );
 
   await page.getByRole('tab', { name: 'Organisation' }).click();
   const finding = button(page, /^South is late/);
   await expect(finding).toContainText('High · 5 cases');
-  await expect(finding).toContainText('0 % are resolved within SLA, against 100 % elsewhere.');
-  await expect(finding).toContainText('They wait 30 h for an owner, against 1 h.');
-  await expect(finding).not.toContainText('for a rating');
+  await expect(finding).toContainText('5 missed their deadline. At the other depots’ rate it would be 0.');
+  await expect(finding).toContainText('5 of them waited over half their time for an owner');
   await expectAccessible(page);
+});
+
+test('among 50 depots, the one that leaves its cases open is named and comes first', async ({
+  org,
+  openAs,
+  apiOf,
+  clock,
+}) => {
+  const { depots, vehicles } = apiOf(org.admin);
+  clock.advance(-10 * DAY);
+  const neglected = [];
+  for (let number = 1; number <= 50; number++) {
+    const depot = await depots.create({ name: `Depot ${number}` });
+    const vehicle = await vehicles.create({
+      depot_id: depot.id,
+      registration: `D-${number}`,
+      make: 'Volvo',
+      model: 'FL',
+    });
+    const taken = (severity: Severity): Promise<FullCase> =>
+      handled(org, severity, { vehicle_id: vehicle.id });
+    const resolved = await act(org.handler, await taken('high'), 'resolve', FIXED);
+    if (number !== 37) continue;
+    neglected.push(resolved);
+    for (let made = 0; made < 5; made++) neglected.push(await taken('high'));
+  }
+  clock.reset();
+
+  const page = await openAs(org.manager, 'statistics');
+  await expect(button(page, /^Resolved within SLA/)).toContainText('100 %');
+  await expect(button(page, /is late/)).toHaveText(
+    /Depot 37 is late.*5 of them had an owner within half their time.*5 are still open/,
+  );
+  const rows = button(page, /^Depot \d+: /);
+  await expect(rows).toHaveCount(5);
+  await expect(rows.first()).toHaveText(/^Depot 37.*1 in time.*5 overdue/);
+  await button(page, 'Show 45 more').click();
+  await expect(rows).toHaveCount(50);
+  await expectListOf(page, /is late/, neglected);
 });
 
 test('a vehicle’s figures follow a custom range, with dashes where there is no data', async ({

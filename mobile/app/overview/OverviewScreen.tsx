@@ -8,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { Section } from '@/components/common/Section';
 import { OverviewCounts } from '@/components/overview/OverviewCounts';
+import { sum } from '@/lib/sum';
 import { space } from '@/lib/theme';
 import { useOverview } from '@/store/case-overview';
 import { useNow } from '@/store/clock';
@@ -28,7 +29,7 @@ export function OverviewScreen(): ReactElement {
   const overview = useOverview(depotId);
   const openList = useOpenCaseList();
   const open = (filters: CaseFilters): void => openList({ ...filters, depot: depotId ?? undefined });
-  const openCount = OPEN_STATUSES.reduce((sum, status) => sum + (overview.data?.counts[status] ?? 0), 0);
+  const openCount = sum(OPEN_STATUSES, (status) => overview.data?.counts[status] ?? 0);
   const controls = (
     <View style={styles.controls}>
       <DepotFilter />

@@ -7,6 +7,7 @@ import { BarList } from '@/components/statistics/BarList';
 import { FigureSection } from '@/components/statistics/FigureSection';
 import { KeyFigures } from '@/components/statistics/KeyFigures';
 import { WeeklyCases } from '@/components/statistics/WeeklyCases';
+import { sum } from '@/lib/sum';
 import { useOpenCaseList } from '../cases/use-open-case-list';
 import { EqualTreatment } from './EqualTreatment';
 import { casesBehind } from './selection';
@@ -16,7 +17,7 @@ export function Figures({ query, stats }: { query: StatsQuery; stats: Stats }): 
   const openList = useOpenCaseList();
   const open = (filters: CaseFilters = {}): void =>
     openList({ ...casesBehind(query, stats), sort: 'newest', ...filters });
-  const reported = stats.per_week.reduce((sum, { count }) => sum + count, 0);
+  const reported = sum(stats.per_week, ({ count }) => count);
   const categories = stats.by_category.map(({ category_id: category, name, kind, count }) => ({
     key: category,
     label: name,

@@ -49,7 +49,7 @@ export function BarList({ rows }: { rows: BarRow[] }): ReactElement {
                 {format.number(count)}
               </AppText>
             </View>
-            <LevelBar percent={(100 * count) / top} />
+            <LevelBar parts={[{ count }]} whole={top} />
           </Touchable>
         )}
       </Instalments>

@@ -5,7 +5,6 @@ import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { IconButton } from '@/components/common/IconButton';
 import type { EnglishTexts } from '@/lib/locales';
-import { MIN_CASES_TO_COMPARE } from './depot-comparison';
 
 export type FigureName = keyof EnglishTexts['statistics']['figure'];
 
@@ -28,9 +27,7 @@ export function Definition({ figure }: { figure: FigureName }): ReactElement {
         onClose={close}
         buttons={<Button label={t('common.close')} onPress={close} />}
       >
-        <AppText variant="bodyLarge">
-          {t(`statistics.definition.${figure}`, { minimum: MIN_CASES_TO_COMPARE })}
-        </AppText>
+        <AppText variant="bodyLarge">{t(`statistics.definition.${figure}`)}</AppText>
       </Dialog>
     </>
   );

@@ -1,61 +1,79 @@
+import type { FairnessGroup } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Glyph } from '@/components/common/Glyph';
+import { sum } from '@/lib/sum';
 import { makeStyles, space } from '@/lib/theme';
-import { MEASURES, type ComparedDepot } from './depot-comparison';
+import { resolvedLateCount } from './depot-comparison';
 import { LevelBar } from './LevelBar';
 import { useFigureText } from './use-figure-text';
 
 interface Props {
-  depot: ComparedDepot;
+  group: FairnessGroup;
   highlighted: boolean;
   onPress: () => void;
 }
 
 /** One depot's figures for one severity, in the same columns as its neighbours'. */
-export function DepotRow({ depot, highlighted, onPress }: Props): ReactElement {
+export function DepotRow({ group, highlighted, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const text = useFigureText();
-  const cases = t('statistics.cases', { count: depot.count });
-  const cells = MEASURES.map((measure) => ({
-    label: t(`statistics.measure.${measure}`),
-    value: text.measure(measure, depot[measure]),
-    standsOut: depot.gaps.some((gap) => gap.measure === measure),
-  }));
-  const spoken = cells.map(
-    ({ label, value, standsOut }) => `${label} ${value}${standsOut ? ` (${t('statistics.standsOut')})` : ''}`,
-  );
+  const { percent, seconds } = useFigureText();
+  const cases = t('statistics.cases', { count: group.count });
+  const outcomes = (
+    [
+      { name: 'inTime', tone: 'green', count: group.within_sla_count },
+      { name: 'late', tone: 'amber', count: resolvedLateCount(group) },
+      { name: 'overdue', tone: 'red', count: group.overdue_count },
+    ] as const
+  )
+    .filter(({ count }) => count > 0)
+    .map(({ name, tone, count }) => ({ tone, count, words: t(`statistics.outcome.${name}`, { count }) }));
+  const cells = [
+    { label: t('statistics.measure.sla'), value: percent(group.within_sla_percent) },
+    { label: t('statistics.measure.rating'), value: seconds(group.median_first_rating_seconds) },
+    { label: t('statistics.measure.owner'), value: seconds(group.median_first_assignment_seconds) },
+    { label: t('statistics.measure.rejected'), value: percent(group.rejected_percent) },
+  ];
+  const spoken = [
+    ...outcomes.map(({ words }) => words),
+    ...cells.map(({ label, value }) => `${label} ${value}`),
+  ];
   return (
     <Card
-      spokenLabel={[`${depot.depot_name}: ${cases}`, ...spoken].join(', ')}
+      spokenLabel={[`${group.depot_name}: ${cases}`, ...spoken].join(', ')}
       onPress={onPress}
       style={[styles.card, highlighted && styles.highlighted]}
     >
       <View style={styles.heading}>
         <AppText variant="titleSmall" bold>
-          {depot.depot_name}
+          {group.depot_name}
         </AppText>
         <AppText muted style={styles.cases}>
           {cases}
         </AppText>
       </View>
-      <LevelBar percent={depot.within_sla_percent ?? 0} tone={cells[0]?.standsOut ? 'amber' : 'green'} />
-      <View style={styles.cells}>
-        {cells.map(({ label, value, standsOut }) => (
-          <View key={label} style={styles.cell}>
-            <View style={styles.label}>
-              {standsOut && <Glyph name="alert" size={12} tone="amber" />}
-              <AppText variant="labelSmall" tone={standsOut ? 'amber' : 'neutral'}>
-                {label}
+      {outcomes.length > 0 && (
+        <>
+          <LevelBar parts={outcomes} whole={sum(outcomes, ({ count }) => count)} />
+          <View style={styles.outcomes}>
+            {outcomes.map(({ tone, words }) => (
+              <AppText key={tone} variant="labelMedium" tone={tone} bold>
+                {words}
               </AppText>
-            </View>
-            <AppText bold={standsOut} tone={standsOut ? 'amber' : undefined}>
-              {value}
+            ))}
+          </View>
+        </>
+      )}
+      <View style={styles.cells}>
+        {cells.map(({ label, value }) => (
+          <View key={label} style={styles.cell}>
+            <AppText variant="labelSmall" muted>
+              {label}
             </AppText>
+            <AppText>{value}</AppText>
           </View>
         ))}
       </View>
@@ -68,7 +86,7 @@ const useStyles = makeStyles((colors) => ({
   card: { gap: space.xs },
   heading: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   cases: { flexShrink: 0 },
+  outcomes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   cell: { flexGrow: 1, flexBasis: 0, minWidth: 68 },
-  label: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

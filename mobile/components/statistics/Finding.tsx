@@ -1,3 +1,4 @@
+import type { CaseFilters } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,39 +6,48 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Glyph } from '@/components/common/Glyph';
 import { useMarks } from '@/lib/marks';
+import { sum } from '@/lib/sum';
 import { space } from '@/lib/theme';
-import { isLate, isLateAfterAssignment, type Standout } from './depot-comparison';
-import { useFigureText } from './use-figure-text';
+import type { Standout } from './depot-comparison';
 
-export function Finding({ depot, onPress }: { depot: Standout; onPress: () => void }): ReactElement {
+interface Props {
+  standout: Standout;
+  onOpen: (filters: CaseFilters) => void;
+}
+
+/** Says in words what sets a depot apart, and where its late cases lose their time. */
+export function Finding({ standout, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const marks = useMarks();
-  const text = useFigureText();
-  const alsoAt = depot.alsoAt.map((severity) => marks.severity(severity).label).join(', ');
+  const { matter, depot, groups, wrong, expected } = standout;
+  const only = groups.length === 1 ? groups[0] : undefined;
+  const scope = only ? marks.severity(only.severity).label : t('statistics.finding.everySeverity');
+  const overdue = sum(groups, (group) => group.overdue_count);
+  const slowStarts = sum(groups, (group) => group.slow_start_count);
+  const open = (): void => onOpen({ depot: depot.depot_id, severity: only && [only.severity ?? 'none'] });
   return (
-    <Card tone="amber" onPress={onPress} style={styles.finding}>
+    <Card tone="amber" onPress={open} style={styles.finding}>
       <View style={styles.heading}>
         <Glyph name="alert" tone="amber" />
         <AppText variant="titleMedium" bold tone="amber" style={styles.title}>
-          {t(isLate(depot) ? 'statistics.finding.late' : 'statistics.finding.other', {
-            depot: depot.depot_name,
-          })}
+          {t(`statistics.finding.title.${matter}`, { depot: depot.depot_name })}
         </AppText>
         <Glyph name="chevron-right" tone="amber" />
       </View>
       <AppText
         bold
-      >{`${marks.severity(depot.severity).label} · ${t('statistics.cases', { count: depot.count })}`}</AppText>
-      {depot.gaps.map(({ measure, value, others }) => (
-        <AppText key={measure}>
-          {t(`statistics.gap.${measure}`, {
-            value: text.measure(measure, value),
-            others: text.measure(measure, others),
-          })}
+      >{`${scope} · ${t('statistics.cases', { count: sum(groups, ({ count }) => count) })}`}</AppText>
+      <AppText>{t(`statistics.finding.gap.${matter}`, { wrong, expected: Math.round(expected) })}</AppText>
+      {matter === 'late' && (
+        <AppText>
+          {slowStarts > wrong / 2
+            ? t('statistics.finding.inQueue', { cases: slowStarts })
+            : t('statistics.finding.inWork', { cases: wrong - slowStarts })}
         </AppText>
-      ))}
-      {isLateAfterAssignment(depot) && <AppText>{t('statistics.gap.afterAssignment')}</AppText>}
-      {alsoAt !== '' && <AppText muted>{t('statistics.finding.also', { severities: alsoAt })}</AppText>}
+      )}
+      {matter === 'late' && overdue > 0 && (
+        <AppText>{t('statistics.finding.open', { count: overdue })}</AppText>
+      )}
     </Card>
   );
 }

@@ -1,26 +1,37 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { sum } from '@/lib/sum';
 import { useColors, type Tone } from '@/lib/theme';
 
 const HEIGHT = 8;
 
-/** A bar lying down, filled from 0 to 100 percent. Its figure always stands beside it as text. */
-export function LevelBar({ percent, tone }: { percent: number; tone?: Tone }): ReactElement {
+interface Props {
+  /** From the left. */
+  parts: { count: number; tone?: Tone }[];
+  whole: number;
+}
+
+/** A bar lying down. Its figures always stand beside it as text. */
+export function LevelBar({ parts, whole }: Props): ReactElement {
   const { primary, tones } = useColors();
+  const share = (count: number): string => `${count > 0 ? Math.max((100 * count) / whole, 1) : 0}%`;
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.bar}>
       <Svg width="100%" height={HEIGHT}>
-        <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={tones.neutral.tint} />
-        {percent > 0 && (
+        <Rect width="100%" height={HEIGHT} fill={tones.neutral.tint} />
+        {parts.map(({ count, tone }, place) => (
           <Rect
-            width={`${Math.max(percent, 1)}%`}
+            key={place}
+            x={share(sum(parts.slice(0, place), (part) => part.count))}
+            width={share(count)}
             height={HEIGHT}
-            rx={HEIGHT / 2}
             fill={tone ? tones[tone].ink : primary}
           />
-        )}
+        ))}
       </Svg>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ bar: { borderRadius: HEIGHT / 2, overflow: 'hidden' } });

@@ -30,7 +30,7 @@ export function SlaShareFlags({ percent, flags, onOpen }: Props): ReactElement {
           </AppText>
           {`  ${t('statistics.slaShare')}`}
         </AppText>
-        <LevelBar percent={percent ?? 0} tone="green" />
+        <LevelBar parts={[{ count: percent ?? 0, tone: 'green' }]} whole={100} />
       </View>
       {LASTING_FLAGS.map((flag) => (
         <FlagCount

@@ -1,10 +1,10 @@
 import type { Stats } from '@vehicle-cases/domain';
 import { Fragment, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Path } from 'react-native-svg';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Svg, { G, Line, Path, Text } from 'react-native-svg';
 import { useFormat } from '@/lib/format';
 import { space, useColors } from '@/lib/theme';
-import { AxisLabel, useAxisFontSize } from './AxisLabel';
 import { barsOutline, countAxis, uprightBars } from './chart-geometry';
 import { weekAxis } from './week-axis';
 
@@ -35,7 +35,9 @@ export function WeekChart({ weeks, summary }: Props): ReactElement {
 function Drawing({ weeks, width }: Pick<Props, 'weeks'> & { width: number }): ReactElement {
   const colors = useColors();
   const format = useFormat();
-  const em = useAxisFontSize();
+  // Text in a drawing does not follow the user's text size by itself.
+  const em = 12 * Math.min(useWindowDimensions().fontScale, 2);
+  const font = { fontFamily: useTheme().fonts.bodySmall.fontFamily, fontSize: em, fill: colors.muted };
   const counts = weeks.map(({ count }) => count);
   const { top, ticks } = countAxis(Math.max(...counts));
   const left = format.number(top).length * 0.6 * em + space.sm;
@@ -60,9 +62,9 @@ function Drawing({ weeks, width }: Pick<Props, 'weeks'> & { width: number }): Re
           return (
             <Fragment key={tick}>
               <Line x2={plot.width} y1={y} y2={y} stroke={tick === 0 ? colors.outline : colors.divider} />
-              <AxisLabel x={-space.sm} y={y + 0.35 * em} textAnchor="end">
+              <Text {...font} x={-space.sm} y={y + 0.35 * em} textAnchor="end">
                 {format.number(tick)}
-              </AxisLabel>
+              </Text>
             </Fragment>
           );
         })}
@@ -70,9 +72,9 @@ function Drawing({ weeks, width }: Pick<Props, 'weeks'> & { width: number }): Re
         {axis.ticks.map(({ date, x }) => (
           <Fragment key={date}>
             <Line x1={x} x2={x} y1={plot.height} y2={plot.height + TICK_LENGTH} stroke={colors.outline} />
-            <AxisLabel x={x} y={plot.height + 1.45 * em} textAnchor="middle">
+            <Text {...font} x={x} y={plot.height + 1.45 * em} textAnchor="middle">
               {label(date)}
-            </AxisLabel>
+            </Text>
           </Fragment>
         ))}
       </G>

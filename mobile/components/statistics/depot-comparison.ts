@@ -1,129 +1,100 @@
-import { SEVERITIES, type FairnessGroup, type Severity } from '@vehicle-cases/domain';
+import type { FairnessGroup } from '@vehicle-cases/domain';
+import { sum } from '@/lib/sum';
+import { evidence, expectedWrong, total, type Match, type Tally } from './excess';
 
-/** With fewer cases than this, one bad day would make a depot stand out. */
-export const MIN_CASES_TO_COMPARE = 5;
-const MIN_POINTS_APART = 15;
+const MIN_CASES_TO_COMPARE = 5;
 const MIN_CASES_APART = 3;
-const MIN_TIMES_LONGER = 1.5;
-const MIN_SECONDS_APART = 30 * 60;
+const MIN_SHARE_APART = 0.15;
+/** The evidence needed for each depot looked at, since among many depots some are always unlucky. */
+const ODDS_FOR_EACH_DEPOT = 20;
 
-export const SEVERITY_GROUPS = [...SEVERITIES, null] as const;
+const MATTERS = ['late', 'rejected'] as const;
+type Matter = (typeof MATTERS)[number];
 
-export const MEASURES = [
-  'within_sla_percent',
-  'median_first_rating_seconds',
-  'median_first_assignment_seconds',
-  'rejected_percent',
-] as const;
-export type Measure = (typeof MEASURES)[number];
-
-const STANDS_OUT: Record<Measure, (value: number, others: number, cases: number) => boolean> = {
-  within_sla_percent: (value, others, cases) => sharesDiffer(others - value, cases),
-  median_first_rating_seconds: waitsLonger,
-  median_first_assignment_seconds: waitsLonger,
-  rejected_percent: (value, others, cases) => sharesDiffer(value - others, cases),
+// An open case that is not yet overdue may still go either way, so it is not counted.
+const TALLY: Record<Matter, (group: FairnessGroup) => Tally> = {
+  late: (group) => ({ wrong: lateCount(group), of: lateCount(group) + group.within_sla_count }),
+  rejected: (group) => ({ wrong: group.rejected_count, of: group.count }),
 };
 
-/** A figure that is markedly worse than the median of the other depots. */
-interface Gap {
-  measure: Measure;
-  value: number;
-  others: number;
+/** A depot with clearly more late or rejected cases than the same severities have elsewhere. */
+export interface Standout {
+  matter: Matter;
+  depot: Pick<FairnessGroup, 'depot_id' | 'depot_name'>;
+  /** All of the depot's groups, or the one severity where the gap is clearest. */
+  groups: FairnessGroup[];
+  wrong: number;
+  expected: number;
+  evidence: number;
 }
 
-export interface ComparedDepot extends FairnessGroup {
-  gaps: Gap[];
+/** An unrated case has no deadline to miss. */
+export function resolvedLateCount({ severity, resolved_count, within_sla_count }: FairnessGroup): number {
+  return severity === null ? 0 : resolved_count - within_sla_count;
 }
 
-export interface Standout extends ComparedDepot {
-  alsoAt: (Severity | null)[];
+export function lateCount(group: FairnessGroup): number {
+  return resolvedLateCount(group) + group.overdue_count;
 }
 
-/** The depots of one severity: those that stand out first, then by the lowest share within SLA. */
-export function compareDepots(groups: FairnessGroup[], severity: Severity | null): ComparedDepot[] {
-  const depots = groups.filter((group) => group.severity === severity);
-  return depots
-    .map((depot) => ({ ...depot, gaps: gapsOf(depot, depots) }))
-    .sort(
-      (a, b) =>
-        Number(b.gaps.length > 0) - Number(a.gaps.length > 0) ||
-        (a.within_sla_percent ?? 101) - (b.within_sla_percent ?? 101) ||
-        a.depot_name.localeCompare(b.depot_name),
-    );
-}
-
-/** One for each depot that stands out, told by the severity where most of its cases are late. */
-export function standouts(groups: FairnessGroup[], depotId?: string): Standout[] {
-  const found = SEVERITY_GROUPS.flatMap((severity) => compareDepots(groups, severity)).filter(
-    ({ gaps, depot_id }) => gaps.length > 0 && (depotId ?? depot_id) === depot_id,
-  );
-  return [...found]
-    .sort((a, b) => lateness(b) - lateness(a))
-    .filter(
-      (depot, place, ranked) => ranked.findIndex(({ depot_id }) => depot_id === depot.depot_id) === place,
-    )
-    .map((depot) => ({
-      ...depot,
-      alsoAt: found
-        .filter((other) => other !== depot && other.depot_id === depot.depot_id)
-        .map(({ severity }) => severity),
-    }));
-}
-
-/** Whether finding nothing means equal treatment, and not merely too few cases. */
-export function canCompare(groups: FairnessGroup[], depotId?: string): boolean {
-  return groups.some(
-    (group) => (depotId ?? group.depot_id) === group.depot_id && peersOf(group, groups).length > 0,
+/** Late depots come first, and the one with the most cases too many leads. */
+export function standouts(all: FairnessGroup[]): Standout[] {
+  const depots = byDepot(all);
+  const needed = Math.log(ODDS_FOR_EACH_DEPOT * depots.length);
+  return MATTERS.flatMap((matter) =>
+    depots
+      .flatMap((groups) =>
+        [...groups.map((group) => [group]), groups]
+          .flatMap((scope) => markedGap(matter, scope, all))
+          .filter((gap) => gap.evidence >= needed)
+          .sort((a, b) => b.evidence - a.evidence)
+          .slice(0, 1),
+      )
+      .sort((a, b) => b.wrong - b.expected - (a.wrong - a.expected)),
   );
 }
 
-/** Late, although its cases are rated and given an owner about as soon as elsewhere. */
-export function isLateAfterAssignment(depot: ComparedDepot): boolean {
-  return isLate(depot) && !depot.gaps.some(({ measure }) => measure.endsWith('_seconds'));
+/** Whether there are enough cases for finding nothing to mean anything. */
+export function canCompare(all: FairnessGroup[], depotId?: string): boolean {
+  const groups = all.filter(({ depot_id }) => (depotId ?? depot_id) === depot_id);
+  return byDepot(groups).some((own) => areEnough(matchesOf('late', own, all)));
 }
 
-export function isLate(depot: ComparedDepot): boolean {
-  return lateness(depot) > 0;
+/** The depots of one severity, led by the one with the most late cases beyond the others' rate. */
+export function latestFirst(groups: FairnessGroup[]): FairnessGroup[] {
+  return groups
+    .map((group) => ({ group, excess: lateCount(group) - expectedWrong(matchesOf('late', [group], groups)) }))
+    .sort((a, b) => b.excess - a.excess || a.group.depot_name.localeCompare(b.group.depot_name))
+    .map(({ group }) => group);
 }
 
-/** Grows with the number of cases that would have been in time at another depot. */
-function lateness({ gaps, count }: ComparedDepot): number {
-  const gap = gaps.find(({ measure }) => measure === 'within_sla_percent');
-  return gap ? count * (gap.others - gap.value) : 0;
+function markedGap(matter: Matter, groups: FairnessGroup[], all: FairnessGroup[]): Standout[] {
+  const [depot] = groups;
+  const matches = matchesOf(matter, groups, all);
+  const { wrong, of } = total(matches.map(({ own }) => own));
+  const expected = expectedWrong(matches);
+  const marked = wrong - expected >= Math.max(MIN_CASES_APART, MIN_SHARE_APART * of);
+  return depot && marked && areEnough(matches)
+    ? [{ matter, depot, groups, wrong, expected, evidence: evidence(matches) }]
+    : [];
 }
 
-function gapsOf(depot: FairnessGroup, groups: FairnessGroup[]): Gap[] {
-  const peers = peersOf(depot, groups);
-  return MEASURES.flatMap((measure) => {
-    const value = depot[measure];
-    const others = median(peers.flatMap((peer) => peer[measure] ?? []));
-    return value !== null && others !== null && STANDS_OUT[measure](value, others, depot.count)
-      ? [{ measure, value, others }]
-      : [];
-  });
+function matchesOf(matter: Matter, groups: FairnessGroup[], all: FairnessGroup[]): Match[] {
+  return groups
+    .map((group) => {
+      const peers = all.filter((peer) => peer.severity === group.severity && peer !== group);
+      return { own: TALLY[matter](group), others: total(peers.map(TALLY[matter])) };
+    })
+    .filter(({ own }) => own.of > 0);
 }
 
-function peersOf(depot: FairnessGroup, groups: FairnessGroup[]): FairnessGroup[] {
-  if (depot.count < MIN_CASES_TO_COMPARE) return [];
-  return groups.filter(
-    (peer) =>
-      peer.severity === depot.severity &&
-      peer.depot_id !== depot.depot_id &&
-      peer.count >= MIN_CASES_TO_COMPARE,
-  );
+function areEnough(matches: Match[]): boolean {
+  const opposed = matches.filter(({ others }) => others.of > 0);
+  const sides = [sum(opposed, ({ own }) => own.of), sum(opposed, ({ others }) => others.of)];
+  return Math.min(...sides) >= MIN_CASES_TO_COMPARE;
 }
 
-function sharesDiffer(points: number, cases: number): boolean {
-  return points >= MIN_POINTS_APART && (points * cases) / 100 >= MIN_CASES_APART;
-}
-
-function waitsLonger(seconds: number, others: number): boolean {
-  return seconds >= MIN_TIMES_LONGER * others && seconds - others >= MIN_SECONDS_APART;
-}
-
-function median(values: number[]): number | null {
-  const sorted = [...values].sort((a, b) => a - b);
-  const below = sorted[Math.floor((sorted.length - 1) / 2)];
-  const above = sorted[Math.floor(sorted.length / 2)];
-  return below === undefined || above === undefined ? null : (below + above) / 2;
+function byDepot(all: FairnessGroup[]): FairnessGroup[][] {
+  const ids = [...new Set(all.map(({ depot_id }) => depot_id))];
+  return ids.map((id) => all.filter(({ depot_id }) => depot_id === id));
 }

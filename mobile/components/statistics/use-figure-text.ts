@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/lib/format';
-import type { Measure } from './depot-comparison';
 
 const NO_DATA = '–';
 const HOUR_SECONDS = 3600;
@@ -8,7 +7,6 @@ const HOUR_SECONDS = 3600;
 interface FigureText {
   percent(value: number | null): string;
   seconds(value: number | null): string;
-  measure(measure: Measure, value: number | null): string;
 }
 
 export function useFigureText(): FigureText {
@@ -25,11 +23,7 @@ export function useFigureText(): FigureText {
     return t(`common.time.${unit}`, { value: format.number(amount) }).replace(' ', '\u00a0');
   }
 
-  return {
-    percent,
-    seconds,
-    measure: (measure, value) => (measure.endsWith('_percent') ? percent : seconds)(value),
-  };
+  return { percent, seconds };
 }
 
 /** Rounding must not turn "nearly all" into 100 % or "a few" into 0 %. */

@@ -4,7 +4,7 @@ export const overview = defineTexts({
   en: {
     hint: {
       overdue: 'Open and past the deadline',
-      needs_triage: 'Unrated beyond the critical SLA',
+      needs_triage: 'Unrated, and overdue if critical',
       needs_owner: 'The assignee is no longer staff',
     },
     outdated: 'These numbers may be out of date',
@@ -17,7 +17,7 @@ export const overview = defineTexts({
   sv: {
     hint: {
       overdue: 'Öppna och över tidsgränsen',
-      needs_triage: 'Obedömda längre än kritisk SLA',
+      needs_triage: 'Obedömda, och försenade om kritiska',
       needs_owner: 'Ansvarig är inte längre personal',
     },
     outdated: 'Siffrorna kan vara inaktuella',

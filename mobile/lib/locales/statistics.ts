@@ -36,17 +36,17 @@ export const statistics = defineTexts({
         'Cases that are resolved now and were closed in the period, whenever they were reported. Rejected cases do not count.',
       median:
         'Half of the cases resolved in the period took less time than this, from report to resolution. Time that a case spent closed before it was reopened is left out, and so are rejected cases.',
-      sla: 'Of the cases resolved in the period, the share closed by their deadline. Rejected cases and cases that never got a severity do not count. A dash means that there are none to count.',
+      sla: 'Of the cases resolved in the period, the share closed by their deadline. Rejected and unrated cases do not count, and nor do open ones, however overdue. A dash means that there are none to count.',
       weeks:
         'Cases reported in each week, Monday to Sunday, in the organisation’s time zone. The first and last week count only their days inside the period.',
       categories: 'Cases reported in the period, by the category that the reporter chose.',
       vehicles: 'The ten vehicles with the most cases reported in the period. Ties go by registration.',
       fairness:
-        'Cases of the same severity should be handled alike at every depot. Each depot is set against the median of the others, counting only depots with at least {{minimum}} cases of that severity reported in the period.\n\nA depot stands out when a share is worse by at least 15 points and 3 cases, or a wait is longer by at least half and by 30 minutes. No person is ranked.',
+        'Cases of the same severity should be handled alike at every depot. A case is late if it was resolved after its deadline or is overdue now.\n\nA depot is named when it has clearly more late or rejected cases than the other depots have at the same severities, and chance is an unlikely reason. No person is ranked.',
       flags:
         'A good SLA share can hide unequal handling. These are the cases reported in the period that carry each flag. None of them is forbidden, and a flag stays for good.',
       depots:
-        'Cases reported in the period, by depot and present severity.\n\nWithin SLA: of those now resolved, the share closed by their deadline.\n\nTo rating and To owner: the median time from report to the first severity and to the first assignee.\n\nRejected: the share that is now rejected.',
+        'Cases reported in the period, by depot and present severity.\n\nWithin SLA: of those now resolved, the share closed by their deadline. The bar also shows those that are overdue now.\n\nTo rating and To owner: the median time from report to the first severity and to the first assignee, among cases that have had one.\n\nRejected: the share that is now rejected.',
     },
     weeks: {
       summary: 'Busiest: the week of {{week}}, with {{cases}}.',
@@ -64,29 +64,35 @@ export const statistics = defineTexts({
       self_handled: 'Closed by its own reporter',
     },
     finding: {
-      late: '{{depot}} is late',
-      other: '{{depot}} stands out',
-      also: 'It also stands out at: {{severities}}.',
+      title: { late: '{{depot}} is late', rejected: '{{depot}} rejects more' },
+      everySeverity: 'All severities',
+      gap: {
+        late: '{{wrong, number}} missed their deadline. At the other depots’ rate it would be {{expected, number}}.',
+        rejected:
+          '{{wrong, number}} were rejected. At the other depots’ rate it would be {{expected, number}}.',
+      },
+      inQueue: '{{cases, number}} of them waited over half their time for an owner, so look at the queue.',
+      inWork:
+        '{{cases, number}} of them had an owner within half their time, so look at the repairs and the wait for parts.',
+      open_one: 'One is still open.',
+      open_other: '{{count, number}} are still open.',
     },
-    measure: {
-      within_sla_percent: 'Within SLA',
-      median_first_rating_seconds: 'To rating',
-      median_first_assignment_seconds: 'To owner',
-      rejected_percent: 'Rejected',
+    outcome: {
+      inTime_one: '{{count}} in time',
+      inTime_other: '{{count, number}} in time',
+      late_one: '{{count}} resolved late',
+      late_other: '{{count, number}} resolved late',
+      overdue_one: '{{count}} overdue',
+      overdue_other: '{{count, number}} overdue',
     },
-    gap: {
-      within_sla_percent: '{{value}} are resolved within SLA, against {{others}} elsewhere.',
-      median_first_rating_seconds: 'They wait {{value}} for a rating, against {{others}}.',
-      median_first_assignment_seconds: 'They wait {{value}} for an owner, against {{others}}.',
-      rejected_percent: '{{value}} are rejected, against {{others}}.',
-      afterAssignment: 'The wait for a rating and an owner does not stand out, so look at the work itself.',
-    },
-    standsOut: 'stands out',
+    measure: { sla: 'Within SLA', rating: 'To rating', owner: 'To owner', rejected: 'Rejected' },
     even: {
-      organisation: 'No depot stands out at any severity.',
-      depot: 'This depot does not stand out at any severity.',
+      organisation:
+        'No depot has clearly more late or rejected cases than the others. With few cases, only a large gap would show.',
+      depot:
+        'This depot is not clearly behind the others in late or rejected cases. With few cases, only a large gap would show.',
     },
-    tooFew: 'A comparison needs two depots with {{minimum}} cases each of one severity. Try a longer period.',
+    tooFew: 'Too few cases to compare depots. If you have several depots, try a longer period.',
     chooseHint: 'The figures then appear here.',
   },
   sv: {
@@ -124,18 +130,18 @@ export const statistics = defineTexts({
         'Ärenden som nu är lösta och stängdes under perioden, oavsett när de anmäldes. Avvisade ärenden räknas inte.',
       median:
         'Hälften av ärendena som löstes under perioden tog kortare tid än så, från anmälan till lösning. Tid då ett ärende var stängt innan det återöppnades räknas inte, och inte heller avvisade ärenden.',
-      sla: 'Andelen av periodens lösta ärenden som stängdes inom sin tidsgräns. Avvisade ärenden och ärenden som aldrig fick en allvarlighetsgrad räknas inte. Ett streck betyder att det inte finns några att räkna.',
+      sla: 'Andelen av periodens lösta ärenden som stängdes inom sin tidsgräns. Avvisade och obedömda ärenden räknas inte, och inte heller öppna, hur försenade de än är. Ett streck betyder att det inte finns några att räkna.',
       weeks:
         'Ärenden som anmäldes varje vecka, måndag till söndag, i organisationens tidszon. Första och sista veckan räknar bara dagarna inom perioden.',
       categories: 'Ärenden som anmäldes under perioden, efter kategorin som anmälaren valde.',
       vehicles:
         'De tio fordon som har flest anmälda ärenden under perioden. Vid lika avgör registreringsnumret.',
       fairness:
-        'Ärenden med samma allvarlighetsgrad ska hanteras lika på alla depåer. Varje depå jämförs med medianen av de andra, och bara depåer med minst {{minimum}} anmälda ärenden av den graden under perioden räknas.\n\nEn depå sticker ut när en andel är minst 15 procentenheter och 3 ärenden sämre, eller en väntan är minst 50 % och 30 minuter längre. Ingen person rangordnas.',
+        'Ärenden med samma allvarlighetsgrad ska hanteras lika på alla depåer. Ett ärende är sent om det löstes efter sin tidsgräns eller är försenat nu.\n\nEn depå nämns när den har tydligt fler sena eller avvisade ärenden än de andra har vid samma allvarlighetsgrader, och slumpen är en osannolik förklaring. Ingen person rangordnas.',
       flags:
         'En bra SLA-andel kan dölja olika behandling. Här räknas periodens anmälda ärenden som har respektive flagga. Inget av detta är förbjudet, och en flagga sitter kvar.',
       depots:
-        'Ärenden som anmäldes under perioden, per depå och nuvarande allvarlighetsgrad.\n\nInom SLA: andelen av de nu lösta som stängdes inom sin tidsgräns.\n\nBedömt och Tilldelat: mediantiden från anmälan till första allvarlighetsgrad och till första ansvarig.\n\nAvvisade: andelen som nu är avvisad.',
+        'Ärenden som anmäldes under perioden, per depå och nuvarande allvarlighetsgrad.\n\nInom SLA: andelen av de nu lösta som stängdes inom sin tidsgräns. Stapeln visar även de som är försenade nu.\n\nBedömt och Tilldelat: mediantiden från anmälan till första allvarlighetsgrad och till första ansvarig, bland ärenden som har fått en.\n\nAvvisade: andelen som nu är avvisad.',
     },
     weeks: {
       summary: 'Flest under veckan från {{week}}: {{cases}}.',
@@ -153,30 +159,35 @@ export const statistics = defineTexts({
       self_handled: 'Stängdes av anmälaren själv',
     },
     finding: {
-      late: '{{depot}} ligger efter',
-      other: '{{depot}} sticker ut',
-      also: 'Sticker även ut vid: {{severities}}.',
+      title: { late: '{{depot}} ligger efter', rejected: '{{depot}} avvisar fler' },
+      everySeverity: 'Alla allvarlighetsgrader',
+      gap: {
+        late: '{{wrong, number}} missade sin tidsgräns. I de andra depåernas takt hade det varit {{expected, number}}.',
+        rejected:
+          '{{wrong, number}} avvisades. Med de andra depåernas andel hade det varit {{expected, number}}.',
+      },
+      inQueue: '{{cases, number}} av dem väntade över halva tiden på en ansvarig, så titta på kön.',
+      inWork:
+        '{{cases, number}} av dem fick en ansvarig inom halva tiden, så titta på reparationerna och väntan på delar.',
+      open_one: 'Ett är fortfarande öppet.',
+      open_other: '{{count, number}} är fortfarande öppna.',
     },
-    measure: {
-      within_sla_percent: 'Inom SLA',
-      median_first_rating_seconds: 'Bedömt',
-      median_first_assignment_seconds: 'Tilldelat',
-      rejected_percent: 'Avvisade',
+    outcome: {
+      inTime_one: '{{count}} i tid',
+      inTime_other: '{{count, number}} i tid',
+      late_one: '{{count}} löst för sent',
+      late_other: '{{count, number}} lösta för sent',
+      overdue_one: '{{count}} försenat',
+      overdue_other: '{{count, number}} försenade',
     },
-    gap: {
-      within_sla_percent: '{{value}} löses inom SLA, mot {{others}} hos övriga.',
-      median_first_rating_seconds: 'De väntar {{value}} på bedömning, mot {{others}}.',
-      median_first_assignment_seconds: 'De väntar {{value}} på en ansvarig, mot {{others}}.',
-      rejected_percent: '{{value}} avvisas, mot {{others}}.',
-      afterAssignment: 'Väntan på bedömning och ansvarig sticker inte ut, så titta på själva arbetet.',
-    },
-    standsOut: 'sticker ut',
+    measure: { sla: 'Inom SLA', rating: 'Bedömt', owner: 'Tilldelat', rejected: 'Avvisade' },
     even: {
-      organisation: 'Ingen depå sticker ut vid någon allvarlighetsgrad.',
-      depot: 'Den här depån sticker inte ut vid någon allvarlighetsgrad.',
+      organisation:
+        'Ingen depå har tydligt fler sena eller avvisade ärenden än de andra. Med få ärenden syns bara stora skillnader.',
+      depot:
+        'Den här depån har inte tydligt fler sena eller avvisade ärenden än de andra. Med få ärenden syns bara stora skillnader.',
     },
-    tooFew:
-      'En jämförelse kräver två depåer med {{minimum}} ärenden var av samma allvarlighetsgrad. Prova en längre period.',
+    tooFew: 'För få ärenden för att jämföra depåer. Prova en längre period om ni har flera depåer.',
     chooseHint: 'Då visas siffrorna här.',
   },
 });
