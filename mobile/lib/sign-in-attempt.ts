@@ -38,5 +38,7 @@ export function takeAttempt(returnUrl: string): (Attempt & { code: string | null
 /** The server verifies the token. The app only checks that it was issued for this attempt. */
 export function nonceOf(idToken: string): unknown {
   const payload = (idToken.split('.')[1] ?? '').replace(/-/g, '+').replace(/_/g, '/');
-  return (JSON.parse(atob(payload)) as { nonce?: unknown }).nonce;
+  // A token leaves the padding out, and Hermes's `atob` has refused that.
+  const padded = payload.padEnd(Math.ceil(payload.length / 4) * 4, '=');
+  return (JSON.parse(atob(padded)) as { nonce?: unknown }).nonce;
 }

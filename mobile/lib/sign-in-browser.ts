@@ -8,7 +8,11 @@ export const GOOGLE_STAYS_SIGNED_IN = Platform.OS !== 'ios';
 
 /** The address that the browser came back with, or null if it was closed. */
 export async function openSignInPage(url: string): Promise<string | null> {
-  const result = await openAuthSessionAsync(url, SIGN_IN_RETURN_URL, { preferEphemeralSession: true });
+  const result = await openAuthSessionAsync(url, SIGN_IN_RETURN_URL, {
+    preferEphemeralSession: true,
+    // Without it, iOS does not hand back an HTTPS return address. It has no effect on a scheme.
+    preferUniversalLinks: true,
+  });
   return result.type === 'success' ? result.url : null;
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync, type WebBrowserAuthSessionResult } from 'expo-web-browser';
-import { beginAttempt } from '@/lib/sign-in-attempt';
+import { beginAttempt, nonceOf } from '@/lib/sign-in-attempt';
 import { api } from '@/store/api';
 import { apiOf, makeOrganisation, network, press, restartApp, type } from '../support';
 import { links } from '../support/device/linking';
@@ -38,6 +38,7 @@ test('a new user signs in, joins with a loosely typed code and gets the code’s
   expect(await screen.findByText('Handler')).toBeOnTheScreen();
   expect(browser).toHaveBeenCalledWith(expect.any(String), 'vehiclecases://sign-in', {
     preferEphemeralSession: true,
+    preferUniversalLinks: true,
   });
   const { membership } = await apiOf({ token: keychain.secrets.get('session-token') ?? '' }).auth.me();
   expect(membership).toMatchObject({ org_id: org.id, display_name: 'Kim Sample' });
@@ -106,4 +107,16 @@ test.each<[string, (startUrl: string) => Promise<string>]>([
 
   expect(await screen.findByText(REFUSED)).toBeOnTheScreen();
   expect(keychain.secrets.get('session-token')).toBeFalsy();
+});
+
+test.each(['n', 'no', 'non'])('the nonce %s is read by an engine that demands padded base64', (nonce) => {
+  const decode = atob;
+  const strict = jest.spyOn(globalThis, 'atob').mockImplementation((text) => {
+    if (text.length % 4 !== 0) throw new Error('Not a valid base64 encoded string length');
+    return decode(text);
+  });
+  const payload = Buffer.from(JSON.stringify({ name: 'Åsa ???', nonce })).toString('base64url');
+
+  expect(nonceOf(`header.${payload}.signature`)).toBe(nonce);
+  strict.mockRestore();
 });
