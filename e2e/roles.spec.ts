@@ -60,9 +60,24 @@ test('a change of role is followed without a restart, and what the old role saw 
   await expect(page.getByText('No cases yet — report one')).toBeVisible();
   await expect(page.getByText(description)).toHaveCount(0);
   expect(await page.evaluate(() => JSON.stringify({ ...sessionStorage }))).not.toContain(description);
+  await expect(page.getByText('Your role is now Reporter.')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'OK', exact: true }).click();
+  await expect(page.getByText('Your role is now')).toHaveCount(0);
 
   await apiOf(org.admin).members.change(org.manager.id, { role: 'handler' });
   await expectTabs(page, TABS.handler);
+});
+
+test('an unsent comment outlasts a change of role', async ({ org, openAs, apiOf }) => {
+  const { id } = await reportCase(org);
+  const page = await openAs(org.handler, `cases/${id}/comment`);
+  await page.getByRole('textbox').fill('The part is on order');
+  await apiOf(org.admin).members.change(org.handler.id, { role: 'manager' });
+  await expectTabs(page, TABS.manager);
+
+  await page.goto(`cases/${id}/comment`);
+  await expect(page.getByRole('textbox')).toHaveValue('The part is on order');
 });
 
 test('the keyboard reaches only the screen in view', async ({ org, openAs }) => {

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { makeOrganisation } from '../server/test/support/organisation';
 import { makePerson } from '../server/test/support/person';
+import { button } from './managing-steps';
 import { expect, expectAccessible, reportCase, test } from './support';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('navigation').getByRole('tab', { name });
 
 async function join(page: Page, code: string): Promise<void> {
@@ -102,6 +102,61 @@ test('a deactivated member is returned to Sign-in without doing anything', async
 
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await expect(page).toHaveURL(/\/app\/sign-in$/);
+});
+
+test('a deactivated member who waits at Join is let in once reactivated', async ({
+  page,
+  org,
+  apiOf,
+  signIn,
+}) => {
+  const { members } = apiOf(org.admin);
+  await members.change(org.handler.id, { active: false });
+  await signIn(page, org.handler);
+  await expect(page.getByText('ask your admin to reactivate you')).toBeVisible();
+
+  await members.change(org.handler.id, { active: true });
+  await page.reload();
+  await expect(button(page, 'Take next')).toBeVisible();
+});
+
+test('a user joins although the answer to their single-use code was spoilt', async ({
+  page,
+  org,
+  apiOf,
+  signIn,
+}) => {
+  const { code } = await apiOf(org.admin).invites.create({ role: 'handler' });
+  await page.route('**/invites/redeem', async (route) =>
+    route.fulfill({ response: await route.fetch(), body: '{' }),
+  );
+  await signIn(page);
+  await join(page, code);
+
+  await expect(button(page, 'Take next')).toBeVisible();
+});
+
+test('a sign-out made offline ends the session when the link is back', async ({ org, openAs, apiOf }) => {
+  const page = await openAs(org.reporter, 'profile');
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Continue with Google')).toBeVisible();
+  expect(
+    await page.evaluate(() => JSON.stringify([{ ...sessionStorage }, { ...localStorage }])),
+  ).not.toContain(org.reporter.token);
+
+  await page.context().setOffline(false);
+  await expect(() => expect(apiOf(org.reporter).auth.me()).rejects.toMatchObject({ status: 401 })).toPass();
+});
+
+test('a sign-in that has expired gives a page that leads back to the app', async ({ page }) => {
+  await page.goto('/auth/callback?state=unknown&code=any');
+  await expect(page.getByText('This sign-in has expired')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'Continue in this browser' }).click();
+
+  await expect(button(page, 'Continue with Google')).toBeVisible();
 });
 
 test('a user joins a second organisation and switches back', async ({ server, org, openAs, apiOf }) => {

@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-type Secret = 'session-token' | 'storage-key';
+type Secret = 'session-token' | 'retired-tokens' | 'storage-key';
 
 /** Null when there is none. It throws when the keychain cannot be read, which is not the same. */
 export function readSecret(name: Secret): string | null {

@@ -1,5 +1,8 @@
 const KEY = 'session-token';
 
+// Not in the tab's storage, where the browser's next user could read them.
+let retired: string[] = [];
+
 export function readToken(): string | null {
   return sessionStorage.getItem(KEY);
 }
@@ -7,4 +10,18 @@ export function readToken(): string | null {
 export function writeToken(token: string | null): void {
   if (token === null) sessionStorage.removeItem(KEY);
   else sessionStorage.setItem(KEY, token);
+}
+
+export function readRetiredTokens(): string[] {
+  return retired;
+}
+
+export function writeRetiredTokens(tokens: string[]): void {
+  retired = tokens;
+}
+
+/** Back can revive a page just as it was left, after a later page of the tab has signed out or in. */
+export function onTokenDoubt(listener: () => void): () => void {
+  addEventListener('pageshow', listener);
+  return () => removeEventListener('pageshow', listener);
 }

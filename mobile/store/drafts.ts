@@ -4,7 +4,6 @@ import { onOtherTabWrite } from '@/lib/other-tabs';
 import { readDraftFile, removeDraftFile } from '@/lib/photos/draft-files';
 import { draftStorage } from '@/lib/storage';
 import { onWakeCue } from '@/lib/wake-cues';
-import { useUnsentReports } from './account';
 import { apiFor } from './api';
 import { rememberCase } from './case-cache';
 import { checkConnection, useConnection } from './connection';
@@ -44,7 +43,7 @@ export function runOutbox(memberId: string, token: string): () => void {
     outbox.stop();
     if (running !== outbox) return;
     running = null;
-    show(NOTHING);
+    useDrafts.setState(NOTHING);
   }
 
   running = outbox;
@@ -67,13 +66,8 @@ function devicePorts(memberId: string, token: string): OutboxPorts {
     },
     inTurn,
     isOffline: async () => !(await checkConnection()),
-    onChange: show,
+    onChange: (view) => useDrafts.setState(view),
     onFiled: rememberCase,
     onPhotoAdded: () => void queryClient.invalidateQueries({ queryKey: ['cases'] }),
   };
-}
-
-function show(view: OutboxView): void {
-  useDrafts.setState(view);
-  useUnsentReports.setState({ count: view.drafts.length });
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { clearImageCaches } from '@/lib/image-caches';
 import { readJson, writeJson } from '@/lib/key-value';
 import { cacheStorage } from '@/lib/storage';
-import { readToken, writeToken } from '@/lib/token';
+import { onTokenDoubt, readToken, writeToken } from '@/lib/token';
 import { queryClient } from './query-client';
 
 const ME = 'me';
@@ -14,9 +14,13 @@ interface Session {
   me: Me | null;
   /** The server ended the last session; the user did not. */
   lost: boolean;
+  /** The role has changed, and the user has yet to say that they have seen it. */
+  newRole: boolean;
 }
 
-export const useSession = create<Session>(() => ({ token: null, me: null, lost: false }));
+const SIGNED_OUT: Session = { token: null, me: null, lost: false, newRole: false };
+
+export const useSession = create(() => SIGNED_OUT);
 
 const wipeListeners = new Set<() => void>();
 
@@ -46,23 +50,37 @@ export function onCacheWipe(listener: () => void): void {
 
 export function restoreSession(): void {
   const token = readToken();
-  useSession.setState({ token, me: token === null ? null : readJson<Me>(cacheStorage, ME), lost: false });
+  useSession.setState({ ...SIGNED_OUT, token, me: token === null ? null : readJson<Me>(cacheStorage, ME) });
+}
+
+/** Drops a session that is no longer the stored one. The stored caches are its successor's, and stay. */
+export function watchStoredSession(): () => void {
+  return onTokenDoubt(() => {
+    if (readToken() === currentToken()) return;
+    wipeMemory();
+    restoreSession();
+  });
 }
 
 export function beginSession(token: string): void {
-  replaceSession({ token, me: null, lost: false });
+  replaceSession({ ...SIGNED_OUT, token });
 }
 
 export function endSession({ lost }: Pick<Session, 'lost'>): void {
-  replaceSession({ token: null, me: null, lost });
+  replaceSession({ ...SIGNED_OUT, lost });
 }
 
 export function adoptMe(me: Me): void {
   const known = useSession.getState().me;
   if (JSON.stringify(known) === JSON.stringify(me)) return;
-  if (known !== null && accessKey(known) !== accessKey(me)) wipeCaches();
+  const accessChanged = known !== null && accessKey(known) !== accessKey(me);
+  if (accessChanged) wipeCaches();
   writeJson(cacheStorage, ME, me);
-  useSession.setState({ me });
+  useSession.setState(accessChanged && known.membership ? { me, newRole: true } : { me });
+}
+
+export function acknowledgeRole(): void {
+  useSession.setState({ newRole: false });
 }
 
 /** Changes exactly when what the user may see does. */
@@ -77,8 +95,12 @@ function replaceSession(session: Session): void {
 }
 
 function wipeCaches(): void {
-  queryClient.clear();
   for (const key of cacheStorage.keys()) cacheStorage.removeItem(key);
   clearImageCaches();
+  wipeMemory();
+}
+
+function wipeMemory(): void {
+  queryClient.clear();
   for (const listener of wipeListeners) listener();
 }

@@ -60,5 +60,6 @@ async function finish(returnUrl: string): Promise<void> {
 }
 
 function fail(failure: string): void {
-  useSignIn.setState({ step: 'idle', failure });
+  // With a session there is no Sign-in screen, and the message would greet the next user.
+  useSignIn.setState({ step: 'idle', failure: currentToken() === null ? failure : null });
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { switchOrganisation } from '@/store/account';
 import { useOffline } from '@/store/connection';
+import { useDrafts } from '@/store/drafts';
 import { errorText } from '@/store/errors';
 import { useMembership, useSession } from '@/store/session';
 
@@ -15,11 +16,15 @@ export function OrganisationsSection(): ReactElement {
   const navigation = useNavigation();
   const current = useMembership();
   const others = useSession((session) => session.me?.memberships)?.filter(({ id }) => id !== current.id);
+  const count = useDrafts(({ drafts }) => drafts.length);
   const switching = useMutation({ mutationFn: switchOrganisation });
   const disabled = useOffline() || switching.isPending;
   return (
     <Section title={t('session.profile.organisations')}>
       <Notice message={switching.error && errorText(switching.error)} />
+      {count > 0 && Boolean(others?.length) && (
+        <Notice tone="amber" message={t('session.profile.unsent', { count })} />
+      )}
       {others?.map(({ id, org_id, org_name, role }) => (
         <ListRow
           key={id}

@@ -25,7 +25,7 @@ export function ProfileScreen(): ReactElement {
   const member = useMembership();
   const depot = useDepots().data?.find(({ id }) => id === member.depot_id);
   return (
-    <ScreenFrame title={t('common.tabs.Profile')} footer={<SignOutButton />}>
+    <ScreenFrame title={t('common.tabs.Profile')}>
       <Section title={t('session.profile.account')}>
         <Card>
           <Fact label={t('session.profile.name')}>{member.display_name}</Fact>
@@ -47,6 +47,7 @@ export function ProfileScreen(): ReactElement {
         />
       </Section>
       <OrganisationsSection />
+      <SignOutButton />
     </ScreenFrame>
   );
 }

@@ -4,17 +4,18 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { GOOGLE_STAYS_SIGNED_IN } from '@/lib/sign-in-browser';
-import { signOut, useUnsentReports } from '@/store/account';
+import { signOut } from '@/store/account';
+import { useDrafts } from '@/store/drafts';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const { count } = useUnsentReports();
+  const count = useDrafts(({ drafts }) => drafts.length);
   const [asking, setAsking] = useState(false);
   const label = t('session.signOut.action');
   return (
     <>
       {GOOGLE_STAYS_SIGNED_IN && (
-        <AppText variant="bodySmall" muted centred maxFontSizeMultiplier={1.3}>
+        <AppText variant="bodySmall" muted centred>
           {t('session.signOut.googleStays')}
         </AppText>
       )}

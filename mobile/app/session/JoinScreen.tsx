@@ -60,6 +60,7 @@ export function JoinScreen(): ReactElement {
         onSubmitEditing={submit}
         style={styles.code}
       />
+      {!isMember && <AppText muted>{t('session.join.returning')}</AppText>}
     </ScreenFrame>
   );
 }

@@ -13,10 +13,13 @@ export const session = defineTexts({
     join: {
       title: 'Join organisation',
       hint: 'Your fleet’s admin gives you a code of 6 letters and digits. It decides which organisation you join, and in what role.',
+      returning:
+        'Already a member? Sign out and check which Google account you chose. If it is the right one, ask your admin to reactivate you.',
       code: 'Invite code',
       codeLength: 'An invite code has 6 letters and digits.',
       submit: 'Join',
     },
+    newRole: { message: 'Your role is now {{role}}.', seen: 'OK' },
     profile: {
       account: 'Account',
       name: 'Name',
@@ -28,6 +31,8 @@ export const session = defineTexts({
       organisations: 'Organisations',
       switchTo: 'Switch to {{name}}',
       joinAnother: 'Join another organisation',
+      unsent_one: '{{count}} report has not been sent. If you switch, it waits until you switch back.',
+      unsent_other: '{{count}} reports have not been sent. If you switch, they wait until you switch back.',
     },
     signOut: {
       action: 'Sign out',
@@ -52,10 +57,13 @@ export const session = defineTexts({
     join: {
       title: 'Gå med',
       hint: 'Du får en kod med 6 bokstäver och siffror av er administratör. Den avgör vilken organisation du går med i, och i vilken roll.',
+      returning:
+        'Redan medlem? Logga ut och kontrollera vilket Google-konto du valde. Om det är rätt konto, be er administratör att aktivera dig igen.',
       code: 'Inbjudningskod',
       codeLength: 'En inbjudningskod har 6 bokstäver och siffror.',
       submit: 'Gå med',
     },
+    newRole: { message: 'Din roll är nu {{role}}.', seen: 'OK' },
     profile: {
       account: 'Konto',
       name: 'Namn',
@@ -67,6 +75,8 @@ export const session = defineTexts({
       organisations: 'Organisationer',
       switchTo: 'Byt till {{name}}',
       joinAnother: 'Gå med i en annan organisation',
+      unsent_one: '{{count}} anmälan har inte skickats. Om du byter väntar den tills du byter tillbaka.',
+      unsent_other: '{{count}} anmälningar har inte skickats. Om du byter väntar de tills du byter tillbaka.',
     },
     signOut: {
       action: 'Logga ut',

@@ -1,10 +1,10 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { cacheStorage, deviceStorage } from '@/lib/storage';
-import { useUnsentReports } from '@/store/account';
 import { api, apiFor } from '@/store/api';
 import { serverNow } from '@/store/clock';
 import { beginSession, currentMembership, currentToken } from '@/store/session';
+import { beginReport, submit } from '../report/driver';
 import {
   apiOf,
   makeOrganisation,
@@ -83,18 +83,23 @@ test('sign-out ends the session on the server', async () => {
   await waitFor(() => expect(apiOf(org.reporter).auth.me()).rejects.toMatchObject({ status: 401 }));
 });
 
-test('sign-out works offline, warns about unsent reports and empties the cache', async () => {
+test('sign-out works offline, and reaches the server when the app next does', async () => {
   await openAs(org.reporter, 'profile');
   network.goOffline();
   await screen.findByText('Offline');
-  act(() => useUnsentReports.setState({ count: 2 }));
   await press('Sign out');
-  await screen.findByText(/^2 reports have not been sent/);
-  await press('Sign out anyway');
   await findSignIn();
 
   expect(keychain.secrets.get('session-token')).toBe('');
   expect(cacheStorage.keys()).toEqual([]);
+
+  screen.unmount();
+  network.goOnline();
+  expect((await apiOf(org.reporter).auth.me()).membership?.id).toBe(org.reporter.id);
+  await restartApp();
+  await findSignIn();
+  await waitFor(() => expect(keychain.secrets.get('retired-tokens')).toBe(''));
+  await expect(apiOf(org.reporter).auth.me()).rejects.toMatchObject({ status: 401 });
 });
 
 test('an answer that arrives for the last member is dropped, and their 401 does not sign out the next', async () => {
@@ -116,6 +121,18 @@ test('switching organisation changes the role and ends the old session', async (
 
   await waitFor(() => expect(currentMembership()).toMatchObject({ org_id: other.id, role: 'manager' }));
   await waitFor(() => expect(apiOf(org.reporter).auth.me()).rejects.toMatchObject({ status: 401 }));
+});
+
+test('Profile says that an unsent report would wait behind a switch', async () => {
+  const other = await makeOrganisation({ name: 'Sample Buses' });
+  await makePerson({ org_id: other.id, role: 'manager', user_id: org.reporter.user_id });
+  await openAs(org.reporter);
+  await beginReport();
+  network.goOffline();
+  await submit();
+  await press('Profile', 'tab');
+
+  expect(await screen.findByText(/^1 report has not been sent. If you switch/)).toBeOnTheScreen();
 });
 
 test('time is the server’s, though the phone’s clock is an hour off', async () => {
