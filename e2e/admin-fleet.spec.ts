@@ -20,7 +20,7 @@ test('acceptance check 2: “ab-123” is stored as “AB-123”, and adding it 
   await button(page, 'Add depot').click();
   await field(page, 'Name').fill('North');
   await button(page, 'Save').click();
-  await expect(page.getByText('Add vehicles first')).toBeVisible();
+  await expect(shown(page, 'Add vehicles first')).toBeVisible();
 
   await saveVehicle(page, 'ab-123');
   await expect(button(page, /^AB-123/)).toContainText('Volvo FH16 · North');
@@ -44,8 +44,8 @@ test('a new admin is led from depot to vehicle to an invite that lets someone in
   await expect(page.getByText('step 1 of 3')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Add depot').click();
-  await field(page, 'Name').fill('North');
-  await button(page, 'Save').click();
+  await expect(field(page, 'Name')).toBeFocused();
+  await page.keyboard.type('North\n');
   await saveVehicle(page, 'ab 123');
   await button(page, 'Create invite').click();
   await page.getByRole('radio', { name: /^Handler/ }).click();
@@ -103,6 +103,36 @@ test('a deactivated depot leaves the pickers, and comes back under its new name'
   await expect(button(page, 'Deactivate')).toBeVisible();
   await button(page, 'Back').click();
   await expectOffered(['Harbour', 'North']);
+});
+
+test('a second depot or category of one name is questioned, and a deactivated depot is marked', async ({
+  org,
+  openAs,
+  apiOf,
+}) => {
+  const api = apiOf(org.admin);
+  await api.depots.change(org.depots[0].id, { active: false });
+  const page = await openAs(org.admin, 'admin/categories/new');
+  await page.getByRole('radio', { name: 'Fault' }).click();
+  await field(page, 'Name').fill('brakes');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('Brakes already exists');
+  await confirm(page, 'Cancel');
+  await page.getByRole('radio', { name: 'Damage' }).click();
+  await button(page, 'Save').click();
+  await expect(page).not.toHaveURL(/new$/);
+  expect((await api.categories.list({ q: 'brakes' })).items.map(({ kind }) => kind).sort()).toEqual([
+    'damage',
+    'fault',
+  ]);
+
+  await page.goto(`admin/vehicles/${org.vehicles[0].id}`);
+  await expect(page.getByRole('option', { selected: true })).toHaveText('North (deactivated)');
+  await page.goto('admin/depots');
+  await button(page, 'Add depot').click();
+  await field(page, 'Name').fill('North');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('Reactivate it instead');
 });
 
 test('a long list is paged and searched, and an edit keeps what another admin changed', async ({

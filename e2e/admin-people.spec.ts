@@ -1,3 +1,4 @@
+import { makeNewcomer } from '../server/test/support/person';
 import { button, confirm, field, handled, shown } from './managing-steps';
 import { DAY, expect, expectAccessible, readCase, test } from './support';
 
@@ -80,4 +81,20 @@ test('Add member makes a single-use invite with role and depot, which can be rev
 
   await page.goto(`admin/invites/${code}`);
   await expect(page.getByText('This code no longer works')).toBeVisible();
+});
+
+test('someone who joins while their code is on screen is in the list behind it', async ({
+  server,
+  org,
+  openAs,
+  apiOf,
+}) => {
+  const page = await openAs(org.admin, 'admin/members');
+  await button(page, 'Add member').click();
+  await button(page, 'Create code').click();
+  const code = await page.getByTestId('invite-code').innerText();
+  const { display_name } = await apiOf(await makeNewcomer(server)).auth.redeem(code);
+  await button(page, 'Back').click();
+
+  await expect(button(page, new RegExp(`^${display_name}`))).toBeVisible();
 });

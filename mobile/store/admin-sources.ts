@@ -17,7 +17,7 @@ export interface Source<Row> {
   name: string;
   list: Listing<Row>;
   keyOf: (row: Row) => string;
-  /** Its rows change without an admin's doing, so one that is opened is read again. */
+  /** Its rows change without an admin's doing, so they are read again whenever they come into view. */
   volatile?: boolean;
 }
 

@@ -1,4 +1,4 @@
-import { CATEGORY_KINDS, newCategorySchema, type CategoryKind } from '@vehicle-cases/domain';
+import { CATEGORY_KINDS, newCategorySchema, type Category, type CategoryKind } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordRow } from '@/components/admin/RecordRow';
@@ -6,9 +6,11 @@ import { Choices } from '@/components/common/Choices';
 import { TextField } from '@/components/common/TextField';
 import { useMarks } from '@/lib/marks';
 import { CATEGORIES } from '@/store/admin-sources';
+import { useCategories } from '@/store/pickers';
 import type { ScreenProps } from '../navigation/routes';
 import { FleetEditor, NEW } from './FleetEditor';
 import { ListScreen } from './ListScreen';
+import { twinQuestion } from './twin-question';
 
 const BLANK: { name: string; kind: CategoryKind | null } = { name: '', kind: null };
 
@@ -38,19 +40,23 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>): ReactElement
   const { t } = useTranslation();
   const marks = useMarks();
   const kinds = CATEGORY_KINDS.map((value) => ({ value, ...marks.kind(value) }));
+  const { id } = route.params;
+  const { data: categories = [] } = useCategories();
+  const under = (kind: CategoryKind): Category[] => categories.filter((category) => category.kind === kind);
   return (
     <FleetEditor
-      id={route.params.id}
+      id={id}
       source={CATEGORIES}
       schema={newCategorySchema}
       blank={BLANK}
       valuesOf={({ name, kind }) => ({ name, kind })}
       nameOf={({ name }) => name}
+      question={({ kind, name }) => twinQuestion(under(kind), id, name, t)}
     >
       {(form) => (
         <>
-          <TextField label={t('admin.field.name')} {...form.field('name')} />
           <Choices label={t('admin.field.kind')} options={kinds} {...form.field('kind')} />
+          <TextField label={t('admin.field.name')} onSubmitEditing={form.submit} {...form.field('name')} />
         </>
       )}
     </FleetEditor>

@@ -21,7 +21,10 @@ export function DepotField({ optional, ...field }: Props): ReactElement {
       {...field}
       label={t('admin.field.depot_id')}
       placeholder={optional ? t('admin.noDepot') : undefined}
-      options={depots.map(({ id, name }) => ({ value: id, label: name }))}
+      options={depots.map(({ id, name, active }) => ({
+        value: id,
+        label: active ? name : t('admin.deactivatedDepot', { name }),
+      }))}
     />
   );
 }

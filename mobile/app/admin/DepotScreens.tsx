@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { RecordRow } from '@/components/admin/RecordRow';
 import { TextField } from '@/components/common/TextField';
 import { DEPOTS } from '@/store/admin-sources';
-import { useVehicles } from '@/store/pickers';
+import { useDepots, useVehicles } from '@/store/pickers';
 import type { ScreenProps } from '../navigation/routes';
 import { FleetEditor, NEW } from './FleetEditor';
 import { ListScreen } from './ListScreen';
+import { twinQuestion } from './twin-question';
 
 export function DepotsScreen({ navigation }: ScreenProps<'Depots'>): ReactElement {
   const { t } = useTranslation();
@@ -32,16 +33,26 @@ export function DepotsScreen({ navigation }: ScreenProps<'Depots'>): ReactElemen
 
 export function DepotScreen({ route }: ScreenProps<'Depot'>): ReactElement {
   const { t } = useTranslation();
+  const { id } = route.params;
+  const { data: depots = [] } = useDepots();
   return (
     <FleetEditor
-      id={route.params.id}
+      id={id}
       source={DEPOTS}
       schema={newDepotSchema}
       blank={{ name: '' }}
       valuesOf={({ name }) => ({ name })}
       nameOf={({ name }) => name}
+      question={({ name }) => twinQuestion(depots, id, name, t)}
     >
-      {(form) => <TextField label={t('admin.field.name')} {...form.field('name')} />}
+      {(form) => (
+        <TextField
+          label={t('admin.field.name')}
+          autoFocus={id === NEW}
+          onSubmitEditing={form.submit}
+          {...form.field('name')}
+        />
+      )}
     </FleetEditor>
   );
 }

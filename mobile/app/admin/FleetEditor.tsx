@@ -7,6 +7,7 @@ import type { Form } from '@/store/form';
 import { Activation } from './Activation';
 import { FormScreen } from './FormScreen';
 import { OpenedRow } from './OpenedRow';
+import type { Question } from './use-question';
 
 /** In an address, in place of an id. */
 export const NEW = 'new';
@@ -19,6 +20,7 @@ interface Props<Row, New, Values> {
   valuesOf: (row: Row) => Values;
   nameOf: (row: Row) => string;
   toInput?: (values: Values) => unknown;
+  question?: (checked: New) => Question | null;
   children: (form: Form<Values>) => ReactNode;
 }
 

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ADMIN_ICONS } from '@/components/admin/icons';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { PagedList } from '@/components/common/PagedList';
 import { SearchField } from '@/components/common/SearchField';
-import { ADMIN_ICONS } from '@/components/admin/icons';
 import { useSettled } from '@/lib/use-settled';
 import { useAdminList } from '@/store/admin-queries';
 import type { Source } from '@/store/admin-sources';
@@ -22,10 +23,15 @@ interface Props<Row> {
 /** Every admin list: searched and paged by the server. */
 export function ListScreen<Row>({ topic, source, renderRow, add, empty }: Props<Row>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const offline = useOffline();
   const [typed, setTyped] = useState('');
   const search = useSettled(typed.trim());
   const list = useAdminList(source, search);
+  // Someone may have joined while their code was on screen.
+  const catchUp = useEffectEvent(() => source.volatile && list.rows && void list.reload());
+  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+
   const nothingYet = empty ?? {
     icon: ADMIN_ICONS[topic],
     title: t(`admin.${topic}.emptyTitle`),

@@ -80,7 +80,7 @@ function invertedScaleQuestion(hours: SlaHours, t: TFunction): Question | null {
       milder: t(`common.severity.${pair.milder}`),
       milderHours: hours[pair.milder],
     }),
-    confirmLabel: t('admin.sla.saveAnyway'),
+    confirmLabel: t('admin.saveAnyway'),
   };
 }
 

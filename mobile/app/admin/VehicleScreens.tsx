@@ -65,14 +65,14 @@ export function VehicleScreen({ navigation, route }: ScreenProps<'Vehicle'>): Re
           {depots?.length === 0 && (
             <Notice tone="amber" message={t('admin.setup.depot.hint')} action={addDepot} />
           )}
-          <Fields form={form} />
+          <Fields form={form} isNew={route.params.id === NEW} />
         </>
       )}
     </FleetEditor>
   );
 }
 
-function Fields({ form }: { form: Form<Values> }): ReactElement {
+function Fields({ form, isNew }: { form: Form<Values>; isNew: boolean }): ReactElement {
   const { t } = useTranslation();
   const registration = typedRegistration(form.values.registration);
   return (
@@ -84,6 +84,7 @@ function Fields({ form }: { form: Form<Values> }): ReactElement {
             ? undefined
             : t('admin.vehicles.savedAs', { registration })
         }
+        autoFocus={isNew}
         autoCapitalize="characters"
         autoCorrect={false}
         {...form.field('registration')}
@@ -91,7 +92,12 @@ function Fields({ form }: { form: Form<Values> }): ReactElement {
       <DepotField {...form.field('depot_id')} />
       <TextField label={t('admin.field.make')} autoCorrect={false} {...form.field('make')} />
       <TextField label={t('admin.field.model')} autoCorrect={false} {...form.field('model')} />
-      <TextField label={t('admin.vehicles.year')} inputMode="numeric" {...form.field('year')} />
+      <TextField
+        label={t('admin.vehicles.year')}
+        inputMode="numeric"
+        onSubmitEditing={form.submit}
+        {...form.field('year')}
+      />
     </>
   );
 }

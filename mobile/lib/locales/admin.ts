@@ -30,7 +30,14 @@ export const admin = defineTexts({
     deactivated: 'Deactivated',
     deactivateQuestion: 'Deactivate {{name}}?',
     missing: { title: 'This is no longer here', hint: 'Go back and choose from the list.' },
+    saveAnyway: 'Save anyway',
+    twin: {
+      question: '{{name}} already exists',
+      active: 'Two with one name cannot be told apart, and their cases are counted separately.',
+      deactivated: 'It is deactivated. Reactivate it instead, so that its cases are counted together.',
+    },
     noDepot: 'No depot',
+    deactivatedDepot: '{{name}} (deactivated)',
     field: {
       name: 'Name',
       display_name: 'Name',
@@ -55,7 +62,6 @@ export const admin = defineTexts({
       invertedQuestion: 'Give a graver level more time?',
       inverted:
         '{{graver}} would get {{graverHours}} h and {{milder}} only {{milderHours}} h, so a milder case would be due first.',
-      saveAnyway: 'Save anyway',
     },
     organisation: {
       title: 'Organisation',
@@ -90,7 +96,14 @@ export const admin = defineTexts({
     deactivated: 'Inaktiverad',
     deactivateQuestion: 'Inaktivera {{name}}?',
     missing: { title: 'Det här finns inte längre', hint: 'Gå tillbaka och välj i listan.' },
+    saveAnyway: 'Spara ändå',
+    twin: {
+      question: '{{name}} finns redan',
+      active: 'Två med samma namn går inte att skilja åt, och deras ärenden räknas var för sig.',
+      deactivated: 'Den är inaktiverad. Aktivera den igen i stället, så räknas ärendena ihop.',
+    },
     noDepot: 'Ingen depå',
+    deactivatedDepot: '{{name}} (inaktiverad)',
     field: {
       name: 'Namn',
       display_name: 'Namn',
@@ -115,7 +128,6 @@ export const admin = defineTexts({
       invertedQuestion: 'Ge en allvarligare nivå mer tid?',
       inverted:
         '{{graver}} får då {{graverHours}} tim och {{milder}} bara {{milderHours}} tim, så ett lindrigare ärende ska vara klart först.',
-      saveAnyway: 'Spara ändå',
     },
     organisation: {
       title: 'Organisation',
