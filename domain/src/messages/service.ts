@@ -2,7 +2,10 @@ import type { Catalogue } from './language';
 
 export const serviceMessages = {
   not_found: { en: 'This was not found.', sv: 'Det här hittades inte.' },
-  malformed_body: { en: 'The request body is not valid JSON.', sv: 'Anropets innehåll är inte giltig JSON.' },
+  malformed_body: {
+    en: 'Send the body as valid JSON in UTF-8, labelled application/json.',
+    sv: 'Skicka innehållet som giltig JSON i UTF-8, märkt application/json.',
+  },
   too_large: { en: 'The request is too large.', sv: 'Anropet är för stort.' },
   rate_limited: {
     en: 'Too many attempts. Wait a while and try again.',

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import type { Socket } from 'node:net';
 import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import { checkInput, errorBody, fieldRefusal, httpStatus, refusal } from '@vehicle-cases/domain';
@@ -35,7 +36,7 @@ export async function createHttpServer(
     frameworkErrors: answerError,
     clientErrorHandler: answerUnreadableRequest,
   });
-  app.removeContentTypeParser('text/plain');
+  readBodiesAsJson(app);
   app.setValidatorCompiler(inputChecker);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
@@ -55,6 +56,21 @@ export async function createHttpServer(
     done();
   });
   return app;
+}
+
+function readBodiesAsJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Read as a string, bytes in another encoding would be stored as replacement characters.
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, body: Buffer, done) => {
+    if (isUtf8(body)) void parseJson(request, body.toString(), done);
+    else done(new Refused(refusal('invalid_input', 'malformed_body')));
+  });
+  // Many HTTP clients name a type on every request, also on one without a body.
+  app.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+    done();
+  });
 }
 
 const inputChecker: FastifySchemaCompiler<z.ZodType> =
