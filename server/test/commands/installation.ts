@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { createHttpCaseApi, type CaseApi } from '@vehicle-cases/client';
 import type { Role } from '@vehicle-cases/domain';
+import getPort from 'get-port';
 import { onTestFinished } from 'vitest';
 import { TestIssuer } from '../auth/test-issuer';
 import { emptyPostgres } from '../support/database';
-import { freePort, lastLine, Program, run, scratchFolder, type Ending, type Env } from './program';
+import { lastLine, Program, run, scratchFolder, type Ending, type Env } from './program';
 
 export interface Server {
   program: Program;
@@ -52,7 +53,7 @@ export class Installation {
   }
 
   async serve(env: Env = {}): Promise<Server> {
-    const port = env.PORT ?? (await freePort());
+    const port = env.PORT ?? String(await getPort({ host: '127.0.0.1' }));
     const program = new Program(['serve'], { ...this.serverSettings(), ...env, PORT: port });
     await program.printed(/Server listening/);
     return { program, port, url: `http://127.0.0.1:${port}` };

@@ -9,6 +9,9 @@ import { onTestFinished, vi } from 'vitest';
 
 const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 
+export const THROUGH_NPM = ['npm', 'run', '-s', '--no-update-notifier', 'cli', '--'];
+const DIRECTLY = [process.execPath, '--import', 'tsx', CLI];
+
 export type Env = Record<string, string | undefined>;
 
 export interface Ending {
@@ -24,9 +27,9 @@ export class Program {
   readonly ended: Promise<Ending>;
   private readonly child: ChildProcess;
 
-  constructor(args: string[], env: Env) {
+  constructor(args: string[], env: Env, [command = '', ...lead] = DIRECTLY) {
     const { PATH, TMPDIR } = process.env;
-    this.child = spawn(process.execPath, ['--import', 'tsx', CLI, ...args], {
+    this.child = spawn(command, [...lead, ...args], {
       env: { PATH, TMPDIR, ...env },
     });
     this.child.stdout?.setEncoding('utf8').on('data', (text: string) => (this.stdout += text));
@@ -81,10 +84,4 @@ export async function holdPort(): Promise<{ port: string; letGo: () => Promise<v
     port: String((holder.address() as AddressInfo).port),
     letGo: async () => void (await once(holder.close(), 'close')),
   };
-}
-
-export async function freePort(): Promise<string> {
-  const { port, letGo } = await holdPort();
-  await letGo();
-  return port;
 }

@@ -1,9 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import getPort from 'get-port';
 import { expect, test } from 'vitest';
-import { freePort, run } from './program';
+import { run } from './program';
 
-const closedPort = await freePort();
+const closedPort = await getPort({ host: '127.0.0.1' });
 const settings = {
   DATABASE_URL: `postgres://nobody:hunter2@127.0.0.1:${closedPort}/none`,
   GOOGLE_ISSUER: `http://127.0.0.1:${closedPort}`,

@@ -1,8 +1,9 @@
+import { readdir } from 'node:fs/promises';
 import { listAll } from '@vehicle-cases/client';
 import { expect, test } from 'vitest';
 import { Visitor } from '../trial/visitor';
 import { reportOn } from './fleet';
-import { holdPort, Program, run, scratchFolder } from './program';
+import { holdPort, Program, run, scratchFolder, THROUGH_NPM } from './program';
 
 const ADDRESS = /http:\/\/127\.0\.0\.1:\d+(?=\n)/;
 
@@ -70,6 +71,17 @@ test('data survives a stop and a crash, a second trial is refused, and only --re
 
   expect(await newestNumber((await startTrial(TRIAL_DIR, '--reset')).url)).toBe(300);
 }, 300_000);
+
+test('SIGTERM to npm stops the trial too, and frees its folder', async () => {
+  const TRIAL_DIR = await scratchFolder();
+  const trial = new Program(['trial'], { TRIAL_DIR, PORT: '0' }, THROUGH_NPM);
+  const url = await trial.printed(ADDRESS);
+  expect(await readdir(TRIAL_DIR)).toContain('lock');
+
+  await trial.stop('SIGTERM');
+  expect(await readdir(TRIAL_DIR)).not.toContain('lock');
+  await expect(fetch(`${url}/health`)).rejects.toThrow();
+});
 
 test('a first seeding that was cut short is done again', async () => {
   const TRIAL_DIR = await scratchFolder();

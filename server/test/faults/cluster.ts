@@ -2,8 +2,9 @@ import { execFile } from 'node:child_process';
 import { chown } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import getPort from 'get-port';
 import { onTestFinished } from 'vitest';
-import { freePort, scratchFolder } from '../commands/program';
+import { scratchFolder } from '../commands/program';
 
 const execute = promisify(execFile);
 
@@ -17,7 +18,7 @@ export interface Cluster {
 
 export async function startCluster(): Promise<Cluster> {
   const folder = await scratchFolder();
-  const port = await freePort();
+  const port = await getPort({ host: '127.0.0.1' });
   const account = await unprivilegedAccount();
   if (account) await chown(folder, account.uid, account.gid);
   const data = join(folder, 'data');

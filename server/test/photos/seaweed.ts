@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { AwsClient } from 'aws4fetch';
+import getPort from 'get-port';
 import { vi } from 'vitest';
 import type { Bucket } from '../../src/photos/bucket-store';
 
@@ -25,7 +25,7 @@ export async function startSeaweed(): Promise<Seaweed> {
   const credentials = [{ accessKey: KEYS.accessKeyId, secretKey: KEYS.secretAccessKey }];
   const identities = [{ name: 'sample', credentials, actions: ['Admin', 'Read', 'Write', 'List'] }];
   await writeFile(join(dir, 's3.json'), JSON.stringify({ identities }));
-  const ports = await freePorts(PORT_FLAGS.length);
+  const ports = await Promise.all(PORT_FLAGS.map(() => getPort({ host: '127.0.0.1' })));
   const flags = [
     ...PORT_FLAGS.map((flag, place) => `${flag}=${ports[place]}`),
     ...['-ip=127.0.0.1', '-ip.bind=127.0.0.1', '-master.telemetry=false', '-master.peers=none'],
@@ -59,12 +59,4 @@ async function createBucket({ bucketUrl, ...credentials }: Bucket): Promise<void
   // A new cluster takes one write, then holds the next until it is 15 s old.
   for (const key of ['first', 'second'])
     await client.fetch(`${bucketUrl}/${key}`, { method: 'PUT', body: key });
-}
-
-async function freePorts(count: number): Promise<number[]> {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => (server.address() as AddressInfo).port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
 }

@@ -1,8 +1,8 @@
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
+import getPort from 'get-port';
 import { buildApp, type AppParts } from '../../src/app';
 import type { Database } from '../../src/db/database';
 import { folderStore } from '../../src/photos/folder-store';
@@ -47,7 +47,8 @@ export async function startServer({
   const { database } = own ?? beside!;
   const clock = beside?.clock ?? new TestClock();
   const folder = await mkdtemp(join(tmpdir(), 'vehicle-cases-'));
-  const port = await freePort();
+  // The server has to know its address before it listens, for the addresses that sign-in returns to.
+  const port = await getPort({ host: '127.0.0.1' });
   const settings = readServerSettings({
     PORT: String(port),
     GOOGLE_ISSUER: `http://127.0.0.1:${port}/no-issuer`,
@@ -82,14 +83,4 @@ export async function startServer({
       await rm(folder, { recursive: true });
     },
   };
-}
-
-// The server has to know its address before it listens, for the addresses that sign-in returns to.
-function freePort(): Promise<number> {
-  return new Promise((resolve) => {
-    const probe = createServer().listen(0, '127.0.0.1', () => {
-      const { port } = probe.address() as AddressInfo;
-      probe.close(() => resolve(port));
-    });
-  });
 }
