@@ -23,7 +23,8 @@ export const accessMessages = {
   },
   sign_in_stopped: { en: 'Sign-in did not finish', sv: 'Inloggningen slutfördes inte' },
   back_to_app: { en: 'Back to the app', sv: 'Tillbaka till appen' },
-  open_web_app: { en: 'Open it in this browser instead', sv: 'Öppna den i den här webbläsaren i stället' },
+  open_phone_app: { en: 'Open the phone app', sv: 'Öppna mobilappen' },
+  open_web_app: { en: 'Continue in this browser', sv: 'Fortsätt i den här webbläsaren' },
   forbidden: { en: 'Your role does not allow this.', sv: 'Din roll tillåter inte det här.' },
   no_membership: {
     en: 'Join an organisation with an invite code first.',
@@ -40,6 +41,10 @@ export const accessMessages = {
   invalid_invite: {
     en: 'The code is wrong, expired or used up. Ask your admin for a new one.',
     sv: 'Koden är fel, har gått ut eller är förbrukad. Be din administratör om en ny.',
+  },
+  too_many_codes: {
+    en: 'Too many wrong codes. Check the code with your admin, and try again in 15 minutes.',
+    sv: 'För många felaktiga koder. Kontrollera koden med din administratör och försök igen om 15 minuter.',
   },
   already_member: {
     en: 'You already belong to this organisation. If you were deactivated, ask its admin to reactivate you.',

@@ -3,12 +3,15 @@ import type { onSendAsyncHookHandler } from 'fastify';
 import { languageOf } from '../platform/errors';
 import { returnAddress } from './return-address';
 
-type Link = [href: string, label: 'back_to_app' | 'open_web_app'];
+type Link = [href: string, label: 'back_to_app' | 'open_phone_app' | 'open_web_app'];
 
 const STYLE = `
-  :root { color-scheme: light dark; }
+  :root { color-scheme: light dark; color: #14181e; background: #f8faff; --primary: #196ec8; }
+  @media (prefers-color-scheme: dark) { :root { color: #e1e6f0; background: #12161c; --primary: #96c8ff; } }
   body { font: 17px/1.5 system-ui, sans-serif; max-width: 28rem; margin: 15vh auto 0; padding: 0 1.5rem; }
-  a { display: block; padding: 0.75rem 0; font-weight: 600; }`;
+  h1 { font-size: 1.5rem; line-height: 1.25; }
+  a { display: block; margin-top: 0.75rem; padding: 0.7rem 1rem; border: 1px solid; border-radius: 2rem;
+    color: var(--primary); font-weight: 600; text-align: center; text-decoration: none; }`;
 
 /** A browser has no app around it to show a refusal, so on its routes the refusal becomes a page with a way back. */
 export function refusalsAsPages(returnUrls: string[]): onSendAsyncHookHandler {
@@ -27,10 +30,10 @@ function waysBack(returnUrls: string[], query: Record<string, unknown>, error: s
     const state = typeof query.state === 'string' ? query.state : null;
     return [[returnAddress(asked, state, { error }), 'back_to_app']];
   }
-  return [
-    [returnUrls[0] ?? '/app/', 'back_to_app'],
-    ['/app/', 'open_web_app'],
-  ];
+  // The attempt is unknown, and with it which app began it.
+  const phone = returnUrls.find((url) => !url.endsWith('/app/sign-in'));
+  const web: Link = ['/app/', 'open_web_app'];
+  return phone ? [[phone, 'open_phone_app'], web] : [web];
 }
 
 function errorPage(message: string, links: Link[], language: Language): string {

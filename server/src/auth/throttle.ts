@@ -18,7 +18,7 @@ export async function throttleGuesses(db: Db, userId: string, now: Date): Promis
     .executeTakeFirst();
   if (!oldestThatCounts) return;
   const waitMs = Date.parse(oldestThatCounts.failed_at) + FAILURE_WINDOW_MS - now.getTime();
-  if (waitMs > 0) refuse(refusal('rate_limited'), { retryAfterSeconds: waitMs / 1000 });
+  if (waitMs > 0) refuse(refusal('rate_limited', 'too_many_codes'), { retryAfterSeconds: waitMs / 1000 });
 }
 
 export async function noteFailure(db: Db, userId: string, now: Date): Promise<void> {

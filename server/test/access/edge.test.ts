@@ -103,7 +103,7 @@ describe('the rate limit', () => {
       401, 401, 429, 200,
     ]);
     expect((await server.call('POST', '/auth/google', { id_token: 'x' })).status).toBe(429);
-    expect((await server.call('GET', '/auth/start')).bytes.toString()).toContain('Back to the app');
+    expect((await server.call('GET', '/auth/start')).bytes.toString()).toContain('Continue in this browser');
   });
 
   it.each([

@@ -85,6 +85,7 @@ describe('guessing codes', () => {
     const stopped = await redeem(await rig.signIn({ sub }), code);
 
     expect([stopped.status, stopped.headers['retry-after']]).toEqual([429, '300']);
+    expect(stopped.body.message).toContain('try again in 15 minutes');
     expect((await redeem(await rig.signIn(), code)).status).toBe(200);
     rig.server.clock.advance(5 * MINUTE);
     expect((await redeem(user, code)).status).toBe(200);

@@ -185,6 +185,6 @@ describe('an error page', () => {
 
     expect(status).toBe(422);
     expect(bytes.toString()).toContain('Börja om från appen');
-    expect(bytes.toString()).toContain(`<a href="${APP_URL}">Tillbaka till appen</a><a href="/app/">`);
+    expect(bytes.toString()).toContain(`<a href="${APP_URL}">Öppna mobilappen</a><a href="/app/">`);
   });
 });
