@@ -129,6 +129,57 @@ test('a double tap sends once, and does not reach the next action', async ({ org
   expect(sent).toMatchObject([{ type: 'take' }]);
 });
 
+test('a double tap that opens a form does not also confirm it', async ({ org, openAs }) => {
+  const rejected = await act(org.handler, await reportCase(org), 'reject', { text: 'Normal wear' });
+  const page = await openAs(org.handler, `cases/${rejected.id}`);
+  await button(page, 'Reopen').hover();
+  // The page's clock stands still, so that the taps are close together on any machine.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await button(page, 'Reopen').click();
+  await button(page, 'Reopen case').click({ force: true });
+  await page.clock.resume();
+  await page.getByLabel('Reason (optional)').fill('The noise is back');
+  await button(page, 'Reopen case').click();
+  await expect(timeline(page).nth(2)).toHaveText(/reopened the case.*The noise is back/);
+});
+
+test('a comment whose answer was lost is not doubled by sending it again after a reload', async ({
+  org,
+  openAs,
+}) => {
+  const reported = await reportCase(org);
+  const page = await openAs(org.reporter, `cases/${reported.id}/comment`);
+  await page.route(ACTIONS, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByLabel('Your comment').fill('Any news?');
+  await button(page, 'Send comment').click();
+  await expect(page.getByRole('alert')).toContainText('It is safe to try again');
+
+  await page.reload();
+  await button(page, 'Send comment').click();
+  await expect(timeline(page)).toHaveText([/reported the case/, /Any news\?/]);
+});
+
+test('a Take next whose answer was lost does not bring its case back once that is done', async ({
+  org,
+  openAs,
+}) => {
+  await reportCase(org);
+  await reportCase(org);
+  const page = await openAs(org.handler);
+  await page.route('**/cases/take-next', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Take next').click();
+  await page.getByRole('tab', { name: 'Mine' }).click();
+  await rows(page).filter({ hasText: 'Assigned' }).click();
+  await chooseFromMore(page, 'Reject');
+  await button(page, 'Already reported').click();
+  await button(page, 'Reject case').click();
+
+  await button(page, 'Take next').click();
+  await expect(page.getByRole('heading', { name: 'Case #2' })).toBeVisible();
+});
+
 test('a retry after a lost answer writes nothing twice, and new text gets a new id', async ({
   org,
   openAs,

@@ -5,8 +5,10 @@ import { api } from './api';
 import { rememberCase } from './case-cache';
 import { setReading } from './case-reading';
 import { refreshPicker } from './pickers';
-import { sendFailureText, useSendOnce, type Sender } from './send-once';
+import { forgetAttempt, sendFailureText, useSendOnce, type Sender } from './send-once';
 import { useMembership } from './session';
+
+const TAKE_NEXT = 'take-next';
 
 /** An action, and the version that its sender had been shown. */
 interface Attempt {
@@ -23,6 +25,8 @@ export function useCaseAction(id: string, onDone?: () => void): ActionSender {
     contentOf: ({ action }: Attempt) => `${actionKey(id, action)} ${action.expected_updated_at}`,
     send: ({ action }, client_id) => api.cases.act(id, { ...action, client_id }),
     onAnswer(answer, { shown }) {
+      // They have gone on working, so an unanswered Take next would only bring back a case that they have seen.
+      forgetAttempt(TAKE_NEXT);
       setReading(othersChanges(shown, answer, memberId));
       rememberCase(answer);
       onDone?.();
@@ -36,7 +40,7 @@ export function useCaseAction(id: string, onDone?: () => void): ActionSender {
 
 /** `onAnswer` hears null when no case was waiting. */
 export function useTakeNext(onAnswer: (taken: FullCase | null) => void): Sender<string | null> {
-  return useSendOnce('take-next', {
+  return useSendOnce(TAKE_NEXT, {
     contentOf: (depot_id: string | null) => takeNextKey({ depot_id }),
     send: (depot_id, client_id) => api.cases.takeNext({ depot_id, client_id }),
     onAnswer(taken) {

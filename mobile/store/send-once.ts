@@ -3,11 +3,9 @@ import { ApiUnreachable } from '@vehicle-cases/client';
 import { useRef } from 'react';
 import { i18n } from '@/lib/i18n';
 import { newId } from '@/lib/ids';
+import { readJson, writeJson } from '@/lib/key-value';
+import { cacheStorage } from '@/lib/storage';
 import { errorText } from './errors';
-import { onCacheWipe } from './session';
-
-// An answer can come between the two taps of a double tap, and put another action under the finger.
-const DOUBLE_TAP_MS = 350;
 
 interface Sending<Request, Answer> {
   /** What is being asked for. The same content is sent under the same `client_id` until it is answered. */
@@ -25,11 +23,7 @@ export interface Sender<Request> {
   reset(): void;
 }
 
-const unanswered = new Map<string, { content: string; clientId: string }>();
-
-onCacheWipe(() => unanswered.clear());
-
-/** Sends once however often it is tapped, and makes trying again safe, also after leaving the screen. */
+/** Sends once however often it is tapped, and makes trying again safe, also after a restart. */
 export function useSendOnce<Request, Answer>(
   subject: string,
   sending: Sending<Request, Answer>,
@@ -37,11 +31,8 @@ export function useSendOnce<Request, Answer>(
   const underWay = useRef(false);
   const { mutate, isPending, isSuccess, error, reset } = useMutation({
     async mutationFn(request: Request) {
-      const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
-      const answer = await sending
-        .send(request, clientIdFor(subject, sending.contentOf(request)))
-        .finally(() => pause);
-      unanswered.delete(subject);
+      const answer = await sending.send(request, clientIdFor(subject, sending.contentOf(request)));
+      forgetAttempt(subject);
       return answer;
     },
     onSuccess: (answer, request) => sending.onAnswer(answer, request),
@@ -64,9 +55,18 @@ export function sendFailureText(error: Error): string {
   return error instanceof ApiUnreachable ? i18n.t('handling.unanswered') : errorText(error);
 }
 
+/** What is sent next for this subject is then a new request, and no retry. */
+export function forgetAttempt(subject: string): void {
+  cacheStorage.removeItem(attemptKey(subject));
+}
+
 function clientIdFor(subject: string, content: string): string {
-  const last = unanswered.get(subject);
+  const last = readJson<{ content: string; clientId: string }>(cacheStorage, attemptKey(subject));
   const clientId = last?.content === content ? last.clientId : newId();
-  unanswered.set(subject, { content, clientId });
+  writeJson(cacheStorage, attemptKey(subject), { content, clientId });
   return clientId;
+}
+
+function attemptKey(subject: string): string {
+  return `unanswered:${subject}`;
 }

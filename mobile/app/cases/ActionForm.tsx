@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useActionLooks } from '@/components/cases/action-looks';
 import { ActionNotes } from '@/components/cases/ActionNotes';
 import { ActionTextField } from '@/components/cases/ActionTextField';
-import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
 import { actionBlocker, asksForText, checkAction, preselected } from '@/lib/cases/action-form';
 import { useLanguage } from '@/lib/i18n';
@@ -15,6 +14,7 @@ import { useNow } from '@/store/clock';
 import { useOffline } from '@/store/connection';
 import { useMembership } from '@/store/session';
 import { ActionChoice } from './ActionChoice';
+import { ActionPair } from './ActionPair';
 import { CaseFrame } from './CaseFrame';
 
 interface Props {
@@ -70,7 +70,7 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
         <>
           <Notice tone="amber" message={blocker && messageText(blocker, language)} />
           <Notice message={unchosen ?? actionFailureText(sender.error)} />
-          <ButtonPair secondary={{ label: t('common.cancel'), onPress: onLeave }} primary={confirm} />
+          <ActionPair secondary={{ label: t('common.cancel'), onPress: onLeave }} primary={confirm} />
         </>
       }
     >
@@ -91,6 +91,7 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
           type={type}
           byStaff={can(role, 'handle_cases')}
           value={text}
+          sending={sender.busy}
           error={problems.text && messageText(problems.text, language)}
           onChange={(typed) => {
             setText(typed);

@@ -13,19 +13,24 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActionLooks } from '@/components/cases/action-looks';
 import { ActionSheet, type SheetAction } from '@/components/cases/ActionSheet';
-import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
-import { checkAction, needsForm } from '@/lib/cases/action-form';
+import { casesPassedOver, checkAction, needsForm } from '@/lib/cases/action-form';
 import { useLanguage } from '@/lib/i18n';
 import { actionFailureText, type ActionSender } from '@/store/case-actions';
 import { useCasePdf } from '@/store/case-pdf';
 import { useNow } from '@/store/clock';
 import { useOffline } from '@/store/connection';
+import { useDepotFilter } from '@/store/depot-filter';
+import { firstTapOnly } from '@/store/double-tap';
 import { errorText } from '@/store/errors';
 import { useMembership } from '@/store/session';
+import { ActionPair } from './ActionPair';
 import { useTakeNextButton } from './use-take-next-button';
 
-/** The likely next action, filled, and the rest behind More. Once the case is closed, the next case follows. */
+/**
+ * The likely next action, filled, and the rest behind More. The queue's first case is the filled one once this
+ * case is closed, and while taking this one would be out of turn.
+ */
 export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSender }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -35,7 +40,10 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
   const disabled = useOffline() || sender.busy;
   const lookOf = useActionLooks(item.status);
   const pdf = useCasePdf(item.id);
-  const takeNext = useTakeNextButton((id) => {
+  const usual = likelyAction(item, role, now);
+  const outOfTurn = usual === 'take' && casesPassedOver(usual, item) > 0;
+  const { depotId } = useDepotFilter();
+  const takeNext = useTakeNextButton(outOfTurn ? item.depot_id : depotId, (id) => {
     if (navigation.isFocused()) navigation.dispatch(StackActions.replace('CaseDetail', { id }));
   });
   const [firstSeq] = useState(item.last_seq);
@@ -64,7 +72,8 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
     item.events.some(
       ({ seq, type, actor_id }) => seq > firstSeq && type === 'status_changed' && actor_id === memberId,
     );
-  const likely = justClosed && can(role, 'handle_cases') ? null : likelyAction(item, role, now);
+  const likely = outOfTurn || (justClosed && can(role, 'handle_cases')) ? null : usual;
+  const fromQueue = outOfTurn ? { ...takeNext.button, label: t('handling.takeFirst') } : takeNext.button;
   const others = offeredActions(item, role, now).filter((type) => type !== likely);
   const more = {
     label: t('handling.more'),
@@ -77,13 +86,16 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
       <Notice message={refusal ? messageText(refusal.message, language) : actionFailureText(sender.error)} />
       <Notice message={pdf.error && errorText(pdf.error)} />
       <Notice {...takeNext.notice} />
-      <ButtonPair
+      <ActionPair
         secondary={{ ...(others.length > 0 ? more : exportPdf), disabled, busy: pdf.isPending }}
-        primary={likely ? { ...button(likely), disabled, busy: sender.busy } : takeNext.button}
+        primary={likely ? { ...button(likely), disabled, busy: sender.busy } : fromQueue}
       />
       <ActionSheet
         open={showingMore}
-        actions={[...others.map(button), exportPdf]}
+        actions={[
+          ...others.map(button).map((row) => ({ ...row, onPress: firstTapOnly(row.onPress) })),
+          exportPdf,
+        ]}
         onClose={() => setShowingMore(false)}
       />
     </>

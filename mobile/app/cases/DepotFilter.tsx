@@ -39,7 +39,7 @@ export function DepotFilter(): ReactElement {
         style={[styles.name, depotId === null && styles.alone]}
       >
         <Glyph name="warehouse" size={18} tone="blue" />
-        <AppText variant="labelLarge" tone="blue" bold>
+        <AppText variant="labelLarge" tone="blue" bold numberOfLines={1}>
           {name}
         </AppText>
         {depotId === null && <Glyph name="chevron-down" tone="blue" />}

@@ -4,7 +4,6 @@ import type { ButtonProps } from '@/components/common/Button';
 import type { Tone } from '@/lib/theme';
 import { useTakeNext } from '@/store/case-actions';
 import { useOffline } from '@/store/connection';
-import { useDepotFilter } from '@/store/depot-filter';
 import { sendFailureText } from '@/store/send-once';
 
 const NOTICE_MS = 6000;
@@ -15,9 +14,8 @@ interface TakeNextButton {
   notice: { message: string | null; tone: Tone };
 }
 
-export function useTakeNextButton(onTaken: (id: string) => void): TakeNextButton {
+export function useTakeNextButton(depotId: string | null, onTaken: (id: string) => void): TakeNextButton {
   const { t } = useTranslation();
-  const { depotId } = useDepotFilter();
   const [foundEmpty, setFoundEmpty] = useState(false);
   const { send, busy, error } = useTakeNext((taken) => (taken ? onTaken(taken.id) : setFoundEmpty(true)));
 

@@ -19,7 +19,7 @@ export function SetUpHome(): ReactElement {
       footer={<Button icon="cog" label={t('home.admin')} onPress={openAdmin} />}
     >
       <EmptyCard
-        icon="truck-outline"
+        icon="car-multiple"
         title={t('home.setUp')}
         hint={t('home.setUpHint')}
         action={{ label: t('home.setUpAction'), onPress: openAdmin }}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonPair } from '@/components/common/ButtonPair';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { Notice } from '@/components/common/Notice';
 import { Tabs } from '@/components/common/Tabs';
 import { useCaseList } from '@/store/case-list';
 import { useDepotFilter } from '@/store/depot-filter';
 import { useMembership } from '@/store/session';
+import { ActionPair } from '../cases/ActionPair';
 import { CaseRows } from '../cases/CaseRows';
 import { useTakeNextButton } from '../cases/use-take-next-button';
 import { ScreenFrame } from '../frame/ScreenFrame';
@@ -28,7 +28,7 @@ export function StaffHome(): ReactElement {
   const list = useCaseList(
     tab === 'queue' ? { status: ['new'], depot: depotId ?? undefined } : { status: ['open'], assignee: 'me' },
   );
-  const takeNext = useTakeNextButton((id) => navigation.navigate('CaseDetail', { id }));
+  const takeNext = useTakeNextButton(depotId, (id) => navigation.navigate('CaseDetail', { id }));
   const empty = useEmptyCard(tab);
   return (
     <ScreenFrame
@@ -39,7 +39,7 @@ export function StaffHome(): ReactElement {
       footer={
         <>
           <Notice {...takeNext.notice} />
-          <ButtonPair
+          <ActionPair
             secondary={{ label: t('home.report'), onPress: () => navigation.navigate('Report') }}
             primary={takeNext.button}
           />

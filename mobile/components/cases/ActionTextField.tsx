@@ -11,11 +11,13 @@ interface Props {
   type: ActionType;
   byStaff: boolean;
   value: string;
+  /** The text is cleared once it has been sent, so nothing may be added meanwhile. */
+  sending: boolean;
   error?: string;
   onChange: (text: string) => void;
 }
 
-export function ActionTextField({ type, byStaff, value, error, onChange }: Props): ReactElement {
+export function ActionTextField({ type, byStaff, value, sending, error, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const closes = type === 'resolve' || type === 'reject';
   const audience = t(byStaff ? 'handling.text.seenByReporter' : 'handling.text.seenByStaff');
@@ -30,6 +32,7 @@ export function ActionTextField({ type, byStaff, value, error, onChange }: Props
         }
         limit={MAX_TEXT_LENGTH}
         value={value}
+        readOnly={sending}
         error={error}
         onChange={onChange}
       />
@@ -41,6 +44,7 @@ export function ActionTextField({ type, byStaff, value, error, onChange }: Props
                 key={phrase}
                 mode="tonal"
                 label={phrase}
+                disabled={sending}
                 onPress={() => onChange(withPhrase(value, phrase))}
                 style={styles.phrase}
               />

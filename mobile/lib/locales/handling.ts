@@ -73,6 +73,7 @@ export const handling = defineTexts({
     more: 'More',
     moreTitle: 'More actions',
     exportPdf: 'Export PDF',
+    takeFirst: 'Take first in queue',
     asComment: 'Send as comment',
     unanswered: 'No answer from the server. It is safe to try again: nothing is done twice.',
     text: {
@@ -182,6 +183,7 @@ export const handling = defineTexts({
     more: 'Mer',
     moreTitle: 'Fler åtgärder',
     exportPdf: 'Exportera PDF',
+    takeFirst: 'Ta första i kön',
     asComment: 'Skicka som kommentar',
     unanswered: 'Inget svar från servern. Det går bra att försöka igen: inget görs två gånger.',
     text: {

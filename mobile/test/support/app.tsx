@@ -1,7 +1,8 @@
-import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { APP_URL, forgetEntryAddress } from '@/lib/addresses';
 import { useConnection } from '@/store/connection';
+import { useJustTapped } from '@/store/double-tap';
 import { chooseLanguage } from '@/store/preferences';
 import { queryClient } from '@/store/query-client';
 import { beginSession, endSession } from '@/store/session';
@@ -35,8 +36,9 @@ export async function restartApp(address?: string): Promise<void> {
   await screen.findAllByRole('heading');
 }
 
-/** Presses a control once it is there and enabled. */
+/** Presses a control once it is there and enabled, and not so soon as to make a double tap. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  await waitFor(() => expect(useJustTapped.getState()).toBe(false));
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
