@@ -1,4 +1,4 @@
-import { button, chooseFromMore, rows, shown, summary, timeline } from './handling-steps';
+import { button, chooseFromMore, rate, rows, shown, summary, timeline } from './handling-steps';
 import { act, expect, expectAccessible, HOUR, reportCase, test } from './support';
 
 test('the suggestion is preselected and explained, and a departure from it asks why', async ({
@@ -63,6 +63,34 @@ test('going out of turn first says how many stand ahead, and is recorded', async
     /assigned the case to Hanna Handler, ahead of 2 cases in the queue.*Already on the lift/,
   );
   await expect(summary(page)).toContainText('Out of turn');
+});
+
+test('after rating the top case down, the filled button takes the one now first', async ({ org, openAs }) => {
+  const top = await reportCase(org);
+  await act(org.handler, await reportCase(org), 'set_severity', { to: 'high' });
+  const page = await openAs(org.handler, `cases/${top.id}`);
+
+  await rate(page, 'Low');
+  await button(page, 'Take first in queue').click();
+  await expect(page.getByRole('heading', { name: 'Case #2' })).toBeVisible();
+  await expect(summary(page)).toContainText('Assigned');
+  await expect(summary(page)).not.toContainText('Out of turn');
+});
+
+test('History says by how much a resolved case missed its deadline', async ({ org, openAs, clock }) => {
+  for (const [severity, closing] of [
+    ['low', 'resolve'],
+    ['high', 'reject'],
+    ['high', 'resolve'],
+  ] as const) {
+    clock.advance(-30 * HOUR);
+    const rated = await act(org.handler, await reportCase(org), 'set_severity', { to: severity });
+    clock.reset();
+    await act(org.handler, await act(org.handler, rated, 'take'), closing, { text: 'Seen to' });
+  }
+  const page = await openAs(org.manager, 'history');
+  await expect(rows(page)).toHaveCount(3);
+  await expect(rows(page).filter({ hasText: / late/ })).toHaveText([/^#3 .*6 h late/]);
 });
 
 test('closing one case leads straight to the next, until the queue is empty', async ({ org, openAs }) => {

@@ -20,6 +20,22 @@ export interface Change {
   events: CaseEvent[];
 }
 
+/** The hashed form is published, and stored chains depend on it: this list never changes. */
+const HASHED_FIELDS = [
+  'id',
+  'org_id',
+  'case_id',
+  'seq',
+  'type',
+  'actor_id',
+  'actor_role',
+  'from_value',
+  'to_value',
+  'text',
+  'details',
+  'created_at',
+] as const;
+
 type ChainEnd = Pick<CaseState, 'id' | 'org_id' | 'last_seq' | 'fingerprint'>;
 
 export function openCase(orgId: string, report: FiledReport, pen: Pen): Change {
@@ -65,35 +81,7 @@ function seal(end: ChainEnd, happening: Happening, pen: Pen): CaseEvent {
   return { ...content, hash: eventHash(end.fingerprint, content, pen.sha256) };
 }
 
-/** The hashed form is published, and stored chains depend on it: it never changes. */
 function eventHash(previousHash: string, event: Omit<CaseEvent, 'hash'>, sha256: Sha256): string {
-  const {
-    id,
-    org_id,
-    case_id,
-    seq,
-    type,
-    actor_id,
-    actor_role,
-    from_value,
-    to_value,
-    text,
-    details,
-    created_at,
-  } = event;
-  const content = {
-    id,
-    org_id,
-    case_id,
-    seq,
-    type,
-    actor_id,
-    actor_role,
-    from_value,
-    to_value,
-    text,
-    details,
-    created_at,
-  };
+  const content = Object.fromEntries(HASHED_FIELDS.map((field) => [field, event[field]]));
   return sha256(previousHash + canonicalize(content));
 }

@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { z } from 'zod';
 import { wholeNumberField } from '../input/fields';
 import { SEVERITIES, type Severity } from './severity';
+import type { CaseState } from './state';
 import { isClosed, type Status } from './status';
 
 const hoursField = wholeNumberField(1, 8760, 'sla_hours');
@@ -22,6 +23,16 @@ export function dueAt(createdAt: string, severity: Severity, sla: SlaHours): str
 
 export function isOverdue({ status, due_at }: { status: Status; due_at: string | null }, now: Date): boolean {
   return !isClosed(status) && due_at !== null && now.getTime() > Date.parse(due_at);
+}
+
+/** By how many milliseconds a resolved case missed its deadline. Zero for every other case. */
+export function resolvedLateBy({
+  status,
+  due_at,
+  closed_at,
+}: Pick<CaseState, 'status' | 'due_at' | 'closed_at'>): number {
+  if (status !== 'resolved' || due_at === null || closed_at === null) return 0;
+  return Math.max(Date.parse(closed_at) - Date.parse(due_at), 0);
 }
 
 /** An open, unrated case created before this time needs triage: were it critical, it would be overdue. */

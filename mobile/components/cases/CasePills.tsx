@@ -1,4 +1,4 @@
-import { isClosed, isOverdue, type CaseRow, type Flag } from '@vehicle-cases/domain';
+import { isClosed, isOverdue, resolvedLateBy, type CaseRow, type Flag } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill, PillRow } from '@/components/common/Pill';
@@ -16,13 +16,22 @@ interface Props {
 export function CasePills({ row, now, flags, queuePlace }: Props): ReactElement {
   const { t } = useTranslation();
   const marks = useMarks();
+  const format = useFormat();
   const open = !isClosed(row.status);
+  const lateBy = resolvedLateBy(row);
   return (
     <PillRow>
       <Pill {...marks.status(row.status)} />
       {(open || row.severity !== null) && <Pill {...marks.severity(row.severity)} />}
       {open && row.due_at !== null && (
         <DeadlinePill dueAt={row.due_at} overdue={isOverdue(row, now)} now={now} />
+      )}
+      {lateBy > 0 && (
+        <Pill
+          tone="amber"
+          icon="clock-alert-outline"
+          label={t('cases.row.late', { time: format.duration(lateBy) })}
+        />
       )}
       {queuePlace !== undefined && (
         <Pill

@@ -5,6 +5,7 @@ export const cases = defineTexts({
     row: {
       left: '{{time}} left',
       overdue: '{{time}} overdue',
+      late: '{{time}} late',
       next: 'Next in queue',
       place: 'No. {{position}} in queue',
     },
@@ -92,6 +93,7 @@ export const cases = defineTexts({
     row: {
       left: '{{time}} kvar',
       overdue: '{{time}} försenat',
+      late: '{{time}} för sent',
       next: 'Först i kön',
       place: 'Nr {{position}} i kön',
     },
