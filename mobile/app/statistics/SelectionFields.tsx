@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chooser } from '@/components/common/Chooser';
 import { DateField } from '@/components/common/DateField';
 import { Select } from '@/components/common/Select';
 import { space } from '@/lib/theme';
 import { useDepots, useVehicles } from '@/store/pickers';
 import { PERIOD_CHOICES, type Selection } from './selection';
+
+const FIELD_WIDTH = 150;
 
 interface Props {
   selection: Selection;
@@ -17,6 +19,7 @@ interface Props {
 export function SelectionFields({ selection, rangeError, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { level, id, period, from, to } = selection;
+  const field = [styles.field, { flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale }];
   const subject = {
     value: id ?? null,
     onChange: (chosen: string | null) => onChange({ level, id: chosen ?? undefined }),
@@ -25,11 +28,11 @@ export function SelectionFields({ selection, rangeError, onChange }: Props): Rea
     <View style={styles.fields}>
       <View style={styles.row}>
         {level !== 'organisation' && (
-          <View style={styles.field}>
+          <View style={field}>
             {level === 'depot' ? <DepotSelect {...subject} /> : <VehicleChooser {...subject} />}
           </View>
         )}
-        <View style={styles.field}>
+        <View style={field}>
           <Select
             label={t('statistics.periodLabel')}
             options={PERIOD_CHOICES.map((value) => ({ value, label: t(`statistics.period.${value}`) }))}
@@ -40,14 +43,14 @@ export function SelectionFields({ selection, rangeError, onChange }: Props): Rea
       </View>
       {period === 'custom' && (
         <View style={styles.row}>
-          <View style={styles.field}>
+          <View style={field}>
             <DateField
               label={t('statistics.from')}
               value={from ?? null}
               onChange={(date) => onChange({ from: date ?? undefined })}
             />
           </View>
-          <View style={styles.field}>
+          <View style={field}>
             <DateField
               label={t('statistics.to')}
               error={rangeError}
@@ -87,5 +90,5 @@ function VehicleChooser(field: SubjectProps): ReactElement {
 const styles = StyleSheet.create({
   fields: { gap: space.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });
