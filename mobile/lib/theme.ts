@@ -5,11 +5,13 @@ export type Scheme = 'light' | 'dark';
 export type Tone = 'neutral' | 'blue' | 'teal' | 'violet' | 'amber' | 'red' | 'green';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
-export const radius = { field: 8, card: 12, sheet: 24, round: 999 };
+export const radius = { field: 8, card: 12, pill: 18, sheet: 24, round: 999 };
 export const TOUCH_TARGET = 44;
 export const CONTENT_WIDTH = 720;
 /** Paper stops enlarging the text of its fields at 1.5 times unless told otherwise. */
 export const LARGEST_TEXT = 2;
+/** For the frame's own words, which never scroll away and must leave room for the content. */
+export const LARGEST_PINNED_TEXT = 1.3;
 
 export interface Colors {
   /** For fills and bars. Blue text takes the blue tone's `ink`, which also reads on a card. */
@@ -69,6 +71,9 @@ export const COLORS: Record<Scheme, Colors> = {
   },
 };
 
+const TIGHT = configureFonts({ config: { letterSpacing: 0 } });
+const FONTS: MD3Theme['fonts'] = { ...TIGHT, labelLarge: { ...TIGHT.labelLarge, fontWeight: '600' } };
+
 export const MATERIAL_THEMES: Record<Scheme, MD3Theme> = {
   light: materialTheme(MD3LightTheme, COLORS.light),
   dark: materialTheme(MD3DarkTheme, COLORS.dark),
@@ -105,7 +110,7 @@ function materialTheme(base: MD3Theme, colors: Colors): MD3Theme {
   const { card } = colors;
   return {
     ...base,
-    fonts: configureFonts({ config: { letterSpacing: 0 } }),
+    fonts: FONTS,
     colors: {
       ...base.colors,
       primary: colors.primary,

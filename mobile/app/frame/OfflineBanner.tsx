@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Glyph } from '@/components/common/Glyph';
-import { makeStyles, radius, space } from '@/lib/theme';
+import { LARGEST_PINNED_TEXT, makeStyles, radius, space } from '@/lib/theme';
 import { useOffline } from '@/store/connection';
 import { useSession } from '@/store/session';
 
@@ -16,10 +16,10 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Glyph name="cloud-off-outline" size={18} tone="amber" />
-      <AppText tone="amber" bold>
+      <AppText tone="amber" bold maxFontSizeMultiplier={LARGEST_PINNED_TEXT}>
         {t('common.frame.offline')}
       </AppText>
-      <AppText variant="bodySmall" style={styles.hint}>
+      <AppText variant="bodySmall" maxFontSizeMultiplier={LARGEST_PINNED_TEXT} style={styles.hint}>
         {t(isMember ? 'common.frame.offlineHint' : 'common.frame.offlineSignedOut')}
       </AppText>
     </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
-import { space, useScheme } from '@/lib/theme';
+import { LARGEST_PINNED_TEXT, space, useScheme } from '@/lib/theme';
 import { chooseScheme } from '@/store/preferences';
 
 export interface ScreenHeaderProps {
@@ -28,11 +28,11 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
         <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? navigation.goBack} />
       )}
       <View style={styles.words}>
-        <AppText role="heading" aria-level={1} variant="headlineMedium" bold maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" aria-level={1} variant="headlineMedium" bold>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText muted numberOfLines={2}>
+          <AppText muted numberOfLines={2} maxFontSizeMultiplier={LARGEST_PINNED_TEXT}>
             {subtitle}
           </AppText>
         ) : null}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { CONTENT_WIDTH, makeStyles, space, TOUCH_TARGET } from '@/lib/theme';
+import { CONTENT_WIDTH, LARGEST_PINNED_TEXT, makeStyles, space, TOUCH_TARGET } from '@/lib/theme';
 import { useConnection } from '@/store/connection';
 import { useSession } from '@/store/session';
 import { switchAccount } from '@/store/sign-in';
@@ -17,7 +17,7 @@ export function TrialBanner(): ReactElement | null {
   return (
     <View style={styles.banner}>
       <View style={styles.row}>
-        <AppText variant="labelMedium" muted>
+        <AppText variant="labelMedium" muted maxFontSizeMultiplier={LARGEST_PINNED_TEXT}>
           {t('common.frame.trial')}
         </AppText>
         {signedIn && <Button mode="text" label={t('common.frame.switchAccount')} onPress={switchAccount} />}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Glyph } from '@/components/common/Glyph';
 import { Touchable } from '@/components/common/Touchable';
-import { CONTENT_WIDTH, makeStyles, radius, space } from '@/lib/theme';
+import { CONTENT_WIDTH, LARGEST_PINNED_TEXT, makeStyles, radius, space } from '@/lib/theme';
 import type { TabEntry } from './routes';
 
 /** Material 3's bar, with its tabs kept as close together as the content above them. */
@@ -35,7 +35,13 @@ export function TabBar({
               <View style={[styles.indicator, selected && styles.selected]}>
                 <Glyph name={icon} size={22} tone={tone} />
               </View>
-              <AppText variant="labelMedium" tone={tone} bold={selected} centred maxFontSizeMultiplier={1.3}>
+              <AppText
+                variant="labelMedium"
+                tone={tone}
+                bold={selected}
+                centred
+                maxFontSizeMultiplier={LARGEST_PINNED_TEXT}
+              >
                 {t(`common.tabs.${name}`)}
               </AppText>
             </Touchable>
@@ -49,7 +55,7 @@ export function TabBar({
 const useStyles = makeStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.card, backgroundColor: colors.ground },
   tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: radius.card },
   indicator: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: radius.sheet },
   selected: { backgroundColor: colors.tones.blue.tint },
 }));

@@ -17,7 +17,7 @@ export function FilterChip({ name, onRemove }: { name: string; onRemove: () => v
       style={styles.target}
     >
       <View style={styles.chip}>
-        <AppText variant="labelLarge" tone="blue" bold>
+        <AppText variant="labelLarge" tone="blue" bold numberOfLines={1}>
           {name}
         </AppText>
         <Glyph name="close" size={18} tone="blue" />

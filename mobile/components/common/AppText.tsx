@@ -9,6 +9,9 @@ interface Props extends TextProps<never> {
   centred?: boolean;
 }
 
+/** What is large already grows less, as on Android, so that its words stay whole. It still leads 200 % text. */
+const MOST_GROWTH: Record<string, number> = { headlineMedium: 1.2, headlineSmall: 1.4, titleLarge: 1.6 };
+
 export function AppText({
   tone,
   muted,
@@ -22,6 +25,7 @@ export function AppText({
   const { ink } = useToneStyles(tone ?? 'neutral');
   return (
     <Text
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...rest}
       variant={variant}
       style={[

@@ -8,6 +8,8 @@ interface Props extends FieldProps {
   options: readonly Option[];
   value: string | null;
   onChange: (value: string | null) => void;
+  /** Shown for the value, in place of its option's label. */
+  text?: string;
   placeholder?: string;
   searchLabel?: string;
   clearable?: boolean;
@@ -15,7 +17,7 @@ interface Props extends FieldProps {
 
 /** A field that opens a searchable list, for more options than a picker can hold. */
 export function Chooser(props: Props): ReactElement {
-  const { options, value, onChange, searchLabel, clearable, ...field } = props;
+  const { options, value, onChange, text, searchLabel, clearable, ...field } = props;
   const [open, setOpen] = useState(false);
 
   function choose(chosen: string): void {
@@ -27,7 +29,7 @@ export function Chooser(props: Props): ReactElement {
     <>
       <FieldButton
         {...field}
-        text={options.find((option) => option.value === value)?.label}
+        text={text ?? options.find((option) => option.value === value)?.label}
         icon="magnify"
         onPress={() => setOpen(true)}
         onClear={clearable ? () => onChange(null) : undefined}

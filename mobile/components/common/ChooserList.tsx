@@ -34,6 +34,7 @@ export function ChooserList({ title, searchLabel, options, value, onChoose, onCl
               <SearchField label={searchLabel ?? t('common.search')} value={search} onChange={setSearch} />
             </View>
             <FlatList
+              testID="options"
               data={matching(options, search)}
               keyExtractor={(option) => option.value}
               initialNumToRender={14}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/lib/format';
 import type { Mark } from '@/lib/marks';
 import { space } from '@/lib/theme';
@@ -8,7 +8,7 @@ import { Card } from './Card';
 import { Glyph } from './Glyph';
 
 /** Four fit across the smallest phone. */
-const NARROWEST = 76;
+const NARROWEST = 75;
 
 interface Props extends Mark {
   /** Null shows as a dash. */
@@ -20,14 +20,13 @@ interface Props extends Mark {
 
 export function CountTile({ tone, icon, label, count, onPress, alarming }: Props): ReactElement {
   const format = useFormat();
-  const width = { width: NARROWEST * useWindowDimensions().fontScale };
   const shown = count === null ? '–' : format.number(count);
   return (
     <Card
       tone={alarming ? tone : undefined}
       onPress={onPress}
       spokenLabel={`${label}: ${shown}`}
-      style={[styles.tile, width]}
+      style={styles.tile}
     >
       <View style={styles.top}>
         <AppText variant="headlineSmall" bold tone={alarming ? tone : undefined}>
@@ -35,7 +34,7 @@ export function CountTile({ tone, icon, label, count, onPress, alarming }: Props
         </AppText>
         <Glyph name={icon} tone={tone} />
       </View>
-      <AppText variant="labelMedium" bold tone={alarming ? tone : 'neutral'} style={styles.label}>
+      <AppText variant="labelMedium" bold tone={alarming ? tone : 'neutral'}>
         {label}
       </AppText>
     </Card>
@@ -49,7 +48,12 @@ export function TileRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, gap: 0, paddingHorizontal: space.sm, paddingVertical: space.sm },
-  label: { marginRight: -space.sm },
-  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  tile: { flexGrow: 1, maxWidth: '100%', gap: 0, padding: space.sm, paddingRight: space.xs },
+  top: {
+    minWidth: NARROWEST - space.sm - space.xs,
+    paddingRight: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

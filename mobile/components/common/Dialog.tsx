@@ -21,11 +21,13 @@ export function Dialog({ open, title, onClose, children, buttons }: Props): Reac
       <View style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.dialog}>
-          <AppText role="heading" aria-level={2} variant="titleLarge" bold style={styles.title}>
-            {title}
-          </AppText>
-          <Divider bold />
-          <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+            <AppText role="heading" aria-level={2} variant="titleLarge" bold>
+              {title}
+            </AppText>
+            <Divider bold />
+            {children}
+          </ScrollView>
           {buttons}
         </View>
       </View>
@@ -50,6 +52,5 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  title: { flexShrink: 0 },
   body: { gap: space.md, paddingBottom: space.sm },
 }));

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { memo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import type { Paged } from '@/lib/paged';
@@ -49,15 +49,16 @@ export function PagedList<Row>({
     <View style={styles.fill}>
       <FlatList
         {...tuning}
+        tabIndex={0}
         data={rows}
         keyExtractor={keyOf}
-        renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
+        renderItem={({ item }) => <StillCell row={item} renderRow={renderRow} />}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={rows ? <EmptyCard {...empty} /> : waiting}
         ListFooterComponent={list.loadingMore ? <Skeleton rows={1} /> : null}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1.5}
-        windowSize={9}
+        windowSize={5}
         refreshing={pulled}
         onRefresh={refresh}
         keyboardShouldPersistTaps="handled"
@@ -72,6 +73,13 @@ export function PagedList<Row>({
     </View>
   );
 }
+
+function Cell<Row>({ row, renderRow }: Pick<Props<Row>, 'renderRow'> & { row: Row }): ReactElement {
+  return <View style={styles.cell}>{renderRow(row)}</View>;
+}
+
+// The list asks for every row again at each step of a scroll, from where React Compiler cannot memoise.
+const StillCell = memo(Cell) as typeof Cell;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: 3,
-    borderRadius: radius.round,
+    borderRadius: radius.pill,
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
 });

@@ -55,6 +55,6 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
 const useStyles = makeStyles((colors) => ({
   search: { justifyContent: 'center' },
   outline: { borderRadius: radius.sheet, backgroundColor: colors.card },
-  input: { paddingLeft: TOUCH_TARGET },
+  input: { paddingHorizontal: TOUCH_TARGET },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
 }));

@@ -54,6 +54,6 @@ export function TextField(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.field },
-  input: { minHeight: 50, paddingLeft: space.md },
+  input: { minHeight: 50, paddingHorizontal: space.md },
   multiline: { minHeight: 112, maxHeight: 240, paddingTop: space.md, paddingBottom: space.md },
 });

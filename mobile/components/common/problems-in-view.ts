@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useRef, type RefObject } from 'react';
-import type { ScrollView, View } from 'react-native';
+import { Platform, TextInput, type ScrollView, type View } from 'react-native';
 import { space } from '@/lib/theme';
 
 interface Problems {
@@ -20,6 +20,8 @@ export function useRevealedWhen(refused: boolean): RefObject<View | null> {
   return field;
 }
 
+type Measurable = Pick<View, 'measureLayout'>;
+
 interface Scrolled {
   scroll: ScrollView | null;
   content: View | null;
@@ -30,10 +32,10 @@ export function trackProblems(): Problems & { watch(scrolled: Scrolled): void } 
   let watched: Scrolled = { scroll: null, content: null, height: 0 };
   const fields = new Set<View>();
 
-  async function scrollToFirst(): Promise<void> {
+  async function scrollToFirst(targets: Measurable[]): Promise<void> {
     const { scroll, content, height } = watched;
     if (!content) return;
-    const places = await Promise.all([...fields].map((field) => placeOf(field, content)));
+    const places = await Promise.all(targets.map((field) => placeOf(field, content)));
     const [first] = places.sort((a, b) => a.top - b.top);
     if (!first) return;
     // Centred, unless the field is so tall that this would hide the message beneath it.
@@ -42,12 +44,20 @@ export function trackProblems(): Problems & { watch(scrolled: Scrolled): void } 
   }
 
   function reveal(): void {
-    if (fields.size > 0) requestAnimationFrame(() => void scrollToFirst());
+    if (fields.size > 0) requestAnimationFrame(() => void scrollToFirst([...fields]));
+  }
+
+  // The keyboard shrinks the scroll view. Android and browsers then keep the focused field in view by themselves.
+  function watch(scrolled: Scrolled): void {
+    const shrunk = scrolled.height < watched.height;
+    watched = scrolled;
+    const focused = shrunk && Platform.OS === 'ios' && TextInput.State.currentlyFocusedInput();
+    if (focused) void scrollToFirst([focused]);
   }
 
   return {
     reveal,
-    watch: (scrolled) => (watched = scrolled),
+    watch,
     add(field) {
       fields.add(field);
       reveal();
@@ -56,7 +66,7 @@ export function trackProblems(): Problems & { watch(scrolled: Scrolled): void } 
   };
 }
 
-function placeOf(field: View, content: View): Promise<{ top: number; bottom: number }> {
+function placeOf(field: Measurable, content: View): Promise<{ top: number; bottom: number }> {
   return new Promise((resolve) =>
     field.measureLayout(content, (_left, top, _width, height) => resolve({ top, bottom: top + height })),
   );
