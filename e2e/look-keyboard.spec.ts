@@ -1,0 +1,76 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect, test } from './support';
+
+const MOST_STOPS = 40;
+
+test('a case is reported, rated, taken and resolved by keyboard alone', async ({ org, openAs }) => {
+  const desk = { viewport: { width: 1280, height: 800 }, hasTouch: false };
+  const driver = await openAs(org.reporter, 'home', desk);
+  await press(driver, 'Report case');
+  await press(driver, /^Vehicle:/);
+  await write(driver, driver.getByRole('searchbox'), 'def');
+  await press(driver, /^DEF-456/);
+  await expect(driver.getByRole('button', { name: /^Vehicle: DEF-456/ })).toBeFocused();
+  await choose(driver, 'Fault');
+  await press(driver, 'Next');
+  await choose(driver, 'Yes');
+  await write(driver, driver.getByRole('textbox', { name: 'Description' }), 'The brakes squeal when cold');
+  await press(driver, 'Next');
+  await press(driver, 'Submit');
+  await expect(driver.getByRole('heading', { name: 'Case #1' })).toBeVisible();
+
+  const handler = await openAs(org.handler, 'home', desk);
+  await press(handler, /^#1 · DEF-456/);
+  await press(handler, 'More');
+  await handler.keyboard.press('Escape');
+  await expect(handler.getByRole('button', { name: 'More' })).toBeFocused();
+  await press(handler, 'Set severity');
+  await choose(handler, /^High/);
+  await press(handler, 'Save severity');
+  await press(handler, 'Take');
+  await press(handler, 'Start work');
+  await press(handler, 'Resolve');
+  await write(handler, handler.getByRole('textbox', { name: 'Resolution note' }), 'New brake pads');
+  await press(handler, 'Resolve case');
+
+  await expect(handler.getByTestId('case-summary').filter({ visible: true })).toContainText('Resolved');
+});
+
+test('a refused field is scrolled into view at every attempt', async ({ org, openAs }) => {
+  const small = { viewport: { width: 360, height: 480 } };
+  const page = await openAs(org.admin, `admin/vehicles/${org.vehicles[0].id}`, small);
+  const registration = page.getByRole('textbox', { name: 'Registration' });
+  await page.getByRole('textbox', { name: /^Year/ }).fill('12');
+
+  for (const attempt of ['first', 'second']) {
+    await registration.scrollIntoViewIfNeeded();
+    await expect(page.getByRole('textbox', { name: /^Year/ })).not.toBeInViewport();
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expect(page.getByRole('alert'), `the ${attempt} attempt`).toBeInViewport({ ratio: 1 });
+    await expect(registration).not.toBeInViewport();
+  }
+});
+
+async function press(page: Page, name: string | RegExp): Promise<void> {
+  await tabTo(page, page.getByRole('button', { name, exact: true }));
+  await page.keyboard.press('Enter');
+}
+
+async function choose(page: Page, name: string | RegExp): Promise<void> {
+  await tabTo(page, page.getByRole('radio', { name, exact: true }));
+  await page.keyboard.press('Space');
+}
+
+async function write(page: Page, field: Locator, text: string): Promise<void> {
+  await tabTo(page, field);
+  await page.keyboard.type(text);
+}
+
+async function tabTo(page: Page, control: Locator): Promise<void> {
+  await expect(control).toBeEnabled();
+  for (let stop = 0; stop < MOST_STOPS; stop++) {
+    if (await control.evaluate((element) => element === document.activeElement)) break;
+    await page.keyboard.press('Tab');
+  }
+  await expect(control).toBeFocused();
+}
