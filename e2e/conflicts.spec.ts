@@ -118,6 +118,22 @@ test('a case that cannot be checked for changes says so, and offers Retry', asyn
   await expect(button(page, 'Show')).toBeVisible();
 });
 
+test("whoever loses a Take is offered the next case, and not work on their colleague's", async ({
+  org,
+  openAs,
+}) => {
+  const first = await act(org.handler, await reportCase(org), 'set_severity', { to: 'critical' });
+  await reportCase(org);
+  const page = await openAs(org.handler, `cases/${first.id}`);
+  await expect(button(page, 'Take')).toBeVisible();
+
+  await act(org.manager, first, 'take');
+  await button(page, 'Take').click();
+  await expect(news(page).first()).toHaveText(/Mats Manager took the case/);
+  await button(page, 'Take next').click();
+  await expect(page.getByRole('heading', { name: 'Case #2' })).toBeVisible();
+});
+
 test('a double tap sends once, and does not reach the next action', async ({ org, openAs }) => {
   const rated = await act(org.handler, await reportCase(org), 'set_severity', { to: 'low' });
   const page = await openAs(org.handler, `cases/${rated.id}`);

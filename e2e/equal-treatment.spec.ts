@@ -68,11 +68,16 @@ test('going out of turn first says how many stand ahead, and is recorded', async
 test('after rating the top case down, the filled button takes the one now first', async ({ org, openAs }) => {
   const top = await reportCase(org);
   await act(org.handler, await reportCase(org), 'set_severity', { to: 'high' });
+  await reportCase(org);
   const page = await openAs(org.handler, `cases/${top.id}`);
 
   await rate(page, 'Low');
+  await expect(shown(page, 'No. 3 at North')).toBeVisible();
+  await chooseFromMore(page, 'Take');
+  await expect(shown(page, /^1 case at North stands ahead.*reported later are not counted\.$/)).toBeVisible();
+  await button(page, 'Cancel').click();
   await button(page, 'Take first in queue').click();
-  await expect(page.getByRole('heading', { name: 'Case #2' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Case #3' })).toBeVisible();
   await expect(summary(page)).toContainText('Assigned');
   await expect(summary(page)).not.toContainText('Out of turn');
 });

@@ -167,7 +167,9 @@ test("an action's address gives nothing to a role that lacks the action", async 
 
   const handler = await openAs(org.handler, `cases/${taken.id}/assign`);
   await expect(shown(handler, 'Only a manager or an admin can reassign a case.')).toBeVisible();
-  await expect(button(handler, 'Assign case')).toBeDisabled();
+  await expect(button(handler, 'Assign case')).toHaveCount(0);
+  await button(handler, 'Back to the case').click();
+  await expect(summary(handler)).toBeVisible();
 });
 
 test('a description is shown character for character in the list and the detail', async ({ org, openAs }) => {

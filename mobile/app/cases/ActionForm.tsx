@@ -56,7 +56,7 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
     label: sentAs === type ? t(`handling.confirm.${type}`) : t('handling.asComment'),
     danger: sentAs === 'reject',
     busy: sender.busy,
-    disabled: offline || sender.done || (blocker !== null && sentAs === type),
+    disabled: offline || sender.done,
     onPress: submit,
   };
   return (
@@ -70,7 +70,11 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
         <>
           <Notice tone="amber" message={blocker && messageText(blocker, language)} />
           <Notice message={unchosen ?? actionFailureText(sender.error)} />
-          <ActionPair secondary={{ label: t('common.cancel'), onPress: onLeave }} primary={confirm} />
+          {blocker && sentAs === type ? (
+            <ActionPair primary={{ label: t('handling.backToCase'), onPress: onLeave }} />
+          ) : (
+            <ActionPair secondary={{ label: t('common.cancel'), onPress: onLeave }} primary={confirm} />
+          )}
         </>
       }
     >

@@ -1,14 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ButtonProps } from '@/components/common/Button';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { firstTapOnly, useJustTapped } from '@/store/double-tap';
 
 /** A pinned pair whose filled button acts on a case. It sits out the second tap of a double tap. */
-export function ActionPair({
-  primary,
-  secondary,
-}: Record<'primary' | 'secondary', ButtonProps>): ReactElement {
+export function ActionPair({ primary, secondary }: ComponentProps<typeof ButtonPair>): ReactElement {
   const justTapped = useJustTapped();
   return (
     <View style={justTapped && styles.untouchable}>

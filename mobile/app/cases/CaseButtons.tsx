@@ -1,8 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import {
-  can,
-  isClosed,
-  likelyAction,
   messageText,
   offeredActions,
   statusRefusal,
@@ -14,7 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { useActionLooks } from '@/components/cases/action-looks';
 import { ActionSheet, type SheetAction } from '@/components/cases/ActionSheet';
 import { Notice } from '@/components/common/Notice';
-import { casesPassedOver, checkAction, needsForm } from '@/lib/cases/action-form';
+import { checkAction, needsForm } from '@/lib/cases/action-form';
+import { nextStep } from '@/lib/cases/next-step';
 import { useLanguage } from '@/lib/i18n';
 import { actionFailureText, type ActionSender } from '@/store/case-actions';
 import { useCasePdf } from '@/store/case-pdf';
@@ -27,26 +25,22 @@ import { useMembership } from '@/store/session';
 import { ActionPair } from './ActionPair';
 import { useTakeNextButton } from './use-take-next-button';
 
-/**
- * The likely next action, filled, and the rest behind More. The queue's first case is the filled one once this
- * case is closed, and while taking this one would be out of turn.
- */
+/** The next step, filled, and the other actions behind More. */
 export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSender }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role, id: memberId } = useMembership();
+  const member = useMembership();
   const language = useLanguage();
   const now = useNow();
   const disabled = useOffline() || sender.busy;
   const lookOf = useActionLooks(item.status);
   const pdf = useCasePdf(item.id);
-  const usual = likelyAction(item, role, now);
-  const outOfTurn = usual === 'take' && casesPassedOver(usual, item) > 0;
+  const [openedAtSeq] = useState(item.last_seq);
+  const step = nextStep(item, member, openedAtSeq, now);
   const { depotId } = useDepotFilter();
-  const takeNext = useTakeNextButton(outOfTurn ? item.depot_id : depotId, (id) => {
+  const takeNext = useTakeNextButton(step === 'take_first' ? item.depot_id : depotId, (id) => {
     if (navigation.isFocused()) navigation.dispatch(StackActions.replace('CaseDetail', { id }));
   });
-  const [firstSeq] = useState(item.last_seq);
   const [showingMore, setShowingMore] = useState(false);
   const [tried, setTried] = useState<ActionType | null>(null);
 
@@ -67,14 +61,13 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
     icon: 'file-pdf-box',
     onPress: () => pdf.mutate(),
   };
-  const justClosed =
-    isClosed(item.status) &&
-    item.events.some(
-      ({ seq, type, actor_id }) => seq > firstSeq && type === 'status_changed' && actor_id === memberId,
-    );
-  const likely = outOfTurn || (justClosed && can(role, 'handle_cases')) ? null : usual;
-  const fromQueue = outOfTurn ? { ...takeNext.button, label: t('handling.takeFirst') } : takeNext.button;
-  const others = offeredActions(item, role, now).filter((type) => type !== likely);
+  const primary =
+    step === 'take_next'
+      ? takeNext.button
+      : step === 'take_first'
+        ? { ...takeNext.button, label: t('handling.takeFirst') }
+        : { ...button(step), disabled, busy: sender.busy };
+  const others = offeredActions(item, member.role, now).filter((type) => type !== step);
   const more = {
     label: t('handling.more'),
     icon: 'dots-horizontal',
@@ -88,7 +81,7 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
       <Notice {...takeNext.notice} />
       <ActionPair
         secondary={{ ...(others.length > 0 ? more : exportPdf), disabled, busy: pdf.isPending }}
-        primary={likely ? { ...button(likely), disabled, busy: sender.busy } : fromQueue}
+        primary={primary}
       />
       <ActionSheet
         open={showingMore}

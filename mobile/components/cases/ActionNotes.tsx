@@ -11,6 +11,8 @@ export function ActionNotes({ type, item }: { type: ActionType; item: FullCase }
   const { t } = useTranslation();
   const format = useFormat();
   const count = casesPassedOver(type, item);
+  const ahead = t('handling.outOfTurn', { count, depot: item.depot_name });
+  const someUncounted = (item.queue_position ?? 0) - 1 > count;
   const deadline = type === 'reopen' && reopenDeadline(item);
   const suggests = type === 'set_severity' && item.severity === null && item.suggested_severity !== null;
   return (
@@ -22,7 +24,7 @@ export function ActionNotes({ type, item }: { type: ActionType; item: FullCase }
         <Notice
           tone="amber"
           icon="debug-step-over"
-          message={t('handling.outOfTurn', { count, depot: item.depot_name })}
+          message={someUncounted ? `${ahead} ${t('handling.laterUnrated')}` : ahead}
         />
       )}
       {deadline && (

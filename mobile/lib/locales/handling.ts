@@ -74,6 +74,7 @@ export const handling = defineTexts({
     moreTitle: 'More actions',
     exportPdf: 'Export PDF',
     takeFirst: 'Take first in queue',
+    backToCase: 'Back to the case',
     asComment: 'Send as comment',
     unanswered: 'No answer from the server. It is safe to try again: nothing is done twice.',
     text: {
@@ -105,6 +106,7 @@ export const handling = defineTexts({
       choose: 'Choose who gets the case.',
       you: '{{name}} (you)',
     },
+    laterUnrated: 'Unrated cases that were reported later are not counted.',
     outOfTurn_one:
       '{{count}} case at {{depot}} stands ahead of this one. You may go ahead; the timeline will record it.',
     outOfTurn_other:
@@ -184,6 +186,7 @@ export const handling = defineTexts({
     moreTitle: 'Fler åtgärder',
     exportPdf: 'Exportera PDF',
     takeFirst: 'Ta första i kön',
+    backToCase: 'Tillbaka till ärendet',
     asComment: 'Skicka som kommentar',
     unanswered: 'Inget svar från servern. Det går bra att försöka igen: inget görs två gånger.',
     text: {
@@ -215,6 +218,7 @@ export const handling = defineTexts({
       choose: 'Välj vem som får ärendet.',
       you: '{{name}} (du)',
     },
+    laterUnrated: 'Obedömda ärenden som anmälts senare räknas inte.',
     outOfTurn_one:
       '{{count}} ärende i {{depot}} står före det här. Du får fortsätta; det sparas i tidslinjen.',
     outOfTurn_other:
