@@ -1,9 +1,6 @@
-import { SIGN_IN_RETURN_URL } from './addresses';
+import { OPENED_AT, SIGN_IN_RETURN_URL } from './addresses.web';
 
 export const GOOGLE_STAYS_SIGNED_IN = true;
-
-// Read before the navigator tidies the address.
-const openedAt = location.href;
 
 /** Leaves the page, since a popup's link to its opener is easily cut. It settles only if Back restores the page. */
 export function openSignInPage(url: string): Promise<string | null> {
@@ -12,6 +9,6 @@ export function openSignInPage(url: string): Promise<string | null> {
 }
 
 export function onSignInReturn(listener: (url: string) => void): () => void {
-  if (openedAt.startsWith(`${SIGN_IN_RETURN_URL}?`)) listener(openedAt);
+  if (OPENED_AT.startsWith(`${SIGN_IN_RETURN_URL}?`)) listener(OPENED_AT);
   return () => undefined;
 }
