@@ -1,15 +1,9 @@
 import { ApiRefusal } from '@vehicle-cases/client';
-import {
-  canSend,
-  DRAFT_VERSION,
-  type Draft,
-  type NewDraft,
-  type PhotoFile,
-  type PhotoProblem,
-} from '../../lib/report/draft';
+import { canSend, DRAFT_VERSION, type Draft, type NewDraft } from '../../lib/report/draft';
+import { Courier } from './courier';
 import { DraftShelf } from './draft-shelf';
 import type { OutboxPorts } from './ports';
-import { afterFailure, isFinalRefusal, waitLeft } from './retry';
+import { afterFailure, waitLeft } from './retry';
 
 // Keeps a storage that refuses every write from turning retries into a busy loop.
 const SHORTEST_PAUSE_MS = 1000;
@@ -18,6 +12,7 @@ const SHORTEST_PAUSE_MS = 1000;
 export class Outbox {
   private readonly ports: OutboxPorts;
   private readonly shelf: DraftShelf;
+  private readonly courier: Courier;
   private readonly sending = new Set<string>();
   private cancelTimer = (): void => undefined;
   private stopped = false;
@@ -25,6 +20,12 @@ export class Outbox {
   constructor(ports: OutboxPorts) {
     this.ports = ports;
     this.shelf = new DraftShelf(ports.storage, ports.memberId);
+    this.courier = new Courier({
+      ...ports,
+      shelf: this.shelf,
+      isStopped: () => this.stopped,
+      onProgress: () => this.settle(),
+    });
   }
 
   /** Saves the draft before returning, or throws. The promise gives the case's id if the first try files it. */
@@ -77,13 +78,13 @@ export class Outbox {
   }
 
   discard(id: string): void {
-    this.withdraw(id, ({ photos }) => photos.forEach((photo) => void this.removeFile(photo)));
+    this.withdraw(id, ({ photos }) => photos.forEach((photo) => void this.courier.removeFile(photo)));
   }
 
   /** Gives up a refused or missing photo, and nothing else of its draft. */
   dropPhoto(id: string, photoId: string): void {
     const photo = this.shelf.find(id)?.photos.find((each) => each.id === photoId);
-    if (photo?.problem) void this.forgetPhoto(id, photo);
+    if (photo?.problem) void this.courier.forgetPhoto(id, photo);
     this.settle();
   }
 
@@ -98,8 +99,9 @@ export class Outbox {
     if (this.sending.has(id)) return null;
     this.sending.add(id);
     this.settle();
-    const caseId = await this.attempt('reports', id, (draft) => this.fileReport(draft));
-    const rest = caseId === null ? null : this.attempt('photos', id, () => this.sendPhotos(id, caseId));
+    const caseId = await this.attempt('reports', id, (draft) => this.courier.fileReport(draft));
+    const rest =
+      caseId === null ? null : this.attempt('photos', id, (draft) => this.courier.sendPhotos(draft, caseId));
     void Promise.resolve(rest).then(() => {
       this.sending.delete(id);
       this.settle();
@@ -122,51 +124,6 @@ export class Outbox {
     return turn.catch(() => null);
   }
 
-  private async fileReport({ client_id, payload, filed }: Draft): Promise<string | null> {
-    if (filed) return filed.id;
-    try {
-      const made = await this.ports.api.cases.report({ client_id, ...payload });
-      const { id, number } = made;
-      this.shelf.change(client_id, () => ({ filed: { id, number }, attempts: 0, last_error: null }));
-      if (!this.stopped) this.ports.onFiled(made);
-      this.settle();
-      return id;
-    } catch (error) {
-      if (!isFinalRefusal(error)) throw error;
-      const last_error = Object.values(error.fields).join(' ') || error.message;
-      this.shelf.change(client_id, () => ({ refused: true, last_error }));
-      return null;
-    }
-  }
-
-  private async sendPhotos(id: string, caseId: string): Promise<void> {
-    for (const photo of this.shelf.find(id)?.photos ?? []) {
-      if (photo.problem) continue;
-      const file = await this.ports.files.read(photo.file);
-      if (this.stopped) return;
-      const problem = file ? await this.upload(caseId, photo, file) : ({ kind: 'missing' } as const);
-      if (problem) {
-        this.shelf.change(id, ({ photos }) => ({
-          photos: photos.map((each) => (each.id === photo.id ? { ...each, problem } : each)),
-        }));
-      } else {
-        await this.forgetPhoto(id, photo);
-      }
-      this.settle();
-    }
-  }
-
-  private async upload(caseId: string, photo: PhotoFile, file: Blob): Promise<PhotoProblem | null> {
-    try {
-      await this.ports.api.photos.upload(caseId, photo.id, file);
-    } catch (error) {
-      if (isFinalRefusal(error)) return { kind: 'refused', message: error.message };
-      throw error;
-    }
-    if (!this.stopped) this.ports.onPhotoAdded(caseId);
-    return null;
-  }
-
   private async postpone(tried: Draft, error: unknown): Promise<null> {
     if (error instanceof ApiRefusal && error.status === 401) this.stop();
     if (this.stopped) return null;
@@ -176,21 +133,6 @@ export class Outbox {
       draft.due_at === tried.due_at ? afterFailure(draft, error, this.ports.clock.now(), offline) : {},
     );
     return null;
-  }
-
-  // The record goes before the file, so that a crash between them cannot look like a missing photo.
-  private forgetPhoto(id: string, photo: PhotoFile): Promise<void> {
-    this.shelf.change(id, ({ photos }) => ({
-      photos: photos.filter((each) => each.id !== photo.id),
-      attempts: 0,
-      last_error: null,
-    }));
-    return this.removeFile(photo);
-  }
-
-  // A file that cannot be removed only takes up space.
-  private removeFile({ file }: PhotoFile): Promise<void> {
-    return this.ports.files.remove(file).catch(() => undefined);
   }
 
   private isDue(draft: Draft): boolean {
