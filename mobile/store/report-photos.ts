@@ -25,22 +25,24 @@ function roomForPhotos(): number {
 /** Adds images to the form as far as there is room. One that fails does not stop the others. */
 export async function addPhotos(source: Promise<string[]> | string[]): Promise<void> {
   const formId = useReportForm.getState().client_id;
+  // A phone's picker closes long before it hands the images over. Submit must not overtake them.
+  countPreparing(1);
   const uris = await Promise.resolve(source).catch(() => null);
+  countPreparing(-1);
   if (uris === null) return usePhotoIntake.setState({ ...NO_PROBLEMS, unreadable: 1 });
   const taken = uris.slice(0, roomForPhotos());
-  usePhotoIntake.setState(({ preparing }) => ({
-    preparing: preparing + taken.length,
-    unreadable: 0,
-    tooMany: taken.length < uris.length,
-  }));
+  countPreparing(taken.length);
+  usePhotoIntake.setState({ unreadable: 0, tooMany: taken.length < uris.length });
   for (const uri of taken) {
     const photo = await keepPhoto(uri).catch(() => null);
-    usePhotoIntake.setState(({ preparing, unreadable }) => ({
-      preparing: preparing - 1,
-      unreadable: unreadable + (photo ? 0 : 1),
-    }));
+    countPreparing(-1);
     if (photo) attach(photo, formId);
+    else usePhotoIntake.setState(({ unreadable }) => ({ unreadable: unreadable + 1 }));
   }
+}
+
+function countPreparing(change: number): void {
+  usePhotoIntake.setState(({ preparing }) => ({ preparing: preparing + change }));
 }
 
 function attach(photo: PhotoFile, formId: string): void {

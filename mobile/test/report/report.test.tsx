@@ -81,6 +81,20 @@ test('when the app is ended behind the gallery, the form comes back with what wa
   await screen.findByRole('button', { name: 'Remove photo 1' });
 });
 
+test('Next waits for photos that the gallery has yet to hand over', async () => {
+  await beginReport();
+  let handOver = (_picked: object): void => undefined;
+  gallery.launchImageLibraryAsync.mockReturnValueOnce(new Promise((resolve) => (handOver = resolve)));
+  await press('Gallery');
+  await screen.findByLabelText('Preparing photo');
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+
+  handOver({ assets: [{ uri: cachedImage() }] });
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  await submit();
+  await expectFiled(org.reporter, [{ photo_count: 1 }]);
+});
+
 test('a report that cannot be stored is not sent, and stays in the form', async () => {
   await beginReport();
   const full = jest.spyOn(draftStorage, 'setItem').mockImplementation(() => {
