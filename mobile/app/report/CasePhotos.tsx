@@ -16,15 +16,14 @@ export function CasePhotos({ item }: { item: Pick<FullCase, 'id' | 'photos'> }):
   );
   const pictures = item.photos.map((photo) => {
     const { uri, headers } = api.photos.source(photo);
-    return { id: photo.id, uri, authorization: headers.Authorization };
+    return { id: photo.id, uri, authorization: headers.Authorization, offline };
   });
   return (
     <>
-      {/* The key gives a photo that failed offline another try. */}
-      {(pictures.length > 0 || unsent === 0) && <PhotoStrip key={String(offline)} pictures={pictures} />}
       {unsent > 0 && (
         <Notice tone="amber" icon="cloud-upload" message={t('report.photos.toSend', { count: unsent })} />
       )}
+      {(pictures.length > 0 || unsent === 0) && <PhotoStrip pictures={pictures} />}
     </>
   );
 }

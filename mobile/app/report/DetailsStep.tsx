@@ -1,13 +1,12 @@
 import { DESCRIPTION_LENGTH } from '@vehicle-cases/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { Choices } from '@/components/common/Choices';
 import { TextField } from '@/components/common/TextField';
 import { LocationField } from '@/components/report/LocationField';
 import { SafetyCard } from '@/components/report/SafetyCard';
 import type { ReportForm } from '@/lib/report/form';
-import { space } from '@/lib/theme';
 import { changeForm, useReportForm } from '@/store/report-form';
 import { usePhotoIntake } from '@/store/report-photos';
 import { PhotosField } from './PhotosField';
@@ -24,23 +23,15 @@ interface Props {
 
 export function DetailsStep({ form, atPhotos, onBack, onNext }: Props): ReactElement {
   const { t } = useTranslation();
-  const { errors, check } = useStepCheck(form);
+  const { errors, passes } = useStepCheck(form);
   const preparing = usePhotoIntake((intake) => intake.preparing > 0);
   const scroll = useRef<ScrollView>(null);
-  const heights = useRef({ drivable: 0, description: 0, photos: atPhotos ? 0 : Infinity });
-
-  function next(): void {
-    const [first] = check();
-    if (first === undefined) return onNext();
-    const { drivable, description } = heights.current;
-    const y = first === 'drivable' ? 0 : drivable + (first === 'description' ? 0 : description);
-    scroll.current?.scrollTo({ y });
-  }
+  const photosHeight = useRef(atPhotos ? 0 : Infinity);
 
   // On a small phone, a new photo or a word about the camera would appear out of sight.
   function revealPhotos({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height > heights.current.photos) scroll.current?.scrollToEnd();
-    heights.current.photos = layout.height;
+    if (layout.height > photosHeight.current) scroll.current?.scrollToEnd();
+    photosHeight.current = layout.height;
   }
 
   return (
@@ -48,35 +39,28 @@ export function DetailsStep({ form, atPhotos, onBack, onNext }: Props): ReactEle
       form={form}
       onBack={onBack}
       scrollRef={scroll}
-      primary={{ label: t('common.next'), busy: preparing, onPress: next }}
+      primary={{ label: t('common.next'), busy: preparing, onPress: () => passes() && onNext() }}
     >
-      <View
-        style={styles.group}
-        onLayout={(event) => (heights.current.drivable = event.nativeEvent.layout.height)}
-      >
-        <Choices
-          label={t('report.drivableQuestion')}
-          options={[
-            { value: 'yes', label: t('common.yes'), icon: 'car' },
-            { value: 'no', label: t('common.no'), icon: 'car-off' },
-          ]}
-          value={form.drivable === null ? null : form.drivable ? 'yes' : 'no'}
-          onChange={(answer) => changeForm({ drivable: answer === 'yes' })}
-          error={errors.drivable}
-        />
-        {form.drivable === false && <SafetyCard />}
-      </View>
-      <View onLayout={(event) => (heights.current.description = event.nativeEvent.layout.height)}>
-        <TextField
-          multiline
-          label={t('report.description')}
-          placeholder={t('report.descriptionHint')}
-          limit={DESCRIPTION_LENGTH.max}
-          value={form.description}
-          onChange={(description) => changeForm({ description })}
-          error={errors.description}
-        />
-      </View>
+      <Choices
+        label={t('report.drivableQuestion')}
+        options={[
+          { value: 'yes', label: t('common.yes'), icon: 'car' },
+          { value: 'no', label: t('common.no'), icon: 'car-off' },
+        ]}
+        value={form.drivable === null ? null : form.drivable ? 'yes' : 'no'}
+        onChange={(answer) => changeForm({ drivable: answer === 'yes' })}
+        error={errors.drivable}
+      />
+      {form.drivable === false && <SafetyCard />}
+      <TextField
+        multiline
+        label={t('report.description')}
+        placeholder={t('report.descriptionHint')}
+        limit={DESCRIPTION_LENGTH.max}
+        value={form.description}
+        onChange={(description) => changeForm({ description })}
+        error={errors.description}
+      />
       <TextField
         label={t('report.odometerField')}
         inputMode="numeric"
@@ -96,5 +80,3 @@ export function DetailsStep({ form, atPhotos, onBack, onNext }: Props): ReactEle
     </StepFrame>
   );
 }
-
-const styles = StyleSheet.create({ group: { gap: space.md } });

@@ -23,10 +23,10 @@ export function SubjectStep({ form, onNext }: { form: ReportForm; onNext: () => 
   const vehicles = vehiclesToOffer(fleet.data ?? [], recentIds, depot_id);
   const categories = allCategories.data?.filter(({ active }) => active) ?? [];
   const vehicle = form.vehicle ?? likelyVehicle(vehicles, recentIds);
-  const { errors, check } = useStepCheck({ ...form, vehicle });
+  const { errors, passes } = useStepCheck({ ...form, vehicle });
 
   function next(): void {
-    if (check().length > 0) return;
+    if (!passes()) return;
     changeForm({ vehicle });
     onNext();
   }

@@ -5,8 +5,8 @@ import { stepProblems, type ReportForm } from '@/lib/report/form';
 
 interface StepCheck {
   errors: Partial<Record<keyof ReportForm, string>>;
-  /** Shows the step's problems, and gives the names of the fields that have one. */
-  check(): string[];
+  /** Shows the step's problems, and says whether it has none. */
+  passes(): boolean;
 }
 
 /** A problem is shown from when Next finds it until it is put right. */
@@ -17,10 +17,10 @@ export function useStepCheck(form: ReportForm): StepCheck {
   const shown = Object.entries(problems).filter(([name]) => found.includes(name));
   return {
     errors: Object.fromEntries(shown.map(([name, key]) => [name, messageText(key, language)])),
-    check() {
+    passes() {
       const names = Object.keys(problems);
       setFound(names);
-      return names;
+      return names.length === 0;
     },
   };
 }

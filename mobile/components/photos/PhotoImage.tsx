@@ -14,17 +14,22 @@ interface Props {
 }
 
 /** Fills its parent with a photo, or says that it cannot. */
-export function PhotoImage({ picture: { uri, authorization }, label, fit }: Props): ReactElement {
+export function PhotoImage({
+  picture: { uri, authorization, offline = false },
+  label,
+  fit,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [failed, setFailed] = useState(false);
+  const [failure, setFailure] = useState<{ offline: boolean } | null>(null);
+  if (failure && failure.offline !== offline) setFailure(null);
   // In a browser, each new source object fetches the image again.
   const source = useMemo(
     () => (uri ? { uri, headers: authorization ? { Authorization: authorization } : undefined } : null),
     [uri, authorization],
   );
 
-  if (failed || uri === null) {
+  if (failure || uri === null) {
     return (
       <View style={styles.missing}>
         <Glyph name="image-off" size={28} />
@@ -39,7 +44,7 @@ export function PhotoImage({ picture: { uri, authorization }, label, fit }: Prop
       source={source}
       accessibilityLabel={label}
       contentFit={fit}
-      onError={() => setFailed(true)}
+      onError={() => setFailure({ offline })}
       style={styles.image}
     />
   );

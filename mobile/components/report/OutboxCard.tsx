@@ -16,6 +16,8 @@ const LOOKS: Record<DraftState, Omit<Mark, 'label'>> = {
   photo_problem: { tone: 'red', icon: 'image-off' },
 };
 
+const GOES_BY_ITSELF: DraftState[] = ['sending', 'offline', 'retrying'];
+
 interface Props {
   draft: Draft;
   state: DraftState;
@@ -32,6 +34,10 @@ export function OutboxCard({ draft, state, onSend, onEdit, onDiscard, onDropPhot
   const count = photos.length;
   const progress = filed && t('report.drafts.filed', { number: filed.number, count });
   const photoCount = !filed && count > 0 && t('report.photos.pill', { count });
+  const keepOpen = GOES_BY_ITSELF.includes(state) && t('report.drafts.keepOpen');
+  // "Could not be sent" above a received case would invite the same report again.
+  const wording =
+    filed && (state === 'retrying' || state === 'stopped') ? (`${state}_photos` as const) : state;
   const send = [{ label: t('report.drafts.sendNow'), icon: 'send', onPress: onSend } as const];
   const actions: Partial<Record<DraftState, ButtonProps[]>> = {
     retrying: send,
@@ -46,8 +52,8 @@ export function OutboxCard({ draft, state, onSend, onEdit, onDiscard, onDropPhot
       title={`${vehicle.registration} · ${category.name}`}
       note={[format.dateTime(payload.reported_at), photoCount].filter(Boolean).join(' · ')}
       excerpt={payload.description}
-      state={{ ...LOOKS[state], label: t(`report.drafts.state.${state}`) }}
-      explanation={[progress, state !== 'sending' && draft.last_error].filter(Boolean).join(' ')}
+      state={{ ...LOOKS[state], label: t(`report.drafts.state.${wording}`) }}
+      explanation={[progress, state !== 'sending' && draft.last_error, keepOpen].filter(Boolean).join(' ')}
       actions={actions[state] ?? []}
     >
       {photos.map(

@@ -1,55 +1,35 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChosenVehicle } from '@/lib/report/draft';
 import { vehicleName } from '@/lib/report/format';
-import { ChooserList } from '../common/ChooserList';
-import { FieldButton } from '../common/FieldButton';
+import { Chooser } from '../common/Chooser';
 
 interface Props {
   vehicles: ChosenVehicle[];
   recentIds: string[];
   value: ChosenVehicle | null;
-  onChange: (vehicle: ChosenVehicle) => void;
+  onChange: (vehicle: ChosenVehicle | null) => void;
   error?: string;
 }
 
 export function VehicleField({ vehicles, recentIds, value, onChange, error }: Props): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const options = vehicles.map(({ id, registration, make, model }) => ({
-    value: id,
-    label: registration,
-    detail: `${make} ${model}`,
-    icon: recentIds.includes(id) ? ('history' as const) : ('truck-outline' as const),
-  }));
-
-  function choose(id: string): void {
-    const vehicle = vehicles.find((each) => each.id === id);
-    if (vehicle) onChange(vehicle);
-    setOpen(false);
-  }
-
   return (
-    <>
-      <FieldButton
-        label={t('report.vehicle')}
-        text={value ? vehicleName(value) : undefined}
-        placeholder={t('report.chooseVehicle')}
-        hint={value && value.id === recentIds[0] ? t('report.lastUsedHint') : undefined}
-        error={error}
-        icon="magnify"
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <ChooserList
-          title={t('report.vehicle')}
-          searchLabel={t('report.searchVehicle')}
-          options={options}
-          value={value?.id ?? null}
-          onChoose={choose}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+    <Chooser
+      label={t('report.vehicle')}
+      searchLabel={t('report.searchVehicle')}
+      placeholder={t('report.chooseVehicle')}
+      hint={value && value.id === recentIds[0] ? t('report.lastUsedHint') : undefined}
+      options={vehicles.map(({ id, registration, make, model }) => ({
+        value: id,
+        label: registration,
+        detail: `${make} ${model}`,
+        icon: recentIds.includes(id) ? 'history' : 'truck-outline',
+      }))}
+      value={value?.id ?? null}
+      text={value ? vehicleName(value) : undefined}
+      onChange={(id) => onChange(vehicles.find((each) => each.id === id) ?? null)}
+      error={error}
+    />
   );
 }
