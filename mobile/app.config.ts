@@ -9,14 +9,14 @@ const PURPOSES = {
     NSCameraUsageDescription: 'The camera takes the photos that you add to a report.',
     NSPhotoLibraryUsageDescription: 'Only the photos that you choose are added to a report.',
     NSLocationWhenInUseUsageDescription: 'Your position is added to a report when you ask for it.',
-    // expo-location links Apple's motion framework, and the store refuses such a build without this text.
-    NSMotionUsageDescription: 'The app does not read motion data. Its location library requires this notice.',
+    // The camera and location libraries link Apple's motion framework, and the store then demands this text.
+    NSMotionUsageDescription: 'The camera senses how the phone is held, so that photos come out upright.',
   },
   sv: {
     NSCameraUsageDescription: 'Kameran tar de foton som du lägger till i en anmälan.',
     NSPhotoLibraryUsageDescription: 'Bara de foton som du väljer läggs till i en anmälan.',
     NSLocationWhenInUseUsageDescription: 'Din position läggs till i en anmälan när du ber om det.',
-    NSMotionUsageDescription: 'Appen läser inga rörelsedata. Dess positionsbibliotek kräver den här texten.',
+    NSMotionUsageDescription: 'Kameran känner av hur telefonen hålls, så att fotona blir rättvända.',
   },
 };
 

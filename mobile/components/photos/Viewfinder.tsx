@@ -43,6 +43,8 @@ export function Viewfinder({ onTaken, onUnavailable, onClose }: Props): ReactEle
         ref={camera}
         facing="back"
         flash="auto"
+        // Otherwise an iPhone with its rotation locked stores a landscape photo sideways.
+        responsiveOrientationWhenOrientationLocked
         onCameraReady={() => setState('ready')}
         onMountError={onUnavailable}
         style={styles.preview}

@@ -35,7 +35,7 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
   <h2>${t('pdf.handling')}</h2>
   ${handlingFacts(item, voice)}
   <h2>${t('pdf.photos', { total: photos.length })}</h2>
-  <div>${photos.length > 0 ? photos.map((uri) => markup`<img alt="" src="${uri}">`) : t('report.photos.none')}</div>
+  <div class="photos">${photos.length > 0 ? photos.map((uri) => markup`<img alt="" src="${uri}">`) : t('report.photos.none')}</div>
   <h2>${t('pdf.timeline')}</h2>
   ${timeline(item, voice)}
   <footer>

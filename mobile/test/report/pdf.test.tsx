@@ -37,7 +37,9 @@ test('acceptance check 11: the share sheet receives the printed PDF, also a seco
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
   expect(uri).toMatch(/\/case-1\.pdf$/);
   expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
-  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ width: 595, height: 842, textZoom: 100 }),
+  );
   const shared = await new File(uri).text();
   for (const part of [
     '%PDF',
