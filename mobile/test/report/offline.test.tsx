@@ -8,6 +8,7 @@ import {
   openAs,
   press,
   restartApp,
+  signInAgain,
   type TestOrganisation,
 } from '../support';
 import { beginReport, DESCRIPTION, expectFiled, pickPhoto, submit } from './driver';
@@ -69,7 +70,7 @@ test('sign-out warns of a draft, which the next driver neither sees nor sends, n
   expect(screen.queryByTestId('draft')).toBeNull();
   expect((await apiOf(org.handler).cases.list()).items).toEqual([]);
 
-  await openAs(org.reporter);
+  await openAs(await signInAgain(org.reporter));
   await screen.findByText('Not submitted yet');
   await expectFiled(org.handler, [{ reporter_id: org.reporter.id, photo_count: 1 }]);
 });

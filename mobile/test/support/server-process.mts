@@ -1,8 +1,9 @@
 // The real server, a stand-in for Google, and a backstage door through which tests ask for sample data.
+import type { Member } from '@vehicle-cases/domain';
 import Fastify from 'fastify';
 import { TestIssuer } from '../../../server/test/auth/test-issuer';
 import { makeOrganisation } from '../../../server/test/support/organisation';
-import { makePerson } from '../../../server/test/support/person';
+import { makePerson, signIn } from '../../../server/test/support/person';
 import { startServer } from '../../../server/test/support/server';
 
 const issuer = await TestIssuer.start();
@@ -20,6 +21,7 @@ type Body<Make extends (...values: never[]) => unknown> = { Body: Parameters<Mak
 const backstage = Fastify({ forceCloseConnections: true });
 backstage.post<Body<typeof makeOrganisation>>('/organisation', ({ body }) => makeOrganisation(server, body));
 backstage.post<Body<typeof makePerson>>('/person', ({ body }) => makePerson(server, body));
+backstage.post<{ Body: Member }>('/session', ({ body }) => signIn(server, body, body));
 backstage.post<{ Body: { url: string; claims: Record<string, string> } }>('/approval', ({ body }) => ({
   url: issuer.approve(body.url, body.claims).href,
 }));

@@ -37,6 +37,10 @@ export function makePerson(values: Pick<Member, 'org_id' | 'role'> & Partial<Mem
   return backstage('person', values);
 }
 
+export function signInAgain(person: Person): Promise<SignedIn> {
+  return backstage('session', person);
+}
+
 /** Calls from another device, which the phone's being offline does not stop. */
 export function apiOf({ token }: SignedIn): CaseApi {
   return createHttpCaseApi({ baseUrl: SERVER_URL, token: () => token, fetch: nodeFetch });

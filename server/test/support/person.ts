@@ -46,7 +46,7 @@ async function makeUser({ database, clock }: TestServer, name: string, email: st
   return id;
 }
 
-async function signIn<Who extends { user_id: string }>(
+export async function signIn<Who extends { user_id: string }>(
   { app, database, clock }: TestServer,
   who: Who,
   member: Member | null,
