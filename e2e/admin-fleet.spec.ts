@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, confirm, field, shown } from './managing-steps';
+import { button, field, shown } from './locators';
+import { confirm } from './managing-steps';
 import { expect, expectAccessible, test } from './support';
 
 async function saveVehicle(page: Page, registration: string): Promise<void> {

@@ -1,4 +1,5 @@
-import { button, confirm, field, handled, shown } from './managing-steps';
+import { button, field, shown } from './locators';
+import { confirm, handled } from './managing-steps';
 import { expect, expectAccessible, readCase, test } from './support';
 
 test('new SLA hours leave deadlines standing, and an inverted scale is questioned', async ({

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, numbered, rows, shown, summary } from './handling-steps';
+import { numbered, summary } from './handling-steps';
+import { button, rows, shown } from './locators';
 import { act, DAY, expect, expectAccessible, reportCase, test } from './support';
 
 test('acceptance check 9: a reporter sees only their own cases', async ({ org, openAs }) => {

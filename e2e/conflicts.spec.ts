@@ -1,4 +1,5 @@
-import { button, chooseFromMore, news, rows, shown, summary, timeline } from './handling-steps';
+import { chooseFromMore, news, summary, timeline } from './handling-steps';
+import { button, rows, shown } from './locators';
 import { act, expect, expectAccessible, readCase, reportCase, test } from './support';
 
 const ACTIONS = '**/cases/*/actions';

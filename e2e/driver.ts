@@ -1,12 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
+import { button, field, radio } from './locators';
 import { expect } from './support';
 
 export const DESCRIPTION = 'The left mirror is hanging loose';
 
-export const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
-export const radio = (page: Page, name: string): Locator => page.getByRole('radio', { name, exact: true });
-export const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name });
 export const drafts = (page: Page): Locator => page.getByTestId('draft');
 
 /** From Home to the second step, with damage to ABC-123. */

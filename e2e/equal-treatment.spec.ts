@@ -1,4 +1,5 @@
-import { button, chooseFromMore, rate, rows, shown, summary, timeline } from './handling-steps';
+import { chooseFromMore, rate, summary, timeline } from './handling-steps';
+import { button, rows, shown } from './locators';
 import { act, expect, expectAccessible, HOUR, reportCase, test } from './support';
 
 test('the suggestion is preselected and explained, and a departure from it asks why', async ({

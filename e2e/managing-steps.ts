@@ -1,6 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { FullCase, NewReport, Severity } from '@vehicle-cases/domain';
 import type { TestOrganisation } from '../server/test/support/organisation';
+import { button, rows } from './locators';
 import { act, expect, reportCase } from './support';
 
 /** A case that the handler has rated and taken. */
@@ -13,19 +14,6 @@ export async function handled(
   return act(org.handler, rated, 'take');
 }
 
-export function button(within: Page | Locator, name: string | RegExp): Locator {
-  return within.getByRole('button', { name, exact: true });
-}
-
-export function field(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-/** Screens further down the stack are still in the page, hidden. */
-export function shown(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
-
 export async function confirm(page: Page, name: string): Promise<void> {
   await button(page.getByRole('dialog'), name).click();
 }
@@ -35,9 +23,8 @@ export async function expectListOf(page: Page, name: string | RegExp, cases: Ful
   await button(page, name).click();
   await expect(page).toHaveURL(/case-list/);
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  const rows = page.getByTestId('case-row').filter({ visible: true });
   const numbers = async (): Promise<number[]> =>
-    (await rows.allInnerTexts()).map((text) => Number(/#(\d+)/.exec(text)?.[1])).sort();
+    (await rows(page).allInnerTexts()).map((text) => Number(/#(\d+)/.exec(text)?.[1])).sort();
   await expect
     .poll(numbers, { message: `the list behind ${name}` })
     .toEqual(cases.map(({ number }) => number).sort());

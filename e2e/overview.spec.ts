@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { FullCase } from '@vehicle-cases/domain';
 import { act, DAY, expect, expectAccessible, HOUR, reportCase, test } from './support';
-import { button, expectListOf, handled } from './managing-steps';
+import { button } from './locators';
+import { expectListOf, handled } from './managing-steps';
 
 const FIXED = { text: 'Fixed in the workshop' };
 

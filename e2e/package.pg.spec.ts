@@ -8,7 +8,8 @@ import { createHttpCaseApi } from '@vehicle-cases/client';
 import getPort from 'get-port';
 import { TestIssuer } from '../server/test/auth/test-issuer';
 import { emptyPostgres } from '../server/test/support/database';
-import { button, chooseFromMore, summary } from './handling-steps';
+import { chooseFromMore, summary } from './handling-steps';
+import { button } from './locators';
 import { startSignedIn } from './support/sign-in';
 
 test.describe.configure({ mode: 'serial' });

@@ -5,17 +5,8 @@ import sharp from 'sharp';
 import { grain, picture, redCorner } from '../server/test/photos/pictures';
 import { download, JPEG } from '../server/test/photos/upload';
 import type { Person } from '../server/test/support/person';
-import {
-  beginReport,
-  button,
-  DESCRIPTION,
-  drafts,
-  expectPhotosShown,
-  field,
-  fillInReport,
-  pickPhotos,
-  radio,
-} from './driver';
+import { beginReport, DESCRIPTION, drafts, expectPhotosShown, fillInReport, pickPhotos } from './driver';
+import { button, field, radio } from './locators';
 import { expect, expectAccessible, readCase, test } from './support';
 
 const DEVICES = {
@@ -183,7 +174,7 @@ test('with camera and location denied, the gallery and typed text still make a r
 
   await radio(page, 'Yes').click();
   await field(page, 'Description').fill(DESCRIPTION);
-  await field(page, 'Location').fill('Gate 4, north yard');
+  await field(page, /^Location/).fill('Gate 4, north yard');
   await pickPhotos(page, [JPEG]);
   await button(page, 'Next').click();
   expect(await submit(page, org.reporter, 1)).toMatchObject({
@@ -211,7 +202,7 @@ test('a half-filled form comes back after a reload, with its photo and position'
   const page = await openAs(org.reporter, 'home', DEVICES);
   await beginReport(page);
   await field(page, 'Description').fill(DESCRIPTION);
-  await field(page, 'Odometer').fill('123 456 km');
+  await field(page, /^Odometer/).fill('123 456 km');
   await button(page, 'Use my GPS position').click();
   await expect(page.getByText('57.70890, 11.97460')).toBeVisible();
   await pickPhotos(page, [JPEG]);

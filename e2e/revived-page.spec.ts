@@ -1,4 +1,4 @@
-import { button } from './managing-steps';
+import { button } from './locators';
 import { expect, reportCase, test } from './support';
 
 // Playwright switches off the cache that lets Back revive a page. Users' browsers have it on.

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { makeOrganisation } from '../server/test/support/organisation';
 import { makePerson } from '../server/test/support/person';
-import { button } from './managing-steps';
+import { button } from './locators';
 import { expect, expectAccessible, reportCase, test } from './support';
 
 const tab = (page: Page, name: string) => page.getByRole('navigation').getByRole('tab', { name });

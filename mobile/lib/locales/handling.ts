@@ -218,7 +218,7 @@ export const handling = defineTexts({
       choose: 'Välj vem som får ärendet.',
       you: '{{name}} (du)',
     },
-    laterUnrated: 'Obedömda ärenden som anmälts senare räknas inte.',
+    laterUnrated: 'Ej bedömda ärenden som anmälts senare räknas inte.',
     outOfTurn_one:
       '{{count}} ärende i {{depot}} står före det här. Du får fortsätta; det sparas i tidslinjen.',
     outOfTurn_other:
