@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { JPEG } from '../server/test/photos/upload';
-import { button, DESCRIPTION, drafts, expectPhotosShown, fillInReport, loseSignal } from './driver';
+import { DESCRIPTION, drafts, expectPhotosShown, fillInReport, loseSignal } from './driver';
+import { button } from './locators';
 import { expect, expectAccessible, test } from './support';
 import { startSignedIn } from './support/sign-in';
 
@@ -74,6 +75,70 @@ test('a photo that the browser has lost is dropped alone', async ({ org, openAs,
   await button(page, 'Drop photo').click();
   await expect(drafts(page)).toHaveCount(0);
   expect((await apiOf(org.reporter).cases.list()).items).toMatchObject([{ number: 1, photo_count: 0 }]);
+});
+
+test('photos that cannot be sent say that the case is received, and go by Send now', async ({
+  org,
+  openAs,
+  apiOf,
+}) => {
+  const page = await openAs(org.reporter);
+  await fillInReport(page, DESCRIPTION, [JPEG]);
+  await page.route('**/photos', (route) => route.abort());
+  await button(page, 'Submit').click();
+  await page.waitForURL(/cases\//);
+  await button(page, 'Back').click();
+  await expect(drafts(page)).toContainText('Photos not sent yet.');
+  await expect(async () => {
+    await button(page, 'Send now').click();
+    await expect(drafts(page)).toContainText('The photos could not be sent.', { timeout: 500 });
+  }).toPass();
+  await expect(drafts(page)).toContainText('Case #1 is received. 1 photo is left to send.');
+  await expectAccessible(page);
+
+  await page.unrouteAll();
+  await button(page, 'Send now').click();
+  await expect(drafts(page)).toHaveCount(0);
+  expect((await apiOf(org.reporter).cases.list()).items).toMatchObject([{ photo_count: 1 }]);
+});
+
+test('a reload while Submit waits leads to the draft on Home, not to a blank form', async ({
+  org,
+  openAs,
+  apiOf,
+}) => {
+  const page = await openAs(org.reporter);
+  await fillInReport(page);
+  await page.route('**/cases', () => undefined);
+  await button(page, 'Submit').click();
+  await page.waitForURL(/submitted/);
+  await page.reload();
+  await expect(drafts(page)).toContainText('Sending…');
+  await expect(drafts(page)).toContainText('Nothing is sent while the app is closed.');
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByText(DESCRIPTION)).toBeVisible();
+  await expect(drafts(page)).toHaveCount(0);
+  expect((await apiOf(org.reporter).cases.list()).items).toHaveLength(1);
+});
+
+test('when the signal drops, a shown photo stays, and a failed one loads once it is back', async ({
+  org,
+  openAs,
+}) => {
+  const page = await openAs(org.reporter);
+  await fillInReport(page, DESCRIPTION, [JPEG, JPEG]);
+  await page.route('**/photos/*', (route) => route.abort(), { times: 1 });
+  await button(page, 'Submit').click();
+  await expect(page.getByText('Cannot be shown')).toHaveCount(1);
+  await expectPhotosShown(page, 1);
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline/).filter({ visible: true })).toBeVisible();
+  await expectPhotosShown(page, 1);
+  await page.context().setOffline(false);
+  await expectPhotosShown(page, 2);
 });
 
 test("two tabs keep each other's drafts, and each arrives once", async ({ org, openAs, apiOf }) => {
