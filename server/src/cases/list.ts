@@ -37,9 +37,11 @@ export async function listCases(
   const named = (cases: RawBuilder<unknown>): RawBuilder<NamedCase> =>
     sql`select ${NAMED_CASE} from ${cases} c ${NAME_JOINS} ${order.clause}`;
   // A filter may pass over many cases. Asked only for numbers, it can do so within an index.
-  const page = isEverydayList(query)
-    ? runPrepared(db, named(first))
-    : runPlanned(db, named(sql`(select cases.* from ${first} numbers join cases using (org_id, number))`));
+  const byNumber = sql`(
+    select * from cases c
+    where c.org_id = ${caller.org_id} and c.number = any(array(select number from ${first} c))
+    limit ${sql.lit(limit)})`;
+  const page = isEverydayList(query) ? runPrepared(db, named(first)) : runPlanned(db, named(byNumber));
   const rows = await commitWith(db, page);
   const viewpoint = { role: caller.role, now, sla: caller.sla };
   return pageOf(

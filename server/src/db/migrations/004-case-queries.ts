@@ -1,14 +1,14 @@
 export const caseQueries = `
 -- A case is open exactly when closed_at is null, and queries say it that way to reach these indexes.
 create index cases_open_by_priority on cases (org_id, priority, created_at, number)
-  include (status, depot_id, due_at, assignee_id) where closed_at is null;
+  include (status, depot_id, due_at, vehicle_id) where closed_at is null;
 create index cases_open_by_depot on cases (depot_id, priority, created_at, number)
-  include (org_id, status, due_at, assignee_id) where closed_at is null;
+  include (org_id, status, due_at, vehicle_id) where closed_at is null;
 create index cases_open_by_age on cases (org_id, created_at, number) where closed_at is null;
 create index cases_open_by_assignee on cases (assignee_id, priority, created_at, number) where closed_at is null;
 create index cases_new_by_priority on cases (org_id, priority, created_at, number) where status = 'new';
 create index cases_new_by_depot on cases (depot_id, priority, created_at, number) where status = 'new';
-create index cases_by_priority on cases (org_id, priority, created_at, number) include (status, closed_at);
+create index cases_by_priority on cases (org_id, priority, created_at, number) include (status, closed_at, vehicle_id);
 create index cases_by_reporter on cases (reporter_id, created_at, number);
 create index cases_by_assignee on cases (assignee_id, created_at) where assignee_id is not null;
 create index cases_by_vehicle on cases (vehicle_id, created_at);
