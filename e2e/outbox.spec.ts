@@ -149,9 +149,11 @@ test("two tabs keep each other's drafts, and each arrives once", async ({ org, o
   await button(second, 'Report case').click();
   await expect(button(second, /^Vehicle:/)).toBeVisible();
   await button(second, 'Back').click();
+  await first.bringToFront();
   await loseSignal(first);
 
   for (const [n, tab] of [first, second].entries()) {
+    await tab.bringToFront();
     await fillInReport(tab, `Reported from tab ${n}`, [JPEG]);
     await button(tab, 'Submit').click();
     for (const each of [first, second]) await expect(drafts(each)).toHaveCount(n + 1);
