@@ -12,7 +12,6 @@ export const photoFormSchema = z.object({
     .custom<Buffer>(Buffer.isBuffer)
     .meta({ type: 'string', format: 'binary', description: 'JPEG or PNG, at most 1,500,000 bytes' }),
 });
-export type PhotoForm = z.infer<typeof photoFormSchema>;
 
 /** Reads the whole form into the request's body, so that nothing waits on a slow link with the database in hand. */
 export async function readPhotoForm(request: FastifyRequest): Promise<void> {
