@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { button, radio } from './locators';
 import { expect, test } from './support';
 
 const MOST_STOPS = 40;
@@ -51,13 +52,25 @@ test('a refused field is scrolled into view at every attempt', async ({ org, ope
   }
 });
 
+test('on a desk the wheel scrolls from beside the content too', async ({ org, openAs }) => {
+  const page = await openAs(org.admin, 'admin', { viewport: { width: 1280, height: 480 }, hasTouch: false });
+  const last = button(page, /^Admin log/);
+  await expect(last).toBeVisible();
+  await expect(last).not.toBeInViewport();
+  await page.mouse.move(50, 300);
+  await page.mouse.wheel(0, 2000);
+
+  await expect(last).toBeInViewport();
+  expect((await last.boundingBox())?.width).toBe(688);
+});
+
 async function press(page: Page, name: string | RegExp): Promise<void> {
-  await tabTo(page, page.getByRole('button', { name, exact: true }));
+  await tabTo(page, button(page, name));
   await page.keyboard.press('Enter');
 }
 
 async function choose(page: Page, name: string | RegExp): Promise<void> {
-  await tabTo(page, page.getByRole('radio', { name, exact: true }));
+  await tabTo(page, radio(page, name));
   await page.keyboard.press('Space');
 }
 

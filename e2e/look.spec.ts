@@ -9,7 +9,8 @@ import { startSignedIn } from './support/sign-in';
 /** A word of up to this many letters must not be broken across lines. */
 const LONGEST_WORD = { usual: 24, large: 13 };
 
-test.use({ viewport: { width: 360, height: 640 }, locale: 'sv-SE', permissions: ['camera'] });
+// The trial's banner leaves the least room.
+test.use({ trial: true, viewport: { width: 360, height: 640 }, locale: 'sv-SE', permissions: ['camera'] });
 
 for (const [who, scenes] of Object.entries(SCENES)) {
   test(`all that ${who} sees is accessible, and fits a small phone in Swedish`, async ({ page, server }) => {

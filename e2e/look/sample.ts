@@ -1,9 +1,10 @@
 import type { FullCase, Invite, NewReport } from '@vehicle-cases/domain';
+import { createOrganisation } from '../../server/src/admin/new-organisation';
 import { picture } from '../../server/test/photos/pictures';
 import { photoForm, upload } from '../../server/test/photos/upload';
 import { succeeded } from '../../server/test/support/call';
 import { makeOrganisation, type TestOrganisation } from '../../server/test/support/organisation';
-import { makeNewcomer, type Person } from '../../server/test/support/person';
+import { makeNewcomer, makePerson, type Person } from '../../server/test/support/person';
 import { act, DAY, readCase, reportCase } from '../support';
 import type { BrowserServer } from '../support/server';
 
@@ -12,7 +13,7 @@ const LONG_NAME =
 const LONG_PERSON = 'Anna-Karin Margareta Sample von Löwenhielm-Bergström';
 const LONG_TEXT = `https://example.com/${'x'.repeat(80)} `.padEnd(1999, 'Bromsarna gnisslar i kyla. ') + '.';
 
-export type Who = 'visitor' | 'newcomer' | 'reporter' | 'otherReporter' | 'handler' | 'admin';
+export type Who = 'visitor' | 'newcomer' | 'founder' | 'reporter' | 'otherReporter' | 'handler' | 'admin';
 
 export interface Sample {
   /** A visitor has no session. */
@@ -21,7 +22,7 @@ export interface Sample {
   ids: Record<string, string>;
 }
 
-/** An organisation with cases at each stage, and the longest names and texts that the server takes. */
+/** An organisation with cases at each stage, and names and texts at the server's limits. */
 export async function makeSample(server: BrowserServer): Promise<Sample> {
   const org = await makeOrganisation(server, { name: LONG_NAME });
   const { admin, reporter, otherReporter, depots, vehicles, categories } = org;
@@ -40,12 +41,19 @@ export async function makeSample(server: BrowserServer): Promise<Sample> {
     },
     tokens: {
       newcomer: (await makeNewcomer(server)).token,
+      founder: (await makeFounder(server)).token,
       reporter: reporter.token,
       otherReporter: otherReporter.token,
       handler: handler.token,
       admin: admin.token,
     },
   };
+}
+
+async function makeFounder(server: BrowserServer): Promise<Person> {
+  const values = { name: 'Sample Start-up', time_zone: 'Europe/Stockholm' };
+  const made = await server.database.asOwner((db) => createOrganisation(db, values, server.clock.now()));
+  return makePerson(server, { org_id: made.organisation.id, role: 'admin' });
 }
 
 async function makeCases(

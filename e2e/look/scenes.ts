@@ -14,17 +14,25 @@ export interface Scene {
   name: string;
   address?: string;
   steps?: Step[];
+  /** It stays a skeleton. */
+  loading?: boolean;
 }
 
 // The app's package is CommonJS to Node.
 const { textsIn }: typeof Locales = createRequire(import.meta.url)('../../mobile/lib/locales/index.ts');
 const PHOTO = await picture(640, 480).jpeg().toBuffer();
 const escape: Step = (page) => page.keyboard.press('Escape');
+const stall: Step = (page) => page.route(/\/cases\?/, () => undefined);
 const next = press((t) => t.common.next);
 
 export const SCENES: Record<Who, Scene[]> = {
   visitor: [{ name: 'Sign-in', address: 'sign-in' }],
   newcomer: [{ name: 'Join, refused', address: 'join', steps: [press((t) => t.session.join.submit)] }],
+  founder: [
+    { name: 'Home, before set-up', address: 'home' },
+    { name: 'History, loading', steps: [stall, press((t) => t.common.tabs.History, 'tab')], loading: true },
+    { name: 'Vehicles, empty', address: 'admin/vehicles' },
+  ],
   otherReporter: [
     { name: 'Home, empty', address: 'home' },
     { name: 'Report, refused', address: 'report', steps: [next] },
@@ -68,6 +76,7 @@ export const SCENES: Record<Who, Scene[]> = {
       steps: [press((t) => t.handling.confirm.resolve)],
     },
     { name: 'Case, closed', address: 'cases/:closed' },
+    { name: 'Case, missing', address: 'cases/:depot' },
     { name: 'Profile', address: 'profile' },
   ],
   admin: [
@@ -104,7 +113,7 @@ export async function enter(page: Page, scene: Scene, { ids }: Sample, language:
   if (scene.address) await page.goto(scene.address.replace(/:(\w+)/g, (_, name: string) => ids[name]!));
   for (const step of scene.steps ?? []) await step(page, texts);
   await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByRole('progressbar')).toHaveCount(scene.loading ? 1 : 0);
   await page.evaluate(() => document.fonts.ready);
 }
 

@@ -7,7 +7,8 @@ export type Tone = 'neutral' | 'blue' | 'teal' | 'violet' | 'amber' | 'red' | 'g
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { field: 8, card: 12, pill: 18, sheet: 24, round: 999 };
 export const TOUCH_TARGET = 44;
-export const CONTENT_WIDTH = 720;
+/** Keeps content to a readable width, in the middle of a wide screen. */
+export const COLUMN = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 /** Paper stops enlarging the text of its fields at 1.5 times unless told otherwise. */
 export const LARGEST_TEXT = 2;
 /** For the frame's own words, which never scroll away and must leave room for the content. */

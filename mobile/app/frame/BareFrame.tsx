@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, makeStyles, space } from '@/lib/theme';
+import { COLUMN, makeStyles, space } from '@/lib/theme';
 
 /** A frame that needs neither a navigator nor a session, for starting and for failing. */
 export function BareFrame({ children }: { children: ReactNode }): ReactElement {
@@ -15,13 +15,5 @@ export function BareFrame({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   ground: { flex: 1, backgroundColor: colors.ground },
-  column: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    gap: space.lg,
-    padding: space.lg,
-  },
+  column: { ...COLUMN, flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.lg },
 }));

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, makeStyles, space } from '@/lib/theme';
+import { COLUMN, makeStyles, space } from '@/lib/theme';
 import { RoleNotice } from '../session/RoleNotice';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -46,11 +46,13 @@ export function ScreenFrame({
   return (
     <View role="main" style={[styles.ground, safeArea]}>
       <TrialBanner />
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <ScreenHeader {...header} />
-        <OfflineBanner />
-        <RoleNotice />
-        {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={COLUMN}>
+          <ScreenHeader {...header} />
+          <OfflineBanner />
+          <RoleNotice />
+          {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+        </View>
         {scroll ? (
           <ScrollingBody scrollRef={scrollRef} footer={below}>
             {children}
@@ -68,8 +70,13 @@ export function ScreenFrame({
 
 const useStyles = makeStyles((colors) => ({
   ground: { flex: 1, backgroundColor: colors.ground },
-  column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   fill: { flex: 1 },
   pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  footer: {
+    ...COLUMN,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
 }));

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ProblemsInView, trackProblems } from '@/components/common/problems-in-view';
-import { space } from '@/lib/theme';
+import { COLUMN, space } from '@/lib/theme';
 
 interface Props {
   scrollRef?: Ref<ScrollView | null>;
@@ -36,6 +36,7 @@ export function ScrollingBody({ scrollRef, footer, children }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
+  // As wide as the screen, so that a mouse wheel works beside the content too.
   grown: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  content: { ...COLUMN, flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.xs },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { CONTENT_WIDTH, LARGEST_PINNED_TEXT, makeStyles, space, TOUCH_TARGET } from '@/lib/theme';
+import { COLUMN, LARGEST_PINNED_TEXT, makeStyles, space, TOUCH_TARGET } from '@/lib/theme';
 import { useConnection } from '@/store/connection';
 import { useSession } from '@/store/session';
 import { switchAccount } from '@/store/sign-in';
@@ -29,12 +29,10 @@ export function TrialBanner(): ReactElement | null {
 const useStyles = makeStyles((colors) => ({
   banner: { backgroundColor: colors.card },
   row: {
+    ...COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
     minHeight: TOUCH_TARGET,
     paddingLeft: space.lg,
     paddingRight: space.xs,

@@ -42,5 +42,5 @@ export function HomeLinks(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   links: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
-  link: { gap: space.xs, paddingHorizontal: space.sm },
+  link: { gap: space.xs, paddingHorizontal: space.xs },
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Glyph } from '@/components/common/Glyph';
 import { Touchable } from '@/components/common/Touchable';
-import { CONTENT_WIDTH, LARGEST_PINNED_TEXT, makeStyles, radius, space } from '@/lib/theme';
+import { COLUMN, LARGEST_PINNED_TEXT, makeStyles, radius, space } from '@/lib/theme';
 import type { TabEntry } from './routes';
 
 /** Material 3's bar, with its tabs kept as close together as the content above them. */
@@ -54,7 +54,7 @@ export function TabBar({
 
 const useStyles = makeStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.card, backgroundColor: colors.ground },
-  tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH },
+  tabs: { ...COLUMN, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: radius.card },
   indicator: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: radius.sheet },
   selected: { backgroundColor: colors.tones.blue.tint },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { FAB } from 'react-native-paper';
-import { makeStyles, radius, space, useColors } from '@/lib/theme';
+import { COLUMN, makeStyles, radius, space, useColors } from '@/lib/theme';
 
 /** The room that a list leaves after its last row, so that the button covers nothing. */
 export const ADD_BUTTON_ROOM = 88;
@@ -15,27 +16,27 @@ export function AddButton({ label, onPress, disabled }: AddButtonProps): ReactEl
   const styles = useStyles();
   const { onPrimary, muted } = useColors();
   return (
-    <FAB
-      icon="plus"
-      mode="flat"
-      animated={false}
-      label={label}
-      color={disabled ? muted : onPrimary}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.button, disabled && styles.disabled]}
-    />
+    <View style={styles.layer}>
+      <View style={styles.column}>
+        <FAB
+          icon="plus"
+          mode="flat"
+          animated={false}
+          label={label}
+          color={disabled ? muted : onPrimary}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={[styles.button, disabled && styles.disabled]}
+        />
+      </View>
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  button: {
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.lg,
-    borderRadius: radius.round,
-    backgroundColor: colors.primary,
-  },
+  layer: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  column: { ...COLUMN, alignItems: 'flex-end', padding: space.lg, pointerEvents: 'box-none' },
+  button: { borderRadius: radius.round, backgroundColor: colors.primary },
   // Paper's own is see-through, and rows pass beneath it.
   disabled: { backgroundColor: colors.tones.neutral.tint },
 }));

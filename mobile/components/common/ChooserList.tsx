@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, makeStyles, space } from '@/lib/theme';
+import { COLUMN, makeStyles, space } from '@/lib/theme';
 import { EmptyCard } from './EmptyCard';
 import { ListRow } from './ListRow';
 import type { Option } from './option';
@@ -78,7 +78,7 @@ function matching(options: readonly Option[], search: string): readonly Option[]
 
 const useStyles = makeStyles((colors) => ({
   ground: { flex: 1, backgroundColor: colors.ground },
-  column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  column: { ...COLUMN, flex: 1 },
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   cell: { paddingBottom: space.sm },
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },

@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement, type ReactNode, type Ref } from 'rea
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import type { Paged } from '@/lib/paged';
-import { space } from '@/lib/theme';
+import { COLUMN, space } from '@/lib/theme';
 import { ADD_BUTTON_ROOM, AddButton, type AddButtonProps } from './AddButton';
 import { EmptyCard, type EmptyCardProps } from './EmptyCard';
 import { ErrorCard } from './ErrorCard';
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },
   // Not a gap: the list finds no row at an offset inside one, and then mounts hundreds.
   cell: { paddingBottom: space.sm },
-  rows: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  rows: { ...COLUMN, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   aboveButton: { paddingBottom: ADD_BUTTON_ROOM },
-  failure: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  failure: { ...COLUMN, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, makeStyles, radius, space } from '@/lib/theme';
+import { COLUMN, makeStyles, radius, space } from '@/lib/theme';
 import { Overlay } from './Overlay';
 import { PanelHeading } from './PanelHeading';
 
@@ -64,7 +64,7 @@ export function Sheet({
 
 const useStyles = makeStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
+  column: { ...COLUMN, flex: 1, pointerEvents: 'box-none' },
   sheet: {
     flex: 1,
     borderTopLeftRadius: radius.sheet,

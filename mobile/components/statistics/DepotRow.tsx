@@ -88,5 +88,5 @@ const useStyles = makeStyles((colors) => ({
   cases: { flexShrink: 0 },
   outcomes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  cell: { flexGrow: 1, flexBasis: 0, minWidth: 68 },
+  cell: { flexGrow: 1, minWidth: 68 },
 }));
