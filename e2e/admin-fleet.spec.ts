@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { button, field, shown } from './locators';
-import { confirm } from './managing-steps';
+import { confirm } from './steps/managing';
 import { expect, expectAccessible, test } from './support';
 
 async function saveVehicle(page: Page, registration: string): Promise<void> {

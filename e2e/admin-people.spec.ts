@@ -1,6 +1,6 @@
 import { makeNewcomer } from '../server/test/support/person';
 import { button, field, shown } from './locators';
-import { confirm, handled } from './managing-steps';
+import { confirm, handled } from './steps/managing';
 import { DAY, expect, expectAccessible, readCase, test } from './support';
 
 test('deactivating or demoting a handler says how many cases will need an owner', async ({ org, openAs }) => {

@@ -1,5 +1,5 @@
 import { button, field, shown } from './locators';
-import { confirm, handled } from './managing-steps';
+import { confirm, handled } from './steps/managing';
 import { expect, expectAccessible, readCase, test } from './support';
 
 test('new SLA hours leave deadlines standing, and an inverted scale is questioned', async ({

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { numbered, summary } from './handling-steps';
 import { button, rows, shown } from './locators';
+import { numbered, summary } from './steps/handling';
 import { act, DAY, expect, expectAccessible, reportCase, test } from './support';
 
 test('acceptance check 9: a reporter sees only their own cases', async ({ org, openAs }) => {

@@ -1,5 +1,5 @@
-import { chooseFromMore, news, summary, timeline } from './handling-steps';
 import { button, rows, shown } from './locators';
+import { chooseFromMore, news, summary, timeline } from './steps/handling';
 import { act, expect, expectAccessible, readCase, reportCase, test } from './support';
 
 const ACTIONS = '**/cases/*/actions';

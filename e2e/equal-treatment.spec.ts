@@ -1,5 +1,5 @@
-import { chooseFromMore, rate, summary, timeline } from './handling-steps';
 import { button, rows, shown } from './locators';
+import { chooseFromMore, rate, summary, timeline } from './steps/handling';
 import { act, expect, expectAccessible, HOUR, reportCase, test } from './support';
 
 test('the suggestion is preselected and explained, and a departure from it asks why', async ({

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { chooseFromMore, rate, summary, timeline } from './handling-steps';
 import { button, rows, shown } from './locators';
+import { chooseFromMore, rate, summary, timeline } from './steps/handling';
 import { act, DAY, expect, expectAccessible, HOUR, readCase, reportCase, test } from './support';
 
 test('a new driver joins and reports, a handler resolves, and the driver sees it', async ({

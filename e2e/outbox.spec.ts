@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { JPEG } from '../server/test/photos/upload';
-import { DESCRIPTION, drafts, expectPhotosShown, fillInReport, loseSignal } from './driver';
 import { button } from './locators';
+import { DESCRIPTION, drafts, expectPhotosShown, fillInReport, loseSignal } from './steps/reporting';
 import { expect, expectAccessible, test } from './support';
 import { startSignedIn } from './support/sign-in';
 

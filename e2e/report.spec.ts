@@ -5,8 +5,15 @@ import sharp from 'sharp';
 import { grain, picture, redCorner } from '../server/test/photos/pictures';
 import { download, JPEG } from '../server/test/photos/upload';
 import type { Person } from '../server/test/support/person';
-import { beginReport, DESCRIPTION, drafts, expectPhotosShown, fillInReport, pickPhotos } from './driver';
 import { button, field, radio } from './locators';
+import {
+  beginReport,
+  DESCRIPTION,
+  drafts,
+  expectPhotosShown,
+  fillInReport,
+  pickPhotos,
+} from './steps/reporting';
 import { expect, expectAccessible, readCase, test } from './support';
 
 const DEVICES = {

@@ -1,6 +1,6 @@
 import type { FullCase, Severity } from '@vehicle-cases/domain';
 import { button, shown } from './locators';
-import { expectListOf, handled } from './managing-steps';
+import { expectListOf, handled } from './steps/managing';
 import { act, DAY, expect, expectAccessible, HOUR, reportCase, test } from './support';
 
 const FIXED = { text: 'Fixed in the workshop' };

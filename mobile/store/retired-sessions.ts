@@ -1,5 +1,5 @@
 import { ApiRefusal } from '@vehicle-cases/client';
-import { readRetiredTokens, writeRetiredTokens } from '@/lib/token';
+import { readRetiredTokens, writeRetiredTokens } from '@/lib/session/token';
 import { onWakeCue } from '@/lib/wake-cues';
 import { apiFor } from './api';
 import { useConnection } from './connection';

@@ -2,8 +2,8 @@ import { can, type Me, type Membership, type Permission } from '@vehicle-cases/d
 import { create } from 'zustand';
 import { clearImageCaches } from '@/lib/image-caches';
 import { readJson, writeJson } from '@/lib/key-value';
+import { onTokenDoubt, readToken, writeToken } from '@/lib/session/token';
 import { cacheStorage } from '@/lib/storage';
-import { onTokenDoubt, readToken, writeToken } from '@/lib/token';
 import { queryClient } from './query-client';
 
 const ME = 'me';

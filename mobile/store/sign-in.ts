@@ -1,8 +1,8 @@
 import { messageText } from '@vehicle-cases/domain';
 import { create } from 'zustand';
 import { currentLanguage, i18n } from '@/lib/i18n';
-import { beginAttempt, nonceOf, takeAttempt } from '@/lib/sign-in-attempt';
-import { onSignInReturn, openSignInPage } from '@/lib/sign-in-browser';
+import { beginAttempt, nonceOf, takeAttempt } from '@/lib/session/sign-in-attempt';
+import { onSignInReturn, openSignInPage } from '@/lib/session/sign-in-browser';
 import { signOut } from './account';
 import { api } from './api';
 import { errorText } from './errors';

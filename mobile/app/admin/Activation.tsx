@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
+import { useQuestion } from '@/components/common/use-question';
 import { useOffline } from '@/store/connection';
 import { errorText } from '@/store/errors';
-import { useQuestion } from './use-question';
 
 interface Props {
   name: string;

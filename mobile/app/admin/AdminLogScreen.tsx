@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { LogEntryCard } from '@/components/admin/LogEntryCard';
-import { ADMIN_LOG } from '@/store/admin-sources';
+import { ADMIN_LOG } from '@/store/admin/sources';
 import { useDepotName } from './DepotField';
 import { ListScreen } from './ListScreen';
 

@@ -4,7 +4,7 @@ import { ADMIN_ICONS } from '@/components/admin/icons';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { SETUP_STEPS, useSetupStep, type SetupStep } from '@/store/admin-queries';
+import { SETUP_STEPS, useSetupStep, type SetupStep } from '@/store/admin/queries';
 import { useOffline } from '@/store/connection';
 import { useMembership } from '@/store/session';
 import { ScreenFrame } from '../frame/ScreenFrame';

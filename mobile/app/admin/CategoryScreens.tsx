@@ -5,7 +5,7 @@ import { RecordRow } from '@/components/admin/RecordRow';
 import { Choices } from '@/components/common/Choices';
 import { TextField } from '@/components/common/TextField';
 import { useMarks } from '@/lib/marks';
-import { CATEGORIES } from '@/store/admin-sources';
+import { CATEGORIES } from '@/store/admin/sources';
 import { useCategories } from '@/store/pickers';
 import type { ScreenProps } from '../navigation/routes';
 import { FleetEditor, NEW } from './FleetEditor';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordRow } from '@/components/admin/RecordRow';
 import { TextField } from '@/components/common/TextField';
-import { DEPOTS } from '@/store/admin-sources';
+import { DEPOTS } from '@/store/admin/sources';
 import { useDepots, useVehicles } from '@/store/pickers';
 import type { ScreenProps } from '../navigation/routes';
 import { FleetEditor, NEW } from './FleetEditor';

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Notice } from '@/components/common/Notice';
-import type { FleetSource } from '@/store/admin-sources';
+import type { Question } from '@/components/common/use-question';
+import type { FleetSource } from '@/store/admin/sources';
 import type { Form } from '@/store/form';
 import { Activation } from './Activation';
 import { FormScreen } from './FormScreen';
 import { OpenedRow } from './OpenedRow';
-import type { Question } from './use-question';
 
 /** In an address, in place of an id. */
 export const NEW = 'new';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
+import { useQuestion, type Question } from '@/components/common/use-question';
 import { useOffline } from '@/store/connection';
 import { useForm, type Form } from '@/store/form';
 import { LeaveGuard } from '../frame/LeaveGuard';
 import { ScreenFrame } from '../frame/ScreenFrame';
-import { useQuestion, type Question } from './use-question';
 
 interface Props<Values, Checked, Saved> {
   title: string;

@@ -6,10 +6,11 @@ import { ADMIN_ICONS } from '@/components/admin/icons';
 import { InviteCard } from '@/components/admin/InviteCard';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
+import { useQuestion } from '@/components/common/use-question';
 import { SERVER_URL } from '@/lib/addresses';
 import { useFormat } from '@/lib/format';
 import { shareText } from '@/lib/share-text';
-import { INVITES, revokeInvite } from '@/store/admin-sources';
+import { INVITES, revokeInvite } from '@/store/admin/sources';
 import { useOffline } from '@/store/connection';
 import { errorText } from '@/store/errors';
 import { useMembership } from '@/store/session';
@@ -17,7 +18,6 @@ import { ScreenFrame } from '../frame/ScreenFrame';
 import type { ScreenProps } from '../navigation/routes';
 import { useDepotName } from './DepotField';
 import { OpenedRow } from './OpenedRow';
-import { useQuestion } from './use-question';
 
 export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): ReactElement {
   const { t } = useTranslation();

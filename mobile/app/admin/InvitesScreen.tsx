@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InviteRow } from '@/components/admin/InviteRow';
-import { INVITES } from '@/store/admin-sources';
+import { INVITES } from '@/store/admin/sources';
 import type { ScreenProps } from '../navigation/routes';
 import { useDepotName } from './DepotField';
 import { ListScreen } from './ListScreen';

@@ -6,8 +6,8 @@ import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { PagedList } from '@/components/common/PagedList';
 import { SearchField } from '@/components/common/SearchField';
 import { useSettled } from '@/lib/use-settled';
-import { useAdminList } from '@/store/admin-queries';
-import type { Source } from '@/store/admin-sources';
+import { useAdminList } from '@/store/admin/queries';
+import type { Source } from '@/store/admin/sources';
 import { useOffline } from '@/store/connection';
 import { ScreenFrame } from '../frame/ScreenFrame';
 

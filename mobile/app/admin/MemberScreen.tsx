@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RoleChoices } from '@/components/admin/RoleChoices';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
-import { changeMember, MEMBERS } from '@/store/admin-sources';
+import { changeMember, MEMBERS } from '@/store/admin/sources';
 import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
 import { Activation } from './Activation';

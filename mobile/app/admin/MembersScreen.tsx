@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberListRow } from '@/components/admin/MemberListRow';
-import { MEMBERS } from '@/store/admin-sources';
+import { MEMBERS } from '@/store/admin/sources';
 import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
 import { useDepotName } from './DepotField';

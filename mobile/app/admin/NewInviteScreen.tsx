@@ -6,12 +6,12 @@ import { RoleChoices } from '@/components/admin/RoleChoices';
 import { Choices } from '@/components/common/Choices';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
-import { createInvite } from '@/store/admin-sources';
+import { typedNumber } from '@/lib/admin/typed-number';
+import { createInvite } from '@/store/admin/sources';
 import { serverNow } from '@/store/clock';
 import type { ScreenProps } from '../navigation/routes';
 import { DepotField } from './DepotField';
 import { FormScreen } from './FormScreen';
-import { typedNumber } from './typed-number';
 
 const LIFETIME_DAYS = [1, DEFAULT_INVITE_DAYS, 30, 90];
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard, type EmptyCardProps } from '@/components/common/EmptyCard';
-import { useAdminRow } from '@/store/admin-queries';
-import type { Source } from '@/store/admin-sources';
+import { useAdminRow } from '@/store/admin/queries';
+import type { Source } from '@/store/admin/sources';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
-import { changeOrganisation } from '@/store/admin-sources';
+import { changeOrganisation } from '@/store/admin/sources';
 import { useMembership } from '@/store/session';
 import { FormScreen } from './FormScreen';
 

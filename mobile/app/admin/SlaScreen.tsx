@@ -10,14 +10,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
+import type { Question } from '@/components/common/use-question';
+import { typedNumber } from '@/lib/admin/typed-number';
 import { useFormat } from '@/lib/format';
-import { changeSlaHours } from '@/store/admin-sources';
+import { changeSlaHours } from '@/store/admin/sources';
 import { useSlaHours } from '@/store/pickers';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { FormScreen } from './FormScreen';
-import { typedNumber } from './typed-number';
-import type { Question } from './use-question';
 
 const HOUR_MS = 3_600_000;
 

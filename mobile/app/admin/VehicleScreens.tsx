@@ -5,14 +5,14 @@ import { ADMIN_ICONS } from '@/components/admin/icons';
 import { RecordRow } from '@/components/admin/RecordRow';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
-import { VEHICLES } from '@/store/admin-sources';
+import { typedNumber } from '@/lib/admin/typed-number';
+import { VEHICLES } from '@/store/admin/sources';
 import type { Form } from '@/store/form';
 import { useDepots } from '@/store/pickers';
 import type { ScreenProps } from '../navigation/routes';
 import { DepotField, useDepotName } from './DepotField';
 import { FleetEditor, NEW } from './FleetEditor';
 import { ListScreen } from './ListScreen';
-import { typedNumber } from './typed-number';
 
 type Values = Record<'registration' | 'make' | 'model' | 'year', string> & { depot_id: string | null };
 

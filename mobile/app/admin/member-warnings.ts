@@ -1,6 +1,6 @@
 import { can, isActiveStaff, type MemberRow, type Role } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
-import type { Question } from './use-question';
+import type { Question } from '@/components/common/use-question';
 
 export function deactivationWarning(member: MemberRow, isSelf: boolean, t: TFunction): string {
   return paragraphs([

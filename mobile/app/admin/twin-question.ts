@@ -1,6 +1,6 @@
 import { foldCase } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
-import type { Question } from './use-question';
+import type { Question } from '@/components/common/use-question';
 
 interface Named {
   id: string;

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ButtonPair } from '@/components/common/ButtonPair';
-import { firstTapOnly, useJustTapped } from '@/store/double-tap';
+import { firstTapOnly, useJustTapped } from '@/store/cases/double-tap';
 
 /** A pinned pair whose filled button acts on a case. It sits out the second tap of a double tap. */
 export function ActionPair({ primary, secondary }: ComponentProps<typeof ButtonPair>): ReactElement {

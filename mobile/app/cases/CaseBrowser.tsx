@@ -8,7 +8,7 @@ import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { Sheet } from '@/components/common/Sheet';
 import { toParams } from '@/lib/cases/filter-params';
 import { cleared } from '@/lib/cases/filters';
-import { useCaseList } from '@/store/case-list';
+import { useCaseList } from '@/store/cases/list';
 import { useCan } from '@/store/session';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { CaseRows } from './CaseRows';

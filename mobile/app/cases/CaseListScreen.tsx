@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { STARTING_FILTERS, useTabFilters } from '@/store/case-filters';
+import { STARTING_FILTERS, useTabFilters } from '@/store/cases/filters';
 import { CaseBrowser } from './CaseBrowser';
 
 export function CaseListScreen(): ReactElement {

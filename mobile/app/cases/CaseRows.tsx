@@ -6,7 +6,7 @@ import type { AddButtonProps } from '@/components/common/AddButton';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { PagedList } from '@/components/common/PagedList';
 import { keepPlace } from '@/lib/cases/keep-place';
-import type { CaseList } from '@/store/case-list';
+import type { CaseList } from '@/store/cases/list';
 import { useNow } from '@/store/clock';
 
 // A scrolled list holds still as cases come and go above it. One at its top shows what arrives.

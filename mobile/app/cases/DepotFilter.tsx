@@ -7,7 +7,7 @@ import { Glyph } from '@/components/common/Glyph';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { makeStyles, radius, space } from '@/lib/theme';
-import { useDepotFilter } from '@/store/depot-filter';
+import { useDepotFilter } from '@/store/cases/depot-filter';
 import { useDepots } from '@/store/pickers';
 
 const EVERY_DEPOT = '';

@@ -1,4 +1,4 @@
-import { useLiveUpdates } from '@/store/live-updates';
+import { useLiveUpdates } from '@/store/cases/live-updates';
 
 export function LiveUpdates(): null {
   useLiveUpdates();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
-import { useCaseReading, type OpenCase } from '@/store/case-reading';
+import { useCaseReading, type OpenCase } from '@/store/cases/reading';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CaseCard } from '@/components/cases/CaseCard';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
-import { useOtherOpenCases } from '@/store/case-glances';
+import { useOtherOpenCases } from '@/store/cases/glances';
 import { useNow } from '@/store/clock';
 import { useOpenCaseList } from './use-open-case-list';
 

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/common/Button';
 import type { Tone } from '@/lib/theme';
-import { useTakeNext } from '@/store/case-actions';
+import { useTakeNext } from '@/store/cases/actions';
+import { sendFailureText } from '@/store/cases/send-once';
 import { useOffline } from '@/store/connection';
-import { sendFailureText } from '@/store/send-once';
 
 const NOTICE_MS = 6000;
 

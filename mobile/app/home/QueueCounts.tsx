@@ -2,8 +2,8 @@ import { OPEN_STATUSES } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { CountTile, TileRow } from '@/components/common/CountTile';
 import { useMarks } from '@/lib/marks';
-import { useOverview } from '@/store/case-overview';
-import { useDepotFilter } from '@/store/depot-filter';
+import { useDepotFilter } from '@/store/cases/depot-filter';
+import { useOverview } from '@/store/cases/overview';
 import { useOpenCaseList } from '../cases/use-open-case-list';
 
 export function QueueCounts(): ReactElement {

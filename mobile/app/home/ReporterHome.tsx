@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useQueuePlaces } from '@/store/case-glances';
-import { useCaseList } from '@/store/case-list';
+import { useQueuePlaces } from '@/store/cases/glances';
+import { useCaseList } from '@/store/cases/list';
 import { useMembership } from '@/store/session';
 import { CaseRows } from '../cases/CaseRows';
 import { ScreenFrame } from '../frame/ScreenFrame';

@@ -7,8 +7,8 @@ import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { switchOrganisation } from '@/store/account';
 import { useOffline } from '@/store/connection';
-import { useDrafts } from '@/store/drafts';
 import { errorText } from '@/store/errors';
+import { useDrafts } from '@/store/report/drafts';
 import { useMembership, useSession } from '@/store/session';
 
 export function OrganisationsSection(): ReactElement {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { GOOGLE_STAYS_SIGNED_IN } from '@/lib/sign-in-browser';
+import { GOOGLE_STAYS_SIGNED_IN } from '@/lib/session/sign-in-browser';
 import { signOut } from '@/store/account';
-import { useDrafts } from '@/store/drafts';
+import { useDrafts } from '@/store/report/drafts';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Notice } from '@/components/common/Notice';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { api } from '@/store/api';
 import { useOffline } from '@/store/connection';
-import { useDrafts } from '@/store/drafts';
+import { useDrafts } from '@/store/report/drafts';
 
 /** A case's photos, and a word about those that this device has yet to send. */
 export function CasePhotos({ item }: { item: Pick<FullCase, 'id' | 'photos'> }): ReactElement {

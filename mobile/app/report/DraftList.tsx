@@ -10,8 +10,8 @@ import { draftState } from '@/lib/report/draft';
 import { formOf, isBegun } from '@/lib/report/form';
 import { space } from '@/lib/theme';
 import { useOffline } from '@/store/connection';
-import { currentOutbox, useDrafts } from '@/store/drafts';
-import { discardForm, replaceForm, useReportForm } from '@/store/report-form';
+import { currentOutbox, useDrafts } from '@/store/report/drafts';
+import { discardForm, replaceForm, useReportForm } from '@/store/report/form';
 import { useHasDrafts } from './use-has-drafts';
 
 interface Question {

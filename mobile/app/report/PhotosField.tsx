@@ -12,8 +12,8 @@ import { askForCamera } from '@/lib/photos/camera';
 import { pickFromGallery } from '@/lib/photos/gallery';
 import type { PhotoFile } from '@/lib/report/draft';
 import { space } from '@/lib/theme';
-import { removePhoto } from '@/store/report-form';
-import { addPhotos, useDraftPictures, usePhotoIntake } from '@/store/report-photos';
+import { removePhoto } from '@/store/report/form';
+import { addPhotos, useDraftPictures, usePhotoIntake } from '@/store/report/photos';
 
 export function PhotosField({ photos }: { photos: PhotoFile[] }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import type { ReportPart } from '@/components/report/ReportSummary';
 import type { ReportForm } from '@/lib/report/form';
-import { changeForm, useReportForm } from '@/store/report-form';
+import { changeForm, useReportForm } from '@/store/report/form';
 import type { ScreenProps } from '../navigation/routes';
 import { DetailsStep } from './DetailsStep';
 import { ReviewStep } from './ReviewStep';

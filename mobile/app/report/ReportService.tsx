@@ -1,8 +1,8 @@
 import { useLayoutEffect } from 'react';
 import { pickedWhileEnded } from '@/lib/photos/gallery';
-import { runOutbox } from '@/store/drafts';
-import { followStoredForm, useReportForm } from '@/store/report-form';
-import { addPhotos } from '@/store/report-photos';
+import { runOutbox } from '@/store/report/drafts';
+import { followStoredForm, useReportForm } from '@/store/report/form';
+import { addPhotos } from '@/store/report/photos';
 import { useMembership, useSession } from '@/store/session';
 
 /** Brings back the member's drafts and half-filled form before the first frame, and keeps the outbox going. */

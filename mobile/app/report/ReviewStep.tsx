@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { ReportSummary, type ReportPart } from '@/components/report/ReportSummary';
 import type { ReportForm } from '@/lib/report/form';
-import { useDraftPictures } from '@/store/report-photos';
-import { submitReport } from '@/store/report-submit';
+import { useDraftPictures } from '@/store/report/photos';
+import { submitReport } from '@/store/report/submit';
 import type { ScreenProps } from '../navigation/routes';
 import { StepFrame } from './StepFrame';
 

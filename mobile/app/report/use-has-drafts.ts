@@ -1,6 +1,6 @@
 import { isBegun } from '@/lib/report/form';
-import { useDrafts } from '@/store/drafts';
-import { useReportForm } from '@/store/report-form';
+import { useDrafts } from '@/store/report/drafts';
+import { useReportForm } from '@/store/report/form';
 
 /** Whether `DraftList` has anything to show. */
 export function useHasDrafts(): boolean {

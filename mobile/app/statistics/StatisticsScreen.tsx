@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { Tabs } from '@/components/common/Tabs';
 import { useFormat } from '@/lib/format';
-import { useDepotFilter } from '@/store/depot-filter';
+import { useDepotFilter } from '@/store/cases/depot-filter';
 import { useStats } from '@/store/statistics';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { logDetails, logSentence, type LogWording } from '@/lib/admin/log-words';
 import { useFormat } from '@/lib/format';
-import { logDetails, logSentence, type LogWording } from './log-words';
 
 interface Props extends Pick<LogWording, 'depotName'> {
   entry: AdminLogEntry;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { useFormat } from '@/lib/format';
+import { countAxis } from '@/lib/statistics/chart-geometry';
 import { space } from '@/lib/theme';
-import { countAxis } from './chart-geometry';
 import { Instalments } from './Instalments';
 import { LevelBar } from './LevelBar';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { Tabs } from '@/components/common/Tabs';
 import { useMarks } from '@/lib/marks';
-import { canCompare, lateCount, latestFirst, standouts } from './depot-comparison';
+import { canCompare, lateCount, latestFirst, standouts } from '@/lib/statistics/depot-comparison';
 import { DepotRow } from './DepotRow';
 import { Subheading } from './FigureSection';
 import { Finding } from './Finding';

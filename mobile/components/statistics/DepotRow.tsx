@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { resolvedLateCount } from '@/lib/statistics/depot-comparison';
+import { useFigureText } from '@/lib/statistics/use-figure-text';
 import { sum } from '@/lib/sum';
 import { makeStyles, space } from '@/lib/theme';
-import { resolvedLateCount } from './depot-comparison';
 import { LevelBar } from './LevelBar';
-import { useFigureText } from './use-figure-text';
 
 interface Props {
   group: FairnessGroup;

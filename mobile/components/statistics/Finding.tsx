@@ -6,9 +6,9 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Glyph } from '@/components/common/Glyph';
 import { useMarks } from '@/lib/marks';
+import type { Standout } from '@/lib/statistics/depot-comparison';
 import { sum } from '@/lib/sum';
 import { space } from '@/lib/theme';
-import type { Standout } from './depot-comparison';
 
 interface Props {
   standout: Standout;

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { useFormat } from '@/lib/format';
+import { useFigureText } from '@/lib/statistics/use-figure-text';
 import { space } from '@/lib/theme';
 import { Definition, type FigureName } from './Definition';
-import { useFigureText } from './use-figure-text';
 
 interface Props {
   stats: Stats;

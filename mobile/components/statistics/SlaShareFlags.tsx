@@ -6,9 +6,9 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { FlagCount } from '@/components/overview/FlagCount';
 import { useMarks } from '@/lib/marks';
+import { useFigureText } from '@/lib/statistics/use-figure-text';
 import { space } from '@/lib/theme';
 import { LevelBar } from './LevelBar';
-import { useFigureText } from './use-figure-text';
 
 interface Props {
   percent: number | null;

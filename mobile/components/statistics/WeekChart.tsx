@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { G, Line, Path, Text } from 'react-native-svg';
 import { useFormat } from '@/lib/format';
+import { barsOutline, countAxis, uprightBars } from '@/lib/statistics/chart-geometry';
+import { weekAxis } from '@/lib/statistics/week-axis';
 import { space, useColors } from '@/lib/theme';
-import { barsOutline, countAxis, uprightBars } from './chart-geometry';
-import { weekAxis } from './week-axis';
 
 const HEIGHT = 184;
 const TICK_LENGTH = 4;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync, type WebBrowserAuthSessionResult } from 'expo-web-browser';
-import { beginAttempt, nonceOf } from '@/lib/sign-in-attempt';
+import { beginAttempt, nonceOf } from '@/lib/session/sign-in-attempt';
 import { api } from '@/store/api';
 import { apiOf, makeOrganisation, network, press, restartApp, type } from '../support';
 import { links } from '../support/device/linking';

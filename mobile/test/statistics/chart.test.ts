@@ -1,9 +1,9 @@
 import { addWeeks, format } from 'date-fns';
 import fc from 'fast-check';
 import '../../../domain/test/seed';
-import { barsOutline, countAxis, uprightBars } from '@/components/statistics/chart-geometry';
-import { wholePercent } from '@/components/statistics/use-figure-text';
-import { weekAxis } from '@/components/statistics/week-axis';
+import { barsOutline, countAxis, uprightBars } from '@/lib/statistics/chart-geometry';
+import { wholePercent } from '@/lib/statistics/use-figure-text';
+import { weekAxis } from '@/lib/statistics/week-axis';
 
 const LABEL_WIDTH = { day: 52, month: 56, year: 40 };
 const OVERHANG = 16;

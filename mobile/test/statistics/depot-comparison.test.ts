@@ -1,8 +1,8 @@
 import { SEVERITIES, type FairnessGroup } from '@vehicle-cases/domain';
 import fc from 'fast-check';
 import '../../../domain/test/seed';
-import { canCompare, latestFirst, standouts } from '@/components/statistics/depot-comparison';
-import { evidence } from '@/components/statistics/excess';
+import { canCompare, latestFirst, standouts } from '@/lib/statistics/depot-comparison';
+import { evidence } from '@/lib/statistics/excess';
 
 type Outcomes = Partial<Record<'inTime' | 'late' | 'overdue' | 'rejected' | 'open', number>>;
 

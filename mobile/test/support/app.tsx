@@ -2,7 +2,7 @@ import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-libra
 import { App } from '@/app/App';
 import { APP_URL, forgetEntryAddress } from '@/lib/addresses';
 import { useConnection } from '@/store/connection';
-import { useJustTapped } from '@/store/double-tap';
+import { useJustTapped } from '@/store/cases/double-tap';
 import { chooseLanguage } from '@/store/preferences';
 import { queryClient } from '@/store/query-client';
 import { beginSession, endSession } from '@/store/session';

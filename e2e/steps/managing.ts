@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+import type { FullCase, NewReport, Severity } from '@vehicle-cases/domain';
+import type { TestOrganisation } from '../../server/test/support/organisation';
+import { button, rows } from '../locators';
+import { act, expect, reportCase } from '../support';
+
+/** A case that the handler has rated and taken. */
+export async function handled(
+  org: TestOrganisation,
+  severity: Severity,
+  values?: Partial<NewReport>,
+): Promise<FullCase> {
+  const rated = await act(org.handler, await reportCase(org, values), 'set_severity', { to: severity });
+  return act(org.handler, rated, 'take');
+}
+
+export async function confirm(page: Page, name: string): Promise<void> {
+  await button(page.getByRole('dialog'), name).click();
+}
+
+/** Presses a number, checks that the list holds these cases and no others, and goes back. */
+export async function expectListOf(page: Page, name: string | RegExp, cases: FullCase[]): Promise<void> {
+  await button(page, name).click();
+  await expect(page).toHaveURL(/case-list/);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  const numbers = async (): Promise<number[]> =>
+    (await rows(page).allInnerTexts()).map((text) => Number(/#(\d+)/.exec(text)?.[1])).sort();
+  await expect
+    .poll(numbers, { message: `the list behind ${name}` })
+    .toEqual(cases.map(({ number }) => number).sort());
+  await button(page, 'Back').click();
+}

@@ -1,0 +1,19 @@
+import { type UseQueryOptions } from '@tanstack/react-query';
+import type { FullCase } from '@vehicle-cases/domain';
+import { api } from '../api';
+import { queryClient } from '../query-client';
+
+export function caseQuery(id: string): Omit<UseQueryOptions<FullCase>, 'enabled'> {
+  return { queryKey: ['cases', 'detail', id], queryFn: () => api.cases.get(id), meta: { keep: 'case' } };
+}
+
+/** Takes in a case that the server gave as an answer, and refreshes the lists and counts that it may change. */
+export function rememberCase(answer: FullCase): void {
+  queryClient.setQueryData<FullCase>(caseQuery(answer.id).queryKey, (known) =>
+    known && known.last_seq > answer.last_seq ? known : answer,
+  );
+  void queryClient.invalidateQueries({
+    queryKey: ['cases'],
+    predicate: ({ queryKey }) => queryKey[1] !== 'detail',
+  });
+}

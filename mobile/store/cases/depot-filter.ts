@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import { onCacheWipe, useMembership } from '../session';
+
+interface DepotFilter {
+  /** Null is every depot. */
+  depotId: string | null;
+  setDepotId(depotId: string | null): void;
+}
+
+const useChoice = create<{ chosen?: string | null }>(() => ({}));
+
+onCacheWipe(() => useChoice.setState({ chosen: undefined }));
+
+/** The depot that Home, Take next, Overview and Statistics look at: the member's own, until they choose. */
+export function useDepotFilter(): DepotFilter {
+  const { depot_id } = useMembership();
+  const { chosen } = useChoice();
+  return { depotId: chosen === undefined ? depot_id : chosen, setDepotId };
+}
+
+function setDepotId(chosen: string | null): void {
+  useChoice.setState({ chosen });
+}

@@ -1,0 +1,86 @@
+import { useRoute } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
+import type { CaseFilters, CaseRow } from '@vehicle-cases/domain';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  nextCursor,
+  pageOfRow,
+  refreshPages,
+  rowsOf,
+  withNextPage,
+  type LoadedPages,
+  type RowSpan,
+} from '@/lib/cases/loaded-pages';
+import type { Paged } from '@/lib/paged';
+import { api } from '../api';
+import { useOffline } from '../connection';
+import { errorText } from '../errors';
+import { useLiveQuery } from '../live-query';
+
+const TOP: RowSpan = { first: 0, last: 0 };
+
+export interface CaseList extends Paged<CaseRow> {
+  /** Hears which rows are on screen, since only their pages are refreshed. */
+  onRowsShown(span: RowSpan): void;
+}
+
+// An infinite query would fetch every loaded page again on each change: twenty calls at row 600.
+export function useCaseList(filters: CaseFilters): CaseList {
+  // Two screens may show the same cases, each scrolled to a place of its own.
+  const queryKey = ['cases', 'list', useRoute().name, filters];
+  const identity = hashKey(queryKey);
+  const onScreen = useRef(TOP);
+  const wantsMore = useRef(false);
+  const [topPage, setTopPage] = useState(0);
+  const [extending, setExtending] = useState(false);
+
+  useEffect(() => {
+    onScreen.current = TOP;
+  }, [identity]);
+
+  const { data, error, isFetching, refetch } = useLiveQuery({
+    queryKey,
+    meta: { keep: 'list' },
+    queryFn: ({ client }): Promise<LoadedPages> => {
+      const loaded = client.getQueryData<LoadedPages>(queryKey);
+      const fetchPage = (cursor: string | null): ReturnType<typeof api.cases.list> =>
+        api.cases.list(filters, cursor);
+      const more = wantsMore.current && loaded !== undefined && nextCursor(loaded.pages) !== null;
+      wantsMore.current = false;
+      return more ? withNextPage(loaded, fetchPage) : refreshPages(loaded, () => onScreen.current, fetchPage);
+    },
+  });
+
+  const showsOldPage = topPage < (data?.freshFrom ?? 0) && !isFetching && !error;
+  useEffect(() => {
+    if (showsOldPage) void refetch();
+  }, [showsOldPage, refetch]);
+
+  const onRowsShown = useCallback((span: RowSpan) => {
+    onScreen.current = span;
+    setTopPage(pageOfRow(span.first));
+  }, []);
+
+  const hasMore = data !== undefined && nextCursor(data.pages) !== null;
+  // The Offline banner already explains why saved rows are not being renewed.
+  const explained = useOffline() && data !== undefined;
+  return {
+    rows: useMemo(() => data && rowsOf(data.pages), [data]),
+    error: error && !explained ? errorText(error) : null,
+    loadingMore: extending && hasMore,
+    loadMore() {
+      if (!hasMore || error || extending) return;
+      setExtending(true);
+      // A refresh under way is waited for, since it decides where the next page begins.
+      const settled = isFetching ? refetch({ cancelRefetch: false }) : Promise.resolve();
+      void settled
+        .then(() => {
+          wantsMore.current = true;
+          return refetch();
+        })
+        .finally(() => setExtending(false));
+    },
+    reload: refetch,
+    onRowsShown,
+  };
+}

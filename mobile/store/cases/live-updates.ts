@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { paced } from '@/lib/cases/paced';
+import { useInForeground } from '@/lib/foreground';
+import { api, refreshMembership } from '../api';
+import { useOffline } from '../connection';
+import { queryClient } from '../query-client';
+
+const SHORTEST_GAP_MS = 2000;
+// Flags and queue places also change with the clock, and with cases that a reporter is never told about.
+const LONGEST_GAP_MS = 60_000;
+
+/** Keeps the case queries on screen up to date, while the app is in front and the server within reach. */
+export function useLiveUpdates(): void {
+  const inFront = useInForeground();
+  const offline = useOffline();
+  useEffect(() => (inFront && !offline ? followChanges() : undefined), [inFront, offline]);
+}
+
+function followChanges(): () => void {
+  const refresh = paced(() => queryClient.invalidateQueries({ queryKey: ['cases'] }), SHORTEST_GAP_MS);
+  const timer = setInterval(refresh.request, LONGEST_GAP_MS);
+  const stopFollowing = api.follow({
+    onCase: refresh.request,
+    onRefetch() {
+      refreshMembership();
+      refresh.request();
+    },
+  });
+  return () => {
+    stopFollowing();
+    clearInterval(timer);
+    refresh.stop();
+  };
+}

@@ -1,0 +1,22 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { currentLanguage } from '@/lib/i18n';
+import { casePage } from '@/lib/pdf/case-page';
+import { sharePdf } from '@/lib/pdf/share-pdf';
+import { jpegDataUri } from '@/lib/photos/jpeg';
+import { PRINT_FIT } from '@/lib/photos/jpeg-fit';
+import { api } from '../api';
+
+export function useCasePdf(caseId: string): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: () => exportCase(caseId) });
+}
+
+// The print view sends no session and cannot open files, so each photo goes into the page itself.
+// A photo that fails stops the export: a record must not lack one unnoticed.
+async function exportCase(caseId: string): Promise<void> {
+  const exported = await api.exportCase(caseId);
+  const photos: string[] = [];
+  for (const photo of exported.case.photos) {
+    photos.push(await jpegDataUri(await api.photos.download(photo), PRINT_FIT));
+  }
+  await sharePdf(casePage(exported, photos, currentLanguage()), `case-${exported.case.number}`);
+}

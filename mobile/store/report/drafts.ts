@@ -1,0 +1,73 @@
+import { create } from 'zustand';
+import { inTurn } from '@/lib/in-turn';
+import { onOtherTabWrite } from '@/lib/other-tabs';
+import { readDraftFile, removeDraftFile } from '@/lib/photos/draft-files';
+import { draftStorage } from '@/lib/storage';
+import { onWakeCue } from '@/lib/wake-cues';
+import { apiFor } from '../api';
+import { rememberCase } from '../cases/cache';
+import { checkConnection, useConnection } from '../connection';
+import { Outbox } from '../outbox/outbox';
+import type { OutboxPorts, OutboxView } from '../outbox/ports';
+import { queryClient } from '../query-client';
+import { useSession } from '../session';
+
+const NOTHING: OutboxView = { drafts: [], sending: [] };
+
+/** The signed-in member's unsent reports. */
+export const useDrafts = create(() => NOTHING);
+
+let running: Outbox | null = null;
+
+export function currentOutbox(): Outbox {
+  if (!running) throw new Error('Nobody is signed in');
+  return running;
+}
+
+/** Sends this member's drafts under this session, until the session ends or the function it gives is called. */
+export function runOutbox(memberId: string, token: string): () => void {
+  const outbox = new Outbox(devicePorts(memberId, token));
+  const subscriptions = [
+    useConnection.subscribe((now, before) => before.offline && !now.offline && outbox.sendNow()),
+    // Timers stand still in the background, so the stored times decide what is due on return.
+    onWakeCue(() => outbox.sendDue()),
+    onOtherTabWrite(() => outbox.sendDue()),
+    // Not left to unmounting, which comes after the next member's first frame.
+    useSession.subscribe(
+      (session) => (session.token !== token || session.me?.membership?.id !== memberId) && stop(),
+    ),
+  ];
+
+  function stop(): void {
+    for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
+    outbox.stop();
+    if (running !== outbox) return;
+    running = null;
+    useDrafts.setState(NOTHING);
+  }
+
+  running = outbox;
+  outbox.start();
+  return stop;
+}
+
+function devicePorts(memberId: string, token: string): OutboxPorts {
+  return {
+    memberId,
+    api: apiFor(token),
+    storage: draftStorage,
+    files: { read: readDraftFile, remove: removeDraftFile },
+    clock: {
+      now: () => Date.now(),
+      after(ms, call) {
+        const timer = setTimeout(call, ms);
+        return () => clearTimeout(timer);
+      },
+    },
+    inTurn,
+    isOffline: async () => !(await checkConnection()),
+    onChange: (view) => useDrafts.setState(view),
+    onFiled: rememberCase,
+    onPhotoAdded: () => void queryClient.invalidateQueries({ queryKey: ['cases'] }),
+  };
+}

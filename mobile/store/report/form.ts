@@ -1,0 +1,70 @@
+import { create } from 'zustand';
+import { newId } from '@/lib/ids';
+import { readJson, writeJson } from '@/lib/key-value';
+import { onOtherTabWrite } from '@/lib/other-tabs';
+import { removeDraftFile } from '@/lib/photos/draft-files';
+import type { PhotoFile } from '@/lib/report/draft';
+import { blankForm, reportFormSchema, type ReportForm } from '@/lib/report/form';
+import { draftStorage } from '@/lib/storage';
+import { currentMembership, onCacheWipe } from '../session';
+
+const NOBODYS = blankForm('');
+
+/** The report being filled in. Every change is stored at once, for its author alone. */
+export const useReportForm = create(() => NOBODYS);
+
+onCacheWipe(() => useReportForm.setState(NOBODYS));
+
+/** Loads the member's form, and follows what their other tabs do to it until the function it gives is called. */
+export function followStoredForm(): () => void {
+  function load(): void {
+    const stored = reportFormSchema.safeParse(readJson(draftStorage, formKey())).data;
+    useReportForm.setState(stored ?? blankForm(newId()));
+  }
+  load();
+  return onOtherTabWrite((key) => key.endsWith(formKey()) && load());
+}
+
+export function changeForm(changes: Partial<ReportForm>): void {
+  // A photo or a position can arrive after its author has gone.
+  if (useReportForm.getState().client_id === NOBODYS.client_id) return;
+  useReportForm.setState(changes);
+  try {
+    writeJson(draftStorage, formKey(), useReportForm.getState());
+  } catch {
+    // A full storage must not stop the typing. Submit says so, if it is still full then.
+  }
+}
+
+export function removePhoto(id: string): void {
+  const { photos } = useReportForm.getState();
+  changeForm({ photos: photos.filter((photo) => photo.id !== id) });
+  removeFiles(photos.filter((photo) => photo.id === id));
+}
+
+/** Puts another report in place of the one being filled in. Throws, and changes nothing, if it cannot be stored. */
+export function replaceForm(form: ReportForm): void {
+  writeJson(draftStorage, formKey(), form);
+  removeFiles(useReportForm.getState().photos);
+  useReportForm.setState(form);
+}
+
+export function discardForm(): void {
+  const { photos } = useReportForm.getState();
+  releaseForm();
+  removeFiles(photos);
+}
+
+/** Starts a blank form, and leaves the photo files to the draft that has taken them over. */
+export function releaseForm(): void {
+  draftStorage.removeItem(formKey());
+  useReportForm.setState(blankForm(newId()));
+}
+
+export function removeFiles(photos: PhotoFile[]): void {
+  void Promise.allSettled(photos.map(({ file }) => removeDraftFile(file)));
+}
+
+function formKey(): string {
+  return `form.${currentMembership()?.id}`;
+}
