@@ -1,5 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { firstBrokenLink, replay, type CaseState, type Photo, type PhotoRecord } from '@vehicle-cases/domain';
+import {
+  firstBrokenLink,
+  foldCase,
+  replay,
+  type CaseState,
+  type Photo,
+  type PhotoRecord,
+} from '@vehicle-cases/domain';
 import type { PhotoStore } from '../photos/store';
 import { sha256 } from '../platform/hash';
 import type { CaseRecord } from './records';
@@ -12,7 +19,11 @@ export async function caseFaults(record: CaseRecord, store: PhotoStore): Promise
   if (events.length < row.last_seq) return [`its events from ${events.length + 1} onwards are missing`];
   const replayed = replay(events);
   if (!replayed) return ['its events do not begin with a report'];
-  return [...rowFaults(row, replayed), ...(await photoFaults(record, store))];
+  return [
+    ...rowFaults(row, replayed),
+    ...searchFaults(record, replayed),
+    ...(await photoFaults(record, store)),
+  ];
 }
 
 function rowFaults(row: CaseState, replayed: CaseState): string[] {
@@ -23,8 +34,16 @@ function rowFaults(row: CaseState, replayed: CaseState): string[] {
   return differing.length > 0 ? [`its events give a different ${differing.join(', ')}`] : [];
 }
 
+/** A changed copy would hide the case from search. */
+function searchFaults({ searchText }: CaseRecord, { description, reporter_id }: CaseState): string[] {
+  const same = searchText?.folded === foldCase(description) && searchText.reporter_id === reporter_id;
+  return same ? [] : ['its text for search has been changed or removed'];
+}
+
 async function photoFaults({ events, photos }: CaseRecord, store: PhotoStore): Promise<string[]> {
-  const recorded = events.flatMap(({ details }) => details.photo ?? []);
+  const recorded = events.flatMap(({ details: { photo }, created_at }) =>
+    photo ? { ...photo, created_at } : [],
+  );
   const unrecorded = photos.filter((photo) => !recorded.some(({ id }) => id === photo.id));
   const faults = await Promise.all(
     recorded.map((photo) =>
@@ -42,7 +61,7 @@ async function photoFaults({ events, photos }: CaseRecord, store: PhotoStore): P
 }
 
 async function photoFault(
-  recorded: PhotoRecord,
+  recorded: PhotoRecord & Pick<Photo, 'created_at'>,
   row: Photo | undefined,
   store: PhotoStore,
 ): Promise<string | null> {
@@ -50,6 +69,7 @@ async function photoFault(
   const bytes = await store.get(row.storage_path);
   if (!bytes) return `photo ${row.storage_path} is missing from the photo store`;
   const same =
-    sha256(bytes) === recorded.sha256 && row.width === recorded.width && row.height === recorded.height;
+    sha256(bytes) === recorded.sha256 &&
+    (['width', 'height', 'created_at'] as const).every((field) => row[field] === recorded[field]);
   return same ? null : `photo ${row.storage_path} has been changed`;
 }

@@ -59,7 +59,7 @@ export async function verifyFingerprint(
   const event = await db.selectFrom('case_events').selectAll().where('hash', '=', hash).executeTakeFirst();
   if (!event) return null;
   const rows = await db.selectFrom('cases').selectAll().where('id', '=', event.case_id).execute();
-  const [record] = await withRecords(db, rows);
+  const [record] = await withRecords(db, event.org_id, rows);
   if (!record) return null;
   const organisation = await db
     .selectFrom('organisations')

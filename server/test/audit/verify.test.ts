@@ -114,6 +114,23 @@ describe('with the guards switched off by the owner', () => {
     expect(await newFaults()).toEqual(about(`photo ${photo.id} is missing from the database`));
   });
 
+  test.each(['width = 1', "created_at = created_at - interval '1 day'"])(
+    "changing a photo's row (%s) names the case",
+    async (edit) => {
+      await tamper(`update photos set ${edit} where id = '${photo.id}'`);
+      expect(await newFaults()).toEqual(about(`photo ${photo.storage_path} has been changed`));
+    },
+  );
+
+  test.each([
+    "update case_texts set folded = 'nothing'",
+    'update case_texts set reporter_id = gen_random_uuid()',
+    'delete from case_texts',
+  ])('hiding a case from search (%s) names it', async (statement) => {
+    await tamper(`${statement} where org_id = '${org.id}' and number = 2`);
+    expect(await newFaults()).toEqual(about('its text for search has been changed or removed'));
+  });
+
   test('slipping in a photo names the case', async () => {
     const id = randomUUID();
     const row = { ...photo, id, org_id: org.id, client_id: randomUUID() };
