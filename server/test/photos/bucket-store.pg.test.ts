@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { bucketStore } from '../../src/photos/bucket-store';
 import { openPhotoStore } from '../../src/photos/open-store';
 import type { PhotoStore } from '../../src/photos/store';
+import { photoFile, reportOn } from '../commands/fleet';
+import { Installation } from '../commands/installation';
 import { succeeded } from '../support/call';
 import { reportCase } from '../support/cases';
 import { makeOrganisation } from '../support/organisation';
@@ -33,7 +37,29 @@ test('a wrong key or bucket is named as that, and not taken for a missing photo'
   );
 });
 
-test('servers share the photos of their marked bucket, and answer 503 once it is down', async () => {
+test('two `serve` processes share their photos through a bucket, which `verify-audit` reads too', async () => {
+  const { bucketUrl, accessKeyId, secretAccessKey } = seaweed.bucket;
+  const settings = {
+    S3_BUCKET_URL: `${bucketUrl}/shared`,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+  };
+  const site = await Installation.create();
+  const [first, second] = await Promise.all([site.serve(settings), site.serve(settings)]);
+  const admin = await site.found(first);
+  const { id } = await reportOn(admin.on(first));
+  const [clientId, file] = [randomUUID(), await photoFile()];
+
+  const photo = await admin.on(first).photos.upload(id, clientId, file);
+  expect(await admin.on(second).photos.upload(id, clientId, file)).toEqual(photo);
+  expect(await admin.on(second).photos.download(photo)).toEqual(await file.arrayBuffer());
+  expect(existsSync(site.photoDir)).toBe(false);
+  expect(await site.run(['verify-audit'], settings)).toMatchObject({
+    stdout: 'Checked 1 case, 2 events and 1 photo. The record is sound.\n',
+  });
+});
+
+test('a server keeps to its marked bucket, and answers 503 once it is down', async () => {
   const base = await startServer();
   const open = (path: string): Promise<PhotoStore> =>
     base.database.asOwner((db) =>
