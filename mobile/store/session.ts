@@ -1,6 +1,6 @@
 import { can, type Me, type Membership, type Permission } from '@vehicle-cases/domain';
 import { create } from 'zustand';
-import { clearImageCaches } from '@/lib/image-caches';
+import { clearCachedFiles } from '@/lib/cached-files';
 import { readJson, writeJson } from '@/lib/key-value';
 import { onTokenDoubt, readToken, writeToken } from '@/lib/session/token';
 import { cacheStorage } from '@/lib/storage';
@@ -96,7 +96,7 @@ function replaceSession(session: Session): void {
 
 function wipeCaches(): void {
   for (const key of cacheStorage.keys()) cacheStorage.removeItem(key);
-  clearImageCaches();
+  clearCachedFiles();
   wipeMemory();
 }
 

@@ -1,6 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { exportFolder } from '../cached-files';
 import { PAGE_MARGIN } from './page-style';
 
 const A4 = { width: 595, height: 842 };
@@ -12,7 +13,8 @@ const TEXT_ZOOM = 100;
 /** Renders a page to `<name>.pdf` and opens the share sheet with it. */
 export async function sharePdf(html: string, name: string): Promise<void> {
   const { uri } = await printToFileAsync({ html, ...A4, margins: MARGINS, textZoom: TEXT_ZOOM });
-  const pdf = new File(Paths.cache, `${name}.pdf`);
+  exportFolder().create({ idempotent: true });
+  const pdf = new File(exportFolder(), `${name}.pdf`);
   await new File(uri).move(pdf, { overwrite: true });
   await shareAsync(pdf.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: pdf.name });
 }

@@ -4,8 +4,9 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { newId } from '@/lib/ids';
-import { makeOrganisation, openAs, press, reportCase } from '../support';
+import { signOut } from '@/store/account';
 import { apiFor } from '@/store/api';
+import { makeOrganisation, openAs, press, reportCase } from '../support';
 import { cachedImage, JPEG_BASE64 } from './manipulator';
 
 beforeEach(() => {
@@ -51,6 +52,18 @@ test('acceptance check 11: the share sheet receives the printed PDF, also a seco
     expect(shared).toContain(part);
   }
   expect(shared).not.toContain('<b>badly');
+});
+
+test('a shared PDF stays on the phone only until its member signs out', async () => {
+  const org = await makeOrganisation();
+  await openAs(org.reporter, `cases/${(await reportCase(org)).id}`);
+  await press('Export PDF');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(new File(uri).exists).toBe(true);
+
+  await signOut();
+  expect(new File(uri).exists).toBe(false);
 });
 
 test('a PDF that cannot be printed says so, and nothing is shared', async () => {
