@@ -17,6 +17,10 @@ export function useOffline(): boolean {
   return useConnection((connection) => connection.offline);
 }
 
+export function onReconnect(listener: () => void): () => void {
+  return useConnection.subscribe((now, before) => before.offline && !now.offline && listener());
+}
+
 /** Asks the server whether it is there. One call can fail alone, so only this says "Offline". */
 export function checkConnection(): Promise<boolean> {
   checking ??= askServer().finally(() => (checking = null));

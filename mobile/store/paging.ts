@@ -13,15 +13,20 @@ export const BY_CURSOR = {
 
 export function usePaged<Row>(query: UseInfiniteQueryResult<InfiniteData<Page<Row>>>): Paged<Row> {
   const { data, error, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
-  // The Offline banner already explains why saved rows are not being renewed.
-  const explained = useOffline() && data !== undefined;
+  const failure = useListError(error, data !== undefined);
   return {
     rows: data?.pages.flatMap((page) => page.items),
-    error: error && !explained ? errorText(error) : null,
+    error: failure,
     loadingMore: isFetchingNextPage,
     loadMore() {
       if (hasNextPage && !isFetchingNextPage && !isFetchNextPageError) void query.fetchNextPage();
     },
     reload: () => (isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
   };
+}
+
+/** Null also where the Offline banner already explains why saved rows are not being renewed. */
+export function useListError(error: Error | null, hasRows: boolean): string | null {
+  const explained = useOffline() && hasRows;
+  return error && !explained ? errorText(error) : null;
 }

@@ -27,6 +27,11 @@ export function useDepots(): UseQueryResult<Depot[]> {
   return useQuery(depots);
 }
 
+export function useDepotName(): (id: string | null) => string | undefined {
+  const { data } = useDepots();
+  return (id) => data?.find((depot) => depot.id === id)?.name;
+}
+
 export function useVehicles(): UseQueryResult<Vehicle[]> {
   return useQuery(vehicles);
 }

@@ -2,7 +2,7 @@ import { ApiRefusal } from '@vehicle-cases/client';
 import { readRetiredTokens, writeRetiredTokens } from '@/lib/session/token';
 import { onWakeCue } from '@/lib/wake-cues';
 import { apiFor } from './api';
-import { useConnection } from './connection';
+import { onReconnect } from './connection';
 
 /** Ends a session on the server: now, or else when it can next be reached. It settles after the first try. */
 export async function retireSession(token: string | null): Promise<void> {
@@ -13,10 +13,7 @@ export async function retireSession(token: string | null): Promise<void> {
 
 export function watchRetiredSessions(): () => void {
   void endRetiredSessions();
-  const stops = [
-    useConnection.subscribe((now, before) => before.offline && !now.offline && endRetiredSessions()),
-    onWakeCue(() => void endRetiredSessions()),
-  ];
+  const stops = [onReconnect(() => void endRetiredSessions()), onWakeCue(() => void endRetiredSessions())];
   return () => stops.forEach((stop) => stop());
 }
 

@@ -28,8 +28,3 @@ export function DepotField({ optional, ...field }: Props): ReactElement {
     />
   );
 }
-
-export function useDepotName(): (id: string | null) => string | undefined {
-  const depots = useDepots().data;
-  return (id) => depots?.find((depot) => depot.id === id)?.name;
-}

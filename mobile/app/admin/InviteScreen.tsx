@@ -13,10 +13,10 @@ import { shareText } from '@/lib/share-text';
 import { INVITES, revokeInvite } from '@/store/admin/sources';
 import { useOffline } from '@/store/connection';
 import { errorText } from '@/store/errors';
+import { useDepotName } from '@/store/pickers';
 import { useMembership } from '@/store/session';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import type { ScreenProps } from '../navigation/routes';
-import { useDepotName } from './DepotField';
 import { OpenedRow } from './OpenedRow';
 
 export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InviteRow } from '@/components/admin/InviteRow';
 import { INVITES } from '@/store/admin/sources';
+import { useDepotName } from '@/store/pickers';
 import type { ScreenProps } from '../navigation/routes';
-import { useDepotName } from './DepotField';
 import { ListScreen } from './ListScreen';
 
 export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberListRow } from '@/components/admin/MemberListRow';
 import { MEMBERS } from '@/store/admin/sources';
+import { useDepotName } from '@/store/pickers';
 import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
-import { useDepotName } from './DepotField';
 import { ListScreen } from './ListScreen';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElement {

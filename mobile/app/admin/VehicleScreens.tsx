@@ -8,9 +8,9 @@ import { TextField } from '@/components/common/TextField';
 import { typedNumber } from '@/lib/admin/typed-number';
 import { VEHICLES } from '@/store/admin/sources';
 import type { Form } from '@/store/form';
-import { useDepots } from '@/store/pickers';
+import { useDepotName, useDepots } from '@/store/pickers';
 import type { ScreenProps } from '../navigation/routes';
-import { DepotField, useDepotName } from './DepotField';
+import { DepotField } from './DepotField';
 import { FleetEditor, NEW } from './FleetEditor';
 import { ListScreen } from './ListScreen';
 

@@ -6,7 +6,7 @@ import { SeverityPicker } from '@/components/cases/SeverityPicker';
 import { Notice } from '@/components/common/Notice';
 import { ratingDeparture } from '@/lib/cases/action-form';
 import { useNow } from '@/store/clock';
-import { useDepots, useSlaHours, useStaff } from '@/store/pickers';
+import { useDepotName, useSlaHours, useStaff } from '@/store/pickers';
 import { useMembership } from '@/store/session';
 import { Loaded } from '../frame/Loaded';
 
@@ -39,13 +39,13 @@ function SeverityChoice({ item, value, onChange }: Props): ReactElement {
 
 function AssigneeChoice({ item, value, onChange }: Props): ReactElement {
   const ownId = useMembership().id;
-  const { data: depots = [] } = useDepots();
+  const depotName = useDepotName();
   return (
     <Loaded query={useStaff()}>
       {(staff) => (
         <AssigneePicker
           staff={staff.filter(({ id }) => id !== item.assignee_id)}
-          depotNames={Object.fromEntries(depots.map(({ id, name }) => [id, name]))}
+          depotName={depotName}
           depotId={item.depot_id}
           ownId={ownId}
           value={value}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChooserList } from '@/components/common/ChooserList';
+import { namedOption } from '@/components/common/fleet-options';
 import { Glyph } from '@/components/common/Glyph';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
@@ -19,10 +20,7 @@ export function DepotFilter(): ReactElement {
   const { depotId, setDepotId } = useDepotFilter();
   const { data: depots = [] } = useDepots();
   const [choosing, setChoosing] = useState(false);
-  const options = [
-    { value: EVERY_DEPOT, label: t('cases.filter.allDepots') },
-    ...depots.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const options = [{ value: EVERY_DEPOT, label: t('cases.filter.allDepots') }, ...depots.map(namedOption)];
   const value = depotId ?? EVERY_DEPOT;
   const name = options.find((option) => option.value === value)?.label ?? t('cases.filter.depot');
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { FilterOptions } from '@/components/cases/filter-options';
+import { namedOption, vehicleOption } from '@/components/common/fleet-options';
 import { useCategories, useDepots, useStaff, useVehicles } from '@/store/pickers';
 import { useCan, useMembership } from '@/store/session';
 
@@ -16,12 +17,8 @@ export function useFilterOptions(): FilterOptions {
     .filter(({ id }) => id !== ownId)
     .map(({ id, display_name }) => ({ value: id, label: display_name }));
   return {
-    depot: depots.map(({ id, name }) => ({ value: id, label: name })),
-    vehicle: vehicles.map(({ id, registration, make, model }) => ({
-      value: id,
-      label: registration,
-      detail: `${make} ${model}`,
-    })),
+    depot: depots.map(namedOption),
+    vehicle: vehicles.map(vehicleOption),
     category: categories.map(({ id, kind, name }) => ({
       value: id,
       label: `${t(`common.kind.${kind}`)} · ${name}`,

@@ -8,7 +8,7 @@ import { Pill } from '@/components/common/Pill';
 import { Section } from '@/components/common/Section';
 import { useLanguage } from '@/lib/i18n';
 import { useMarks } from '@/lib/marks';
-import { useDepots } from '@/store/pickers';
+import { useDepotName } from '@/store/pickers';
 import { chooseLanguage } from '@/store/preferences';
 import { useMembership } from '@/store/session';
 import { ScreenFrame } from '../frame/ScreenFrame';
@@ -23,7 +23,7 @@ export function ProfileScreen(): ReactElement {
   const marks = useMarks();
   const language = useLanguage();
   const member = useMembership();
-  const depot = useDepots().data?.find(({ id }) => id === member.depot_id);
+  const depot = useDepotName()(member.depot_id);
   return (
     <ScreenFrame title={t('common.tabs.Profile')}>
       <Section title={t('session.profile.account')}>
@@ -31,7 +31,7 @@ export function ProfileScreen(): ReactElement {
           <Fact label={t('session.profile.name')}>{member.display_name}</Fact>
           <Fact label={t('session.profile.email')}>{member.email}</Fact>
           <Fact label={t('session.profile.organisation')}>{member.org_name}</Fact>
-          {depot && <Fact label={t('session.profile.depot')}>{depot.name}</Fact>}
+          {depot && <Fact label={t('session.profile.depot')}>{depot}</Fact>}
           <Fact label={t('session.profile.role')}>
             <Pill {...marks.role(member.role)} />
           </Fact>

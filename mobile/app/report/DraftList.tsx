@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Notice } from '@/components/common/Notice';
+import { useQuestion } from '@/components/common/use-question';
 import { OutboxCard } from '@/components/report/OutboxCard';
 import { UnfinishedCard } from '@/components/report/UnfinishedCard';
 import { draftState } from '@/lib/report/draft';
@@ -14,11 +14,6 @@ import { currentOutbox, useDrafts } from '@/store/report/drafts';
 import { discardForm, replaceForm, useReportForm } from '@/store/report/form';
 import { useHasDrafts } from './use-has-drafts';
 
-interface Question {
-  about: 'discard' | 'replace';
-  ifYes: () => void;
-}
-
 /** The member's reports that have not reached the server: the one being filled in, then the outbox. */
 export function DraftList(): ReactElement | null {
   const { t } = useTranslation();
@@ -26,12 +21,11 @@ export function DraftList(): ReactElement | null {
   const { drafts, sending } = useDrafts();
   const form = useReportForm();
   const offline = useOffline();
-  const [question, setQuestion] = useState<Question | null>(null);
+  const { ask, dialog } = useQuestion();
   const [failed, setFailed] = useState(false);
   if (!useHasDrafts()) return null;
 
   function perform(change: () => void): void {
-    setQuestion(null);
     setFailed(false);
     try {
       change();
@@ -40,12 +34,22 @@ export function DraftList(): ReactElement | null {
     }
   }
 
+  async function performIfSure(about: 'discard' | 'replace', change: () => void): Promise<void> {
+    const sure = await ask({
+      title: t(`report.drafts.${about}Title`),
+      message: t(`report.drafts.${about}Message`),
+      confirmLabel: t(`report.drafts.${about}`),
+      danger: true,
+    });
+    if (sure) perform(change);
+  }
+
   function edit(id: string): void {
     const open = (): void => {
       currentOutbox().withdraw(id, (draft) => replaceForm(formOf(draft)));
       navigation.navigate('Report');
     };
-    if (isBegun(form)) setQuestion({ about: 'replace', ifYes: open });
+    if (isBegun(form)) void performIfSure('replace', open);
     else perform(open);
   }
 
@@ -56,7 +60,7 @@ export function DraftList(): ReactElement | null {
         <UnfinishedCard
           form={form}
           onContinue={() => navigation.navigate('Report')}
-          onDiscard={() => setQuestion({ about: 'discard', ifYes: discardForm })}
+          onDiscard={() => performIfSure('discard', discardForm)}
         />
       )}
       {drafts.map((draft) => {
@@ -68,24 +72,12 @@ export function DraftList(): ReactElement | null {
             state={draftState(draft, { offline, sending: sending.includes(id) })}
             onSend={() => perform(() => currentOutbox().sendNow(id))}
             onEdit={() => edit(id)}
-            onDiscard={() => setQuestion({ about: 'discard', ifYes: () => currentOutbox().discard(id) })}
+            onDiscard={() => performIfSure('discard', () => currentOutbox().discard(id))}
             onDropPhoto={(photoId) => perform(() => currentOutbox().dropPhoto(id, photoId))}
           />
         );
       })}
-      {question && (
-        <ConfirmDialog
-          open
-          title={t(`report.drafts.${question.about}Title`)}
-          message={t(`report.drafts.${question.about}Message`)}
-          confirm={{
-            label: t(`report.drafts.${question.about}`),
-            danger: true,
-            onPress: () => perform(question.ifYes),
-          }}
-          onCancel={() => setQuestion(null)}
-        />
-      )}
+      {dialog}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chooser } from '@/components/common/Chooser';
 import { DateField } from '@/components/common/DateField';
+import { namedOption, vehicleOption } from '@/components/common/fleet-options';
 import { Select } from '@/components/common/Select';
 import { space } from '@/lib/theme';
 import { useDepots, useVehicles } from '@/store/pickers';
@@ -72,18 +73,13 @@ interface SubjectProps {
 // Deactivated depots and vehicles are offered too: their past cases are still worth counting.
 function DepotSelect(field: SubjectProps): ReactElement {
   const { t } = useTranslation();
-  const options = useDepots().data?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
+  const options = useDepots().data?.map(namedOption) ?? [];
   return <Select label={t('statistics.level.depot')} options={options} {...field} />;
 }
 
 function VehicleChooser(field: SubjectProps): ReactElement {
   const { t } = useTranslation();
-  const options =
-    useVehicles().data?.map(({ id, registration, make, model }) => ({
-      value: id,
-      label: registration,
-      detail: `${make} ${model}`,
-    })) ?? [];
+  const options = useVehicles().data?.map(vehicleOption) ?? [];
   return <Chooser label={t('statistics.level.vehicle')} options={options} {...field} />;
 }
 

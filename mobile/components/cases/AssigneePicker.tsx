@@ -8,7 +8,7 @@ const MOST_IN_VIEW = 8;
 
 interface Props {
   staff: MemberRow[];
-  depotNames: Record<string, string | undefined>;
+  depotName: (id: string | null) => string | undefined;
   /** The case's depot, whose staff come first. */
   depotId: string;
   ownId: string;
@@ -16,7 +16,7 @@ interface Props {
   onChange: (memberId: string | null) => void;
 }
 
-export function AssigneePicker({ staff, depotNames, depotId, ownId, value, onChange }: Props): ReactElement {
+export function AssigneePicker({ staff, depotName, depotId, ownId, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const nearestFirst = [...staff].sort(
     (a, b) => Number(b.depot_id === depotId) - Number(a.depot_id === depotId),
@@ -24,7 +24,7 @@ export function AssigneePicker({ staff, depotNames, depotId, ownId, value, onCha
   const options = nearestFirst.map(({ id, display_name: name, role, depot_id }) => ({
     value: id,
     label: id === ownId ? t('handling.assign.you', { name }) : name,
-    detail: [t(`common.role.${role}`), depot_id && depotNames[depot_id]].filter(Boolean).join(' · '),
+    detail: [t(`common.role.${role}`), depotName(depot_id)].filter(Boolean).join(' · '),
     icon: 'account-outline' as const,
   }));
   const Picker = options.length > MOST_IN_VIEW ? Chooser : Choices<string>;

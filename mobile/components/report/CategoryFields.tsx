@@ -5,6 +5,7 @@ import { useMarks } from '@/lib/marks';
 import type { ChosenCategory } from '@/lib/report/draft';
 import type { ReportForm } from '@/lib/report/form';
 import { Choices } from '../common/Choices';
+import { namedOption } from '../common/fleet-options';
 import { Select } from '../common/Select';
 
 // Up to this many stay in view and take one tap. More would bury the screen, so they go in the picker.
@@ -45,7 +46,7 @@ export function CategoryFields({ categories, value, onChange, errors }: Props): 
       {offered.length > 0 && (
         <Control
           label={t('report.category')}
-          options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+          options={offered.map(namedOption)}
           value={value.category?.id ?? null}
           onChange={(id: string | null) =>
             onChange({ kind: value.kind, category: offered.find((each) => each.id === id) ?? null })

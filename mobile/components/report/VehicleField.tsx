@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChosenVehicle } from '@/lib/report/draft';
 import { vehicleName } from '@/lib/report/format';
 import { Chooser } from '../common/Chooser';
+import { vehicleOption } from '../common/fleet-options';
 
 interface Props {
   vehicles: ChosenVehicle[];
@@ -20,11 +21,9 @@ export function VehicleField({ vehicles, recentIds, value, onChange, error }: Pr
       searchLabel={t('report.searchVehicle')}
       placeholder={t('report.chooseVehicle')}
       hint={value && value.id === recentIds[0] ? t('report.lastUsedHint') : undefined}
-      options={vehicles.map(({ id, registration, make, model }) => ({
-        value: id,
-        label: registration,
-        detail: `${make} ${model}`,
-        icon: recentIds.includes(id) ? 'history' : 'truck-outline',
+      options={vehicles.map((vehicle) => ({
+        ...vehicleOption(vehicle),
+        icon: recentIds.includes(vehicle.id) ? 'history' : 'truck-outline',
       }))}
       value={value?.id ?? null}
       text={value ? vehicleName(value) : undefined}

@@ -17,3 +17,7 @@ export function rememberCase(answer: FullCase): void {
     predicate: ({ queryKey }) => queryKey[1] !== 'detail',
   });
 }
+
+export function refreshCases(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['cases'] });
+}

@@ -13,9 +13,8 @@ import {
 } from '@/lib/cases/loaded-pages';
 import type { Paged } from '@/lib/paged';
 import { api } from '../api';
-import { useOffline } from '../connection';
-import { errorText } from '../errors';
 import { useLiveQuery } from '../live-query';
+import { useListError } from '../paging';
 
 const TOP: RowSpan = { first: 0, last: 0 };
 
@@ -62,11 +61,10 @@ export function useCaseList(filters: CaseFilters): CaseList {
   }, []);
 
   const hasMore = data !== undefined && nextCursor(data.pages) !== null;
-  // The Offline banner already explains why saved rows are not being renewed.
-  const explained = useOffline() && data !== undefined;
+  const failure = useListError(error, data !== undefined);
   return {
     rows: useMemo(() => data && rowsOf(data.pages), [data]),
-    error: error && !explained ? errorText(error) : null,
+    error: failure,
     loadingMore: extending && hasMore,
     loadMore() {
       if (!hasMore || error || extending) return;

@@ -3,7 +3,7 @@ import { paced } from '@/lib/cases/paced';
 import { useInForeground } from '@/lib/foreground';
 import { api, refreshMembership } from '../api';
 import { useOffline } from '../connection';
-import { queryClient } from '../query-client';
+import { refreshCases } from './cache';
 
 const SHORTEST_GAP_MS = 2000;
 // Flags and queue places also change with the clock, and with cases that a reporter is never told about.
@@ -17,7 +17,7 @@ export function useLiveUpdates(): void {
 }
 
 function followChanges(): () => void {
-  const refresh = paced(() => queryClient.invalidateQueries({ queryKey: ['cases'] }), SHORTEST_GAP_MS);
+  const refresh = paced(refreshCases, SHORTEST_GAP_MS);
   const timer = setInterval(refresh.request, LONGEST_GAP_MS);
   const stopFollowing = api.follow({
     onCase: refresh.request,

@@ -5,11 +5,10 @@ import { readDraftFile, removeDraftFile } from '@/lib/photos/draft-files';
 import { draftStorage } from '@/lib/storage';
 import { onWakeCue } from '@/lib/wake-cues';
 import { apiFor } from '../api';
-import { rememberCase } from '../cases/cache';
-import { checkConnection, useConnection } from '../connection';
+import { refreshCases, rememberCase } from '../cases/cache';
+import { checkConnection, onReconnect } from '../connection';
 import { Outbox } from '../outbox/outbox';
 import type { OutboxPorts, OutboxView } from '../outbox/ports';
-import { queryClient } from '../query-client';
 import { useSession } from '../session';
 
 const NOTHING: OutboxView = { drafts: [], sending: [] };
@@ -28,7 +27,7 @@ export function currentOutbox(): Outbox {
 export function runOutbox(memberId: string, token: string): () => void {
   const outbox = new Outbox(devicePorts(memberId, token));
   const subscriptions = [
-    useConnection.subscribe((now, before) => before.offline && !now.offline && outbox.sendNow()),
+    onReconnect(() => outbox.sendNow()),
     // Timers stand still in the background, so the stored times decide what is due on return.
     onWakeCue(() => outbox.sendDue()),
     onOtherTabWrite(() => outbox.sendDue()),
@@ -68,6 +67,6 @@ function devicePorts(memberId: string, token: string): OutboxPorts {
     isOffline: async () => !(await checkConnection()),
     onChange: (view) => useDrafts.setState(view),
     onFiled: rememberCase,
-    onPhotoAdded: () => void queryClient.invalidateQueries({ queryKey: ['cases'] }),
+    onPhotoAdded: () => void refreshCases(),
   };
 }
