@@ -38,7 +38,7 @@ describe('the odometer', () => {
     expect(read(typedOdometerField, '9'.repeat(12))).toEqual({ problem: 'odometer_range' });
   });
 
-  it('reads any reading as any of these locales writes it', () => {
+  it('reads a reading however these locales write it', () => {
     const locale = fc.constantFrom('en', 'sv', 'de', 'fr', 'de-CH');
     fc.assert(
       fc.property(

@@ -32,7 +32,7 @@ export type FiledReport = z.infer<typeof filedReportSchema>;
 const photoRecordSchema = z.object({ id: z.uuid(), sha256: z.string(), width: z.int(), height: z.int() });
 export type PhotoRecord = z.infer<typeof photoRecordSchema>;
 
-const detailsSchema = z
+const eventDetailsSchema = z
   .object({
     report: filedReportSchema.meta({ description: 'On created' }),
     passed_over: z.int().meta({ description: 'On the assigned event of a take or first assign' }),
@@ -55,7 +55,7 @@ export const caseEventSchema = z.object({
   from_value: z.string().nullable(),
   to_value: z.string().nullable(),
   text: z.string().nullable(),
-  details: detailsSchema,
+  details: eventDetailsSchema,
   created_at: z.iso.datetime(),
   hash: z.string(),
 });

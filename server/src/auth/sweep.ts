@@ -2,7 +2,7 @@ import type { Db } from '../db/database';
 import { SESSION_IDLE_MS } from '../platform/sessions';
 import { FAILURE_WINDOW_MS } from './throttle';
 
-// A spent ID token must stay on record for as long as any server's clock would still accept it.
+// A spent ID token must stay on record until no server's clock would still accept it.
 const GRACE_MS = 3_600_000;
 
 /** Only frees space: every check compares times by itself. */
