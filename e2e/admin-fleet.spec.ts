@@ -57,7 +57,7 @@ test('a new admin is led from depot to vehicle to an invite that lets someone in
 
   const code = await page.getByTestId('invite-code').innerText();
   await button(page, 'Share code').click();
-  await expect(page.getByText('The invitation is copied')).toBeVisible();
+  await expect(page.getByText('The invite is copied')).toBeVisible();
   expect(await page.evaluate('navigator.clipboard.readText()')).toContain(`enter the code ${code}`);
   await expectAccessible(page);
 

@@ -3,7 +3,10 @@ import { button, field, shown } from './locators';
 import { confirm, handled } from './steps/managing';
 import { DAY, expect, expectAccessible, readCase, test } from './support';
 
-test('deactivating or demoting a handler says how many cases will need an owner', async ({ org, openAs }) => {
+test('deactivating or demoting a handler says how many cases will need a new assignee', async ({
+  org,
+  openAs,
+}) => {
   const page = await openAs(org.admin, 'admin/members');
   await expect(button(page, /^Ada Admin \(you\)/)).toBeVisible();
   await expectAccessible(page);
@@ -14,7 +17,7 @@ test('deactivating or demoting a handler says how many cases will need an owner'
 
   await button(page, /^Hanna Handler/).click();
   await button(page, 'Deactivate').click();
-  await expect(page.getByRole('dialog')).toContainText('2 open cases will need a new owner');
+  await expect(page.getByRole('dialog')).toContainText('2 open cases will need a new assignee');
   await confirm(page, 'Deactivate');
   await expect(button(page, 'Reactivate')).toBeVisible();
   expect((await readCase(org.admin, taken)).flags).toContain('needs_owner');
@@ -27,7 +30,7 @@ test('deactivating or demoting a handler says how many cases will need an owner'
   await page.getByRole('radio', { name: /^Reporter/ }).click();
   await page.getByRole('combobox', { name: 'Depot' }).selectOption('South');
   await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toContainText('2 open cases will need a new owner');
+  await expect(page.getByRole('dialog')).toContainText('2 open cases will need a new assignee');
   await confirm(page, 'Change role');
   await expect(button(page, /^Hanna Driver/)).toContainText(/Reporter.*South/);
 });

@@ -40,7 +40,7 @@ test('every Overview tile opens exactly the cases that it counts, for one depot 
   const atNorth = {
     Overdue: [late],
     'Needs triage': [unrated],
-    'Needs an owner': [orphan],
+    'Needs a new assignee': [orphan],
     New: [unrated],
     Assigned: [orphan],
     'In progress': [late],

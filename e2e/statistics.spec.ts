@@ -92,7 +92,7 @@ test('Equal treatment names the late depot and the step where it loses time', as
   await expect(page.getByText('This depot is not clearly behind the others')).toBeVisible();
   await expectListOf(
     page,
-    /^South: 5 cases, 5 resolved late, Within SLA 0\s%, To rating 0\smin, To owner 30\sh/,
+    /^South: 5 cases, 5 resolved late, Within SLA 0\s%, To rating 0\smin, To assignee 30\sh/,
     atSouth,
   );
 
@@ -100,7 +100,7 @@ test('Equal treatment names the late depot and the step where it loses time', as
   const finding = button(page, /^South is late/);
   await expect(finding).toContainText('High · 5 cases');
   await expect(finding).toContainText('5 missed their deadline. At the other depots’ rate it would be 0.');
-  await expect(finding).toContainText('5 of them waited over half their time for an owner');
+  await expect(finding).toContainText('5 of them waited over half their time for an assignee');
   await expectAccessible(page);
 });
 
@@ -133,7 +133,7 @@ test('among 50 depots, the one that leaves its cases open is named and comes fir
   const page = await openAs(org.manager, 'statistics');
   await expect(button(page, /^Resolved within SLA/)).toContainText('100 %');
   await expect(button(page, /is late/)).toHaveText(
-    /Depot 37 is late.*5 of them had an owner within half their time.*5 are still open/,
+    /Depot 37 is late.*5 of them had an assignee within half their time.*5 are still open/,
   );
   const rows = button(page, /^Depot \d+: /);
   await expect(rows).toHaveCount(5);

@@ -9,7 +9,7 @@ export const caseMessages = {
   take_first: { en: 'Take or assign the case first.', sv: 'Ta eller tilldela ärendet först.' },
   already_taken: {
     en: 'The case already has an assignee. A manager can reassign it.',
-    sv: 'Ärendet har redan en ansvarig. En chef kan tilldela om det.',
+    sv: 'Ärendet har redan en ansvarig. En chef kan omfördela det.',
   },
   already_started: {
     en: 'Work on this case has already started.',
@@ -49,7 +49,7 @@ export const caseMessages = {
   },
   reassign_forbidden: {
     en: 'Only a manager or an admin can reassign a case.',
-    sv: 'Bara en chef eller en administratör kan tilldela om ett ärende.',
+    sv: 'Bara en chef eller en administratör kan omfördela ett ärende.',
   },
   client_id_reused: {
     en: 'This client_id was already used for something else. Send a new one.',

@@ -20,7 +20,7 @@ export function HomeLinks(): ReactElement {
           <Button
             mode="text"
             icon="chart-bar"
-            label={t('home.statistics')}
+            label={t('statistics.title')}
             onPress={() => navigation.navigate('Statistics')}
             style={styles.link}
           />
@@ -29,7 +29,7 @@ export function HomeLinks(): ReactElement {
           <Button
             mode="text"
             icon="cog"
-            label={t('home.admin')}
+            label={t('admin.title')}
             onPress={() => navigation.navigate('Admin')}
             style={styles.link}
           />

@@ -23,7 +23,7 @@ export function ReporterHome(): ReactElement {
         queuePlaces={queuePlaces}
         header={<DraftList />}
         empty={{ icon: 'car-wrench', title: t(`home.${nothing}`), hint: t(`home.${nothing}Hint`) }}
-        add={{ label: t('home.report'), onPress: () => navigation.navigate('Report') }}
+        add={{ label: t('report.title'), onPress: () => navigation.navigate('Report') }}
       />
     </ScreenFrame>
   );

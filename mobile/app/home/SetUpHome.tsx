@@ -14,13 +14,13 @@ export function SetUpHome(): ReactElement {
   const openAdmin = (): void => navigation.navigate('Admin');
   return (
     <ScreenFrame
-      title={t('home.title')}
+      title={t('common.tabs.Home')}
       subtitle={org_name}
-      footer={<Button icon="cog" label={t('home.admin')} onPress={openAdmin} />}
+      footer={<Button icon="cog" label={t('admin.title')} onPress={openAdmin} />}
     >
       <EmptyCard
         icon="car-multiple"
-        title={t('home.setUp')}
+        title={t('admin.setup.vehicle.title')}
         hint={t('home.setUpHint')}
         action={{ label: t('home.setUpAction'), onPress: openAdmin }}
       />

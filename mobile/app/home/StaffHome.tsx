@@ -32,7 +32,7 @@ export function StaffHome(): ReactElement {
   const empty = useEmptyCard(tab);
   return (
     <ScreenFrame
-      title={t('home.title')}
+      title={t('common.tabs.Home')}
       subtitle={org_name}
       scroll={false}
       pinned={<HomeLinks />}
@@ -40,7 +40,7 @@ export function StaffHome(): ReactElement {
         <>
           <Notice {...takeNext.notice} />
           <ActionPair
-            secondary={{ label: t('home.report'), onPress: () => navigation.navigate('Report') }}
+            secondary={{ label: t('report.title'), onPress: () => navigation.navigate('Report') }}
             primary={takeNext.button}
           />
         </>

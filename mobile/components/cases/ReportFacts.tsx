@@ -19,11 +19,11 @@ export function ReportFacts({ item }: { item: FullCase }): ReactElement {
   return (
     <Card>
       <Fact label={t('handling.field.depot')}>{item.depot_name}</Fact>
-      <Fact label={t('handling.field.drivable')}>{t(item.drivable ? 'common.yes' : 'common.no')}</Fact>
+      <Fact label={t('report.drivable')}>{t(item.drivable ? 'common.yes' : 'common.no')}</Fact>
       {odometer_km !== null && (
-        <Fact label={t('handling.field.odometer')}>{formatOdometer(odometer_km, language)}</Fact>
+        <Fact label={t('report.odometer')}>{formatOdometer(odometer_km, language)}</Fact>
       )}
-      {place.length > 0 && <Fact label={t('handling.field.location')}>{place.join('\n')}</Fact>}
+      {place.length > 0 && <Fact label={t('report.location.label')}>{place.join('\n')}</Fact>}
       <Fact label={t('handling.field.reporter')}>{item.reporter_name}</Fact>
       <Fact label={t('handling.field.received')}>{format.dateTime(item.created_at)}</Fact>
       {writtenAt !== null && <Fact label={t('handling.field.written')}>{format.dateTime(writtenAt)}</Fact>}

@@ -34,7 +34,7 @@ export function DepotRow({ group, highlighted, onPress }: Props): ReactElement {
   const cells = [
     { label: t('statistics.measure.sla'), value: percent(group.within_sla_percent) },
     { label: t('statistics.measure.rating'), value: seconds(group.median_first_rating_seconds) },
-    { label: t('statistics.measure.owner'), value: seconds(group.median_first_assignment_seconds) },
+    { label: t('statistics.measure.assignee'), value: seconds(group.median_first_assignment_seconds) },
     { label: t('statistics.measure.rejected'), value: percent(group.rejected_percent) },
   ];
   const spoken = [

@@ -34,7 +34,7 @@ export const log = defineTexts({
     about: 'Vem som ändrade vad, och när',
     search: 'Sök i loggen',
     emptyTitle: 'Inget har ändrats än',
-    emptyHint: 'Varje ändring i administrationen listas här, för gott.',
+    emptyHint: 'Varje ändring under Admin listas här, för gott.',
     operator: 'Driftansvarig',
     subject: {
       depot: 'depån {{name}}',

@@ -74,7 +74,7 @@ export const admin = defineTexts({
     ...fleet.sv,
     ...people.sv,
     log: log.sv,
-    title: 'Administration',
+    title: 'Admin',
     group: { fleet: 'Fordonsflotta', people: 'Personer', settings: 'Inställningar' },
     setup: {
       step: 'Kom igång: steg {{step}} av 3',
@@ -88,7 +88,7 @@ export const admin = defineTexts({
       },
       invite: {
         title: 'Bjud in dina kollegor',
-        hint: 'Förare och verkstadspersonal går med genom en kod på sex tecken.',
+        hint: 'Förare och verkstadspersonal går med via en kod på sex tecken.',
       },
     },
     deactivate: 'Inaktivera',

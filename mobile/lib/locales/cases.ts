@@ -105,7 +105,7 @@ export const cases = defineTexts({
       took: 'tog ärendet',
       tookOver: 'tog över ärendet från {{from}}',
       assigned: 'tilldelade ärendet till {{to}}',
-      reassigned: 'flyttade ärendet från {{from}} till {{to}}',
+      reassigned: 'omfördelade ärendet från {{from}} till {{to}}',
       outOfTurn_one: '{{sentence}}, före {{count}} ärende i kön',
       outOfTurn_other: '{{sentence}}, före {{count}} ärenden i kön',
       rated: 'satte allvarlighetsgraden till {{to}}; ska vara klart {{due}}',

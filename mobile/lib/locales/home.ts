@@ -2,9 +2,7 @@ import { defineTexts } from './define';
 
 export const home = defineTexts({
   en: {
-    title: 'Home',
     myCases: 'My cases',
-    report: 'Report case',
     takeNext: 'Take next',
     noCases: 'No cases yet — report one',
     noCasesHint: 'Tap Report case when something is wrong with a vehicle.',
@@ -19,16 +17,11 @@ export const home = defineTexts({
     emptyMine: 'Nothing is assigned to you',
     emptyMineHint: 'Tap Take next to get the first case in the queue.',
     noneWaiting: 'No case is waiting in the queue.',
-    statistics: 'Statistics',
-    admin: 'Admin',
-    setUp: 'Add vehicles first',
     setUpHint: 'Add a depot and its vehicles, then invite the people who drive and repair them.',
     setUpAction: 'Set up the organisation',
   },
   sv: {
-    title: 'Hem',
     myCases: 'Mina ärenden',
-    report: 'Anmäl ärende',
     takeNext: 'Ta nästa',
     noCases: 'Inga ärenden än – anmäl ett',
     noCasesHint: 'Tryck på Anmäl ärende när något är fel på ett fordon.',
@@ -43,9 +36,6 @@ export const home = defineTexts({
     emptyMine: 'Inget är tilldelat dig',
     emptyMineHint: 'Tryck på Ta nästa för att få det första ärendet i kön.',
     noneWaiting: 'Inget ärende väntar i kön.',
-    statistics: 'Statistik',
-    admin: 'Admin',
-    setUp: 'Lägg till fordon först',
     setUpHint: 'Lägg till en depå och dess fordon och bjud sedan in dem som kör och lagar dem.',
     setUpAction: 'Kom igång med organisationen',
   },

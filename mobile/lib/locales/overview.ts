@@ -18,13 +18,13 @@ export const overview = defineTexts({
     hint: {
       overdue: 'Öppna och över tidsgränsen',
       needs_triage: 'Obedömda, och försenade om kritiska',
-      needs_owner: 'Ansvarig är inte längre personal',
+      needs_owner: 'Den ansvariga handlägger inte längre',
     },
     outdated: 'Siffrorna kan vara inaktuella',
     open: 'Öppna ärenden',
-    closed: 'Stängda senaste 30 dagarna',
+    closed: 'Stängda de senaste 30 dagarna',
     oldest: 'Äldsta öppna ärenden',
-    empty: { title: 'Inga öppna ärenden', hint: 'Nya anmälningar visas här så fort de kommer in.' },
+    empty: { title: 'Inga öppna ärenden', hint: 'Nya anmälningar visas här när de kommer in.' },
     allOpen: 'Visa alla {{count}} öppna ärenden',
   },
 });

@@ -192,7 +192,7 @@ export const report = defineTexts({
         retrying_photos: 'Fotona är inte skickade än. Nytt försök strax.',
         stopped_photos: 'Fotona gick inte att skicka. De finns kvar här.',
         refused: 'Servern tog inte emot den',
-        photo_problem: 'Alla foton gick inte att skicka',
+        photo_problem: 'Vissa foton gick inte att skicka',
       },
       keepOpen: 'Inget skickas medan appen är stängd.',
       sendNow: 'Skicka nu',

@@ -56,9 +56,9 @@ export const session = defineTexts({
     },
     join: {
       title: 'Gå med',
-      hint: 'Du får en kod med 6 bokstäver och siffror av er administratör. Den avgör vilken organisation du går med i, och i vilken roll.',
+      hint: 'Du får en kod med 6 bokstäver och siffror av din administratör. Den avgör vilken organisation du går med i, och i vilken roll.',
       returning:
-        'Redan medlem? Logga ut och kontrollera vilket Google-konto du valde. Om det är rätt konto, be er administratör att aktivera dig igen.',
+        'Redan medlem? Logga ut och kontrollera vilket Google-konto du valde. Om det är rätt konto, be din administratör att aktivera dig igen.',
       code: 'Inbjudningskod',
       codeLength: 'En inbjudningskod har 6 bokstäver och siffror.',
       submit: 'Gå med',

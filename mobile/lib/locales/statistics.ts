@@ -46,7 +46,7 @@ export const statistics = defineTexts({
       flags:
         'A good SLA share can hide unequal handling. These are the cases reported in the period that carry each flag. None of them is forbidden, and a flag stays for good.',
       depots:
-        'Cases reported in the period, by depot and present severity.\n\nWithin SLA: of those now resolved, the share closed by their deadline. The bar also shows those that are overdue now.\n\nTo rating and To owner: the median time from report to the first severity and to the first assignee, among cases that have had one.\n\nRejected: the share that is now rejected.',
+        'Cases reported in the period, by depot and present severity.\n\nWithin SLA: of those now resolved, the share closed by their deadline. The bar also shows those that are overdue now.\n\nTo rating and To assignee: the median time from report to the first severity and to the first assignee, among cases that have had one.\n\nRejected: the share that is now rejected.',
     },
     weeks: {
       summary: 'Busiest: the week of {{week}}, with {{cases}}.',
@@ -71,9 +71,9 @@ export const statistics = defineTexts({
         rejected:
           '{{wrong, number}} were rejected. At the other depots’ rate it would be {{expected, number}}.',
       },
-      inQueue: '{{cases, number}} of them waited over half their time for an owner, so look at the queue.',
+      inQueue: '{{cases, number}} of them waited over half their time for an assignee, so look at the queue.',
       inWork:
-        '{{cases, number}} of them had an owner within half their time, so look at the repairs and the wait for parts.',
+        '{{cases, number}} of them had an assignee within half their time, so look at the repairs and the wait for parts.',
       open_one: 'One is still open.',
       open_other: '{{count, number}} are still open.',
     },
@@ -85,7 +85,7 @@ export const statistics = defineTexts({
       overdue_one: '{{count}} overdue',
       overdue_other: '{{count, number}} overdue',
     },
-    measure: { sla: 'Within SLA', rating: 'To rating', owner: 'To owner', rejected: 'Rejected' },
+    measure: { sla: 'Within SLA', rating: 'To rating', assignee: 'To assignee', rejected: 'Rejected' },
     even: {
       organisation:
         'No depot has clearly more late or rejected cases than the others. With few cases, only a large gap would show.',
@@ -125,7 +125,7 @@ export const statistics = defineTexts({
     },
     definition: {
       reported:
-        'Ärenden som nådde servern under perioden, oavsett status nu. Båda slutdatumen räknas, i organisationens tidszon.',
+        'Ärenden som nådde servern under perioden, oavsett status nu. Både första och sista dagen räknas, i organisationens tidszon.',
       resolved:
         'Ärenden som nu är lösta och stängdes under perioden, oavsett när de anmäldes. Avvisade ärenden räknas inte.',
       median:
@@ -162,7 +162,7 @@ export const statistics = defineTexts({
       title: { late: '{{depot}} ligger efter', rejected: '{{depot}} avvisar fler' },
       everySeverity: 'Alla allvarlighetsgrader',
       gap: {
-        late: '{{wrong, number}} missade sin tidsgräns. I de andra depåernas takt hade det varit {{expected, number}}.',
+        late: '{{wrong, number}} missade sin tidsgräns. Med de andra depåernas andel hade det varit {{expected, number}}.',
         rejected:
           '{{wrong, number}} avvisades. Med de andra depåernas andel hade det varit {{expected, number}}.',
       },
@@ -180,7 +180,7 @@ export const statistics = defineTexts({
       overdue_one: '{{count}} försenat',
       overdue_other: '{{count, number}} försenade',
     },
-    measure: { sla: 'Inom SLA', rating: 'Bedömt', owner: 'Tilldelat', rejected: 'Avvisade' },
+    measure: { sla: 'Inom SLA', rating: 'Bedömt', assignee: 'Tilldelat', rejected: 'Avvisade' },
     even: {
       organisation:
         'Ingen depå har tydligt fler sena eller avvisade ärenden än de andra. Med få ärenden syns bara stora skillnader.',

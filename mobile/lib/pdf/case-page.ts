@@ -18,7 +18,7 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
   const { case: item, org_name, time_zone, exported_at } = exported;
   const voice = { t: i18n.getFixedT(language), language, time: zonedTime(exported, language) };
   const { t, time } = voice;
-  const title = t('pdf.title', { number: item.number });
+  const title = t('handling.title', { number: item.number });
   return markup`<!DOCTYPE html>
 <html lang="${language}">
 <head><meta charset="utf-8"><title>${title}</title><style>${{ html: PAGE_STYLE }}</style></head>
@@ -28,18 +28,18 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
     <p>${item.registration} · ${item.category_name} · ${org_name}</p>
     <p class="muted">${t('pdf.exported', { time: time(exported_at), zone: time_zone })}</p>
   </header>
-  <h2>${t('pdf.report')}</h2>
+  <h2>${t('handling.section.report')}</h2>
   ${reportFacts(item, voice)}
   <h2>${t('report.description')}</h2>
   <p class="typed boxed">${item.description}</p>
-  <h2>${t('pdf.handling')}</h2>
+  <h2>${t('handling.section.handling')}</h2>
   ${handlingFacts(item, voice)}
   <h2>${t('pdf.photos', { total: photos.length })}</h2>
   <div class="photos">${photos.length > 0 ? photos.map((uri) => markup`<img alt="" src="${uri}">`) : t('report.photos.none')}</div>
-  <h2>${t('pdf.timeline')}</h2>
+  <h2>${t('handling.section.timeline')}</h2>
   ${timeline(item, voice)}
   <footer>
-    ${t('pdf.fingerprint', { seq: item.last_seq })}<code>${item.fingerprint}</code>
+    ${t('handling.timeline.fingerprint', { seq: item.last_seq })}<code>${item.fingerprint}</code>
     <p class="muted">${t('pdf.fingerprintHint')}</p>
   </footer>
 </body>
@@ -51,28 +51,28 @@ function reportFacts(item: FullCase, { t, language, time }: Voice): Markup {
   const written = notableReportTime(item);
   return facts([
     [t('report.vehicle'), vehicleName(item)],
-    [t('pdf.depot'), item.depot_name],
+    [t('handling.field.depot'), item.depot_name],
     [t('report.category'), `${t(`common.kind.${item.category_kind}`)} · ${item.category_name}`],
     [t('report.drivable'), t(item.drivable ? 'common.yes' : 'common.no')],
     [t('report.odometer'), odometer_km === null ? null : formatOdometer(odometer_km, language)],
     [t('report.location.label'), item.location_text],
     [t('report.location.position'), lat === null || lng === null ? null : formatPosition({ lat, lng })],
-    [t('pdf.reporter'), item.reporter_name],
-    [t('pdf.received'), time(item.created_at)],
-    [t('pdf.written'), written && time(written)],
+    [t('handling.field.reporter'), item.reporter_name],
+    [t('handling.field.received'), time(item.created_at)],
+    [t('handling.field.written'), written && time(written)],
   ]);
 }
 
 function handlingFacts(item: FullCase, { t, time }: Voice): Markup {
   const overdue = item.overdue ? ` · ${t('common.flag.overdue')}` : '';
   return facts([
-    [t('pdf.status'), t(`common.status.${item.status}`)],
-    [t('pdf.severity'), t(`common.severity.${item.severity ?? 'none'}`)],
-    [t('pdf.assignee'), item.assignee_name ?? '–'],
-    [t('pdf.due'), item.due_at && time(item.due_at) + overdue],
-    [t('pdf.closed'), item.closed_at && time(item.closed_at)],
-    [t('pdf.resolutionNote'), item.resolution_note],
-    [t('pdf.rejectReason'), item.reject_reason],
+    [t('cases.filter.status'), t(`common.status.${item.status}`)],
+    [t('rating.label'), t(`common.severity.${item.severity ?? 'none'}`)],
+    [t('handling.field.assignee'), item.assignee_name ?? '–'],
+    [t('handling.field.due'), item.due_at && time(item.due_at) + overdue],
+    [t('handling.field.closed'), item.closed_at && time(item.closed_at)],
+    [t('handling.text.resolve'), item.resolution_note],
+    [t('handling.text.reject'), item.reject_reason],
   ]);
 }
 

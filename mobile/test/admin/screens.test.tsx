@@ -40,7 +40,7 @@ test('the last admin is told why they cannot be deactivated', async () => {
   const org = await makeOrganisation();
   await openAs(org.admin, `admin/members/${org.admin.id}`);
   await press('Deactivate');
-  await screen.findByText(/No open case will need a new owner/);
+  await screen.findByText(/No open case will need a new assignee/);
   fireEvent.press(within(screen.getByLabelText('Deactivate Ada Admin?')).getByText('Deactivate'));
 
   expect(await screen.findByText(/^An organisation needs one active admin/)).toBeOnTheScreen();
