@@ -9,7 +9,7 @@ interface Props extends TextProps<never> {
   centred?: boolean;
 }
 
-/** What is large already grows less, as on Android, so that its words stay whole. It still leads 200 % text. */
+/** What is large already grows less, as on Android, so that its words stay whole. */
 const MOST_GROWTH: Record<string, number> = { headlineMedium: 1.2, headlineSmall: 1.4, titleLarge: 1.6 };
 
 export function AppText({

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   beneath: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   error: { flexShrink: 1, paddingVertical: 0, fontSize: 14 },
   hint: { flexShrink: 1, paddingVertical: 0 },
-  count: { paddingVertical: 0 },
+  count: { flexShrink: 0, paddingVertical: 0 },
 });
 
 /** The outlined box of the fields that are not typed in, drawn as Paper draws a text input's. */
