@@ -14,6 +14,7 @@ export async function verifyAudit({ fingerprint }: { fingerprint?: string }): Pr
     const store = await database.asOwner((db) => openPhotoStore(photoSettings, db));
     return database.asOwner((db) => (hash ? checkFingerprint(db, store, hash) : checkAll(db, store)), {
       snapshot: true,
+      patient: true,
     });
   });
   if (!sound) process.exitCode = 1;

@@ -20,24 +20,28 @@ export interface MemberDoor {
 }
 
 export interface Database extends MemberDoor, Pick<Engine, 'listen' | 'close'> {
-  /** A transaction that sees every organisation, for sign-in and commands. `snapshot` reads one moment only. */
-  asOwner<T>(work: Work<T>, options?: { snapshot: boolean }): Promise<T>;
+  /**
+   * A transaction that sees every organisation, for sign-in and commands. `snapshot` reads one moment only,
+   * and `patient` lets a statement take as long as it needs.
+   */
+  asOwner<T>(work: Work<T>, options?: { snapshot?: boolean; patient?: boolean }): Promise<T>;
   /** As the owner, with each statement standing alone. */
   withoutTransaction<T>(work: Work<T>): Promise<T>;
 }
 
 export async function openDatabase(engine: Engine): Promise<Database> {
   const database: Database = {
-    asMember({ id, org_id, role }, work) {
+    async asMember({ id, org_id, role }, work) {
       const opening = `begin;
         set local role ${databaseRole(role)};
         set local vehicle_cases.org_id = ${pg.escapeLiteral(org_id)};
         set local vehicle_cases.member_id = ${pg.escapeLiteral(id)}`;
-      return transaction(engine, opening, databaseRole(role), work);
+      return transaction(await engine.connect(), opening, databaseRole(role), work);
     },
-    asOwner(work, options) {
-      const opening = options?.snapshot ? 'begin isolation level repeatable read read only' : 'begin';
-      return transaction(engine, opening, 'owner', work);
+    async asOwner(work, { snapshot, patient } = {}) {
+      const begin = snapshot ? 'begin isolation level repeatable read read only' : 'begin';
+      const opening = patient ? `${begin}; set local statement_timeout = 0` : begin;
+      return transaction(await engine.connect(patient), opening, 'owner', work);
     },
     async withoutTransaction(work) {
       const connection = await engine.connect();
@@ -64,8 +68,12 @@ export async function commitWith<T>(db: Db, last: Promise<T>): Promise<T> {
   return result;
 }
 
-async function transaction<T>(engine: Engine, opening: string, role: string, work: Work<T>): Promise<T> {
-  const connection = await engine.connect();
+async function transaction<T>(
+  connection: Connection,
+  opening: string,
+  role: string,
+  work: Work<T>,
+): Promise<T> {
   const loan = lend(connection, role);
   let broken = false;
   try {

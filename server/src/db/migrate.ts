@@ -18,18 +18,7 @@ export async function migrate(database: Database): Promise<void> {
     await checkServer(db);
     await sql.raw(CREATE_ROLES).execute(db);
   });
-  await database.asOwner(async (db) => {
-    await takeTurns(db, 'migrate');
-    const applied = await appliedCount(db);
-    if (applied > MIGRATIONS.length) {
-      throw new Error('A newer version of vehicle-cases has upgraded this database. Run that version.');
-    }
-    for (const [place, script] of MIGRATIONS.slice(applied).entries()) {
-      await sql.raw(script).execute(db);
-      await sql`insert into migrations values (${applied + place + 1})`.execute(db);
-    }
-    await sql.raw(ROW_SECURITY).execute(db);
-  });
+  await database.asOwner(upgrade, { patient: true });
 }
 
 async function checkServer(db: Db): Promise<void> {
@@ -39,6 +28,19 @@ async function checkServer(db: Db): Promise<void> {
   if (!rows[0]?.suitable) {
     throw new Error(`DATABASE_URL must name a UTF8 database on PostgreSQL ${OLDEST_POSTGRES} or later.`);
   }
+}
+
+async function upgrade(db: Db): Promise<void> {
+  await takeTurns(db, 'migrate');
+  const applied = await appliedCount(db);
+  if (applied > MIGRATIONS.length) {
+    throw new Error('A newer version of vehicle-cases has upgraded this database. Run that version.');
+  }
+  for (const [place, script] of MIGRATIONS.slice(applied).entries()) {
+    await sql.raw(script).execute(db);
+    await sql`insert into migrations values (${applied + place + 1})`.execute(db);
+  }
+  await sql.raw(ROW_SECURITY).execute(db);
 }
 
 async function appliedCount(db: Db): Promise<number> {

@@ -5,6 +5,8 @@ import { PARSERS } from './parsers';
 
 const POOL_SIZE = 20;
 const WAIT_LIMIT_MS = 10_000;
+// Longer, so that a database that is only busy ends the statement itself, and keeps the connection.
+const SILENCE_LIMIT_MS = WAIT_LIMIT_MS + 2000;
 const LISTENER_CHECK_MS = 15_000;
 // Lost connection, out of disk or memory, shutdown or timeout, I/O failure, and a standby that takes no writes.
 const UNAVAILABLE_CODES = /^(08|53|57|58|25006)/;
@@ -32,7 +34,7 @@ export function openPostgres(url: string): Promise<Database> {
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
   return openDatabase({
-    connect: () => pool.connect().then(connection, unavailable),
+    connect: (patient) => pool.connect().then((client) => connection(client, patient), unavailable),
     listen: (channel, listener) => listen(config, channel, listener),
     close: () => pool.end(),
   });
@@ -47,19 +49,23 @@ function clientConfig(connectionString: string): pg.ClientConfig {
     keepAlive: true,
     keepAliveInitialDelayMillis: WAIT_LIMIT_MS,
     connectionTimeoutMillis: WAIT_LIMIT_MS,
+    statement_timeout: WAIT_LIMIT_MS,
     fallback_application_name: 'vehicle-cases',
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   };
 }
 
-function connection(client: pg.PoolClient): Connection {
+function connection(client: pg.PoolClient, patient = false): Connection {
+  // A database that freezes or loses its network closes nothing. At the limit, pg drops the connection.
+  const query_timeout = patient ? undefined : SILENCE_LIMIT_MS;
   return {
     query(text, values, name) {
       // Statements started together leave in one write, which costs more than a small query does.
       const { stream } = client.connection;
       stream.cork();
       process.nextTick(() => stream.uncork());
-      return client.query({ text, values: values as unknown[], name }).catch(failed) as Promise<QueryResult>;
+      const statement = { text, values: values as unknown[], name, query_timeout };
+      return client.query(statement).catch(failed) as Promise<QueryResult>;
     },
     release: (broken) => client.release(broken),
   };

@@ -1,7 +1,8 @@
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { sql } from 'kysely';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { DatabaseUnavailable } from '../../src/db/engine';
+import { openPostgres } from '../../src/db/postgres';
 import { ChangeFeed, type Notice } from '../../src/platform/feed';
 import { createLogger } from '../../src/platform/logger';
 import { reportCase, sampleReport } from '../support/cases';
@@ -10,6 +11,7 @@ import { makeOrganisation } from '../support/organisation';
 import { startServer } from '../support/server';
 
 const PATIENCE = { timeout: 30_000 };
+const CANCELLED_BY_POSTGRES = '57014';
 
 // The server reaches its database through this relay, which a test can cut.
 const postgres = await emptyPostgres();
@@ -75,4 +77,29 @@ test('without its database the server answers 503, and afterwards it recovers an
   await vi.waitFor(() => expect(heard.at(-1)).toMatchObject({ id }), PATIENCE);
   expect([number, (await server.call('GET', '/health')).status]).toEqual([1, 200]);
   await feed.close();
+});
+
+test('a database that is slow or silent is given up on, except by patient work', async () => {
+  const direct = await openPostgres(postgres.url);
+  onTestFinished(direct.close);
+  const sleep = (patient: boolean): Promise<unknown> =>
+    direct.asOwner((db) => sql`select pg_sleep(13)`.execute(db), { patient });
+  const sleeps = Promise.allSettled([sleep(true), sleep(false)]);
+
+  const underWay = server.database.asMember(org.handler, async (db) => {
+    await sql`select 1`.execute(db);
+    // This leaves a second connection open in the pool.
+    await server.call('GET', '/health');
+    for (const socket of sockets) socket.unpipe();
+    const [health] = await Promise.allSettled([server.call('GET', '/health'), sql`select 1`.execute(db)]);
+    expect(health).toMatchObject({ value: { status: 503, body: { code: 'unavailable' } } });
+  });
+  await expect(underWay).rejects.toBeInstanceOf(DatabaseUnavailable);
+  expect(await sleeps).toMatchObject([
+    { status: 'fulfilled' },
+    { reason: { name: 'DatabaseUnavailable', cause: { code: CANCELLED_BY_POSTGRES } } },
+  ]);
+
+  for (const socket of sockets) socket.destroy();
+  await vi.waitFor(async () => expect((await server.call('GET', '/health')).status).toBe(200), PATIENCE);
 });
