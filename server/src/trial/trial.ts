@@ -60,7 +60,7 @@ export async function startTrial(
 }
 
 function openDatabaseIn({ databaseDir }: TrialFolder): Promise<Database> {
-  return openEmbedded(databaseDir).catch((cause: unknown) => {
+  return openEmbedded({ dataDir: databaseDir }).catch((cause: unknown) => {
     const advice = 'Run the trial with --reset to begin again.';
     throw new Error(`TRIAL_DIR: ${databaseDir} cannot be opened (${String(cause)}). ${advice}`, { cause });
   });

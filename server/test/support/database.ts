@@ -10,16 +10,25 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
+let emptyPglite: Promise<Blob> | undefined;
+
 /** A migrated, empty database: a new one beside TEST_DATABASE_URL if that is set, or else PGlite in memory. */
 export async function freshDatabase(): Promise<TestDatabase> {
   if (!process.env.TEST_DATABASE_URL) {
     const { openEmbedded } = await import('../../src/db/embedded');
-    const database = await openEmbedded();
+    const database = await openEmbedded({ loadDataDir: await (emptyPglite ??= dumpEmptyPglite()) });
     return { database, url: null, drop: database.close };
   }
   const { url, drop } = await emptyPostgres();
   const database = await openPostgres(url);
   return { database, url, drop: () => database.close().then(drop) };
+}
+
+// Loading a dump takes a fifth of the time of making a new cluster.
+async function dumpEmptyPglite(): Promise<Blob> {
+  const { PGlite } = await import('@electric-sql/pglite');
+  const pglite = await PGlite.create();
+  return pglite.dumpDataDir('none').finally(() => pglite.close());
 }
 
 export async function existingDatabase(url: string): Promise<TestDatabase> {
