@@ -6,6 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   testIgnore: process.env.TEST_DATABASE_URL ? [] : ['**/*.pg.spec.ts'],
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
