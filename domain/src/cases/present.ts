@@ -10,9 +10,16 @@ export type CaseNames = Pick<
   'registration' | 'depot_name' | 'category_name' | 'category_kind' | 'reporter_name' | 'assignee_name'
 > & { assignee_is_active_staff: boolean };
 
-type Internal = 'first_rated_at' | 'first_assigned_at' | 'closed_ms' | 'last_seq' | 'fingerprint';
+/** Stored with a case, but in no row of a list. */
+export const INTERNAL_FIELDS = [
+  'first_rated_at',
+  'first_assigned_at',
+  'closed_ms',
+  'last_seq',
+  'fingerprint',
+] as const;
 
-export type NamedCase = Omit<CaseState, Internal> & CaseNames;
+export type NamedCase = Omit<CaseState, (typeof INTERNAL_FIELDS)[number]> & CaseNames;
 
 export interface Viewpoint {
   role: Role;

@@ -2,8 +2,7 @@ import { can, refusal } from '@vehicle-cases/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/database';
 import { refuse } from '../platform/errors';
-import { callerOf } from '../platform/guard';
-import type { Services } from '../platform/routes';
+import { asCaller, type Services } from '../platform/routes';
 
 /** Who makes a change, where and when. An operator's command has no actor. */
 export interface Author {
@@ -17,12 +16,11 @@ export interface Author {
  * wait, so an admin who was demoted meanwhile can neither demote in return nor leave an invite behind.
  */
 export function administer<T>(
-  { database, clock }: Services,
+  services: Services,
   request: FastifyRequest,
   change: (db: Db, author: Author) => Promise<T>,
 ): Promise<T> {
-  const caller = callerOf(request);
-  return database.asMember(caller, async (db) => {
+  return asCaller(services, request, async (db, caller) => {
     await db
       .selectFrom('organisations')
       .select('id')
@@ -36,15 +34,6 @@ export function administer<T>(
       .executeTakeFirstOrThrow();
     if (!active) refuse(refusal('unauthenticated'));
     if (!can(role, 'administer')) refuse(refusal('forbidden'));
-    return change(db, { orgId: caller.org_id, actorId: caller.id, now: clock() });
+    return change(db, { orgId: caller.org_id, actorId: caller.id, now: services.clock() });
   });
-}
-
-export function readOrganisation<T>(
-  { database }: Services,
-  request: FastifyRequest,
-  read: (db: Db, orgId: string) => Promise<T>,
-): Promise<T> {
-  const caller = callerOf(request);
-  return database.asMember(caller, (db) => read(db, caller.org_id));
 }

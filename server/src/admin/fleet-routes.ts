@@ -12,8 +12,8 @@ import {
 } from '@vehicle-cases/domain';
 import type { z } from 'zod';
 import type { Db } from '../db/database';
-import { idParams, type Routes } from '../platform/routes';
-import { administer, readOrganisation, type Author } from './administer';
+import { asCaller, idParams, type Routes } from '../platform/routes';
+import { administer, type Author } from './administer';
 import { changeCategory, createCategory, listCategories } from './categories';
 import { changeDepot, createDepot, listDepots } from './depots';
 import { changeVehicle, createVehicle, listVehicles } from './vehicles';
@@ -68,8 +68,7 @@ function registerRoutes<Row, New>(register: Register<Row, New>): Routes {
         querystring: listQuerySchema,
         response: { 200: pageSchema(rowSchema) },
       },
-      handler: (request) =>
-        readOrganisation(services, request, (db, orgId) => list(db, orgId, request.query)),
+      handler: (request) => asCaller(services, request, (db, { org_id }) => list(db, org_id, request.query)),
     });
 
     app.route<{ Reply: unknown }>({

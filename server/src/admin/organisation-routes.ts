@@ -7,8 +7,8 @@ import {
   slaHoursSchema,
 } from '@vehicle-cases/domain';
 import { callerOf } from '../platform/guard';
-import type { Routes } from '../platform/routes';
-import { administer, readOrganisation } from './administer';
+import { asCaller, type Routes } from '../platform/routes';
+import { administer } from './administer';
 import { listLog } from './log';
 import { changeOrganisation, changeSla, findOrganisation } from './organisation';
 
@@ -18,7 +18,7 @@ export const organisationRoutes: Routes = async (app, services) => {
     url: '/organisation',
     config: { access: 'read_fleet' },
     schema: { summary: 'Read the organisation', response: { 200: organisationSchema } },
-    handler: (request) => readOrganisation(services, request, findOrganisation),
+    handler: (request) => asCaller(services, request, (db, { org_id }) => findOrganisation(db, org_id)),
   });
 
   app.route({
@@ -63,7 +63,6 @@ export const organisationRoutes: Routes = async (app, services) => {
       querystring: listQuerySchema,
       response: { 200: pageSchema(adminLogEntrySchema) },
     },
-    handler: (request) =>
-      readOrganisation(services, request, (db, orgId) => listLog(db, orgId, request.query)),
+    handler: (request) => asCaller(services, request, (db, { org_id }) => listLog(db, org_id, request.query)),
   });
 };

@@ -10,8 +10,8 @@ import {
 } from '@vehicle-cases/domain';
 import { z } from 'zod';
 import { callerOf } from '../platform/guard';
-import { idParams, type Routes } from '../platform/routes';
-import { administer, readOrganisation } from './administer';
+import { asCaller, idParams, type Routes } from '../platform/routes';
+import { administer } from './administer';
 import { issueInvite, listInvites, revokeInvite } from './invites';
 import { changeMember, listMembers, listStaff } from './members';
 
@@ -27,7 +27,7 @@ export const peopleRoutes: Routes = async (app, services) => {
     },
     handler(request) {
       const list = can(callerOf(request).role, 'administer') ? listMembers : listStaff;
-      return readOrganisation(services, request, (db, orgId) => list(db, orgId, request.query));
+      return asCaller(services, request, (db, { org_id }) => list(db, org_id, request.query));
     },
   });
 
@@ -60,8 +60,8 @@ export const peopleRoutes: Routes = async (app, services) => {
       response: { 200: pageSchema(inviteSchema) },
     },
     handler: (request) =>
-      readOrganisation(services, request, (db, orgId) =>
-        listInvites(db, orgId, request.query, services.clock()),
+      asCaller(services, request, (db, { org_id }) =>
+        listInvites(db, org_id, request.query, services.clock()),
       ),
   });
 

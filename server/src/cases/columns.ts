@@ -1,4 +1,4 @@
-import { rolesWith, type CaseState } from '@vehicle-cases/domain';
+import { INTERNAL_FIELDS, rolesWith, type CaseState } from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { CHAIN_COLUMNS, HANDLING_COLUMNS } from '../db/row-security';
 
@@ -24,7 +24,7 @@ export const STATE_COLUMNS = [
   ...CHAIN_COLUMNS,
 ] as const satisfies (keyof CaseState)[];
 
-const NOT_SHOWN = ['first_rated_at', 'first_assigned_at', 'closed_ms', 'last_seq', 'fingerprint'];
+const SHOWN_COLUMNS = STATE_COLUMNS.filter((name) => !INTERNAL_FIELDS.some((field) => field === name));
 
 export function columnList(names: readonly string[], prefix = ''): RawBuilder<unknown> {
   return sql.raw(names.map((name) => prefix + name).join(', '));
@@ -38,10 +38,7 @@ export function activeStaff(alias: string): RawBuilder<boolean> {
 
 /** The columns of a `NamedCase`, from a case called `c` followed by `NAME_JOINS`. */
 export const NAMED_CASE = sql`
-  ${columnList(
-    STATE_COLUMNS.filter((name) => !NOT_SHOWN.includes(name)),
-    'c.',
-  )},
+  ${columnList(SHOWN_COLUMNS, 'c.')},
   vehicle.registration, depot.name as depot_name, category.name as category_name, category.kind as category_kind,
   reporter.display_name as reporter_name, assignee.display_name as assignee_name,
   ${activeStaff('assignee')} is true as assignee_is_active_staff`;

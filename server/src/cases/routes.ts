@@ -11,12 +11,9 @@ import {
   takeNextSchema,
   type FullCase,
 } from '@vehicle-cases/domain';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Db } from '../db/database';
 import { callerOf } from '../platform/guard';
-import { idParams, type Routes } from '../platform/routes';
-import type { Caller } from '../platform/sessions';
+import { asCaller, idParams, type Routes } from '../platform/routes';
 import { act, type Outcome } from './act';
 import { readCase } from './detail';
 import { exportCase } from './export';
@@ -26,14 +23,10 @@ import { fileReport } from './report';
 import { caseNotice } from './store';
 import { takeNext } from './take-next';
 
-export const caseRoutes: Routes = async (app, { database, clock, feed }) => {
+export const caseRoutes: Routes = async (app, services) => {
+  const { database, clock, feed } = services;
   // These answers are built field by field, and checking a page against its schema costs more than its query.
   app.setSerializerCompiler(() => JSON.stringify);
-
-  function asCaller<T>(request: FastifyRequest, work: (db: Db, caller: Caller) => Promise<T>): Promise<T> {
-    const caller = callerOf(request);
-    return database.asMember(caller, (db) => work(db, caller));
-  }
 
   function announced({ shown, changed }: Outcome): FullCase {
     if (changed) feed.publish(caseNotice(shown));
@@ -51,12 +44,12 @@ export const caseRoutes: Routes = async (app, { database, clock, feed }) => {
       },
     },
     async (request, reply) => {
-      const { id, created } = await asCaller(request, (db, caller) =>
+      const { id, created } = await asCaller(services, request, (db, caller) =>
         fileReport(db, caller, request.body, clock),
       );
       if (created) feed.publish(caseNotice(created));
       reply.code(created ? 201 : 200);
-      return asCaller(request, (db, caller) => readCase(db, caller, id, clock()));
+      return asCaller(services, request, (db, caller) => readCase(db, caller, id, clock()));
     },
   );
 
@@ -71,10 +64,12 @@ export const caseRoutes: Routes = async (app, { database, clock, feed }) => {
         response: { 200: fullCaseSchema },
       },
     },
-    async (request) =>
-      announced(
-        await asCaller(request, (db, caller) => act(db, caller, request.params.id, request.body, clock)),
-      ),
+    async (request) => {
+      const { params, body } = request;
+      return announced(
+        await asCaller(services, request, (db, caller) => act(db, caller, params.id, body, clock)),
+      );
+    },
   );
 
   app.post(
@@ -88,7 +83,9 @@ export const caseRoutes: Routes = async (app, { database, clock, feed }) => {
       },
     },
     async (request, reply) => {
-      const outcome = await asCaller(request, (db, caller) => takeNext(db, caller, request.body, clock));
+      const outcome = await asCaller(services, request, (db, caller) =>
+        takeNext(db, caller, request.body, clock),
+      );
       return outcome ? announced(outcome) : reply.code(204).send(null);
     },
   );
@@ -103,7 +100,7 @@ export const caseRoutes: Routes = async (app, { database, clock, feed }) => {
         response: { 200: pageSchema(caseRowSchema) },
       },
     },
-    (request) => asCaller(request, (db, caller) => listCases(db, caller, request.query, clock())),
+    (request) => asCaller(services, request, (db, caller) => listCases(db, caller, request.query, clock())),
   );
 
   app.get(
@@ -116,7 +113,8 @@ export const caseRoutes: Routes = async (app, { database, clock, feed }) => {
         response: { 200: fullCaseSchema },
       },
     },
-    (request) => asCaller(request, (db, caller) => readCase(db, caller, request.params.id, clock())),
+    (request) =>
+      asCaller(services, request, (db, caller) => readCase(db, caller, request.params.id, clock())),
   );
 
   app.get(
@@ -125,7 +123,8 @@ export const caseRoutes: Routes = async (app, { database, clock, feed }) => {
       config: { access: 'read_cases' },
       schema: { summary: 'A case for its PDF', params: idParams, response: { 200: caseExportSchema } },
     },
-    (request) => asCaller(request, (db, caller) => exportCase(db, caller, request.params.id, clock())),
+    (request) =>
+      asCaller(services, request, (db, caller) => exportCase(db, caller, request.params.id, clock())),
   );
 
   app.get(

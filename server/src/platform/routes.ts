@@ -1,9 +1,12 @@
 import { idField } from '@vehicle-cases/domain';
+import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { MemberDoor } from '../db/database';
+import type { Db, MemberDoor } from '../db/database';
 import type { Clock } from './clock';
 import type { ChangeFeed } from './feed';
+import { callerOf } from './guard';
+import type { Caller } from './sessions';
 import type { ServerSettings } from './settings';
 
 /** What every feature is given. */
@@ -19,3 +22,13 @@ export type Routes<Extra = object> = FastifyPluginAsyncZod<Services & Extra>;
 
 /** A path that fails its schema answers 404. */
 export const idParams = z.object({ id: idField });
+
+/** A transaction as the member behind a request. */
+export function asCaller<T>(
+  { database }: Services,
+  request: FastifyRequest,
+  work: (db: Db, caller: Caller) => Promise<T>,
+): Promise<T> {
+  const caller = callerOf(request);
+  return database.asMember(caller, (db) => work(db, caller));
+}
