@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { button, field, shown } from './locators';
 import { confirm } from './steps/managing';
 import { expect, expectAccessible, test } from './support';
+import { button, field, shown } from './support/locators';
 
 async function saveVehicle(page: Page, registration: string): Promise<void> {
   await button(page, 'Add vehicle').click();

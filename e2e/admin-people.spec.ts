@@ -1,7 +1,7 @@
 import { makeNewcomer } from '../server/test/support/person';
-import { button, field, shown } from './locators';
 import { confirm, handled } from './steps/managing';
 import { DAY, expect, expectAccessible, readCase, test } from './support';
+import { button, field, shown } from './support/locators';
 
 test('deactivating or demoting a handler says how many cases will need a new assignee', async ({
   org,

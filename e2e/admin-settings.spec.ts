@@ -1,6 +1,6 @@
-import { button, field, shown } from './locators';
 import { confirm, handled } from './steps/managing';
 import { expect, expectAccessible, readCase, test } from './support';
+import { button, field, shown } from './support/locators';
 
 test('new SLA hours leave deadlines standing, and an inverted scale is questioned', async ({
   org,

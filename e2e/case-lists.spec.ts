@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { button, rows, shown } from './locators';
 import { numbered, summary } from './steps/handling';
 import { act, DAY, expect, expectAccessible, reportCase, test } from './support';
+import { button, rows, shown } from './support/locators';
 
 test('acceptance check 9: a reporter sees only their own cases', async ({ org, openAs }) => {
   await reportCase(org);

@@ -1,6 +1,6 @@
-import { button, rows, shown } from './locators';
 import { chooseFromMore, news, summary, timeline } from './steps/handling';
 import { act, expect, expectAccessible, readCase, reportCase, test } from './support';
+import { button, rows, shown } from './support/locators';
 
 const ACTIONS = '**/cases/*/actions';
 

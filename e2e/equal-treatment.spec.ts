@@ -1,6 +1,6 @@
-import { button, rows, shown } from './locators';
 import { chooseFromMore, rate, summary, timeline } from './steps/handling';
 import { act, expect, expectAccessible, HOUR, reportCase, test } from './support';
+import { button, rows, shown } from './support/locators';
 
 test('the suggestion is preselected and explained, and a departure from it asks why', async ({
   org,

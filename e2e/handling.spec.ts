@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { button, rows, shown } from './locators';
 import { chooseFromMore, rate, summary, timeline } from './steps/handling';
 import { act, DAY, expect, expectAccessible, HOUR, readCase, reportCase, test } from './support';
+import { button, rows, shown } from './support/locators';
 
 test('a new driver joins and reports, a handler resolves, and the driver sees it', async ({
   page,

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { button, radio } from './locators';
 import { expect, test } from './support';
+import { button, radio } from './support/locators';
 
 const MOST_STOPS = 40;
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { JPEG } from '../server/test/photos/upload';
-import { button } from './locators';
 import { DESCRIPTION, drafts, expectPhotosShown, fillInReport, loseSignal } from './steps/reporting';
 import { expect, expectAccessible, test } from './support';
+import { button } from './support/locators';
 import { startSignedIn } from './support/sign-in';
 
 const storedDrafts = (page: Page): Promise<string[]> =>

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { FullCase } from '@vehicle-cases/domain';
-import { button } from './locators';
 import { expectListOf, handled } from './steps/managing';
 import { act, DAY, expect, expectAccessible, HOUR, reportCase, test } from './support';
+import { button } from './support/locators';
 
 const FIXED = { text: 'Fixed in the workshop' };
 

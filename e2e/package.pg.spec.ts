@@ -8,8 +8,8 @@ import { createHttpCaseApi } from '@vehicle-cases/client';
 import getPort from 'get-port';
 import { TestIssuer } from '../server/test/auth/test-issuer';
 import { emptyPostgres } from '../server/test/support/database';
-import { button } from './locators';
 import { chooseFromMore, summary } from './steps/handling';
+import { button } from './support/locators';
 import { startSignedIn } from './support/sign-in';
 
 test.describe.configure({ mode: 'serial' });

@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 import { picture } from '../server/test/photos/pictures';
 import { photoForm, upload } from '../server/test/photos/upload';
-import { button } from './locators';
 import { act, expect, readCase, reportCase, test } from './support';
+import { button } from './support/locators';
 
 const AWKWARD = 'Tread <2 mm & "worn" <b>badly</b>';
 

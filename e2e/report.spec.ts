@@ -5,7 +5,6 @@ import sharp from 'sharp';
 import { grain, picture, redCorner } from '../server/test/photos/pictures';
 import { download, JPEG } from '../server/test/photos/upload';
 import type { Person } from '../server/test/support/person';
-import { button, field, radio } from './locators';
 import {
   beginReport,
   DESCRIPTION,
@@ -15,6 +14,7 @@ import {
   pickPhotos,
 } from './steps/reporting';
 import { expect, expectAccessible, readCase, test } from './support';
+import { button, field, radio } from './support/locators';
 
 const DEVICES = {
   permissions: ['camera', 'geolocation'],

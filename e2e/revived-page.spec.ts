@@ -1,5 +1,5 @@
-import { button } from './locators';
 import { expect, reportCase, test } from './support';
+import { button } from './support/locators';
 
 // Playwright switches off the cache that lets Back revive a page. Users' browsers have it on.
 test.use({

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { makeOrganisation } from '../server/test/support/organisation';
 import { makePerson } from '../server/test/support/person';
-import { button } from './locators';
 import { expect, expectAccessible, reportCase, test } from './support';
+import { button } from './support/locators';
 
 const tab = (page: Page, name: string) => page.getByRole('navigation').getByRole('tab', { name });
 

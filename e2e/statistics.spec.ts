@@ -1,7 +1,7 @@
 import type { FullCase, Severity } from '@vehicle-cases/domain';
-import { button, shown } from './locators';
 import { expectListOf, handled } from './steps/managing';
 import { act, DAY, expect, expectAccessible, HOUR, reportCase, test } from './support';
+import { button, shown } from './support/locators';
 
 const FIXED = { text: 'Fixed in the workshop' };
 

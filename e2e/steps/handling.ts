@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { button, radio } from '../locators';
+import { button, radio } from '../support/locators';
 
 export function summary(page: Page): Locator {
   return page.getByTestId('case-summary').filter({ visible: true });

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { FullCase, NewReport, Severity } from '@vehicle-cases/domain';
 import type { TestOrganisation } from '../../server/test/support/organisation';
-import { button, rows } from '../locators';
 import { act, expect, reportCase } from '../support';
+import { button, rows } from '../support/locators';
 
 /** A case that the handler has rated and taken. */
 export async function handled(

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { button, field, radio } from '../locators';
 import { expect } from '../support';
+import { button, field, radio } from '../support/locators';
 
 export const DESCRIPTION = 'The left mirror is hanging loose';
 
