@@ -10,6 +10,7 @@ create index cases_new_by_priority on cases (org_id, priority, created_at, numbe
 create index cases_new_by_depot on cases (depot_id, priority, created_at, number) where status = 'new';
 create index cases_by_priority on cases (org_id, priority, created_at, number) include (status, closed_at, vehicle_id);
 create index cases_by_reporter on cases (reporter_id, created_at, number);
+create index cases_closed_by_reporter on cases (reporter_id, closed_at, number) where closed_at is not null;
 create index cases_by_assignee on cases (assignee_id, created_at) where assignee_id is not null;
 create index cases_by_vehicle on cases (vehicle_id, created_at);
 create index cases_by_category on cases (category_id, created_at);
