@@ -13,7 +13,7 @@ it.each<[Partial<TimelineEvent>, string, string]>([
   [
     { ...handedOver, to_value: 'hanna' },
     'reassigned the case from Hugo to Hanna',
-    'flyttade ärendet från Hugo till Hanna',
+    'omfördelade ärendet från Hugo till Hanna',
   ],
   [{ ...handedOver, to_value: 'actor' }, 'took over the case from Hugo', 'tog över ärendet från Hugo'],
   [
