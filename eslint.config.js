@@ -5,7 +5,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/test/**', 'e2e/**'];
+const TESTS = ['**/test/**', 'test-support/**', 'e2e/**'];
 const FEATURES = ['auth', 'cases', 'photos', 'live', 'statistics', 'admin'];
 const server = (...folders) => folders.map((folder) => `server/src/${folder}`);
 const mobile = (...folders) => folders.map((folder) => `mobile/${folder}`);

@@ -1,4 +1,4 @@
-import { makeNewcomer } from '../server/test/support/person';
+import { makeNewcomer } from '../test-support/person';
 import { confirm, handled } from './steps/managing';
 import { DAY, expect, expectAccessible, readCase, test } from './support';
 import { button, field, shown } from './support/locators';

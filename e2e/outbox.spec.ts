@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { JPEG } from '../server/test/photos/upload';
+import { JPEG } from '../test-support/upload';
 import { DESCRIPTION, drafts, expectPhotosShown, fillInReport, loseSignal } from './steps/reporting';
 import { expect, expectAccessible, test } from './support';
 import { button } from './support/locators';

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
-import { picture } from '../server/test/photos/pictures';
-import { photoForm, upload } from '../server/test/photos/upload';
+import { picture } from '../test-support/pictures';
+import { photoForm, upload } from '../test-support/upload';
 import { act, expect, readCase, reportCase, test } from './support';
 import { button } from './support/locators';
 

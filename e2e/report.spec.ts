@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { MAX_PHOTO_BYTES, type FullCase } from '@vehicle-cases/domain';
 import sharp from 'sharp';
-import { grain, picture, redCorner } from '../server/test/photos/pictures';
-import { download, JPEG } from '../server/test/photos/upload';
-import type { Person } from '../server/test/support/person';
+import { grain, picture, redCorner } from '../test-support/pictures';
+import { download, JPEG } from '../test-support/upload';
+import type { Person } from '../test-support/person';
 import {
   beginReport,
   DESCRIPTION,

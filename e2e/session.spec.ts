@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { makeOrganisation } from '../server/test/support/organisation';
-import { makePerson } from '../server/test/support/person';
+import { makeOrganisation } from '../test-support/organisation';
+import { makePerson } from '../test-support/person';
 import { expect, expectAccessible, reportCase, test } from './support';
 import { button } from './support/locators';
 

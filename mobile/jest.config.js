@@ -15,6 +15,8 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['<rootDir>/test'],
+    // Vitest runs these, since they need the server in the same process and no React Native.
+    testPathIgnorePatterns: ['<rootDir>/test/outbox/'],
     testEnvironment: '<rootDir>/test/support/environment.js',
     resolver: '<rootDir>/test/support/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { startServer } from '../../server/test/support/server';
+import { startServer } from '../../test-support/server';
 import { allPages, sampleReport, twinWorlds } from './worlds';
 
 const HOUR = 3_600_000;

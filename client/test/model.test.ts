@@ -1,7 +1,7 @@
 import { DEFAULT_SLA_HOURS, replay } from '@vehicle-cases/domain';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { startServer } from '../../server/test/support/server';
+import { startServer } from '../../test-support/server';
 import { moves } from './moves';
 import { allPages, PEOPLE, sampleReport, twinWorlds } from './worlds';
 

@@ -1,5 +1,5 @@
 import { DEFAULT_SLA_HOURS } from '@vehicle-cases/domain';
-import { makeOrganisation } from '../../server/test/support/organisation';
+import { makeOrganisation } from '../../test-support/organisation';
 import { createHttpCaseApi } from '../src';
 import { createMemoryCaseApi } from '../src/memory';
 

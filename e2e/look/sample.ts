@@ -1,10 +1,10 @@
 import type { FullCase, Invite, NewReport } from '@vehicle-cases/domain';
 import { createOrganisation } from '../../server/src/admin/new-organisation';
-import { picture } from '../../server/test/photos/pictures';
-import { photoForm, upload } from '../../server/test/photos/upload';
-import { succeeded } from '../../server/test/support/call';
-import { makeOrganisation, type TestOrganisation } from '../../server/test/support/organisation';
-import { makeNewcomer, makePerson, type Person } from '../../server/test/support/person';
+import { picture } from '../../test-support/pictures';
+import { photoForm, upload } from '../../test-support/upload';
+import { succeeded } from '../../test-support/call';
+import { makeOrganisation, type TestOrganisation } from '../../test-support/organisation';
+import { makeNewcomer, makePerson, type Person } from '../../test-support/person';
 import { act, DAY, readCase, reportCase } from '../support';
 import type { BrowserServer } from '../support/server';
 

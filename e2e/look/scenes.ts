@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Language } from '@vehicle-cases/domain';
 import type * as Locales from '../../mobile/lib/locales';
 import type { EnglishTexts } from '../../mobile/lib/locales';
-import { picture } from '../../server/test/photos/pictures';
+import { picture } from '../../test-support/pictures';
 import { expect } from '../support';
 import type { Sample, Who } from './sample';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { FullCase, NewReport, Severity } from '@vehicle-cases/domain';
-import type { TestOrganisation } from '../../server/test/support/organisation';
+import type { TestOrganisation } from '../../test-support/organisation';
 import { act, expect, reportCase } from '../support';
 import { button, rows } from '../support/locators';
 

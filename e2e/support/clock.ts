@@ -1,4 +1,4 @@
-import { TestClock } from '../../server/test/support/clock';
+import { TestClock } from '../../test-support/clock';
 
 /** The server's clock. It keeps running from wherever a test puts it, as the app expects of a server. */
 export class RunningClock extends TestClock {

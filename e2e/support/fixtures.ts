@@ -8,8 +8,8 @@ import {
 import { createHttpCaseApi, type CaseApi } from '@vehicle-cases/client';
 import type { Organisation } from '@vehicle-cases/domain';
 import { createOrganisation } from '../../server/src/admin/new-organisation';
-import { makeOrganisation, type TestOrganisation } from '../../server/test/support/organisation';
-import { makePerson, type Person } from '../../server/test/support/person';
+import { makeOrganisation, type TestOrganisation } from '../../test-support/organisation';
+import { makePerson, type Person } from '../../test-support/person';
 import type { RunningClock } from './clock';
 import { startBrowserServer, type BrowserServer } from './server';
 import { signInThroughPicker, startSignedIn } from './sign-in';

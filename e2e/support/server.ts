@@ -7,9 +7,9 @@ import { folderStore } from '../../server/src/photos/folder-store';
 import { createLogger } from '../../server/src/platform/logger';
 import { claimPort } from '../../server/src/trial/site';
 import type { StandInAccount } from '../../server/src/trial/stand-in/pages';
-import { callWith } from '../../server/test/support/call';
-import { freshDatabase } from '../../server/test/support/database';
-import type { TestServer } from '../../server/test/support/server';
+import { callWith } from '../../test-support/call';
+import { freshDatabase } from '../../test-support/database';
+import type { TestServer } from '../../test-support/server';
 import { RunningClock } from './clock';
 
 const webFolder = fileURLToPath(new URL('../../dist/web', import.meta.url));

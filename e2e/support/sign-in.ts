@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { Person } from '../../server/test/support/person';
+import type { Person } from '../../test-support/person';
 import type { BrowserServer } from './server';
 
 const TOKEN_KEY = 'session-token';

@@ -1,10 +1,10 @@
 // The real server, a stand-in for Google, and a backstage door through which tests ask for sample data.
 import type { Member } from '@vehicle-cases/domain';
 import Fastify from 'fastify';
-import { TestIssuer } from '../../../server/test/auth/test-issuer';
-import { makeOrganisation } from '../../../server/test/support/organisation';
-import { makePerson, signIn } from '../../../server/test/support/person';
-import { startServer } from '../../../server/test/support/server';
+import { TestIssuer } from '../../../test-support/test-issuer';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { makePerson, signIn } from '../../../test-support/person';
+import { startServer } from '../../../test-support/server';
 
 const issuer = await TestIssuer.start();
 const server = await startServer({

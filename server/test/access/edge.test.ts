@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { PUBLIC_URL, startSignInRig, type SignInRig } from '../auth/sign-in-rig';
-import { makeOrganisation } from '../support/organisation';
-import type { TestServer } from '../support/server';
+import { makeOrganisation } from '../../../test-support/organisation';
+import type { TestServer } from '../../../test-support/server';
 
 const ELSEWHERE = 'https://elsewhere.example';
 

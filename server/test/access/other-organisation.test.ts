@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { FullCase, Page } from '@vehicle-cases/domain';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { photoForm, upload } from '../photos/upload';
-import { succeeded, type Call } from '../support/call';
-import { act, readCase, reportCase, sampleReport } from '../support/cases';
-import { startServer, type TestServer } from '../support/server';
+import { photoForm, upload } from '../../../test-support/upload';
+import { succeeded, type Call } from '../../../test-support/call';
+import { act, readCase, reportCase, sampleReport } from '../../../test-support/cases';
+import { startServer, type TestServer } from '../../../test-support/server';
 import { idsOf, PROBES, type Probe } from './probes';
 import { everyRowOf, makeScene, type Scene } from './scene';
 

@@ -1,6 +1,6 @@
-import { photoForm } from '../photos/upload';
-import type { Call } from '../support/call';
-import { sampleReport } from '../support/cases';
+import { photoForm } from '../../../test-support/upload';
+import type { Call } from '../../../test-support/call';
+import { sampleReport } from '../../../test-support/cases';
 import type { Scene } from './scene';
 
 export function idsOf(scene: Scene): Record<Kind, string> {

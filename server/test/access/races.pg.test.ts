@@ -3,10 +3,10 @@ import type { Me, MemberRow, Page } from '@vehicle-cases/domain';
 import pg from 'pg';
 import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 import { invite, join, startSignInRig, type SignInRig } from '../auth/sign-in-rig';
-import { callWith, succeeded, type Call } from '../support/call';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { makeNewcomer } from '../support/person';
-import type { TestServer } from '../support/server';
+import { callWith, succeeded, type Call } from '../../../test-support/call';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { makeNewcomer } from '../../../test-support/person';
+import type { TestServer } from '../../../test-support/server';
 
 let rig: SignInRig;
 let second: TestServer;

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { CaseRow, Page } from '@vehicle-cases/domain';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { succeeded } from '../support/call';
-import { act, reportCase } from '../support/cases';
-import type { Person } from '../support/person';
-import { startServer, type TestServer } from '../support/server';
+import { succeeded } from '../../../test-support/call';
+import { act, reportCase } from '../../../test-support/cases';
+import type { Person } from '../../../test-support/person';
+import { startServer, type TestServer } from '../../../test-support/server';
 import { makeScene } from './scene';
 
 let server: TestServer;

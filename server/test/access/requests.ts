@@ -1,7 +1,7 @@
 import { begin, obtainCode, startAddress } from '../auth/browser';
 import { invite, type SignInRig } from '../auth/sign-in-rig';
-import { photoForm } from '../photos/upload';
-import { act, reportCase, sampleReport } from '../support/cases';
+import { photoForm } from '../../../test-support/upload';
+import { act, reportCase, sampleReport } from '../../../test-support/cases';
 import type { RequestName } from './expectations';
 import type { Scene } from './scene';
 

@@ -1,10 +1,10 @@
 import type { FullCase, Invite, Photo } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import { upload } from '../photos/upload';
-import { succeeded } from '../support/call';
-import { readCase, reportCase } from '../support/cases';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import type { TestServer } from '../support/server';
+import { upload } from '../../../test-support/upload';
+import { succeeded } from '../../../test-support/call';
+import { readCase, reportCase } from '../../../test-support/cases';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import type { TestServer } from '../../../test-support/server';
 
 /** An organisation with something of every kind in it. Its `reporter` made the report and the photo. */
 export interface Scene extends TestOrganisation {

@@ -4,8 +4,8 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createLogger } from '../../src/platform/logger';
 import { begin, follow, obtainCode, returned } from '../auth/browser';
 import { startSignInRig, type SignInRig } from '../auth/sign-in-rig';
-import { callWith, succeeded } from '../support/call';
-import { makeOrganisation } from '../support/organisation';
+import { callWith, succeeded } from '../../../test-support/call';
+import { makeOrganisation } from '../../../test-support/organisation';
 
 let rig: SignInRig;
 let log = '';

@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startSignInRig, type SignInRig } from '../auth/sign-in-rig';
-import { succeeded } from '../support/call';
-import { makeOrganisation } from '../support/organisation';
-import { makeNewcomer } from '../support/person';
+import { succeeded } from '../../../test-support/call';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { makeNewcomer } from '../../../test-support/person';
 import { CALLERS, EXPECTED, type RequestName } from './expectations';
 import { REQUESTS } from './requests';
 import { everyRowOf, makeScene, type Scene } from './scene';

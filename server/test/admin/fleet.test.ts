@@ -1,9 +1,9 @@
 import type { Page, Vehicle } from '@vehicle-cases/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { succeeded, type Answer } from '../support/call';
-import { readCase, reportCase } from '../support/cases';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
+import { succeeded, type Answer } from '../../../test-support/call';
+import { readCase, reportCase } from '../../../test-support/cases';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
 
 let server: TestServer;
 let org: TestOrganisation;

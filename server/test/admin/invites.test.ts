@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 import { invite } from '../auth/sign-in-rig';
-import { succeeded } from '../support/call';
-import { DAY } from '../support/clock';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { makeNewcomer } from '../support/person';
-import { startServer, type TestServer } from '../support/server';
+import { succeeded } from '../../../test-support/call';
+import { DAY } from '../../../test-support/clock';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { makeNewcomer } from '../../../test-support/person';
+import { startServer, type TestServer } from '../../../test-support/server';
 
 vi.mock('node:crypto', async (original) => {
   const crypto = await original<{ randomInt: typeof randomInt }>();

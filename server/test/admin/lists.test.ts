@@ -1,8 +1,8 @@
 import type { Page } from '@vehicle-cases/domain';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { succeeded } from '../support/call';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
+import { succeeded } from '../../../test-support/call';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
 
 type Row = Record<string, unknown>;
 const LISTS = ['/depots', '/vehicles', '/categories', '/members', '/invites', '/admin-log'];

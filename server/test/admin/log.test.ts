@@ -2,10 +2,10 @@ import type { AdminLogEntry, Page } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { invite } from '../auth/sign-in-rig';
-import { succeeded, type Call } from '../support/call';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { makeNewcomer } from '../support/person';
-import { startServer, type TestServer } from '../support/server';
+import { succeeded, type Call } from '../../../test-support/call';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { makeNewcomer } from '../../../test-support/person';
+import { startServer, type TestServer } from '../../../test-support/server';
 
 let server: TestServer;
 let org: TestOrganisation;

@@ -1,11 +1,11 @@
 import type { MemberChange, MemberRow, Page } from '@vehicle-cases/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { invite } from '../auth/sign-in-rig';
-import { succeeded, type Answer } from '../support/call';
-import { act, reportCase } from '../support/cases';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import type { Person } from '../support/person';
-import { startServer, type TestServer } from '../support/server';
+import { succeeded, type Answer } from '../../../test-support/call';
+import { act, reportCase } from '../../../test-support/cases';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import type { Person } from '../../../test-support/person';
+import { startServer, type TestServer } from '../../../test-support/server';
 
 let server: TestServer;
 let org: TestOrganisation;

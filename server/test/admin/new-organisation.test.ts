@@ -2,7 +2,7 @@ import type { AdminLogEntry, Category, Depot, Me, Page, Vehicle } from '@vehicle
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createOrganisation } from '../../src/admin/new-organisation';
 import { startSignInRig, type SignInRig } from '../auth/sign-in-rig';
-import type { Call } from '../support/call';
+import type { Call } from '../../../test-support/call';
 
 let rig: SignInRig;
 beforeAll(async () => {

@@ -2,11 +2,11 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { upload } from '../photos/upload';
-import { succeeded } from '../support/call';
-import { act, readCase, reportCase } from '../support/cases';
-import { makeOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
+import { upload } from '../../../test-support/upload';
+import { succeeded } from '../../../test-support/call';
+import { act, readCase, reportCase } from '../../../test-support/cases';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
 
 const HASHED_FIELDS =
   'id org_id case_id seq type actor_id actor_role from_value to_value text details created_at'.split(' ');

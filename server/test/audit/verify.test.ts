@@ -3,11 +3,11 @@ import type { FullCase, Photo } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { verifyAll, verifyFingerprint, type FingerprintFinding } from '../../src/audit/verify';
-import { upload } from '../photos/upload';
-import { succeeded } from '../support/call';
-import { act, reportCase } from '../support/cases';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
+import { upload } from '../../../test-support/upload';
+import { succeeded } from '../../../test-support/call';
+import { act, reportCase } from '../../../test-support/cases';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
 import { removalOf, withoutGuards } from './tampering';
 
 let server: TestServer;

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { JWTPayload } from 'jose';
-import type { Answer } from '../support/call';
-import type { TestServer } from '../support/server';
+import type { Answer } from '../../../test-support/call';
+import type { TestServer } from '../../../test-support/server';
 import type { SignInRig } from './sign-in-rig';
-import { challengeOf } from './test-issuer';
+import { challengeOf } from '../../../test-support/test-issuer';
 
 export const APP_URL = 'vehiclecases://sign-in';
 

@@ -2,10 +2,10 @@ import { createPublicKey, randomUUID } from 'node:crypto';
 import type { Me } from '@vehicle-cases/domain';
 import { SignJWT, UnsecuredJWT, type JWTPayload } from 'jose';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
-import type { Answer } from '../support/call';
-import { makeOrganisation } from '../support/organisation';
+import type { Answer } from '../../../test-support/call';
+import { makeOrganisation } from '../../../test-support/organisation';
 import { join, startSignInRig, type SignInRig } from './sign-in-rig';
-import { newSigningKey, TestIssuer } from './test-issuer';
+import { newSigningKey, TestIssuer } from '../../../test-support/test-issuer';
 
 const BASE64URL = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
 

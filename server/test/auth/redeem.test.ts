@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Member } from '@vehicle-cases/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { succeeded, type Answer, type Call } from '../support/call';
-import { DAY, MINUTE } from '../support/clock';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
+import { succeeded, type Answer, type Call } from '../../../test-support/call';
+import { DAY, MINUTE } from '../../../test-support/clock';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
 import { invite, join, startSignInRig, type SignInRig } from './sign-in-rig';
 
 // O is not in the alphabet of codes.

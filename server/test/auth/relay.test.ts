@@ -1,10 +1,10 @@
 import { decodeJwt } from 'jose';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
-import type { Answer } from '../support/call';
-import { MINUTE } from '../support/clock';
+import type { Answer } from '../../../test-support/call';
+import { MINUTE } from '../../../test-support/clock';
 import { APP_URL, begin, follow, obtainCode, returned } from './browser';
 import { PUBLIC_URL, startSignInRig, type SignInRig } from './sign-in-rig';
-import { challengeOf } from './test-issuer';
+import { challengeOf } from '../../../test-support/test-issuer';
 
 let rig: SignInRig;
 beforeAll(async () => {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Me } from '@vehicle-cases/domain';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { callWith, succeeded, type Call } from '../support/call';
-import { DAY } from '../support/clock';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
+import { callWith, succeeded, type Call } from '../../../test-support/call';
+import { DAY } from '../../../test-support/clock';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
 import { join, startSignInRig, type SignInRig } from './sign-in-rig';
 
 let rig: SignInRig;

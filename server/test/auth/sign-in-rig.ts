@@ -1,9 +1,9 @@
 import type { Invite, Member, NewInvite, SignedIn } from '@vehicle-cases/domain';
 import type { JWTPayload } from 'jose';
-import { callWith, succeeded, type Call } from '../support/call';
-import type { TestOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
-import { TestIssuer } from './test-issuer';
+import { callWith, succeeded, type Call } from '../../../test-support/call';
+import type { TestOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
+import { TestIssuer } from '../../../test-support/test-issuer';
 
 type ServerOptions = NonNullable<Parameters<typeof startServer>[0]>;
 

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
-import { DAY, HOUR, MINUTE } from '../support/clock';
-import { makeOrganisation } from '../support/organisation';
+import { DAY, HOUR, MINUTE } from '../../../test-support/clock';
+import { makeOrganisation } from '../../../test-support/organisation';
 import { begin } from './browser';
 import { invite, startSignInRig, type SignInRig } from './sign-in-rig';
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { firstBrokenLink, replay } from '@vehicle-cases/domain';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { sha256 } from '../../src/platform/hash';
-import { act, readCase, reportCase, tryAction } from '../support/cases';
-import { DAY, HOUR } from '../support/clock';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { act, readCase, reportCase, tryAction } from '../../../test-support/cases';
+import { DAY, HOUR } from '../../../test-support/clock';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 import { caseIn, deactivate, numbers } from './helpers';
 
 const server = await startServer();

@@ -13,11 +13,11 @@ import {
   type Status,
 } from '@vehicle-cases/domain';
 import { penFor, saveNewCase } from '../../src/cases/store';
-import { succeeded } from '../support/call';
-import { act, reportCase, sampleReport } from '../support/cases';
-import type { TestOrganisation } from '../support/organisation';
-import type { Person } from '../support/person';
-import type { TestServer } from '../support/server';
+import { succeeded } from '../../../test-support/call';
+import { act, reportCase, sampleReport } from '../../../test-support/cases';
+import type { TestOrganisation } from '../../../test-support/organisation';
+import type { Person } from '../../../test-support/person';
+import type { TestServer } from '../../../test-support/server';
 
 const STEPS_TO = {
   new: [],

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { caseRowSchema, FLAGS, overviewSchema, STATUSES, type Overview } from '@vehicle-cases/domain';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { act, reportCase } from '../support/cases';
-import { DAY, HOUR } from '../support/clock';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { act, reportCase } from '../../../test-support/cases';
+import { DAY, HOUR } from '../../../test-support/clock';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 import { caseIn, deactivate, listed, numbers, oneTo, storeCases } from './helpers';
 
 const server = await startServer();

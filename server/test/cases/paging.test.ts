@@ -1,8 +1,8 @@
 import type { CaseState } from '@vehicle-cases/domain';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 import { numbers, storeCases } from './helpers';
 
 const server = await startServer();

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { FullCase, TakeNextRequest } from '@vehicle-cases/domain';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import type { Answer } from '../support/call';
-import { act, readCase, reportCase } from '../support/cases';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import type { Answer } from '../../../test-support/call';
+import { act, readCase, reportCase } from '../../../test-support/cases';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 import { caseIn, numbers } from './helpers';
 
 const server = await startServer();

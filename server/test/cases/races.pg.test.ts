@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { FullCase } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
-import { act, readCase, reportCase, sampleReport, tryAction } from '../support/cases';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { act, readCase, reportCase, sampleReport, tryAction } from '../../../test-support/cases';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 import { caseIn, listed, numbers, oneTo } from './helpers';
 
 const server = await startServer();

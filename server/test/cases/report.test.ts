@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { caseExportSchema, fullCaseSchema, type CaseExport, type FullCase } from '@vehicle-cases/domain';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { act, readCase, reportCase, sampleReport } from '../support/cases';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { act, readCase, reportCase, sampleReport } from '../../../test-support/cases';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 import { listed, numbers } from './helpers';
 
 const server = await startServer();

@@ -1,8 +1,8 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { FIRST_LOOK } from '../../src/cases/search';
-import { reportCase } from '../support/cases';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { reportCase } from '../../../test-support/cases';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 import { numbers, oneTo, storeCases } from './helpers';
 
 const server = await startServer();

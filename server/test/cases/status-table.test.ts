@@ -1,8 +1,8 @@
 import type { ActionType, Role, Status } from '@vehicle-cases/domain';
 import { afterAll, expect, test } from 'vitest';
-import { readCase, tryAction } from '../support/cases';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { readCase, tryAction } from '../../../test-support/cases';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 import { caseIn } from './helpers';
 
 const STATUSES: Status[] = ['new', 'assigned', 'in_progress', 'waiting', 'resolved', 'rejected'];

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CaseApi } from '@vehicle-cases/client';
 import type { FullCase, NewReport } from '@vehicle-cases/domain';
-import { picture } from '../photos/pictures';
+import { picture } from '../../../test-support/pictures';
 
 /** A valid report on the first vehicle that this member can pick. */
 export async function draftFor(api: CaseApi): Promise<NewReport> {

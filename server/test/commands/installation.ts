@@ -4,8 +4,8 @@ import { createHttpCaseApi, type CaseApi } from '@vehicle-cases/client';
 import type { Role } from '@vehicle-cases/domain';
 import getPort from 'get-port';
 import { onTestFinished } from 'vitest';
-import { TestIssuer } from '../auth/test-issuer';
-import { emptyPostgres } from '../support/database';
+import { TestIssuer } from '../../../test-support/test-issuer';
+import { emptyPostgres } from '../../../test-support/database';
 import { lastLine, Program, run, scratchFolder, type Ending, type Env } from './program';
 
 export interface Server {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import { reportCase } from '../support/cases';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { reportCase } from '../../../test-support/cases';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 
 const server = await startServer();
 const org = await makeOrganisation(server);

@@ -5,8 +5,8 @@ import { afterAll, expect, test } from 'vitest';
 import { commitWith, type Db } from '../../src/db/database';
 import { runPlanned, runPrepared } from '../../src/db/prepared';
 import { caseIn } from '../cases/helpers';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 
 const server = await startServer();
 const { database } = server;

@@ -3,10 +3,10 @@ import { expect, onTestFinished, test } from 'vitest';
 import type { Database } from '../../src/db/database';
 import { openPostgres } from '../../src/db/postgres';
 import { numbers } from '../cases/helpers';
-import { reportCase } from '../support/cases';
-import { emptyPostgres } from '../support/database';
-import { makeOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
+import { reportCase } from '../../../test-support/cases';
+import { emptyPostgres } from '../../../test-support/database';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
 
 async function newDatabaseUrl(options?: string): Promise<string> {
   const { url, drop } = await emptyPostgres(options);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
-import { act, reportCase } from '../support/cases';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import type { Person } from '../support/person';
-import { startServer } from '../support/server';
+import { act, reportCase } from '../../../test-support/cases';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import type { Person } from '../../../test-support/person';
+import { startServer } from '../../../test-support/server';
 
 const server = await startServer();
 afterAll(() => server.close());

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { photoFile, reportOn } from '../commands/fleet';
 import { Installation, type User } from '../commands/installation';
 import { watch } from '../live/watch';
-import { blank } from '../photos/pictures';
+import { blank } from '../../../test-support/pictures';
 
 const RATE = 40;
 

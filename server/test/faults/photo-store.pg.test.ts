@@ -5,8 +5,8 @@ import { rename } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { photoFile, reportOn } from '../commands/fleet';
 import { Installation } from '../commands/installation';
-import { grain } from '../photos/pictures';
-import { storedFiles } from '../photos/upload';
+import { grain } from '../../../test-support/pictures';
+import { storedFiles } from '../../../test-support/upload';
 
 const STORE_REFUSAL = { status: 503, code: 'photo_store_unavailable' };
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { challengeOf } from '../auth/test-issuer';
+import { challengeOf } from '../../../test-support/test-issuer';
 import { draftFor, photoFile } from '../commands/fleet';
 import { Installation, userWith, type Server } from '../commands/installation';
 import { soon, watch } from '../live/watch';

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { succeeded } from '../support/call';
-import { reportCase } from '../support/cases';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
+import { succeeded } from '../../../test-support/call';
+import { reportCase } from '../../../test-support/cases';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
 import { soon, watch } from './watch';
 
 let first: TestServer;

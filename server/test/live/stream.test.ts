@@ -5,11 +5,11 @@ import { setImmediate } from 'node:timers/promises';
 import { DEFAULT_SLA_HOURS } from '@vehicle-cases/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { Stream } from '../../src/live/stream';
-import { succeeded } from '../support/call';
-import { act, reportCase } from '../support/cases';
-import { DAY } from '../support/clock';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
+import { succeeded } from '../../../test-support/call';
+import { act, reportCase } from '../../../test-support/cases';
+import { DAY } from '../../../test-support/clock';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
 import { soon, watch } from './watch';
 
 let server: TestServer;

@@ -6,12 +6,12 @@ import { openPhotoStore } from '../../src/photos/open-store';
 import type { PhotoStore } from '../../src/photos/store';
 import { photoFile, reportOn } from '../commands/fleet';
 import { Installation } from '../commands/installation';
-import { succeeded } from '../support/call';
-import { reportCase } from '../support/cases';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { succeeded } from '../../../test-support/call';
+import { reportCase } from '../../../test-support/cases';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 import { startSeaweed, type Seaweed } from './seaweed';
-import { download, JPEG, upload } from './upload';
+import { download, JPEG, upload } from '../../../test-support/upload';
 
 let seaweed: Seaweed;
 beforeAll(async () => {

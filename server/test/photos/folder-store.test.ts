@@ -7,12 +7,12 @@ import type { Database } from '../../src/db/database';
 import { folderStore } from '../../src/photos/folder-store';
 import { openPhotoStore } from '../../src/photos/open-store';
 import { PhotoStoreError, type PhotoStore } from '../../src/photos/store';
-import { succeeded } from '../support/call';
-import { readCase, reportCase } from '../support/cases';
-import { freshDatabase } from '../support/database';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
-import { download, JPEG, photoForm, storedFiles, upload } from './upload';
+import { succeeded } from '../../../test-support/call';
+import { readCase, reportCase } from '../../../test-support/cases';
+import { freshDatabase } from '../../../test-support/database';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
+import { download, JPEG, photoForm, storedFiles, upload } from '../../../test-support/upload';
 
 vi.mock('node:fs/promises', { spy: true });
 

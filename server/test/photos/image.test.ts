@@ -2,7 +2,7 @@ import { MAX_PHOTO_BYTES } from '@vehicle-cases/domain';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { prepareImage, type Image } from '../../src/photos/image';
-import { blank, grain, picture, redCorner } from './pictures';
+import { blank, grain, picture, redCorner } from '../../../test-support/pictures';
 
 const PLACE = { IFD0: { Make: 'Sample phone' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '59/1 19/1 0/1' } };
 

@@ -8,12 +8,12 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { folderStore } from '../../src/photos/folder-store';
 import { sha256 } from '../../src/platform/hash';
 import { soon, watch } from '../live/watch';
-import { succeeded } from '../support/call';
-import { act, readCase, reportCase, tryAction } from '../support/cases';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
-import { picture, redCorner } from './pictures';
-import { download, JPEG, photoForm, storedFiles, upload } from './upload';
+import { succeeded } from '../../../test-support/call';
+import { act, readCase, reportCase, tryAction } from '../../../test-support/cases';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
+import { picture, redCorner } from '../../../test-support/pictures';
+import { download, JPEG, photoForm, storedFiles, upload } from '../../../test-support/upload';
 
 const folder = await mkdtemp(join(tmpdir(), 'photos-'));
 let server: TestServer;

@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
-import { reportCase } from '../support/cases';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { reportCase } from '../../../test-support/cases';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 
 const server = await startServer();
 afterAll(() => server.close());

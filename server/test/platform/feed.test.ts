@@ -2,9 +2,9 @@ import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { ChangeFeed, type Notice } from '../../src/platform/feed';
 import { createLogger } from '../../src/platform/logger';
 import { oneTo } from '../cases/helpers';
-import { act, reportCase, tryAction } from '../support/cases';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { act, reportCase, tryAction } from '../../../test-support/cases';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 
 const server = await startServer();
 const feed = new ChangeFeed(server.database, createLogger('silent'));

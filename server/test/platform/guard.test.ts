@@ -3,10 +3,10 @@ import { guardRoutes } from '../../src/platform/guard';
 import { createHttpServer } from '../../src/platform/http';
 import { createLogger } from '../../src/platform/logger';
 import { readServerSettings } from '../../src/platform/settings';
-import { DAY } from '../support/clock';
-import { makeOrganisation } from '../support/organisation';
-import { makeNewcomer, type Person } from '../support/person';
-import { startServer, type TestServer } from '../support/server';
+import { DAY } from '../../../test-support/clock';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { makeNewcomer, type Person } from '../../../test-support/person';
+import { startServer, type TestServer } from '../../../test-support/server';
 
 const server = await startServer();
 afterAll(() => server.close());

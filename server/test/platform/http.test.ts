@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createLogger } from '../../src/platform/logger';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 
 const BUNDLE = 'index-0123456789abcdef0123456789abcdef.js';
 const folder = await mkdtemp(join(tmpdir(), 'web-'));

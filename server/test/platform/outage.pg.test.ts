@@ -5,10 +5,10 @@ import { DatabaseUnavailable } from '../../src/db/engine';
 import { openPostgres } from '../../src/db/postgres';
 import { ChangeFeed, type Notice } from '../../src/platform/feed';
 import { createLogger } from '../../src/platform/logger';
-import { reportCase, sampleReport } from '../support/cases';
-import { emptyPostgres } from '../support/database';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { reportCase, sampleReport } from '../../../test-support/cases';
+import { emptyPostgres } from '../../../test-support/database';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 
 const PATIENCE = { timeout: 30_000 };
 const CANCELLED_BY_POSTGRES = '57014';

@@ -1,6 +1,6 @@
 // The figures worked out plainly from each case's timeline, sharing no code with the server.
 import { LASTING_FLAGS, type Fairness, type FullCase, type Stats } from '@vehicle-cases/domain';
-import { DAY } from '../support/clock';
+import { DAY } from '../../../test-support/clock';
 
 interface Period {
   from: string;

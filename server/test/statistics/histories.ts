@@ -1,9 +1,9 @@
 import { SEVERITIES, type ActionType, type FullCase } from '@vehicle-cases/domain';
 import fc from 'fast-check';
-import { act, reportCase } from '../support/cases';
-import { DAY, HOUR } from '../support/clock';
-import type { TestOrganisation } from '../support/organisation';
-import type { TestServer } from '../support/server';
+import { act, reportCase } from '../../../test-support/cases';
+import { DAY, HOUR } from '../../../test-support/clock';
+import type { TestOrganisation } from '../../../test-support/organisation';
+import type { TestServer } from '../../../test-support/server';
 
 const QUARTER = HOUR / 4;
 

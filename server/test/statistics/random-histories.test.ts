@@ -1,8 +1,8 @@
 import type { Fairness, Stats } from '@vehicle-cases/domain';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { makeOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
 import { addDays, fairnessByHand, statsByHand } from './by-hand';
 import { histories, play } from './histories';
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Fairness, FullCase, Stats } from '@vehicle-cases/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { succeeded } from '../support/call';
-import { act, reportCase } from '../support/cases';
-import { HOUR } from '../support/clock';
-import { makeOrganisation, type TestOrganisation } from '../support/organisation';
-import { startServer, type TestServer } from '../support/server';
+import { succeeded } from '../../../test-support/call';
+import { act, reportCase } from '../../../test-support/cases';
+import { HOUR } from '../../../test-support/clock';
+import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { startServer, type TestServer } from '../../../test-support/server';
 
 const NOTE = { text: 'Pads replaced' };
 

@@ -2,8 +2,8 @@ import { FLAGS, STATUSES, type CaseRow, type Depot, type Page, type Stats } from
 import { describe, afterAll, beforeAll, expect, test } from 'vitest';
 import { verifyAll } from '../../src/audit/verify';
 import { seedSample } from '../../src/trial/sample/seed';
-import { makePerson, type Person } from '../support/person';
-import { startServer, type TestServer } from '../support/server';
+import { makePerson, type Person } from '../../../test-support/person';
+import { startServer, type TestServer } from '../../../test-support/server';
 
 describe.each(['2027-01-01T00:05:00Z', '2028-07-16T21:50:00Z'])('the sample made at %s', (now) => {
   let server: TestServer;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { makeOrganisation } from '../support/organisation';
-import { startServer } from '../support/server';
+import { makeOrganisation } from '../../../test-support/organisation';
+import { startServer } from '../../../test-support/server';
 import { answering, filedBy, losingReply, losingRequest, Phone, working, type Link } from './phone';
 
 const server = await startServer();

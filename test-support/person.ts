@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Member } from '@vehicle-cases/domain';
-import { createSession } from '../../src/platform/sessions';
+import { createSession } from '../server/src/platform/sessions';
 import { callWith, type Call } from './call';
 import type { TestServer } from './server';
 

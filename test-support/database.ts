@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import type { Database } from '../../src/db/database';
-import { openPostgres } from '../../src/db/postgres';
+import type { Database } from '../server/src/db/database';
+import { openPostgres } from '../server/src/db/postgres';
 
 export interface TestDatabase {
   database: Database;
@@ -15,7 +15,7 @@ let emptyPglite: Promise<Blob> | undefined;
 /** A migrated, empty database: a new one beside TEST_DATABASE_URL if that is set, or else PGlite in memory. */
 export async function freshDatabase(): Promise<TestDatabase> {
   if (!process.env.TEST_DATABASE_URL) {
-    const { openEmbedded } = await import('../../src/db/embedded');
+    const { openEmbedded } = await import('../server/src/db/embedded');
     const database = await openEmbedded({ loadDataDir: await (emptyPglite ??= dumpEmptyPglite()) });
     return { database, url: null, drop: database.close };
   }

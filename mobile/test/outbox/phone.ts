@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createHttpCaseApi } from '@vehicle-cases/client';
-import { inTurn } from '../../../mobile/lib/in-turn';
-import type { NewDraft } from '../../../mobile/lib/report/draft';
-import { Outbox } from '../../../mobile/store/outbox/outbox';
-import type { OutboxView } from '../../../mobile/store/outbox/ports';
-import { picture } from '../photos/pictures';
-import type { TestOrganisation } from '../support/organisation';
-import type { Person } from '../support/person';
-import type { TestServer } from '../support/server';
+import { inTurn } from '../../lib/in-turn';
+import type { NewDraft } from '../../lib/report/draft';
+import { Outbox } from '../../store/outbox/outbox';
+import type { OutboxView } from '../../store/outbox/ports';
+import { picture } from '../../../test-support/pictures';
+import type { TestOrganisation } from '../../../test-support/organisation';
+import type { Person } from '../../../test-support/person';
+import type { TestServer } from '../../../test-support/server';
 
 /** What becomes of one request: `forward` takes it to the real server. */
 export type Link = (forward: () => Promise<Response>, kind: 'report' | 'photo') => Promise<Response>;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import type { Photo } from '@vehicle-cases/domain';
-import type { Answer } from '../support/call';
-import type { Person } from '../support/person';
+import type { Answer } from './call';
+import type { Person } from './person';
 import { picture } from './pictures';
 
 export const JPEG = await picture().jpeg().toBuffer();
