@@ -1,9 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { queryClient } from '@/store/query-client';
+import { AppIcon } from '@/components/common/AppIcon';
+import { useLanguage } from '@/lib/i18n';
+import { MATERIAL_THEMES } from '@/lib/theme';
+import type { IconName } from '@/lib/theme/marks';
+import { applySystemAppearance } from '@/lib/theme/system-appearance';
+import { usePreferences } from '@/store/common/preferences';
+import { queryClient } from '@/store/query/query-client';
 import { ErrorBoundary } from './frame/ErrorBoundary';
-import { Themed } from './frame/Themed';
 import { SessionGate } from './session/SessionGate';
 
 export function App(): ReactElement {
@@ -17,5 +25,29 @@ export function App(): ReactElement {
         </QueryClientProvider>
       </Themed>
     </SafeAreaProvider>
+  );
+}
+
+// In a browser Paper's own icons are images without a name.
+const SETTINGS: ProviderProps['settings'] = {
+  icon: ({ name, size, color }) => <AppIcon name={name as IconName} size={size} color={color} />,
+};
+
+function Themed({ children }: { children: ReactNode }): ReactElement {
+  const chosen = usePreferences((preferences) => preferences.scheme);
+  const ofDevice = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = chosen ?? ofDevice;
+  const language = useLanguage();
+
+  useEffect(
+    () => applySystemAppearance({ scheme, followsDevice: chosen === null, language }),
+    [scheme, chosen, language],
+  );
+
+  return (
+    <PaperProvider theme={MATERIAL_THEMES[scheme]} settings={SETTINGS}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </PaperProvider>
   );
 }

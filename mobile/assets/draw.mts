@@ -25,10 +25,10 @@ async function draw(
   size: number,
   { corner, scale }: { corner: number | null; scale: number },
 ): Promise<void> {
-  const ground = corner === null ? '' : `<rect width="100" height="100" rx="${corner}" fill="${BLUE}" />`;
+  const background = corner === null ? '' : `<rect width="100" height="100" rx="${corner}" fill="${BLUE}" />`;
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">
-      ${TRUCK}${ground}
+      ${TRUCK}${background}
       <g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
         <rect width="100" height="100" fill="white" mask="url(#truck)" />
       </g>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { useQuestion } from '@/components/common/use-question';
-import { useOffline } from '@/store/connection';
-import { errorText } from '@/store/errors';
+import { useOffline } from '@/store/api/connection';
+import { errorText } from '@/store/api/errors';
 
 interface Props {
   name: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { LogEntryCard } from '@/components/admin/LogEntryCard';
 import { ADMIN_LOG } from '@/store/admin/sources';
-import { useDepotName } from '@/store/pickers';
+import { useDepotName } from '@/store/common/pickers';
 import { ListScreen } from './ListScreen';
 
 export function AdminLogScreen(): ReactElement {

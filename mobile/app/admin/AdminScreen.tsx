@@ -5,7 +5,7 @@ import { EmptyCard } from '@/components/common/EmptyCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { SETUP_STEPS, useSetupStep, type SetupStep } from '@/store/admin/queries';
-import { useOffline } from '@/store/connection';
+import { useOffline } from '@/store/api/connection';
 import { useMembership } from '@/store/session';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import type { ScreenProps } from '../navigation/routes';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { RecordRow } from '@/components/admin/RecordRow';
 import { Choices } from '@/components/common/Choices';
 import { TextField } from '@/components/common/TextField';
-import { useMarks } from '@/lib/marks';
+import { useMarks } from '@/lib/theme/marks';
 import { CATEGORIES } from '@/store/admin/sources';
-import { useCategories } from '@/store/pickers';
+import { useCategories } from '@/store/common/pickers';
 import type { ScreenProps } from '../navigation/routes';
+import { duplicateNameQuestion } from './duplicate-name-question';
 import { FleetEditor, NEW } from './FleetEditor';
 import { ListScreen } from './ListScreen';
-import { twinQuestion } from './twin-question';
 
 const BLANK: { name: string; kind: CategoryKind | null } = { name: '', kind: null };
 
@@ -51,7 +51,7 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>): ReactElement
       blank={BLANK}
       valuesOf={({ name, kind }) => ({ name, kind })}
       nameOf={({ name }) => name}
-      question={({ kind, name }) => twinQuestion(under(kind), id, name, t)}
+      question={({ kind, name }) => duplicateNameQuestion(under(kind), id, name, t)}
     >
       {(form) => (
         <>

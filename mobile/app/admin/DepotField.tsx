@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Select } from '@/components/common/Select';
-import { useDepots } from '@/store/pickers';
+import { useDepots } from '@/store/common/pickers';
 
 interface Props {
   value: string | null;

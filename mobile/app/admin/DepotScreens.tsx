@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { RecordRow } from '@/components/admin/RecordRow';
 import { TextField } from '@/components/common/TextField';
 import { DEPOTS } from '@/store/admin/sources';
-import { useDepots, useVehicles } from '@/store/pickers';
+import { useDepots, useVehicles } from '@/store/common/pickers';
 import type { ScreenProps } from '../navigation/routes';
+import { duplicateNameQuestion } from './duplicate-name-question';
 import { FleetEditor, NEW } from './FleetEditor';
 import { ListScreen } from './ListScreen';
-import { twinQuestion } from './twin-question';
 
 export function DepotsScreen({ navigation }: ScreenProps<'Depots'>): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function DepotScreen({ route }: ScreenProps<'Depot'>): ReactElement {
       blank={{ name: '' }}
       valuesOf={({ name }) => ({ name })}
       nameOf={({ name }) => name}
-      question={({ name }) => twinQuestion(depots, id, name, t)}
+      question={({ name }) => duplicateNameQuestion(depots, id, name, t)}
     >
       {(form) => (
         <TextField

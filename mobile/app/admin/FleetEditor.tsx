@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { Notice } from '@/components/common/Notice';
 import type { Question } from '@/components/common/use-question';
 import type { FleetSource } from '@/store/admin/sources';
-import type { Form } from '@/store/form';
+import type { Form } from '@/store/common/form';
 import { Activation } from './Activation';
 import { FormScreen } from './FormScreen';
 import { OpenedRow } from './OpenedRow';

@@ -5,8 +5,8 @@ import type { z } from 'zod';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { useQuestion, type Question } from '@/components/common/use-question';
-import { useOffline } from '@/store/connection';
-import { useForm, type Form } from '@/store/form';
+import { useOffline } from '@/store/api/connection';
+import { useForm, type Form } from '@/store/common/form';
 import { LeaveGuard } from '../frame/LeaveGuard';
 import { ScreenFrame } from '../frame/ScreenFrame';
 

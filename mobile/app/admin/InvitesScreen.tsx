@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InviteRow } from '@/components/admin/InviteRow';
 import { INVITES } from '@/store/admin/sources';
-import { useDepotName } from '@/store/pickers';
+import { useDepotName } from '@/store/common/pickers';
 import type { ScreenProps } from '../navigation/routes';
 import { ListScreen } from './ListScreen';
 

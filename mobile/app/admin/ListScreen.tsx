@@ -5,10 +5,10 @@ import { ADMIN_ICONS } from '@/components/admin/icons';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { PagedList } from '@/components/common/PagedList';
 import { SearchField } from '@/components/common/SearchField';
-import { useSettled } from '@/lib/use-settled';
+import { useDebounced } from '@/lib/common/use-debounced';
 import { useAdminList } from '@/store/admin/queries';
 import type { Source } from '@/store/admin/sources';
-import { useOffline } from '@/store/connection';
+import { useOffline } from '@/store/api/connection';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
 interface Props<Row> {
@@ -26,11 +26,11 @@ export function ListScreen<Row>({ topic, source, renderRow, add, empty }: Props<
   const navigation = useNavigation();
   const offline = useOffline();
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim());
+  const search = useDebounced(typed.trim());
   const list = useAdminList(source, search);
   // Someone may have joined while their code was on screen.
-  const catchUp = useEffectEvent(() => source.volatile && list.rows && void list.reload());
-  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+  const showLatest = useEffectEvent(() => source.volatile && list.rows && void list.reload());
+  useEffect(() => navigation.addListener('focus', () => showLatest()), [navigation]);
 
   const nothingYet = empty ?? {
     icon: ADMIN_ICONS[topic],

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberListRow } from '@/components/admin/MemberListRow';
 import { MEMBERS } from '@/store/admin/sources';
-import { useDepotName } from '@/store/pickers';
+import { useDepotName } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
 import { ListScreen } from './ListScreen';

@@ -8,7 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import { typedNumber } from '@/lib/admin/typed-number';
 import { createInvite } from '@/store/admin/sources';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/api/clock';
 import type { ScreenProps } from '../navigation/routes';
 import { DepotField } from './DepotField';
 import { FormScreen } from './FormScreen';

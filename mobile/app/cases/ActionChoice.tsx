@@ -5,8 +5,8 @@ import { AssigneePicker } from '@/components/cases/AssigneePicker';
 import { SeverityPicker } from '@/components/cases/SeverityPicker';
 import { Notice } from '@/components/common/Notice';
 import { ratingDeparture } from '@/lib/cases/action-form';
-import { useNow } from '@/store/clock';
-import { useDepotName, useSlaHours, useStaff } from '@/store/pickers';
+import { useNow } from '@/store/api/clock';
+import { useDepotName, useSlaHours, useStaff } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import { Loaded } from '../frame/Loaded';
 

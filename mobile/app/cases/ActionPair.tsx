@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { firstTapOnly, useJustTapped } from '@/store/cases/double-tap';
 
-/** A pinned pair whose filled button acts on a case. It sits out the second tap of a double tap. */
+/** A pinned pair whose filled button acts on a case. It ignores the second tap of a double tap. */
 export function ActionPair({ primary, secondary }: ComponentProps<typeof ButtonPair>): ReactElement {
   const justTapped = useJustTapped();
   return (

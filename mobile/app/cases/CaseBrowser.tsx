@@ -2,18 +2,19 @@ import { CLOSED_STATUSES, STATUSES, type CaseFilters } from '@vehicle-cases/doma
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActiveFilters } from '@/components/cases/ActiveFilters';
-import { FilterFields } from '@/components/cases/FilterFields';
+import { FilterFields, type FilterOptions } from '@/components/cases/FilterFields';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
+import { namedOption, vehicleOption } from '@/components/common/options';
 import { Sheet } from '@/components/common/Sheet';
 import { toParams } from '@/lib/cases/filter-params';
 import { cleared } from '@/lib/cases/filters';
 import { useCaseList } from '@/store/cases/list';
-import { useCan } from '@/store/session';
+import { useCategories, useDepots, useStaff, useVehicles } from '@/store/common/pickers';
+import { useCan, useMembership } from '@/store/session';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { CaseRows } from './CaseRows';
 import { CaseSearch } from './CaseSearch';
-import { useFilterOptions } from './use-filter-options';
 
 interface Props {
   title: string;
@@ -104,4 +105,27 @@ function sameFilters(a: CaseFilters, b: CaseFilters): boolean {
 
 function spelled(filters: CaseFilters): string {
   return JSON.stringify(toParams(filters));
+}
+
+/** Deactivated depots, vehicles and categories are offered too, since their cases remain. */
+function useFilterOptions(): FilterOptions {
+  const { t } = useTranslation();
+  const ownId = useMembership().id;
+  const isStaff = useCan('handle_cases');
+  const { data: depots = [] } = useDepots();
+  const { data: vehicles = [] } = useVehicles();
+  const { data: categories = [] } = useCategories();
+  const { data: staff = [] } = useStaff();
+  const colleagues = staff
+    .filter(({ id }) => id !== ownId)
+    .map(({ id, display_name }) => ({ value: id, label: display_name }));
+  return {
+    depot: depots.map(namedOption),
+    vehicle: vehicles.map(vehicleOption),
+    category: categories.map(({ id, kind, name }) => ({
+      value: id,
+      label: `${t(`common.kind.${kind}`)} · ${name}`,
+    })),
+    assignee: isStaff ? [{ value: 'me', label: t('cases.filter.me') }, ...colleagues] : undefined,
+  };
 }

@@ -8,9 +8,9 @@ import { ReportFacts } from '@/components/cases/ReportFacts';
 import { Timeline } from '@/components/cases/Timeline';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
+import { useNow } from '@/store/api/clock';
 import { useCaseAction } from '@/store/cases/actions';
-import type { OpenCase } from '@/store/cases/reading';
-import { useNow } from '@/store/clock';
+import type { OpenCase } from '@/store/cases/shown-version';
 import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
 import { CasePhotos } from '../report/CasePhotos';
@@ -32,7 +32,7 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
   const { t } = useTranslation();
   const { role } = useMembership();
   const now = useNow();
-  const { version: item, news } = open;
+  const { version: item, newEvents } = open;
   const sender = useCaseAction(item.id);
   return (
     <CaseFrame
@@ -55,7 +55,12 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
       </Section>
       <Section title={t('handling.section.timeline')}>
         <Card>
-          <Timeline label={t('handling.section.timeline')} events={item.events} news={news} now={now} />
+          <Timeline
+            label={t('handling.section.timeline')}
+            events={item.events}
+            newEvents={newEvents}
+            now={now}
+          />
         </Card>
         <Fingerprint item={item} />
       </Section>

@@ -1,13 +1,13 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { NewsCard } from '@/components/cases/NewsCard';
+import { NewEventsCard } from '@/components/cases/NewEventsCard';
 import { Notice } from '@/components/common/Notice';
+import { useNow } from '@/store/api/clock';
+import { useOffline } from '@/store/api/connection';
+import { errorText } from '@/store/api/errors';
 import { isConflict } from '@/store/cases/actions';
-import type { OpenCase } from '@/store/cases/reading';
-import { useNow } from '@/store/clock';
-import { useOffline } from '@/store/connection';
-import { errorText } from '@/store/errors';
+import type { OpenCase } from '@/store/cases/shown-version';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
 interface Props {
@@ -28,12 +28,12 @@ export function CaseFrame({ open, sender, showsEnd, children, ...frame }: Props)
   const now = useNow();
   const scroll = useRef<ScrollView>(null);
   const offline = useOffline();
-  const { news, catchUp, dismissNews, error, refetch } = open;
+  const { newEvents, showLatest, dismissNewEvents, error, refetch } = open;
   const conflict = isConflict(sender.error);
 
   useEffect(() => {
-    if (conflict || news.length > 0) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [conflict, news]);
+    if (conflict || newEvents.length > 0) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [conflict, newEvents]);
 
   useEffect(() => {
     if (!showsEnd) return;
@@ -42,16 +42,16 @@ export function CaseFrame({ open, sender, showsEnd, children, ...frame }: Props)
   }, [showsEnd]);
 
   function dismiss(): void {
-    dismissNews();
+    dismissNewEvents();
     if (conflict) sender.reset();
   }
 
-  const newer = catchUp && !sender.busy && (
+  const newer = showLatest && !sender.busy && (
     <Notice
       tone="amber"
       icon="update"
       message={t('handling.news.newer')}
-      action={{ label: t('handling.news.show'), onPress: catchUp }}
+      action={{ label: t('handling.news.show'), onPress: showLatest }}
     />
   );
   const unchecked = error && !offline && (
@@ -64,7 +64,7 @@ export function CaseFrame({ open, sender, showsEnd, children, ...frame }: Props)
   return (
     <ScreenFrame {...frame} scrollRef={scroll} pinned={newer || unchecked}>
       {conflict && <Notice title={errorText(sender.error)} message={t('handling.news.notDone')} />}
-      <NewsCard news={news} now={now} onDismiss={dismiss} />
+      <NewEventsCard newEvents={newEvents} now={now} onDismiss={dismiss} />
       {children}
     </ScreenFrame>
   );

@@ -5,9 +5,9 @@ import { CaseCard } from '@/components/cases/CaseCard';
 import type { AddButtonProps } from '@/components/common/AddButton';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { PagedList } from '@/components/common/PagedList';
-import { keepPlace } from '@/lib/cases/keep-place';
+import { keepScrollPosition } from '@/lib/cases/keep-scroll-position';
+import { useNow } from '@/store/api/clock';
 import type { CaseList } from '@/store/cases/list';
-import { useNow } from '@/store/clock';
 
 // A scrolled list holds still as cases come and go above it. One at its top shows what arrives.
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 24 };
@@ -39,7 +39,7 @@ export function CaseRows({ list, queuePlaces, ...parts }: Props): ReactElement {
   return (
     <PagedList
       {...parts}
-      ref={keepPlace}
+      ref={keepScrollPosition}
       testID="case-rows"
       list={list}
       keyOf={({ id }) => id}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { SearchField } from '@/components/common/SearchField';
+import { useDebounced } from '@/lib/common/use-debounced';
 import { space } from '@/lib/theme';
-import { useSettled } from '@/lib/use-settled';
 
 interface Props {
   current: string | undefined;
@@ -15,7 +15,7 @@ interface Props {
 export function CaseSearch({ current, onSearch, onOpenFilters }: Props): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(current ?? '');
-  const settled = useSettled(text.trim());
+  const settled = useDebounced(text.trim());
   const search = useEffectEvent((q: string | undefined) => {
     if (q !== current) onSearch(q);
   });

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { ChooserList } from '@/components/common/ChooserList';
-import { namedOption } from '@/components/common/fleet-options';
-import { Glyph } from '@/components/common/Glyph';
 import { IconButton } from '@/components/common/IconButton';
+import { namedOption } from '@/components/common/options';
 import { Touchable } from '@/components/common/Touchable';
 import { makeStyles, radius, space } from '@/lib/theme';
-import { useDepotFilter } from '@/store/cases/depot-filter';
-import { useDepots } from '@/store/pickers';
+import { useDepotFilter } from '@/store/cases/filters';
+import { useDepots } from '@/store/common/pickers';
 
 const EVERY_DEPOT = '';
 
@@ -36,11 +36,11 @@ export function DepotFilter(): ReactElement {
         onPress={() => setChoosing(true)}
         style={[styles.name, depotId === null && styles.alone]}
       >
-        <Glyph name="warehouse" size={18} tone="blue" />
+        <AppIcon name="warehouse" size={18} tone="blue" />
         <AppText variant="labelLarge" tone="blue" bold numberOfLines={1}>
           {name}
         </AppText>
-        {depotId === null && <Glyph name="chevron-down" tone="blue" />}
+        {depotId === null && <AppIcon name="chevron-down" tone="blue" />}
       </Touchable>
       {depotId !== null && (
         <IconButton

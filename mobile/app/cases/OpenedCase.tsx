@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
-import { useCaseReading, type OpenCase } from '@/store/cases/reading';
+import { useOpenCase, type OpenCase } from '@/store/cases/shown-version';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
@@ -15,11 +15,11 @@ interface Props {
 export function OpenedCase({ id, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reading = useCaseReading(id);
-  if (reading.data && !reading.missing) return children(reading.data);
+  const query = useOpenCase(id);
+  if (query.data && !query.missing) return children(query.data);
   return (
     <ScreenFrame title={t('handling.untitled')}>
-      {reading.missing ? (
+      {query.missing ? (
         <EmptyCard
           icon="file-search-outline"
           title={t('handling.missing')}
@@ -27,7 +27,7 @@ export function OpenedCase({ id, children }: Props): ReactElement {
           action={{ label: t('common.back'), onPress: navigation.goBack }}
         />
       ) : (
-        <Loaded query={reading}>{() => null}</Loaded>
+        <Loaded query={query}>{() => null}</Loaded>
       )}
     </ScreenFrame>
   );

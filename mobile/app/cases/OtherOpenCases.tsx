@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { CaseCard } from '@/components/cases/CaseCard';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
-import { useOtherOpenCases } from '@/store/cases/glances';
-import { useNow } from '@/store/clock';
+import { useNow } from '@/store/api/clock';
+import { useOtherOpenCases } from '@/store/cases/queries';
 import { useOpenCaseList } from './use-open-case-list';
 
 const MOST_SHOWN = 3;

@@ -1,11 +1,11 @@
 import type { FilterParams } from '@/lib/cases/filter-params';
+import { useLiveUpdates } from '@/store/cases/live-updates';
 import type { Topic } from '../navigation/routes';
 import { CaseActionScreen } from './CaseActionScreen';
 import { CaseDetailScreen } from './CaseDetailScreen';
 import { CaseListScreen } from './CaseListScreen';
 import { FilteredCasesScreen } from './FilteredCasesScreen';
 import { HistoryScreen } from './HistoryScreen';
-import { LiveUpdates } from './LiveUpdates';
 
 export type CasesParams = {
   CaseDetail: { id: string };
@@ -31,3 +31,8 @@ export const casesTopic: Topic = {
   ],
   Service: LiveUpdates,
 };
+
+function LiveUpdates(): null {
+  useLiveUpdates();
+  return null;
+}

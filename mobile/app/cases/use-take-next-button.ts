@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/common/Button';
 import type { Tone } from '@/lib/theme';
+import { useOffline } from '@/store/api/connection';
 import { useTakeNext } from '@/store/cases/actions';
 import { sendFailureText } from '@/store/cases/send-once';
-import { useOffline } from '@/store/connection';
 
 const NOTICE_MS = 6000;
 
@@ -19,7 +19,7 @@ export function useTakeNextButton(depotId: string | null, onTaken: (id: string) 
   const [foundEmpty, setFoundEmpty] = useState(false);
   const { send, busy, error } = useTakeNext((taken) => (taken ? onTaken(taken.id) : setFoundEmpty(true)));
 
-  // The queue can fill again at any moment, so the news that it was empty does not stay.
+  // The queue can fill again at any moment, so the message that it was empty does not stay.
   useEffect(() => {
     const timer = foundEmpty ? setTimeout(() => setFoundEmpty(false), NOTICE_MS) : undefined;
     return () => clearTimeout(timer);

@@ -7,13 +7,13 @@ import { COLUMN, makeStyles, space } from '@/lib/theme';
 export function BareFrame({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <SafeAreaView role="main" style={styles.ground}>
+    <SafeAreaView role="main" style={styles.background}>
       <ScrollView contentContainerStyle={styles.column}>{children}</ScrollView>
     </SafeAreaView>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  ground: { flex: 1, backgroundColor: colors.ground },
+  background: { flex: 1, backgroundColor: colors.background },
   column: { ...COLUMN, flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.lg },
 }));

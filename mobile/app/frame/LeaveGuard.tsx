@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { questionUnload } from '@/lib/unload';
+import { confirmBeforeUnload } from '@/lib/device/before-unload';
 
 /** Asks before a screen with unsaved text is left. Switch it off while saving, so that success can leave. */
 export function LeaveGuard({ when }: { when: boolean }): ReactElement {
@@ -10,7 +10,7 @@ export function LeaveGuard({ when }: { when: boolean }): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
-  useEffect(() => (when ? questionUnload() : undefined), [when]);
+  useEffect(() => (when ? confirmBeforeUnload() : undefined), [when]);
 
   function discard(): void {
     setLeaving(null);

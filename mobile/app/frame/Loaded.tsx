@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { Skeleton } from '@/components/common/Skeleton';
-import { errorText } from '@/store/errors';
+import { errorText } from '@/store/api/errors';
 
 interface Props<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
-import { Glyph } from '@/components/common/Glyph';
 import { LARGEST_PINNED_TEXT, makeStyles, radius, space } from '@/lib/theme';
-import { useOffline } from '@/store/connection';
+import { useOffline } from '@/store/api/connection';
 import { useSession } from '@/store/session';
 
 export function OfflineBanner(): ReactElement | null {
@@ -15,7 +15,7 @@ export function OfflineBanner(): ReactElement | null {
   if (!offline) return null;
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
-      <Glyph name="cloud-off-outline" size={18} tone="amber" />
+      <AppIcon name="cloud-off-outline" size={18} tone="amber" />
       <AppText tone="amber" bold maxFontSizeMultiplier={LARGEST_PINNED_TEXT}>
         {t('common.frame.offline')}
       </AppText>

@@ -44,7 +44,7 @@ export function ScreenFrame({
 
   const below = footer ? <View style={styles.footer}>{footer}</View> : null;
   return (
-    <View role="main" style={[styles.ground, safeArea]}>
+    <View role="main" style={[styles.background, safeArea]}>
       <TrialBanner />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={COLUMN}>
@@ -69,7 +69,7 @@ export function ScreenFrame({
 }
 
 const useStyles = makeStyles((colors) => ({
-  ground: { flex: 1, backgroundColor: colors.ground },
+  background: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   footer: {

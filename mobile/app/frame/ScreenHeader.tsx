@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { LARGEST_PINNED_TEXT, space, useScheme } from '@/lib/theme';
-import { chooseScheme } from '@/store/preferences';
+import { chooseScheme } from '@/store/common/preferences';
 
 export interface ScreenHeaderProps {
   title: string;

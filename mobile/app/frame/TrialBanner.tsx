@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { COLUMN, LARGEST_PINNED_TEXT, makeStyles, space, TOUCH_TARGET } from '@/lib/theme';
-import { useConnection } from '@/store/connection';
+import { useConnection } from '@/store/api/connection';
 import { useSession } from '@/store/session';
-import { switchAccount } from '@/store/sign-in';
+import { switchAccount } from '@/store/session/sign-in';
 
 export function TrialBanner(): ReactElement | null {
   const { t } = useTranslation();

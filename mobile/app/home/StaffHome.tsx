@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { OPEN_STATUSES } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CountTile, TileRow } from '@/components/common/CountTile';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { Notice } from '@/components/common/Notice';
 import { Tabs } from '@/components/common/Tabs';
-import { useDepotFilter } from '@/store/cases/depot-filter';
+import { useMarks } from '@/lib/theme/marks';
+import { useDepotFilter } from '@/store/cases/filters';
 import { useCaseList } from '@/store/cases/list';
+import { useOverview } from '@/store/cases/queries';
 import { useMembership } from '@/store/session';
 import { ActionPair } from '../cases/ActionPair';
 import { CaseRows } from '../cases/CaseRows';
+import { useOpenCaseList } from '../cases/use-open-case-list';
 import { useTakeNextButton } from '../cases/use-take-next-button';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { DraftList } from '../report/DraftList';
 import { HomeLinks } from './HomeLinks';
-import { QueueCounts } from './QueueCounts';
 
 const TABS = ['queue', 'mine'] as const;
 type Tab = (typeof TABS)[number];
@@ -75,4 +79,23 @@ function useEmptyCard(tab: Tab): EmptyCardProps {
     title: t('home.emptyQueue'),
     hint: t(depotId ? 'home.emptyDepotHint' : 'home.emptyQueueHint'),
   };
+}
+
+function QueueCounts(): ReactElement {
+  const marks = useMarks();
+  const openList = useOpenCaseList();
+  const { depotId } = useDepotFilter();
+  const { data } = useOverview(depotId);
+  return (
+    <TileRow>
+      {OPEN_STATUSES.map((status) => (
+        <CountTile
+          key={status}
+          {...marks.status(status)}
+          count={data?.counts[status] ?? null}
+          onPress={() => openList({ status: [status], depot: depotId ?? undefined })}
+        />
+      ))}
+    </TileRow>
+  );
 }

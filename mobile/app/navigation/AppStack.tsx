@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { entryAddress } from '@/lib/addresses';
+import { entryAddress } from '@/lib/device/addresses';
 import { useColors, useScheme } from '@/lib/theme';
 import type { Linking } from './linking';
 import type { StackParams } from './routes';
@@ -19,7 +19,7 @@ interface Props {
 /** Starts at the address that the app was opened at, never at one that the last member left behind. */
 export function AppStack({ linking, onReady, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { ground, primary, text, divider } = useColors();
+  const { background, primary, text, divider } = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const [initialState] = useState(() => linking.getStateFromPath(entryAddress() ?? '', linking.config));
   const appName = t('common.appName');
@@ -30,7 +30,7 @@ export function AppStack({ linking, onReady, children }: Props): ReactElement {
       onReady={onReady}
       theme={{
         ...base,
-        colors: { ...base.colors, background: ground, card: ground, border: divider, primary, text },
+        colors: { ...base.colors, background, card: background, border: divider, primary, text },
       }}
       documentTitle={{
         formatter: (options) => [...new Set([options?.title ?? appName, appName])].join(' · '),

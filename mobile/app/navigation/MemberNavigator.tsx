@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
-import { forgetEntryAddress } from '@/lib/addresses';
-import { usePickersKeptReady } from '@/store/pickers';
+import { forgetEntryAddress } from '@/lib/device/addresses';
+import { usePickersKeptReady } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import { AppStack, Stack } from './AppStack';
 import { memberLinking } from './linking';

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useMembership } from '@/store/session';
 import type { TabParams } from './routes';
 import { guardScreen } from './ScreenGuard';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
 import { tabsFor } from './topics';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -23,3 +24,11 @@ export function RoleTabs(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+/** A browser keeps the other tabs behind this one, where the keyboard would still reach them. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const behind = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[styles.scene, behind && styles.behind]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({ scene: { flex: 1 }, behind: { visibility: 'hidden' } });

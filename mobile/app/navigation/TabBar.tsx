@@ -2,8 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
-import { Glyph } from '@/components/common/Glyph';
 import { Touchable } from '@/components/common/Touchable';
 import { COLUMN, LARGEST_PINNED_TEXT, makeStyles, radius, space } from '@/lib/theme';
 import type { TabEntry } from './routes';
@@ -33,7 +33,7 @@ export function TabBar({
               style={styles.tab}
             >
               <View style={[styles.indicator, selected && styles.selected]}>
-                <Glyph name={icon} size={22} tone={tone} />
+                <AppIcon name={icon} size={22} tone={tone} />
               </View>
               <AppText
                 variant="labelMedium"
@@ -53,7 +53,7 @@ export function TabBar({
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { borderTopWidth: 1, borderColor: colors.card, backgroundColor: colors.ground },
+  bar: { borderTopWidth: 1, borderColor: colors.card, backgroundColor: colors.background },
   tabs: { ...COLUMN, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: radius.card },
   indicator: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: radius.sheet },

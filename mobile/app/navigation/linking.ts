@@ -1,6 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { Role } from '@vehicle-cases/domain';
-import { APP_URL, BASE_PATH, SIGN_IN_RETURN_URL } from '@/lib/addresses';
+import { APP_URL, BASE_PATH, SIGN_IN_RETURN_URL } from '@/lib/device/addresses';
 import type { StackParams } from './routes';
 import { screensFor, tabsFor } from './topics';
 
@@ -32,7 +32,7 @@ export function memberLinking(role: Role): Linking {
 }
 
 /** Before there is a membership, every address leads to the one screen that there is. */
-export function loneLinking(name: 'SignIn' | 'Join'): Linking {
+export function singleScreenLinking(name: 'SignIn' | 'Join'): Linking {
   return {
     ...SHARED,
     config: { path: BASE_PATH, screens: { SignIn: 'sign-in', Join: 'join' } },

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams, PathConfig } from '@react-navigation/native
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Permission } from '@vehicle-cases/domain';
 import type { ComponentType } from 'react';
-import type { IconName } from '@/lib/marks';
+import type { IconName } from '@/lib/theme/marks';
 import type { AdminParams } from '../admin/topic';
 import type { CasesParams } from '../cases/topic';
 import type { ReportParams } from '../report/topic';

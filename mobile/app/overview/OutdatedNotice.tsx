@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
-import { useOffline } from '@/store/connection';
-import { errorText } from '@/store/errors';
+import { useOffline } from '@/store/api/connection';
+import { errorText } from '@/store/api/errors';
 
 /** Numbers that could not be renewed must not pass for current. Offline, the banner says so already. */
 export function OutdatedNotice({ query }: { query: UseQueryResult }): ReactElement | null {

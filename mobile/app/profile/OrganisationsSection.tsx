@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
-import { switchOrganisation } from '@/store/account';
-import { useOffline } from '@/store/connection';
-import { errorText } from '@/store/errors';
+import { useOffline } from '@/store/api/connection';
+import { errorText } from '@/store/api/errors';
 import { useDrafts } from '@/store/report/drafts';
 import { useMembership, useSession } from '@/store/session';
+import { switchOrganisation } from '@/store/session/account';
 
 export function OrganisationsSection(): ReactElement {
   const { t } = useTranslation();

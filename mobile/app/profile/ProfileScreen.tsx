@@ -1,19 +1,24 @@
 import { LANGUAGES, type Language } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
 import { Fact } from '@/components/common/Fact';
 import { Pill } from '@/components/common/Pill';
 import { Section } from '@/components/common/Section';
+import { useQuestion } from '@/components/common/use-question';
 import { useLanguage } from '@/lib/i18n';
-import { useMarks } from '@/lib/marks';
-import { useDepotName } from '@/store/pickers';
-import { chooseLanguage } from '@/store/preferences';
+import { GOOGLE_STAYS_SIGNED_IN } from '@/lib/session/sign-in-browser';
+import { useMarks } from '@/lib/theme/marks';
+import { useDepotName } from '@/store/common/pickers';
+import { chooseLanguage } from '@/store/common/preferences';
+import { useDrafts } from '@/store/report/drafts';
 import { useMembership } from '@/store/session';
+import { signOut } from '@/store/session/account';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { OrganisationsSection } from './OrganisationsSection';
-import { SignOutButton } from './SignOutButton';
 
 /** Each in its own language, so that it can be found by someone who cannot read the present one. */
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', sv: 'Svenska' };
@@ -49,5 +54,32 @@ export function ProfileScreen(): ReactElement {
       <OrganisationsSection />
       <SignOutButton />
     </ScreenFrame>
+  );
+}
+
+function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const count = useDrafts(({ drafts }) => drafts.length);
+  const { ask, dialog } = useQuestion();
+
+  async function leave(): Promise<void> {
+    const question = {
+      title: t('session.signOut.question'),
+      message: t('session.signOut.unsent', { count }),
+      confirmLabel: t('session.signOut.anyway'),
+    };
+    if (count === 0 || (await ask(question))) await signOut();
+  }
+
+  return (
+    <>
+      {GOOGLE_STAYS_SIGNED_IN && (
+        <AppText variant="bodySmall" muted centred>
+          {t('session.signOut.googleStays')}
+        </AppText>
+      )}
+      <Button mode="outlined" icon="logout" label={t('session.signOut.action')} onPress={leave} />
+      {dialog}
+    </>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { api } from '@/store/api';
-import { useOffline } from '@/store/connection';
+import { useOffline } from '@/store/api/connection';
 import { useDrafts } from '@/store/report/drafts';
 
 /** A case's photos, and a word about those that this device has yet to send. */

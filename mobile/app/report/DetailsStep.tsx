@@ -8,7 +8,7 @@ import { LocationField } from '@/components/report/LocationField';
 import { SafetyCard } from '@/components/report/SafetyCard';
 import type { ReportForm } from '@/lib/report/form';
 import { changeForm, useReportForm } from '@/store/report/form';
-import { usePhotoIntake } from '@/store/report/photos';
+import { usePhotoImport } from '@/store/report/photos';
 import { PhotosField } from './PhotosField';
 import { StepFrame } from './StepFrame';
 import { useStepCheck } from './use-step-check';
@@ -24,7 +24,7 @@ interface Props {
 export function DetailsStep({ form, atPhotos, onBack, onNext }: Props): ReactElement {
   const { t } = useTranslation();
   const { errors, passes } = useStepCheck(form);
-  const preparing = usePhotoIntake((intake) => intake.preparing > 0);
+  const preparing = usePhotoImport((intake) => intake.preparing > 0);
   const scroll = useRef<ScrollView>(null);
   const photosHeight = useRef(atPhotos ? 0 : Infinity);
 

@@ -9,10 +9,9 @@ import { UnfinishedCard } from '@/components/report/UnfinishedCard';
 import { draftState } from '@/lib/report/draft';
 import { formOf, isBegun } from '@/lib/report/form';
 import { space } from '@/lib/theme';
-import { useOffline } from '@/store/connection';
+import { useOffline } from '@/store/api/connection';
 import { currentOutbox, useDrafts } from '@/store/report/drafts';
 import { discardForm, replaceForm, useReportForm } from '@/store/report/form';
-import { useHasDrafts } from './use-has-drafts';
 
 /** The member's reports that have not reached the server: the one being filled in, then the outbox. */
 export function DraftList(): ReactElement | null {
@@ -80,6 +79,12 @@ export function DraftList(): ReactElement | null {
       {dialog}
     </View>
   );
+}
+
+/** Whether `DraftList` has anything to show. */
+export function useHasDrafts(): boolean {
+  const begun = useReportForm(isBegun);
+  return useDrafts(({ drafts }) => drafts.length > 0) || begun;
 }
 
 const styles = StyleSheet.create({ list: { gap: space.sm } });

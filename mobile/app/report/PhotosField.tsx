@@ -7,18 +7,18 @@ import { Field } from '@/components/common/Field';
 import { Notice } from '@/components/common/Notice';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { Viewfinder } from '@/components/photos/Viewfinder';
-import { visitSettings, type Denial } from '@/lib/permission';
+import { visitSettings, type Denial } from '@/lib/device/permission';
 import { askForCamera } from '@/lib/photos/camera';
 import { pickFromGallery } from '@/lib/photos/gallery';
 import type { PhotoFile } from '@/lib/report/draft';
 import { space } from '@/lib/theme';
 import { removePhoto } from '@/store/report/form';
-import { addPhotos, useDraftPictures, usePhotoIntake } from '@/store/report/photos';
+import { addPhotos, useDraftPictures, usePhotoImport } from '@/store/report/photos';
 
 export function PhotosField({ photos }: { photos: PhotoFile[] }): ReactElement {
   const { t } = useTranslation();
   const pictures = useDraftPictures(photos);
-  const { preparing, unreadable, tooMany } = usePhotoIntake();
+  const { preparing, unreadable, tooMany } = usePhotoImport();
   const [camera, setCamera] = useState<'closed' | 'open' | 'unavailable' | Denial>('closed');
   const room = MAX_PHOTOS - photos.length - preparing;
   const button = { mode: 'tonal', disabled: room <= 0, style: styles.button } as const;

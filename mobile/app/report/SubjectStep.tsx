@@ -5,7 +5,7 @@ import { CategoryFields } from '@/components/report/CategoryFields';
 import { VehicleField } from '@/components/report/VehicleField';
 import type { ReportForm } from '@/lib/report/form';
 import { likelyVehicle, vehiclesToOffer } from '@/lib/report/vehicle-order';
-import { useCategories, useVehicles } from '@/store/pickers';
+import { useCategories, useVehicles } from '@/store/common/pickers';
 import { changeForm } from '@/store/report/form';
 import { recentVehicles } from '@/store/report/recent-vehicles';
 import { useCan, useMembership } from '@/store/session';

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { TextField } from '@/components/common/TextField';
-import { joinOrganisation, signOut } from '@/store/account';
-import { useOffline } from '@/store/connection';
-import { errorText } from '@/store/errors';
+import { useOffline } from '@/store/api/connection';
+import { errorText } from '@/store/api/errors';
 import { useSession } from '@/store/session';
+import { joinOrganisation, signOut } from '@/store/session/account';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
 export function JoinScreen(): ReactElement {

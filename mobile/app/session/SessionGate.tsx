@@ -1,12 +1,22 @@
+import type { Me } from '@vehicle-cases/domain';
 import { useEffect, useState, type ReactElement } from 'react';
-import { runClock } from '@/store/clock';
-import { watchConnection } from '@/store/connection';
-import { watchRetiredSessions } from '@/store/retired-sessions';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { ErrorCard } from '@/components/common/ErrorCard';
+import { Skeleton } from '@/components/common/Skeleton';
+import { forgetEntryAddress } from '@/lib/device/addresses';
+import { runClock } from '@/store/api/clock';
+import { watchConnection } from '@/store/api/connection';
+import { errorText } from '@/store/api/errors';
 import { accessKey, restoreSession, useSession, watchStoredSession } from '@/store/session';
-import { watchSignInReturns } from '@/store/sign-in';
+import { signOut, useMeQuery } from '@/store/session/account';
+import { watchRetiredSessions } from '@/store/session/retired-sessions';
+import { watchSignInReturns } from '@/store/session/sign-in';
+import { BareFrame } from '../frame/BareFrame';
 import { AppStack, Stack } from '../navigation/AppStack';
-import { loneLinking } from '../navigation/linking';
-import { SignedIn } from './SignedIn';
+import { singleScreenLinking } from '../navigation/linking';
+import { MemberNavigator } from '../navigation/MemberNavigator';
+import { JoinScreen } from './JoinScreen';
 import { SignInScreen } from './SignInScreen';
 
 /** All below is built afresh for each session and role, so nothing on screen passes from one to the next. */
@@ -21,8 +31,28 @@ export function SessionGate(): ReactElement {
 
   if (token !== null) return <SignedIn key={`${token}:${me && accessKey(me)}`} me={me} />;
   return (
-    <AppStack linking={loneLinking('SignIn')}>
+    <AppStack linking={singleScreenLinking('SignIn')}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
     </AppStack>
+  );
+}
+
+function SignedIn({ me }: { me: Me | null }): ReactElement {
+  const { t } = useTranslation();
+  const { error, refetch } = useMeQuery();
+
+  if (me?.membership) return <MemberNavigator />;
+  if (me) {
+    return (
+      <AppStack linking={singleScreenLinking('Join')} onReady={forgetEntryAddress}>
+        <Stack.Screen name="Join" component={JoinScreen} />
+      </AppStack>
+    );
+  }
+  return (
+    <BareFrame>
+      {error ? <ErrorCard message={errorText(error)} onRetry={refetch} /> : <Skeleton />}
+      {error && <Button mode="text" label={t('session.signOut.action')} onPress={signOut} />}
+    </BareFrame>
   );
 }

@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Welcome } from '@/components/session/Welcome';
 import { useSession } from '@/store/session';
-import { signIn, useSignIn } from '@/store/sign-in';
+import { signIn, useSignIn } from '@/store/session/sign-in';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
 export function SignInScreen(): ReactElement {

@@ -4,19 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { BarList } from '@/components/statistics/BarList';
-import { FigureSection } from '@/components/statistics/FigureSection';
+import { DepotComparison } from '@/components/statistics/DepotComparison';
+import { FigureSection, Subheading } from '@/components/statistics/FigureSection';
 import { KeyFigures } from '@/components/statistics/KeyFigures';
+import { SlaShareFlags } from '@/components/statistics/SlaShareFlags';
 import { WeeklyCases } from '@/components/statistics/WeeklyCases';
-import { sum } from '@/lib/sum';
+import { sum } from '@/lib/statistics/sum';
+import { useFairness } from '@/store/statistics/queries';
 import { useOpenCaseList } from '../cases/use-open-case-list';
-import { EqualTreatment } from './EqualTreatment';
-import { casesBehind } from './selection';
+import { Loaded } from '../frame/Loaded';
+import { caseFiltersFor } from './selection';
 
 export function Figures({ query, stats }: { query: StatsQuery; stats: Stats }): ReactElement {
   const { t } = useTranslation();
   const openList = useOpenCaseList();
   const open = (filters: CaseFilters = {}): void =>
-    openList({ ...casesBehind(query, stats), sort: 'newest', ...filters });
+    openList({ ...caseFiltersFor(query, stats), sort: 'newest', ...filters });
   const reported = sum(stats.per_week, ({ count }) => count);
   const categories = stats.by_category.map(({ category_id: category, name, kind, count }) => ({
     key: category,
@@ -62,5 +65,34 @@ export function Figures({ query, stats }: { query: StatsQuery; stats: Stats }): 
         </>
       )}
     </>
+  );
+}
+
+interface Props {
+  query: StatsQuery;
+  slaPercent: number | null;
+  onOpen: (filters: CaseFilters) => void;
+}
+
+function EqualTreatment({ query, slaPercent, onOpen }: Props): ReactElement {
+  const fairness = useFairness(query);
+  const depotId = query.level === 'depot' ? query.id : undefined;
+  return (
+    <FigureSection figure="fairness">
+      <Loaded query={fairness} skeletonRows={3}>
+        {({ groups, flags }) => (
+          <>
+            <DepotComparison
+              groups={groups}
+              judged={query.level !== 'vehicle'}
+              depotId={depotId}
+              onOpen={onOpen}
+            />
+            <Subheading figure="flags" />
+            <SlaShareFlags percent={slaPercent} flags={flags} onOpen={(flag) => onOpen({ flag })} />
+          </>
+        )}
+      </Loaded>
+    </FigureSection>
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chooser } from '@/components/common/Chooser';
 import { DateField } from '@/components/common/DateField';
-import { namedOption, vehicleOption } from '@/components/common/fleet-options';
+import { namedOption, vehicleOption } from '@/components/common/options';
 import { Select } from '@/components/common/Select';
 import { space } from '@/lib/theme';
-import { useDepots, useVehicles } from '@/store/pickers';
+import { useDepots, useVehicles } from '@/store/common/pickers';
 import { PERIOD_CHOICES, type Selection } from './selection';
 
 const FIELD_WIDTH = 150;

@@ -43,7 +43,7 @@ export function queryFor({ level, id, period, from, to }: Selection): StatsQuery
 }
 
 /** The filters that list the cases behind the figures. The dates are the server's, in the organisation's zone. */
-export function casesBehind(
+export function caseFiltersFor(
   { level, id }: StatsQuery,
   { from, to }: { from: string; to: string },
 ): CaseFilters {

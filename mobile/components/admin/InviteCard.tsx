@@ -6,9 +6,9 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
 import { Pill } from '@/components/common/Pill';
-import { useFormat } from '@/lib/format';
-import { useMarks } from '@/lib/marks';
+import { useFormat } from '@/lib/i18n/format';
 import { space } from '@/lib/theme';
+import { useMarks } from '@/lib/theme/marks';
 
 export function InviteCard({
   invite,

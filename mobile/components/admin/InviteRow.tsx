@@ -1,8 +1,8 @@
 import type { Invite } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/lib/format';
-import { useMarks } from '@/lib/marks';
+import { useFormat } from '@/lib/i18n/format';
+import { useMarks } from '@/lib/theme/marks';
 import { depotPill, RecordRow } from './RecordRow';
 
 interface Props {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { logDetails, logSentence, type LogWording } from '@/lib/admin/log-words';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 
 interface Props extends Pick<LogWording, 'depotName'> {
   entry: AdminLogEntry;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { Pill, PillRow } from '@/components/common/Pill';
-import type { IconName, Mark } from '@/lib/marks';
+import type { IconName, Mark } from '@/lib/theme/marks';
 
 interface Props {
   title: string;

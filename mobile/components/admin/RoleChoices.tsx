@@ -2,7 +2,7 @@ import { ROLES, type Role } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/common/Choices';
-import { useMarks } from '@/lib/marks';
+import { useMarks } from '@/lib/theme/marks';
 
 interface Props {
   value: Role;

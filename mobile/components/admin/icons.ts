@@ -1,4 +1,4 @@
-import type { IconName } from '@/lib/marks';
+import type { IconName } from '@/lib/theme/marks';
 
 export const ADMIN_ICONS = {
   depots: 'warehouse',

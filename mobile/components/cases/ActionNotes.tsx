@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Notice } from '@/components/common/Notice';
 import { casesPassedOver } from '@/lib/cases/action-form';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 
 /** What to know before acting: the report itself, the queue, the suggestion or the time limit. */
 export function ActionNotes({ type, item }: { type: ActionType; item: FullCase }): ReactElement {

@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
-import type { IconName } from '@/lib/marks';
 import { space } from '@/lib/theme';
+import type { IconName } from '@/lib/theme/marks';
 
 const HEADING_HEIGHT = 92;
 const ROW_HEIGHT = 56;

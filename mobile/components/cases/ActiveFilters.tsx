@@ -2,13 +2,15 @@ import type { CaseFilters } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppIcon } from '@/components/common/AppIcon';
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Touchable } from '@/components/common/Touchable';
 import { cleared, toggled } from '@/lib/cases/filters';
-import { useFormat } from '@/lib/format';
-import { useMarks } from '@/lib/marks';
-import { space } from '@/lib/theme';
-import type { FilterOptions } from './filter-options';
-import { FilterChip } from './FilterChip';
+import { useFormat } from '@/lib/i18n/format';
+import { makeStyles, radius, space } from '@/lib/theme';
+import { useMarks } from '@/lib/theme/marks';
+import type { FilterOptions } from './FilterFields';
 
 interface Props {
   filters: CaseFilters;
@@ -70,6 +72,40 @@ function useChips(filters: CaseFilters, options: FilterOptions): Chip[] {
     }),
   ];
 }
+
+/** A filter in force. One tap removes it. */
+function FilterChip({ name, onRemove }: { name: string; onRemove: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={t('cases.filter.remove', { name })}
+      onPress={() => onRemove()}
+      style={styles.target}
+    >
+      <View style={styles.chip}>
+        <AppText variant="labelLarge" tone="blue" bold numberOfLines={1}>
+          {name}
+        </AppText>
+        <AppIcon name="close" size={18} tone="blue" />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 34,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.tones.blue.tint,
+  },
+}));
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Pill } from '@/components/common/Pill';
-import { useFormat } from '@/lib/format';
-import { useMarks } from '@/lib/marks';
+import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, space } from '@/lib/theme';
+import { useMarks } from '@/lib/theme/marks';
 import { CasePills } from './CasePills';
 
 const FLAGS_TO_ACT_ON = ['needs_triage', 'needs_owner'] as const;
@@ -53,7 +53,11 @@ const EDGE = 4;
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: 0, paddingVertical: space.sm },
-  standsStill: { borderLeftWidth: EDGE, borderColor: colors.tones.red.ink, paddingLeft: space.md - EDGE },
+  standsStill: {
+    borderLeftWidth: EDGE,
+    borderColor: colors.tones.red.foreground,
+    paddingLeft: space.md - EDGE,
+  },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   when: { marginLeft: 'auto' },
   excerpt: { marginTop: 2, marginBottom: space.xs },

@@ -2,8 +2,8 @@ import { isClosed, isOverdue, resolvedLateBy, type CaseRow, type Flag } from '@v
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill, PillRow } from '@/components/common/Pill';
-import { useFormat } from '@/lib/format';
-import { useMarks } from '@/lib/marks';
+import { useFormat } from '@/lib/i18n/format';
+import { useMarks } from '@/lib/theme/marks';
 
 interface Props {
   row: CaseRow;

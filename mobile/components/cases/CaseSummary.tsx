@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Pill } from '@/components/common/Pill';
-import { useMarks } from '@/lib/marks';
 import { space } from '@/lib/theme';
+import { useMarks } from '@/lib/theme/marks';
 import { CasePills } from './CasePills';
 
 export function CaseSummary({ item, now }: { item: FullCase; now: Date }): ReactElement {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/common/Choices';
 import { Chooser } from '@/components/common/Chooser';
 import { DateField } from '@/components/common/DateField';
+import type { Option } from '@/components/common/options';
 import { Select } from '@/components/common/Select';
 import { chosenStatuses, toggled, withDate, withStatusToggled } from '@/lib/cases/filters';
-import { useMarks } from '@/lib/marks';
-import type { FilterOptions } from './filter-options';
+import { useMarks } from '@/lib/theme/marks';
 
 interface Props {
   filters: CaseFilters;
@@ -84,3 +84,6 @@ export function FilterFields({ filters, options, statuses, withFlags, onChange }
     </>
   );
 }
+
+/** What each filter by id can be set to. One that is left out is not offered. */
+export type FilterOptions = Partial<Record<'category' | 'vehicle' | 'depot' | 'assignee', Option[]>>;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 
 export function HandlingFacts({ item, canReopen }: { item: FullCase; canReopen: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
-import { useFormat } from '@/lib/format';
 import { useLanguage } from '@/lib/i18n';
+import { useFormat } from '@/lib/i18n/format';
 import { formatOdometer, formatPosition } from '@/lib/report/format';
 
 export function ReportFacts({ item }: { item: FullCase }): ReactElement {

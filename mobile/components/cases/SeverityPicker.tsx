@@ -9,13 +9,13 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
-import { Glyph } from '@/components/common/Glyph';
 import { Pill, PillRow } from '@/components/common/Pill';
 import { Touchable } from '@/components/common/Touchable';
-import { useFormat } from '@/lib/format';
-import { useMarks } from '@/lib/marks';
+import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space } from '@/lib/theme';
+import { useMarks } from '@/lib/theme/marks';
 
 interface Props {
   item: FullCase;
@@ -73,7 +73,7 @@ function Level({ item, sla, now, value, onChange, severity }: Props & { severity
           {current ? t('rating.standing', terms) : t(late ? 'rating.overdueAtOnce' : 'rating.due', terms)}
         </AppText>
       </View>
-      <Glyph
+      <AppIcon
         name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
         size={24}
         tone={chosen ? 'blue' : 'neutral'}

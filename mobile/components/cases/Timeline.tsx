@@ -7,11 +7,11 @@ interface Props {
   label: string;
   events: TimelineEvent[];
   /** Those of the events to mark as new to the reader. */
-  news?: TimelineEvent[];
+  newEvents?: TimelineEvent[];
   now: Date;
 }
 
-export function Timeline({ label, events, news = [], now }: Props): ReactElement {
+export function Timeline({ label, events, newEvents = [], now }: Props): ReactElement {
   return (
     <View role="list" aria-label={label}>
       {events.map((event, place) => (
@@ -19,7 +19,7 @@ export function Timeline({ label, events, news = [], now }: Props): ReactElement
           key={event.id}
           event={event}
           now={now}
-          isNew={news.some(({ id }) => id === event.id)}
+          isNew={newEvents.some(({ id }) => id === event.id)}
           continues={place < events.length - 1}
         />
       ))}

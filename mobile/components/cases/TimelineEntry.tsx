@@ -2,13 +2,13 @@ import type { Severity, Status, TimelineEvent } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
-import { Glyph } from '@/components/common/Glyph';
 import { eventSentence } from '@/lib/cases/event-sentence';
-import { useFormat } from '@/lib/format';
 import { useLanguage } from '@/lib/i18n';
-import { useMarks, type Mark } from '@/lib/marks';
+import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space, useToneStyles } from '@/lib/theme';
+import { useMarks, type Mark } from '@/lib/theme/marks';
 
 interface Props {
   event: TimelineEvent;
@@ -29,7 +29,7 @@ export function TimelineEntry({ event, now, isNew, continues }: Props): ReactEle
     <View role="listitem" style={styles.entry}>
       <View style={styles.rail}>
         <View style={[styles.badge, tint]}>
-          <Glyph name={icon} size={16} tone={tone} />
+          <AppIcon name={icon} size={16} tone={tone} />
         </View>
         {continues && <View style={styles.line} />}
       </View>

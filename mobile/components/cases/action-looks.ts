@@ -1,6 +1,6 @@
 import type { ActionType, Status } from '@vehicle-cases/domain';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '@/lib/marks';
+import type { IconName } from '@/lib/theme/marks';
 
 const ICONS: Record<ActionType, IconName> = {
   take: 'hand-back-right',

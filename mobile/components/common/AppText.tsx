@@ -22,7 +22,7 @@ export function AppText({
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
-  const { ink } = useToneStyles(tone ?? 'neutral');
+  const { foreground } = useToneStyles(tone ?? 'neutral');
   return (
     <Text
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
@@ -31,7 +31,7 @@ export function AppText({
       style={[
         styles.text,
         muted && styles.muted,
-        tone && ink,
+        tone && foreground,
         bold && styles.bold,
         centred && styles.centred,
         style,

@@ -1,9 +1,9 @@
 import { use, type ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import type { IconName } from '@/lib/marks';
 import { makeStyles, radius, space, useColors } from '@/lib/theme';
+import type { IconName } from '@/lib/theme/marks';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
 import { ProblemsInView } from './problems-in-view';
 import { Touchable } from './Touchable';
 
@@ -28,7 +28,9 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, mode = 'filled', icon, danger, disabled, busy, spokenLabel, style } = props;
   const styles = useStyles();
   const colors = useColors();
-  const ink = { color: mode === 'filled' ? colors.onPrimary : colors.tones[danger ? 'red' : 'blue'].ink };
+  const foreground = {
+    color: mode === 'filled' ? colors.onPrimary : colors.tones[danger ? 'red' : 'blue'].foreground,
+  };
   const problems = use(ProblemsInView);
 
   function press(): void {
@@ -43,11 +45,15 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={press}
-      rippleColor={ink.color + RIPPLE_ALPHA}
+      rippleColor={foreground.color + RIPPLE_ALPHA}
       style={[styles.button, styles[mode], danger && mode === 'filled' && styles.danger, style]}
     >
-      {busy ? <ActivityIndicator aria-hidden {...ink} /> : icon && <Glyph name={icon} {...ink} />}
-      <AppText variant="labelLarge" bold centred style={[styles.label, ink]}>
+      {busy ? (
+        <ActivityIndicator aria-hidden {...foreground} />
+      ) : (
+        icon && <AppIcon name={icon} {...foreground} />
+      )}
+      <AppText variant="labelLarge" bold centred style={[styles.label, foreground]}>
         {label}
       </AppText>
     </Touchable>
@@ -67,7 +73,7 @@ const useStyles = makeStyles((colors) => ({
   },
   label: { fontSize: 15 },
   filled: { backgroundColor: colors.primary },
-  danger: { backgroundColor: colors.tones.red.ink },
+  danger: { backgroundColor: colors.tones.red.foreground },
   tonal: { backgroundColor: colors.tones.blue.tint },
   outlined: { borderWidth: 1, borderColor: colors.outline },
   text: { minHeight: 44, paddingHorizontal: space.md },

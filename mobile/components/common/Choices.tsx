@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, space } from '@/lib/theme';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
-import { Glyph } from './Glyph';
-import type { Option } from './option';
+import type { Option } from './options';
 import { Touchable } from './Touchable';
 
 interface Props<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
-  /** A list makes the buttons checkboxes, and `onChange` then hears the one that was toggled. */
+  /** A list makes the buttons checkboxes, and `onChange` is then called with the one that was toggled. */
   value: Value | readonly Value[] | null;
   onChange: (value: Value) => void;
   /** Leaves the label to screen readers. */
@@ -37,7 +37,7 @@ export function Choices<Value extends string>(props: Props<Value>): ReactElement
             onPress={() => onChange(option.value)}
             style={[styles.choice, option.detail !== undefined && styles.wide, chosen && styles.chosen]}
           >
-            {icon && <Glyph name={icon} size={18} tone={tone} />}
+            {icon && <AppIcon name={icon} size={18} tone={tone} />}
             <View style={styles.words}>
               <AppText variant="labelLarge" bold tone={tone}>
                 {option.label}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ChooserList } from './ChooserList';
 import type { FieldProps } from './Field';
 import { FieldButton } from './FieldButton';
-import type { Option } from './option';
+import type { Option } from './options';
 
 interface Props extends FieldProps {
   options: readonly Option[];

@@ -6,7 +6,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { COLUMN, makeStyles, space } from '@/lib/theme';
 import { EmptyCard } from './EmptyCard';
 import { ListRow } from './ListRow';
-import type { Option } from './option';
+import type { Option } from './options';
 import { Overlay } from './Overlay';
 import { PanelHeading } from './PanelHeading';
 import { SearchField } from './SearchField';
@@ -27,7 +27,7 @@ export function ChooserList({ title, searchLabel, options, value, onChoose, onCl
   return (
     <Overlay label={title} onClose={onClose}>
       <SafeAreaProvider>
-        <SafeAreaView style={styles.ground}>
+        <SafeAreaView style={styles.background}>
           <KeyboardAvoidingView behavior="padding" style={styles.column}>
             <PanelHeading title={title} onClose={onClose} />
             <View style={styles.search}>
@@ -77,7 +77,7 @@ function matching(options: readonly Option[], search: string): readonly Option[]
 }
 
 const useStyles = makeStyles((colors) => ({
-  ground: { flex: 1, backgroundColor: colors.ground },
+  background: { flex: 1, backgroundColor: colors.background },
   column: { ...COLUMN, flex: 1 },
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   cell: { paddingBottom: space.sm },

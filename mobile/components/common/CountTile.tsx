@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '@/lib/format';
-import type { Mark } from '@/lib/marks';
+import { useFormat } from '@/lib/i18n/format';
 import { space } from '@/lib/theme';
+import type { Mark } from '@/lib/theme/marks';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Glyph } from './Glyph';
 
 /** Four fit across the smallest phone. */
 const NARROWEST = 75;
@@ -32,7 +32,7 @@ export function CountTile({ tone, icon, label, count, onPress, alarming }: Props
         <AppText variant="headlineSmall" bold tone={alarming ? tone : undefined}>
           {shown}
         </AppText>
-        <Glyph name={icon} tone={tone} />
+        <AppIcon name={icon} tone={tone} />
       </View>
       <AppText variant="labelMedium" bold tone={alarming ? tone : 'neutral'}>
         {label}

@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { asDate, isoDate, useFormat } from '@/lib/format';
 import { useLanguage } from '@/lib/i18n';
+import { asDate, isoDate, useFormat } from '@/lib/i18n/format';
 import { useScheme } from '@/lib/theme';
 import { Button } from './Button';
 import type { DateFieldProps } from './date-field-props';

@@ -11,7 +11,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
   // While a year is being typed the input says 0002, 0020, 0202. Those stay here.
   const [unfinished, setUnfinished] = useState<string | null>(null);
 
-  function hear(typed: string): void {
+  function handle(typed: string): void {
     const whole = dateField.safeParse(typed).success;
     setUnfinished(whole ? null : typed);
     if (whole || typed === '') onChange(typed || null);
@@ -26,7 +26,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
           aria-invalid={Boolean(field.error)}
           max="2999-12-31"
           value={unfinished ?? value ?? ''}
-          onChange={(event) => hear(event.target.value)}
+          onChange={(event) => handle(event.target.value)}
           onBlur={() => setUnfinished(null)}
           style={style}
         />

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { IconName } from '@/lib/marks';
 import { space, type Tone } from '@/lib/theme';
+import type { IconName } from '@/lib/theme/marks';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
-import { Glyph } from './Glyph';
 
 export interface EmptyCardProps {
   icon: IconName;
@@ -19,7 +19,7 @@ export interface EmptyCardProps {
 export function EmptyCard({ icon, title, hint, action, tone = 'blue' }: EmptyCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <Glyph name={icon} size={48} tone={tone} />
+      <AppIcon name={icon} size={48} tone={tone} />
       <AppText variant="titleLarge" bold centred style={styles.title}>
         {title}
       </AppText>

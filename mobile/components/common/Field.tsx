@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HelperText } from 'react-native-paper';
-import { useAnnounced } from '@/lib/announce';
+import { useAnnounced } from '@/lib/device/announce';
 import { LARGEST_TEXT, makeStyles, radius, space } from '@/lib/theme';
 import { AppText } from './AppText';
-import { useRevealedWhen } from './problems-in-view';
+import { useScrollIntoViewWhen } from './problems-in-view';
 
 const HELP = { padding: 'none', maxFontSizeMultiplier: LARGEST_TEXT } as const;
 
@@ -22,7 +22,7 @@ interface Props extends FieldProps {
 
 /** The label above a control, where it can wrap, and the error or hint beneath it. */
 export function Field({ label, error, hint, count, children }: Props): ReactElement {
-  const field = useRevealedWhen(Boolean(error));
+  const field = useScrollIntoViewWhen(Boolean(error));
   useAnnounced(error);
   return (
     <View ref={field} collapsable={false} style={styles.field}>
@@ -74,7 +74,7 @@ export const useBoxStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.field,
-    backgroundColor: colors.ground,
+    backgroundColor: colors.background,
   },
-  invalid: { borderWidth: 2, borderColor: colors.tones.red.ink },
+  invalid: { borderWidth: 2, borderColor: colors.tones.red.foreground },
 }));

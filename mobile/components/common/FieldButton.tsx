@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { IconName } from '@/lib/marks';
 import { space } from '@/lib/theme';
+import type { IconName } from '@/lib/theme/marks';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Field, useBoxStyles, type FieldProps } from './Field';
-import { Glyph } from './Glyph';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
@@ -29,7 +29,7 @@ export function FieldButton({ text, placeholder, icon, onPress, onClear, ...fiel
           <AppText variant="bodyLarge" muted={text === undefined}>
             {shown}
           </AppText>
-          <Glyph name={icon} size={22} />
+          <AppIcon name={icon} size={22} />
         </Touchable>
         {onClear && text !== undefined && (
           <IconButton icon="close" label={t('common.clearField', { label: field.label })} onPress={onClear} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton as PaperIconButton, type IconButtonProps as PaperProps } from 'react-native-paper';
-import type { IconName } from '@/lib/marks';
 import { radius, TOUCH_TARGET, useColors, type Tone } from '@/lib/theme';
+import type { IconName } from '@/lib/theme/marks';
 
 export interface IconButtonProps {
   icon: IconName;
@@ -21,7 +21,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
     <PaperIconButton
       {...THUMB_SIZED}
       icon={icon}
-      iconColor={color ?? tones[tone].ink}
+      iconColor={color ?? tones[tone].foreground}
       accessibilityLabel={label}
       disabled={disabled}
       onPress={() => onPress()}

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { List } from 'react-native-paper';
-import type { IconName } from '@/lib/marks';
 import { makeStyles, radius, space } from '@/lib/theme';
+import type { IconName } from '@/lib/theme/marks';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
 
 interface Props {
   title: string;
@@ -47,8 +47,8 @@ export function ListRow(props: Props): ReactElement {
           {children}
         </>
       )}
-      left={() => icon && <Glyph name={icon} size={24} tone="blue" />}
-      right={() => trailingIcon && <Glyph name={trailingIcon} size={24} />}
+      left={() => icon && <AppIcon name={icon} size={24} tone="blue" />}
+      right={() => trailingIcon && <AppIcon name={trailingIcon} size={24} />}
       style={[styles.card, disabled && styles.disabled]}
       containerStyle={styles.row}
       contentStyle={styles.words}

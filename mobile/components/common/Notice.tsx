@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnounced } from '@/lib/announce';
-import type { IconName } from '@/lib/marks';
+import { useAnnounced } from '@/lib/device/announce';
 import { radius, space, useToneStyles, type Tone } from '@/lib/theme';
+import type { IconName } from '@/lib/theme/marks';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { Glyph } from './Glyph';
 
 const ICONS: Partial<Record<Tone, IconName>> = { red: 'alert-circle', amber: 'alert', green: 'check-circle' };
 
@@ -25,7 +25,7 @@ export function Notice({ message, title, tone = 'red', icon, action }: Props): R
   return (
     <View role={tone === 'red' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, tint]}>
       <View style={styles.words}>
-        <Glyph name={icon ?? ICONS[tone] ?? 'information'} tone={tone} />
+        <AppIcon name={icon ?? ICONS[tone] ?? 'information'} tone={tone} />
         <View style={styles.text}>
           {title ? (
             <AppText tone={tone} bold>

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
-import type { Paged } from '@/lib/paged';
+import type { Paged } from '@/lib/common/paged';
 import { COLUMN, space } from '@/lib/theme';
 import { ADD_BUTTON_ROOM, AddButton, type AddButtonProps } from './AddButton';
 import { EmptyCard, type EmptyCardProps } from './EmptyCard';

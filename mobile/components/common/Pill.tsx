@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Mark } from '@/lib/marks';
 import { radius, space, useToneStyles } from '@/lib/theme';
+import type { Mark } from '@/lib/theme/marks';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
 
 export function Pill({ tone, icon, label }: Mark): ReactElement {
   const { tint } = useToneStyles(tone);
   return (
     <View style={[styles.pill, tint]}>
-      <Glyph name={icon} size={14} tone={tone} />
+      <AppIcon name={icon} size={14} tone={tone} />
       <AppText variant="labelMedium" tone={tone} bold>
         {label}
       </AppText>

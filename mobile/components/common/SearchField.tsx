@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { LARGEST_TEXT, makeStyles, radius, space, TOUCH_TARGET, useColors } from '@/lib/theme';
-import { Glyph } from './Glyph';
+import { AppIcon } from './AppIcon';
 import { THUMB_SIZED } from './IconButton';
 
 interface Props {
@@ -46,7 +46,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         contentStyle={styles.input}
       />
       <View style={styles.glass}>
-        <Glyph name="magnify" size={22} />
+        <AppIcon name="magnify" size={22} />
       </View>
     </View>
   );

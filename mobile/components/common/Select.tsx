@@ -7,9 +7,9 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { FieldButton } from './FieldButton';
-import type { Option } from './option';
+import type { Option } from './options';
 
-const NOTHING = '';
+const NO_DRAFTS = '';
 
 interface Props<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
@@ -28,7 +28,7 @@ export function Select<Value extends string>(props: Props<Value>): ReactElement 
   const colors = useColors();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
-  const nothing = { value: NOTHING, label: placeholder ?? t('common.choose') };
+  const nothing = { value: NO_DRAFTS, label: placeholder ?? t('common.choose') };
   const rows = chosen && placeholder === undefined ? options : [nothing, ...options];
 
   const picker = (
@@ -36,7 +36,7 @@ export function Select<Value extends string>(props: Props<Value>): ReactElement 
       aria-label={field.label}
       accessibilityLabel={field.label}
       prompt={field.label}
-      selectedValue={chosen?.value ?? NOTHING}
+      selectedValue={chosen?.value ?? NO_DRAFTS}
       onValueChange={(picked) => onChange(options.find((option) => option.value === picked)?.value ?? null)}
       dropdownIconColor={colors.muted}
       itemStyle={styles.wheelRow}
@@ -88,7 +88,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.field,
     fontSize: 16,
     color: colors.text,
-    backgroundColor: colors.ground,
+    backgroundColor: colors.background,
   },
   wheelRow: { color: colors.text },
 }));

@@ -69,7 +69,7 @@ const useStyles = makeStyles((colors) => ({
     flex: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.ground,
+    backgroundColor: colors.background,
   },
   handle: {
     alignSelf: 'center',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, space } from '@/lib/theme';
 import { AppText } from './AppText';
-import type { Option } from './option';
+import type { Option } from './options';
 import { Touchable } from './Touchable';
 
 interface Props<Value extends string> {

@@ -2,7 +2,7 @@ import { textLength } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { LARGEST_TEXT, radius, space, useColors } from '@/lib/theme';
 import { Field, type FieldProps } from './Field';
 import { THUMB_SIZED, type IconButtonProps } from './IconButton';
@@ -17,15 +17,15 @@ interface Props extends FieldProps, Omit<TextInputProps, 'label' | 'error' | 'on
 
 export function TextField(props: Props): ReactElement {
   const { label, error, hint, value, onChange, limit, trailing, style, ...input } = props;
-  const { ink } = useColors().tones.blue;
+  const { foreground } = useColors().tones.blue;
   const format = useFormat();
   const count =
     limit === undefined ? undefined : `${format.number(textLength(value))} / ${format.number(limit)}`;
   const button = trailing && (
     <TextInput.Icon
       {...THUMB_SIZED}
-      icon={trailing.busy ? () => <ActivityIndicator aria-hidden color={ink} /> : trailing.icon}
-      color={ink}
+      icon={trailing.busy ? () => <ActivityIndicator aria-hidden color={foreground} /> : trailing.icon}
+      color={foreground}
       accessibilityLabel={trailing.label}
       disabled={trailing.busy}
       forceTextInputFocus={false}

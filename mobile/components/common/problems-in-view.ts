@@ -13,7 +13,7 @@ interface Problems {
 export const ProblemsInView = createContext<Problems | null>(null);
 
 /** The ref for a field, which is scrolled into view when it is refused. */
-export function useRevealedWhen(refused: boolean): RefObject<View | null> {
+export function useScrollIntoViewWhen(refused: boolean): RefObject<View | null> {
   const problems = use(ProblemsInView);
   const field = useRef<View>(null);
   useEffect(() => (refused && field.current ? problems?.add(field.current) : undefined), [refused, problems]);

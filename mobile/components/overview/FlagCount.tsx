@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Glyph } from '@/components/common/Glyph';
-import { useFormat } from '@/lib/format';
-import type { Mark } from '@/lib/marks';
+import { useFormat } from '@/lib/i18n/format';
 import { space } from '@/lib/theme';
+import type { Mark } from '@/lib/theme/marks';
 
 interface Props extends Mark {
   hint: string;
@@ -21,7 +21,7 @@ export function FlagCount({ tone, icon, label, hint, count, alarming, onPress }:
   const tint = alarming ? tone : undefined;
   return (
     <Card tone={tint} spokenLabel={`${label}: ${shown}`} onPress={onPress} style={styles.row}>
-      <Glyph name={icon} size={24} tone={count > 0 ? tone : 'neutral'} />
+      <AppIcon name={icon} size={24} tone={count > 0 ? tone : 'neutral'} />
       <View style={styles.words}>
         <AppText variant="titleSmall" bold tone={tint}>
           {label}
@@ -33,7 +33,7 @@ export function FlagCount({ tone, icon, label, hint, count, alarming, onPress }:
       <AppText variant="headlineSmall" bold muted={count === 0} tone={tint} style={styles.count}>
         {shown}
       </AppText>
-      <Glyph name="chevron-right" tone={tint} />
+      <AppIcon name="chevron-right" tone={tint} />
     </Card>
   );
 }

@@ -10,15 +10,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountTile, TileRow } from '@/components/common/CountTile';
 import { Section } from '@/components/common/Section';
-import { useMarks } from '@/lib/marks';
 import { space } from '@/lib/theme';
+import { useMarks } from '@/lib/theme/marks';
 import { FlagCount } from './FlagCount';
 
 const SIGNALS = ['overdue', 'needs_triage', 'needs_owner'] as const;
 
 interface Props {
   overview: Overview;
-  /** Hears the filters that list exactly what was counted. */
+  /** Called with the filters that list exactly what was counted. */
   onOpen: (filters: CaseFilters) => void;
 }
 

@@ -63,6 +63,6 @@ const useStyles = makeStyles((colors) => ({
     right: space.sm,
     bottom: space.sm,
     borderRadius: radius.round,
-    backgroundColor: colors.ground,
+    backgroundColor: colors.background,
   },
 }));

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Picture } from '@/lib/photos/picture';
 import { makeStyles, space } from '@/lib/theme';
+import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
-import { Glyph } from '../common/Glyph';
 
 interface Props {
   picture: Picture;
@@ -32,7 +32,7 @@ export function PhotoImage({
   if (failure || uri === null) {
     return (
       <View style={styles.missing}>
-        <Glyph name="image-off" size={28} />
+        <AppIcon name="image-off" size={28} />
         <AppText variant="bodySmall" muted centred>
           {t('report.photos.unavailable')}
         </AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Picture } from '@/lib/photos/picture';
 import { IconButton } from '../common/IconButton';
-import { Darkroom, DARKROOM } from './Darkroom';
+import { FULL_SCREEN_COLORS, FullScreenFrame } from './FullScreenFrame';
 import { PhotoImage } from './PhotoImage';
 
 interface Props {
@@ -22,21 +22,21 @@ export function PhotoViewer({ pictures, place, onMove }: Props): ReactElement | 
     <>
       <IconButton
         icon="chevron-left"
-        color={DARKROOM.ink}
+        color={FULL_SCREEN_COLORS.foreground}
         label={t('report.photos.previous')}
         onPress={() => onMove((place + total - 1) % total)}
       />
       <IconButton
         icon="chevron-right"
-        color={DARKROOM.ink}
+        color={FULL_SCREEN_COLORS.foreground}
         label={t('report.photos.next')}
         onPress={() => onMove((place + 1) % total)}
       />
     </>
   );
   return (
-    <Darkroom title={title} onClose={() => onMove(null)} controls={controls}>
+    <FullScreenFrame title={title} onClose={() => onMove(null)} controls={controls}>
       <PhotoImage key={picture.id} picture={picture} label={title} fit="contain" />
-    </Darkroom>
+    </FullScreenFrame>
   );
 }

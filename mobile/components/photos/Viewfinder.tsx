@@ -6,7 +6,7 @@ import { capture } from '@/lib/photos/camera';
 import { radius, space } from '@/lib/theme';
 import { Notice } from '../common/Notice';
 import { Touchable } from '../common/Touchable';
-import { Darkroom, DARKROOM } from './Darkroom';
+import { FULL_SCREEN_COLORS, FullScreenFrame } from './FullScreenFrame';
 
 interface Props {
   onTaken: (uri: string) => void;
@@ -38,7 +38,7 @@ export function Viewfinder({ onTaken, onUnavailable, onClose }: Props): ReactEle
     </Touchable>
   );
   return (
-    <Darkroom title={t('report.photos.camera')} onClose={onClose} controls={shutter}>
+    <FullScreenFrame title={t('report.photos.camera')} onClose={onClose} controls={shutter}>
       <CameraView
         ref={camera}
         facing="back"
@@ -52,13 +52,23 @@ export function Viewfinder({ onTaken, onUnavailable, onClose }: Props): ReactEle
       <View style={styles.failure}>
         <Notice message={state === 'failed' ? t('report.photos.shutterFailed') : null} />
       </View>
-    </Darkroom>
+    </FullScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   preview: { flex: 1 },
   failure: { position: 'absolute', right: space.lg, bottom: space.lg, left: space.lg },
-  shutter: { padding: space.xs, borderWidth: 3, borderColor: DARKROOM.ink, borderRadius: radius.round },
-  shutterFace: { width: 60, height: 60, borderRadius: radius.round, backgroundColor: DARKROOM.ink },
+  shutter: {
+    padding: space.xs,
+    borderWidth: 3,
+    borderColor: FULL_SCREEN_COLORS.foreground,
+    borderRadius: radius.round,
+  },
+  shutterFace: {
+    width: 60,
+    height: 60,
+    borderRadius: radius.round,
+    backgroundColor: FULL_SCREEN_COLORS.foreground,
+  },
 });

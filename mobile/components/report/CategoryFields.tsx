@@ -1,11 +1,11 @@
 import { CATEGORY_KINDS, type CategoryKind } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMarks } from '@/lib/marks';
 import type { ChosenCategory } from '@/lib/report/draft';
 import type { ReportForm } from '@/lib/report/form';
+import { useMarks } from '@/lib/theme/marks';
 import { Choices } from '../common/Choices';
-import { namedOption } from '../common/fleet-options';
+import { namedOption } from '../common/options';
 import { Select } from '../common/Select';
 
 // Up to this many stay in view and take one tap. More would bury the screen, so they go in the picker.

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Mark } from '@/lib/marks';
 import { space } from '@/lib/theme';
+import type { Mark } from '@/lib/theme/marks';
+import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Button, type ButtonProps } from '../common/Button';
 import { Card } from '../common/Card';
-import { Glyph } from '../common/Glyph';
 import { Pill } from '../common/Pill';
 
 interface Props {
@@ -49,7 +49,7 @@ export function DraftCard({
       </View>
       {excerpt ? <AppText numberOfLines={2}>{excerpt}</AppText> : null}
       <View role="status" aria-live="polite" style={styles.state}>
-        <Glyph name={state.icon} tone={state.tone} />
+        <AppIcon name={state.icon} tone={state.tone} />
         <View style={styles.words}>
           <AppText tone={state.tone} bold>
             {state.label}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { visitSettings } from '@/lib/permission';
+import { visitSettings } from '@/lib/device/permission';
 import type { ReportForm } from '@/lib/report/form';
 import { formatPosition } from '@/lib/report/format';
 import { locate } from '@/lib/report/locate';

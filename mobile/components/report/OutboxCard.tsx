@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/lib/format';
-import type { Mark } from '@/lib/marks';
+import { useFormat } from '@/lib/i18n/format';
 import type { Draft, DraftState } from '@/lib/report/draft';
+import type { Mark } from '@/lib/theme/marks';
 import type { ButtonProps } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { DraftCard } from './DraftCard';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
+import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Glyph } from '../common/Glyph';
 
 const ADVICE = [
   ['standClear', 'hazard-lights'],
@@ -22,7 +22,7 @@ export function SafetyCard(): ReactElement {
         </AppText>
         {ADVICE.map(([advice, icon]) => (
           <View key={advice} style={styles.advice}>
-            <Glyph name={icon} tone="red" />
+            <AppIcon name={icon} tone="red" />
             <AppText>{t(`report.safety.${advice}`)}</AppText>
           </View>
         ))}

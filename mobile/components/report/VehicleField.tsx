@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChosenVehicle } from '@/lib/report/draft';
 import { vehicleName } from '@/lib/report/format';
 import { Chooser } from '../common/Chooser';
-import { vehicleOption } from '../common/fleet-options';
+import { vehicleOption } from '../common/options';
 
 interface Props {
   vehicles: ChosenVehicle[];

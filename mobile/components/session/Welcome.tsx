@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import emblem from '@/assets/emblem.png';
-import { useMarks } from '@/lib/marks';
+import { useMarks } from '@/lib/theme/marks';
 import { space } from '@/lib/theme';
 import { AppText } from '../common/AppText';
-import { Glyph } from '../common/Glyph';
+import { AppIcon } from '../common/AppIcon';
 import { Pill } from '../common/Pill';
 
 export function Welcome(): ReactElement {
@@ -22,9 +22,9 @@ export function Welcome(): ReactElement {
       </AppText>
       <View aria-hidden style={styles.journey}>
         <Pill {...marks.status('new')} />
-        <Glyph name="chevron-right" size={16} />
+        <AppIcon name="chevron-right" size={16} />
         <Pill {...marks.status('in_progress')} />
-        <Glyph name="chevron-right" size={16} />
+        <AppIcon name="chevron-right" size={16} />
         <Pill {...marks.status('resolved')} />
       </View>
     </View>

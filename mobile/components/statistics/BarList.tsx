@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { countAxis } from '@/lib/statistics/chart-geometry';
 import { space } from '@/lib/theme';
-import { Instalments } from './Instalments';
 import { LevelBar } from './LevelBar';
+import { ShowMoreList } from './ShowMoreList';
 
 export interface BarRow {
   key: string;
@@ -32,7 +32,7 @@ export function BarList({ rows }: { rows: BarRow[] }): ReactElement {
           {t('statistics.cases', { count: top })}
         </AppText>
       </View>
-      <Instalments items={rows} first={10}>
+      <ShowMoreList items={rows} first={10}>
         {({ key, label, detail, count, onPress }) => (
           <Touchable
             key={key}
@@ -52,7 +52,7 @@ export function BarList({ rows }: { rows: BarRow[] }): ReactElement {
             <LevelBar parts={[{ count }]} whole={top} />
           </Touchable>
         )}
-      </Instalments>
+      </ShowMoreList>
     </View>
   );
 }

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { Tabs } from '@/components/common/Tabs';
-import { useMarks } from '@/lib/marks';
-import { canCompare, lateCount, latestFirst, standouts } from '@/lib/statistics/depot-comparison';
+import { canCompare, findOutliers, lateCount, latestFirst } from '@/lib/statistics/depot-comparison';
+import { useMarks } from '@/lib/theme/marks';
 import { DepotRow } from './DepotRow';
 import { Subheading } from './FigureSection';
 import { Finding } from './Finding';
-import { Instalments } from './Instalments';
+import { ShowMoreList } from './ShowMoreList';
 
 interface Props {
   groups: FairnessGroup[];
@@ -25,7 +25,7 @@ export function DepotComparison({ groups, judged, depotId, onOpen }: Props): Rea
   const marks = useMarks();
   const [chosen, setChosen] = useState<Severity | 'none' | null>(null);
   const isShown = ({ depot_id }: { depot_id: string }): boolean => (depotId ?? depot_id) === depot_id;
-  const found = judged ? standouts(groups).filter(({ depot }) => isShown(depot)) : [];
+  const found = judged ? findOutliers(groups).filter(({ depot }) => isShown(depot)) : [];
   const [worst] = [...(found[0]?.groups ?? groups.filter(isShown))].sort(
     (a, b) => lateCount(b) - lateCount(a),
   );
@@ -42,12 +42,12 @@ export function DepotComparison({ groups, judged, depotId, onOpen }: Props): Rea
       {judged && found.length === 0 && (
         <Notice tone="neutral" message={t(canCompare(groups, depotId) ? even : 'statistics.tooFew')} />
       )}
-      <Instalments items={found} first={2}>
-        {(one) => <Finding key={`${one.matter} ${one.depot.depot_id}`} standout={one} onOpen={onOpen} />}
-      </Instalments>
+      <ShowMoreList items={found} first={2}>
+        {(one) => <Finding key={`${one.matter} ${one.depot.depot_id}`} outlier={one} onOpen={onOpen} />}
+      </ShowMoreList>
       <Subheading figure="depots" />
       <Tabs options={options} value={tab} onChange={setChosen} />
-      <Instalments key={tab} items={rows} first={5}>
+      <ShowMoreList key={tab} items={rows} first={5}>
         {(group) => (
           <DepotRow
             key={group.depot_id}
@@ -56,7 +56,7 @@ export function DepotComparison({ groups, judged, depotId, onOpen }: Props): Rea
             onPress={() => onOpen({ depot: group.depot_id, severity: [tab] })}
           />
         )}
-      </Instalments>
+      </ShowMoreList>
     </>
   );
 }

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { resolvedLateCount } from '@/lib/statistics/depot-comparison';
+import { sum } from '@/lib/statistics/sum';
 import { useFigureText } from '@/lib/statistics/use-figure-text';
-import { sum } from '@/lib/sum';
 import { makeStyles, space } from '@/lib/theme';
 import { LevelBar } from './LevelBar';
 

@@ -2,24 +2,24 @@ import type { CaseFilters } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Glyph } from '@/components/common/Glyph';
-import { useMarks } from '@/lib/marks';
-import type { Standout } from '@/lib/statistics/depot-comparison';
-import { sum } from '@/lib/sum';
+import type { Outlier } from '@/lib/statistics/depot-comparison';
+import { sum } from '@/lib/statistics/sum';
 import { space } from '@/lib/theme';
+import { useMarks } from '@/lib/theme/marks';
 
 interface Props {
-  standout: Standout;
+  outlier: Outlier;
   onOpen: (filters: CaseFilters) => void;
 }
 
 /** Says in words what sets a depot apart, and where its late cases lose their time. */
-export function Finding({ standout, onOpen }: Props): ReactElement {
+export function Finding({ outlier, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const marks = useMarks();
-  const { matter, depot, groups, wrong, expected } = standout;
+  const { matter, depot, groups, wrong, expected } = outlier;
   const only = groups.length === 1 ? groups[0] : undefined;
   const scope = only ? marks.severity(only.severity).label : t('statistics.finding.everySeverity');
   const overdue = sum(groups, (group) => group.overdue_count);
@@ -28,11 +28,11 @@ export function Finding({ standout, onOpen }: Props): ReactElement {
   return (
     <Card tone="amber" onPress={open} style={styles.finding}>
       <View style={styles.heading}>
-        <Glyph name="alert" tone="amber" />
+        <AppIcon name="alert" tone="amber" />
         <AppText variant="titleMedium" bold tone="amber" style={styles.title}>
           {t(`statistics.finding.title.${matter}`, { depot: depot.depot_name })}
         </AppText>
-        <Glyph name="chevron-right" tone="amber" />
+        <AppIcon name="chevron-right" tone="amber" />
       </View>
       <AppText
         bold

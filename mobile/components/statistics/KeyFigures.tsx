@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useFigureText } from '@/lib/statistics/use-figure-text';
 import { space } from '@/lib/theme';
 import { Definition, type FigureName } from './Definition';

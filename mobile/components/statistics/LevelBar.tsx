@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { sum } from '@/lib/sum';
+import { sum } from '@/lib/statistics/sum';
 import { useColors, type Tone } from '@/lib/theme';
 
 const HEIGHT = 8;
@@ -26,7 +26,7 @@ export function LevelBar({ parts, whole }: Props): ReactElement {
             x={share(sum(parts.slice(0, place), (part) => part.count))}
             width={share(count)}
             height={HEIGHT}
-            fill={tone ? tones[tone].ink : primary}
+            fill={tone ? tones[tone].foreground : primary}
           />
         ))}
       </Svg>

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { FlagCount } from '@/components/overview/FlagCount';
-import { useMarks } from '@/lib/marks';
 import { useFigureText } from '@/lib/statistics/use-figure-text';
 import { space } from '@/lib/theme';
+import { useMarks } from '@/lib/theme/marks';
 import { LevelBar } from './LevelBar';
 
 interface Props {

@@ -3,7 +3,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { G, Line, Path, Text } from 'react-native-svg';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { barsOutline, countAxis, uprightBars } from '@/lib/statistics/chart-geometry';
 import { weekAxis } from '@/lib/statistics/week-axis';
 import { space, useColors } from '@/lib/theme';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { asDate, isoDate, useFormat } from '@/lib/format';
+import { asDate, isoDate, useFormat } from '@/lib/i18n/format';
 import { BarList } from './BarList';
 import { WeekChart } from './WeekChart';
 

@@ -13,13 +13,14 @@ export type NextStep = ActionType | 'take_next' | 'take_first';
 
 /** What the filled button does. `openedAtSeq` is where the case stood when its reader opened it. */
 export function nextStep(item: FullCase, reader: Actor, openedAtSeq: number, now: Date): NextStep {
-  if (can(reader.role, 'handle_cases') && isOffTheirHands(item, reader.id, openedAtSeq)) return 'take_next';
+  if (can(reader.role, 'handle_cases') && isFinishedForReader(item, reader.id, openedAtSeq))
+    return 'take_next';
   const likely = likelyAction(item, reader.role, now);
   return likely === 'take' && casesPassedOver(likely, item) > 0 ? 'take_first' : likely;
 }
 
 /** They have just closed it, or a colleague has just got to it first. */
-function isOffTheirHands(item: FullCase, readerId: string, openedAtSeq: number): boolean {
+function isFinishedForReader(item: FullCase, readerId: string, openedAtSeq: number): boolean {
   const since = item.events.filter(({ seq }) => seq > openedAtSeq);
   return isClosed(item.status)
     ? since.some(({ type, actor_id }) => type === 'status_changed' && actor_id === readerId)

@@ -1,8 +1,8 @@
 import { notableReportTime, type CaseExport, type FullCase, type Language } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import { eventSentence } from '../cases/event-sentence';
-import { formatsFor } from '../format';
 import { i18n } from '../i18n';
+import { formatsFor } from '../i18n/format';
 import { formatOdometer, formatPosition, vehicleName } from '../report/format';
 import { markup, type Markup } from './markup';
 import { PAGE_STYLE } from './page-style';

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { exportFolder } from '../cached-files';
+import { exportFolder } from '../storage/cached-files';
 import { PAGE_MARGIN } from './page-style';
 
 const A4 = { width: 595, height: 842 };

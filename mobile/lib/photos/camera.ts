@@ -1,5 +1,5 @@
 import { Camera, type CameraView } from 'expo-camera';
-import { denialOf, type Denial } from '../permission';
+import { denialOf, type Denial } from '../device/permission';
 
 const FIRST_FRAME = { tries: 20, pauseMs: 100 };
 

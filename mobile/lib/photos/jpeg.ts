@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { newId } from '../ids';
+import { newId } from '../common/ids';
 import type { JpegFit } from './jpeg-fit';
 
 /** Any image as an upright JPEG. Only its pixels are kept, so GPS and other EXIF tags go. */

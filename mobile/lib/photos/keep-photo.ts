@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES } from '@vehicle-cases/domain';
-import { newId } from '../ids';
-import { inTurn } from '../in-turn';
+import { newId } from '../common/ids';
+import { withLock } from '../common/lock';
 import type { PhotoFile } from '../report/draft';
 import { writeDraftFile } from './draft-files';
 import { jpegBytes } from './jpeg';
@@ -8,7 +8,7 @@ import { UPLOAD_FITS } from './jpeg-fit';
 
 /** Stores a taken or picked image as a JPEG that the server accepts. One at a time, to spare memory. */
 export function keepPhoto(uri: string): Promise<PhotoFile> {
-  return inTurn('encode-photo', async () => {
+  return withLock('encode-photo', async () => {
     const id = newId();
     const file = `${id}.jpg`;
     await writeDraftFile(file, await smallEnough(uri));

@@ -1,5 +1,5 @@
 import type { Language, Vehicle } from '@vehicle-cases/domain';
-import { formatsFor } from '../format';
+import { formatsFor } from '../i18n/format';
 import type { Position } from './position';
 
 export function formatOdometer(km: number, language: Language): string {

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { denialOf } from '../permission';
+import { denialOf } from '../device/permission';
 import { FIX_TIMEOUT_MS, located, OLDEST_FIX_MS, type Located } from './position';
 
 /** Where the phone is, or why that is not known. It never rejects. */

@@ -1,4 +1,4 @@
-import type { Denial } from '../permission';
+import type { Denial } from '../device/permission';
 
 export const FIX_TIMEOUT_MS = 10_000;
 /** A vehicle may have moved far since an older fix. */

@@ -1,8 +1,8 @@
 import { AuthRequest } from 'expo-auth-session';
-import { SIGN_IN_RETURN_URL } from '../addresses';
-import { newId } from '../ids';
-import { readJson, writeJson } from '../key-value';
-import { cacheStorage } from '../storage';
+import { newId } from '../common/ids';
+import { SIGN_IN_RETURN_URL } from '../device/addresses';
+import { readJson, writeJson } from '../storage/key-value';
+import { cacheStorage } from '../storage/stores';
 
 const KEY = 'sign-in-attempt';
 

@@ -1,7 +1,7 @@
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { SIGN_IN_RETURN_URL } from '../addresses';
+import { SIGN_IN_RETURN_URL } from '../device/addresses';
 
 /** Only iOS has a browser session that forgets its cookies. */
 export const GOOGLE_STAYS_SIGNED_IN = Platform.OS !== 'ios';
@@ -18,10 +18,10 @@ export async function openSignInPage(url: string): Promise<string | null> {
 
 /** On Android the return can also come as a plain link: after the browser "closed", or to a new process. */
 export function onSignInReturn(listener: (url: string) => void): () => void {
-  function hear(url: string | null): void {
+  function handle(url: string | null): void {
     if (url?.startsWith(SIGN_IN_RETURN_URL)) listener(url);
   }
-  hear(getLinkingURL());
-  const subscription = addEventListener('url', ({ url }) => hear(url));
+  handle(getLinkingURL());
+  const subscription = addEventListener('url', ({ url }) => handle(url));
   return () => subscription.remove();
 }

@@ -1,4 +1,4 @@
-import { OPENED_AT, SIGN_IN_RETURN_URL } from '../addresses.web';
+import { OPENED_AT, SIGN_IN_RETURN_URL } from '../device/addresses.web';
 
 export const GOOGLE_STAYS_SIGNED_IN = true;
 

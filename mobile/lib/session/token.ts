@@ -1,5 +1,5 @@
-import { readSecret, writeSecret } from '../keychain';
-import { deviceStorage } from '../storage';
+import { readSecret, writeSecret } from '../storage/keychain';
+import { deviceStorage } from '../storage/stores';
 
 const INSTALLED = 'installed';
 
@@ -14,7 +14,7 @@ export function writeToken(token: string | null): void {
   deviceStorage.setItem(INSTALLED, 'yes');
 }
 
-/** Tokens that were signed out here, and that the server has yet to hear of. */
+/** Tokens that were signed out here, and that the server has yet to be told of. */
 export function readRetiredTokens(): string[] {
   return readSecret('retired-tokens')?.split(' ') ?? [];
 }
@@ -24,6 +24,6 @@ export function writeRetiredTokens(tokens: string[]): void {
 }
 
 /** A phone runs one copy of the app, so nothing else changes its token. */
-export function onTokenDoubt(_listener: () => void): () => void {
+export function onTokenMayHaveChanged(_listener: () => void): () => void {
   return () => undefined;
 }

@@ -21,7 +21,7 @@ export function writeRetiredTokens(tokens: string[]): void {
 }
 
 /** Back can revive a page just as it was left, after a later page of the tab has signed out or in. */
-export function onTokenDoubt(listener: () => void): () => void {
+export function onTokenMayHaveChanged(listener: () => void): () => void {
   addEventListener('pageshow', listener);
   return () => removeEventListener('pageshow', listener);
 }

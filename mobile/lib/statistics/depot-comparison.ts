@@ -1,6 +1,6 @@
 import type { FairnessGroup } from '@vehicle-cases/domain';
-import { sum } from '../sum';
 import { evidence, expectedWrong, total, type Match, type Tally } from './excess';
+import { sum } from './sum';
 
 const MIN_CASES_TO_COMPARE = 5;
 const MIN_CASES_APART = 3;
@@ -18,7 +18,7 @@ const TALLY: Record<Matter, (group: FairnessGroup) => Tally> = {
 };
 
 /** A depot with clearly more late or rejected cases than the same severities have elsewhere. */
-export interface Standout {
+export interface Outlier {
   matter: Matter;
   depot: Pick<FairnessGroup, 'depot_id' | 'depot_name'>;
   /** All of the depot's groups, or the one severity where the gap is clearest. */
@@ -38,7 +38,7 @@ export function lateCount(group: FairnessGroup): number {
 }
 
 /** Late depots come first, and the one with the most cases too many leads. */
-export function standouts(all: FairnessGroup[]): Standout[] {
+export function findOutliers(all: FairnessGroup[]): Outlier[] {
   const depots = byDepot(all);
   const needed = Math.log(ODDS_FOR_EACH_DEPOT * depots.length);
   return MATTERS.flatMap((matter) =>
@@ -68,7 +68,7 @@ export function latestFirst(groups: FairnessGroup[]): FairnessGroup[] {
     .map(({ group }) => group);
 }
 
-function markedGap(matter: Matter, groups: FairnessGroup[], all: FairnessGroup[]): Standout[] {
+function markedGap(matter: Matter, groups: FairnessGroup[], all: FairnessGroup[]): Outlier[] {
   const [depot] = groups;
   const matches = matchesOf(matter, groups, all);
   const { wrong, of } = total(matches.map(({ own }) => own));

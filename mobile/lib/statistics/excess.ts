@@ -1,4 +1,4 @@
-import { sum } from '../sum';
+import { sum } from './sum';
 
 /** How many cases went wrong, out of how many could have. */
 export interface Tally {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../format';
+import { useFormat } from '../i18n/format';
 
 const NO_DATA = '–';
 const HOUR_SECONDS = 3600;

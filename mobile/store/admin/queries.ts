@@ -7,11 +7,11 @@ import {
 } from '@tanstack/react-query';
 import { listAll } from '@vehicle-cases/client';
 import type { Page } from '@vehicle-cases/domain';
-import type { Paged } from '@/lib/paged';
-import { BY_CURSOR, usePaged } from '../paging';
-import { useDepots, useVehicles } from '../pickers';
-import { queryClient } from '../query-client';
-import { INVITES, listKey, MEMBERS, rowKey, type Source } from './sources';
+import type { Paged } from '@/lib/common/paged';
+import { useDepots, useVehicles } from '../common/pickers';
+import { BY_CURSOR, usePaged } from '../query/paging';
+import { queryClient } from '../query/query-client';
+import { adminKeys, INVITES, MEMBERS, type Source } from './sources';
 
 export const SETUP_STEPS = ['depot', 'vehicle', 'invite'] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
@@ -20,7 +20,7 @@ export function useAdminList<Row>(source: Source<Row>, q = ''): Paged<Row> {
   return usePaged(
     useInfiniteQuery({
       ...BY_CURSOR,
-      queryKey: [...listKey(source.name), q],
+      queryKey: adminKeys.list(source.name, q),
       queryFn: ({ pageParam }) => source.list({ q, cursor: pageParam }),
       placeholderData: keepPreviousData,
       meta: q === '' ? { keep: 'list' } : {},
@@ -32,7 +32,7 @@ export function useAdminList<Row>(source: Source<Row>, q = ''): Paged<Row> {
 export function useAdminRow<Row>(source: Source<Row>, key: string): UseQueryResult<Row | null> {
   const isWanted = (row: Row): boolean => source.keyOf(row) === key;
   return useQuery({
-    queryKey: rowKey(source.name, key),
+    queryKey: adminKeys.row(source.name, key),
     queryFn: async () => (await listAll(source.list)).find(isWanted) ?? null,
     initialData: () => shownRows(source).find(isWanted),
     staleTime: source.volatile ? 0 : Infinity,
@@ -54,6 +54,6 @@ export function useSetupStep(): SetupStep | null {
 
 function shownRows<Row>({ name }: Source<Row>): Row[] {
   return queryClient
-    .getQueriesData<InfiniteData<Page<Row>>>({ queryKey: listKey(name), type: 'active' })
+    .getQueriesData<InfiniteData<Page<Row>>>({ queryKey: adminKeys.lists(name), type: 'active' })
     .flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? []);
 }

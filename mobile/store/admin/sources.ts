@@ -1,3 +1,4 @@
+import type { QueryKey } from '@tanstack/react-query';
 import type { FleetCalls, Listing } from '@vehicle-cases/client';
 import type {
   AdminLogEntry,
@@ -9,8 +10,8 @@ import type {
   SlaHours,
 } from '@vehicle-cases/domain';
 import { api, refreshMembership } from '../api';
-import { refreshPicker } from '../pickers';
-import { queryClient } from '../query-client';
+import { refreshPicker } from '../common/pickers';
+import { queryClient } from '../query/query-client';
 
 /** One of the admin's lists. */
 export interface Source<Row> {
@@ -41,24 +42,22 @@ export const INVITES: Source<Invite> = {
 };
 export const ADMIN_LOG: Source<AdminLogEntry> = { name: 'log', list: api.adminLog.list, keyOf: idOf };
 
-export function listKey(name: string): string[] {
-  return ['admin-list', name];
-}
-
-export function rowKey(name: string, key: string): string[] {
-  return ['admin-row', name, key];
-}
+export const adminKeys = {
+  lists: (name: string): QueryKey => ['admin-list', name],
+  list: (name: string, search: string): QueryKey => ['admin-list', name, search],
+  row: (name: string, key: string): QueryKey => ['admin-row', name, key],
+};
 
 export async function changeMember(id: string, values: MemberChange): Promise<void> {
   const member = await api.members.change(id, values);
-  queryClient.setQueryData(rowKey(MEMBERS.name, id), member);
+  queryClient.setQueryData(adminKeys.row(MEMBERS.name, id), member);
   refreshMembership();
   await Promise.all([refreshList(MEMBERS.name), refreshList(INVITES.name), refreshPicker('staff')]);
 }
 
 export async function createInvite(values: NewInvite): Promise<Invite> {
   const invite = await api.invites.create(values);
-  queryClient.setQueryData(rowKey(INVITES.name, invite.code), invite);
+  queryClient.setQueryData(adminKeys.row(INVITES.name, invite.code), invite);
   await refreshList(INVITES.name);
   return invite;
 }
@@ -83,7 +82,7 @@ function fleetSource<Row extends { id: string }, New>(
   calls: FleetCalls<Row, New>,
 ): FleetSource<Row, New> {
   async function shown(row: Row): Promise<Row> {
-    queryClient.setQueryData<Row>(rowKey(name, row.id), (opened) => opened && row);
+    queryClient.setQueryData<Row>(adminKeys.row(name, row.id), (opened) => opened && row);
     await Promise.all([refreshList(name), refreshPicker(name)]);
     return row;
   }
@@ -97,7 +96,7 @@ function fleetSource<Row extends { id: string }, New>(
 }
 
 function refreshList(name: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: listKey(name) });
+  return queryClient.invalidateQueries({ queryKey: adminKeys.lists(name) });
 }
 
 function idOf({ id }: { id: string }): string {

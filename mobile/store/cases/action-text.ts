@@ -1,6 +1,6 @@
 import type { ActionType } from '@vehicle-cases/domain';
 import { useState } from 'react';
-import { draftStorage } from '@/lib/storage';
+import { draftStorage } from '@/lib/storage/stores';
 import { useMembership } from '../session';
 
 /** Text typed for an action. It stays with its author until it is sent, through Back, a restart or a sign-out. */

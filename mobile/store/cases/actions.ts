@@ -1,12 +1,12 @@
 import { ApiRefusal } from '@vehicle-cases/client';
 import { actionKey, takeNextKey, type CaseAction, type FullCase } from '@vehicle-cases/domain';
-import { caughtUp, othersChanges } from '@/lib/cases/reading';
+import { withAllChanges, withOthersChanges } from '@/lib/cases/shown-version';
 import { api } from '../api';
-import { refreshPicker } from '../pickers';
+import { refreshPicker } from '../common/pickers';
 import { useMembership } from '../session';
 import { rememberCase } from './cache';
-import { setReading } from './reading';
 import { forgetAttempt, sendFailureText, useSendOnce, type Sender } from './send-once';
+import { setShownVersion } from './shown-version';
 
 const TAKE_NEXT = 'take-next';
 
@@ -27,7 +27,7 @@ export function useCaseAction(id: string, onDone?: () => void): ActionSender {
     onAnswer(answer, { shown }) {
       // They have gone on working, so an unanswered Take next would only bring back a case that they have seen.
       forgetAttempt(TAKE_NEXT);
-      setReading(othersChanges(shown, answer, memberId));
+      setShownVersion(withOthersChanges(shown, answer, memberId));
       rememberCase(answer);
       onDone?.();
     },
@@ -38,7 +38,7 @@ export function useCaseAction(id: string, onDone?: () => void): ActionSender {
   });
 }
 
-/** `onAnswer` hears null when no case was waiting. */
+/** `onAnswer` is called with null when no case was waiting. */
 export function useTakeNext(onAnswer: (taken: FullCase | null) => void): Sender<string | null> {
   return useSendOnce(TAKE_NEXT, {
     contentOf: (depot_id: string | null) => takeNextKey({ depot_id }),
@@ -63,6 +63,6 @@ export function actionFailureText(error: Error | null): string | null {
 async function reload(shown: FullCase): Promise<void> {
   const latest = await api.cases.get(shown.id).catch(() => null);
   if (!latest) return;
-  setReading(caughtUp(shown, latest));
+  setShownVersion(withAllChanges(shown, latest));
   rememberCase(latest);
 }

@@ -1,23 +1,24 @@
-import { type UseQueryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 import type { FullCase } from '@vehicle-cases/domain';
 import { api } from '../api';
-import { queryClient } from '../query-client';
+import { queryClient } from '../query/query-client';
+import { caseKeys } from './keys';
 
 export function caseQuery(id: string): Omit<UseQueryOptions<FullCase>, 'enabled'> {
-  return { queryKey: ['cases', 'detail', id], queryFn: () => api.cases.get(id), meta: { keep: 'case' } };
+  return { queryKey: caseKeys.detail(id), queryFn: () => api.cases.get(id), meta: { keep: 'case' } };
 }
 
 /** Takes in a case that the server gave as an answer, and refreshes the lists and counts that it may change. */
 export function rememberCase(answer: FullCase): void {
-  queryClient.setQueryData<FullCase>(caseQuery(answer.id).queryKey, (known) =>
+  queryClient.setQueryData<FullCase>(caseKeys.detail(answer.id), (known) =>
     known && known.last_seq > answer.last_seq ? known : answer,
   );
   void queryClient.invalidateQueries({
-    queryKey: ['cases'],
-    predicate: ({ queryKey }) => queryKey[1] !== 'detail',
+    queryKey: caseKeys.all,
+    predicate: ({ queryKey }) => !caseKeys.isDetail(queryKey),
   });
 }
 
 export function refreshCases(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['cases'] });
+  return queryClient.invalidateQueries({ queryKey: caseKeys.all });
 }

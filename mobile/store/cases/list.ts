@@ -11,22 +11,23 @@ import {
   type LoadedPages,
   type RowSpan,
 } from '@/lib/cases/loaded-pages';
-import type { Paged } from '@/lib/paged';
+import type { Paged } from '@/lib/common/paged';
 import { api } from '../api';
-import { useLiveQuery } from '../live-query';
-import { useListError } from '../paging';
+import { useLiveQuery } from '../query/live-query';
+import { useListError } from '../query/paging';
+import { caseKeys } from './keys';
 
 const TOP: RowSpan = { first: 0, last: 0 };
 
 export interface CaseList extends Paged<CaseRow> {
-  /** Hears which rows are on screen, since only their pages are refreshed. */
+  /** Called with the rows on screen, since only their pages are refreshed. */
   onRowsShown(span: RowSpan): void;
 }
 
 // An infinite query would fetch every loaded page again on each change: twenty calls at row 600.
 export function useCaseList(filters: CaseFilters): CaseList {
   // Two screens may show the same cases, each scrolled to a place of its own.
-  const queryKey = ['cases', 'list', useRoute().name, filters];
+  const queryKey = caseKeys.list(useRoute().name, filters);
   const identity = hashKey(queryKey);
   const onScreen = useRef(TOP);
   const wantsMore = useRef(false);

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { paced } from '@/lib/cases/paced';
-import { useInForeground } from '@/lib/foreground';
+import { throttle } from '@/lib/common/throttle';
+import { useInForeground } from '@/lib/device/app-state';
 import { api, refreshMembership } from '../api';
-import { useOffline } from '../connection';
+import { useOffline } from '../api/connection';
 import { refreshCases } from './cache';
 
 const SHORTEST_GAP_MS = 2000;
@@ -17,7 +17,7 @@ export function useLiveUpdates(): void {
 }
 
 function followChanges(): () => void {
-  const refresh = paced(refreshCases, SHORTEST_GAP_MS);
+  const refresh = throttle(refreshCases, SHORTEST_GAP_MS);
   const timer = setInterval(refresh.request, LONGEST_GAP_MS);
   const stopFollowing = api.follow({
     onCase: refresh.request,

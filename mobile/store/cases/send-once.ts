@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { ApiUnreachable } from '@vehicle-cases/client';
 import { useRef } from 'react';
+import { newId } from '@/lib/common/ids';
 import { i18n } from '@/lib/i18n';
-import { newId } from '@/lib/ids';
-import { readJson, writeJson } from '@/lib/key-value';
-import { cacheStorage } from '@/lib/storage';
-import { errorText } from '../errors';
+import { readJson, writeJson } from '@/lib/storage/key-value';
+import { cacheStorage } from '@/lib/storage/stores';
+import { errorText } from '../api/errors';
 
 interface Sending<Request, Answer> {
   /** What is being asked for. The same content is sent under the same `client_id` until it is answered. */

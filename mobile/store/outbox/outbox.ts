@@ -1,7 +1,7 @@
 import { ApiRefusal } from '@vehicle-cases/client';
 import { canSend, DRAFT_VERSION, type Draft, type NewDraft } from '../../lib/report/draft';
-import { Courier } from './courier';
-import { DraftShelf } from './draft-shelf';
+import { DraftRepository } from './draft-repository';
+import { DraftUploader } from './draft-uploader';
 import type { OutboxPorts } from './ports';
 import { afterFailure, waitLeft } from './retry';
 
@@ -11,27 +11,27 @@ const SHORTEST_PAUSE_MS = 1000;
 /** Gets one member's reports to the server, each once and with all its photos, for as long as one session lasts. */
 export class Outbox {
   private readonly ports: OutboxPorts;
-  private readonly shelf: DraftShelf;
-  private readonly courier: Courier;
+  private readonly repository: DraftRepository;
+  private readonly uploader: DraftUploader;
   private readonly sending = new Set<string>();
   private cancelTimer = (): void => undefined;
   private stopped = false;
 
   constructor(ports: OutboxPorts) {
     this.ports = ports;
-    this.shelf = new DraftShelf(ports.storage, ports.memberId);
-    this.courier = new Courier({
+    this.repository = new DraftRepository(ports.storage, ports.memberId);
+    this.uploader = new DraftUploader({
       ...ports,
-      shelf: this.shelf,
+      repository: this.repository,
       isStopped: () => this.stopped,
-      onProgress: () => this.settle(),
+      onProgress: () => this.refresh(),
     });
   }
 
   /** Saves the draft before returning, or throws. The promise gives the case's id if the first try files it. */
   submit({ photos, ...report }: NewDraft): Promise<string | null> {
-    if (!this.shelf.find(report.client_id)) {
-      this.shelf.put({
+    if (!this.repository.find(report.client_id)) {
+      this.repository.put({
         ...report,
         version: DRAFT_VERSION,
         photos: photos.map((photo) => ({ ...photo, problem: null })),
@@ -47,45 +47,45 @@ export class Outbox {
 
   /** The link may have come back while the app was not running, so a draft that only waited for it goes at once. */
   start(): void {
-    for (const { client_id, attempts, last_error } of this.shelf.all()) {
-      if (attempts === 0 && last_error === null) this.shelf.change(client_id, () => ({ due_at: 0 }));
+    for (const { client_id, attempts, last_error } of this.repository.all()) {
+      if (attempts === 0 && last_error === null) this.repository.change(client_id, () => ({ due_at: 0 }));
     }
     this.sendDue();
   }
 
   /** Sends what the stored times say is due. */
   sendDue(): void {
-    for (const draft of this.shelf.all()) if (this.isDue(draft)) void this.send(draft.client_id);
-    this.settle();
+    for (const draft of this.repository.all()) if (this.isDue(draft)) void this.send(draft.client_id);
+    this.refresh();
   }
 
   /** Sends one draft, or on reconnecting all of them, without waiting for its time. */
   sendNow(id?: string): void {
-    for (const draft of this.shelf.all().filter(canSend)) {
+    for (const draft of this.repository.all().filter(canSend)) {
       if (id === undefined || id === draft.client_id)
-        this.shelf.put({ ...draft, due_at: this.ports.clock.now() });
+        this.repository.put({ ...draft, due_at: this.ports.clock.now() });
     }
     this.sendDue();
   }
 
   /** Hands a refused draft over and forgets it. No other may leave, since the server may have it already. */
   withdraw(id: string, takeOver: (draft: Draft) => void): void {
-    const draft = this.shelf.find(id);
+    const draft = this.repository.find(id);
     if (!draft?.refused) return;
     takeOver(draft);
-    this.shelf.remove(id);
-    this.settle();
+    this.repository.remove(id);
+    this.refresh();
   }
 
   discard(id: string): void {
-    this.withdraw(id, ({ photos }) => photos.forEach((photo) => void this.courier.removeFile(photo)));
+    this.withdraw(id, ({ photos }) => photos.forEach((photo) => void this.uploader.removeFile(photo)));
   }
 
   /** Gives up a refused or missing photo, and nothing else of its draft. */
   dropPhoto(id: string, photoId: string): void {
-    const photo = this.shelf.find(id)?.photos.find((each) => each.id === photoId);
-    if (photo?.problem) void this.courier.forgetPhoto(id, photo);
-    this.settle();
+    const photo = this.repository.find(id)?.photos.find((each) => each.id === photoId);
+    if (photo?.problem) void this.uploader.forgetPhoto(id, photo);
+    this.refresh();
   }
 
   /** A request already on its way ends under its own session. Nothing follows it. */
@@ -98,13 +98,13 @@ export class Outbox {
   private async send(id: string): Promise<string | null> {
     if (this.sending.has(id)) return null;
     this.sending.add(id);
-    this.settle();
-    const caseId = await this.attempt('reports', id, (draft) => this.courier.fileReport(draft));
+    this.refresh();
+    const caseId = await this.attempt('reports', id, (draft) => this.uploader.fileReport(draft));
     const rest =
-      caseId === null ? null : this.attempt('photos', id, (draft) => this.courier.sendPhotos(draft, caseId));
+      caseId === null ? null : this.attempt('photos', id, (draft) => this.uploader.sendPhotos(draft, caseId));
     void Promise.resolve(rest).then(() => {
       this.sending.delete(id);
-      this.settle();
+      this.refresh();
     });
     return caseId;
   }
@@ -114,21 +114,21 @@ export class Outbox {
     id: string,
     work: (draft: Draft) => Promise<Result>,
   ): Promise<Result | null> {
-    const turn = this.ports.inTurn(`outbox.${this.ports.memberId}.${queue}`, async () => {
-      // Another tab may have sent or postponed it while this one waited its turn.
-      const draft = this.shelf.find(id);
+    const result = this.ports.withLock(`outbox.${this.ports.memberId}.${queue}`, async () => {
+      // Another tab may have sent or postponed it while this one waited for the lock.
+      const draft = this.repository.find(id);
       if (!draft || !this.isDue(draft)) return null;
       return work(draft).catch((error: unknown) => this.postpone(draft, error));
     });
     // Only a failing storage rejects here. The draft is then as it was, and is tried again.
-    return turn.catch(() => null);
+    return result.catch(() => null);
   }
 
   private async postpone(tried: Draft, error: unknown): Promise<null> {
     if (error instanceof ApiRefusal && error.status === 401) this.stop();
     if (this.stopped) return null;
     const offline = await this.ports.isOffline();
-    this.shelf.change(tried.client_id, (draft) =>
+    this.repository.change(tried.client_id, (draft) =>
       // A reconnection during the try has made it due again, and this failure was the old link's.
       draft.due_at === tried.due_at ? afterFailure(draft, error, this.ports.clock.now(), offline) : {},
     );
@@ -140,12 +140,12 @@ export class Outbox {
   }
 
   /** Shows the drafts as they now are, and sets the timer for the next one due. */
-  private settle(): void {
+  private refresh(): void {
     if (this.stopped) return;
     const { clock, onChange } = this.ports;
-    const drafts = this.shelf.all();
-    const resting = drafts.filter(({ client_id }) => !this.sending.has(client_id));
-    const wait = Math.min(...resting.map((draft) => waitLeft(draft, clock.now())));
+    const drafts = this.repository.all();
+    const idle = drafts.filter(({ client_id }) => !this.sending.has(client_id));
+    const wait = Math.min(...idle.map((draft) => waitLeft(draft, clock.now())));
     this.cancelTimer();
     if (wait < Infinity) this.cancelTimer = clock.after(wait || SHORTEST_PAUSE_MS, () => this.sendDue());
     onChange({ drafts, sending: [...this.sending] });

@@ -1,7 +1,7 @@
 import type { CaseApi } from '@vehicle-cases/client';
 import type { FullCase } from '@vehicle-cases/domain';
-import type { KeyValueStorage } from '../../lib/key-value';
 import type { Draft } from '../../lib/report/draft';
+import type { KeyValueStorage } from '../../lib/storage/key-value';
 
 export interface OutboxView {
   drafts: Draft[];
@@ -21,7 +21,7 @@ export interface OutboxPorts {
     /** Gives a function that cancels the call. */
     after(ms: number, call: () => void): () => void;
   };
-  inTurn<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+  withLock<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
   /** Asked after a failure: whether nothing gets through, or only that request failed. */
   isOffline(): Promise<boolean>;
   onChange(view: OutboxView): void;

@@ -1,20 +1,20 @@
 import { create } from 'zustand';
-import { inTurn } from '@/lib/in-turn';
-import { onOtherTabWrite } from '@/lib/other-tabs';
+import { withLock } from '@/lib/common/lock';
+import { onResumeOrNetworkChange } from '@/lib/device/app-state';
 import { readDraftFile, removeDraftFile } from '@/lib/photos/draft-files';
-import { draftStorage } from '@/lib/storage';
-import { onWakeCue } from '@/lib/wake-cues';
+import { onOtherTabWrite } from '@/lib/storage/other-tabs';
+import { draftStorage } from '@/lib/storage/stores';
 import { apiFor } from '../api';
+import { checkConnection, onReconnect } from '../api/connection';
 import { refreshCases, rememberCase } from '../cases/cache';
-import { checkConnection, onReconnect } from '../connection';
 import { Outbox } from '../outbox/outbox';
 import type { OutboxPorts, OutboxView } from '../outbox/ports';
 import { useSession } from '../session';
 
-const NOTHING: OutboxView = { drafts: [], sending: [] };
+const NO_DRAFTS: OutboxView = { drafts: [], sending: [] };
 
 /** The signed-in member's unsent reports. */
-export const useDrafts = create(() => NOTHING);
+export const useDrafts = create(() => NO_DRAFTS);
 
 let running: Outbox | null = null;
 
@@ -29,7 +29,7 @@ export function runOutbox(memberId: string, token: string): () => void {
   const subscriptions = [
     onReconnect(() => outbox.sendNow()),
     // Timers stand still in the background, so the stored times decide what is due on return.
-    onWakeCue(() => outbox.sendDue()),
+    onResumeOrNetworkChange(() => outbox.sendDue()),
     onOtherTabWrite(() => outbox.sendDue()),
     // Not left to unmounting, which comes after the next member's first frame.
     useSession.subscribe(
@@ -42,7 +42,7 @@ export function runOutbox(memberId: string, token: string): () => void {
     outbox.stop();
     if (running !== outbox) return;
     running = null;
-    useDrafts.setState(NOTHING);
+    useDrafts.setState(NO_DRAFTS);
   }
 
   running = outbox;
@@ -63,7 +63,7 @@ function devicePorts(memberId: string, token: string): OutboxPorts {
         return () => clearTimeout(timer);
       },
     },
-    inTurn,
+    withLock,
     isOffline: async () => !(await checkConnection()),
     onChange: (view) => useDrafts.setState(view),
     onFiled: rememberCase,

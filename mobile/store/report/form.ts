@@ -1,19 +1,19 @@
 import { create } from 'zustand';
-import { newId } from '@/lib/ids';
-import { readJson, writeJson } from '@/lib/key-value';
-import { onOtherTabWrite } from '@/lib/other-tabs';
+import { newId } from '@/lib/common/ids';
 import { removeDraftFile } from '@/lib/photos/draft-files';
 import type { PhotoFile } from '@/lib/report/draft';
 import { blankForm, reportFormSchema, type ReportForm } from '@/lib/report/form';
-import { draftStorage } from '@/lib/storage';
+import { readJson, writeJson } from '@/lib/storage/key-value';
+import { onOtherTabWrite } from '@/lib/storage/other-tabs';
+import { draftStorage } from '@/lib/storage/stores';
 import { currentMembership, onCacheWipe } from '../session';
 
-const NOBODYS = blankForm('');
+const SIGNED_OUT_FORM = blankForm('');
 
 /** The report being filled in. Every change is stored at once, for its author alone. */
-export const useReportForm = create(() => NOBODYS);
+export const useReportForm = create(() => SIGNED_OUT_FORM);
 
-onCacheWipe(() => useReportForm.setState(NOBODYS));
+onCacheWipe(() => useReportForm.setState(SIGNED_OUT_FORM));
 
 /** Loads the member's form, and follows what their other tabs do to it until the function it gives is called. */
 export function followStoredForm(): () => void {
@@ -27,7 +27,7 @@ export function followStoredForm(): () => void {
 
 export function changeForm(changes: Partial<ReportForm>): void {
   // A photo or a position can arrive after its author has gone.
-  if (useReportForm.getState().client_id === NOBODYS.client_id) return;
+  if (useReportForm.getState().client_id === SIGNED_OUT_FORM.client_id) return;
   useReportForm.setState(changes);
   try {
     writeJson(draftStorage, formKey(), useReportForm.getState());

@@ -1,4 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, type QueryKey } from '@tanstack/react-query';
 import { MAX_PHOTOS } from '@vehicle-cases/domain';
 import { create } from 'zustand';
 import { draftFileUri } from '@/lib/photos/draft-files';
@@ -7,19 +7,21 @@ import type { Picture } from '@/lib/photos/picture';
 import type { PhotoFile } from '@/lib/report/draft';
 import { changeForm, removeFiles, useReportForm } from './form';
 
+const reportKeys = { draftPhoto: (file: string): QueryKey => ['draft-photo', file] };
+
 const NO_PROBLEMS = { unreadable: 0, tooMany: false };
 
-/** How the photos last taken or picked for the form are faring. */
-export const usePhotoIntake = create(() => ({ preparing: 0, ...NO_PROBLEMS }));
+/** The progress and problems of the photos last taken or picked for the form. */
+export const usePhotoImport = create(() => ({ preparing: 0, ...NO_PROBLEMS }));
 
 useReportForm.subscribe((now, before) => {
   if (now.client_id !== before.client_id || now.photos.length < before.photos.length) {
-    usePhotoIntake.setState(NO_PROBLEMS);
+    usePhotoImport.setState(NO_PROBLEMS);
   }
 });
 
 function roomForPhotos(): number {
-  return MAX_PHOTOS - useReportForm.getState().photos.length - usePhotoIntake.getState().preparing;
+  return MAX_PHOTOS - useReportForm.getState().photos.length - usePhotoImport.getState().preparing;
 }
 
 /** Adds images to the form as far as there is room. One that fails does not stop the others. */
@@ -29,20 +31,20 @@ export async function addPhotos(source: Promise<string[]> | string[]): Promise<v
   countPreparing(1);
   const uris = await Promise.resolve(source).catch(() => null);
   countPreparing(-1);
-  if (uris === null) return usePhotoIntake.setState({ ...NO_PROBLEMS, unreadable: 1 });
+  if (uris === null) return usePhotoImport.setState({ ...NO_PROBLEMS, unreadable: 1 });
   const taken = uris.slice(0, roomForPhotos());
   countPreparing(taken.length);
-  usePhotoIntake.setState({ unreadable: 0, tooMany: taken.length < uris.length });
+  usePhotoImport.setState({ unreadable: 0, tooMany: taken.length < uris.length });
   for (const uri of taken) {
     const photo = await keepPhoto(uri).catch(() => null);
     countPreparing(-1);
     if (photo) attach(photo, formId);
-    else usePhotoIntake.setState(({ unreadable }) => ({ unreadable: unreadable + 1 }));
+    else usePhotoImport.setState(({ unreadable }) => ({ unreadable: unreadable + 1 }));
   }
 }
 
 function countPreparing(change: number): void {
-  usePhotoIntake.setState(({ preparing }) => ({ preparing: preparing + change }));
+  usePhotoImport.setState(({ preparing }) => ({ preparing: preparing + change }));
 }
 
 function attach(photo: PhotoFile, formId: string): void {
@@ -55,7 +57,7 @@ function attach(photo: PhotoFile, formId: string): void {
 export function useDraftPictures(photos: PhotoFile[]): Picture[] {
   const uris = useQueries({
     queries: photos.map(({ file }) => ({
-      queryKey: ['draft-photo', file],
+      queryKey: reportKeys.draftPhoto(file),
       queryFn: () => draftFileUri(file),
       gcTime: 0,
     })),

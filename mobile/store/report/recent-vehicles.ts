@@ -1,5 +1,5 @@
-import { readJson, writeJson } from '@/lib/key-value';
-import { draftStorage } from '@/lib/storage';
+import { readJson, writeJson } from '@/lib/storage/key-value';
+import { draftStorage } from '@/lib/storage/stores';
 import { currentMembership } from '../session';
 
 const REMEMBERED = 5;

@@ -1,11 +1,11 @@
 import { draftOf } from '@/lib/report/form';
-import { useConnection } from '../connection';
+import { useConnection } from '../api/connection';
 import { currentOutbox } from './drafts';
 import { releaseForm, useReportForm } from './form';
 import { noteVehicleUsed } from './recent-vehicles';
 
 // On a link this slow the driver is better off on Home, where the draft shows how it is going.
-const PATIENCE_MS = 10_000;
+const SUBMIT_WAIT_MS = 10_000;
 
 /**
  * Moves the form to the outbox, or throws if it cannot be stored there. The promise gives the case's id if it is
@@ -19,7 +19,7 @@ export function submitReport(): Promise<string | null> | undefined {
   noteVehicleUsed(draft.vehicle.id);
   if (useConnection.getState().offline) return Promise.resolve(null);
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), PATIENCE_MS);
+    const timer = setTimeout(() => resolve(null), SUBMIT_WAIT_MS);
     void filed.then(resolve).finally(() => clearTimeout(timer));
   });
 }

@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { api } from '@/store/api';
 import { useLiveUpdates } from '@/store/cases/live-updates';
-import { queryClient } from '@/store/query-client';
+import { queryClient } from '@/store/query/query-client';
 
 const NOTICE = { id: 'any', updated_at: '2027-01-04T07:30:00.000Z' };
 

@@ -1,4 +1,4 @@
-import { formatsFor } from '@/lib/format';
+import { formatsFor } from '@/lib/i18n/format';
 import { textsIn } from '@/lib/locales';
 
 const en = formatsFor('en');

@@ -1,5 +1,5 @@
-import { cacheStorage } from '@/lib/storage';
-import { queryClient } from '@/store/query-client';
+import { cacheStorage } from '@/lib/storage/stores';
+import { queryClient } from '@/store/query/query-client';
 import { endSession } from '@/store/session';
 
 async function load(name: string, data: unknown, keep?: 'picker' | 'list' | 'case'): Promise<void> {

@@ -15,18 +15,20 @@ function contrast([one, other]: readonly [string, string]): number {
 
 describe.each(Object.entries(COLORS))('the %s scheme', (_, colors) => {
   test('every text colour has a contrast of 4.5 on all that it may lie on', () => {
-    const pairs = Object.values(colors.tones).flatMap(({ ink, tint }) =>
-      [tint, colors.ground, colors.card].flatMap((ground) =>
-        [ink, colors.text, colors.muted, colors.tones.blue.ink].map((text) => [text, ground] as const),
+    const pairs = Object.values(colors.tones).flatMap(({ foreground, tint }) =>
+      [tint, colors.background, colors.card].flatMap((background) =>
+        [foreground, colors.text, colors.muted, colors.tones.blue.foreground].map(
+          (text) => [text, background] as const,
+        ),
       ),
     );
-    pairs.push([colors.onPrimary, colors.primary], [colors.onPrimary, colors.tones.red.ink]);
+    pairs.push([colors.onPrimary, colors.primary], [colors.onPrimary, colors.tones.red.foreground]);
     expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([]);
   });
 
   test('outlines and bars stand out by 3', () => {
     for (const line of [colors.outline, colors.primary]) {
-      expect(contrast([line, colors.ground])).toBeGreaterThanOrEqual(3);
+      expect(contrast([line, colors.background])).toBeGreaterThanOrEqual(3);
       expect(contrast([line, colors.card])).toBeGreaterThanOrEqual(3);
     }
   });

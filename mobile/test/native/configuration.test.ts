@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { Platform } from 'react-native';
-import { SIGN_IN_RETURN_URL } from '@/lib/addresses';
+import { SIGN_IN_RETURN_URL } from '@/lib/device/addresses';
 
 const MOBILE = join(__dirname, '../..');
 const SCHEME = SIGN_IN_RETURN_URL.split(':')[0];

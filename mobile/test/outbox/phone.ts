@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createHttpCaseApi } from '@vehicle-cases/client';
-import { inTurn } from '../../lib/in-turn';
+import type { TestOrganisation } from '../../../test-support/organisation';
+import type { Person } from '../../../test-support/person';
+import { picture } from '../../../test-support/pictures';
+import type { TestServer } from '../../../test-support/server';
+import { withLock } from '../../lib/common/lock';
 import type { NewDraft } from '../../lib/report/draft';
 import { Outbox } from '../../store/outbox/outbox';
 import type { OutboxView } from '../../store/outbox/ports';
-import { picture } from '../../../test-support/pictures';
-import type { TestOrganisation } from '../../../test-support/organisation';
-import type { Person } from '../../../test-support/person';
-import type { TestServer } from '../../../test-support/server';
 
 /** What becomes of one request: `forward` takes it to the real server. */
 export type Link = (forward: () => Promise<Response>, kind: 'report' | 'photo') => Promise<Response>;
@@ -74,9 +74,9 @@ export class Phone {
           return () => this.timers.delete(timer);
         },
       },
-      inTurn: (name, work) => {
+      withLock: (name, work) => {
         app.working++;
-        return inTurn(name, work).finally(() => app.working--);
+        return withLock(name, work).finally(() => app.working--);
       },
       isOffline: async () => this.offline,
       onChange: (view) => (app.view = view),

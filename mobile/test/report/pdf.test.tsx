@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { newId } from '@/lib/ids';
-import { signOut } from '@/store/account';
+import { newId } from '@/lib/common/ids';
 import { apiFor } from '@/store/api';
+import { signOut } from '@/store/session/account';
 import { makeOrganisation, openAs, press, reportCase } from '../support';
 import { cachedImage, JPEG_BASE64 } from './manipulator';
 

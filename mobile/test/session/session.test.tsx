@@ -1,8 +1,8 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
-import { cacheStorage, deviceStorage } from '@/lib/storage';
+import { cacheStorage, deviceStorage } from '@/lib/storage/stores';
 import { api, apiFor } from '@/store/api';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/api/clock';
 import { beginSession, currentMembership, currentToken } from '@/store/session';
 import { beginReport, submit } from '../report/driver';
 import {

@@ -1,7 +1,7 @@
 import { SEVERITIES, type FairnessGroup } from '@vehicle-cases/domain';
 import fc from 'fast-check';
 import '../../../domain/test/seed';
-import { canCompare, latestFirst, standouts } from '@/lib/statistics/depot-comparison';
+import { canCompare, latestFirst, findOutliers } from '@/lib/statistics/depot-comparison';
 import { evidence } from '@/lib/statistics/excess';
 
 type Outcomes = Partial<Record<'inTime' | 'late' | 'overdue' | 'rejected' | 'open', number>>;
@@ -27,7 +27,7 @@ function group(name: string, severity: FairnessGroup['severity'], outcomes: Outc
 }
 
 function verdicts(groups: FairnessGroup[]): string[] {
-  return standouts(groups).map(({ depot, matter, groups: scope, wrong, expected }) => {
+  return findOutliers(groups).map(({ depot, matter, groups: scope, wrong, expected }) => {
     const severities = scope.map(({ severity }) => severity).join('+');
     return `${depot.depot_name} ${matter} at ${severities}: ${wrong} for ${Math.round(expected)}`;
   });
@@ -108,7 +108,7 @@ describe('a depot is not blamed', () => {
     const fleets = fc.sample(fc.noBias(fc.array(outcomes, { minLength: length, maxLength: length })), 100);
     const blamed = fleets.filter((fleet) => {
       const groups = fleet.map((one, place) => group(`Depot ${place >> 2}`, SEVERITIES[place % 4]!, one));
-      return standouts(groups).length > 0;
+      return findOutliers(groups).length > 0;
     });
     expect(blamed.length).toBeLessThan(10);
   });

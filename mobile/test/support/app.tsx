@@ -1,12 +1,12 @@
 import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
-import { APP_URL, forgetEntryAddress } from '@/lib/addresses';
-import { useConnection } from '@/store/connection';
+import { APP_URL, forgetEntryAddress } from '@/lib/device/addresses';
+import { useConnection } from '@/store/api/connection';
 import { useJustTapped } from '@/store/cases/double-tap';
-import { chooseLanguage } from '@/store/preferences';
-import { queryClient } from '@/store/query-client';
+import { chooseLanguage } from '@/store/common/preferences';
+import { queryClient } from '@/store/query/query-client';
 import { beginSession, endSession } from '@/store/session';
-import { useSignIn } from '@/store/sign-in';
+import { useSignIn } from '@/store/session/sign-in';
 import { links } from './device/linking';
 import type { SignedIn } from './server';
 

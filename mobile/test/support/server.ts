@@ -10,8 +10,8 @@ import type {
   Role,
   Vehicle,
 } from '@vehicle-cases/domain';
-import { SERVER_URL } from '@/lib/addresses';
-import { newId } from '@/lib/ids';
+import { SERVER_URL } from '@/lib/device/addresses';
+import { newId } from '@/lib/common/ids';
 import { nodeFetch } from './device/network';
 
 export interface SignedIn {

@@ -1,0 +1,26 @@
+import { foldCase } from '@vehicle-cases/domain';
+import type { TFunction } from 'i18next';
+import type { Question } from '@/components/common/use-question';
+
+interface Named {
+  id: string;
+  name: string;
+  active: boolean;
+}
+
+/** Names need not be unique, but two alike cannot be told apart in a picker. Null unless this save makes such a pair. */
+export function duplicateNameQuestion(
+  rows: Named[],
+  id: string,
+  name: string,
+  t: TFunction,
+): Question | null {
+  const alike = rows.filter((row) => foldCase(row.name) === foldCase(name));
+  const [duplicate] = alike;
+  if (!duplicate || alike.some((row) => row.id === id)) return null;
+  return {
+    title: t('admin.twin.question', { name: duplicate.name }),
+    message: t(duplicate.active ? 'admin.twin.active' : 'admin.twin.deactivated'),
+    confirmLabel: t('admin.saveAnyway'),
+  };
+}

@@ -1,6 +1,0 @@
-import { useLiveUpdates } from '@/store/cases/live-updates';
-
-export function LiveUpdates(): null {
-  useLiveUpdates();
-  return null;
-}

@@ -1,6 +1,0 @@
-import type { CaseRow } from '@vehicle-cases/domain';
-import type { RefCallback } from 'react';
-import type { FlatList } from 'react-native';
-
-/** Phones keep a list's place by `maintainVisibleContentPosition`. The web twin does the same by hand. */
-export const keepPlace: RefCallback<FlatList<CaseRow>> | undefined = undefined;

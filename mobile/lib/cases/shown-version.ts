@@ -1,0 +1,36 @@
+import type { FullCase, TimelineEvent } from '@vehicle-cases/domain';
+
+/** The version of a case that someone has been shown. Their actions are sent against this version. */
+export interface ShownVersion {
+  version: FullCase;
+  /** The events that came with the last change of version and that the reader did not just make. */
+  newEvents: TimelineEvent[];
+}
+
+/** Moves to a later version, and points out everything that it adds. */
+export function withAllChanges(shown: FullCase, latest: FullCase): ShownVersion {
+  return { version: latest, newEvents: eventsSince(shown, latest) };
+}
+
+/** The same, leaving out the reader's own events. The answer to a comment or a retry can hold other people's. */
+export function withOthersChanges(shown: FullCase, latest: FullCase, memberId: string): ShownVersion {
+  return {
+    version: latest,
+    newEvents: eventsSince(shown, latest).filter((event) => event.actor_id !== memberId),
+  };
+}
+
+/**
+ * Whether `latest` may replace `shown` unannounced: it differs only in what the clock and the queue decide,
+ * or by photos that the reader's own phone is still sending.
+ */
+export function isQuietUpdate(shown: FullCase, latest: FullCase, memberId: string): boolean {
+  return (
+    latest.last_seq >= shown.last_seq &&
+    eventsSince(shown, latest).every((event) => event.type === 'photo_added' && event.actor_id === memberId)
+  );
+}
+
+function eventsSince(shown: FullCase, latest: FullCase): TimelineEvent[] {
+  return latest.events.filter((event) => event.seq > shown.last_seq);
+}

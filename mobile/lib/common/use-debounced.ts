@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const TYPING_PAUSE_MS = 300;
+
+/** The text as it stood when typing last paused. */
+export function useDebounced(text: string): string {
+  const [debounced, setDebounced] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebounced(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return debounced;
+}

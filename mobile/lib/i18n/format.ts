@@ -1,0 +1,88 @@
+import type { Language } from '@vehicle-cases/domain';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { sv } from 'date-fns/locale/sv';
+import { parseISO } from 'date-fns/parseISO';
+import { i18n, useLanguage } from './index';
+
+const LOCALES = { en: enGB, sv };
+const MINUTE_MS = 60_000;
+
+/** An ISO time, a date as `YYYY-MM-DD`, or a Date. It is shown in the device's time zone. */
+type When = string | Date;
+
+export interface Formats {
+  /** 6 Jan 2027 */
+  date(when: When): string;
+  /** 6 Jan */
+  dayAndMonth(when: When): string;
+  /** Jan 2027 */
+  monthAndYear(when: When): string;
+  /** 6 Jan 2027 14:00 */
+  dateTime(when: When): string;
+  /** The shortest form that is clear today: Tue 14:00, 6 Jan 14:00 or 6 Jan 2026 14:00. */
+  moment(when: When, now: Date): string;
+  /** 45 min, 3 h 20 min or 2 d 4 h. The sign is dropped. */
+  duration(milliseconds: number): string;
+  /** 3 h ago */
+  ago(when: When, now: Date): string;
+  number(value: number): string;
+  /** From a value between 0 and 100: 75 % */
+  percent(value: number): string;
+}
+
+export function useFormat(): Formats {
+  return formatsFor(useLanguage());
+}
+
+export function formatsFor(language: Language): Formats {
+  const t = i18n.getFixedT(language);
+  const locale = LOCALES[language];
+  const show = (when: When, pattern: string): string => format(asDate(when), pattern, { locale });
+  const number = (value: number): string => value.toLocaleString(locale.code, { maximumFractionDigits: 1 });
+
+  function durationParts(milliseconds: number): string[] {
+    const total = Math.max(1, Math.round(Math.abs(milliseconds) / MINUTE_MS));
+    const amounts = {
+      days: Math.floor(total / 1440),
+      hours: Math.floor(total / 60) % 24,
+      minutes: total % 60,
+    };
+    const units = amounts.days > 0 ? (['days', 'hours'] as const) : (['hours', 'minutes'] as const);
+    return units
+      .filter((unit) => amounts[unit] > 0)
+      .map((unit) => t(`common.time.${unit}`, { value: amounts[unit] }));
+  }
+
+  return {
+    date: (when) => show(when, 'd MMM yyyy'),
+    dayAndMonth: (when) => show(when, 'd MMM'),
+    monthAndYear: (when) => show(when, 'MMM yyyy'),
+    dateTime: (when) => show(when, 'd MMM yyyy HH:mm'),
+    moment: (when, now) => show(when, momentPattern(asDate(when), now)),
+    duration: (milliseconds) => durationParts(milliseconds).join(' '),
+    ago(when, now) {
+      const elapsed = now.getTime() - asDate(when).getTime();
+      if (elapsed < MINUTE_MS) return t('common.time.justNow');
+      return t('common.time.ago', { duration: durationParts(elapsed)[0] ?? '' });
+    },
+    number,
+    percent: (value) => `${number(value)}\u00a0%`,
+  };
+}
+
+/** The device's calendar date, as `YYYY-MM-DD`. */
+export function isoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+export function asDate(when: When): Date {
+  return typeof when === 'string' ? parseISO(when) : when;
+}
+
+// Within three days either way, a weekday can mean only one date.
+function momentPattern(date: Date, now: Date): string {
+  if (Math.abs(differenceInCalendarDays(date, now)) <= 3) return 'EEE HH:mm';
+  return date.getFullYear() === now.getFullYear() ? 'd MMM HH:mm' : 'd MMM yyyy HH:mm';
+}

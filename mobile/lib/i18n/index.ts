@@ -1,0 +1,43 @@
+// Hermes has no Intl.PluralRules, and i18next must find it when it starts.
+import 'intl-pluralrules';
+import { LANGUAGES, type Language } from '@vehicle-cases/domain';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
+import { textsIn, type EnglishTexts } from '../locales';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: EnglishTexts };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: deviceLanguage(),
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: textsIn(language) }])),
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export function useLanguage(): Language {
+  return useSyncExternalStore(onLanguageChange, currentLanguage);
+}
+
+export function currentLanguage(): Language {
+  return i18n.language as Language;
+}
+
+function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+function deviceLanguage(): Language {
+  const spoken = getLocales().flatMap(({ languageCode }) =>
+    LANGUAGES.filter((known) => known === languageCode),
+  );
+  return spoken[0] ?? 'en';
+}

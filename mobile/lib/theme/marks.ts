@@ -1,0 +1,81 @@
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { CategoryKind, Flag, Role, Severity, Status } from '@vehicle-cases/domain';
+import { useTranslation } from 'react-i18next';
+import type { Tone } from './index';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+/** A colour, an icon and a word, so that colour is never the only signal. */
+export interface Mark {
+  tone: Tone;
+  icon: IconName;
+  label: string;
+}
+
+type Looks<Name extends string> = Record<Name, Omit<Mark, 'label'>>;
+
+const STATUS: Looks<Status> = {
+  new: { tone: 'blue', icon: 'inbox-arrow-down' },
+  assigned: { tone: 'violet', icon: 'account-check' },
+  in_progress: { tone: 'teal', icon: 'wrench' },
+  waiting: { tone: 'amber', icon: 'timer-sand' },
+  resolved: { tone: 'green', icon: 'check-circle' },
+  rejected: { tone: 'neutral', icon: 'close-circle' },
+};
+
+const SEVERITY: Looks<Severity | 'none'> = {
+  critical: { tone: 'red', icon: 'alert-octagon' },
+  high: { tone: 'amber', icon: 'chevron-double-up' },
+  medium: { tone: 'blue', icon: 'equal' },
+  low: { tone: 'neutral', icon: 'chevron-down' },
+  none: { tone: 'neutral', icon: 'help-circle-outline' },
+};
+
+const KIND: Looks<CategoryKind> = {
+  fault: { tone: 'neutral', icon: 'engine' },
+  damage: { tone: 'neutral', icon: 'car-wrench' },
+  other: { tone: 'neutral', icon: 'dots-horizontal-circle' },
+};
+
+const FLAG: Looks<Flag> = {
+  overdue: { tone: 'red', icon: 'clock-alert' },
+  needs_triage: { tone: 'amber', icon: 'clipboard-alert' },
+  needs_owner: { tone: 'amber', icon: 'account-alert' },
+  out_of_turn: { tone: 'violet', icon: 'debug-step-over' },
+  downgraded: { tone: 'violet', icon: 'arrow-down-bold' },
+  rejected_overdue: { tone: 'violet', icon: 'clock-remove' },
+  resolved_unrated: { tone: 'violet', icon: 'help-rhombus' },
+  reopened: { tone: 'violet', icon: 'restore' },
+  self_handled: { tone: 'violet', icon: 'account-sync' },
+};
+
+const ROLE: Looks<Role> = {
+  reporter: { tone: 'neutral', icon: 'steering' },
+  handler: { tone: 'teal', icon: 'account-wrench' },
+  manager: { tone: 'blue', icon: 'account-tie' },
+  admin: { tone: 'violet', icon: 'shield-account' },
+};
+
+interface Marks {
+  status(status: Status): Mark;
+  severity(severity: Severity | 'none' | null): Mark;
+  kind(kind: CategoryKind): Mark;
+  flag(flag: Flag): Mark;
+  role(role: Role): Mark;
+  notDrivable: Mark;
+}
+
+export function useMarks(): Marks {
+  const { t } = useTranslation();
+  return {
+    status: (status) => ({ ...STATUS[status], label: t(`common.status.${status}`) }),
+    severity: (severity) => ({
+      ...SEVERITY[severity ?? 'none'],
+      label: t(`common.severity.${severity ?? 'none'}`),
+    }),
+    kind: (kind) => ({ ...KIND[kind], label: t(`common.kind.${kind}`) }),
+    flag: (flag) => ({ ...FLAG[flag], label: t(`common.flag.${flag}`) }),
+    role: (role) => ({ ...ROLE[role], label: t(`common.role.${role}`) }),
+    notDrivable: { tone: 'red', icon: 'car-off', label: t('common.notDrivable') },
+  };
+}

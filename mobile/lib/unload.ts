@@ -1,4 +1,0 @@
-/** A phone app has no page to reload or tab to close. */
-export function questionUnload(): () => void {
-  return () => undefined;
-}

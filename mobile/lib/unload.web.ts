@@ -1,6 +1,0 @@
-/** Has the browser ask before a reload or a closed tab, until the function that it gives is called. */
-export function questionUnload(): () => void {
-  const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
-  addEventListener('beforeunload', ask);
-  return () => removeEventListener('beforeunload', ask);
-}

@@ -1,0 +1,72 @@
+import {
+  useQueries,
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { listAll } from '@vehicle-cases/client';
+import {
+  isActiveStaff,
+  type Category,
+  type Depot,
+  type MemberRow,
+  type SlaHours,
+  type Vehicle,
+} from '@vehicle-cases/domain';
+import { api } from '../api';
+import { queryClient } from '../query/query-client';
+import { useCan } from '../session';
+
+const FRESH_MS = 30_000;
+
+type PickerName = 'depots' | 'vehicles' | 'categories' | 'staff' | 'sla';
+
+const pickerKeys = { list: (name: PickerName): QueryKey => ['pickers', name] };
+
+const depots = picker('depots', () => listAll(api.depots.list));
+const vehicles = picker('vehicles', () => listAll(api.vehicles.list));
+const categories = picker('categories', () => listAll(api.categories.list));
+const staff = picker('staff', async () => (await listAll(api.members.list)).filter(isActiveStaff));
+const sla = picker('sla', () => api.sla.get());
+
+/** Deactivated depots, vehicles and categories are included, since past cases still name them. */
+export function useDepots(): UseQueryResult<Depot[]> {
+  return useQuery(depots);
+}
+
+export function useDepotName(): (id: string | null) => string | undefined {
+  const { data } = useDepots();
+  return (id) => data?.find((depot) => depot.id === id)?.name;
+}
+
+export function useVehicles(): UseQueryResult<Vehicle[]> {
+  return useQuery(vehicles);
+}
+
+export function useCategories(): UseQueryResult<Category[]> {
+  return useQuery(categories);
+}
+
+/** The members that a case can be assigned to. A reporter gets no data. */
+export function useStaff(): UseQueryResult<MemberRow[]> {
+  return useQuery({ ...staff, enabled: useCan('handle_cases') });
+}
+
+export function useSlaHours(): UseQueryResult<SlaHours> {
+  return useQuery(sla);
+}
+
+/** Loads the lists at sign-in and after every spell offline, so that a report can be made without a signal. */
+export function usePickersKeptReady(): void {
+  const enabled = useCan('handle_cases');
+  useQueries({ queries: [depots, vehicles, categories, sla, { ...staff, enabled }], combine: () => null });
+}
+
+export function refreshPicker(name: PickerName): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: pickerKeys.list(name) });
+}
+
+function picker<Data>(name: PickerName, queryFn: () => Promise<Data>): UseQueryOptions<Data> {
+  return { queryKey: pickerKeys.list(name), queryFn, staleTime: FRESH_MS, meta: { keep: 'picker' } };
+}

@@ -1,0 +1,31 @@
+import type { Language } from '@vehicle-cases/domain';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { i18n } from '@/lib/i18n';
+import { deviceStorage } from '@/lib/storage/stores';
+import type { Scheme } from '@/lib/theme';
+
+/** Null follows the device. */
+interface Preferences {
+  scheme: Scheme | null;
+  language: Language | null;
+}
+
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ scheme: null, language: null }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => deviceStorage),
+    onRehydrateStorage: () => (saved) => {
+      if (saved?.language) void i18n.changeLanguage(saved.language);
+    },
+  }),
+);
+
+export function chooseScheme(scheme: Scheme): void {
+  usePreferences.setState({ scheme });
+}
+
+export function chooseLanguage(language: Language): void {
+  usePreferences.setState({ language });
+  void i18n.changeLanguage(language);
+}

@@ -1,0 +1,57 @@
+import type { InfiniteData, Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
+import { readJson, writeJson } from '@/lib/storage/key-value';
+import { cacheStorage } from '@/lib/storage/stores';
+
+/** How many of each kind stay on the device. The oldest makes room, and none expires. */
+const CAPACITY = { picker: Infinity, list: 16, case: 12 };
+type Kind = keyof typeof CAPACITY;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { keep?: Kind };
+  }
+}
+
+const lastSaved = new WeakMap<Query, unknown>();
+
+/** Keeps every query that has `meta.keep` on the device, and fills it from there when it is next asked for. */
+export function mirrorToStorage(event: QueryCacheNotifyEvent): void {
+  const query = event.query as Query;
+  if (event.type === 'added') restore(query);
+  if (event.type === 'updated' && event.action.type === 'success' && query.meta?.keep) {
+    save(query, query.meta.keep);
+  }
+}
+
+function restore(query: Query): void {
+  const saved = readJson(cacheStorage, `query:${query.queryHash}`);
+  if (saved === null) return;
+  lastSaved.set(query, saved);
+  query.setData(saved, { updatedAt: 0, manual: true });
+}
+
+function save(query: Query, kind: Kind): void {
+  const { data } = query.state;
+  const key = `query:${query.queryHash}`;
+  const kept = readJson<string[]>(cacheStorage, `kept:${kind}`) ?? [];
+  const others = kept.filter((other) => other !== key);
+  const newestFirst = [key, ...others];
+  for (const dropped of newestFirst.slice(CAPACITY[kind])) cacheStorage.removeItem(dropped);
+  try {
+    writeJson(cacheStorage, `kept:${kind}`, newestFirst.slice(0, CAPACITY[kind]));
+    if (kept.includes(key) && lastSaved.get(query) === data) return;
+    writeJson(cacheStorage, key, isPaged(data) ? firstPage(data) : data);
+    lastSaved.set(query, data);
+  } catch {
+    // Full storage costs only the offline copy, and an outdated one should not stand in for it.
+    cacheStorage.removeItem(key);
+  }
+}
+
+function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function firstPage({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}

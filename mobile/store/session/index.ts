@@ -1,0 +1,106 @@
+import { can, type Me, type Membership, type Permission } from '@vehicle-cases/domain';
+import { create } from 'zustand';
+import { onTokenMayHaveChanged, readToken, writeToken } from '@/lib/session/token';
+import { clearCachedFiles } from '@/lib/storage/cached-files';
+import { readJson, writeJson } from '@/lib/storage/key-value';
+import { cacheStorage } from '@/lib/storage/stores';
+import { queryClient } from '../query/query-client';
+
+const ME = 'me';
+
+interface Session {
+  token: string | null;
+  /** Null until the server has said whose the token is. */
+  me: Me | null;
+  /** The server ended the last session; the user did not. */
+  lost: boolean;
+  /** The role has changed, and the user has yet to say that they have seen it. */
+  newRole: boolean;
+}
+
+const SIGNED_OUT: Session = { token: null, me: null, lost: false, newRole: false };
+
+export const useSession = create(() => SIGNED_OUT);
+
+const wipeListeners = new Set<() => void>();
+
+/** For screens and services that exist only while someone is signed in to an organisation. */
+export function useMembership(): Membership {
+  const membership = useSession((session) => session.me?.membership);
+  if (!membership) throw new Error('There is no membership');
+  return membership;
+}
+
+export function useCan(permission: Permission): boolean {
+  return can(useMembership().role, permission);
+}
+
+export function currentToken(): string | null {
+  return useSession.getState().token;
+}
+
+export function currentMembership(): Membership | null {
+  return useSession.getState().me?.membership ?? null;
+}
+
+/** Calls back whenever what was cached must go: at sign-out, a 401, a switch or a change of role. */
+export function onCacheWipe(listener: () => void): void {
+  wipeListeners.add(listener);
+}
+
+export function restoreSession(): void {
+  const token = readToken();
+  useSession.setState({ ...SIGNED_OUT, token, me: token === null ? null : readJson<Me>(cacheStorage, ME) });
+}
+
+/** Drops a session that is no longer the stored one. The stored caches are its successor's, and stay. */
+export function watchStoredSession(): () => void {
+  return onTokenMayHaveChanged(() => {
+    if (readToken() === currentToken()) return;
+    wipeMemory();
+    restoreSession();
+  });
+}
+
+export function beginSession(token: string): void {
+  replaceSession({ ...SIGNED_OUT, token });
+}
+
+export function endSession({ lost }: Pick<Session, 'lost'>): void {
+  replaceSession({ ...SIGNED_OUT, lost });
+}
+
+export function setMe(me: Me): void {
+  const known = useSession.getState().me;
+  if (JSON.stringify(known) === JSON.stringify(me)) return;
+  const accessChanged = known !== null && accessKey(known) !== accessKey(me);
+  if (accessChanged) wipeCaches();
+  writeJson(cacheStorage, ME, me);
+  useSession.setState(accessChanged && known.membership ? { me, newRole: true } : { me });
+}
+
+export function acknowledgeRole(): void {
+  useSession.setState({ newRole: false });
+}
+
+/** Changes exactly when what the user may see does. */
+export function accessKey({ membership }: Me): string {
+  return membership ? `${membership.id}:${membership.role}` : 'no-membership';
+}
+
+function replaceSession(session: Session): void {
+  wipeCaches();
+  writeToken(session.token);
+  useSession.setState(session);
+}
+
+function wipeCaches(): void {
+  for (const key of cacheStorage.keys()) cacheStorage.removeItem(key);
+  clearCachedFiles();
+  wipeMemory();
+}
+
+function wipeMemory(): void {
+  queryClient.clear();
+  for (const listener of wipeListeners) listener();
+}
