@@ -33,7 +33,7 @@ it('hands on notices split across chunks, and refetches on opening and after a g
   expect(onRefetch).toHaveBeenCalledTimes(2);
 });
 
-it('polls every 5 s while the stream is down, and stops once it is back', async () => {
+it('polls every 4 s while the stream is down, which leaves a second for the fetch, and stops once it is back', async () => {
   const { server, onRefetch } = following();
   server.streams[0].send(': hello\n\n');
   await pass(0);
@@ -41,7 +41,7 @@ it('polls every 5 s while the stream is down, and stops once it is back', async 
   server.up = false;
   server.streams[0].end();
   await pass(20_000);
-  expect(onRefetch).toHaveBeenCalledTimes(1 + 4);
+  expect(onRefetch).toHaveBeenCalledTimes(1 + 5);
 
   server.up = true;
   await pass(30_000);

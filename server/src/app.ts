@@ -14,6 +14,7 @@ import { createHttpServer } from './platform/http';
 import { serveOpenApi } from './platform/openapi';
 import { liveSessionFinder, sessionFinder } from './platform/sessions';
 import type { ServerSettings } from './platform/settings';
+import { tokenChecker } from './platform/stored-tokens';
 import { webApp } from './platform/web-app';
 import { statisticsRoutes } from './statistics/routes';
 
@@ -32,7 +33,8 @@ export interface AppParts {
 export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const { database, photoStore, settings, clock, logger } = parts;
   const app = await createHttpServer(settings, clock, logger);
-  await guardRoutes(app, sessionFinder(database, clock), settings.rateLimitPerMinute);
+  const lookups = { findSession: sessionFinder(database, clock), isStoredToken: tokenChecker(database) };
+  await guardRoutes(app, lookups, settings.rateLimitPerMinute);
   await serveOpenApi(app);
   serveHealth(app, database, parts.trial);
   await app.register(webApp, { folder: parts.webFolder });

@@ -1,6 +1,7 @@
 import type { StreamListener } from './stream';
 
-const POLL_MS = 5000;
+// A change must show within 5 s, and that includes the time that the fetch takes.
+const POLL_MS = 4000;
 const FIRST_RECONNECT_MS = 1000;
 const LAST_RECONNECT_MS = 30_000;
 
@@ -8,7 +9,7 @@ export type OpenStream = (listener: StreamListener, stop: AbortSignal) => Promis
 
 export interface Follower {
   onCase: StreamListener['onCase'];
-  /** Anything may have changed, the member's own role included: after a gap, and every 5 s without a stream. */
+  /** Anything may have changed, the member's own role included: after a gap, and every 4 s without a stream. */
   onRefetch(): void;
 }
 

@@ -1,3 +1,4 @@
+import { ApiRefusal } from '@vehicle-cases/client';
 import { messageText } from '@vehicle-cases/domain';
 import { create } from 'zustand';
 import { currentLanguage, i18n } from '@/lib/i18n';
@@ -23,8 +24,7 @@ export async function signIn(): Promise<void> {
   lastReturn = null;
   useSignIn.setState({ step: 'browser', failure: null });
   try {
-    // Without this, a server that is down would show as the browser's own error page, with no Retry.
-    await api.health();
+    await requireServer();
     const returnUrl = await openSignInPage(await beginAttempt(api.auth.startUrl()));
     if (returnUrl !== null) await finish(returnUrl);
     else if (useSignIn.getState().step === 'browser') fail(i18n.t('session.signIn.cancelled'));
@@ -40,6 +40,13 @@ export async function switchAccount(): Promise<void> {
 
 export function watchSignInReturns(): () => void {
   return onSignInReturn((url) => void finish(url));
+}
+
+/** Without this, a server that is down would show as the browser's own error page, with no Retry. */
+async function requireServer(): Promise<void> {
+  await api.health().catch((error: unknown) => {
+    if (!(error instanceof ApiRefusal && error.code === 'photo_store_unavailable')) throw error;
+  });
 }
 
 async function finish(returnUrl: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { setFlagsFromString } from 'node:v8';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import { openPhotoStore } from '../photos/open-store';
 import { systemClock } from '../platform/clock';
@@ -9,6 +9,7 @@ import { stopSignal } from './stop-signal';
 import { withDatabase } from './with-database';
 
 const GRACE_MS = 8000;
+const EXIT_LIMIT_MS = 9500;
 
 export async function serve({ webFolder }: { webFolder: string }): Promise<void> {
   // On a large machine, V8 would let the heap grow to four times what is in use before it collects.
@@ -34,6 +35,7 @@ export async function serve({ webFolder }: { webFolder: string }): Promise<void>
       await app.listen({ host: settings.host, port: settings.port });
       await stopped;
       logger.info('stopping');
+      exitAtLimit(logger);
     } finally {
       await closeGracefully(app);
     }
@@ -47,4 +49,12 @@ async function closeGracefully(app: FastifyInstance): Promise<void> {
   await app.close();
   clearInterval(sweep);
   clearTimeout(deadline);
+}
+
+/** Work that still waits for the database or the photo store has acknowledged nothing, so it can be dropped. */
+function exitAtLimit(logger: FastifyBaseLogger): void {
+  setTimeout(() => {
+    logger.warn('stopped with work unfinished');
+    process.exit();
+  }, EXIT_LIMIT_MS).unref();
 }

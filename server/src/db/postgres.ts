@@ -2,37 +2,31 @@ import pg from 'pg';
 import { openDatabase, type Database } from './database';
 import { DatabaseUnavailable, type Connection, type Listener, type QueryResult } from './engine';
 import { PARSERS } from './parsers';
+import { SET_UP_SESSION, STATEMENT_LIMIT_MS } from './session-settings';
 
-const POOL_SIZE = 20;
-const WAIT_LIMIT_MS = 10_000;
+// With the listener's, that is the 20 connections of PgBouncer's default pool.
+const POOL_SIZE = 19;
+const CONNECT_LIMIT_MS = 10_000;
 // Longer, so that a database that is only busy ends the statement itself, and keeps the connection.
-const SILENCE_LIMIT_MS = WAIT_LIMIT_MS + 2000;
+const SILENCE_LIMIT_MS = STATEMENT_LIMIT_MS + 2000;
 const LISTENER_CHECK_MS = 15_000;
-// Lost connection, out of disk or memory, shutdown or timeout, I/O failure, and a standby that takes no writes.
-const UNAVAILABLE_CODES = /^(08|53|57|58|25006)/;
-
-const SESSION_SETTINGS = [
-  'timezone=UTC',
-  'datestyle=ISO',
-  'search_path=public',
-  // Compiling a query takes longer than any of ours runs.
-  'jit=off',
-  // The default assumes spinning disks, and would scan tables where an index is faster.
-  'random_page_cost=1.1',
-  // A server that vanishes while it holds a lock is given up after a minute, and not after two hours.
-  'tcp_keepalives_idle=30',
-  'tcp_keepalives_interval=10',
-  'tcp_keepalives_count=3',
-  'tcp_user_timeout=60000',
-];
+const POOLER_CHECK_ROUNDS = 5;
+// Lost connection, out of disk or memory, shutdown or timeout, I/O failure, a standby that takes no writes,
+// and a transaction that lay idle for too long.
+const UNAVAILABLE_CODES = /^(08|53|57|58|25006|25P03)/;
 
 /** Connects to a PostgreSQL server and brings its schema up to date. */
-export function openPostgres(url: string): Promise<Database> {
+export async function openPostgres(url: string): Promise<Database> {
   const config = clientConfig(url);
-  const pool = new pg.Pool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 300_000, pipeline: true });
-  // A lost connection fails its queries, which is where it is handled. Unheard, the event would end the process.
+  await refuseTransactionPooler(config);
+  const pool = new pg.Pool({
+    ...config,
+    max: POOL_SIZE,
+    idleTimeoutMillis: 300_000,
+    pipeline: true,
+    onConnect: setUpSession,
+  });
   pool.on('error', ignore);
-  pool.on('connect', (client) => client.on('error', ignore));
   return openDatabase({
     connect: (patient) => pool.connect().then((client) => connection(client, patient), unavailable),
     listen: (channel, listener) => listen(config, channel, listener),
@@ -47,12 +41,49 @@ function clientConfig(connectionString: string): pg.ClientConfig {
     connectionString,
     types,
     keepAlive: true,
-    keepAliveInitialDelayMillis: WAIT_LIMIT_MS,
-    connectionTimeoutMillis: WAIT_LIMIT_MS,
-    statement_timeout: WAIT_LIMIT_MS,
+    keepAliveInitialDelayMillis: CONNECT_LIMIT_MS,
+    connectionTimeoutMillis: CONNECT_LIMIT_MS,
     fallback_application_name: 'vehicle-cases',
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   };
+}
+
+async function setUpSession(client: pg.ClientBase): Promise<void> {
+  // A lost connection fails its queries, which is where it is handled. Unheard, the event would end the process.
+  client.on('error', ignore);
+  const statement = { text: SET_UP_SESSION, query_timeout: SILENCE_LIMIT_MS };
+  await client.query(statement);
+}
+
+/**
+ * Settings, prepared statements and LISTEN need each connection to keep a backend of its own. A pooler in
+ * transaction mode gives itself away by lending one backend to two connections, or two backends to one.
+ */
+async function refuseTransactionPooler(config: pg.ClientConfig): Promise<void> {
+  const clients = [singleClient(config), singleClient(config)] as const;
+  const backends = clients.map(() => new Set<number>());
+  try {
+    await Promise.all(clients.map((client) => client.on('error', ignore).connect()));
+    for (let round = 0; round < POOLER_CHECK_ROUNDS; round++) {
+      for (const turn of [0, 0, 1] as const) {
+        backends[turn]?.add((await clients[turn].query('select pg_backend_pid() as pid')).rows[0].pid);
+      }
+    }
+  } catch (error) {
+    unavailable(error);
+  } finally {
+    for (const client of clients) client.end().catch(ignore);
+  }
+  const pids = backends.flatMap((seen) => [...seen]);
+  if (pids.length > clients.length || pids[0] === pids[1]) {
+    throw new Error(
+      'DATABASE_URL leads to a pooler in transaction or statement mode, which loses prepared statements, ' +
+        'session settings and LISTEN. Set its pool_mode to session, or connect to PostgreSQL directly.',
+    );
+  }
+}
+
+function singleClient(config: pg.ClientConfig): pg.Client {
+  return new pg.Client({ ...config, query_timeout: STATEMENT_LIMIT_MS });
 }
 
 function connection(client: pg.PoolClient, patient = false): Connection {
@@ -76,12 +107,13 @@ async function listen(
   channel: string,
   listener: Listener,
 ): Promise<() => Promise<void>> {
-  const client = new pg.Client({ ...config, query_timeout: WAIT_LIMIT_MS });
+  const client = singleClient(config);
   const hangUp = (): Promise<void> => client.end().catch(ignore);
   client.on('error', hangUp);
   client.on('notification', ({ payload = '' }) => listener.onMessage(payload));
   try {
     await client.connect();
+    await setUpSession(client);
     await client.query(`listen ${pg.escapeIdentifier(channel)}`);
   } catch (error) {
     void hangUp();

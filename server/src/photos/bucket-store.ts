@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { AwsClient } from 'aws4fetch';
 import { sha256 } from '../platform/hash';
 import type { PhotoSettings } from '../platform/settings';
@@ -14,12 +15,14 @@ export function bucketStore({ bucketUrl, ...credentials }: Bucket): PhotoStore {
 
   async function send(method: string, key: string, body?: Buffer): Promise<Buffer | null> {
     // With the digest signed, the store refuses bytes that were damaged on the way.
-    const digest = sha256(body ?? '');
+    const headers = new Headers({ 'X-Amz-Content-Sha256': sha256(body ?? '') });
+    // A bucket with Object Lock takes no object without it.
+    if (body) headers.set('Content-MD5', createHash('md5').update(body).digest('base64'));
     try {
       const response = await client.fetch(`${base}/${key}`, {
         method,
         body,
-        headers: { 'X-Amz-Content-Sha256': digest },
+        headers,
         redirect: 'manual',
         signal: AbortSignal.timeout(TIMEOUT_MS),
       });

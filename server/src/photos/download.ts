@@ -1,9 +1,17 @@
 import { canSeeCase, refusal } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
 import type { MemberDoor } from '../db/database';
 import { refuse } from '../platform/errors';
+import { sha256 } from '../platform/hash';
 import type { Caller } from '../platform/sessions';
 import { PhotoStoreError, type PhotoStore } from './store';
 
+const RECORDED_HASH = sql<string | null>`(
+  select details -> 'photo' ->> 'sha256' from case_events
+  where case_id = photos.case_id and details -> 'photo' ->> 'id' = photos.id::text
+  order by seq limit 1)`;
+
+/** Gives only the bytes whose hash is in the case's record. */
 export async function downloadPhoto(
   { database, photoStore }: { database: MemberDoor; photoStore: PhotoStore },
   caller: Caller,
@@ -13,7 +21,7 @@ export async function downloadPhoto(
     db
       .selectFrom('photos')
       .innerJoin('cases', 'cases.id', 'photos.case_id')
-      .select(['photos.storage_path', 'cases.reporter_id'])
+      .select(['photos.storage_path', 'cases.reporter_id', RECORDED_HASH.as('sha256')])
       .where('photos.id', '=', photo_id)
       .where('cases.id', '=', id)
       .where('cases.org_id', '=', caller.org_id)
@@ -23,5 +31,8 @@ export async function downloadPhoto(
 
   const bytes = await photoStore.get(photo.storage_path);
   if (!bytes) throw new PhotoStoreError(`The photo store has lost ${photo.storage_path}`);
+  if (sha256(bytes) !== photo.sha256) {
+    throw new PhotoStoreError(`${photo.storage_path} has been changed in the photo store`);
+  }
   return { bytes, mediaType: photo.storage_path.endsWith('.png') ? 'image/png' : 'image/jpeg' };
 }

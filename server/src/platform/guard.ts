@@ -1,9 +1,10 @@
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { can, refusal, type Permission } from '@vehicle-cases/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { refuse } from './errors';
 import { sha256 } from './hash';
+import { createRateLimits } from './rate-limits';
 import type { Caller, FindSession, Session } from './sessions';
+import type { IsStoredToken } from './stored-tokens';
 
 /** Who may call a route: anyone, any signed-in user, or a member whose role has this permission. */
 type Access = 'public' | 'session' | Permission;
@@ -14,20 +15,28 @@ interface GuardedRoute {
   access: Access;
 }
 
+interface SessionLookups {
+  findSession: FindSession;
+  isStoredToken: IsStoredToken;
+}
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
   }
   interface FastifyRequest {
     session: Session | null;
+    /** Of the bearer token as it was sent, whether or not it has a session. */
+    tokenHash: string | null;
+    waitedForBody: boolean;
   }
   interface FastifyInstance {
     guardedRoutes: GuardedRoute[];
+    findSession: FindSession;
   }
 }
 
 const BEARER = /^Bearer +(\S+)$/i;
-const LIMITED_CLIENTS_KEPT = 50_000;
 
 /** The member behind a route that declares a permission. */
 export function callerOf(request: FastifyRequest): Caller {
@@ -39,38 +48,59 @@ export function sessionOf(request: FastifyRequest): Session {
   return request.session ?? refuse(refusal('unauthenticated'));
 }
 
+/**
+ * Reads the session again, and refuses unless it still has the route's permission. For a request that has
+ * waited, for its body or in a queue, since access may have ended meanwhile.
+ */
+export async function confirmAccess(request: FastifyRequest): Promise<void> {
+  request.session = await request.server.findSession(sessionOf(request).token_hash);
+  requireAccess(request);
+}
+
 /** Before a body is read: the rate limit, the session, then the route's permission. */
 export async function guardRoutes(
   app: FastifyInstance,
-  findSession: FindSession,
+  { findSession, isStoredToken }: SessionLookups,
   perMinute: number,
 ): Promise<void> {
   requireDeclaredAccess(app);
-  await app.register(rateLimit, {
-    global: false,
-    max: perMinute,
-    timeWindow: 60_000,
-    cache: LIMITED_CLIENTS_KEPT,
-    keyGenerator: (request) => request.session?.token_hash ?? normalizeIP(request.ip ?? ''),
-  });
-  const countRequest = app.createRateLimit();
+  const limits = await createRateLimits(app, perMinute);
 
+  async function identify(request: FastifyRequest, hash: string): Promise<Session | null> {
+    await limits.token.count(request);
+    const isFlood = await limits.unknownTokens.isUsedUp(request);
+    const session = isFlood && !(await isStoredToken(hash)) ? null : await findSession(hash);
+    if (!session) await limits.unknownTokens.count(request);
+    return session;
+  }
+
+  app.decorate('findSession', findSession);
   app.decorateRequest('session', null);
+  app.decorateRequest('tokenHash', null);
+  app.decorateRequest('waitedForBody', false);
   app.addHook('onRequest', async (request) => {
     // Only the answer for an unknown address has declared nothing.
     const { access = 'public', rateLimit: limited } = request.routeOptions.config;
     const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
-    if (token && access !== 'public') request.session = await findSession(sha256(token));
-
-    const count = limited === false ? null : await countRequest(request);
-    if (count && !count.isAllowed && count.isExceeded) {
-      refuse(refusal('rate_limited'), { retryAfterSeconds: Math.max(count.ttlInSeconds, 1) });
+    if (token && access !== 'public') {
+      request.tokenHash = sha256(token);
+      request.session = await identify(request, request.tokenHash);
+      request.waitedForBody = request.method !== 'GET' && request.raw.complete === false;
+    } else if (limited !== false) {
+      await limits.anonymous.count(request);
     }
-
-    if (access === 'public') return;
-    if (access === 'session') sessionOf(request);
-    else if (!can(callerOf(request).role, access)) refuse(refusal('forbidden'));
+    requireAccess(request);
   });
+  app.addHook('preHandler', async (request) => {
+    if (request.waitedForBody) await confirmAccess(request);
+  });
+}
+
+function requireAccess(request: FastifyRequest): void {
+  const { access = 'public' } = request.routeOptions.config;
+  if (access === 'public') return;
+  if (access === 'session') sessionOf(request);
+  else if (!can(callerOf(request).role, access)) refuse(refusal('forbidden'));
 }
 
 function requireDeclaredAccess(app: FastifyInstance): void {

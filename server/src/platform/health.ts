@@ -7,7 +7,7 @@ export function serveHealth(app: FastifyInstance, database: Database, trial: boo
   app.route({
     method: 'GET',
     url: '/health',
-    config: { access: 'public' },
+    config: { access: 'public', rateLimit: false },
     schema: { summary: 'Whether the server reaches its database', response: { 200: healthSchema } },
     async handler() {
       await database.withoutTransaction((db) => sql`select 1`.execute(db));

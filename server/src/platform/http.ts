@@ -17,6 +17,9 @@ import type { ServerSettings } from './settings';
 const MAX_BODY_BYTES = 64 * 1024;
 // Long enough for a photo on a poor link.
 const RECEIVE_LIMIT_MS = 150_000;
+// A proxy must be the one to close an idle connection, or it may send on one that we have just closed.
+// Caddy keeps them for 120 s.
+const KEEP_ALIVE_MS = 130_000;
 
 /** Fastify with this API's conventions, and no routes yet. */
 export async function createHttpServer(
@@ -30,6 +33,7 @@ export async function createHttpServer(
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: RECEIVE_LIMIT_MS,
+    keepAliveTimeout: KEEP_ALIVE_MS,
     exposeHeadRoutes: false,
     // Its own 503 is not in this API's error form, and the database stays open until requests have ended.
     return503OnClosing: false,

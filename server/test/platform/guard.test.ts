@@ -1,8 +1,11 @@
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { guardRoutes } from '../../src/platform/guard';
 import { createHttpServer } from '../../src/platform/http';
 import { createLogger } from '../../src/platform/logger';
 import { readServerSettings } from '../../src/platform/settings';
+import { sampleReport } from '../../../test-support/cases';
 import { DAY } from '../../../test-support/clock';
 import { makeOrganisation } from '../../../test-support/organisation';
 import { makeNewcomer, type Person } from '../../../test-support/person';
@@ -14,7 +17,7 @@ afterAll(() => server.close());
 test('a route that does not say who may call it cannot be added', async () => {
   const settings = readServerSettings({ GOOGLE_CLIENT_ID: 'id', GOOGLE_CLIENT_SECRET: 'secret' });
   const app = await createHttpServer(settings, server.clock.now, createLogger('silent'));
-  await guardRoutes(app, async () => null, 10);
+  await guardRoutes(app, { findSession: async () => null, isStoredToken: async () => false }, 10);
   expect(() => app.get('/forgotten', async () => 'secret')).toThrow('GET /forgotten does not declare');
 });
 
@@ -57,6 +60,21 @@ describe('a session', () => {
     await change(handler, { active: true });
     expect(await statusOf(handler)).toBe(401);
   });
+
+  test('that ends while a body is on its way files nothing', async () => {
+    const org = await makeOrganisation(server);
+    const lookups = vi.spyOn(server.database, 'withoutTransaction');
+    onTestFinished(() => lookups.mockRestore());
+    const headers = { Authorization: `Bearer ${org.reporter.token}`, 'Content-Type': 'application/json' };
+    const slow = request(`${server.url}/cases`, { method: 'POST', headers });
+    slow.write(' ');
+    await vi.waitFor(() => expect(lookups).toHaveResolved());
+
+    await change(org.reporter, { active: false });
+    const [answer] = await once(slow.end(JSON.stringify(sampleReport(org))), 'response');
+    expect(answer.resume().statusCode).toBe(401);
+    expect((await org.handler.call('GET', '/cases')).body.items).toEqual([]);
+  });
 });
 
 describe('the rate limit', () => {
@@ -85,6 +103,30 @@ describe('the rate limit', () => {
     expect(await statuses(limited, tokens.map(bearer))).toEqual([401, 401, 429, 200, 200, 429, 200]);
     const { headers, body } = await handler.call('GET', '/cases');
     expect([body.code, Number(headers['retry-after']) > 0]).toEqual(['rate_limited', true]);
+  });
+
+  test('costs a throttled session no query, and a flood of made-up tokens one for all of them', async () => {
+    const limited = await limitedServer();
+    const { handler } = await makeOrganisation(limited);
+    await statuses(limited, [handler.token, handler.token, 'a', 'b'].map(bearer));
+    const lookups = vi.spyOn(server.database, 'withoutTransaction');
+    onTestFinished(() => lookups.mockRestore());
+
+    expect(await statuses(limited, [handler.token, handler.token].map(bearer))).toEqual([429, 429]);
+    expect(lookups).not.toHaveBeenCalled();
+    const flood = [...'cdefghijkl'].map((token) => statuses(limited, [bearer(token)]));
+    expect((await Promise.all(flood)).flat()).toEqual(Array(10).fill(429));
+    expect(lookups).toHaveBeenCalledTimes(1);
+  });
+
+  test('leaves sign-in its allowance, whatever health checks and dead tokens come from the address', async () => {
+    const limited = await limitedServer();
+    for (let probe = 0; probe < 5; probe++) expect((await limited.call('GET', '/health')).status).toBe(200);
+    expect(await statuses(limited, ['a', 'b', 'c'].map(bearer))).toEqual([401, 401, 429]);
+
+    const signIn = async () => (await limited.call('POST', '/auth/google', {})).status;
+    expect([await signIn(), await signIn(), await signIn()]).toEqual([422, 422, 429]);
+    expect((await limited.call('GET', '/health')).status).toBe(200);
   });
 
   test('ignores a forwarded address, unless the proxy is trusted', async () => {

@@ -22,6 +22,11 @@ const server = await startServer({
 const org = await makeOrganisation(server);
 afterAll(() => server.close().then(() => rm(folder, { recursive: true })));
 
+test('an idle connection is kept for longer than the 120 s for which Caddy reuses it', async () => {
+  const { headers } = await fetch(`${server.url}/health`);
+  expect(Number(headers.get('keep-alive')?.replace('timeout=', ''))).toBeGreaterThan(120);
+});
+
 describe('answers', () => {
   test.each(['/health', '/cases', '/nothing'])(
     '%s carries the server’s time and is never cached',
