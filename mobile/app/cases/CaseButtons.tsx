@@ -8,10 +8,9 @@ import {
 } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActionLooks } from '@/components/cases/action-looks';
 import { ActionSheet, type SheetAction } from '@/components/cases/ActionSheet';
 import { Notice } from '@/components/common/Notice';
-import { checkAction, needsForm } from '@/lib/cases/action-form';
+import { checkAction } from '@/lib/cases/action-form';
 import { nextStep } from '@/lib/cases/next-step';
 import { useLanguage } from '@/lib/i18n';
 import { useNow } from '@/store/api/clock';
@@ -22,6 +21,8 @@ import { firstTapOnly } from '@/store/cases/double-tap';
 import { useDepotFilter } from '@/store/cases/filters';
 import { useCasePdf } from '@/store/cases/pdf';
 import { useMembership } from '@/store/session';
+import { fieldValues } from './action-spec';
+import { actionSpec } from './action-table';
 import { ActionPair } from './ActionPair';
 import { useTakeNextButton } from './use-take-next-button';
 
@@ -33,7 +34,6 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
   const language = useLanguage();
   const now = useNow();
   const disabled = useOffline() || sender.busy;
-  const lookOf = useActionLooks(item.status);
   const pdf = useCasePdf(item.id);
   const [openedAtSeq] = useState(item.last_seq);
   const step = nextStep(item, member, openedAtSeq, now);
@@ -50,12 +50,17 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
     const blocked = statusRefusal(item, type, now) !== null;
     setTried(blocked ? type : null);
     if (blocked) return;
-    if (needsForm(type, item)) return navigation.navigate('CaseAction', { id: item.id, action: type });
-    const checked = checkAction(item, { type });
+    const spec = actionSpec(type);
+    if (!spec.isOneTap?.(item)) return navigation.navigate('CaseAction', { id: item.id, action: type });
+    const checked = checkAction(item, { ...fieldValues(spec, item), type });
     if (checked.ok) sender.send({ shown: item, action: checked.value });
   }
 
-  const button = (type: ActionType): SheetAction => ({ ...lookOf(type), onPress: () => choose(type) });
+  function button(type: ActionType): SheetAction {
+    const { icon, label } = actionSpec(type);
+    return { icon, label: label(t, item), onPress: () => choose(type) };
+  }
+
   const exportPdf: SheetAction = {
     label: t('handling.exportPdf'),
     icon: 'file-pdf-box',

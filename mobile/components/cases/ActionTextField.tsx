@@ -1,4 +1,4 @@
-import { MAX_TEXT_LENGTH, STATUS_TABLE, type ActionType } from '@vehicle-cases/domain';
+import { MAX_TEXT_LENGTH } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +8,12 @@ import { TextField } from '@/components/common/TextField';
 import { space } from '@/lib/theme';
 
 interface Props {
-  type: ActionType;
-  byStaff: boolean;
+  label: string;
+  /** Says who will read the text. */
+  audience: string;
+  minLength: number;
+  phrases: string[];
+  autoFocus?: boolean;
   value: string;
   /** The text is cleared once it has been sent, so nothing may be added meanwhile. */
   sending: boolean;
@@ -17,29 +21,22 @@ interface Props {
   onChange: (text: string) => void;
 }
 
-export function ActionTextField({ type, byStaff, value, sending, error, onChange }: Props): ReactElement {
+export function ActionTextField({ audience, minLength, phrases, sending, ...field }: Props): ReactElement {
   const { t } = useTranslation();
-  const closes = type === 'resolve' || type === 'reject';
-  const audience = t(byStaff ? 'handling.text.seenByReporter' : 'handling.text.seenByStaff');
+  const { value, onChange } = field;
   return (
     <>
       <TextField
+        {...field}
         multiline
-        autoFocus={type === 'comment'}
-        label={t(`handling.text.${closes || type === 'comment' ? type : 'reason'}`)}
-        hint={
-          closes ? `${t('handling.text.least', { min: STATUS_TABLE[type].minText })} ${audience}` : audience
-        }
+        hint={minLength > 1 ? `${t('handling.text.least', { min: minLength })} ${audience}` : audience}
         limit={MAX_TEXT_LENGTH}
-        value={value}
         readOnly={sending}
-        error={error}
-        onChange={onChange}
       />
-      {closes && (
+      {phrases.length > 0 && (
         <Field label={t('handling.text.startFrom')}>
           <View style={styles.phrases}>
-            {Object.values<string>(t(`handling.common.${type}`, { returnObjects: true })).map((phrase) => (
+            {phrases.map((phrase) => (
               <Button
                 key={phrase}
                 mode="tonal"

@@ -48,29 +48,39 @@ function useChips(filters: CaseFilters, options: FilterOptions): Chip[] {
   const marks = useMarks();
   const format = useFormat();
   const { status = [], severity = [], flag, date = 'created' } = filters;
-  return [
-    ...status.map((one) => ({
+  const idChip = (by: keyof FilterOptions): Chip[] => {
+    const id = filters[by];
+    const name = options[by]?.find(({ value }) => value === id)?.label ?? t(`cases.filter.${by}`);
+    return id === undefined ? [] : [{ name, without: { [by]: undefined } }];
+  };
+  const dateChip = (end: 'from' | 'to'): Chip[] => {
+    const day = filters[end];
+    return day
+      ? [{ name: `${t(`cases.filter.${date}.${end}`)} ${format.date(day)}`, without: { [end]: undefined } }]
+      : [];
+  };
+  const chips: Record<keyof CaseFilters, Chip[]> = {
+    status: status.map((one) => ({
       name: one === 'open' || one === 'closed' ? t(`cases.group.${one}`) : marks.status(one).label,
       without: { status: toggled(status, one) },
     })),
-    ...severity.map((one) => ({
+    severity: severity.map((one) => ({
       name: marks.severity(one).label,
       without: { severity: toggled(severity, one) },
     })),
-    ...(flag ? [{ name: marks.flag(flag).label, without: { flag: undefined } }] : []),
-    ...(['depot', 'vehicle', 'category', 'assignee'] as const)
-      .filter((by) => filters[by] !== undefined)
-      .map((by) => ({
-        name: options[by]?.find(({ value }) => value === filters[by])?.label ?? t(`cases.filter.${by}`),
-        without: { [by]: undefined },
-      })),
-    ...(['from', 'to'] as const).flatMap((end) => {
-      const day = filters[end];
-      return day
-        ? [{ name: `${t(`cases.filter.${date}.${end}`)} ${format.date(day)}`, without: { [end]: undefined } }]
-        : [];
-    }),
-  ];
+    flag: flag ? [{ name: marks.flag(flag).label, without: { flag: undefined } }] : [],
+    depot: idChip('depot'),
+    vehicle: idChip('vehicle'),
+    category: idChip('category'),
+    assignee: idChip('assignee'),
+    from: dateChip('from'),
+    to: dateChip('to'),
+    // These show in the search field and the screen's subtitle.
+    q: [],
+    sort: [],
+    date: [],
+  };
+  return Object.values(chips).flat();
 }
 
 /** A filter in force. One tap removes it. */

@@ -1,5 +1,5 @@
 import { FLAGS, SEVERITIES, SORTS, type CaseFilters, type Status } from '@vehicle-cases/domain';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/common/Choices';
 import { Chooser } from '@/components/common/Chooser';
@@ -23,26 +23,49 @@ export function FilterFields({ filters, options, statuses, withFlags, onChange }
   const { date = 'created' } = filters;
   const change = (part: CaseFilters): void => onChange({ ...filters, ...part });
   const all = t('common.all');
-  return (
-    <>
+  const select = (by: 'depot' | 'category' | 'assignee'): ReactNode =>
+    options[by] && (
+      <Select
+        label={t(`cases.filter.${by}`)}
+        placeholder={all}
+        options={options[by]}
+        value={filters[by] ?? null}
+        onChange={(id) => change({ [by]: id ?? undefined })}
+      />
+    );
+  const dateField = (end: 'from' | 'to'): ReactNode => (
+    <DateField
+      label={t(`cases.filter.${date}.${end}`)}
+      value={filters[end] ?? null}
+      onChange={(day) => onChange(withDate(filters, end, day))}
+    />
+  );
+  const fields: Record<keyof CaseFilters, ReactNode> = {
+    sort: (
       <Choices
         label={t('cases.sort.title')}
         options={SORTS.map((value) => ({ value, label: t(`cases.sort.${date}.${value}`) }))}
         value={filters.sort ?? 'priority'}
         onChange={(sort) => change({ sort })}
       />
+    ),
+    status: (
       <Choices
         label={t('cases.filter.status')}
         options={statuses.map((value) => ({ value, ...marks.status(value) }))}
         value={chosenStatuses(filters.status)}
         onChange={(status) => change({ status: withStatusToggled(filters.status, status) })}
       />
+    ),
+    severity: (
       <Choices
         label={t('cases.filter.severity')}
         options={[...SEVERITIES, 'none' as const].map((value) => ({ value, ...marks.severity(value) }))}
         value={filters.severity ?? []}
         onChange={(severity) => change({ severity: toggled(filters.severity, severity) })}
       />
+    ),
+    vehicle: (
       <Chooser
         clearable
         label={t('cases.filter.vehicle')}
@@ -51,35 +74,29 @@ export function FilterFields({ filters, options, statuses, withFlags, onChange }
         value={filters.vehicle ?? null}
         onChange={(vehicle) => change({ vehicle: vehicle ?? undefined })}
       />
-      {(['depot', 'category', 'assignee'] as const).map(
-        (by) =>
-          options[by] && (
-            <Select
-              key={by}
-              label={t(`cases.filter.${by}`)}
-              placeholder={all}
-              options={options[by]}
-              value={filters[by] ?? null}
-              onChange={(id) => change({ [by]: id ?? undefined })}
-            />
-          ),
-      )}
-      {withFlags && (
-        <Select
-          label={t('cases.filter.flag')}
-          placeholder={all}
-          options={FLAGS.map((value) => ({ value, label: marks.flag(value).label }))}
-          value={filters.flag ?? null}
-          onChange={(flag) => change({ flag: flag ?? undefined })}
-        />
-      )}
-      {(['from', 'to'] as const).map((end) => (
-        <DateField
-          key={end}
-          label={t(`cases.filter.${date}.${end}`)}
-          value={filters[end] ?? null}
-          onChange={(day) => onChange(withDate(filters, end, day))}
-        />
+    ),
+    depot: select('depot'),
+    category: select('category'),
+    assignee: select('assignee'),
+    flag: withFlags && (
+      <Select
+        label={t('cases.filter.flag')}
+        placeholder={all}
+        options={FLAGS.map((value) => ({ value, label: marks.flag(value).label }))}
+        value={filters.flag ?? null}
+        onChange={(flag) => change({ flag: flag ?? undefined })}
+      />
+    ),
+    from: dateField('from'),
+    to: dateField('to'),
+    // The search has its own field above the list, and the screen decides which date counts.
+    q: null,
+    date: null,
+  };
+  return (
+    <>
+      {Object.entries(fields).map(([name, field]) => (
+        <Fragment key={name}>{field}</Fragment>
       ))}
     </>
   );

@@ -1,14 +1,14 @@
-import type { Severity, Status, TimelineEvent } from '@vehicle-cases/domain';
+import type { TimelineEvent } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
-import { eventSentence } from '@/lib/cases/event-sentence';
+import { eventLook, eventSentence } from '@/lib/cases/event-table';
 import { useLanguage } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space, useToneStyles } from '@/lib/theme';
-import { useMarks, type Mark } from '@/lib/theme/marks';
+import { useMarks } from '@/lib/theme/marks';
 
 interface Props {
   event: TimelineEvent;
@@ -22,7 +22,8 @@ export function TimelineEntry({ event, now, isNew, continues }: Props): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { icon, tone } = useEventLook(event);
+  const marks = useMarks();
+  const { icon, tone } = eventLook(event, marks);
   const { tint } = useToneStyles(tone);
   const sentence = eventSentence(event, useLanguage(), (time) => format.moment(time, now));
   return (
@@ -38,7 +39,7 @@ export function TimelineEntry({ event, now, isNew, continues }: Props): ReactEle
           <AppText bold>{event.actor_name}</AppText> {sentence}
         </AppText>
         <AppText variant="bodySmall" muted>
-          {`${t(`common.role.${event.actor_role}`)} · ${format.moment(event.created_at, now)}`}
+          {`${marks.role(event.actor_role).label} · ${format.moment(event.created_at, now)}`}
           {isNew && (
             <AppText variant="bodySmall" tone="amber" bold>{` · ${t('handling.timeline.isNew')}`}</AppText>
           )}
@@ -51,26 +52,6 @@ export function TimelineEntry({ event, now, isNew, continues }: Props): ReactEle
       </View>
     </View>
   );
-}
-
-function useEventLook({ type, to_value }: TimelineEvent): Pick<Mark, 'icon' | 'tone'> {
-  const marks = useMarks();
-  switch (type) {
-    case 'created':
-      return marks.status('new');
-    case 'assigned':
-      return { ...marks.status('assigned'), icon: 'account-arrow-right' };
-    case 'severity_set':
-      return marks.severity(to_value as Severity);
-    case 'status_changed':
-      return marks.status(to_value as Status);
-    case 'reopened':
-      return marks.flag('reopened');
-    case 'comment':
-      return { icon: 'comment-text', tone: 'blue' };
-    case 'photo_added':
-      return { icon: 'camera', tone: 'neutral' };
-  }
 }
 
 const useStyles = makeStyles((colors) => ({

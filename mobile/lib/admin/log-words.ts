@@ -1,4 +1,4 @@
-import { CATEGORY_KINDS, ROLES, SEVERITIES, type AdminLogEntry } from '@vehicle-cases/domain';
+import { ADMIN_SUBJECTS, CATEGORY_KINDS, ROLES, SEVERITIES, type AdminLogEntry } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 
 /** In the order that they are read out. */
@@ -29,8 +29,12 @@ export interface LogWording {
 
 export function logSentence(entry: AdminLogEntry, t: TFunction): string {
   const actor = entry.actor_name ?? t('admin.log.operator');
-  const subject = t(`admin.log.subject.${entry.subject}`, { name: entry.subject_name });
-  return t(`admin.log.deed.${deedOf(entry)}`, { actor, subject });
+  // The second choices are for a subject or an action from a server that is newer than this app.
+  const name = entry.subject_name;
+  const subject = isOneOf(ADMIN_SUBJECTS, entry.subject)
+    ? t(`admin.log.subject.${entry.subject}`, { name })
+    : name;
+  return t([`admin.log.deed.${deedOf(entry)}`, 'admin.log.deed.changed'], { actor, subject });
 }
 
 /** One line for each field, leaving out what the sentence has said already. */

@@ -16,7 +16,7 @@ export function nextStep(item: FullCase, reader: Actor, openedAtSeq: number, now
   if (can(reader.role, 'handle_cases') && isFinishedForReader(item, reader.id, openedAtSeq))
     return 'take_next';
   const likely = likelyAction(item, reader.role, now);
-  return likely === 'take' && casesPassedOver(likely, item) > 0 ? 'take_first' : likely;
+  return likely === 'take' && casesPassedOver(item) > 0 ? 'take_first' : likely;
 }
 
 /** They have just closed it, or a colleague has just got to it first. */

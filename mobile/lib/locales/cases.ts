@@ -11,6 +11,7 @@ export const cases = defineTexts({
     },
     event: {
       created: 'reported the case',
+      unknown: 'updated the case (update the app to see how)',
       photo_added: 'added a photo',
       comment: 'commented',
       reopened: 'reopened the case',
@@ -99,6 +100,7 @@ export const cases = defineTexts({
     },
     event: {
       created: 'anmälde ärendet',
+      unknown: 'uppdaterade ärendet (uppdatera appen för att se hur)',
       photo_added: 'lade till ett foto',
       comment: 'kommenterade',
       reopened: 'öppnade ärendet igen',

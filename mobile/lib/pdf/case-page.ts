@@ -1,13 +1,13 @@
 import { notableReportTime, type CaseExport, type FullCase, type Language } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
-import { eventSentence } from '../cases/event-sentence';
+import { eventSentence } from '../cases/event-table';
 import { i18n } from '../i18n';
 import { formatsFor } from '../i18n/format';
 import { formatOdometer, formatPosition, vehicleName } from '../report/format';
 import { markup, type Markup } from './markup';
 import { PAGE_STYLE } from './page-style';
 
-interface Voice {
+interface Wording {
   t: TFunction;
   language: Language;
   time: (iso: string) => string;
@@ -16,8 +16,8 @@ interface Voice {
 /** The page that becomes a case's PDF. `photos` are data URIs. */
 export function casePage(exported: CaseExport, photos: string[], language: Language): string {
   const { case: item, org_name, time_zone, exported_at } = exported;
-  const voice = { t: i18n.getFixedT(language), language, time: zonedTime(exported, language) };
-  const { t, time } = voice;
+  const wording = { t: i18n.getFixedT(language), language, time: zonedTime(exported, language) };
+  const { t, time } = wording;
   const title = t('handling.title', { number: item.number });
   return markup`<!DOCTYPE html>
 <html lang="${language}">
@@ -29,15 +29,15 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
     <p class="muted">${t('pdf.exported', { time: time(exported_at), zone: time_zone })}</p>
   </header>
   <h2>${t('handling.section.report')}</h2>
-  ${reportFacts(item, voice)}
+  ${reportFacts(item, wording)}
   <h2>${t('report.description')}</h2>
   <p class="typed boxed">${item.description}</p>
   <h2>${t('handling.section.handling')}</h2>
-  ${handlingFacts(item, voice)}
+  ${handlingFacts(item, wording)}
   <h2>${t('pdf.photos', { total: photos.length })}</h2>
   <div class="photos">${photos.length > 0 ? photos.map((uri) => markup`<img alt="" src="${uri}">`) : t('report.photos.none')}</div>
   <h2>${t('handling.section.timeline')}</h2>
-  ${timeline(item, voice)}
+  ${timeline(item, wording)}
   <footer>
     ${t('handling.timeline.fingerprint', { seq: item.last_seq })}<code>${item.fingerprint}</code>
     <p class="muted">${t('pdf.fingerprintHint')}</p>
@@ -46,7 +46,7 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
 </html>`.html;
 }
 
-function reportFacts(item: FullCase, { t, language, time }: Voice): Markup {
+function reportFacts(item: FullCase, { t, language, time }: Wording): Markup {
   const { lat, lng, odometer_km } = item;
   const written = notableReportTime(item);
   return facts([
@@ -63,7 +63,7 @@ function reportFacts(item: FullCase, { t, language, time }: Voice): Markup {
   ]);
 }
 
-function handlingFacts(item: FullCase, { t, time }: Voice): Markup {
+function handlingFacts(item: FullCase, { t, time }: Wording): Markup {
   const overdue = item.overdue ? ` · ${t('common.flag.overdue')}` : '';
   return facts([
     [t('cases.filter.status'), t(`common.status.${item.status}`)],
@@ -84,7 +84,7 @@ function facts(rows: [label: string, value: string | null][]): Markup {
   return markup`<table>${cells}</table>`;
 }
 
-function timeline({ events }: FullCase, { t, language, time }: Voice): Markup {
+function timeline({ events }: FullCase, { t, language, time }: Wording): Markup {
   const rows = events.map(
     (event) => markup`<tr>
       <th class="muted">${event.seq} · ${time(event.created_at)}</th>
@@ -98,7 +98,7 @@ function timeline({ events }: FullCase, { t, language, time }: Voice): Markup {
 }
 
 // The wall-clock time is cut from the ISO text, so the device's own zone and its summer time play no part.
-function zonedTime({ utc_offsets }: CaseExport, language: Language): Voice['time'] {
+function zonedTime({ utc_offsets }: CaseExport, language: Language): Wording['time'] {
   const { date } = formatsFor(language);
   return (iso) => {
     const offset = utc_offsets[iso];

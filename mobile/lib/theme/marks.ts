@@ -56,7 +56,7 @@ const ROLE: Looks<Role> = {
   admin: { tone: 'violet', icon: 'shield-account' },
 };
 
-interface Marks {
+export interface Marks {
   status(status: Status): Mark;
   severity(severity: Severity | 'none' | null): Mark;
   kind(kind: CategoryKind): Mark;
@@ -68,14 +68,18 @@ interface Marks {
 export function useMarks(): Marks {
   const { t } = useTranslation();
   return {
-    status: (status) => ({ ...STATUS[status], label: t(`common.status.${status}`) }),
-    severity: (severity) => ({
-      ...SEVERITY[severity ?? 'none'],
-      label: t(`common.severity.${severity ?? 'none'}`),
-    }),
-    kind: (kind) => ({ ...KIND[kind], label: t(`common.kind.${kind}`) }),
-    flag: (flag) => ({ ...FLAG[flag], label: t(`common.flag.${flag}`) }),
-    role: (role) => ({ ...ROLE[role], label: t(`common.role.${role}`) }),
+    status: (status) => mark(STATUS, status, t(`common.status.${status}`)),
+    severity: (severity) => mark(SEVERITY, severity ?? 'none', t(`common.severity.${severity ?? 'none'}`)),
+    kind: (kind) => mark(KIND, kind, t(`common.kind.${kind}`)),
+    flag: (flag) => mark(FLAG, flag, t(`common.flag.${flag}`)),
+    role: (role) => mark(ROLE, role, t(`common.role.${role}`)),
     notDrivable: { tone: 'red', icon: 'car-off', label: t('common.notDrivable') },
   };
+}
+
+/** A value from a server that is newer than this app is shown plainly, by its own name. */
+function mark<Name extends string>(looks: Looks<Name>, name: Name, label: string): Mark {
+  return name in looks
+    ? { ...looks[name], label }
+    : { tone: 'neutral', icon: 'information-outline', label: name };
 }

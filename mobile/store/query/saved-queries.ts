@@ -1,6 +1,15 @@
 import type { InfiniteData, Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { readJson, writeJson } from '@/lib/storage/key-value';
 import { cacheStorage } from '@/lib/storage/stores';
+import { upgradeSavedQuery } from './saved-rows';
+
+/** Raise it when the saved form changes by more than an added field. 0.1.0 saved the bare data, as version 1. */
+const SAVED_VERSION = 2;
+
+interface SavedQuery {
+  saved_version: number;
+  data: unknown;
+}
 
 /** How many of each kind stay on the device. The oldest makes room, and none expires. */
 const CAPACITY = { picker: Infinity, list: 16, case: 12 };
@@ -24,10 +33,26 @@ export function mirrorToStorage(event: QueryCacheNotifyEvent): void {
 }
 
 function restore(query: Query): void {
-  const saved = readJson(cacheStorage, `query:${query.queryHash}`);
+  const saved = readSaved(query);
   if (saved === null) return;
   lastSaved.set(query, saved);
   query.setData(saved, { updatedAt: 0, manual: true });
+}
+
+/** Null also for a copy that is damaged, or that a later version of the app has saved. */
+function readSaved({ queryKey, queryHash }: Query): unknown {
+  const stored = readJson(cacheStorage, `query:${queryHash}`);
+  if (stored === null) return null;
+  const { saved_version, data } = isVersioned(stored) ? stored : { saved_version: 1, data: stored };
+  try {
+    return saved_version > SAVED_VERSION ? null : upgradeSavedQuery(queryKey, data);
+  } catch {
+    return null;
+  }
+}
+
+function isVersioned(stored: unknown): stored is SavedQuery {
+  return typeof stored === 'object' && stored !== null && 'saved_version' in stored;
 }
 
 function save(query: Query, kind: Kind): void {
@@ -40,7 +65,8 @@ function save(query: Query, kind: Kind): void {
   try {
     writeJson(cacheStorage, `kept:${kind}`, newestFirst.slice(0, CAPACITY[kind]));
     if (kept.includes(key) && lastSaved.get(query) === data) return;
-    writeJson(cacheStorage, key, isPaged(data) ? firstPage(data) : data);
+    const saved: SavedQuery = { saved_version: SAVED_VERSION, data: isPaged(data) ? firstPage(data) : data };
+    writeJson(cacheStorage, key, saved);
     lastSaved.set(query, data);
   } catch {
     // Full storage costs only the offline copy, and an outdated one should not stand in for it.

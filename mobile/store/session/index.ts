@@ -5,6 +5,7 @@ import { clearCachedFiles } from '@/lib/storage/cached-files';
 import { readJson, writeJson } from '@/lib/storage/key-value';
 import { cacheStorage } from '@/lib/storage/stores';
 import { queryClient } from '../query/query-client';
+import { upgradeSavedMe } from '../query/saved-rows';
 
 const ME = 'me';
 
@@ -50,7 +51,8 @@ export function onCacheWipe(listener: () => void): void {
 
 export function restoreSession(): void {
   const token = readToken();
-  useSession.setState({ ...SIGNED_OUT, token, me: token === null ? null : readJson<Me>(cacheStorage, ME) });
+  const me = token === null ? null : readJson<Me>(cacheStorage, ME);
+  useSession.setState({ ...SIGNED_OUT, token, me: me && upgradeSavedMe(me) });
 }
 
 /** Drops a session that is no longer the stored one. The stored caches are its successor's, and stay. */

@@ -1,5 +1,5 @@
 import type { TimelineEvent } from '@vehicle-cases/domain';
-import { eventSentence } from '@/lib/cases/event-sentence';
+import { eventSentence } from '@/lib/cases/event-table';
 
 const rerated = { type: 'severity_set', details: { from_due_at: 'old', to_due_at: 'new' } } as const;
 const handedOver = { type: 'assigned', from_value: 'hugo', from_name: 'Hugo', to_name: 'Hanna' } as const;

@@ -1,4 +1,4 @@
-import type { ActionType, FullCase, Severity } from '@vehicle-cases/domain';
+import type { Severity } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssigneePicker } from '@/components/cases/AssigneePicker';
@@ -9,35 +9,25 @@ import { useNow } from '@/store/api/clock';
 import { useDepotName, useSlaHours, useStaff } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import { Loaded } from '../frame/Loaded';
+import type { PickerProps } from './action-spec';
 
-interface Props {
-  item: FullCase;
-  value: string | null;
-  onChange: (value: string | null) => void;
-}
-
-/** The severity or the assignee, for the two actions that take one. */
-export function ActionChoice({ type, ...choice }: Props & { type: ActionType }): ReactElement | null {
-  if (type === 'set_severity') return <SeverityChoice {...choice} />;
-  return type === 'assign' ? <AssigneeChoice {...choice} /> : null;
-}
-
-function SeverityChoice({ item, value, onChange }: Props): ReactElement {
+export function SeverityChoice({ item, value, onChange }: PickerProps<Severity>): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const severity = value as Severity | null;
-  const departure = ratingDeparture(item, severity);
+  const departure = ratingDeparture(item, value);
   return (
     <>
       <Loaded query={useSlaHours()}>
-        {(sla) => <SeverityPicker item={item} sla={sla} now={now} value={severity} onChange={onChange} />}
+        {(sla) => (
+          <SeverityPicker item={item} sla={sla} now={now} value={value ?? null} onChange={onChange} />
+        )}
       </Loaded>
       <Notice tone="amber" message={departure && t(`rating.${departure}`)} />
     </>
   );
 }
 
-function AssigneeChoice({ item, value, onChange }: Props): ReactElement {
+export function AssigneeChoice({ item, value, onChange }: PickerProps<string>): ReactElement {
   const ownId = useMembership().id;
   const depotName = useDepotName();
   return (
@@ -48,8 +38,8 @@ function AssigneeChoice({ item, value, onChange }: Props): ReactElement {
           depotName={depotName}
           depotId={item.depot_id}
           ownId={ownId}
-          value={value}
-          onChange={onChange}
+          value={value ?? null}
+          onChange={(id) => onChange(id ?? undefined)}
         />
       )}
     </Loaded>

@@ -1,0 +1,100 @@
+import type { ActionType } from '@vehicle-cases/domain';
+import { OutOfTurnNote, ReopenNote, SuggestionNote } from '@/components/cases/ActionNotes';
+import { casesPassedOver, ratingDeparture } from '@/lib/cases/action-form';
+import type { ActionFields, ActionSpec, TextSpec } from './action-spec';
+import { AssigneeChoice, SeverityChoice } from './ActionPickers';
+
+const OPTIONAL_REASON: TextSpec<object> = { label: (t) => t('handling.text.reason') };
+
+/** An action, or a field of its request, that has no entry here does not compile. */
+const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
+  take: {
+    icon: 'hand-back-right',
+    label: (t) => t('handling.action.take'),
+    confirm: (t) => t('handling.confirm.take'),
+    isOneTap: (item) => casesPassedOver(item) === 0,
+    Notes: OutOfTurnNote,
+    fields: {},
+    text: OPTIONAL_REASON,
+  },
+  assign: {
+    icon: 'account-arrow-right',
+    label: (t, { status }) => t(status === 'new' ? 'handling.action.assign' : 'handling.action.reassign'),
+    confirm: (t) => t('handling.confirm.assign'),
+    Notes: OutOfTurnNote,
+    fields: { to: { Picker: AssigneeChoice, missing: (t) => t('handling.assign.choose') } },
+    // An ordinary first assignment or rating asks for no reason, to keep the usual way short.
+    text: { ...OPTIONAL_REASON, isAsked: (item) => item.status !== 'new' || casesPassedOver(item) > 0 },
+  },
+  set_severity: {
+    icon: 'speedometer',
+    label: (t) => t('handling.action.set_severity'),
+    confirm: (t) => t('handling.confirm.set_severity'),
+    Notes: SuggestionNote,
+    fields: {
+      to: {
+        Picker: SeverityChoice,
+        initial: (item) => item.severity ?? item.suggested_severity ?? undefined,
+        missing: (t) => t('rating.choose'),
+      },
+    },
+    text: { ...OPTIONAL_REASON, isAsked: (item, { to }) => ratingDeparture(item, to) !== null },
+  },
+  start: {
+    icon: 'wrench',
+    label: (t, { status }) => t(status === 'waiting' ? 'handling.action.resume' : 'handling.action.start'),
+    confirm: (t) => t('handling.confirm.start'),
+    isOneTap: () => true,
+    fields: {},
+    text: OPTIONAL_REASON,
+  },
+  wait: {
+    icon: 'timer-sand',
+    label: (t) => t('handling.action.wait'),
+    confirm: (t) => t('handling.confirm.wait'),
+    isOneTap: () => true,
+    fields: {},
+    text: OPTIONAL_REASON,
+  },
+  resolve: {
+    icon: 'check-circle',
+    label: (t) => t('handling.action.resolve'),
+    confirm: (t) => t('handling.confirm.resolve'),
+    fields: {},
+    text: {
+      label: (t) => t('handling.text.resolve'),
+      phrases: (t) => t('handling.common.resolve', { returnObjects: true }),
+    },
+  },
+  reject: {
+    icon: 'close-circle',
+    label: (t) => t('handling.action.reject'),
+    confirm: (t) => t('handling.confirm.reject'),
+    danger: true,
+    fields: {},
+    text: {
+      label: (t) => t('handling.text.reject'),
+      phrases: (t) => t('handling.common.reject', { returnObjects: true }),
+    },
+  },
+  reopen: {
+    icon: 'restore',
+    label: (t) => t('handling.action.reopen'),
+    confirm: (t) => t('handling.confirm.reopen'),
+    Notes: ReopenNote,
+    fields: {},
+    text: OPTIONAL_REASON,
+  },
+  comment: {
+    icon: 'comment-text',
+    label: (t) => t('handling.action.comment'),
+    confirm: (t) => t('handling.confirm.comment'),
+    fields: {},
+    text: { label: (t) => t('handling.text.comment'), autoFocus: true },
+  },
+};
+
+/** The table has matched each picker with its field's type, so the screens treat all actions alike. */
+export function actionSpec(type: ActionType): ActionSpec {
+  return ACTIONS[type] as ActionSpec;
+}

@@ -1,0 +1,147 @@
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
+import type {
+  AdminLogEntry,
+  CaseRow,
+  Category,
+  Depot,
+  FullCase,
+  Invite,
+  Me,
+  MemberRow,
+  Membership,
+  Overview,
+  Page,
+  Photo,
+  SlaHours,
+  TimelineEvent,
+  Vehicle,
+} from '@vehicle-cases/domain';
+
+/**
+ * A row as any release may have saved it: the named fields are those of 0.1.0. A field that is added to a row
+ * does not compile until its function below gives it a value, as in `{ added: null, ...row }`.
+ */
+type Saved<Row, Always extends keyof Row> = Row extends unknown ? Pick<Row, Always> & Partial<Row> : never;
+
+type FleetField = 'id' | 'org_id' | 'active';
+type MemberField = FleetField | 'user_id' | 'display_name' | 'email' | 'role' | 'depot_id';
+// prettier-ignore
+type CaseRowField =
+  | 'id' | 'org_id' | 'number' | 'client_id' | 'vehicle_id' | 'depot_id' | 'category_id' | 'description'
+  | 'drivable' | 'odometer_km' | 'lat' | 'lng' | 'location_text' | 'reported_at' | 'status' | 'severity'
+  | 'reporter_id' | 'assignee_id' | 'resolution_note' | 'reject_reason' | 'created_at' | 'updated_at'
+  | 'due_at' | 'closed_at' | 'registration' | 'depot_name' | 'category_name' | 'category_kind'
+  | 'reporter_name' | 'assignee_name' | 'photo_count' | 'overdue' | 'flags';
+// prettier-ignore
+type FullCaseField =
+  | CaseRowField | 'make' | 'model' | 'events' | 'photos' | 'suggested_severity' | 'queue_position'
+  | 'would_pass_over' | 'last_seq' | 'fingerprint';
+// prettier-ignore
+type EventField =
+  | 'id' | 'org_id' | 'case_id' | 'seq' | 'type' | 'actor_id' | 'actor_role' | 'from_value' | 'to_value'
+  | 'text' | 'details' | 'created_at' | 'hash' | 'actor_name' | 'from_name' | 'to_name';
+// prettier-ignore
+type LogField =
+  | 'id' | 'actor_id' | 'actor_name' | 'subject' | 'subject_name' | 'action' | 'before' | 'after' | 'created_at';
+type OverviewField = 'counts' | 'closed_from' | 'overdue' | 'needs_triage' | 'needs_owner' | 'oldest_open';
+
+function caseRow(row: Saved<CaseRow, CaseRowField>): CaseRow {
+  return { ...row };
+}
+
+function fullCase(row: Saved<FullCase, FullCaseField>): FullCase {
+  return { ...row, ...caseRow(row), events: row.events.map(event), photos: row.photos.map(photo) };
+}
+
+function event(row: Saved<TimelineEvent, EventField>): TimelineEvent {
+  return { ...row };
+}
+
+function photo(
+  row: Saved<Photo, 'id' | 'case_id' | 'storage_path' | 'width' | 'height' | 'created_at'>,
+): Photo {
+  return { ...row };
+}
+
+function overview(row: Saved<Overview, OverviewField>): Overview {
+  return { ...row, oldest_open: row.oldest_open.map(caseRow) };
+}
+
+function depot(row: Saved<Depot, FleetField | 'name'>): Depot {
+  return { ...row };
+}
+
+function vehicle(
+  row: Saved<Vehicle, FleetField | 'depot_id' | 'registration' | 'make' | 'model' | 'year'>,
+): Vehicle {
+  return { ...row };
+}
+
+function category(row: Saved<Category, FleetField | 'kind' | 'name'>): Category {
+  return { ...row };
+}
+
+function member(row: Saved<MemberRow, MemberField>): MemberRow {
+  return { ...row };
+}
+
+function membership(row: Saved<Membership, MemberField | 'org_name' | 'time_zone'>): Membership {
+  return { ...row };
+}
+
+function invite(
+  row: Saved<Invite, 'code' | 'org_id' | 'role' | 'depot_id' | 'expires_at' | 'uses_left'>,
+): Invite {
+  return { ...row };
+}
+
+function logEntry(row: Saved<AdminLogEntry, LogField>): AdminLogEntry {
+  return { ...row };
+}
+
+function sla(row: Saved<SlaHours, 'critical' | 'high' | 'medium' | 'low'>): SlaHours {
+  return { ...row };
+}
+
+export function upgradeSavedMe(me: Saved<Me, 'membership' | 'memberships'>): Me {
+  return {
+    ...me,
+    membership: me.membership && membership(me.membership),
+    memberships: me.memberships.map(membership),
+  };
+}
+
+/** By the first two parts of the query's key. */
+const UPGRADES: Record<string, (saved: never) => unknown> = {
+  'cases/detail': fullCase,
+  'cases/list': inPages(caseRow),
+  'cases/overview': overview,
+  'pickers/depots': inList(depot),
+  'pickers/vehicles': inList(vehicle),
+  'pickers/categories': inList(category),
+  'pickers/staff': inList(member),
+  'pickers/sla': sla,
+  'admin-list/depots': inPages(depot),
+  'admin-list/vehicles': inPages(vehicle),
+  'admin-list/categories': inPages(category),
+  'admin-list/members': inPages(member),
+  'admin-list/invites': inPages(invite),
+  'admin-list/log': inPages(logEntry),
+};
+
+/** Gives the rows of a saved query the fields that were added after it was saved. It throws on damaged data. */
+export function upgradeSavedQuery(key: QueryKey, saved: unknown): unknown {
+  const upgrade = UPGRADES[key.slice(0, 2).join('/')];
+  return upgrade ? upgrade(saved as never) : saved;
+}
+
+function inList<Row>(upgrade: (row: Row) => unknown): (rows: Row[]) => unknown[] {
+  return (rows) => rows.map((row) => upgrade(row));
+}
+
+function inPages<Row>(upgrade: (row: Row) => unknown): (saved: InfiniteData<Page<Row>>) => unknown {
+  return (saved) => ({
+    ...saved,
+    pages: saved.pages.map((page) => ({ ...page, items: inList(upgrade)(page.items) })),
+  });
+}
