@@ -1,8 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID || 'com.example.vehiclecases';
 const ALLOW_PLAIN_HTTP = process.env.ALLOW_PLAIN_HTTP === '1';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
+
+// Google Play takes version codes up to 2,100,000,000.
+if (!/^[1-9]\d*$/.test(BUILD_NUMBER) || Number(BUILD_NUMBER) > 2_100_000_000) {
+  throw new Error(`BUILD_NUMBER must be a whole number from 1 to 2100000000, not "${BUILD_NUMBER}"`);
+}
 
 const PURPOSES = {
   en: {
@@ -32,6 +39,15 @@ const UNUSED_PERMISSIONS = [
   'VIBRATE',
 ];
 
+// Android would otherwise recreate the activity, and the gallery then fails until a restart (expo/expo#50386).
+const withDisplayChangesHandled: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const { $: activity } = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults);
+    const handled = activity['android:configChanges']?.split('|') ?? [];
+    activity['android:configChanges'] = [...new Set([...handled, 'fontScale', 'density'])].join('|');
+    return mod;
+  });
+
 const config: ExpoConfig = {
   name: 'Vehicle Cases',
   slug: 'vehicle-cases',
@@ -42,6 +58,7 @@ const config: ExpoConfig = {
   locales: { en: { ios: PURPOSES.en }, sv: { ios: PURPOSES.sv } },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     infoPlist: {
       ...PURPOSES.en,
@@ -52,6 +69,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     // A restored backup would bring the encrypted stores without their key.
     allowBackup: false,
     adaptiveIcon: {
@@ -63,7 +81,12 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/emblem.png' },
   plugins: [
-    ['expo-build-properties', { android: { usesCleartextTraffic: ALLOW_PLAIN_HTTP } }],
+    [
+      'expo-build-properties',
+      // Built with Xcode 27, an app without the scene life cycle crashes at launch (expo/expo#46664).
+      { android: { usesCleartextTraffic: ALLOW_PLAIN_HTTP }, ios: { enableSceneSupport: true } },
+    ],
+    // Android's prebuilt package always holds the scanner, so package.json has the camera built from source.
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(PURPOSES) }],
@@ -82,4 +105,4 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app', reactCompiler: true },
 };
 
-export default config;
+export default withDisplayChangesHandled(config);

@@ -16,22 +16,30 @@ interface Native {
   manifest: { 'uses-permission': Element[]; application: Element[] };
 }
 
+function runJson(program: string, words: string[], env = process.env) {
+  const command = [require.resolve(program), ...words, '--json'];
+  return JSON.parse(
+    execFileSync(process.execPath, command, { cwd: MOBILE, env, encoding: 'utf8', stdio: 'pipe' }),
+  );
+}
+
 /** What `expo prebuild` would write, worked out with no native SDK. */
 function introspect(settings: Record<string, string> = {}): Native {
   const env = {
     ...process.env,
     ALLOW_PLAIN_HTTP: '',
+    BUILD_NUMBER: '',
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     ...settings,
   };
-  const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  const config = JSON.parse(execFileSync(process.execPath, command, { cwd: MOBILE, env, encoding: 'utf8' }));
+  const config = runJson('expo/bin/cli', ['config', '--type', 'introspect'], env);
   const { ios, android } = config._internal.modResults;
   return { config, infoPlist: ios.infoPlist, manifest: android.manifest.manifest };
 }
 
 const { config, infoPlist, manifest } = introspect();
+const adjusted = introspect({ ALLOW_PLAIN_HTTP: '1', BUILD_NUMBER: '42' });
 
 test('the app has its name, and its icons exist', () => {
   expect(infoPlist.CFBundleDisplayName).toBe('Vehicle Cases');
@@ -60,8 +68,18 @@ if (Platform.OS === 'ios') {
     expect(infoPlist.CFBundleURLTypes).toEqual([{ CFBundleURLSchemes: expect.arrayContaining([SCHEME]) }]);
   });
 
+  test('iOS starts the app through a scene, as Xcode 27 demands', () => {
+    expect(JSON.stringify(infoPlist.UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
+  });
+
+  test('the build number is a setting, and one that a store would refuse stops the build', () => {
+    expect([infoPlist.CFBundleVersion, adjusted.infoPlist.CFBundleVersion]).toEqual(['1', '42']);
+    expect([config.android?.versionCode, adjusted.config.android?.versionCode]).toEqual([1, 42]);
+    expect(() => introspect({ BUILD_NUMBER: '1.2' })).toThrow('BUILD_NUMBER must be a whole number');
+  });
+
   test('iOS allows plain HTTP only when asked to', () => {
-    const allowed = introspect({ ALLOW_PLAIN_HTTP: '1' }).infoPlist;
+    const allowed = adjusted.infoPlist;
     expect(infoPlist.NSAppTransportSecurity).toMatchObject({ NSAllowsArbitraryLoads: false });
     expect(allowed.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
   });
@@ -89,8 +107,18 @@ if (Platform.OS === 'ios') {
     expect(JSON.stringify(manifest.application)).toContain(`"android:scheme":"${SCHEME}"`);
   });
 
+  test('Android keeps the activity when the text or display size changes', () => {
+    const handled = /"android:configChanges":"(.*?)"/.exec(JSON.stringify(manifest.application))?.[1];
+    expect(handled?.split('|')).toEqual(expect.arrayContaining(['fontScale', 'density', 'uiMode', 'locale']));
+  });
+
+  test('Android builds the camera from source, which alone leaves the barcode scanner out', () => {
+    const { configuration } = runJson('expo/bin/autolinking', ['resolve', '--platform', 'android']);
+    expect(configuration).toEqual({ buildFromSource: ['expo-camera'] });
+  });
+
   test('Android allows plain HTTP only when asked to', () => {
-    const allowed = introspect({ ALLOW_PLAIN_HTTP: '1' }).manifest;
+    const allowed = adjusted.manifest;
     expect(manifest.application[0]?.$['android:usesCleartextTraffic']).toBe('false');
     expect(allowed.application[0]?.$['android:usesCleartextTraffic']).toBe('true');
   });
