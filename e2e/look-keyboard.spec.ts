@@ -81,8 +81,8 @@ async function write(page: Page, field: Locator, text: string): Promise<void> {
 
 async function tabTo(page: Page, control: Locator): Promise<void> {
   await expect(control).toBeEnabled();
-  // Just after an action, the pinned pair takes a second press for a double tap, by key as by finger.
-  await expect(control).not.toHaveCSS('pointer-events', 'none');
+  // A control that was just pressed takes a second press for a double tap, by key as by finger.
+  await expect(page.getByTestId('double-tap-shield')).toHaveCount(0);
   for (let stop = 0; stop < MOST_STOPS; stop++) {
     if (await control.evaluate((element) => element === document.activeElement)) break;
     await page.keyboard.press('Tab');

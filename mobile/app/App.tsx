@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppIcon } from '@/components/common/AppIcon';
+import { DoubleTapShield } from '@/components/common/DoubleTapShield';
 import { useLanguage } from '@/lib/i18n';
 import { MATERIAL_THEMES } from '@/lib/theme';
 import type { IconName } from '@/lib/theme/marks';
@@ -24,6 +25,7 @@ export function App(): ReactElement {
           </ErrorBoundary>
         </QueryClientProvider>
       </Themed>
+      <DoubleTapShield />
     </SafeAreaProvider>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
+import { LiveRegion } from '@/components/common/LiveRegion';
 import { LARGEST_PINNED_TEXT, makeStyles, radius, space } from '@/lib/theme';
 import { useOffline } from '@/store/api/connection';
 import { useSession } from '@/store/session';
@@ -14,7 +14,7 @@ export function OfflineBanner(): ReactElement | null {
   const isMember = useSession((session) => Boolean(session.me?.membership));
   if (!offline) return null;
   return (
-    <View role="status" aria-live="polite" style={styles.banner}>
+    <LiveRegion role="status" style={styles.banner}>
       <AppIcon name="cloud-off-outline" size={18} tone="amber" />
       <AppText tone="amber" bold maxFontSizeMultiplier={LARGEST_PINNED_TEXT}>
         {t('common.frame.offline')}
@@ -22,7 +22,7 @@ export function OfflineBanner(): ReactElement | null {
       <AppText variant="bodySmall" maxFontSizeMultiplier={LARGEST_PINNED_TEXT} style={styles.hint}>
         {t(isMember ? 'common.frame.offlineHint' : 'common.frame.offlineSignedOut')}
       </AppText>
-    </View>
+    </LiveRegion>
   );
 }
 

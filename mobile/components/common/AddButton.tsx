@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FAB } from 'react-native-paper';
+import { useSinglePress } from '@/lib/common/double-tap';
 import { COLUMN, makeStyles, radius, space, useColors } from '@/lib/theme';
 
 /** The room that a list leaves after its last row, so that the button covers nothing. */
@@ -15,6 +16,7 @@ export interface AddButtonProps {
 export function AddButton({ label, onPress, disabled }: AddButtonProps): ReactElement {
   const styles = useStyles();
   const { onPrimary, muted } = useColors();
+  const press = useSinglePress(onPress, disabled);
   return (
     <View style={styles.layer}>
       <View style={styles.column}>
@@ -25,7 +27,7 @@ export function AddButton({ label, onPress, disabled }: AddButtonProps): ReactEl
           label={label}
           color={disabled ? muted : onPrimary}
           disabled={disabled}
-          onPress={() => onPress()}
+          onPress={press}
           style={[styles.button, disabled && styles.disabled]}
         />
       </View>

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
 import { Overlay } from './Overlay';
 
 interface Props {
@@ -19,7 +20,7 @@ export function Dialog({ open, title, onClose, children, buttons }: Props): Reac
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onPress={onClose} />
         <View style={styles.dialog}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
             <AppText role="heading" aria-level={2} variant="titleLarge" bold>

@@ -4,6 +4,7 @@ import { HelperText } from 'react-native-paper';
 import { useAnnounced } from '@/lib/device/announce';
 import { LARGEST_TEXT, makeStyles, radius, space } from '@/lib/theme';
 import { AppText } from './AppText';
+import { LiveRegion } from './LiveRegion';
 import { useScrollIntoViewWhen } from './problems-in-view';
 
 const HELP = { padding: 'none', maxFontSizeMultiplier: LARGEST_TEXT } as const;
@@ -33,16 +34,11 @@ export function Field({ label, error, hint, count, children }: Props): ReactElem
       {Boolean(error || hint || count) && (
         <View style={styles.beneath}>
           {error ? (
-            <HelperText
-              key="error"
-              {...HELP}
-              type="error"
-              role="alert"
-              aria-live="polite"
-              style={styles.error}
-            >
-              {error}
-            </HelperText>
+            <LiveRegion role="alert" style={styles.errorRegion}>
+              <HelperText {...HELP} type="error" style={styles.error}>
+                {error}
+              </HelperText>
+            </LiveRegion>
           ) : (
             <HelperText {...HELP} type="info" style={styles.hint}>
               {hint}
@@ -60,7 +56,8 @@ export function Field({ label, error, hint, count, children }: Props): ReactElem
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   beneath: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
-  error: { flexShrink: 1, paddingVertical: 0, fontSize: 14 },
+  errorRegion: { flexShrink: 1 },
+  error: { paddingVertical: 0, fontSize: 14 },
   hint: { flexShrink: 1, paddingVertical: 0 },
   count: { flexShrink: 0, paddingVertical: 0 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton as PaperIconButton, type IconButtonProps as PaperProps } from 'react-native-paper';
+import { useSinglePress } from '@/lib/common/double-tap';
 import { radius, TOUCH_TARGET, useColors, type Tone } from '@/lib/theme';
 import type { IconName } from '@/lib/theme/marks';
 
@@ -12,10 +13,13 @@ export interface IconButtonProps {
   tone?: Tone;
   color?: string;
   disabled?: boolean;
+  /** For one that stays as it is and is meant to be tapped in quick succession, such as Next photo. */
+  repeatable?: boolean;
 }
 
 export function IconButton(props: IconButtonProps): ReactElement {
-  const { icon, label, onPress, tone = 'neutral', color, disabled } = props;
+  const { icon, label, onPress, tone = 'neutral', color, disabled, repeatable } = props;
+  const press = useSinglePress(onPress, disabled);
   const { tones } = useColors();
   return (
     <PaperIconButton
@@ -24,7 +28,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
       iconColor={color ?? tones[tone].foreground}
       accessibilityLabel={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={repeatable ? () => onPress() : press}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { List } from 'react-native-paper';
+import { useSinglePress } from '@/lib/common/double-tap';
 import { makeStyles, radius, space } from '@/lib/theme';
 import type { IconName } from '@/lib/theme/marks';
 import { AppIcon } from './AppIcon';
@@ -29,13 +30,14 @@ export function ListRow(props: Props): ReactElement {
     children,
   } = props;
   const styles = useStyles();
+  const press = useSinglePress(onPress, disabled);
   return (
     <List.Item
       borderless
       role="button"
       aria-label={spokenLabel}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       title={() => (
         <AppText variant="titleMedium" bold>
           {title}

@@ -6,6 +6,7 @@ import type { IconName } from '@/lib/theme/marks';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { LiveRegion } from './LiveRegion';
 
 const ICONS: Partial<Record<Tone, IconName>> = { red: 'alert-circle', amber: 'alert', green: 'check-circle' };
 
@@ -23,7 +24,7 @@ export function Notice({ message, title, tone = 'red', icon, action }: Props): R
   useAnnounced(message);
   if (!message && !title) return null;
   return (
-    <View role={tone === 'red' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, tint]}>
+    <LiveRegion role={tone === 'red' ? 'alert' : 'status'} style={[styles.notice, tint]}>
       <View style={styles.words}>
         <AppIcon name={icon ?? ICONS[tone] ?? 'information'} tone={tone} />
         <View style={styles.text}>
@@ -36,7 +37,7 @@ export function Notice({ message, title, tone = 'red', icon, action }: Props): R
         </View>
       </View>
       {action && <Button mode="text" {...action} style={styles.action} />}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
+import { DoubleTapShield } from './DoubleTapShield';
 import { ProblemsInView } from './problems-in-view';
 
 interface Props {
@@ -33,6 +34,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       <CoverOverlayBeneath value={setCovered}>
         <ProblemsInView value={null}>{children}</ProblemsInView>
       </CoverOverlayBeneath>
+      <DoubleTapShield />
     </Modal>
   );
 }

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, makeStyles, radius, space } from '@/lib/theme';
+import { Backdrop } from './Backdrop';
 import { Overlay } from './Overlay';
 import { PanelHeading } from './PanelHeading';
 
@@ -35,7 +36,7 @@ export function Sheet({
   return (
     <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onPress={onClose} />
         <View style={styles.column}>
           <BottomSheet
             accessible={false}

@@ -2,6 +2,7 @@ import { textLength } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { useSinglePress } from '@/lib/common/double-tap';
 import { useFormat } from '@/lib/i18n/format';
 import { LARGEST_TEXT, radius, space, useColors } from '@/lib/theme';
 import { Field, type FieldProps } from './Field';
@@ -21,6 +22,7 @@ export function TextField(props: Props): ReactElement {
   const format = useFormat();
   const count =
     limit === undefined ? undefined : `${format.number(textLength(value))} / ${format.number(limit)}`;
+  const pressTrailing = useSinglePress(() => trailing?.onPress());
   const button = trailing && (
     <TextInput.Icon
       {...THUMB_SIZED}
@@ -29,7 +31,7 @@ export function TextField(props: Props): ReactElement {
       accessibilityLabel={trailing.label}
       disabled={trailing.busy}
       forceTextInputFocus={false}
-      onPress={() => trailing.onPress()}
+      onPress={pressTrailing}
     />
   );
   return (

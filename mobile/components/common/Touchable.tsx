@@ -1,6 +1,7 @@
 import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
+import { useSinglePress } from '@/lib/common/double-tap';
 import { TOUCH_TARGET } from '@/lib/theme';
 
 interface Props extends Omit<TouchableRippleProps, 'style' | 'onPress' | 'children'> {
@@ -12,12 +13,13 @@ interface Props extends Omit<TouchableRippleProps, 'style' | 'onPress' | 'childr
 /** Paper's ripple, large enough for a thumb. */
 export function Touchable(props: Props): ReactElement {
   const { style, disabled, role = 'button', onPress, children, ...rest } = props;
+  const press = useSinglePress(onPress, `${disabled} ${rest['aria-label']}`);
 
   // The web build answers Space only on a button, yet that is the key for a radio, a checkbox or a tab.
   function onKeyDown(event: KeyboardEvent): void {
     if (event.key !== ' ' || role === 'button' || disabled) return;
     event.preventDefault();
-    onPress();
+    press();
   }
 
   return (
@@ -25,7 +27,7 @@ export function Touchable(props: Props): ReactElement {
       borderless
       {...rest}
       {...(Platform.OS === 'web' && { onKeyDown })}
-      onPress={() => onPress()}
+      onPress={press}
       role={role}
       disabled={disabled}
       style={[styles.target, style, disabled && styles.disabled]}

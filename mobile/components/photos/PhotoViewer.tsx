@@ -21,12 +21,14 @@ export function PhotoViewer({ pictures, place, onMove }: Props): ReactElement | 
   const controls = total > 1 && (
     <>
       <IconButton
+        repeatable
         icon="chevron-left"
         color={FULL_SCREEN_COLORS.foreground}
         label={t('report.photos.previous')}
         onPress={() => onMove((place + total - 1) % total)}
       />
       <IconButton
+        repeatable
         icon="chevron-right"
         color={FULL_SCREEN_COLORS.foreground}
         label={t('report.photos.next')}

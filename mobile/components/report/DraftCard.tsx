@@ -7,6 +7,7 @@ import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Button, type ButtonProps } from '../common/Button';
 import { Card } from '../common/Card';
+import { LiveRegion } from '../common/LiveRegion';
 import { Pill } from '../common/Pill';
 
 interface Props {
@@ -48,7 +49,7 @@ export function DraftCard({
         ) : null}
       </View>
       {excerpt ? <AppText numberOfLines={2}>{excerpt}</AppText> : null}
-      <View role="status" aria-live="polite" style={styles.state}>
+      <LiveRegion role="status" style={styles.state}>
         <AppIcon name={state.icon} tone={state.tone} />
         <View style={styles.words}>
           <AppText tone={state.tone} bold>
@@ -56,7 +57,7 @@ export function DraftCard({
           </AppText>
           {explanation ? <AppText>{explanation}</AppText> : null}
         </View>
-      </View>
+      </LiveRegion>
       {children}
       {actions.length > 0 && (
         <View style={styles.actions}>

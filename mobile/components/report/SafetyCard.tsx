@@ -5,6 +5,7 @@ import { space } from '@/lib/theme';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { LiveRegion } from '../common/LiveRegion';
 
 const ADVICE = [
   ['standClear', 'hazard-lights'],
@@ -15,7 +16,7 @@ const ADVICE = [
 export function SafetyCard(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="alert" aria-live="polite">
+    <LiveRegion role="alert">
       <Card tone="red">
         <AppText variant="titleMedium" tone="red" bold>
           {t('report.safety.title')}
@@ -27,7 +28,7 @@ export function SafetyCard(): ReactElement {
           </View>
         ))}
       </Card>
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -1,5 +1,6 @@
 import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
+import { useLastPress } from '@/lib/common/double-tap';
 import { APP_URL, forgetEntryAddress } from '@/lib/device/addresses';
 import { useConnection } from '@/store/api/connection';
 import { useJustTapped } from '@/store/cases/double-tap';
@@ -39,7 +40,9 @@ export async function restartApp(address?: string): Promise<void> {
 /** Presses a control once it is there and enabled, and not so soon as to make a double tap. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   await waitFor(() => expect(useJustTapped.getState()).toBe(false));
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  useLastPress.setState({ recent: false });
+  fireEvent.press(control);
 }
 
 export async function type(label: string | RegExp, text: string): Promise<void> {
