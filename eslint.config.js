@@ -55,6 +55,8 @@ const hermesBans = [
   { object: 'StyleSheet', property: 'absoluteFillObject' },
 ].map((ban) => ({ ...ban, message: NOT_ON_HERMES }));
 
+const USE_COMMON_CONTROLS =
+  'Use a control from components/common, which ignores the second tap of a double tap.';
 const ONE_CLOCK = 'Take the time from the injected clock.';
 
 export default defineConfig(
@@ -103,6 +105,20 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         { patterns: ['node:*', '@vehicle-cases/domain/calendar', '@vehicle-cases/client/memory'] },
+      ],
+    },
+  },
+  {
+    files: ['mobile/{app,components}/**'],
+    ignores: ['mobile/components/common/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name=/^(Pressable|Touchable|Button|IconButton|FAB|List$|Chip)/]',
+          message: USE_COMMON_CONTROLS,
+        },
       ],
     },
   },

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTextField } from '@/components/cases/ActionTextField';
 import { AppText } from '@/components/common/AppText';
+import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
 import { actionBlocker, checkAction } from '@/lib/cases/action-form';
 import { useLanguage } from '@/lib/i18n';
@@ -14,7 +15,6 @@ import type { OpenCase } from '@/store/cases/shown-version';
 import { useMembership } from '@/store/session';
 import { fieldsFor, fieldValues } from './action-spec';
 import { actionSpec } from './action-table';
-import { ActionPair } from './ActionPair';
 import { CaseFrame } from './CaseFrame';
 
 interface Props {
@@ -83,9 +83,9 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
           <Notice tone="amber" message={blocker && messageText(blocker, language)} />
           <Notice message={formProblem ?? actionFailureText(sender.error)} />
           {blocker && sentAs === type ? (
-            <ActionPair primary={{ label: t('handling.backToCase'), onPress: onLeave }} />
+            <ButtonPair primary={{ label: t('handling.backToCase'), onPress: onLeave }} />
           ) : (
-            <ActionPair secondary={{ label: t('common.cancel'), onPress: onLeave }} primary={confirm} />
+            <ButtonPair secondary={{ label: t('common.cancel'), onPress: onLeave }} primary={confirm} />
           )}
         </>
       }

@@ -9,6 +9,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/cases/ActionSheet';
+import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
 import { checkAction } from '@/lib/cases/action-form';
 import { nextStep } from '@/lib/cases/next-step';
@@ -17,13 +18,11 @@ import { useNow } from '@/store/api/clock';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { actionFailureText, type ActionSender } from '@/store/cases/actions';
-import { firstTapOnly } from '@/store/cases/double-tap';
 import { useDepotFilter } from '@/store/cases/filters';
 import { useCasePdf } from '@/store/cases/pdf';
 import { useMembership } from '@/store/session';
 import { fieldValues } from './action-spec';
 import { actionSpec } from './action-table';
-import { ActionPair } from './ActionPair';
 import { useTakeNextButton } from './use-take-next-button';
 
 /** The next step, filled, and the other actions behind More. */
@@ -84,16 +83,13 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
       <Notice message={refusal ? messageText(refusal.message, language) : actionFailureText(sender.error)} />
       <Notice message={pdf.error && errorText(pdf.error)} />
       <Notice {...takeNext.notice} />
-      <ActionPair
+      <ButtonPair
         secondary={{ ...(others.length > 0 ? more : exportPdf), disabled, busy: pdf.isPending }}
         primary={primary}
       />
       <ActionSheet
         open={showingMore}
-        actions={[
-          ...others.map(button).map((row) => ({ ...row, onPress: firstTapOnly(row.onPress) })),
-          exportPdf,
-        ]}
+        actions={[...others.map(button), exportPdf]}
         onClose={() => setShowingMore(false)}
       />
     </>

@@ -8,6 +8,7 @@ import { RoleNotice } from '../session/RoleNotice';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollingBody } from './ScrollingBody';
+import { Snackbar } from './Snackbar';
 import { TrialBanner } from './TrialBanner';
 
 interface Props extends ScreenHeaderProps {
@@ -42,7 +43,12 @@ export function ScreenFrame({
 
   useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
 
-  const below = footer ? <View style={styles.footer}>{footer}</View> : null;
+  const below = (
+    <>
+      <Snackbar />
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </>
+  );
   return (
     <View role="main" style={[styles.background, safeArea]}>
       <TrialBanner />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { OPEN_STATUSES } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ButtonPair } from '@/components/common/ButtonPair';
 import { CountTile, TileRow } from '@/components/common/CountTile';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { Notice } from '@/components/common/Notice';
@@ -11,7 +12,6 @@ import { useDepotFilter } from '@/store/cases/filters';
 import { useCaseList } from '@/store/cases/list';
 import { useOverview } from '@/store/cases/queries';
 import { useMembership } from '@/store/session';
-import { ActionPair } from '../cases/ActionPair';
 import { CaseRows } from '../cases/CaseRows';
 import { useOpenCaseList } from '../cases/use-open-case-list';
 import { useTakeNextButton } from '../cases/use-take-next-button';
@@ -43,7 +43,7 @@ export function StaffHome(): ReactElement {
       footer={
         <>
           <Notice {...takeNext.notice} />
-          <ActionPair
+          <ButtonPair
             secondary={{ label: t('report.title'), onPress: () => navigation.navigate('Report') }}
             primary={takeNext.button}
           />

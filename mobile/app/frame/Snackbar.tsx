@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '@/components/common/Notice';
+import { COLUMN, space } from '@/lib/theme';
+import { hideSnackbar, useSnackbar } from '@/store/common/snackbar';
+
+const SHOWN_MS = 8000;
+
+/** It takes its room from the foot of the content, so that it covers no control and moves no text. */
+export function Snackbar(): ReactElement | null {
+  const { t } = useTranslation();
+  const snackbar = useSnackbar();
+  const { message, undo } = snackbar;
+  const shown = useIsFocused() && message !== null;
+
+  useEffect(() => {
+    const timer = shown ? setTimeout(hideSnackbar, SHOWN_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [shown, snackbar]);
+
+  if (!shown) return null;
+  return (
+    <View testID="snackbar" style={styles.snackbar}>
+      <Notice
+        tone="blue"
+        icon="check-circle"
+        message={message}
+        action={undo && { label: t('common.undo'), onPress: undo }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbar: { ...COLUMN, paddingHorizontal: space.lg, paddingVertical: space.xs },
+});
