@@ -25,6 +25,7 @@ describe('the odometer', () => {
     ' 123\u202f456KM ',
     '123’456',
     '１２３４５６',
+    '\u202a123456\u202c',
   ])('reads %j as 123456', (typed) => expect(read(typedOdometerField, typed)).toBe(123456));
 
   it.each(['1234,5', '12.34', '1,234.567', '0.500', '-5', '12e3', '1200 mi'])(
@@ -55,6 +56,8 @@ describe('a registration', () => {
     [' ab-123 ', 'AB-123'],
     ['a\u030ake–12', 'ÅKE-12'],
     ['ав123', 'АВ123'],
+    ['\u200eABC-123', 'ABC-123'],
+    ['\u202a abc-\u00ad123 \u202c', 'ABC-123'],
     ['ab 123', { problem: 'registration_spaces' }],
     ['a', { problem: 'registration_form' }],
     ['--', { problem: 'registration_form' }],
@@ -72,6 +75,8 @@ describe('a description', () => {
     ['ten chars\0!', 'bad_characters'],
     ['half a pair \ud83d', 'bad_characters'],
     ['🚚'.repeat(9), 'description_length'],
+    [`short${'\u200b'.repeat(5)}`, 'description_length'],
+    [`x${'\u200b'.repeat(1991)}123456789`, 'description_length'],
     ['x'.repeat(2001), 'description_length'],
     [7, 'wrong_type'],
     [undefined, 'required'],
@@ -86,6 +91,7 @@ describe('a description', () => {
 
 it('takes an invite code in any case, with spaces and dashes', () => {
   expect(read(inviteCodeField, ' k7m-2qx ')).toBe('K7M2QX');
+  expect(read(inviteCodeField, '\u3164K7M2QX\u200e')).toBe('K7M2QX');
 });
 
 it.each([

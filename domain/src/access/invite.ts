@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idField, textField, timeField, wholeNumberField } from '../input/fields';
+import { withoutInvisible } from '../input/text';
 import { ROLES } from './permissions';
 
 /** Leaves out 0 O, 1 I L, and the letters that look like a digit or like V: B G S Z U. */
@@ -28,7 +29,7 @@ export type NewInvite = z.input<typeof newInviteSchema>;
 
 /** A code as people type or paste it: in any case, with spaces or dashes. */
 export const inviteCodeField = textField(0, 100, 'invalid_invite').transform((typed) =>
-  typed
+  withoutInvisible(typed)
     .normalize('NFKC')
     .replace(/[^\p{L}\p{N}]/gu, '')
     .toUpperCase(),

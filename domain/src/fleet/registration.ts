@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { says } from '../input/check';
+import { withoutInvisible, withPlainHyphens } from '../input/text';
 
-const TYPOGRAPHIC_DASHES = /[\u2010-\u2015\u2212]/g;
 const REGISTRATION = /^(?=.*[\p{L}\p{Nd}])[\p{L}\p{M}\p{Nd}-]{2,10}$/u;
 
 export const registrationField = z
@@ -21,5 +21,5 @@ export function registrationKey(text: string): string {
 }
 
 function normaliseRegistration(text: string): string {
-  return text.trim().toUpperCase().normalize('NFC').replace(TYPOGRAPHIC_DASHES, '-');
+  return withPlainHyphens(withoutInvisible(text)).trim().toUpperCase().normalize('NFC');
 }

@@ -1,27 +1,26 @@
 import { z } from 'zod';
 import type { MessageKey } from '../messages/messages';
 import { says } from './check';
+import { textLength, trimToVisible, visibleLength } from './text';
+
+export * from './text';
 
 // With the `u` flag, the surrogate range matches only a half that has lost its pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const PLAUSIBLE_YEAR = /^(19|2\d)\d\d-/;
-
-/** The length of a text as every limit counts it: trimmed, in code points. */
-export function textLength(text: string): number {
-  return Array.from(text.trim()).length;
-}
 
 /** A text as a search compares it. Lower-casing gives a Greek sigma two forms, by its place in the word. */
 export function foldCase(text: string): string {
   return text.toLowerCase().normalize('NFC').replace(/ς/g, 'σ');
 }
 
+/** A text in which nothing can be seen becomes empty. */
 export function textField(min: number, max: number, problem: MessageKey): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite((text) => (visibleLength(text) === 0 ? '' : text.trim()))
     .refine((text) => !UNSTORABLE.test(text), says('bad_characters'))
-    .refine((text) => textLength(text) >= min && textLength(text) <= max, says(problem))
+    .refine((text) => visibleLength(text) >= min && textLength(text) <= max, says(problem))
     .meta({ minLength: min, maxLength: max });
 }
 
@@ -30,8 +29,11 @@ export function wholeNumberField(min: number, max: number, problem: MessageKey):
 }
 
 export const idField = z.guid(says('bad_id')).toLowerCase();
+/** Sent again under the same `client_id`, a call that creates something makes no second one. */
+export type WithClientId<Values> = Values & { client_id?: string | null };
+
 export const nameField = textField(1, 100, 'name_length');
-export const searchField = textField(0, 200, 'search_length');
+export const searchField = textField(0, 200, 'search_length').overwrite(trimToVisible);
 export const cursorField = textField(0, 1000, 'bad_cursor');
 export const dateField = z.iso.date(says('bad_date')).regex(PLAUSIBLE_YEAR, says('bad_date'));
 
@@ -46,6 +48,6 @@ export function parameter<Schema extends z.ZodType>(
   schema: Schema,
 ): z.ZodOptional<z.ZodType<z.output<Schema> | undefined>> {
   const blankToNone = (value: unknown): unknown =>
-    typeof value === 'string' && value.trim() === '' ? undefined : value;
+    typeof value === 'string' && visibleLength(value) === 0 ? undefined : value;
   return z.preprocess(blankToNone, schema.optional()).optional();
 }

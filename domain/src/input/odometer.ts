@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { says } from './check';
+import { withoutInvisible } from './text';
 
 const MAX_ODOMETER_KM = 2_000_000;
 const PLAIN = /^\d+$/;
@@ -17,7 +18,7 @@ export const odometerField = z
 export const typedOdometerField = z
   .string()
   .transform((typed) =>
-    typed
+    withoutInvisible(typed)
       .normalize('NFKC')
       .replace(/\s+/g, ' ')
       .trim()
