@@ -7,6 +7,7 @@ export * from './cases/action';
 export * from './cases/chain';
 export * from './cases/decide';
 export * from './cases/event';
+export * from './cases/facts';
 export * from './cases/flags';
 export * from './cases/photo';
 export * from './cases/present';

@@ -12,14 +12,13 @@ export const people = Object.fromEntries(
 const usual = {
   sla: DEFAULT_SLA_HOURS,
   suggestedSeverity: null,
-  clientId: 'unused',
   passedOver: 0,
   targetIsActiveStaff: true,
 };
 
 /** A case reported at START, which a test moves along one action at a time. */
 export function givenCase(reporter = people.reporter) {
-  const pen = (actor, ms) => ({ actor, now: new Date(START + ms), newId: randomUUID, sha256 });
+  const context = (actor, ms) => ({ actor, now: new Date(START + ms), newId: randomUUID, sha256 });
   const report = {
     number: 1,
     client_id: randomUUID(),
@@ -35,12 +34,12 @@ export function givenCase(reporter = people.reporter) {
     reported_at: null,
   };
   const subject = {
-    ...openCase(randomUUID(), report, pen(reporter, 0)),
+    ...openCase(randomUUID(), report, context(reporter, 0)),
     /** Gives the refusal's code, or the events written. */
-    when(request, { by = people.handler, after = 0, ...circumstances } = {}) {
+    when(request, { by = people.handler, after = 0, clientId, ...given } = {}) {
       const action = caseActionSchema.parse({ expected_updated_at: subject.state.updated_at, ...request });
-      const known = { ...usual, assigneeIsActiveStaff: subject.state.assignee_id !== null, ...circumstances };
-      const decision = decide(subject.state, action, known, pen(by, after));
+      const facts = { ...usual, assigneeIsActiveStaff: subject.state.assignee_id !== null, ...given };
+      const decision = decide(subject.state, { action, facts, clientId }, context(by, after));
       if ('refusal' in decision) return decision.refusal.code;
       subject.state = decision.state;
       subject.events.push(...decision.events);

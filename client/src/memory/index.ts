@@ -15,7 +15,7 @@ import { findById, type MemoryFleet } from './fleet';
 import { MemoryLink } from './link';
 import { listCases, overview } from './queries';
 import { accept, refuse } from './refuse';
-import type { MemoryStore, Visit } from './store';
+import type { MemoryStore, MemoryCall } from './store';
 import { fullCase, visibleCase } from './views';
 
 export interface MemoryCaseApi {
@@ -30,7 +30,7 @@ export function createMemoryCaseApi(fleet: MemoryFleet, clock: () => Date): Memo
   const link = new MemoryLink();
 
   function as(memberId: string): CaseCalls {
-    function call<Answer>(permission: Permission, work: (visit: Visit) => Answer): Promise<Answer> {
+    function run<Answer>(permission: Permission, work: (call: MemoryCall) => Answer): Promise<Answer> {
       return link.carry(() => {
         const member = findById(fleet.members, memberId);
         if (!member?.active) refuse(refusal('unauthenticated'));
@@ -41,22 +41,22 @@ export function createMemoryCaseApi(fleet: MemoryFleet, clock: () => Date): Memo
 
     return {
       report: (report) =>
-        call('report', (visit) => fullCase(visit, fileReport(visit, accept(newReportSchema, report)))),
+        run('report', (call) => fullCase(call, fileReport(call, accept(newReportSchema, report)))),
       list: (filters, cursor) =>
-        call('read_cases', (visit) =>
-          listCases(visit, accept(caseQuerySchema, queryParameters({ ...filters, cursor }))),
+        run('read_cases', (call) =>
+          listCases(call, accept(caseQuerySchema, queryParameters({ ...filters, cursor }))),
         ),
-      get: (id) => call('read_cases', (visit) => fullCase(visit, visibleCase(visit, id))),
+      get: (id) => run('read_cases', (call) => fullCase(call, visibleCase(call, id))),
       act: (id, action) =>
-        call('comment', (visit) => fullCase(visit, act(visit, id, accept(caseActionSchema, action)))),
+        run('comment', (call) => fullCase(call, act(call, id, accept(caseActionSchema, action)))),
       takeNext: (request = {}) =>
-        call('handle_cases', (visit) => {
-          const taken = takeNext(visit, accept(takeNextSchema, request));
-          return taken && fullCase(visit, taken);
+        run('handle_cases', (call) => {
+          const taken = takeNext(call, accept(takeNextSchema, request));
+          return taken && fullCase(call, taken);
         }),
       overview: (depot) =>
-        call('handle_cases', (visit) =>
-          overview(visit, accept(overviewQuerySchema, queryParameters({ depot })).depot),
+        run('handle_cases', (call) =>
+          overview(call, accept(overviewQuerySchema, queryParameters({ depot })).depot),
         ),
     };
   }

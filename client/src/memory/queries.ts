@@ -22,23 +22,23 @@ import {
 } from '@vehicle-cases/domain';
 import { localDate, periodEndingOn } from '@vehicle-cases/domain/calendar';
 import { refuse } from './refuse';
-import type { Visit } from './store';
+import type { MemoryCall } from './store';
 import { caseRow } from './views';
 
 type Place = Pick<CaseRow, 'severity' | 'created_at' | 'closed_at' | 'number'>;
 
-export function listCases(visit: Visit, query: CaseQuery): Page<CaseRow> {
-  if (query.flag && !can(visit.actor.role, 'see_all_cases')) refuse(refusal('forbidden'));
+export function listCases(call: MemoryCall, query: CaseQuery): Page<CaseRow> {
+  if (query.flag && !can(call.actor.role, 'see_all_cases')) refuse(refusal('forbidden'));
   const after = query.cursor === undefined ? null : readCursor(query.cursor);
-  const rows = matchingRows(visit, query).filter((row) => !after || order(query)(after, row) < 0);
+  const rows = matchingRows(call, query).filter((row) => !after || order(query)(after, row) < 0);
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return { items: rows.slice(0, PAGE_SIZE), next_cursor: last ? writeCursor(last) : null };
 }
 
-export function overview(visit: Visit, depot: string | undefined): Overview {
-  const { from } = periodEndingOn(localDate(visit.now, visit.fleet.time_zone), '30d');
-  const open = matchingRows(visit, { depot, status: [...OPEN_STATUSES], sort: 'age' });
-  const closed = matchingRows(visit, { depot, date: 'closed', from });
+export function overview(call: MemoryCall, depot: string | undefined): Overview {
+  const { from } = periodEndingOn(localDate(call.now, call.fleet.time_zone), '30d');
+  const open = matchingRows(call, { depot, status: [...OPEN_STATUSES], sort: 'age' });
+  const closed = matchingRows(call, { depot, date: 'closed', from });
   const inStatus = (status: Status): number =>
     (isClosed(status) ? closed : open).filter((row) => row.status === status).length;
   const flagged = (flag: Flag): number => open.filter(({ flags }) => flags.includes(flag)).length;
@@ -52,38 +52,32 @@ export function overview(visit: Visit, depot: string | undefined): Overview {
   };
 }
 
-function matchingRows(visit: Visit, query: CaseQuery): CaseRow[] {
-  return [...visit.cases.values()]
-    .filter((state) => canSeeCase(visit.actor, state))
-    .map((state) => caseRow(visit, state))
-    .filter(
-      (row) =>
-        matchesFilters(visit, row, query) && matchesDates(visit, row, query) && matchesSearch(row, query),
-    )
+function matchingRows(call: MemoryCall, query: CaseQuery): CaseRow[] {
+  return [...call.cases.values()]
+    .filter((state) => canSeeCase(call.actor, state))
+    .map((state) => caseRow(call, state))
+    .filter((row) => matchesFilters(call, row, query) && matchesSearch(row, query))
     .sort(order(query));
 }
 
-function matchesFilters({ actor }: Visit, row: CaseRow, query: CaseQuery): boolean {
-  const wanted = [
-    [query.category, row.category_id],
-    [query.vehicle, row.vehicle_id],
-    [query.depot, row.depot_id],
-    [query.assignee === 'me' ? actor.id : query.assignee, row.assignee_id],
-  ];
-  return (
-    wanted.every(([id, actual]) => id === undefined || id === actual) &&
-    (query.status?.includes(row.status) ?? true) &&
-    (query.severity?.includes(row.severity) ?? true) &&
-    (query.flag === undefined || row.flags.includes(query.flag))
-  );
-}
+type FilterName = Exclude<keyof CaseQuery, 'q' | 'sort' | 'cursor' | 'date'>;
 
-function matchesDates({ fleet }: Visit, row: CaseRow, query: CaseQuery): boolean {
+function matchesFilters({ actor, fleet }: MemoryCall, row: CaseRow, query: CaseQuery): boolean {
   const time = timeOf(row, query);
+  const date = (): string => localDate(new Date(time!), fleet.time_zone);
   if (time === null) return false;
-  if (!query.from && !query.to) return true;
-  const date = localDate(new Date(time), fleet.time_zone);
-  return date >= (query.from ?? date) && date <= (query.to ?? date);
+  const matches: Record<FilterName, () => boolean> = {
+    status: () => query.status!.includes(row.status),
+    severity: () => query.severity!.includes(row.severity),
+    category: () => query.category === row.category_id,
+    vehicle: () => query.vehicle === row.vehicle_id,
+    depot: () => query.depot === row.depot_id,
+    assignee: () => (query.assignee === 'me' ? actor.id : query.assignee) === row.assignee_id,
+    flag: () => row.flags.includes(query.flag!),
+    from: () => date() >= query.from!,
+    to: () => date() <= query.to!,
+  };
+  return Object.entries(matches).every(([name, test]) => query[name as FilterName] === undefined || test());
 }
 
 function matchesSearch(row: CaseRow, { q }: CaseQuery): boolean {

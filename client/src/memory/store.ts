@@ -11,7 +11,7 @@ export interface MemoryStore {
 }
 
 /** One call: who makes it, and when. */
-export interface Visit extends MemoryStore {
+export interface MemoryCall extends MemoryStore {
   actor: Actor;
   now: Date;
 }

@@ -12,14 +12,14 @@ import {
 } from '@vehicle-cases/domain';
 import { findById, getById } from './fleet';
 import { refuse } from './refuse';
-import { newCases, type Visit } from './store';
+import { newCases, type MemoryCall } from './store';
 
-export function visibleCase(visit: Visit, id: string): CaseState {
-  const state = visit.cases.get(id.toLowerCase());
-  return state && canSeeCase(visit.actor, state) ? state : refuse(refusal('not_found'));
+export function visibleCase(call: MemoryCall, id: string): CaseState {
+  const state = call.cases.get(id.toLowerCase());
+  return state && canSeeCase(call.actor, state) ? state : refuse(refusal('not_found'));
 }
 
-export function caseRow({ fleet, actor, now }: Visit, state: CaseState): CaseRow {
+export function caseRow({ fleet, actor, now }: MemoryCall, state: CaseState): CaseRow {
   const category = getById(fleet.categories, state.category_id);
   const assignee = findById(fleet.members, state.assignee_id);
   const names = {
@@ -34,17 +34,17 @@ export function caseRow({ fleet, actor, now }: Visit, state: CaseState): CaseRow
   return presentCase({ ...state, ...names }, { role: actor.role, now, sla: fleet.sla });
 }
 
-export function fullCase(visit: Visit, state: CaseState): FullCase {
-  const { fleet, actor } = visit;
-  const row = caseRow(visit, state);
+export function fullCase(call: MemoryCall, state: CaseState): FullCase {
+  const { fleet, actor } = call;
+  const row = caseRow(call, state);
   const { make, model } = getById(fleet.vehicles, state.vehicle_id);
-  const place = state.status === 'new' ? queuePlace(state, newCases(visit, state.depot_id)) : null;
+  const place = state.status === 'new' ? queuePlace(state, newCases(call, state.depot_id)) : null;
   const nameOf = (id: string | null): string | null => findById(fleet.members, id)?.display_name ?? null;
   return {
     ...row,
     make,
     model,
-    events: visit.events
+    events: call.events
       .filter(({ case_id }) => case_id === state.id)
       .map((event) => ({
         ...event,

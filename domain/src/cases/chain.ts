@@ -1,13 +1,13 @@
 import canonicalize from 'canonicalize';
 import type { Actor } from '../access/permissions';
-import type { CaseEvent, FiledReport, Happening } from './event';
+import type { CaseEvent, EventOf, FiledReport, NewEvent } from './event';
 import { applyEvent, initialState, type CaseState } from './state';
 
 /** SHA-256 of a text's UTF-8 bytes, in lower-case hex. */
 export type Sha256 = (text: string) => string;
 
-/** Who writes to the record, when, and with what. */
-export interface Pen {
+/** What a new event needs: its actor and time, and the functions that make its id and hash. */
+export interface EventContext {
   actor: Actor;
   now: Date;
   newId: () => string;
@@ -16,6 +16,8 @@ export interface Pen {
 
 /** A case after a change, and the events to store with it. No events means that nothing changed. */
 export interface Change {
+  /** Null for a new case. */
+  before: CaseState | null;
   state: CaseState;
   events: CaseEvent[];
 }
@@ -38,16 +40,16 @@ const HASHED_FIELDS = [
 
 type ChainEnd = Pick<CaseState, 'id' | 'org_id' | 'last_seq' | 'fingerprint'>;
 
-export function openCase(orgId: string, report: FiledReport, pen: Pen): Change {
-  const start = { id: pen.newId(), org_id: orgId, last_seq: 0, fingerprint: '' };
-  const created = seal(start, { type: 'created', to_value: 'new', details: { report } }, pen);
-  return { state: initialState(created, report), events: [created] };
+export function openCase(orgId: string, report: FiledReport, context: EventContext): Change {
+  const start = { id: context.newId(), org_id: orgId, last_seq: 0, fingerprint: '' };
+  const event = chainEvent(start, { type: 'created', to_value: 'new', details: { report } }, context);
+  return { before: null, state: initialState(event as EventOf<'created'>), events: [event] };
 }
 
-export function record(state: CaseState, happenings: Happening[], pen: Pen): Change {
-  const change: Change = { state, events: [] };
-  for (const happening of happenings) {
-    const event = seal(change.state, happening, pen);
+export function appendEvents(state: CaseState, newEvents: NewEvent[], context: EventContext): Change {
+  const change: Change = { before: state, state, events: [] };
+  for (const newEvent of newEvents) {
+    const event = chainEvent(change.state, newEvent, context);
     change.events.push(event);
     change.state = applyEvent(change.state, event);
   }
@@ -63,22 +65,22 @@ export function firstBrokenLink(events: CaseEvent[], sha256: Sha256): number | n
   return broken === -1 ? null : broken + 1;
 }
 
-function seal(end: ChainEnd, happening: Happening, pen: Pen): CaseEvent {
+function chainEvent(end: ChainEnd, newEvent: NewEvent, context: EventContext): CaseEvent {
   const content = {
-    id: pen.newId(),
+    id: context.newId(),
     org_id: end.org_id,
     case_id: end.id,
     seq: end.last_seq + 1,
-    type: happening.type,
-    actor_id: pen.actor.id,
-    actor_role: pen.actor.role,
-    from_value: happening.from_value ?? null,
-    to_value: happening.to_value ?? null,
-    text: happening.text ?? null,
-    details: happening.details ?? {},
-    created_at: pen.now.toISOString(),
+    type: newEvent.type,
+    actor_id: context.actor.id,
+    actor_role: context.actor.role,
+    from_value: newEvent.from_value ?? null,
+    to_value: newEvent.to_value ?? null,
+    text: newEvent.text ?? null,
+    details: newEvent.details ?? {},
+    created_at: context.now.toISOString(),
   };
-  return { ...content, hash: eventHash(end.fingerprint, content, pen.sha256) };
+  return { ...content, hash: eventHash(end.fingerprint, content, context.sha256) } as CaseEvent;
 }
 
 function eventHash(previousHash: string, event: Omit<CaseEvent, 'hash'>, sha256: Sha256): string {

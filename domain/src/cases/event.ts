@@ -1,16 +1,8 @@
 import { z } from 'zod';
 import { ROLES } from '../access/permissions';
+import { LASTING_FLAGS } from './flags';
 import { SEVERITIES } from './severity';
-
-export const EVENT_TYPES = [
-  'created',
-  'assigned',
-  'severity_set',
-  'status_changed',
-  'comment',
-  'reopened',
-  'photo_added',
-] as const;
+import { STATUSES } from './status';
 
 /** What a `created` event records: the report, its number and its depot. */
 export const filedReportSchema = z.object({
@@ -32,35 +24,87 @@ export type FiledReport = z.infer<typeof filedReportSchema>;
 const photoRecordSchema = z.object({ id: z.uuid(), sha256: z.string(), width: z.int(), height: z.int() });
 export type PhotoRecord = z.infer<typeof photoRecordSchema>;
 
-const eventDetailsSchema = z
-  .object({
-    report: filedReportSchema.meta({ description: 'On created' }),
-    passed_over: z.int().meta({ description: 'On the assigned event of a take or first assign' }),
-    from_due_at: z.iso.datetime().nullable().meta({ description: 'On severity_set' }),
-    to_due_at: z.iso.datetime().meta({ description: 'On severity_set' }),
-    suggested: z.enum(SEVERITIES).meta({ description: 'On a first rating that differs from the suggestion' }),
-    photo: photoRecordSchema.meta({ description: 'On photo_added' }),
-  })
-  .partial();
+const none = z.null();
+const status = z.enum(STATUSES);
+const severity = z.enum(SEVERITIES);
+const time = z.iso.datetime();
 
-/** An event as it is stored. Everything but `hash` is hashed, so it holds no names or emails. */
-export const caseEventSchema = z.object({
+const anyDetails = z.object({
+  flags: z.array(z.enum(LASTING_FLAGS)).optional().meta({ description: 'Lasting flags that it raises' }),
+});
+
+/** Everything but `hash` is hashed, so an event holds no names or emails. */
+const anyEvent = z.object({
   id: z.uuid(),
   org_id: z.uuid(),
   case_id: z.uuid(),
   seq: z.int(),
-  type: z.enum(EVENT_TYPES),
   actor_id: z.uuid(),
   actor_role: z.enum(ROLES),
-  from_value: z.string().nullable(),
-  to_value: z.string().nullable(),
+  from_value: none,
+  to_value: none,
   text: z.string().nullable(),
-  details: eventDetailsSchema,
-  created_at: z.iso.datetime(),
+  details: anyDetails,
+  created_at: time,
   hash: z.string(),
 });
-export type CaseEvent = z.infer<typeof caseEventSchema>;
 
-/** What a rule says happened, before it gets its actor, time and place in the chain. */
-export type Happening = Pick<CaseEvent, 'type'> &
-  Partial<Pick<CaseEvent, 'from_value' | 'to_value' | 'text' | 'details'>>;
+/** An event as it is stored. Stored events never change, so a field that is added to a type must be optional. */
+export const caseEventSchema = z.discriminatedUnion('type', [
+  anyEvent.extend({
+    type: z.literal('created'),
+    to_value: z.literal('new'),
+    details: anyDetails.extend({ report: filedReportSchema }),
+  }),
+  anyEvent.extend({
+    type: z.literal('assigned'),
+    from_value: z.uuid().nullable(),
+    to_value: z.uuid(),
+    details: anyDetails.extend({
+      passed_over: z.int().optional().meta({ description: 'On a take or first assign' }),
+    }),
+  }),
+  anyEvent.extend({
+    type: z.literal('severity_set'),
+    from_value: severity.nullable(),
+    to_value: severity,
+    details: anyDetails.extend({
+      from_due_at: time.nullable(),
+      to_due_at: time,
+      suggested: severity
+        .optional()
+        .meta({ description: 'On a first rating that differs from the suggestion' }),
+    }),
+  }),
+  anyEvent.extend({ type: z.literal('status_changed'), from_value: status, to_value: status }),
+  anyEvent.extend({ type: z.literal('comment') }),
+  anyEvent.extend({ type: z.literal('reopened'), from_value: status, to_value: status }),
+  anyEvent.extend({
+    type: z.literal('photo_added'),
+    to_value: z.uuid(),
+    details: anyDetails.extend({ photo: photoRecordSchema }),
+  }),
+]);
+export type CaseEvent = z.infer<typeof caseEventSchema>;
+export type EventType = CaseEvent['type'];
+export type EventOf<Type extends EventType> = Extract<CaseEvent, { type: Type }>;
+
+export const EVENT_TYPES: EventType[] = caseEventSchema.options.map(({ shape }) => shape.type.value);
+
+/** An event before it gets its actor, time and place in the chain. A field that may be empty may be left out. */
+export type NewEvent<Type extends EventType = EventType> = Type extends EventType
+  ? EmptyIsOptional<Pick<EventOf<Type>, 'type' | 'from_value' | 'to_value' | 'text' | 'details'>>
+  : never;
+
+type EmptyIsOptional<Fields> = Partial<Fields> & {
+  [Name in keyof Fields as MayBeEmpty<Fields[Name]> extends true ? never : Name]: Fields[Name];
+};
+type MayBeEmpty<Value> = null extends Value ? true : Record<never, never> extends Value ? true : false;
+
+/** The events of one type, in their order. */
+export function eventsOfType<Event extends { type: string }, Type extends Event['type']>(
+  events: Event[],
+  type: Type,
+): Extract<Event, { type: Type }>[] {
+  return events.filter((event): event is Extract<Event, { type: Type }> => event.type === type);
+}

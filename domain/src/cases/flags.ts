@@ -1,8 +1,10 @@
+import type { CaseEvent } from './event';
+import { isLowerSeverity } from './severity';
 import { isOverdue, triageCutoff, type SlaHours } from './sla';
 import type { CaseState } from './state';
 import { isClosed } from './status';
 
-/** Once true, true for good. `applyEvent` raises them. */
+/** Once raised, raised for good. The action that raises a new one names it in its event's `details.flags`. */
 export const LASTING_FLAGS = [
   'out_of_turn',
   'downgraded',
@@ -13,7 +15,11 @@ export const LASTING_FLAGS = [
 ] as const;
 export type LastingFlag = (typeof LASTING_FLAGS)[number];
 
-export const FLAGS = ['overdue', 'needs_triage', 'needs_owner', ...LASTING_FLAGS] as const;
+/** True of an open case as it is now. */
+export const CURRENT_FLAGS = ['overdue', 'needs_triage', 'needs_owner'] as const;
+export type CurrentFlag = (typeof CURRENT_FLAGS)[number];
+
+export const FLAGS = [...CURRENT_FLAGS, ...LASTING_FLAGS] as const;
 export type Flag = (typeof FLAGS)[number];
 
 type Flagged = Pick<
@@ -21,14 +27,42 @@ type Flagged = Pick<
   'status' | 'severity' | 'created_at' | 'due_at' | 'assignee_id' | 'lasting_flags'
 >;
 
-export function caseFlags(
-  state: Flagged,
-  { now, sla, assigneeIsActiveStaff }: { now: Date; sla: SlaHours; assigneeIsActiveStaff: boolean },
-): Flag[] {
+interface FlagContext {
+  now: Date;
+  sla: SlaHours;
+  assigneeIsActiveStaff: boolean;
+}
+
+const HAS_FLAG: Record<CurrentFlag, (state: Flagged, context: FlagContext) => boolean> = {
+  overdue: (state, { now }) => isOverdue(state, now),
+  needs_triage: (state, { sla, now }) => state.severity === null && state.created_at < triageCutoff(sla, now),
+  needs_owner: (state, { assigneeIsActiveStaff }) => state.assignee_id !== null && !assigneeIsActiveStaff,
+};
+
+export function isLasting(flag: Flag): flag is LastingFlag {
+  return LASTING_FLAGS.some((lasting) => lasting === flag);
+}
+
+export function caseFlags(state: Flagged, context: FlagContext): Flag[] {
   if (isClosed(state.status)) return state.lasting_flags;
-  const flags: Flag[] = [];
-  if (isOverdue(state, now)) flags.push('overdue');
-  if (state.severity === null && state.created_at < triageCutoff(sla, now)) flags.push('needs_triage');
-  if (state.assignee_id !== null && !assigneeIsActiveStaff) flags.push('needs_owner');
-  return [...flags, ...state.lasting_flags];
+  return [...CURRENT_FLAGS.filter((flag) => HAS_FLAG[flag](state, context)), ...state.lasting_flags];
+}
+
+/** The lasting flags that an event raises on a case that was in this state. */
+export function flagsRaisedBy(state: CaseState, event: CaseEvent): LastingFlag[] {
+  const implied = Object.entries(impliedFlags(state, event)).filter(([, raised]) => raised);
+  return [...implied.map(([flag]) => flag as LastingFlag), ...(event.details.flags ?? [])];
+}
+
+/** These follow from an event without being named in it. Stored rows depend on that, so this never changes. */
+function impliedFlags(state: CaseState, event: CaseEvent): Partial<Record<LastingFlag, boolean>> {
+  const movedTo = event.type === 'status_changed' ? event.to_value : null;
+  return {
+    out_of_turn: 'passed_over' in event.details && Boolean(event.details.passed_over),
+    downgraded: event.type === 'severity_set' && isLowerSeverity(event.to_value, state.severity),
+    rejected_overdue: movedTo === 'rejected' && state.due_at !== null && event.created_at > state.due_at,
+    resolved_unrated: movedTo === 'resolved' && state.severity === null,
+    reopened: event.type === 'reopened',
+    self_handled: movedTo !== null && isClosed(movedTo) && event.actor_id === state.reporter_id,
+  };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { canSeeCase, type Actor } from '../access/permissions';
 import { refusal, type Refusal } from '../messages/refusal';
-import { record, type Change, type Pen } from './chain';
+import { appendEvents, type Change, type EventContext } from './chain';
 import type { PhotoRecord } from './event';
 import type { CaseState } from './state';
 
@@ -29,6 +29,6 @@ export function photoRefusal(
   return state.photo_count >= MAX_PHOTOS ? refusal('too_many_photos') : null;
 }
 
-export function addPhoto(state: CaseState, photo: PhotoRecord, pen: Pen): Change {
-  return record(state, [{ type: 'photo_added', to_value: photo.id, details: { photo } }], pen);
+export function addPhoto(state: CaseState, photo: PhotoRecord, context: EventContext): Change {
+  return appendEvents(state, [{ type: 'photo_added', to_value: photo.id, details: { photo } }], context);
 }

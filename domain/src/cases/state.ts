@@ -1,6 +1,6 @@
-import type { CaseEvent, FiledReport } from './event';
-import { LASTING_FLAGS, type LastingFlag } from './flags';
-import { isLowerSeverity, type Severity } from './severity';
+import type { CaseEvent, EventOf, FiledReport } from './event';
+import { flagsRaisedBy, LASTING_FLAGS, type LastingFlag } from './flags';
+import type { Severity } from './severity';
 import { isClosed, type Status } from './status';
 
 /** A case's stored row. All of it follows from the case's events, and only events change it. */
@@ -29,13 +29,12 @@ export interface CaseState extends FiledReport {
 
 /** The row that a case's events lead to, or null when they do not begin with a report. */
 export function replay([first, ...rest]: CaseEvent[]): CaseState | null {
-  if (!first?.details.report) return null;
-  return rest.reduce(applyEvent, initialState(first, first.details.report));
+  return first?.type === 'created' ? rest.reduce(applyEvent, initialState(first)) : null;
 }
 
-export function initialState(created: CaseEvent, report: FiledReport): CaseState {
+export function initialState(created: EventOf<'created'>): CaseState {
   return {
-    ...report,
+    ...created.details.report,
     id: created.case_id,
     org_id: created.org_id,
     reporter_id: created.actor_id,
@@ -65,7 +64,9 @@ export function applyEvent(state: CaseState, event: CaseEvent): CaseState {
   return {
     ...state,
     ...fieldsChangedBy(state, event),
-    lasting_flags: LASTING_FLAGS.filter((flag) => raised[flag] || state.lasting_flags.includes(flag)),
+    lasting_flags: LASTING_FLAGS.filter(
+      (flag) => raised.includes(flag) || state.lasting_flags.includes(flag),
+    ),
     updated_at: new Date(updatedMs).toISOString(),
     last_seq: event.seq,
     fingerprint: event.hash,
@@ -79,12 +80,12 @@ function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState>
       return { assignee_id: event.to_value, first_assigned_at: state.first_assigned_at ?? at };
     case 'severity_set':
       return {
-        severity: event.to_value as Severity,
-        due_at: event.details.to_due_at ?? null,
+        severity: event.to_value,
+        due_at: event.details.to_due_at,
         first_rated_at: state.first_rated_at ?? at,
       };
     case 'status_changed': {
-      const status = event.to_value as Status;
+      const status = event.to_value;
       return {
         status,
         closed_at: isClosed(status) ? at : null,
@@ -94,7 +95,7 @@ function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState>
     }
     case 'reopened':
       return {
-        status: event.to_value as Status,
+        status: event.to_value,
         closed_at: null,
         resolution_note: null,
         reject_reason: null,
@@ -106,16 +107,4 @@ function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState>
     case 'comment':
       return {};
   }
-}
-
-function flagsRaisedBy(state: CaseState, event: CaseEvent): Record<LastingFlag, boolean> {
-  const movedTo = event.type === 'status_changed' ? (event.to_value as Status) : null;
-  return {
-    out_of_turn: (event.details.passed_over ?? 0) > 0,
-    downgraded: event.type === 'severity_set' && isLowerSeverity(event.to_value as Severity, state.severity),
-    rejected_overdue: movedTo === 'rejected' && state.due_at !== null && event.created_at > state.due_at,
-    resolved_unrated: movedTo === 'resolved' && state.severity === null,
-    reopened: event.type === 'reopened',
-    self_handled: movedTo !== null && isClosed(movedTo) && event.actor_id === state.reporter_id,
-  };
 }

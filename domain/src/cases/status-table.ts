@@ -28,7 +28,7 @@ export const STATUS_TABLE: Record<ActionType, ActionRule> = {
 
 export const ACTION_TYPES = Object.keys(STATUS_TABLE) as ActionType[];
 
-export type Standing = Pick<CaseState, 'status' | 'severity' | 'closed_at'>;
+export type StatusFields = Pick<CaseState, 'status' | 'severity' | 'closed_at'>;
 
 export function permissionFor(type: ActionType, status: Status): Permission {
   if (type === 'comment') return 'comment';
@@ -36,30 +36,30 @@ export function permissionFor(type: ActionType, status: Status): Permission {
 }
 
 /** Why the case, as it stands, does not allow this action, whoever asks. */
-export function statusRefusal(standing: Standing, type: ActionType, now: Date): Refusal | null {
-  const { status, severity } = standing;
+export function statusRefusal(state: StatusFields, type: ActionType, now: Date): Refusal | null {
+  const { status, severity } = state;
   if (type === 'start' && status === 'new' && severity === null) {
     return refusal('severity_required', 'severity_and_owner_required');
   }
   if (!STATUS_TABLE[type].from.includes(status))
     return refusal('invalid_transition', whatToDoInstead(type, status));
   if (type === 'start' && severity === null) return refusal('severity_required');
-  const deadline = reopenDeadline(standing);
+  const deadline = reopenDeadline(state);
   return type === 'reopen' && deadline !== null && now > deadline ? refusal('reopen_expired') : null;
 }
 
 /** The last moment at which a closed case can be reopened. */
-export function reopenDeadline({ closed_at }: Pick<Standing, 'closed_at'>): Date | null {
+export function reopenDeadline({ closed_at }: Pick<StatusFields, 'closed_at'>): Date | null {
   return closed_at === null ? null : addHours(closed_at, REOPEN_WINDOW_HOURS);
 }
 
 /** The buttons to show. Start work also shows before it can succeed, since its refusal says what is missing. */
-export function offeredActions(standing: Standing, role: Role, now: Date): ActionType[] {
-  const beforeWork = standing.status === 'new' || standing.status === 'assigned';
+export function offeredActions(state: StatusFields, role: Role, now: Date): ActionType[] {
+  const beforeWork = state.status === 'new' || state.status === 'assigned';
   return ACTION_TYPES.filter(
     (type) =>
-      can(role, permissionFor(type, standing.status)) &&
-      ((type === 'start' && beforeWork) || statusRefusal(standing, type, now) === null),
+      can(role, permissionFor(type, state.status)) &&
+      ((type === 'start' && beforeWork) || statusRefusal(state, type, now) === null),
   );
 }
 
@@ -73,10 +73,10 @@ const USUAL_STEP: Record<Status, ActionType> = {
 };
 
 /** The step that most often comes next: rate, take, start, resolve. */
-export function likelyAction(standing: Standing, role: Role, now: Date): ActionType {
-  const offered = offeredActions(standing, role, now);
-  const rating: ActionType[] = standing.severity === null ? ['set_severity'] : [];
-  return [...rating, USUAL_STEP[standing.status]].find((type) => offered.includes(type)) ?? 'comment';
+export function likelyAction(state: StatusFields, role: Role, now: Date): ActionType {
+  const offered = offeredActions(state, role, now);
+  const rating: ActionType[] = state.severity === null ? ['set_severity'] : [];
+  return [...rating, USUAL_STEP[state.status]].find((type) => offered.includes(type)) ?? 'comment';
 }
 
 function whatToDoInstead(type: ActionType, status: Status): MessageKey {

@@ -33,11 +33,12 @@ export const caseRowSchema = filedReportSchema.extend({
 });
 export type CaseRow = z.infer<typeof caseRowSchema>;
 
-const timelineEventSchema = caseEventSchema.extend({
+const eventNamesSchema = z.object({
   actor_name: z.string(),
   from_name: z.string().nullable().meta({ description: 'On assigned: the earlier assignee' }),
   to_name: z.string().nullable().meta({ description: 'On assigned: the new assignee' }),
 });
+const timelineEventSchema = caseEventSchema.and(eventNamesSchema);
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
 
 export const fullCaseSchema = caseRowSchema.extend({

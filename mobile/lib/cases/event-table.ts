@@ -1,10 +1,4 @@
-import {
-  isLowerSeverity,
-  type Language,
-  type Severity,
-  type Status,
-  type TimelineEvent,
-} from '@vehicle-cases/domain';
+import { isLowerSeverity, type Language, type Severity, type TimelineEvent } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import { i18n } from '../i18n';
 import type { Mark, Marks } from '../theme/marks';
@@ -34,15 +28,15 @@ const EVENTS: { [Type in EventType]: EventSpec<EventOf<Type>> } = {
     },
   },
   severity_set: {
-    look: ({ to_value }, marks) => marks.severity(to_value as Severity),
+    look: ({ to_value }, marks) => marks.severity(to_value),
     sentence: rating,
   },
   status_changed: {
-    look: ({ to_value }, marks) => marks.status(to_value as Status),
+    look: ({ to_value }, marks) => marks.status(to_value),
     sentence: ({ from_value, to_value }, t) =>
       from_value === 'waiting' && to_value === 'in_progress'
         ? t('cases.event.resumed')
-        : t([`cases.event.movedTo.${to_value as Status}`, 'cases.event.unknown']),
+        : t([`cases.event.movedTo.${to_value}`, 'cases.event.unknown']),
   },
   reopened: {
     look: (_, marks) => marks.flag('reopened'),
@@ -88,8 +82,8 @@ function rating(event: EventOf<'severity_set'>, t: TFunction, formatTime: Format
   const word = (severity: Severity): string => t(`common.severity.${severity}`).toLowerCase();
   const time = (at?: string | null): string => (at ? formatTime(at) : '–');
   const { suggested, from_due_at, to_due_at } = event.details;
-  const from = event.from_value as Severity | null;
-  const to = event.to_value as Severity;
+  const from = event.from_value;
+  const to = event.to_value;
   const result = { to: word(to), due: time(to_due_at) };
   if (from !== null) {
     const change = { ...result, from: word(from), was: time(from_due_at) };

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  eventsOfType,
   firstBrokenLink,
   foldCase,
   replay,
@@ -41,9 +42,10 @@ function searchFaults({ searchText }: CaseRecord, { description, reporter_id }: 
 }
 
 async function photoFaults({ events, photos }: CaseRecord, store: PhotoStore): Promise<string[]> {
-  const recorded = events.flatMap(({ details: { photo }, created_at }) =>
-    photo ? { ...photo, created_at } : [],
-  );
+  const recorded = eventsOfType(events, 'photo_added').map(({ details, created_at }) => ({
+    ...details.photo,
+    created_at,
+  }));
   const unrecorded = photos.filter((photo) => !recorded.some(({ id }) => id === photo.id));
   const faults = await Promise.all(
     recorded.map((photo) =>

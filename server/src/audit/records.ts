@@ -35,7 +35,14 @@ export async function withRecords(db: Db, orgId: string, rows: CaseState[]): Pro
   const records = new Map<string, CaseRecord>(rows.map((row) => [row.id, { row, events: [], photos: [] }]));
   const ofTheseCases = sql<boolean>`case_id = any(${[...records.keys()]}::uuid[])`;
   const [events, photos, texts] = await Promise.all([
-    db.selectFrom('case_events').selectAll().where(ofTheseCases).orderBy('case_id').orderBy('seq').execute(),
+    db
+      .selectFrom('case_events')
+      .selectAll()
+      .where(ofTheseCases)
+      .orderBy('case_id')
+      .orderBy('seq')
+      .$castTo<CaseEvent>()
+      .execute(),
     db.selectFrom('photos').selectAll().where(ofTheseCases).execute(),
     db
       .selectFrom('case_texts')

@@ -1,29 +1,9 @@
-import { INTERNAL_FIELDS, rolesWith, type CaseState } from '@vehicle-cases/domain';
+import { INTERNAL_FIELDS, rolesWith } from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { CHAIN_COLUMNS, HANDLING_COLUMNS } from '../db/row-security';
+import { STATE_COLUMNS } from '../db/case-columns';
 
-// Kept statements name their columns, so that a migration run by a newer server does not break them.
-export const STATE_COLUMNS = [
-  'id',
-  'org_id',
-  'number',
-  'client_id',
-  'vehicle_id',
-  'depot_id',
-  'category_id',
-  'reporter_id',
-  'description',
-  'drivable',
-  'odometer_km',
-  'lat',
-  'lng',
-  'location_text',
-  'reported_at',
-  'created_at',
-  ...HANDLING_COLUMNS,
-  ...CHAIN_COLUMNS,
-] as const satisfies (keyof CaseState)[];
-
+/** The columns of a `CaseState`. */
+export const STATE = columnList(STATE_COLUMNS);
 const SHOWN_COLUMNS = STATE_COLUMNS.filter((name) => !INTERNAL_FIELDS.some((field) => field === name));
 
 export function columnList(names: readonly string[], prefix = ''): RawBuilder<unknown> {

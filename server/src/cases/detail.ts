@@ -1,6 +1,7 @@
 import {
   can,
   canSeeCase,
+  eventsOfType,
   presentCase,
   refusal,
   suggestedSeverity,
@@ -8,7 +9,7 @@ import {
   type NamedCase,
 } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import { commitWith, type Db } from '../db/database';
+import type { Db } from '../db/database';
 import { runPrepared } from '../db/prepared';
 import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
@@ -34,9 +35,9 @@ const PHOTOS = sql.raw(`
   select id, case_id, storage_path, width, height, ${CREATED_AT}
   from photos where c.photo_count > 0 and case_id = c.id`);
 
-/** One statement, so that the row, its events and its photos are of the same moment. It ends the transaction. */
+/** One statement, so that the row, its events and its photos are of the same moment. */
 export async function readCase(db: Db, caller: Caller, id: string, now: Date): Promise<FullCase> {
-  const [stored] = await commitWith(db, readStored(db, caller, id));
+  const [stored] = await readStored(db, caller, id);
   if (!stored || !canSeeCase(caller, stored)) refuse(refusal('not_found'));
   const { events, photos } = stored;
   return {
@@ -44,7 +45,9 @@ export async function readCase(db: Db, caller: Caller, id: string, now: Date): P
     make: stored.make,
     model: stored.model,
     events,
-    photos: events.flatMap(({ details }) => photos.filter((photo) => photo.id === details.photo?.id)),
+    photos: eventsOfType(events, 'photo_added').flatMap(({ to_value }) =>
+      photos.filter(({ id }) => id === to_value),
+    ),
     suggested_severity: suggestedSeverity(stored),
     queue_position: stored.queue_position,
     would_pass_over: can(caller.role, 'handle_cases') ? stored.passed_over : null,

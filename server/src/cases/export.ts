@@ -1,4 +1,4 @@
-import type { CaseExport, FullCase } from '@vehicle-cases/domain';
+import { eventsOfType, type CaseExport, type FullCase } from '@vehicle-cases/domain';
 import { utcOffsetMinutes } from '@vehicle-cases/domain/calendar';
 import type { Db } from '../db/database';
 import type { Caller } from '../platform/sessions';
@@ -26,8 +26,8 @@ function timesIn(shown: FullCase): string[] {
     shown.updated_at,
     shown.due_at,
     shown.closed_at,
-    ...shown.events.flatMap(({ created_at, details }) => [
-      created_at,
+    ...shown.events.map(({ created_at }) => created_at),
+    ...eventsOfType(shown.events, 'severity_set').flatMap(({ details }) => [
       details.from_due_at,
       details.to_due_at,
     ]),

@@ -2,13 +2,13 @@ import {
   can,
   CLOSED_STATUSES,
   isClosed,
-  LASTING_FLAGS,
+  isLasting,
   OPEN_STATUSES,
   priorityRank,
   triageCutoff,
   type CaseQuery,
+  type CurrentFlag,
   type Flag,
-  type LastingFlag,
   type Severity,
   type Status,
 } from '@vehicle-cases/domain';
@@ -17,39 +17,54 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Caller } from '../platform/sessions';
 import { activeStaff } from './columns';
 
-/** About a case called `c`. Fixed values are written out, so that a kept plan can use the partial indexes. */
+/** About a case called `c`. Fixed values are written out, so that a prepared statement can use the partial indexes. */
 export type Condition = RawBuilder<unknown>;
 
 export function allOf(conditions: (Condition | false | null | undefined | '')[]): Condition {
   return sql.join(conditions.filter(Boolean), sql` and `);
 }
 
+type FilterName = Exclude<keyof CaseQuery, 'q' | 'sort' | 'cursor' | 'date'>;
+type FilterValues = { [Name in FilterName]-?: NonNullable<CaseQuery[Name]> };
+
+interface FilterContext {
+  caller: Caller;
+  now: Date;
+  /** The column that `from` and `to` go by. */
+  time: RawBuilder<unknown>;
+}
+
+const FILTERS: {
+  [Name in FilterName]: (value: FilterValues[Name], context: FilterContext) => Condition | null;
+} = {
+  status: statusCondition,
+  severity: severityCondition,
+  category: (id) => sql`c.category_id = ${id}`,
+  vehicle: (id) => sql`c.vehicle_id = ${id}`,
+  depot: (id) => sql`c.depot_id = ${id}`,
+  assignee: (id, { caller }) => sql`c.assignee_id = ${id === 'me' ? caller.id : id}`,
+  flag: (flag, { caller, now }) => flagCondition(flag, caller, now),
+  from: (date, { caller, time }) => sql`${time} >= ${dayStart(date, caller.time_zone)}`,
+  to: (date, { caller, time }) => sql`${time} < ${dayEnd(date, caller.time_zone)}`,
+};
+const FILTER_NAMES = Object.keys(FILTERS) as FilterName[];
+
 /** Every filter of a list but its search, within what the caller may see. */
 export function filterCondition(caller: Caller, query: CaseQuery, now: Date): Condition {
-  const { status, severity, category, vehicle, depot, assignee, flag, from, to, date } = query;
-  const time = date === 'closed' ? sql`c.closed_at` : sql`c.created_at`;
+  const context = { caller, now, time: query.date === 'closed' ? sql`c.closed_at` : sql`c.created_at` };
+  const values: Partial<FilterValues> = query;
+  const filter = <Name extends FilterName>(name: Name, value?: FilterValues[Name]): Condition | null =>
+    value === undefined ? null : FILTERS[name](value, context);
   return allOf([
     sql`c.org_id = ${caller.org_id}`,
     !can(caller.role, 'see_all_cases') && sql`c.reporter_id = ${caller.id}`,
     sideCondition(query),
-    status && statusCondition(status),
-    severity && severityCondition(severity),
-    category && sql`c.category_id = ${category}`,
-    vehicle && sql`c.vehicle_id = ${vehicle}`,
-    depot && sql`c.depot_id = ${depot}`,
-    assignee && sql`c.assignee_id = ${assignee === 'me' ? caller.id : assignee}`,
-    flag && flagCondition(flag, caller, now),
-    from && sql`${time} >= ${dayStart(from, caller.time_zone)}`,
-    to && sql`${time} < ${dayEnd(to, caller.time_zone)}`,
+    ...FILTER_NAMES.map((name) => filter(name, values[name])),
   ]);
 }
 
 /** The domain's `caseFlags` in SQL, for a case that is known to be open. */
-export function openFlagCondition(
-  flag: Exclude<Flag, LastingFlag>,
-  { org_id, sla }: Caller,
-  now: Date,
-): Condition {
+export function openFlagCondition(flag: CurrentFlag, { org_id, sla }: Caller, now: Date): Condition {
   switch (flag) {
     case 'overdue':
       return sql`c.due_at < ${now.toISOString()}`;
@@ -65,13 +80,8 @@ export function openFlagCondition(
 
 function flagCondition(flag: Flag, caller: Caller, now: Date): Condition {
   if (!isLasting(flag)) return openFlagCondition(flag, caller, now);
-  const bit = 1 << LASTING_FLAGS.indexOf(flag);
-  const everyValue = Array.from({ length: 1 << LASTING_FLAGS.length }, (_, value) => value);
-  return sql`c.flag_bits in (${sql.join(everyValue.filter((value) => value & bit).map((value) => sql.lit(value)))})`;
-}
-
-export function isLasting(flag: Flag): flag is LastingFlag {
-  return LASTING_FLAGS.some((lasting) => lasting === flag);
+  // The first test is the condition of the index that holds every flagged case.
+  return sql`c.lasting_flags <> '{}' and ${sql.lit(flag)} = any(c.lasting_flags)`;
 }
 
 /** Open or closed, where the filters settle it. The planner would search in earnest for a case that is both. */

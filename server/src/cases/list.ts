@@ -9,7 +9,7 @@ import {
   type Page,
 } from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { commitWith, type Db } from '../db/database';
+import type { Db } from '../db/database';
 import { runPlanned, runPrepared } from '../db/prepared';
 import { pageOf } from '../platform/cursor';
 import { refuse } from '../platform/errors';
@@ -19,7 +19,6 @@ import { allOf } from './filters';
 import { searchCondition } from './search';
 import { firstCases, selectionOf } from './selection';
 
-/** It ends the transaction. */
 export async function listCases(
   db: Db,
   caller: Caller,
@@ -41,8 +40,9 @@ export async function listCases(
     select * from cases c
     where c.org_id = ${caller.org_id} and c.number = any(array(select number from ${first} c))
     limit ${sql.lit(limit)})`;
-  const page = isEverydayList(query) ? runPrepared(db, named(first)) : runPlanned(db, named(byNumber));
-  const rows = await commitWith(db, page);
+  const rows = await (isEverydayList(query)
+    ? runPrepared(db, named(first))
+    : runPlanned(db, named(byNumber)));
   const viewpoint = { role: caller.role, now, sla: caller.sla };
   return pageOf(
     rows.map((row) => presentCase(row, viewpoint)),

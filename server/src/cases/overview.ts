@@ -8,7 +8,7 @@ import {
 } from '@vehicle-cases/domain';
 import { localDate, periodEndingOn } from '@vehicle-cases/domain/calendar';
 import { sql } from 'kysely';
-import type { Db, MemberDoor } from '../db/database';
+import type { Db, MemberDatabase } from '../db/database';
 import { runPlanned } from '../db/prepared';
 import type { Caller } from '../platform/sessions';
 import { filterCondition, openFlagCondition, type Condition } from './filters';
@@ -16,7 +16,7 @@ import { listCases } from './list';
 
 /** Each number is counted with the conditions of the list that its tile opens. */
 export async function readOverview(
-  door: MemberDoor,
+  database: MemberDatabase,
   caller: Caller,
   depot: string | undefined,
   now: Date,
@@ -31,8 +31,8 @@ export async function readOverview(
   // The pass over every open case takes longer than all the rest, so it gets a connection of its own.
   const [{ overdue, needs_triage, ...openCounts }, [closedCounts, { needs_owner }, oldest]] =
     await Promise.all([
-      door.asMember(caller, (db) => count(db, among(open), [...OPEN_STATUSES.map(inStatus), ...flags])),
-      door.asMember(caller, (db) =>
+      database.asMember(caller, (db) => count(db, among(open), [...OPEN_STATUSES.map(inStatus), ...flags])),
+      database.asMember(caller, (db) =>
         Promise.all([
           count(db, among({ depot, date: 'closed', from }), CLOSED_STATUSES.map(inStatus)),
           count(db, among({ depot, flag: 'needs_owner' }), [['needs_owner', sql`true`]]),

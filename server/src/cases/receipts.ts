@@ -1,44 +1,40 @@
-import type { Circumstances } from '@vehicle-cases/domain';
-import { sql } from 'kysely';
+import type { CaseState, ClientIdUse } from '@vehicle-cases/domain';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
-import { takeTurns } from '../db/lock';
+import { advisoryLock } from '../db/lock';
 import { runPrepared } from '../db/prepared';
 import { sha256 } from '../platform/hash';
 import type { Caller } from '../platform/sessions';
 
-/** An action's `client_id`, if it has one, and the key of what it is sent for. */
-export interface Attempt {
-  clientId: string | null | undefined;
-  key: string;
+/** A member's `client_id`, and a hash of what it was sent for. */
+export interface Receipt {
+  member_id: string;
+  client_id: string;
+  key_hash: string;
 }
 
-type Receipt = { use: 'retry'; caseId: string } | { use: Exclude<Circumstances['clientId'], 'retry'> };
+type EarlierUse = { use: 'retry'; caseId: string } | { use: Exclude<ClientIdUse, 'retry'> };
 
-/** Waits for any copy of this attempt that is still under way. Call it before locking a case. */
-export async function findReceipt(db: Db, caller: Caller, { clientId, key }: Attempt): Promise<Receipt> {
-  if (!clientId) return { use: 'unused' };
-  const [, [earlier]] = await Promise.all([
-    takeTurns(db, `action ${caller.id} ${clientId}`),
-    runPrepared(
-      db,
-      sql<{ case_id: string; key_hash: string }>`
-        select case_id, key_hash from action_receipts where member_id = ${caller.id} and client_id = ${clientId}`,
-    ),
-  ]);
-  if (!earlier) return { use: 'unused' };
-  return earlier.key_hash === sha256(key) ? { use: 'retry', caseId: earlier.case_id } : { use: 'reused' };
+/** Null for a request without a `client_id`. */
+export function receiptFor({ id }: Caller, clientId: string | null | undefined, key: string): Receipt | null {
+  return clientId ? { member_id: id, client_id: clientId, key_hash: sha256(key) } : null;
 }
 
-export async function saveReceipt(
-  db: Db,
-  caller: Caller,
-  { clientId, key }: Attempt,
-  caseId: string,
-): Promise<void> {
-  if (!clientId) return;
-  await runPrepared(
+/** Waits for any copy of the request that is still under way. Call it before locking a case. */
+export async function findEarlierUse(db: Db, receipt: Receipt | null): Promise<EarlierUse> {
+  if (!receipt) return { use: 'unused' };
+  const { member_id, client_id, key_hash } = receipt;
+  advisoryLock(db, `action ${member_id} ${client_id}`);
+  const [earlier] = await runPrepared(
     db,
-    sql`insert into action_receipts (org_id, member_id, client_id, case_id, key_hash)
-      values (${caller.org_id}, ${caller.id}, ${clientId}, ${caseId}, ${sha256(key)})`,
+    sql<{ case_id: string; key_hash: string }>`
+      select case_id, key_hash from action_receipts where member_id = ${member_id} and client_id = ${client_id}`,
   );
+  if (!earlier) return { use: 'unused' };
+  return earlier.key_hash === key_hash ? { use: 'retry', caseId: earlier.case_id } : { use: 'reused' };
+}
+
+export function insertReceipt(receipt: Receipt, { org_id, id }: CaseState): RawBuilder<unknown> {
+  return sql`insert into action_receipts (org_id, member_id, client_id, case_id, key_hash)
+    values (${org_id}, ${receipt.member_id}, ${receipt.client_id}, ${id}, ${receipt.key_hash})`;
 }

@@ -1,18 +1,12 @@
-import { fieldRefusal, openCase, type CaseState, type Report } from '@vehicle-cases/domain';
+import { fieldRefusal, openCase, type Report } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import { commitWith, type Db } from '../db/database';
-import { takeTurns } from '../db/lock';
+import type { Db } from '../db/database';
+import { advisoryLock } from '../db/lock';
 import { runPrepared } from '../db/prepared';
-import type { Clock } from '../platform/clock';
 import { refuse } from '../platform/errors';
+import type { Services } from '../platform/routes';
 import type { Caller } from '../platform/sessions';
-import { penFor, saveNewCase } from './store';
-
-interface Filing {
-  id: string;
-  /** Null when this `client_id` had made its case already. */
-  created: CaseState | null;
-}
+import { eventContext, saveChange } from './store';
 
 interface Known {
   earlier_id: string | null;
@@ -20,20 +14,23 @@ interface Known {
   category_exists: boolean;
 }
 
-/** It ends the transaction, since every other report in the organisation waits for its number until then. */
-export async function fileReport(db: Db, caller: Caller, report: Report, clock: Clock): Promise<Filing> {
-  const [, known] = await Promise.all([
-    takeTurns(db, `report ${caller.id} ${report.client_id}`),
-    lookUp(db, caller, report),
-  ]);
-  if (known.earlier_id) return { id: known.earlier_id, created: null };
+/** Let the transaction end after it, since every other report in the organisation waits for its number until then. */
+export async function fileReport(
+  { clock, feed }: Services,
+  db: Db,
+  caller: Caller,
+  report: Report,
+): Promise<{ id: string; isNew: boolean }> {
+  advisoryLock(db, `report ${caller.id} ${report.client_id}`);
+  const known = await lookUp(db, caller, report);
+  if (known.earlier_id) return { id: known.earlier_id, isNew: false };
   if (!known.depot_id) refuse(fieldRefusal({ vehicle_id: 'unknown_id' }));
   if (!known.category_exists) refuse(fieldRefusal({ category_id: 'unknown_id' }));
 
   const filed = { ...report, depot_id: known.depot_id, number: await nextNumber(db, caller.org_id) };
-  const change = openCase(caller.org_id, filed, penFor(caller, clock()));
-  await commitWith(db, saveNewCase(db, change));
-  return { id: change.state.id, created: change.state };
+  const change = openCase(caller.org_id, filed, eventContext(caller, clock()));
+  saveChange(db, feed, change);
+  return { id: change.state.id, isNew: true };
 }
 
 async function lookUp(db: Db, { id, org_id }: Caller, report: Report): Promise<Known> {
@@ -49,16 +46,14 @@ async function lookUp(db: Db, { id, org_id }: Caller, report: Report): Promise<K
 
 /** A row and not a sequence, so that a report that rolls back gives its number back. */
 async function nextNumber(db: Db, orgId: string): Promise<number> {
-  const [, [counter]] = await Promise.all([
-    // Left to wait for the row itself, every report in line would wake and try again at each commit.
-    takeTurns(db, `number ${orgId}`),
-    runPrepared(
-      db,
-      sql<{ last_number: number }>`
-        insert into case_counters (org_id, last_number) values (${orgId}, 1)
-        on conflict (org_id) do update set last_number = case_counters.last_number + 1
-        returning last_number`,
-    ),
-  ]);
+  // Left to wait for the row itself, every report in line would wake and try again at each commit.
+  advisoryLock(db, `number ${orgId}`);
+  const [counter] = await runPrepared(
+    db,
+    sql<{ last_number: number }>`
+      insert into case_counters (org_id, last_number) values (${orgId}, 1)
+      on conflict (org_id) do update set last_number = case_counters.last_number + 1
+      returning last_number`,
+  );
   return counter!.last_number;
 }

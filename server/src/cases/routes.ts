@@ -9,29 +9,22 @@ import {
   overviewSchema,
   pageSchema,
   takeNextSchema,
-  type FullCase,
 } from '@vehicle-cases/domain';
 import { z } from 'zod';
 import { callerOf } from '../platform/guard';
 import { asCaller, idParams, type Routes } from '../platform/routes';
-import { act, type Outcome } from './act';
+import { act } from './act';
 import { readCase } from './detail';
 import { exportCase } from './export';
 import { listCases } from './list';
 import { readOverview } from './overview';
 import { fileReport } from './report';
-import { caseNotice } from './store';
 import { takeNext } from './take-next';
 
 export const caseRoutes: Routes = async (app, services) => {
-  const { database, clock, feed } = services;
+  const { database, clock } = services;
   // These answers are built field by field, and checking a page against its schema costs more than its query.
   app.setSerializerCompiler(() => JSON.stringify);
-
-  function announced({ shown, changed }: Outcome): FullCase {
-    if (changed) feed.publish(caseNotice(shown));
-    return shown;
-  }
 
   app.post(
     '/cases',
@@ -44,11 +37,10 @@ export const caseRoutes: Routes = async (app, services) => {
       },
     },
     async (request, reply) => {
-      const { id, created } = await asCaller(services, request, (db, caller) =>
-        fileReport(db, caller, request.body, clock),
+      const { id, isNew } = await asCaller(services, request, (db, caller) =>
+        fileReport(services, db, caller, request.body),
       );
-      if (created) feed.publish(caseNotice(created));
-      reply.code(created ? 201 : 200);
+      reply.code(isNew ? 201 : 200);
       return asCaller(services, request, (db, caller) => readCase(db, caller, id, clock()));
     },
   );
@@ -64,12 +56,8 @@ export const caseRoutes: Routes = async (app, services) => {
         response: { 200: fullCaseSchema },
       },
     },
-    async (request) => {
-      const { params, body } = request;
-      return announced(
-        await asCaller(services, request, (db, caller) => act(db, caller, params.id, body, clock)),
-      );
-    },
+    (request) =>
+      asCaller(services, request, (db, caller) => act(services, db, caller, request.params.id, request.body)),
   );
 
   app.post(
@@ -83,10 +71,10 @@ export const caseRoutes: Routes = async (app, services) => {
       },
     },
     async (request, reply) => {
-      const outcome = await asCaller(services, request, (db, caller) =>
-        takeNext(db, caller, request.body, clock),
+      const taken = await asCaller(services, request, (db, caller) =>
+        takeNext(services, db, caller, request.body),
       );
-      return outcome ? announced(outcome) : reply.code(204).send(null);
+      return taken ?? reply.code(204).send(null);
     },
   );
 

@@ -1,7 +1,7 @@
-import type { CaseQuery } from '@vehicle-cases/domain';
+import { isLasting, type CaseQuery } from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Caller } from '../platform/sessions';
-import { allOf, filterCondition, isLasting, type Condition } from './filters';
+import { allOf, filterCondition, type Condition } from './filters';
 import { orderOf, type Order } from './order';
 
 /** The cases of a list from its cursor onwards, apart from its search. */

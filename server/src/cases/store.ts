@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import {
   canSeeCase,
   foldCase,
@@ -7,21 +8,18 @@ import {
   type CaseEvent,
   type CaseState,
   type Change,
-  type Pen,
+  type EventContext,
 } from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { MEMBER_COLUMNS, STAFF_COLUMNS, STATE_COLUMNS } from '../db/case-columns';
 import type { Db } from '../db/database';
 import { runPrepared } from '../db/prepared';
-import { CHAIN_COLUMNS, HANDLING_COLUMNS } from '../db/row-security';
 import { refuse } from '../platform/errors';
-import type { Notice } from '../platform/feed';
+import type { ChangeFeed } from '../platform/feed';
 import { sha256 } from '../platform/hash';
 import type { Caller } from '../platform/sessions';
-import { columnList, STATE_COLUMNS } from './columns';
-
-const STATE = columnList(STATE_COLUMNS);
-const CHAIN = columnList(CHAIN_COLUMNS);
-const CHAIN_AND_HANDLING = columnList([...CHAIN_COLUMNS, ...HANDLING_COLUMNS]);
+import { columnList, STATE } from './columns';
+import { insertReceipt, type Receipt } from './receipts';
 
 /** The case as it now is, locked until the transaction ends. One that the caller may not see is not found. */
 export async function lockCase(db: Db, caller: Caller, id: string): Promise<CaseState> {
@@ -33,50 +31,58 @@ export async function lockCase(db: Db, caller: Caller, id: string): Promise<Case
 }
 
 /** Read the clock after taking the lock, so that a case's events are in the order of their times. */
-export function penFor({ id, role }: Actor, now: Date): Pen {
+export function eventContext({ id, role }: Actor, now: Date): EventContext {
   return { actor: { id, role }, now, newId: randomUUID, sha256 };
 }
 
-/** Writes a change to a locked case. */
-export async function saveChange(db: Db, { state, events }: Change): Promise<void> {
+/**
+ * The one way to change a case, which must be new or locked. In the caller's transaction it writes the row, the
+ * events, a pending entry for each, and the retry receipt. The streams are told when that transaction commits.
+ */
+export function saveChange(
+  db: Db,
+  feed: Pick<ChangeFeed, 'publish'>,
+  { before, state, events }: Change,
+  receipt?: Receipt | null,
+): void {
   if (events.length === 0) return;
-  // The database lets a reporter set only the columns that a comment or a photo changes.
-  const onlyAdds = events.every(({ type }) => type === 'comment' || type === 'photo_added');
-  const columns = onlyAdds ? CHAIN : CHAIN_AND_HANDLING;
-  await runPrepared(
-    db,
-    sql`with changed as (
-        update cases
-        set (${columns}) = (select ${columns} from json_populate_record(null::cases, ${JSON.stringify(state)}))
-        where id = ${state.id} and org_id = ${state.org_id}
-      ) ${insertEvents(events)}`,
+  // A statement of its own, since row security lets a reporter add events only to a case that is there.
+  if (!before) db.enqueue(insertCase(state));
+  const writes = [
+    ...(before ? [sql`changed as (${updateCase(before, state)})`] : []),
+    ...(receipt ? [sql`receipt as (${insertReceipt(receipt, state)})`] : []),
+    sql`pending as (${insertPending(state, events)})`,
+  ];
+  db.enqueue(sql`with ${sql.join(writes)} ${insertEvents(events)}`);
+  const { id, org_id, reporter_id, updated_at } = state;
+  db.afterCommit(() => feed.publish({ type: 'case', id, org_id, reporter_id, updated_at }));
+}
+
+function insertCase(state: CaseState): RawBuilder<unknown> {
+  return sql`with searchable as (
+      insert into case_texts (org_id, reporter_id, number, folded)
+      values (${state.org_id}, ${state.reporter_id}, ${state.number}, ${foldCase(state.description)})
+    )
+    insert into cases (${STATE})
+    select ${STATE} from json_populate_record(null::cases, ${JSON.stringify(state)})`;
+}
+
+/** Writes every column that differs. The database refuses one that the member may not change. */
+function updateCase(before: CaseState, state: CaseState): RawBuilder<unknown> {
+  const changed = STATE_COLUMNS.filter(
+    (name) => before[name] !== state[name] && !isDeepStrictEqual(before[name], state[name]),
   );
+  // Two fixed lists serve nearly every change, which keeps the prepared statements few.
+  const fixed = [MEMBER_COLUMNS, STAFF_COLUMNS].find((list) => changed.every((name) => list.includes(name)));
+  const columns = columnList(fixed ?? changed);
+  return sql`update cases
+    set (${columns}) = (select ${columns} from json_populate_record(null::cases, ${JSON.stringify(state)}))
+    where id = ${state.id} and org_id = ${state.org_id}`;
 }
 
-export async function saveNewCase(db: Db, { state, events }: Change): Promise<void> {
-  await Promise.all([
-    runPrepared(
-      db,
-      sql`with searchable as (
-          insert into case_texts (org_id, reporter_id, number, folded)
-          values (${state.org_id}, ${state.reporter_id}, ${state.number}, ${foldCase(state.description)})
-        )
-        insert into cases (${STATE})
-        select ${STATE} from json_populate_record(null::cases, ${JSON.stringify(state)})`,
-    ),
-    // A statement of its own, since row security lets a reporter add events only to a case that is there.
-    runPrepared(db, insertEvents(events)),
-  ]);
-}
-
-/** For the change feed, once the transaction has committed. */
-export function caseNotice({
-  id,
-  org_id,
-  reporter_id,
-  updated_at,
-}: Pick<CaseState, 'id' | 'org_id' | 'reporter_id' | 'updated_at'>): Notice {
-  return { type: 'case', id, org_id, reporter_id, updated_at };
+function insertPending({ org_id, id }: CaseState, events: CaseEvent[]): RawBuilder<unknown> {
+  return sql`insert into pending_entries (org_id, kind, case_id, seq)
+    select ${org_id}, 'event', ${id}, unnest(${events.map(({ seq }) => seq)}::integer[])`;
 }
 
 function insertEvents(events: CaseEvent[]): RawBuilder<unknown> {

@@ -4,42 +4,32 @@ import {
   refusal,
   takeNextKey,
   type CaseState,
-  type Circumstances,
+  type FullCase,
   type TakeNextRequest,
 } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
-import { takeTurns } from '../db/lock';
+import { advisoryLock } from '../db/lock';
 import { runPrepared } from '../db/prepared';
-import type { Clock } from '../platform/clock';
 import { refuse } from '../platform/errors';
+import type { Services } from '../platform/routes';
 import type { Caller } from '../platform/sessions';
-import { carryOut, type Outcome } from './act';
-import { columnList, STATE_COLUMNS } from './columns';
+import { STATE } from './columns';
 import { readCase } from './detail';
-import { findReceipt } from './receipts';
-import { penFor } from './store';
-
-const FIRST_IN_QUEUE: Omit<Circumstances, 'sla'> = {
-  clientId: 'unused',
-  passedOver: 0,
-  suggestedSeverity: null,
-  assigneeIsActiveStaff: false,
-  targetIsActiveStaff: false,
-};
+import { findEarlierUse, receiptFor } from './receipts';
+import { eventContext, saveChange } from './store';
 
 /** Gives the caller the first New case in priority order. Null when none is waiting. */
 export async function takeNext(
+  { clock, feed }: Services,
   db: Db,
   caller: Caller,
   request: TakeNextRequest,
-  clock: Clock,
-): Promise<Outcome | null> {
-  const attempt = { clientId: request.client_id, key: takeNextKey(request) };
-  const receipt = await findReceipt(db, caller, attempt);
-  if (receipt.use === 'reused') refuse(refusal('client_id_reused'));
-  if (receipt.use === 'retry')
-    return { shown: await readCase(db, caller, receipt.caseId, clock()), changed: false };
+): Promise<FullCase | null> {
+  const receipt = receiptFor(caller, request.client_id, takeNextKey(request));
+  const earlier = await findEarlierUse(db, receipt);
+  if (earlier.use === 'reused') refuse(refusal('client_id_reused'));
+  if (earlier.use === 'retry') return readCase(db, caller, earlier.caseId, clock());
 
   const first = await lockFirst(db, caller.org_id, request.depot_id);
   if (!first) {
@@ -47,24 +37,24 @@ export async function takeNext(
     return null;
   }
   const now = clock();
-  const take = { type: 'take', expected_updated_at: first.updated_at, text: null } as const;
-  const decision = decide(first, take, { ...FIRST_IN_QUEUE, sla: caller.sla }, penFor(caller, now));
-  return carryOut(db, caller, decision, attempt, now);
+  const action = { type: 'take', expected_updated_at: first.updated_at, text: null } as const;
+  const decision = decide<'take'>(first, { action, facts: { passedOver: 0 } }, eventContext(caller, now));
+  if ('refusal' in decision) refuse(decision.refusal);
+  saveChange(db, feed, decision, receipt);
+  return readCase(db, caller, first.id, now);
 }
 
-// Callers take turns. SKIP LOCKED would pass over a case just because a photo was being added to it.
+// One caller at a time. SKIP LOCKED would pass over a case just because a photo was being added to it.
 async function lockFirst(db: Db, orgId: string, depotId?: string | null): Promise<CaseState | undefined> {
-  const [, [first]] = await Promise.all([
-    takeTurns(db, `take next ${orgId}`),
-    runPrepared(
-      db,
-      sql<CaseState>`
-        select ${columnList(STATE_COLUMNS)} from cases
-        where org_id = ${orgId} and status = 'new' ${depotId ? sql`and depot_id = ${depotId}` : sql``}
-        order by priority, created_at, number
-        limit 1 for no key update`,
-    ),
-  ]);
+  advisoryLock(db, `take next ${orgId}`);
+  const [first] = await runPrepared(
+    db,
+    sql<CaseState>`
+      select ${STATE} from cases
+      where org_id = ${orgId} and status = 'new' ${depotId ? sql`and depot_id = ${depotId}` : sql``}
+      order by priority, created_at, number
+      limit 1 for no key update`,
+  );
   return first;
 }
 

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import type { Db } from './database';
-import { runPrepared } from './prepared';
+import type { Db } from './transaction';
 
-/** Makes transactions that use this name take turns. Only later statements see what the one before wrote. */
-export function takeTurns(db: Db, name: string): Promise<unknown> {
-  return runPrepared(db, sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+/** Holds the advisory lock of this name until the transaction ends. Every later statement runs once it is held. */
+export function advisoryLock(db: Db, name: string): void {
+  db.enqueue(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }

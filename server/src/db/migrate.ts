@@ -1,24 +1,27 @@
 import { sql } from 'kysely';
-import type { Database, Db } from './database';
-import { takeTurns } from './lock';
+import { advisoryLock } from './lock';
 import { organisations } from './migrations/001-organisations';
 import { signIn } from './migrations/002-sign-in';
 import { cases } from './migrations/003-cases';
 import { caseQueries } from './migrations/004-case-queries';
+import { pendingEntries } from './migrations/005-pending-entries';
 import { CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
+import type { Db, Work } from './transaction';
 
 /** In order. A released migration is never edited. */
-const MIGRATIONS = [organisations, signIn, cases, caseQueries];
+const MIGRATIONS = [organisations, signIn, cases, caseQueries, pendingEntries];
 const OLDEST_POSTGRES = 15;
 
 /** Brings the schema, the roles and row security up to date. Processes that start together take turns. */
-export async function migrate(database: Database): Promise<void> {
-  await database.asOwner(async (db) => {
+export async function migrate(
+  asOwner: (work: Work<void>, options?: { patient: boolean }) => Promise<void>,
+): Promise<void> {
+  await asOwner(async (db) => {
     await checkServer(db);
     await sql.raw(CREATE_ROLES).execute(db);
   });
-  await database.asOwner(upgrade, { patient: true });
+  await asOwner(upgrade, { patient: true });
 }
 
 async function checkServer(db: Db): Promise<void> {
@@ -31,7 +34,7 @@ async function checkServer(db: Db): Promise<void> {
 }
 
 async function upgrade(db: Db): Promise<void> {
-  await takeTurns(db, 'migrate');
+  advisoryLock(db, 'migrate');
   const applied = await appliedCount(db);
   if (applied > MIGRATIONS.length) {
     throw new Error('A newer version of vehicle-cases has upgraded this database. Run that version.');

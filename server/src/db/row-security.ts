@@ -1,33 +1,19 @@
+import { MEMBER_COLUMNS, STAFF_COLUMNS } from './case-columns';
 import { ADMIN, REPORTER, STAFF } from './roles';
 import type { Tables } from './tables';
 
 const ALL_STAFF = `${STAFF}, ${ADMIN}`;
 const EVERYONE = `${REPORTER}, ${ALL_STAFF}`;
 
-/** What a comment or a photo changes on a case, and all that a reporter may change. */
-export const CHAIN_COLUMNS = ['updated_at', 'last_seq', 'fingerprint', 'photo_count'] as const;
-export const HANDLING_COLUMNS = [
-  'status',
-  'severity',
-  'assignee_id',
-  'resolution_note',
-  'reject_reason',
-  'due_at',
-  'closed_at',
-  'first_rated_at',
-  'first_assigned_at',
-  'closed_ms',
-  'lasting_flags',
-] as const;
-
 const GRANTS = `
 grant usage on schema public to ${EVERYONE};
 grant select on organisations, sla_settings, depots, vehicles, categories to ${EVERYONE};
 grant select (id, org_id, display_name, role, depot_id, active) on members to ${EVERYONE};
 grant select, insert on cases, case_counters, case_texts, case_events, action_receipts, photos to ${EVERYONE};
+grant insert on pending_entries to ${EVERYONE};
 grant update (last_number) on case_counters to ${EVERYONE};
-grant update (${CHAIN_COLUMNS.join()}) on cases to ${EVERYONE};
-grant update (${HANDLING_COLUMNS.join()}) on cases to ${ALL_STAFF};
+grant update (${MEMBER_COLUMNS.join()}) on cases to ${EVERYONE};
+grant update (${STAFF_COLUMNS.join()}) on cases to ${ALL_STAFF};
 
 grant update (name, time_zone) on organisations to ${ADMIN};
 grant update on sla_settings to ${ADMIN};
@@ -66,6 +52,7 @@ const POLICIES: Record<keyof Tables, Record<string, string>> = {
   categories: WHOLE_ORG,
   members: WHOLE_ORG,
   case_counters: WHOLE_ORG,
+  pending_entries: WHOLE_ORG,
   invites: FOR_ADMINS,
   admin_log: { ...FOR_ADMINS, ...writtenAs('actor_id') },
   cases: { ...FOR_STAFF, ...OWN_REPORTS, ...writtenAs('reporter_id') },

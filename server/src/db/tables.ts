@@ -46,12 +46,21 @@ export interface Tables {
   used_id_tokens: { token_hash: string; expires_at: string };
   invite_failures: { user_id: string; failed_at: string };
 
-  /** `priority` is the `priorityRank` of the severity. `flag_bits` has a bit for each of `LASTING_FLAGS`. */
-  cases: CaseState & { priority: GeneratedAlways<number>; flag_bits: GeneratedAlways<number> };
+  /** `priority` is the `priorityRank` of the severity. */
+  cases: CaseState & { priority: GeneratedAlways<number> };
   case_counters: { org_id: string; last_number: number };
   /** `folded` is the `foldCase` of the description. */
   case_texts: { org_id: string; number: number; reporter_id: string; folded: string };
   case_events: CaseEvent;
+  /** What the worker has yet to handle: an event by `case_id` and `seq`, and anything else by `entry_id`. */
+  pending_entries: {
+    org_id: string;
+    id: GeneratedAlways<number>;
+    kind: 'event' | 'admin_log';
+    case_id: string | null;
+    seq: number | null;
+    entry_id: string | null;
+  };
   action_receipts: {
     org_id: string;
     member_id: string;

@@ -1,6 +1,6 @@
 import { canSeeCase, refusal } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import type { MemberDoor } from '../db/database';
+import type { MemberDatabase } from '../db/database';
 import { refuse } from '../platform/errors';
 import { sha256 } from '../platform/hash';
 import type { Caller } from '../platform/sessions';
@@ -13,7 +13,7 @@ const RECORDED_HASH = sql<string | null>`(
 
 /** Gives only the bytes whose hash is in the case's record. */
 export async function downloadPhoto(
-  { database, photoStore }: { database: MemberDoor; photoStore: PhotoStore },
+  { database, photoStore }: { database: MemberDatabase; photoStore: PhotoStore },
   caller: Caller,
   { id, photo_id }: { id: string; photo_id: string },
 ): Promise<{ bytes: Buffer; mediaType: string }> {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addPhoto, photoRefusal, type CaseState, type Photo } from '@vehicle-cases/domain';
-import { caseNotice, lockCase, penFor, saveChange } from '../cases/store';
+import { eventContext, lockCase, saveChange } from '../cases/store';
 import type { Db } from '../db/database';
 import { refuse, Refused } from '../platform/errors';
 import { sha256 } from '../platform/hash';
@@ -78,19 +78,17 @@ async function attach(
 ): Promise<Outcome> {
   const { caller, caseId: case_id, clientId: client_id } = upload;
   const { id, storage_path, width, height } = file;
-  const { photo, change } = await database.asMember(caller, async (db) => {
+  return database.asMember(caller, async (db) => {
     const { state, earlier } = await admit(db, upload);
-    if (earlier) return { photo: earlier, change: null };
+    if (earlier) return { photo: earlier, isNew: false };
     const now = clock();
-    const added = addPhoto(state, { id, sha256: file.sha256, width, height }, penFor(caller, now));
+    const added = addPhoto(state, { id, sha256: file.sha256, width, height }, eventContext(caller, now));
     const row = { id, case_id, storage_path, width, height, created_at: now.toISOString() };
     await db
       .insertInto('photos')
       .values({ ...row, org_id: caller.org_id, client_id })
       .execute();
-    await saveChange(db, added);
-    return { photo: row, change: added };
+    saveChange(db, feed, added);
+    return { photo: row, isNew: true };
   });
-  if (change) feed.publish(caseNotice(change.state));
-  return { photo, isNew: change !== null };
 }

@@ -2,7 +2,7 @@ import { idField } from '@vehicle-cases/domain';
 import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { Db, MemberDoor } from '../db/database';
+import type { Db, MemberDatabase } from '../db/database';
 import type { Clock } from './clock';
 import type { ChangeFeed } from './feed';
 import { callerOf } from './guard';
@@ -11,7 +11,7 @@ import type { ServerSettings } from './settings';
 
 /** What every feature is given. */
 export interface Services {
-  database: MemberDoor;
+  database: MemberDatabase;
   clock: Clock;
   feed: ChangeFeed;
   settings: ServerSettings;

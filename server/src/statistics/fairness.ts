@@ -6,7 +6,7 @@ import {
   type FairnessGroup,
 } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import type { Db, MemberDoor } from '../db/database';
+import type { Db, MemberDatabase } from '../db/database';
 import { runPlanned } from '../db/prepared';
 import type { Caller } from '../platform/sessions';
 import { median, secondsUntil, WITHIN_SLA_COUNT, WITHIN_SLA_PERCENT } from './measures';
@@ -16,12 +16,16 @@ const FLAG_COUNTS = LASTING_FLAGS.map(
   (flag) => sql`count(*) filter (where ${sql.lit(flag)} = any(lasting_flags)) as ${sql.id(flag)}`,
 );
 
-export async function readFairness(door: MemberDoor, caller: Caller, scope: Scope): Promise<Fairness> {
+export async function readFairness(
+  database: MemberDatabase,
+  caller: Caller,
+  scope: Scope,
+): Promise<Fairness> {
   // PostgreSQL finds medians on one core, so two connections share the depots. A case never changes depot.
   const [even, odd, flags] = await Promise.all([
-    door.asMember(caller, (db) => measureGroups(db, scope, 0)),
-    door.asMember(caller, (db) => measureGroups(db, scope, 1)),
-    door.asMember(caller, (db) => countFlags(db, scope)),
+    database.asMember(caller, (db) => measureGroups(db, scope, 0)),
+    database.asMember(caller, (db) => measureGroups(db, scope, 1)),
+    database.asMember(caller, (db) => countFlags(db, scope)),
   ]);
   return { ...scope.period, groups: [...even, ...odd].sort(bySeverityAndDepot), flags };
 }

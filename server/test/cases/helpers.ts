@@ -3,16 +3,16 @@ import {
   dueAt,
   newReportSchema,
   openCase,
-  record,
+  appendEvents,
   type CaseRow,
   type CaseState,
   type FullCase,
-  type Happening,
+  type NewEvent,
   type Page,
   type Severity,
   type Status,
 } from '@vehicle-cases/domain';
-import { penFor, saveNewCase } from '../../src/cases/store';
+import { eventContext, saveChange } from '../../src/cases/store';
 import { succeeded } from '../../../test-support/call';
 import { act, reportCase, sampleReport } from '../../../test-support/cases';
 import type { TestOrganisation } from '../../../test-support/organisation';
@@ -87,19 +87,19 @@ export function storeCases(
     for (const { createdAt, severity, rejectedAt, description = 'Nothing special' } of sketches) {
       const report = newReportSchema.parse(sampleReport(org, { description }));
       const filed = { ...report, number: states.length + 1, depot_id: org.depots[0].id };
-      const opened = openCase(org.id, filed, penFor(org.reporter, createdAt));
-      const happenings: Happening[] = [];
+      const opened = openCase(org.id, filed, eventContext(org.reporter, createdAt));
+      const newEvents: NewEvent[] = [];
       if (severity) {
         const to_due_at = dueAt(opened.state.created_at, severity, DEFAULT_SLA_HOURS);
-        happenings.push({ type: 'severity_set', to_value: severity, details: { to_due_at } });
+        newEvents.push({ type: 'severity_set', to_value: severity, details: { to_due_at } });
       }
-      if (rejectedAt) happenings.push({ type: 'status_changed', to_value: 'rejected', text: 'No fault' });
-      const { state, events } = record(
+      if (rejectedAt) newEvents.push({ type: 'status_changed', to_value: 'rejected', text: 'No fault' });
+      const { state, events } = appendEvents(
         opened.state,
-        happenings,
-        penFor(org.handler, rejectedAt ?? createdAt),
+        newEvents,
+        eventContext(org.handler, rejectedAt ?? createdAt),
       );
-      await saveNewCase(db, { state, events: [...opened.events, ...events] });
+      saveChange(db, { publish() {} }, { before: null, state, events: [...opened.events, ...events] });
       states.push(state);
     }
     return states;

@@ -65,6 +65,7 @@ const VISIBLE: Record<string, (number | typeof DENIED)[]> = {
   case_events: [2, 4, 4],
   photos: [1, 2, 2],
   action_receipts: [1, 0, 0],
+  pending_entries: [DENIED, DENIED, DENIED],
   invites: [DENIED, DENIED, 1],
   admin_log: [DENIED, DENIED, 1],
   users: [DENIED, DENIED, DENIED],

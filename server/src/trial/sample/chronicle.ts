@@ -11,7 +11,7 @@ import {
   type CaseState,
   type Change,
   type FiledReport,
-  type Pen,
+  type EventContext,
 } from '@vehicle-cases/domain';
 import { sha256 } from '../../platform/hash';
 import { PLACES, type Person } from './cast';
@@ -48,14 +48,14 @@ export class Chronicle {
   }
 
   private report(plot: Plot, side: string): void {
-    const pen = this.pen(plot.reporter, plot.reportedAt);
-    let state = this.keep(plot, openCase(this.fleet.orgId, this.filedReport(plot, side), pen));
+    const context = this.eventContext(plot.reporter, plot.reportedAt);
+    let state = this.keep(plot, openCase(this.fleet.orgId, this.filedReport(plot, side), context));
     const { scene, kind } = plot.trouble;
     if (!scene || !this.dice.chance(kind === 'damage' ? 0.85 : 0.35)) return;
     for (const picture of this.dice.pick(this.pictures[scene]).slice(0, this.dice.pick([1, 2]))) {
       const { bytes, width, height } = picture;
       const id = randomUUID();
-      const change = addPhoto(state, { id, sha256: sha256(bytes), width, height }, pen);
+      const change = addPhoto(state, { id, sha256: sha256(bytes), width, height }, context);
       this.photos.push(...change.events.map((event) => ({ id, picture, event })));
       state = this.keep(plot, change);
     }
@@ -99,16 +99,17 @@ export class Chronicle {
     });
     const decision = decide(
       state,
-      action,
       {
-        sla: DEFAULT_SLA_HOURS,
-        suggestedSeverity: suggestedSeverity({ ...state, category_kind: plot.trouble.kind }),
-        clientId: 'unused',
-        passedOver,
-        assigneeIsActiveStaff: true,
-        targetIsActiveStaff: true,
+        action,
+        facts: {
+          sla: DEFAULT_SLA_HOURS,
+          suggestedSeverity: suggestedSeverity({ ...state, category_kind: plot.trouble.kind }),
+          passedOver,
+          assigneeIsActiveStaff: true,
+          targetIsActiveStaff: true,
+        },
       },
-      this.pen(deed.by, at),
+      this.eventContext(deed.by, at),
     );
     if ('refusal' in decision) {
       throw new Error(`The rules refused the sample's ${deed.type}: ${decision.refusal.code}`);
@@ -122,7 +123,7 @@ export class Chronicle {
     return state;
   }
 
-  private pen(person: Person, at: number): Pen {
+  private eventContext(person: Person, at: number): EventContext {
     return {
       actor: { id: this.fleet.memberId(person), role: person.role },
       now: new Date(at),

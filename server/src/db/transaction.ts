@@ -1,0 +1,104 @@
+import { Kysely, PostgresDialect, type PostgresPoolClient, type RawBuilder } from 'kysely';
+import type { Connection, QueryResult } from './engine';
+import { compilePrepared, statementName } from './prepared';
+import type { Tables } from './tables';
+
+export type Work<T> = (db: Db) => Promise<T>;
+
+/** One connection, for as long as one work runs. A later query would run as the owner, or for someone else. */
+class Scope {
+  ended = false;
+  readonly enqueued: Promise<unknown>[] = [];
+  readonly afterCommit: (() => void)[] = [];
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly role: string,
+  ) {}
+
+  query(text: string, values: readonly unknown[]): Promise<QueryResult> {
+    if (this.ended) throw new Error('This transaction has ended');
+    return this.connection.query(text, values, statementName(text, this.role));
+  }
+
+  release(): void {}
+
+  async run<T>(work: Work<T>): Promise<T> {
+    try {
+      return await work(new Db(this));
+    } finally {
+      this.ended = true;
+    }
+  }
+}
+
+/**
+ * A query builder on one connection. Queries started together go out together, and run in that order.
+ * It cannot commit: only the function that opened the transaction does that, when the work has returned.
+ */
+export class Db extends Kysely<Tables> {
+  constructor(private readonly scope: Scope) {
+    const pool = { connect: async () => scope as unknown as PostgresPoolClient, end: async () => {} };
+    super({ dialect: new PostgresDialect({ pool }) });
+  }
+
+  /**
+   * Sends a prepared write now, without waiting for its answer. Later queries see it, and the transaction fails
+   * if it does. One that ends a work goes out with the commit, which frees the locks a round trip sooner.
+   */
+  enqueue(statement: RawBuilder<unknown>): void {
+    const { sql, parameters } = compilePrepared(this, statement);
+    const sent = this.scope.query(sql, parameters);
+    // The transaction reports the failure. Until then it must not count as unhandled.
+    sent.catch(() => null);
+    this.scope.enqueued.push(sent);
+  }
+
+  afterCommit(callback: () => void): void {
+    this.scope.afterCommit.push(callback);
+  }
+}
+
+/** Runs the work after `begin`, and commits all of it or none. `role` names the connection's prepared statements. */
+export async function inTransaction<T>(
+  connection: Connection,
+  begin: string,
+  role: string,
+  work: Work<T>,
+): Promise<T> {
+  const scope = new Scope(connection, role);
+  let broken = false;
+  let result: T;
+  try {
+    // The work's first statement follows `begin` without waiting for it. If that fails, so do both.
+    const [begun, done] = await Promise.allSettled([connection.query(begin), scope.run(work)]);
+    if (begun.status === 'rejected') throw begun.reason;
+    // A failed write is the cause of whatever failed after it, so it is reported first.
+    const commit = done.status === 'fulfilled' ? connection.query('commit') : null;
+    const [, committed] = await Promise.all([Promise.all(scope.enqueued), commit]);
+    if (done.status === 'rejected') throw done.reason;
+    if (committed?.command === 'ROLLBACK')
+      throw new Error('A statement failed, so the transaction was rolled back');
+    result = done.value;
+  } catch (error) {
+    await connection.query('rollback').catch(() => (broken = true));
+    throw error;
+  } finally {
+    connection.release(broken);
+  }
+  for (const callback of scope.afterCommit) callback();
+  return result;
+}
+
+/** Runs the work as the owner, with each statement committing by itself. */
+export async function outsideTransaction<T>(connection: Connection, work: Work<T>): Promise<T> {
+  const scope = new Scope(connection, 'owner');
+  try {
+    const result = await scope.run(work);
+    await Promise.all(scope.enqueued);
+    for (const callback of scope.afterCommit) callback();
+    return result;
+  } finally {
+    connection.release();
+  }
+}
