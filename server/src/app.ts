@@ -4,6 +4,7 @@ import { authRoutes } from './auth/routes';
 import { caseRoutes } from './cases/routes';
 import type { Database } from './db/database';
 import { liveRoutes } from './live/routes';
+import { checkPhotoStore } from './photos/health';
 import { photoRoutes } from './photos/routes';
 import type { PhotoStore } from './photos/store';
 import type { Clock } from './platform/clock';
@@ -36,7 +37,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const lookups = { findSession: sessionFinder(database, clock), isStoredToken: tokenChecker(database) };
   await guardRoutes(app, lookups, settings.rateLimitPerMinute);
   await serveOpenApi(app);
-  serveHealth(app, database, parts.trial);
+  serveHealth(app, () => checkPhotoStore(photoStore, database), parts.trial);
   await app.register(webApp, { folder: parts.webFolder });
 
   const feed = new ChangeFeed(database, logger);

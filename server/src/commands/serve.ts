@@ -20,7 +20,7 @@ export async function serve({ webFolder }: { webFolder: string }): Promise<void>
   const logger = createLogger(settings.logLevel);
 
   await withDatabase(async (database) => {
-    const photoStore = await database.asOwner((db) => openPhotoStore(photoSettings, db));
+    const photoStore = await openPhotoStore(photoSettings, database);
     const app = await buildApp({
       database,
       photoStore,

@@ -1,6 +1,6 @@
 import { verifyAll, verifyFingerprint } from '../audit/verify';
 import type { Db } from '../db/database';
-import { openPhotoStore } from '../photos/open-store';
+import { openStoreToRead } from '../photos/open-store';
 import type { PhotoStore } from '../photos/store';
 import { readPhotoSettings } from '../platform/settings';
 import { withDatabase } from './with-database';
@@ -11,7 +11,7 @@ export async function verifyAudit({ fingerprint }: { fingerprint?: string }): Pr
   const hash = fingerprint === undefined ? null : asHash(fingerprint);
   const photoSettings = readPhotoSettings(process.env);
   const sound = await withDatabase(async (database) => {
-    const store = await database.asOwner((db) => openPhotoStore(photoSettings, db));
+    const store = await openStoreToRead(photoSettings, database);
     return database.asOwner((db) => (hash ? checkFingerprint(db, store, hash) : checkAll(db, store)), {
       snapshot: true,
       patient: true,

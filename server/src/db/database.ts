@@ -7,6 +7,10 @@ import { inTransaction, outsideTransaction, type Work } from './transaction';
 
 export type { Db } from './transaction';
 
+// A snapshot holds no lock that a request needs, so it may lie idle while its reader fetches photos.
+const BEGIN_SNAPSHOT = `begin isolation level repeatable read read only;
+  set local idle_in_transaction_session_timeout = 0`;
+
 /** All that routes get. Never open a transaction inside another: the embedded database has one connection. */
 export interface MemberDatabase {
   /** A transaction under row security, as this member. */
@@ -16,7 +20,7 @@ export interface MemberDatabase {
 export interface Database extends MemberDatabase, Pick<Engine, 'listen' | 'close'> {
   /**
    * A transaction that sees every organisation, for sign-in and commands. `snapshot` reads one moment only,
-   * and `patient` lets a statement take as long as it needs.
+   * and `patient` lets a statement take as long as it needs. All but a snapshot end if they lie idle for 4 s.
    */
   asOwner<T>(work: Work<T>, options?: { snapshot?: boolean; patient?: boolean }): Promise<T>;
   /** As the owner, with each statement standing alone. */
@@ -33,7 +37,7 @@ export async function openDatabase(engine: Engine): Promise<Database> {
       return inTransaction(await engine.connect(), begin, databaseRole(role), work);
     },
     async asOwner(work, { snapshot, patient } = {}) {
-      const mode = snapshot ? 'begin isolation level repeatable read read only' : 'begin';
+      const mode = snapshot ? BEGIN_SNAPSHOT : 'begin';
       const begin = patient ? `${mode}; set local statement_timeout = 0` : mode;
       return inTransaction(await engine.connect(patient), begin, 'owner', work);
     },

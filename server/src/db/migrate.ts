@@ -5,12 +5,14 @@ import { signIn } from './migrations/002-sign-in';
 import { cases } from './migrations/003-cases';
 import { caseQueries } from './migrations/004-case-queries';
 import { pendingEntries } from './migrations/005-pending-entries';
-import { CREATE_ROLES } from './roles';
+import { installation } from './migrations/006-installation';
+import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
+import { FIND_TRIGRAMS, LINK_TRIGRAMS } from './trigram-schema';
 
 /** In order. A released migration is never edited. */
-const MIGRATIONS = [organisations, signIn, cases, caseQueries, pendingEntries];
+const MIGRATIONS = [organisations, signIn, cases, caseQueries, pendingEntries, installation];
 const OLDEST_POSTGRES = 15;
 
 /** Brings the schema, the roles and row security up to date. Processes that start together take turns. */
@@ -39,11 +41,12 @@ async function upgrade(db: Db): Promise<void> {
   if (applied > MIGRATIONS.length) {
     throw new Error('A newer version of vehicle-cases has upgraded this database. Run that version.');
   }
+  await sql.raw(FIND_TRIGRAMS).execute(db);
   for (const [place, script] of MIGRATIONS.slice(applied).entries()) {
     await sql.raw(script).execute(db);
     await sql`insert into migrations values (${applied + place + 1})`.execute(db);
   }
-  await sql.raw(ROW_SECURITY).execute(db);
+  for (const script of [LINK_TRIGRAMS, ROW_SECURITY, CLOSE_TO_OTHER_USERS]) await sql.raw(script).execute(db);
 }
 
 async function appliedCount(db: Db): Promise<number> {

@@ -70,5 +70,5 @@ export interface Tables {
   };
   photos: Photo & { org_id: string; client_id: string };
   /** One row, made by the first migration. */
-  photo_store: { marker: string };
+  photo_store: { marker: string; claimed: boolean };
 }

@@ -21,7 +21,7 @@ export function bucketStore({ bucketUrl, ...credentials }: Bucket): PhotoStore {
     try {
       const response = await client.fetch(`${base}/${key}`, {
         method,
-        body,
+        body: body && new Uint8Array(body),
         headers,
         redirect: 'manual',
         signal: AbortSignal.timeout(TIMEOUT_MS),

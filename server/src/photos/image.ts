@@ -25,10 +25,13 @@ sharp.cache(false);
 sharp.concurrency(1);
 let lastInLine: Promise<unknown> = Promise.resolve();
 
-/** An upload as it will be stored: whole, upright and without metadata. One that is so already is not touched. */
-export function prepareImage(upload: Buffer): Promise<Prepared> {
+/**
+ * An upload as it will be stored: whole, upright and without metadata. One that is so already is not touched.
+ * One whose sender has gone by the time of its turn is skipped, so that a stopping server has no queue to finish.
+ */
+export function prepareImage(upload: Buffer, isAbandoned = (): boolean => false): Promise<Prepared> {
   const prepared = lastInLine
-    .then(() => prepare(upload))
+    .then(() => (isAbandoned() ? { refusal: refusal('unavailable') } : prepare(upload)))
     .catch(() => ({ refusal: refusal('invalid_photo') }));
   lastInLine = prepared;
   return prepared;

@@ -1,15 +1,13 @@
 import multipart from '@fastify/multipart';
-import { idField, photoSchema, refusal } from '@vehicle-cases/domain';
+import { idField, photoSchema } from '@vehicle-cases/domain';
 import { z } from 'zod';
-import { refuse } from '../platform/errors';
-import { callerOf } from '../platform/guard';
+import { callerOf, confirmAccess } from '../platform/guard';
 import { idParams, type Routes } from '../platform/routes';
 import { downloadPhoto } from './download';
 import { photoFormSchema, readPhotoForm } from './form';
-import { PhotoStoreError, type PhotoStore } from './store';
+import { explainStoreFailure, type PhotoStore } from './store';
 import { uploadPhoto } from './upload';
 
-const STORE_RETRY_SECONDS = 30;
 const image = { schema: z.custom<Buffer>().meta({ type: 'string', format: 'binary' }) };
 
 export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, services) => {
@@ -30,7 +28,14 @@ export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, servi
     },
     async (request, reply) => {
       const { client_id: clientId, file } = request.body;
-      const upload = { caller: callerOf(request), caseId: request.params.id, clientId, file };
+      const upload = {
+        caller: callerOf(request),
+        caseId: request.params.id,
+        clientId,
+        file,
+        isAbandoned: () => request.socket.destroyed,
+        confirmAccess: () => confirmAccess(request),
+      };
       const { photo, isNew } = await uploadPhoto(services, upload).catch(explainStoreFailure);
       return reply.code(isNew ? 201 : 200).send(photo);
     },
@@ -54,8 +59,3 @@ export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, servi
     },
   );
 };
-
-function explainStoreFailure(cause: unknown): never {
-  if (!(cause instanceof PhotoStoreError)) throw cause;
-  refuse(refusal('photo_store_unavailable'), { cause, retryAfterSeconds: STORE_RETRY_SECONDS });
-}

@@ -1,3 +1,8 @@
+import { refusal } from '@vehicle-cases/domain';
+import { refuse } from '../platform/errors';
+
+const STORE_RETRY_SECONDS = 30;
+
 /** Where the bytes of photos are kept. A key is a file name, with at most one folder before it. */
 export interface PhotoStore {
   /** Resolves only once the bytes would survive a power cut. */
@@ -13,6 +18,11 @@ export class PhotoStoreError extends Error {}
 export function storeFailure(place: string, cause: unknown): PhotoStoreError {
   const reason = cause instanceof Error ? cause.message : String(cause);
   return new PhotoStoreError(`The photo store at ${place} cannot be used: ${reason}`, { cause });
+}
+
+export function explainStoreFailure(cause: unknown): never {
+  if (!(cause instanceof PhotoStoreError)) throw cause;
+  refuse(refusal('photo_store_unavailable'), { cause, retryAfterSeconds: STORE_RETRY_SECONDS });
 }
 
 /** Spreads photos over 256 folders, so that none grows too large to list or back up. */

@@ -16,6 +16,9 @@ interface Upload {
   caseId: string;
   clientId: string;
   file: Buffer;
+  isAbandoned(): boolean;
+  /** Refuses if the caller's access has ended. */
+  confirmAccess(): Promise<void>;
 }
 
 interface Outcome {
@@ -31,10 +34,11 @@ export async function uploadPhoto(services: PhotoServices, upload: Upload): Prom
   const { earlier } = await database.asMember(upload.caller, (db) => admit(db, upload));
   if (earlier) return { photo: earlier, isNew: false };
 
-  const file = await storeFile(photoStore, upload.file);
+  const file = await storeFile(photoStore, upload);
   // A file that no row names does no harm, so failing to remove it changes no answer.
   const discard = (): Promise<unknown> => photoStore.remove(file.storage_path).catch(() => null);
   try {
+    await upload.confirmAccess();
     const outcome = await attach(services, upload, file);
     if (!outcome.isNew) await discard();
     return outcome;
@@ -62,8 +66,8 @@ async function admit(
   return refused && !isRetryOnFullCase ? refuse(refused) : { state, earlier };
 }
 
-async function storeFile(store: PhotoStore, upload: Buffer): Promise<StoredFile> {
-  const image = await prepareImage(upload);
+async function storeFile(store: PhotoStore, { file, isAbandoned }: Upload): Promise<StoredFile> {
+  const image = await prepareImage(file, isAbandoned);
   if ('refusal' in image) refuse(image.refusal);
   const id = randomUUID();
   const storage_path = photoKey(id, image.extension);

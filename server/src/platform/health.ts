@@ -1,16 +1,22 @@
 import { healthSchema } from '@vehicle-cases/domain';
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
-import type { Database } from '../db/database';
 
-export function serveHealth(app: FastifyInstance, database: Database, trial: boolean): void {
+/**
+ * Monitors and every phone at a depot call it, so it has no rate limit. Calls that arrive together share one
+ * check instead, and a flood of them holds one connection.
+ */
+export function serveHealth(app: FastifyInstance, check: () => Promise<void>, trial: boolean): void {
+  let checking: Promise<void> | null = null;
   app.route({
     method: 'GET',
     url: '/health',
     config: { access: 'public', rateLimit: false },
-    schema: { summary: 'Whether the server reaches its database', response: { 200: healthSchema } },
+    schema: {
+      summary: 'Whether the server reaches its database and its photo store',
+      response: { 200: healthSchema },
+    },
     async handler() {
-      await database.withoutTransaction((db) => sql`select 1`.execute(db));
+      await (checking ??= check().finally(() => (checking = null)));
       return { status: 'ok', trial };
     },
   });

@@ -29,7 +29,7 @@ export async function startTrial(
 
   onProgress(`${folder.seeded ? 'Opening' : 'Making'} the trial's database in ${options.folder}`);
   const database = await openDatabaseIn(folder);
-  const photoStore = await database.asOwner((db) => openPhotoStore({ folder: folder.photoDir }, db));
+  const photoStore = await openPhotoStore({ folder: folder.photoDir }, database);
   if (!folder.seeded) {
     onProgress('Making the sample fleet and a year of its cases');
     await database.asOwner((db) => seedSample(db, photoStore, issuer, systemClock()));

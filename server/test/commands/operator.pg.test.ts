@@ -2,23 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { request, type IncomingMessage } from 'node:http';
-import pg from 'pg';
 import { expect, test } from 'vitest';
 import { withoutGuards } from '../audit/tampering';
 import { draftFor, photoFile, reportOn } from './fleet';
 import { Installation } from './installation';
-import { holdPort, lastLine, scratchFolder } from './program';
+import { holdPort, lastLine, query, scratchFolder } from './program';
 
 const ID = /[\da-f-]{36}/;
 
 function createOrg(name: string, zone = 'Europe/Stockholm'): string[] {
   return ['create-org', '--name', name, '--time-zone', zone];
-}
-
-async function query(url: string, text: string): Promise<unknown[]> {
-  const client = new pg.Client(url);
-  await client.connect();
-  return (await client.query(text).finally(() => client.end())).rows;
 }
 
 test('commands that start together on an empty database all succeed', async () => {

@@ -5,6 +5,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import pg from 'pg';
 import { onTestFinished, vi } from 'vitest';
 
 const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
@@ -64,6 +65,13 @@ export class Program {
 
 export function run(args: string[], env: Env): Promise<Ending> {
   return new Program(args, env).ended;
+}
+
+/** On a connection of its own, as `psql` would run it. */
+export async function query(url: string, text: string): Promise<unknown[]> {
+  const client = new pg.Client(url);
+  await client.connect();
+  return (await client.query(text).finally(() => client.end())).rows;
 }
 
 export function lastLine({ stdout }: Ending): string {

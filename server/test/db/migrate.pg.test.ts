@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import type { Database } from '../../src/db/database';
 import { openPostgres } from '../../src/db/postgres';
 import { numbers } from '../cases/helpers';
+import { query } from '../commands/program';
 import { reportCase } from '../../../test-support/cases';
 import { emptyPostgres } from '../../../test-support/database';
 import { makeOrganisation } from '../../../test-support/organisation';
@@ -51,6 +52,16 @@ test('a start puts back the grants and policies that a restore without the roles
 
   await open(url);
   expect([await numbers(org.reporter), await numbers(org.handler)]).toEqual([[1], [1, 2]]);
+});
+
+test('pg_trgm may be in a schema of its own', async () => {
+  const url = await newDatabaseUrl();
+  await query(url, 'create schema "Shared extensions"; create extension pg_trgm schema "Shared extensions"');
+  const org = await makeOrganisation(await serve(url));
+  await reportCase(org);
+  await open(url);
+  expect(await numbers(org.handler, 'q=brakes')).toEqual([1]);
+  expect(await numbers(org.reporter, 'q=brakes')).toEqual([1]);
 });
 
 test('a database that a newer version has upgraded is refused', async () => {

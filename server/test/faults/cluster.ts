@@ -12,6 +12,9 @@ const execute = promisify(execFile);
 export interface Cluster {
   /** As an ordinary owner of an empty database. */
   url: string;
+  superuserUrl: string;
+  /** The path of its TLS certificate, which is for `localhost` and signed by itself. */
+  certificate: string;
   start(): Promise<void>;
   stop(mode: 'fast' | 'immediate'): Promise<void>;
 }
@@ -25,9 +28,11 @@ export async function startCluster(): Promise<Cluster> {
   const asServer = (tool: string, args: string[]): Promise<void> =>
     postgresTool(tool, args, { ...account, cwd: folder });
 
-  const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=''`;
+  const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories='' -c ssl=on`;
   const cluster: Cluster = {
     url: `postgres://vehicle_cases@127.0.0.1:${port}/vehicle_cases`,
+    superuserUrl: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    certificate: join(data, 'server.crt'),
     start: () => asServer('pg_ctl', ['start', '-w', '-D', data, '-l', join(folder, 'log'), '-o', options]),
     stop: (mode) => asServer('pg_ctl', ['stop', '-w', '-D', data, '-m', mode]),
   };
@@ -44,11 +49,14 @@ export async function startCluster(): Promise<Cluster> {
     '--locale=C.UTF-8',
     '--no-sync',
   ]);
+  const certify = 'req -x509 -nodes -newkey ec -pkeyopt ec_paramgen_curve:P-256 -subj /CN=localhost';
+  const files = ['-keyout', 'server.key', '-out', cluster.certificate];
+  await execute('openssl', [...certify.split(' '), ...files], { ...account, cwd: data });
   await cluster.start();
   // A test that failed may have left it stopped.
   onTestFinished(() => cluster.stop('immediate').catch(() => undefined));
   await postgresTool('psql', [
-    `postgres://postgres@127.0.0.1:${port}/postgres`,
+    cluster.superuserUrl,
     '--command=CREATE ROLE vehicle_cases LOGIN CREATEROLE',
     '--command=CREATE DATABASE vehicle_cases OWNER vehicle_cases',
   ]);
@@ -63,8 +71,8 @@ async function postgresTool(name: string, args: string[], options = {}): Promise
   await execute(join(await postgresToolFolder(), name), args, options);
 }
 
-/** PostgreSQL refuses to run as root. */
-async function unprivilegedAccount(): Promise<{ uid: number; gid: number } | null> {
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export async function unprivilegedAccount(): Promise<{ uid: number; gid: number } | null> {
   if (process.getuid?.() !== 0) return null;
   const id = async (flag: string): Promise<number> =>
     Number((await execute('id', [flag, 'postgres'])).stdout);

@@ -8,8 +8,10 @@ import { photoFile, reportOn } from '../commands/fleet';
 import { Installation } from '../commands/installation';
 import { scratchFolder } from '../commands/program';
 import { soon } from '../live/watch';
-import { postgresToolFolder, startCluster } from './cluster';
+import { postgresToolFolder, startCluster, type Cluster } from './cluster';
 import { Load } from './load';
+
+const MANUAL = await readFile(new URL('../../../docs/operating.md', import.meta.url), 'utf8');
 
 test('while PostgreSQL is down the answer is 503, and the server and its streams recover by themselves', async () => {
   const cluster = await startCluster();
@@ -39,13 +41,13 @@ test('while PostgreSQL is down the answer is 503, and the server and its streams
   expect(await site.run(['verify-audit'])).toMatchObject({ code: 0, stdout: load.auditLine() });
 });
 
-test("the manual's backup, restored into a fresh cluster, serves the same cases and passes verify-audit", async () => {
+test("the manual's backup, taken over TLS and restored into a fresh cluster, serves the same cases and passes verify-audit", async () => {
   const [oldCluster, freshCluster, backups] = await Promise.all([
     startCluster(),
     startCluster(),
     scratchFolder(),
   ]);
-  const original = await Installation.create(oldCluster.url);
+  const original = await Installation.create(overTls(oldCluster));
   const server = await original.serve();
   const admin = await original.found(server);
   const driver = await original.enrol(server, admin, 'reporter');
@@ -72,10 +74,16 @@ test("the manual's backup, restored into a fresh cluster, serves the same cases 
   expect(await reportOn(driver.on(successor))).toMatchObject({ number: 3 });
 });
 
+/** With the parameters that the operator's page gives for a database on another machine. */
+function overTls({ url, certificate }: Cluster): string {
+  const parameters = /\?sslmode=[^`'\s]+/.exec(MANUAL)?.[0];
+  if (!parameters) throw new Error('The page gives no sslmode');
+  return url.replace('127.0.0.1', 'localhost') + parameters.replace(/(?<=sslrootcert=)[^&]+/, certificate);
+}
+
 /** Runs the first block of commands under this heading of the operator's page. */
 async function followManual(heading: string, site: Installation, cwd: string): Promise<void> {
-  const page = await readFile(new URL('../../../docs/operating.md', import.meta.url), 'utf8');
-  const commands = new RegExp(`^## ${heading}$.*?^\`\`\`sh$(.*?)^\`\`\`$`, 'ms').exec(page)?.[1];
+  const commands = new RegExp(`^## ${heading}$.*?^\`\`\`sh$(.*?)^\`\`\`$`, 'ms').exec(MANUAL)?.[1];
   if (!commands) throw new Error(`The page has no commands under ${heading}`);
   const PATH = [await postgresToolFolder(), process.env.PATH].join(delimiter);
   const env = { PATH, DATABASE_URL: site.databaseUrl, PHOTO_DIR: site.photoDir };

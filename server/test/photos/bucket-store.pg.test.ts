@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { bucketStore } from '../../src/photos/bucket-store';
 import { openPhotoStore } from '../../src/photos/open-store';
 import type { PhotoStore } from '../../src/photos/store';
@@ -25,6 +25,15 @@ test('a bucket gives back what was put in it, until that is removed', async () =
   expect(await store.get('ab/photo.jpg')).toEqual(JPEG);
   await store.remove('ab/photo.jpg');
   expect(await store.get('ab/photo.jpg')).toBeNull();
+});
+
+test('an object is sent with the Content-MD5 that a bucket with Object Lock demands', async () => {
+  const sent = vi.spyOn(globalThis, 'fetch');
+  onTestFinished(() => sent.mockRestore());
+  await bucketStore(seaweed.bucket).put('ab/locked.jpg', JPEG);
+  expect(sent.mock.lastCall[0].headers.get('Content-MD5')).toBe(
+    createHash('md5').update(JPEG).digest('base64'),
+  );
 });
 
 test('a wrong key or bucket is named as that, and not taken for a missing photo', async () => {
@@ -62,9 +71,7 @@ test('two `serve` processes share their photos through a bucket, which `verify-a
 test('a server keeps to its marked bucket, and answers 503 once it is down', async () => {
   const base = await startServer();
   const open = (path: string): Promise<PhotoStore> =>
-    base.database.asOwner((db) =>
-      openPhotoStore({ ...seaweed.bucket, bucketUrl: seaweed.bucket.bucketUrl + path }, db),
-    );
+    openPhotoStore({ ...seaweed.bucket, bucketUrl: seaweed.bucket.bucketUrl + path }, base.database);
   const server = await startServer({ beside: base, photoStore: await open('/fleet/') });
   onTestFinished(() => server.close().then(base.close));
   const org = await makeOrganisation(server);
@@ -76,7 +83,11 @@ test('a server keeps to its marked bucket, and answers 503 once it is down', asy
   await expect(open('/elsewhere')).rejects.toThrow(/S3_BUCKET_URL.*marker/);
 
   await seaweed.stop();
-  for (const { status, body } of [await upload(org.reporter, item), await download(org.handler, photo)]) {
+  for (const { status, body } of [
+    await upload(org.reporter, item),
+    await download(org.handler, photo),
+    await server.call('GET', '/health'),
+  ]) {
     expect([status, body.code]).toEqual([503, 'photo_store_unavailable']);
   }
 });

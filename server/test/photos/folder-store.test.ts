@@ -1,16 +1,17 @@
 import { existsSync, writeFileSync } from 'node:fs';
-import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import type { Database } from '../../src/db/database';
 import { folderStore } from '../../src/photos/folder-store';
-import { openPhotoStore } from '../../src/photos/open-store';
+import { claimedMarker, openPhotoStore, openStoreToRead } from '../../src/photos/open-store';
 import { PhotoStoreError, type PhotoStore } from '../../src/photos/store';
 import { succeeded } from '../../../test-support/call';
 import { readCase, reportCase } from '../../../test-support/cases';
 import { freshDatabase } from '../../../test-support/database';
 import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
+import { picture } from '../../../test-support/pictures';
 import { startServer, type TestServer } from '../../../test-support/server';
 import { download, JPEG, photoForm, storedFiles, upload } from '../../../test-support/upload';
 
@@ -23,7 +24,7 @@ let server: TestServer;
 let org: TestOrganisation;
 
 function open(place: string, database: Database = base.database): Promise<PhotoStore> {
-  return database.asOwner((db) => openPhotoStore({ folder: place }, db));
+  return openPhotoStore({ folder: place }, database);
 }
 
 beforeAll(async () => {
@@ -47,10 +48,46 @@ test('a database with photos opens its own store again, and refuses a missing on
 test("it refuses another database's store, and a new database cannot take its own away from it", async () => {
   const other = await freshDatabase();
   onTestFinished(other.drop);
-  await open(join(home, 'other'), other.database);
-  await expect(open(join(home, 'other'))).rejects.toThrow(PhotoStoreError);
   await open(folder, other.database);
   await expect(open(folder)).resolves.toBeDefined();
+  await mkdir(join(home, 'other'));
+  await writeFile(join(home, 'other', await claimedMarker(other.database)), '');
+  await expect(open(join(home, 'other'))).rejects.toThrow(PhotoStoreError);
+});
+
+test('before the first photo, only one of two stores opens, and a command that reads chooses neither', async () => {
+  const { database, drop } = await freshDatabase();
+  onTestFinished(drop);
+  await openStoreToRead({ folder: join(home, 'audited') }, database);
+  const places = ['first', 'second', 'first', 'second'].map((name) => join(home, name));
+  const opened = await Promise.allSettled(places.map((place) => open(place, database)));
+
+  const [chosen, again, ...more] = places.filter((_, index) => opened[index].status === 'fulfilled');
+  expect([again, more, await readdir(chosen)]).toEqual([chosen, [], [await claimedMarker(database)]]);
+  const refused = places.find((place) => place !== chosen);
+  await expect(open(refused, database)).rejects.toThrow(/PHOTO_DIR.*make an empty file of that name/);
+  await writeFile(join(refused, await claimedMarker(database)), '');
+  await expect(open(refused, database)).resolves.toBeDefined();
+});
+
+test('a photo whose file was emptied or swapped is not served', async () => {
+  const photo = succeeded(await upload(org.reporter, await reportCase(org)));
+  for (const bytes of [Buffer.alloc(0), await picture().negate().jpeg().toBuffer()]) {
+    await writeFile(join(folder, photo.storage_path), bytes);
+    expect(await download(org.reporter, photo)).toMatchObject({
+      status: 503,
+      body: { code: 'photo_store_unavailable' },
+    });
+  }
+  await writeFile(join(folder, photo.storage_path), JPEG);
+  expect((await download(org.reporter, photo)).bytes).toEqual(JPEG);
+});
+
+test('/health does not wait for a store that has gone silent', async () => {
+  const photoStore = { ...server.photoStore, get: () => new Promise(() => {}) };
+  const stalled = await startServer({ beside: base, photoStore });
+  onTestFinished(stalled.close);
+  expect((await stalled.call('GET', '/health')).body.code).toBe('photo_store_unavailable');
 });
 
 test('while the store is gone or empty the answer is 503, and a retry succeeds once it is back', async () => {
@@ -61,6 +98,7 @@ test('while the store is gone or empty the answer is 503, and a retry succeeds o
     for (const { status, body } of [
       await upload(org.reporter, item, form),
       await download(org.reporter, photo),
+      await server.call('GET', '/health'),
     ]) {
       expect([status, body.code]).toEqual([503, 'photo_store_unavailable']);
     }
@@ -76,6 +114,7 @@ test('while the store is gone or empty the answer is 503, and a retry succeeds o
   await rm(folder, { recursive: true });
   await rename(join(home, 'away'), folder);
   expect((await upload(org.reporter, item, form)).status).toBe(201);
+  expect((await server.call('GET', '/health')).status).toBe(200);
 });
 
 test('a disk that fills up midway gives 503, and leaves no part of the photo', async () => {

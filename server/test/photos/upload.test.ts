@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MAX_PHOTO_BYTES, type FullCase } from '@vehicle-cases/domain';
 import sharp from 'sharp';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { folderStore } from '../../src/photos/folder-store';
 import { sha256 } from '../../src/platform/hash';
 import { soon, watch } from '../live/watch';
@@ -166,6 +166,38 @@ describe('a refused upload stores nothing', () => {
     expect([status, body.message]).toEqual([413, expect.stringContaining('1.5 MB')]);
     await expectStored(0);
     expect((await upload(org.reporter, item, padded(MAX_PHOTO_BYTES))).status).toBe(201);
+  });
+
+  test('when its sender is deactivated while it is being stored', async () => {
+    const { put } = server.photoStore;
+    const storing = vi.spyOn(server.photoStore, 'put').mockImplementationOnce(async (key, bytes) => {
+      succeeded(await org.admin.call('PATCH', `/members/${org.reporter.id}`, { active: false }));
+      await put(key, bytes);
+    });
+    onTestFinished(() => storing.mockRestore());
+    expect((await upload(org.reporter, item)).status).toBe(401);
+    expect((await readCase(org.handler, item)).photos).toEqual([]);
+    expect(await storedFiles(folder)).toEqual(filesBefore);
+  });
+
+  test('when its sender has hung up before its turn, as all do when the server stops', async () => {
+    const { asMember } = server.database;
+    const admitted = vi.spyOn(server.database, 'asMember').mockImplementationOnce((member, work) => {
+      server.app.server.closeAllConnections();
+      return asMember(member, work);
+    });
+    onTestFinished(() => admitted.mockRestore());
+    const headers = { Authorization: `Bearer ${org.reporter.token}` };
+    const sent = fetch(`${server.url}/cases/${item.id}/photos`, {
+      method: 'POST',
+      headers,
+      body: photoForm(),
+    });
+    await expect(sent).rejects.toThrow();
+    await soon(() => expect(admitted).toHaveResolved());
+
+    succeeded(await upload(org.reporter, item));
+    await expectStored(1);
   });
 
   test('when it is not from the reporter, even as a copy of theirs', async () => {
