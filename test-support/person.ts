@@ -47,18 +47,29 @@ async function makeUser({ database, clock }: TestServer, name: string, email: st
 }
 
 export async function signIn<Who extends { user_id: string }>(
-  { app, database, clock }: TestServer,
+  server: TestServer,
   who: Who,
   member: Member | null,
 ): Promise<Who & SignedIn> {
+  const person = withToken(server, who, member, '');
+  await person.signInAgain();
+  return person;
+}
+
+/** Someone whose session exists already. */
+export function withToken<Who extends { user_id: string }>(
+  { app, database, clock }: TestServer,
+  who: Who,
+  member: Member | null,
+  token: string,
+): Who & SignedIn {
   const person: Who & SignedIn = {
     ...who,
-    token: '',
+    token,
     call: callWith(app, () => person.token),
     async signInAgain() {
       person.token = await database.asOwner((db) => createSession(db, who.user_id, member, clock.now()));
     },
   };
-  await person.signInAgain();
   return person;
 }

@@ -34,6 +34,9 @@ interface Options extends Partial<Pick<AppParts, 'photoStore' | 'logger' | 'webF
   beside?: TestServer;
   /** A PostgreSQL database to use, and leave in place, instead of a fresh one. */
   databaseUrl?: string;
+  /** SQL to restore into the fresh database before it is migrated. */
+  dump?: string;
+  clock?: TestClock;
 }
 
 /** The real app on a fresh database. Set TEST_LOG=error to see why something answers 500. */
@@ -41,11 +44,12 @@ export async function startServer({
   env,
   beside,
   databaseUrl,
+  dump,
+  clock = beside?.clock ?? new TestClock(),
   ...overrides
 }: Options = {}): Promise<TestServer> {
-  const own = beside ? null : await (databaseUrl ? existingDatabase(databaseUrl) : freshDatabase());
+  const own = beside ? null : await (databaseUrl ? existingDatabase(databaseUrl) : freshDatabase(dump));
   const { database } = own ?? beside!;
-  const clock = beside?.clock ?? new TestClock();
   const folder = await mkdtemp(join(tmpdir(), 'vehicle-cases-'));
   // The server has to know its address before it listens, for the addresses that sign-in returns to.
   const port = await getPort({ host: '127.0.0.1' });
