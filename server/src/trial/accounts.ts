@@ -1,7 +1,7 @@
 import type { Member } from '@vehicle-cases/domain';
 import { issueInvite } from '../admin/invites';
 import type { Db } from '../db/database';
-import { ADMIN, FOUNDER, OFFERED } from './sample/cast';
+import { ADMIN, EMPTY_FLEET_ADMIN, SIGN_IN_ACCOUNTS } from './sample/fleet-data';
 import type { StandInAccount } from './stand-in/pages';
 
 const NEWCOMER = 'newcomer';
@@ -14,7 +14,7 @@ interface Membership extends Pick<Member, 'email' | 'org_id' | 'role' | 'active'
   depot: string | null;
 }
 
-/** The accounts as they are now: roles may have been changed, and a newcomer who joins makes way for the next. */
+/** The accounts as they are now: roles may have been changed, and the next newcomer is offered once the last has joined. */
 export async function sampleAccounts(db: Db, now: Date): Promise<StandInAccount[]> {
   const members = await memberships(db);
   const first = (subject: string): Membership[] =>
@@ -22,7 +22,7 @@ export async function sampleAccounts(db: Db, now: Date): Promise<StandInAccount[
   const newcomers = [...new Set(members.map(({ subject }) => subject))].filter((one) =>
     one.startsWith(NEWCOMER),
   );
-  const joined = [...OFFERED, FOUNDER].map(({ subject }) => subject).concat(newcomers);
+  const joined = [...SIGN_IN_ACCOUNTS, EMPTY_FLEET_ADMIN].map(({ subject }) => subject).concat(newcomers);
 
   const next = newcomers.length + 1;
   const [admin] = first(ADMIN.subject);
@@ -31,7 +31,7 @@ export async function sampleAccounts(db: Db, now: Date): Promise<StandInAccount[
     name: next === 1 ? 'Nils Sample' : `Nils Sample ${next}`,
     email: `nils${next}@example.com`,
     note: 'No organisation yet',
-    inviteCode: admin && (await workingCode(db, admin.org_id, now)),
+    inviteCode: admin && (await validInviteCode(db, admin.org_id, now)),
   };
   return [...joined.flatMap(first).map(account), newcomer];
 }
@@ -59,11 +59,11 @@ function memberships(db: Db): Promise<Membership[]> {
 
 function account({ subject, name, email, role, active, org, depot }: Membership): StandInAccount {
   const title = role.charAt(0).toUpperCase() + role.slice(1);
-  const place = subject === FOUNDER.subject ? `${org}, which begins empty` : (depot ?? org);
+  const place = subject === EMPTY_FLEET_ADMIN.subject ? `${org}, which begins empty` : (depot ?? org);
   return { subject, name, email, note: `${title}, ${place}${active ? '' : ' (deactivated)'}` };
 }
 
-async function workingCode(db: Db, orgId: string, now: Date): Promise<string> {
+async function validInviteCode(db: Db, orgId: string, now: Date): Promise<string> {
   const unused = await db
     .selectFrom('invites')
     .select('code')

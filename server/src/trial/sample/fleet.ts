@@ -5,15 +5,15 @@ import { rememberUser } from '../../auth/users';
 import type { Db } from '../../db/database';
 import {
   DEPOTS,
-  FOUNDER,
+  EMPTY_FLEET_ADMIN,
   PEOPLE,
   SAMPLE_TIME_ZONE,
   VEHICLE_MODELS,
   type Person,
   type SampleDepot,
-} from './cast';
-import type { Dice } from './dice';
-import type { Trouble } from './troubles';
+} from './fleet-data';
+import type { SeededRandom } from './seeded-random';
+import type { Defect } from './defects';
 
 type SampleVehicle = Vehicle & { year: number };
 
@@ -22,17 +22,22 @@ export interface SampleFleet {
   orgId: string;
   vehiclesAt(depot: SampleDepot): SampleVehicle[];
   memberId(person: Person): string;
-  categoryId(trouble: Trouble): string;
+  categoryId(defect: Defect): string;
 }
 
-export async function foundFleet(db: Db, issuer: string, at: Date, dice: Dice): Promise<SampleFleet> {
-  const orgId = await foundOrganisation(db, 'Sample Deliveries', at);
+export async function createFleet(
+  db: Db,
+  issuer: string,
+  at: Date,
+  random: SeededRandom,
+): Promise<SampleFleet> {
+  const orgId = await createSampleOrganisation(db, 'Sample Deliveries', at);
   const depotIds = new Map(DEPOTS.map((depot) => [depot, randomUUID()]));
   const depots = [...depotIds].map(([{ name }, id]) => ({ id, org_id: orgId, name, active: true }));
   await db.insertInto('depots').values(depots).execute();
 
   const vehicles = [...depotIds].flatMap(([depot, id]) =>
-    depotVehicles(depot, { org_id: orgId, depot_id: id }, at, dice),
+    depotVehicles(depot, { org_id: orgId, depot_id: id }, at, random),
   );
   const searchable = vehicles.map((vehicle) => ({
     ...vehicle,
@@ -43,7 +48,7 @@ export async function foundFleet(db: Db, issuer: string, at: Date, dice: Dice): 
   const memberIds = new Map<Person, string>();
   for (const person of PEOPLE) {
     const depot_id = person.depot && known(depotIds.get(person.depot));
-    memberIds.set(person, await enrol(db, person, { org_id: orgId, depot_id }, issuer, at));
+    memberIds.set(person, await addMember(db, person, { org_id: orgId, depot_id }, issuer, at));
   }
   const categories = await db.selectFrom('categories').selectAll().where('org_id', '=', orgId).execute();
 
@@ -55,12 +60,12 @@ export async function foundFleet(db: Db, issuer: string, at: Date, dice: Dice): 
   };
 }
 
-export async function foundEmptyFleet(db: Db, issuer: string, at: Date): Promise<void> {
-  const org_id = await foundOrganisation(db, 'Sample Start-up', at);
-  await enrol(db, FOUNDER, { org_id, depot_id: null }, issuer, at);
+export async function createEmptyFleet(db: Db, issuer: string, at: Date): Promise<void> {
+  const org_id = await createSampleOrganisation(db, 'Sample Start-up', at);
+  await addMember(db, EMPTY_FLEET_ADMIN, { org_id, depot_id: null }, issuer, at);
 }
 
-async function foundOrganisation(db: Db, name: string, at: Date): Promise<string> {
+async function createSampleOrganisation(db: Db, name: string, at: Date): Promise<string> {
   const { organisation, invite } = await createOrganisation(db, { name, time_zone: SAMPLE_TIME_ZONE }, at);
   await db.updateTable('invites').set({ uses_left: 0 }).where('code', '=', invite.code).execute();
   return organisation.id;
@@ -70,19 +75,19 @@ function depotVehicles(
   depot: SampleDepot,
   home: Pick<Vehicle, 'org_id' | 'depot_id'>,
   at: Date,
-  dice: Dice,
+  random: SeededRandom,
 ): SampleVehicle[] {
   return Array.from({ length: depot.vehicles }, (_, place) => ({
     ...home,
-    ...dice.pick(VEHICLE_MODELS),
+    ...random.pick(VEHICLE_MODELS),
     id: randomUUID(),
-    registration: `${depot.letters}-${100 + place * 60 + Math.floor(dice.between(0, 60))}`,
-    year: at.getUTCFullYear() - dice.pick([1, 2, 3, 4, 5, 6]),
+    registration: `${depot.letters}-${100 + place * 60 + Math.floor(random.between(0, 60))}`,
+    year: at.getUTCFullYear() - random.pick([1, 2, 3, 4, 5, 6]),
     active: true,
   }));
 }
 
-async function enrol(
+async function addMember(
   db: Db,
   { subject, name, email, role }: Person,
   place: { org_id: string; depot_id: string | null },

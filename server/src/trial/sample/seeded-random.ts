@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 
-/** Chance that comes out the same on every run, so that each trial tells the same story. */
-export class Dice {
-  private throws = 0;
+/** Random numbers that are the same on every run, so that every trial has the same sample. */
+export class SeededRandom {
+  private calls = 0;
 
   between(low: number, high: number): number {
-    const bytes = createHash('sha256').update(String(this.throws++)).digest();
+    const bytes = createHash('sha256').update(String(this.calls++)).digest();
     return low + (bytes.readUInt32BE() / 2 ** 32) * (high - low);
   }
 

@@ -8,7 +8,7 @@ export interface SampleDepot {
   letters: string;
   vehicles: number;
   /** How long its workshop takes, as a share of the SLA hours. */
-  pace: number;
+  slaShare: number;
   lat: number;
   lng: number;
 }
@@ -17,7 +17,7 @@ const north: SampleDepot = {
   name: 'North Depot',
   letters: 'NRD',
   vehicles: 14,
-  pace: 0.75,
+  slaShare: 0.75,
   lat: 59.43,
   lng: 17.95,
 };
@@ -25,7 +25,7 @@ const central: SampleDepot = {
   name: 'Central Depot',
   letters: 'CTR',
   vehicles: 14,
-  pace: 0.85,
+  slaShare: 0.85,
   lat: 59.33,
   lng: 18.04,
 };
@@ -33,7 +33,7 @@ const harbour: SampleDepot = {
   name: 'Harbour Depot',
   letters: 'HBR',
   vehicles: 12,
-  pace: 1.7,
+  slaShare: 1.7,
   lat: 59.34,
   lng: 18.12,
 };
@@ -57,10 +57,10 @@ export const ADMIN = person('Adam', 'admin', null);
 /** Has left, with cases still assigned. */
 export const FORMER_HANDLER = person('Folke', 'handler', harbour);
 /** The admin of a second organisation, which is left empty for trying the first steps. */
-export const FOUNDER = person('Elsa', 'admin', null);
+export const EMPTY_FLEET_ADMIN = person('Elsa', 'admin', null);
 
 /** Those whom the stand-in offers. */
-export const OFFERED = [
+export const SIGN_IN_ACCOUNTS = [
   person('Rita', 'reporter', north),
   person('Ravi', 'reporter', harbour),
   person('Hanna', 'handler', north),
@@ -70,7 +70,7 @@ export const OFFERED = [
 ];
 
 export const PEOPLE = [
-  ...OFFERED,
+  ...SIGN_IN_ACCOUNTS,
   FORMER_HANDLER,
   person('Carin', 'handler', central),
   person('Noor', 'reporter', north),

@@ -2,7 +2,7 @@ import type { CategoryKind, Severity } from '@vehicle-cases/domain';
 import type { Scene } from './pictures';
 
 /** Something that goes wrong with a van. `{side}` in its texts becomes left or right. */
-export interface Trouble {
+export interface Defect {
   kind: CategoryKind;
   /** One of the starter categories. */
   category: string;
@@ -15,14 +15,14 @@ export interface Trouble {
 
 type Line = [severity: Severity, drivable: 'drivable' | 'stopped', report: string, repair: string];
 
-function group(kind: CategoryKind, category: string, scene: Scene | null, lines: Line[]): Trouble[] {
+function group(kind: CategoryKind, category: string, scene: Scene | null, lines: Line[]): Defect[] {
   return lines.map(([severity, state, report, repair]) => {
     return { kind, category, scene, severity, drivable: state === 'drivable', report, repair };
   });
 }
 
 // prettier-ignore
-export const TROUBLES = [
+export const DEFECTS = [
   ...group('fault', 'Brakes', null, [
     ['critical', 'stopped', 'Brake pedal sinks almost to the floor when held at a red light.', 'Master cylinder replaced, system bled and brake-tested.'],
     ['high', 'drivable', 'Grinding from the front {side} wheel under braking, worse with a load.', 'Pads were down to the metal. New discs and pads on the front axle.'],
@@ -69,7 +69,7 @@ export const TROUBLES = [
   ]),
   ...group('damage', 'Bodywork', 'bodywork', [
     ['low', 'drivable', 'Found a long scratch on the {side} side at the morning check.', 'Polished out and touched up.'],
-    ['low', 'drivable', 'Reversed into a bollard at walking pace. Dent in the rear {side} corner.', 'Dent pulled and corner cap replaced.'],
+    ['low', 'drivable', 'Reversed into a bollard at walking slaShare. Dent in the rear {side} corner.', 'Dent pulled and corner cap replaced.'],
     ['medium', 'drivable', 'A forklift caught the sliding door, which now sticks halfway.', 'Door rail straightened and rollers replaced.'],
     ['high', 'stopped', 'The wind tore the rear {side} door back, and it no longer latches.', 'Hinges and check strap replaced. Door locks properly.'],
     ['high', 'stopped', 'A car ran into the {side} side at a junction. Nobody hurt. The wheel arch rubs on the tyre.', 'Panel and arch repaired by the body shop. Insurer has the estimate.'],
@@ -95,7 +95,7 @@ export const TROUBLES = [
   ]),
 ];
 
-export const AFTERTHOUGHTS = [
+export const CLOSING_REMARKS = [
   '',
   '',
   '',
@@ -105,7 +105,7 @@ export const AFTERTHOUGHTS = [
   ' Call me if you need to know more.',
 ];
 
-export const EXCHANGES = [
+export const QUESTIONS_AND_ANSWERS = [
   ['When can you leave it with us?', 'Any time after my round. I will park it by the workshop door.'],
   ['Is there any load left on board?', 'No, it is empty.'],
   ['Had you noticed anything before today?', 'Nothing last week. Somebody else had it over the weekend.'],
