@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   testDir: 'e2e',
   testIgnore: process.env.TEST_DATABASE_URL ? [] : ['**/*.pg.spec.ts'],
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 8),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
