@@ -33,6 +33,14 @@ it('hands on notices split across chunks, and refetches on opening and after a g
   expect(onRefetch).toHaveBeenCalledTimes(2);
 });
 
+it('ignores an event of a kind that only a newer server sends, and keeps the stream', async () => {
+  const { server, onCase, onRefetch } = following();
+  server.streams[0].send('event: trailer\ndata: not json\n\nevent: case\ndata: {"id":"7"}\n\n');
+  await pass(30_000);
+  expect(onCase.mock.calls).toEqual([[{ id: '7' }]]);
+  expect(onRefetch).toHaveBeenCalledTimes(1);
+});
+
 it('polls every 4 s while the stream is down, which leaves a second for the fetch, and stops once it is back', async () => {
   const { server, onRefetch } = following();
   server.streams[0].send(': hello\n\n');

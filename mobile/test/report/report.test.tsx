@@ -1,9 +1,10 @@
+// First, since it mocks the device modules that the app's files load.
+import { BLOCKED, gallery, GRANTED, location } from './devices';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { draftStorage } from '@/lib/storage/stores';
 import { apiOf, makeOrganisation, openAs, press, restartApp, type, type TestOrganisation } from '../support';
 import { Camera } from './camera';
-import { BLOCKED, gallery, GRANTED, location } from './devices';
 import { beginReport, DESCRIPTION, expectFiled, pickPhoto, submit } from './driver';
 import { cachedImage } from './manipulator';
 

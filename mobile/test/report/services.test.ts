@@ -1,10 +1,11 @@
+// First, since it mocks the device modules that the app's files load.
+import { BLOCKED, GRANTED, location } from './devices';
 import { MAX_PHOTO_BYTES } from '@vehicle-cases/domain';
 import { newId } from '@/lib/common/ids';
 import { readDraftFile } from '@/lib/photos/draft-files';
 import { keepPhoto } from '@/lib/photos/keep-photo';
 import { blankForm, draftOf, stepProblems, type ReportForm } from '@/lib/report/form';
 import { locate } from '@/lib/report/locate';
-import { BLOCKED, GRANTED, location } from './devices';
 import { cachedImage, encoder } from './manipulator';
 
 describe('keeping a photo', () => {
