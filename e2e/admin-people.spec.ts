@@ -41,16 +41,12 @@ test('the last admin can neither leave nor step down, until there is another', a
   apiOf,
 }) => {
   const page = await openAs(org.admin, `admin/members/${org.admin.id}`);
-  const refusals = page.getByRole('alert').filter({ hasText: 'An organisation needs one active admin' });
-  await button(page, 'Deactivate').click();
-  await confirm(page, 'Deactivate');
-  await expect(refusals).toHaveCount(1);
-  await page.getByRole('radio', { name: /^Manager/ }).click();
-  await button(page, 'Save').click();
-  await confirm(page, 'Change role');
-  await expect(refusals).toHaveCount(2);
+  await expect(shown(page, /^An organisation needs one active admin/)).toBeVisible();
+  await expect(button(page, 'Deactivate')).toBeDisabled();
+  await expect(page.getByRole('radio', { name: /^Manager/ })).toBeDisabled();
 
   await apiOf(org.admin).members.change(org.manager.id, { role: 'admin' });
+  await page.getByRole('radio', { name: /^Manager/ }).click();
   await button(page, 'Save').click();
   await confirm(page, 'Change role');
   await expect(button(page, 'Statistics')).toBeVisible();

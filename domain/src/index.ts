@@ -26,6 +26,7 @@ export * from './input/check';
 export * from './input/fields';
 export * from './input/odometer';
 export * from './input/page';
+export * from './input/text';
 export * from './messages/language';
 export * from './messages/messages';
 export * from './messages/refusal';

@@ -13,7 +13,7 @@ import { guardRoutes } from './platform/guard';
 import { serveHealth } from './platform/health';
 import { createHttpServer } from './platform/http';
 import { serveOpenApi } from './platform/openapi';
-import { liveSessionFinder, sessionFinder } from './platform/sessions';
+import { deactivationChecker, liveSessionFinder, sessionFinder } from './platform/sessions';
 import type { ServerSettings } from './platform/settings';
 import { tokenChecker } from './platform/stored-tokens';
 import { webApp } from './platform/web-app';
@@ -34,7 +34,11 @@ export interface AppParts {
 export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const { database, photoStore, settings, clock, logger } = parts;
   const app = await createHttpServer(settings, clock, logger);
-  const lookups = { findSession: sessionFinder(database, clock), isStoredToken: tokenChecker(database) };
+  const lookups = {
+    findSession: sessionFinder(database, clock),
+    isStoredToken: tokenChecker(database),
+    isDeactivated: deactivationChecker(database),
+  };
   await guardRoutes(app, lookups, settings.rateLimitPerMinute);
   await serveOpenApi(app);
   serveHealth(app, () => checkPhotoStore(photoStore, database), parts.trial);

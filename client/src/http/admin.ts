@@ -5,6 +5,7 @@ import type {
   Invite,
   ListQuery,
   MemberChange,
+  MemberQuery,
   MemberRow,
   NewCategory,
   NewDepot,
@@ -15,6 +16,7 @@ import type {
   Page,
   SlaHours,
   Vehicle,
+  WithClientId,
 } from '@vehicle-cases/domain';
 import { MAX_PAGE_SIZE } from '@vehicle-cases/domain';
 import { path, type Transport } from './transport';
@@ -23,7 +25,8 @@ export type Listing<Row> = (query?: ListQuery) => Promise<Page<Row>>;
 
 export interface FleetCalls<Row, New> {
   list: Listing<Row>;
-  create(values: New): Promise<Row>;
+  get(id: string): Promise<Row>;
+  create(values: WithClientId<New>): Promise<Row>;
   change(id: string, values: Partial<New>): Promise<Row>;
 }
 
@@ -31,10 +34,14 @@ export interface AdminCalls {
   depots: FleetCalls<Depot, NewDepot>;
   vehicles: FleetCalls<Vehicle, NewVehicle>;
   categories: FleetCalls<Category, NewCategory>;
-  members: { list: Listing<MemberRow>; change(id: string, values: MemberChange): Promise<MemberRow> };
+  members: {
+    list(query?: MemberQuery): Promise<Page<MemberRow>>;
+    get(id: string): Promise<MemberRow>;
+    change(id: string, values: MemberChange): Promise<MemberRow>;
+  };
   invites: {
     list: Listing<Invite>;
-    create(values: NewInvite): Promise<Invite>;
+    create(values: WithClientId<NewInvite>): Promise<Invite>;
     revoke(code: string): Promise<null>;
   };
   sla: { get(): Promise<SlaHours>; set(hours: SlaHours): Promise<SlaHours> };
@@ -46,6 +53,7 @@ export function adminCalls(transport: Transport): AdminCalls {
   function calls<Row, New>(base: string): FleetCalls<Row, New> {
     return {
       list: (query) => transport.json('GET', base, { query }),
+      get: (id) => transport.json('GET', base + path`/${id}`),
       create: (json) => transport.json('POST', base, { json }),
       change: (id, json) => transport.json('PATCH', base + path`/${id}`, { json }),
     };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idField, nameField } from '../input/fields';
+import { idField, nameField, parameter } from '../input/fields';
+import { listQuerySchema } from '../input/page';
 import { ROLES } from './permissions';
 
 export const memberSchema = z.object({
@@ -14,11 +15,20 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-/** A row of `GET /members`. Only admins get `email`, `user_id` and `open_cases`. */
-export const memberRowSchema = memberSchema
-  .extend({ open_cases: z.int().meta({ description: 'Open cases assigned to this member' }) })
-  .partial({ email: true, user_id: true, open_cases: true });
+/** A row of `GET /members`. Only admins get the optional fields. */
+export const memberRowSchema = memberSchema.partial({ email: true, user_id: true }).extend({
+  open_cases: z.int().optional().meta({ description: 'Open cases assigned to this member' }),
+  open_invites: z.int().optional().meta({ description: 'Invites by this member that can still be redeemed' }),
+  last_admin: z.boolean().optional().meta({ description: 'Whether this is the only active admin' }),
+});
 export type MemberRow = z.infer<typeof memberRowSchema>;
+
+export const memberQuerySchema = listQuerySchema.extend({
+  assignees: parameter(z.stringbool()).meta({
+    description: 'The staff, and former staff who are the assignee of a case',
+  }),
+});
+export type MemberQuery = z.output<typeof memberQuerySchema>;
 
 export const memberChangeSchema = z
   .object({ role: z.enum(ROLES), depot_id: idField.nullable(), display_name: nameField, active: z.boolean() })

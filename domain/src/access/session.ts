@@ -16,6 +16,10 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 export const meSchema = z.object({
   membership: membershipSchema.nullable(),
   memberships: z.array(membershipSchema),
+  email: z.string().meta({ description: 'Of the account that is signed in' }),
+  deactivated_in: z
+    .array(z.string())
+    .meta({ description: 'Names of the organisations that have deactivated this user' }),
 });
 export type Me = z.infer<typeof meSchema>;
 

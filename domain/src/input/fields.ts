@@ -3,7 +3,7 @@ import type { MessageKey } from '../messages/messages';
 import { says } from './check';
 import { textLength, trimToVisible, visibleLength } from './text';
 
-export * from './text';
+export { textLength };
 
 // With the `u` flag, the surrogate range matches only a half that has lost its pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;

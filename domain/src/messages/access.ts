@@ -5,6 +5,14 @@ export const accessMessages = {
     en: 'Your session has ended. Sign in again.',
     sv: 'Din session har gått ut. Logga in igen.',
   },
+  deactivated: {
+    en: 'An admin has deactivated your membership.',
+    sv: 'En administratör har inaktiverat ditt medlemskap.',
+  },
+  created_earlier: {
+    en: 'This client_id has already created something else, or something that is gone. Use a new one.',
+    sv: 'Detta client_id har redan skapat något annat, eller något som är borta. Använd ett nytt.',
+  },
   sign_in_failed: {
     en: 'Sign-in did not succeed. Try again.',
     sv: 'Inloggningen lyckades inte. Försök igen.',

@@ -10,18 +10,19 @@ import { errorText } from '@/store/api/errors';
 interface Props {
   name: string;
   active: boolean;
+  disabled?: boolean;
   /** What deactivating would do, for the question. */
   consequence: string;
   setActive: (active: boolean) => Promise<unknown>;
 }
 
 /** Deactivates after a question, or reactivates at once. The form around it keeps what was typed. */
-export function Activation({ name, active, consequence, setActive }: Props): ReactElement {
+export function Activation({ name, active, disabled, consequence, setActive }: Props): ReactElement {
   const { t } = useTranslation();
   const offline = useOffline();
   const { ask, dialog } = useQuestion();
-  const { mutate, isPending, error } = useMutation({ mutationFn: setActive });
-  const shared = { mode: 'outlined', busy: isPending, disabled: offline } as const;
+  const { mutate, isPending, error, variables } = useMutation({ mutationFn: setActive });
+  const shared = { mode: 'outlined', busy: isPending, disabled: offline || disabled } as const;
   const label = t('admin.deactivate');
 
   async function deactivate(): Promise<void> {
@@ -31,7 +32,7 @@ export function Activation({ name, active, consequence, setActive }: Props): Rea
 
   return (
     <>
-      <Notice message={error && errorText(error)} />
+      <Notice message={variables === active ? null : error && errorText(error)} />
       {active ? (
         <Button {...shared} danger icon="cancel" label={label} onPress={deactivate} />
       ) : (

@@ -1,15 +1,30 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { LogEntryCard } from '@/components/admin/LogEntryCard';
-import { ADMIN_LOG } from '@/store/admin/sources';
+import { logDetails, logSentence } from '@/lib/admin/log-words';
+import { useFormat } from '@/lib/i18n/format';
+import { useAdminLog } from '@/store/admin/log';
 import { useDepotName } from '@/store/common/pickers';
-import { ListScreen } from './ListScreen';
+import { SearchedList, useSearch } from './ListScreen';
 
 export function AdminLogScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { dateTime } = useFormat();
   const depotName = useDepotName();
+  const search = useSearch();
+  const list = useAdminLog(search.settled, (entry) =>
+    [
+      dateTime(entry.created_at),
+      logSentence(entry, t),
+      ...logDetails(entry, { t, depotName, dateTime }),
+    ].join(' '),
+  );
   return (
-    <ListScreen
+    <SearchedList
       topic="log"
-      source={ADMIN_LOG}
+      search={search}
+      list={list}
+      keyOf={({ id }) => id}
       renderRow={(entry) => <LogEntryCard entry={entry} depotName={depotName} />}
     />
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { depotOption } from '@/components/common/options';
 import { Select } from '@/components/common/Select';
 import { useDepots } from '@/store/common/pickers';
 
@@ -15,16 +16,14 @@ interface Props {
 export function DepotField({ optional, ...field }: Props): ReactElement {
   const { t } = useTranslation();
   const [original] = useState(field.value);
-  const depots = useDepots().data?.filter(({ id, active }) => active || id === original) ?? [];
+  const depots =
+    useDepots().data?.filter(({ id, active }) => active || id === original || id === field.value) ?? [];
   return (
     <Select
       {...field}
       label={t('admin.field.depot_id')}
       placeholder={optional ? t('admin.noDepot') : undefined}
-      options={depots.map(({ id, name, active }) => ({
-        value: id,
-        label: active ? name : t('admin.deactivatedDepot', { name }),
-      }))}
+      options={depots.map((depot) => depotOption(depot, t))}
     />
   );
 }

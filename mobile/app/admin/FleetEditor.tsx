@@ -34,7 +34,12 @@ export function FleetEditor<
   const { t } = useTranslation();
   if (id === NEW) {
     return (
-      <FormScreen {...checks} title={t(`admin.${source.name}.add`)} initial={blank} save={source.create}>
+      <FormScreen
+        {...checks}
+        title={t(`admin.${source.name}.add`)}
+        initial={blank}
+        save={(checked, { attempt }) => source.create(checked, attempt)}
+      >
         {children}
       </FormScreen>
     );
@@ -49,7 +54,7 @@ export function FleetEditor<
           title={title}
           subtitle={nameOf(row)}
           initial={valuesOf(row)}
-          save={(_, edited) => source.change(id, edited)}
+          save={(_, { edited }) => source.change(id, edited)}
         >
           {(form) => (
             <>

@@ -1,26 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { ApiUnreachable } from '@vehicle-cases/client';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { useQuestion, type Question } from '@/components/common/use-question';
 import { useOffline } from '@/store/api/connection';
+import { newCreateAttempt, type CreateAttempt } from '@/store/api/lost-answer';
 import { useForm, type Form } from '@/store/common/form';
 import { LeaveGuard } from '../frame/LeaveGuard';
 import { ScreenFrame } from '../frame/ScreenFrame';
+import { OutdatedRowNotice } from './OpenedRow';
 
 interface Props<Values, Checked, Saved> {
   title: string;
   subtitle?: string;
   saveLabel?: string;
+  /** A field follows it until it is touched, so the form shows another admin's change. */
   initial: Values;
   schema: z.ZodType<Checked>;
   toInput?: (values: Values) => unknown;
   /** Asked before saving, when there is cause. */
   question?: (checked: Checked) => Question | null;
-  /** `edited` has only the fields that this admin touched, so that another admin's change is not undone. */
-  save: (checked: Checked, edited: Partial<Checked>) => Promise<Saved>;
+  /**
+   * `edited` has only the fields that this admin touched, so that another admin's change is not undone.
+   * A form that creates something sends it through `attempt`, so that saving again makes no second one.
+   */
+  save: (checked: Checked, more: { edited: Partial<Checked>; attempt: CreateAttempt }) => Promise<Saved>;
   /** In place of going back. */
   onSaved?: (saved: Saved) => void;
   children: (form: Form<Values>) => ReactNode;
@@ -30,22 +37,31 @@ interface Props<Values, Checked, Saved> {
 export function FormScreen<Values extends Record<string, unknown>, Checked extends object, Saved>(
   props: Props<Values, Checked, Saved>,
 ): ReactElement {
-  const { title, subtitle, saveLabel, schema, toInput, question, save, onSaved, children } = props;
+  const { title, subtitle, saveLabel, initial, schema, toInput, question, save, onSaved, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const offline = useOffline();
   const { ask, dialog } = useQuestion();
-  const [initial] = useState(props.initial);
+  const [attempt] = useState(newCreateAttempt);
+  const unanswered = useRef<string | null>(null);
 
   const form: Form<Values> = useForm({
     initial,
     schema,
     toInput,
     async onSubmit(checked) {
-      const doubt = question?.(checked);
+      // After a lost answer, a name that now exists is this form's own.
+      const isRepeat = unanswered.current === JSON.stringify(form.values);
+      const doubt = !isRepeat && question?.(checked);
       if (doubt && !(await ask(doubt))) return;
-      const edited = Object.entries(checked).filter(([name]) => form.values[name] !== initial[name]);
-      const saved = await save(checked, Object.fromEntries(edited) as Partial<Checked>);
+      const edited = Object.entries(checked).filter(([name]) => form.isTouched(name));
+      const saved = await save(checked, {
+        edited: Object.fromEntries(edited) as Partial<Checked>,
+        attempt,
+      }).catch((error: unknown) => {
+        unanswered.current = error instanceof ApiUnreachable ? JSON.stringify(form.values) : null;
+        throw error;
+      });
       if (!navigation.isFocused()) return;
       if (onSaved) onSaved(saved);
       else navigation.goBack();
@@ -65,6 +81,7 @@ export function FormScreen<Values extends Record<string, unknown>, Checked exten
   );
   return (
     <ScreenFrame title={title} subtitle={subtitle} footer={footer}>
+      <OutdatedRowNotice />
       {children(form)}
       {dialog}
       <LeaveGuard when={form.changed && !form.busy} />

@@ -13,7 +13,7 @@ import { useFormat } from '@/lib/i18n/format';
 import { INVITES, revokeInvite } from '@/store/admin/sources';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
-import { useDepotName } from '@/store/common/pickers';
+import { useActiveDepot } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import type { ScreenProps } from '../navigation/routes';
@@ -37,7 +37,7 @@ function OpenInvite({ invite, onRevoked }: { invite: Invite; onRevoked: () => vo
   const { t } = useTranslation();
   const format = useFormat();
   const offline = useOffline();
-  const depotName = useDepotName();
+  const activeDepot = useActiveDepot();
   const { org_name } = useMembership();
   const { ask, dialog } = useQuestion();
   const sharing = useMutation({ mutationFn: shareText });
@@ -78,7 +78,7 @@ function OpenInvite({ invite, onRevoked }: { invite: Invite; onRevoked: () => vo
   );
   return (
     <ScreenFrame title={t('admin.invites.one')} subtitle={org_name} footer={footer}>
-      <InviteCard invite={invite} depotName={depotName(invite.depot_id)} />
+      <InviteCard invite={invite} depotName={activeDepot(invite.depot_id)?.name} />
       {dialog}
     </ScreenFrame>
   );

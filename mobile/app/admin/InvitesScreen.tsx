@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InviteRow } from '@/components/admin/InviteRow';
 import { INVITES } from '@/store/admin/sources';
-import { useDepotName } from '@/store/common/pickers';
+import { useActiveDepot } from '@/store/common/pickers';
 import type { ScreenProps } from '../navigation/routes';
 import { ListScreen } from './ListScreen';
 
 export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElement {
   const { t } = useTranslation();
-  const depotName = useDepotName();
+  const activeDepot = useActiveDepot();
   return (
     <ListScreen
       topic="invites"
@@ -17,7 +17,7 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElem
       renderRow={(invite) => (
         <InviteRow
           invite={invite}
-          depotName={depotName(invite.depot_id)}
+          depotName={activeDepot(invite.depot_id)?.name}
           onPress={() => navigation.navigate('Invite', { code: invite.code })}
         />
       )}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { trimToVisible } from '@vehicle-cases/domain';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ADMIN_ICONS } from '@/components/admin/icons';
@@ -6,6 +7,7 @@ import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { PagedList } from '@/components/common/PagedList';
 import { SearchField } from '@/components/common/SearchField';
 import { useDebounced } from '@/lib/common/use-debounced';
+import type { Paged } from '@/lib/common/paged';
 import { useAdminList } from '@/store/admin/queries';
 import type { Source } from '@/store/admin/sources';
 import { useOffline } from '@/store/api/connection';
@@ -13,25 +15,41 @@ import { ScreenFrame } from '../frame/ScreenFrame';
 
 interface Props<Row> {
   topic: 'depots' | 'vehicles' | 'categories' | 'members' | 'invites' | 'log';
-  source: Source<Row>;
   renderRow: (row: Row) => ReactElement;
   add?: { label: string; onPress: () => void };
   /** In place of the topic's own words. */
   empty?: EmptyCardProps;
 }
 
-/** Every admin list: searched and paged by the server. */
-export function ListScreen<Row>({ topic, source, renderRow, add, empty }: Props<Row>): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const offline = useOffline();
-  const [typed, setTyped] = useState('');
-  const search = useDebounced(typed.trim());
-  const list = useAdminList(source, search);
-  // Someone may have joined while their code was on screen.
-  const showLatest = useEffectEvent(() => source.volatile && list.rows && void list.reload());
-  useEffect(() => navigation.addListener('focus', () => showLatest()), [navigation]);
+interface Search {
+  typed: string;
+  setTyped: (typed: string) => void;
+  /** What was typed, once the typing has paused. */
+  settled: string;
+}
 
+export function useSearch(): Search {
+  const [typed, setTyped] = useState('');
+  return { typed, setTyped, settled: useDebounced(trimToVisible(typed)) };
+}
+
+/** An admin list that the server searches and pages. */
+export function ListScreen<Row>({ source, ...props }: Props<Row> & { source: Source<Row> }): ReactElement {
+  const navigation = useNavigation();
+  const search = useSearch();
+  const list = useAdminList(source, search.settled);
+  // Someone may have joined, or another admin may have made a change, while the list was covered.
+  const catchUp = useEffectEvent(() => list.rows && void list.reload());
+  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+  return <SearchedList {...props} search={search} list={list} keyOf={source.keyOf} />;
+}
+
+export function SearchedList<Row>(
+  props: Props<Row> & { search: Search; list: Paged<Row>; keyOf: (row: Row) => string },
+): ReactElement {
+  const { topic, search, list, keyOf, renderRow, add, empty } = props;
+  const { t } = useTranslation();
+  const offline = useOffline();
   const nothingYet = empty ?? {
     icon: ADMIN_ICONS[topic],
     title: t(`admin.${topic}.emptyTitle`),
@@ -47,13 +65,15 @@ export function ListScreen<Row>({ topic, source, renderRow, add, empty }: Props<
       title={t(`admin.${topic}.title`)}
       subtitle={t(`admin.${topic}.about`)}
       scroll={false}
-      pinned={<SearchField label={t(`admin.${topic}.search`)} value={typed} onChange={setTyped} />}
+      pinned={
+        <SearchField label={t(`admin.${topic}.search`)} value={search.typed} onChange={search.setTyped} />
+      }
     >
       <PagedList
         list={list}
-        keyOf={source.keyOf}
+        keyOf={keyOf}
         renderRow={renderRow}
-        empty={search === '' ? nothingYet : noMatches}
+        empty={search.settled === '' ? nothingYet : noMatches}
         add={add && { ...add, disabled: offline }}
       />
     </ScreenFrame>

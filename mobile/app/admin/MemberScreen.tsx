@@ -1,4 +1,11 @@
-import { can, isActiveStaff, memberChangeSchema, type MemberRow, type Role } from '@vehicle-cases/domain';
+import {
+  can,
+  isActiveStaff,
+  memberChangeSchema,
+  messageText,
+  type MemberRow,
+  type Role,
+} from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +13,7 @@ import { RoleChoices } from '@/components/admin/RoleChoices';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import type { Question } from '@/components/common/use-question';
+import { useLanguage } from '@/lib/i18n';
 import { changeMember, MEMBERS } from '@/store/admin/sources';
 import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
@@ -25,7 +33,8 @@ export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
 
 function MemberForm({ member }: { member: MemberRow }): ReactElement {
   const { t } = useTranslation();
-  const { id, display_name, role, depot_id, active } = member;
+  const { id, display_name, role, depot_id, active, last_admin } = member;
+  const language = useLanguage();
   const isSelf = useMembership().id === id;
   return (
     <FormScreen
@@ -34,7 +43,7 @@ function MemberForm({ member }: { member: MemberRow }): ReactElement {
       initial={{ display_name, role, depot_id }}
       schema={memberChangeSchema}
       question={(change) => demotionQuestion(member, change.role ?? role, isSelf, t)}
-      save={(_, edited) => changeMember(id, edited)}
+      save={(_, { edited }) => changeMember(id, edited)}
     >
       {(form) => (
         <>
@@ -44,7 +53,8 @@ function MemberForm({ member }: { member: MemberRow }): ReactElement {
             autoCorrect={false}
             {...form.field('display_name')}
           />
-          <RoleChoices {...form.field('role')} />
+          {last_admin && <Notice tone="blue" message={messageText('last_admin', language)} />}
+          <RoleChoices disabled={last_admin && form.values.role === role} {...form.field('role')} />
           <DepotField optional hint={t('admin.members.depotHint')} {...form.field('depot_id')} />
           {!active && (
             <Notice tone="amber" title={t('admin.deactivated')} message={t('admin.members.lockedOut')} />
@@ -52,6 +62,7 @@ function MemberForm({ member }: { member: MemberRow }): ReactElement {
           <Activation
             name={display_name}
             active={active}
+            disabled={last_admin}
             consequence={deactivationWarning(member, isSelf, t)}
             setActive={(wanted) => changeMember(id, { active: wanted })}
           />
@@ -65,7 +76,7 @@ function deactivationWarning(member: MemberRow, isSelf: boolean, t: TFunction): 
   return paragraphs([
     t(isSelf ? 'admin.members.ownDeactivation' : 'admin.members.deactivation'),
     isActiveStaff(member) && orphanedCases(member, t),
-    can(member.role, 'administer') && t('admin.members.invitesRevoked'),
+    revokedInvites(member, t),
   ]);
 }
 
@@ -77,9 +88,9 @@ function demotionQuestion(member: MemberRow, role: Role, isSelf: boolean, t: TFu
   return {
     title: t('admin.members.roleQuestion', { name: member.display_name, role: t(`common.role.${role}`) }),
     message: paragraphs([
-      isSelf && t('admin.members.ownDemotion'),
+      stepsDown && t(isSelf ? 'admin.members.ownDemotion' : 'admin.members.demotion'),
       leavesStaff && orphanedCases(member, t),
-      stepsDown && t('admin.members.invitesRevoked'),
+      stepsDown && revokedInvites(member, t),
     ]),
     confirmLabel: t('admin.members.changeRole'),
   };
@@ -87,6 +98,10 @@ function demotionQuestion(member: MemberRow, role: Role, isSelf: boolean, t: TFu
 
 function orphanedCases({ open_cases: count }: MemberRow, t: TFunction): string {
   return count ? t('admin.members.orphans', { count }) : t('admin.members.noOrphans');
+}
+
+function revokedInvites({ open_invites: count }: MemberRow, t: TFunction): string | false {
+  return Boolean(count) && t('admin.members.invitesRevoked', { count });
 }
 
 function paragraphs(texts: (string | false)[]): string {

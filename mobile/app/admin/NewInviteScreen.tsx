@@ -40,7 +40,7 @@ export function NewInviteScreen({ navigation, route }: ScreenProps<'NewInvite' |
       initial={INITIAL}
       schema={newInviteSchema}
       toInput={toInput}
-      save={createInvite}
+      save={(checked, { attempt }) => createInvite(checked, attempt)}
       onSaved={({ code }) => navigation.replace('Invite', { code })}
     >
       {(form) => (

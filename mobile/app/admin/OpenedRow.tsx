@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { createContext, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard, type EmptyCardProps } from '@/components/common/EmptyCard';
 import { useAdminRow } from '@/store/admin/queries';
 import type { Source } from '@/store/admin/sources';
-import { Loaded } from '../frame/Loaded';
+import { Loaded, OutdatedNotice } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
 interface Props<Row> {
@@ -15,10 +16,18 @@ interface Props<Row> {
   children: (row: Row) => ReactElement;
 }
 
+const OpenedQuery = createContext<UseQueryResult | null>(null);
+
+/** For the screen inside an `OpenedRow`: says so when the row could not be read afresh. */
+export function OutdatedRowNotice(): ReactElement | null {
+  const query = use(OpenedQuery);
+  return query && <OutdatedNotice query={query} />;
+}
+
 export function OpenedRow<Row>({ title, source, rowKey, missing, children }: Props<Row>): ReactElement {
   const { t } = useTranslation();
   const query = useAdminRow(source, rowKey);
-  if (query.data) return children(query.data);
+  if (query.data) return <OpenedQuery value={query}>{children(query.data)}</OpenedQuery>;
   const gone = missing ?? { icon: 'magnify', title: t('admin.missing.title'), hint: t('admin.missing.hint') };
   return (
     <ScreenFrame title={title}>

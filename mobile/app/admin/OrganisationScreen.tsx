@@ -18,7 +18,7 @@ export function OrganisationScreen(): ReactElement {
       subtitle={t('admin.organisation.about')}
       initial={{ name: org_name, time_zone }}
       schema={organisationChangeSchema}
-      save={(_, edited) => changeOrganisation(edited)}
+      save={(_, { edited }) => changeOrganisation(edited)}
     >
       {(form) => (
         <>

@@ -6,7 +6,7 @@ import {
   type SlaHours,
 } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
@@ -24,11 +24,9 @@ const HOUR_MS = 3_600_000;
 export function SlaScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const sla = useSlaHours();
+  const sla = useSlaHours({ afresh: true });
   const heading = { title: t('admin.sla.title'), subtitle: t('admin.sla.about') };
-  // The form keeps the values that it starts with, so it waits while saved ones are being renewed.
-  const [outdated] = useState(sla.isFetching);
-  const hours = outdated && !sla.isFetchedAfterMount ? undefined : sla.data;
+  const hours = sla.data;
 
   function inDays(typed: string): string | undefined {
     const count = typedNumber(typed);
@@ -38,7 +36,7 @@ export function SlaScreen(): ReactElement {
   if (!hours) {
     return (
       <ScreenFrame {...heading}>
-        <Loaded query={{ ...sla, data: undefined }}>{() => null}</Loaded>
+        <Loaded query={sla}>{() => null}</Loaded>
       </ScreenFrame>
     );
   }
@@ -49,7 +47,7 @@ export function SlaScreen(): ReactElement {
       schema={slaHoursSchema}
       toInput={(typed) => bySeverity(typed, typedNumber)}
       question={(scale) => invertedScaleQuestion(scale, t)}
-      save={(_, edited) => changeSlaHours(edited)}
+      save={(_, { edited }) => changeSlaHours(edited)}
     >
       {(form) => (
         <>

@@ -1,4 +1,4 @@
-import { foldCase } from '@vehicle-cases/domain';
+import { foldText } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import type { Question } from '@/components/common/use-question';
 
@@ -15,7 +15,7 @@ export function duplicateNameQuestion(
   name: string,
   t: TFunction,
 ): Question | null {
-  const alike = rows.filter((row) => foldCase(row.name) === foldCase(name));
+  const alike = rows.filter((row) => foldText(row.name) === foldText(name));
   const [duplicate] = alike;
   if (!duplicate || alike.some((row) => row.id === id)) return null;
   return {

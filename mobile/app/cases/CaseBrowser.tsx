@@ -1,16 +1,23 @@
-import { CLOSED_STATUSES, STATUSES, type CaseFilters } from '@vehicle-cases/domain';
+import {
+  CLOSED_STATUSES,
+  FLAGS,
+  isActiveStaff,
+  LASTING_FLAGS,
+  STATUSES,
+  type CaseFilters,
+} from '@vehicle-cases/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActiveFilters } from '@/components/cases/ActiveFilters';
 import { FilterFields, type FilterOptions } from '@/components/cases/FilterFields';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
-import { namedOption, vehicleOption } from '@/components/common/options';
+import { depotOption, vehicleOption } from '@/components/common/options';
 import { Sheet } from '@/components/common/Sheet';
 import { toParams } from '@/lib/cases/filter-params';
 import { cleared } from '@/lib/cases/filters';
 import { useCaseList } from '@/store/cases/list';
-import { useCategories, useDepots, useStaff, useVehicles } from '@/store/common/pickers';
+import { useAssignees, useCategories, useDepots, useVehicles } from '@/store/common/pickers';
 import { useCan, useMembership } from '@/store/session';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { CaseRows } from './CaseRows';
@@ -31,7 +38,8 @@ interface Props {
 export function CaseBrowser({ title, filters, onChange, starting, empty, closedOnly }: Props): ReactElement {
   const { t } = useTranslation();
   const options = useFilterOptions();
-  const withFlags = useCan('see_all_cases');
+  const seesFlags = useCan('see_all_cases');
+  const flags = closedOnly || filters.date === 'closed' ? LASTING_FLAGS : FLAGS;
   const [choosing, setChoosing] = useState(false);
   const close = (): void => setChoosing(false);
   const noMatch: EmptyCardProps = {
@@ -79,7 +87,7 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
           filters={filters}
           options={options}
           statuses={closedOnly ? CLOSED_STATUSES : STATUSES}
-          withFlags={withFlags}
+          flags={seesFlags ? flags : []}
           onChange={onChange}
         />
       </Sheet>
@@ -107,7 +115,7 @@ function spelled(filters: CaseFilters): string {
   return JSON.stringify(toParams(filters));
 }
 
-/** Deactivated depots, vehicles and categories are offered too, since their cases remain. */
+/** Former staff and deactivated depots, vehicles and categories are offered too, since their cases remain. */
 function useFilterOptions(): FilterOptions {
   const { t } = useTranslation();
   const ownId = useMembership().id;
@@ -115,12 +123,16 @@ function useFilterOptions(): FilterOptions {
   const { data: depots = [] } = useDepots();
   const { data: vehicles = [] } = useVehicles();
   const { data: categories = [] } = useCategories();
-  const { data: staff = [] } = useStaff();
-  const colleagues = staff
-    .filter(({ id }) => id !== ownId)
-    .map(({ id, display_name }) => ({ value: id, label: display_name }));
+  const { data: staff = [] } = useAssignees();
+  const others = staff.filter(({ id }) => id !== ownId);
+  const colleagues = [
+    ...others.filter(isActiveStaff).map(({ id, display_name }) => ({ value: id, label: display_name })),
+    ...others
+      .filter((member) => !isActiveStaff(member))
+      .map(({ id, display_name: name }) => ({ value: id, label: t('cases.filter.formerStaff', { name }) })),
+  ];
   return {
-    depot: depots.map(namedOption),
+    depot: depots.map((depot) => depotOption(depot, t)),
     vehicle: vehicles.map(vehicleOption),
     category: categories.map(({ id, kind, name }) => ({
       value: id,

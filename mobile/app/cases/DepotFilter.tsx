@@ -5,7 +5,7 @@ import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { ChooserList } from '@/components/common/ChooserList';
 import { IconButton } from '@/components/common/IconButton';
-import { namedOption } from '@/components/common/options';
+import { depotOption } from '@/components/common/options';
 import { Touchable } from '@/components/common/Touchable';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { useDepotFilter } from '@/store/cases/filters';
@@ -20,7 +20,10 @@ export function DepotFilter(): ReactElement {
   const { depotId, setDepotId } = useDepotFilter();
   const { data: depots = [] } = useDepots();
   const [choosing, setChoosing] = useState(false);
-  const options = [{ value: EVERY_DEPOT, label: t('cases.filter.allDepots') }, ...depots.map(namedOption)];
+  const options = [
+    { value: EVERY_DEPOT, label: t('cases.filter.allDepots') },
+    ...depots.map((depot) => depotOption(depot, t)),
+  ];
   const value = depotId ?? EVERY_DEPOT;
   const name = options.find((option) => option.value === value)?.label ?? t('cases.filter.depot');
 

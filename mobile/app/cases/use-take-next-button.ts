@@ -4,6 +4,8 @@ import type { ButtonProps } from '@/components/common/Button';
 import type { Tone } from '@/lib/theme';
 import { useOffline } from '@/store/api/connection';
 import { useTakeNext } from '@/store/cases/actions';
+import { refreshCases } from '@/store/cases/cache';
+import { useOverview } from '@/store/cases/queries';
 import { sendFailureText } from '@/store/cases/send-once';
 
 const NOTICE_MS = 6000;
@@ -16,12 +18,18 @@ interface TakeNextButton {
 
 export function useTakeNextButton(depotId: string | null, onTaken: (id: string) => void): TakeNextButton {
   const { t } = useTranslation();
-  const [foundEmpty, setFoundEmpty] = useState(false);
-  const { send, busy, error } = useTakeNext((taken) => (taken ? onTaken(taken.id) : setFoundEmpty(true)));
+  const [foundEmpty, setFoundEmpty] = useState<{ depotId: string | null; at: number } | null>(null);
+  const { send, busy, error } = useTakeNext((taken) => {
+    setFoundEmpty(taken ? null : { depotId, at: Date.now() });
+    if (taken) onTaken(taken.id);
+    else void refreshCases();
+  });
+  const queue = useOverview(depotId, { enabled: foundEmpty !== null });
+  const isStillEmpty =
+    foundEmpty?.depotId === depotId && !(queue.dataUpdatedAt > foundEmpty.at && queue.data?.counts.new);
 
-  // The queue can fill again at any moment, so the message that it was empty does not stay.
   useEffect(() => {
-    const timer = foundEmpty ? setTimeout(() => setFoundEmpty(false), NOTICE_MS) : undefined;
+    const timer = foundEmpty ? setTimeout(() => setFoundEmpty(null), NOTICE_MS) : undefined;
     return () => clearTimeout(timer);
   }, [foundEmpty]);
 
@@ -36,6 +44,6 @@ export function useTakeNextButton(depotId: string | null, onTaken: (id: string) 
     },
     notice: error
       ? { tone: 'red', message: sendFailureText(error) }
-      : { tone: 'blue', message: foundEmpty ? empty : null },
+      : { tone: 'blue', message: isStillEmpty ? empty : null },
   };
 }

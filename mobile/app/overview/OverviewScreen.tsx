@@ -16,17 +16,29 @@ import { useOverview } from '@/store/cases/queries';
 import { useMembership } from '@/store/session';
 import { DepotFilter } from '../cases/DepotFilter';
 import { useOpenCaseList } from '../cases/use-open-case-list';
+import { FleetRequired } from '../frame/FleetRequired';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
-import { OutdatedNotice } from './OutdatedNotice';
+
+// Cases become overdue or need triage by the clock alone, and no stream tells of that.
+const REFRESH_MS = 4000;
 
 export function OverviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FleetRequired title={t('common.tabs.Overview')}>
+      <Overview />
+    </FleetRequired>
+  );
+}
+
+function Overview(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const { org_name } = useMembership();
   const { depotId } = useDepotFilter();
-  const overview = useOverview(depotId);
+  const overview = useOverview(depotId, { refetchInterval: REFRESH_MS });
   const openList = useOpenCaseList();
   const open = (filters: CaseFilters): void => openList({ ...filters, depot: depotId ?? undefined });
   const openCount = sum(OPEN_STATUSES, (status) => overview.data?.counts[status] ?? 0);
@@ -43,8 +55,7 @@ export function OverviewScreen(): ReactElement {
   );
   return (
     <ScreenFrame title={t('common.tabs.Overview')} subtitle={org_name} pinned={controls}>
-      <OutdatedNotice query={overview} />
-      <Loaded query={overview}>
+      <Loaded figures query={overview}>
         {(data) => (
           <>
             <OverviewCounts overview={data} onOpen={open} />

@@ -1,32 +1,25 @@
-import { LANGUAGES, type Language } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Choices } from '@/components/common/Choices';
 import { Fact } from '@/components/common/Fact';
 import { Pill } from '@/components/common/Pill';
 import { Section } from '@/components/common/Section';
 import { useQuestion } from '@/components/common/use-question';
-import { useLanguage } from '@/lib/i18n';
 import { GOOGLE_STAYS_SIGNED_IN } from '@/lib/session/sign-in-browser';
 import { useMarks } from '@/lib/theme/marks';
 import { useDepotName } from '@/store/common/pickers';
-import { chooseLanguage } from '@/store/common/preferences';
 import { useDrafts } from '@/store/report/drafts';
 import { useMembership } from '@/store/session';
 import { signOut } from '@/store/session/account';
 import { ScreenFrame } from '../frame/ScreenFrame';
+import { LanguageChoices } from '../session/LanguageChoices';
 import { OrganisationsSection } from './OrganisationsSection';
-
-/** Each in its own language, so that it can be found by someone who cannot read the present one. */
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', sv: 'Svenska' };
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const marks = useMarks();
-  const language = useLanguage();
   const member = useMembership();
   const depot = useDepotName()(member.depot_id);
   return (
@@ -43,13 +36,7 @@ export function ProfileScreen(): ReactElement {
         </Card>
       </Section>
       <Section title={t('session.profile.language')}>
-        <Choices
-          hideLabel
-          label={t('session.profile.language')}
-          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
-          value={language}
-          onChange={chooseLanguage}
-        />
+        <LanguageChoices />
       </Section>
       <OrganisationsSection />
       <SignOutButton />

@@ -5,17 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
+import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { useSession } from '@/store/session';
-import { joinOrganisation, signOut } from '@/store/session/account';
+import { newJoinAttempt, signOut } from '@/store/session/account';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
 export function JoinScreen(): ReactElement {
   const { t } = useTranslation();
   const offline = useOffline();
-  const isMember = useSession((session) => Boolean(session.me?.membership));
+  const me = useSession((session) => session.me);
+  const isMember = Boolean(me?.membership);
+  const [joinOrganisation] = useState(newJoinAttempt);
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
   const join = useMutation({
@@ -44,6 +47,10 @@ export function JoinScreen(): ReactElement {
   );
   return (
     <ScreenFrame title={t('session.join.title')} footer={footer}>
+      {!isMember &&
+        me?.deactivated_in.map((name) => (
+          <Notice key={name} tone="amber" message={t('session.join.deactivated', { name })} />
+        ))}
       <AppText variant="bodyLarge" muted>
         {t('session.join.hint')}
       </AppText>
@@ -60,6 +67,7 @@ export function JoinScreen(): ReactElement {
         onSubmitEditing={submit}
         style={styles.code}
       />
+      {me?.email && <AppText bold>{t('session.join.account', { email: me.email })}</AppText>}
       {!isMember && <AppText muted>{t('session.join.returning')}</AppText>}
     </ScreenFrame>
   );

@@ -6,6 +6,7 @@ import { Welcome } from '@/components/session/Welcome';
 import { useSession } from '@/store/session';
 import { signIn, useSignIn } from '@/store/session/sign-in';
 import { ScreenFrame } from '../frame/ScreenFrame';
+import { LanguageChoices } from './LanguageChoices';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function SignInScreen(): ReactElement {
       {failure ? (
         <Notice message={failure} action={{ label: t('common.retry'), onPress: signIn }} />
       ) : (
-        lost && <Notice tone="amber" message={t('session.signIn.ended')} />
+        lost && <Notice tone="amber" message={t(`session.signIn.${lost}`)} />
       )}
       <Button icon="google" label={t('session.signIn.google')} busy={step !== 'idle'} onPress={signIn} />
     </>
@@ -24,6 +25,7 @@ export function SignInScreen(): ReactElement {
   return (
     <ScreenFrame title={t('common.appName')} subtitle={t('session.signIn.title')} footer={footer}>
       <Welcome />
+      <LanguageChoices />
     </ScreenFrame>
   );
 }

@@ -79,7 +79,7 @@ function EqualTreatment({ query, slaPercent, onOpen }: Props): ReactElement {
   const depotId = query.level === 'depot' ? query.id : undefined;
   return (
     <FigureSection figure="fairness">
-      <Loaded query={fairness} skeletonRows={3}>
+      <Loaded figures query={fairness} skeletonRows={3}>
         {({ groups, flags }) => (
           <>
             <DepotComparison

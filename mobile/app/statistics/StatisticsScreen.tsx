@@ -7,15 +7,24 @@ import { Tabs } from '@/components/common/Tabs';
 import { useFormat } from '@/lib/i18n/format';
 import { useDepotFilter } from '@/store/cases/filters';
 import { useStats } from '@/store/statistics/queries';
+import { FleetRequired } from '../frame/FleetRequired';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import type { ScreenProps } from '../navigation/routes';
-import { OutdatedNotice } from '../overview/OutdatedNotice';
 import { Figures } from './Figures';
 import { queryFor, readSelection, type Selection } from './selection';
 import { SelectionFields } from './SelectionFields';
 
-export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'>): ReactElement {
+export function StatisticsScreen(props: ScreenProps<'Statistics'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FleetRequired title={t('statistics.title')}>
+      <Statistics {...props} />
+    </FleetRequired>
+  );
+}
+
+function Statistics({ navigation, route }: ScreenProps<'Statistics'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const selection = readSelection(route.params ?? {}, useDepotFilter().depotId);
@@ -52,7 +61,6 @@ export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'
       }
     >
       <SelectionFields selection={selection} rangeError={rangeError} onChange={choose} />
-      <OutdatedNotice query={stats} />
       {!query && (
         <EmptyCard
           icon="chart-bar"
@@ -61,7 +69,7 @@ export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'
         />
       )}
       {query && !rangeError && (
-        <Loaded query={stats}>
+        <Loaded figures query={stats}>
           {(data) => <Figures key={JSON.stringify(query)} query={query} stats={data} />}
         </Loaded>
       )}

@@ -8,6 +8,7 @@ interface Props {
   value: Role;
   onChange: (role: Role) => void;
   error?: string;
+  disabled?: boolean;
 }
 
 export function RoleChoices(field: Props): ReactElement {

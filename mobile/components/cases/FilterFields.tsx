@@ -1,4 +1,4 @@
-import { FLAGS, SEVERITIES, SORTS, type CaseFilters, type Status } from '@vehicle-cases/domain';
+import { SEVERITIES, SORTS, type CaseFilters, type Flag, type Status } from '@vehicle-cases/domain';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/common/Choices';
@@ -13,11 +13,11 @@ interface Props {
   filters: CaseFilters;
   options: FilterOptions;
   statuses: readonly Status[];
-  withFlags: boolean;
+  flags: readonly Flag[];
   onChange: (filters: CaseFilters) => void;
 }
 
-export function FilterFields({ filters, options, statuses, withFlags, onChange }: Props): ReactElement {
+export function FilterFields({ filters, options, statuses, flags, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const marks = useMarks();
   const { date = 'created' } = filters;
@@ -78,11 +78,11 @@ export function FilterFields({ filters, options, statuses, withFlags, onChange }
     depot: select('depot'),
     category: select('category'),
     assignee: select('assignee'),
-    flag: withFlags && (
+    flag: flags.length > 0 && (
       <Select
         label={t('cases.filter.flag')}
         placeholder={all}
-        options={FLAGS.map((value) => ({ value, label: marks.flag(value).label }))}
+        options={flags.map((value) => ({ value, label: marks.flag(value).label }))}
         value={filters.flag ?? null}
         onChange={(flag) => change({ flag: flag ?? undefined })}
       />

@@ -1,4 +1,4 @@
-import { registrationKey } from '@vehicle-cases/domain';
+import { searchMatcher } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, KeyboardAvoidingView, View } from 'react-native';
@@ -63,17 +63,11 @@ export function ChooserList({ title, searchLabel, options, value, onChoose, onCl
   );
 }
 
-/** Ignores case, spaces and hyphens, and puts matches in the label before those in the detail. */
+/** Matches in the label come before those that need the detail. */
 function matching(options: readonly Option[], search: string): readonly Option[] {
-  const wanted = registrationKey(search);
-  if (wanted === '') return options;
-  const has = (text = ''): boolean => registrationKey(text).includes(wanted);
-  return [
-    ...new Set([
-      ...options.filter(({ label }) => has(label)),
-      ...options.filter(({ detail }) => has(detail)),
-    ]),
-  ];
+  const matches = searchMatcher(search);
+  const found = options.filter(({ label, detail = '' }) => matches(`${label} ${detail}`));
+  return [...new Set([...found.filter(({ label }) => matches(label)), ...found])];
 }
 
 const useStyles = makeStyles((colors) => ({

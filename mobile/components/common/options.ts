@@ -1,4 +1,5 @@
-import type { Vehicle } from '@vehicle-cases/domain';
+import type { Depot, Vehicle } from '@vehicle-cases/domain';
+import type { TFunction } from 'i18next';
 import type { IconName } from '@/lib/theme/marks';
 
 export interface Option<Value extends string = string> {
@@ -11,6 +12,10 @@ export interface Option<Value extends string = string> {
 
 export function namedOption({ id, name }: { id: string; name: string }): Option {
   return { value: id, label: name };
+}
+
+export function depotOption({ id, name, active }: Depot, t: TFunction): Option {
+  return { value: id, label: active ? name : t('admin.deactivatedDepot', { name }) };
 }
 
 export function vehicleOption(vehicle: Pick<Vehicle, 'id' | 'registration' | 'make' | 'model'>): Option {

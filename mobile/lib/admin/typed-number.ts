@@ -1,5 +1,7 @@
+import { withoutInvisible } from '@vehicle-cases/domain';
+
 /** Digits become a number. Anything else stays text, which the field's schema then refuses in its own words. */
 export function typedNumber(typed: string): number | string {
-  const digits = typed.replace(/\s/g, '');
+  const digits = withoutInvisible(typed).replace(/\s/g, '');
   return /^\d+$/.test(digits) ? Number(digits) : typed;
 }

@@ -74,6 +74,7 @@ export const cases = defineTexts({
       assignee: 'Assignee',
       flag: 'Flag',
       me: 'Assigned to me',
+      formerStaff: '{{name}} (former staff)',
       allDepots: 'All depots',
       chooseDepot: 'Depot: {{name}}',
       created: {
@@ -166,6 +167,7 @@ export const cases = defineTexts({
       assignee: 'Ansvarig',
       flag: 'Flagga',
       me: 'Tilldelade mig',
+      formerStaff: '{{name}} (tidigare personal)',
       allDepots: 'Alla depåer',
       chooseDepot: 'Depå: {{name}}',
       created: {

@@ -19,6 +19,11 @@ export const home = defineTexts({
     noneWaiting: 'No case is waiting in the queue.',
     setUpHint: 'Add a depot and its vehicles, then invite the people who drive and repair them.',
     setUpAction: 'Set up the organisation',
+    noFleet: {
+      title: 'No vehicles yet',
+      depot: 'An admin must first add a depot and its vehicles. Cases can then be reported.',
+      vehicles: 'An admin must first add vehicles. Cases can then be reported.',
+    },
   },
   sv: {
     myCases: 'Mina ärenden',
@@ -38,5 +43,11 @@ export const home = defineTexts({
     noneWaiting: 'Inget ärende väntar i kön.',
     setUpHint: 'Lägg till en depå och dess fordon och bjud sedan in dem som kör och lagar dem.',
     setUpAction: 'Kom igång med organisationen',
+    noFleet: {
+      title: 'Inga fordon än',
+      depot:
+        'En administratör måste först lägga till en depå och dess fordon. Sedan går det att anmäla ärenden.',
+      vehicles: 'En administratör måste först lägga till fordon. Sedan går det att anmäla ärenden.',
+    },
   },
 });

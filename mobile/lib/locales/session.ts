@@ -9,12 +9,16 @@ export const session = defineTexts({
       google: 'Continue with Google',
       cancelled: 'Sign-in was not completed. Try again.',
       ended: 'Your session has ended. Sign in again. Unsent reports are kept.',
+      deactivated:
+        'Your session has ended, because an admin has deactivated your membership. Unsent reports are kept.',
     },
     join: {
       title: 'Join organisation',
       hint: 'Your fleet’s admin gives you a code of 6 letters and digits. It decides which organisation you join, and in what role.',
-      returning:
-        'Already a member? Sign out and check which Google account you chose. If it is the right one, ask your admin to reactivate you.',
+      account: 'Signed in as {{email}}',
+      returning: 'Is that the wrong account? Sign out and choose another.',
+      deactivated:
+        'Your membership of {{name}} is deactivated. A new code does not help: ask your admin to reactivate you.',
       code: 'Invite code',
       codeLength: 'An invite code has 6 letters and digits.',
       submit: 'Join',
@@ -53,12 +57,16 @@ export const session = defineTexts({
       google: 'Fortsätt med Google',
       cancelled: 'Inloggningen slutfördes inte. Försök igen.',
       ended: 'Din session har gått ut. Logga in igen. Anmälningar som inte har skickats finns kvar.',
+      deactivated:
+        'Din session har avslutats, eftersom en administratör har inaktiverat ditt medlemskap. Anmälningar som inte har skickats finns kvar.',
     },
     join: {
       title: 'Gå med',
       hint: 'Du får en kod med 6 bokstäver och siffror av din administratör. Den avgör vilken organisation du går med i, och i vilken roll.',
-      returning:
-        'Redan medlem? Logga ut och kontrollera vilket Google-konto du valde. Om det är rätt konto, be din administratör att aktivera dig igen.',
+      account: 'Inloggad som {{email}}',
+      returning: 'Är det fel konto? Logga ut och välj ett annat.',
+      deactivated:
+        'Ditt medlemskap i {{name}} är inaktiverat. En ny kod hjälper inte: be din administratör att aktivera dig igen.',
       code: 'Inbjudningskod',
       codeLength: 'En inbjudningskod har 6 bokstäver och siffror.',
       submit: 'Gå med',

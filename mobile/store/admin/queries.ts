@@ -5,7 +5,6 @@ import {
   type InfiniteData,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { listAll } from '@vehicle-cases/client';
 import type { Page } from '@vehicle-cases/domain';
 import type { Paged } from '@/lib/common/paged';
 import { useDepots, useVehicles } from '../common/pickers';
@@ -16,7 +15,7 @@ import { adminKeys, INVITES, MEMBERS, type Source } from './sources';
 export const SETUP_STEPS = ['depot', 'vehicle', 'invite'] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
 
-export function useAdminList<Row>(source: Source<Row>, q = ''): Paged<Row> {
+export function useAdminList<Row>(source: Pick<Source<Row>, 'name' | 'list'>, q = ''): Paged<Row> {
   return usePaged(
     useInfiniteQuery({
       ...BY_CURSOR,
@@ -28,14 +27,12 @@ export function useAdminList<Row>(source: Source<Row>, q = ''): Paged<Row> {
   );
 }
 
-/** The row that was tapped in a list. The API has no call for one row, so after a reload the list is searched. */
+/** Shows the row that was tapped in a list at once, and reads it afresh, since the list may be old. */
 export function useAdminRow<Row>(source: Source<Row>, key: string): UseQueryResult<Row | null> {
-  const isWanted = (row: Row): boolean => source.keyOf(row) === key;
   return useQuery({
     queryKey: adminKeys.row(source.name, key),
-    queryFn: async () => (await listAll(source.list)).find(isWanted) ?? null,
-    initialData: () => shownRows(source).find(isWanted),
-    staleTime: source.volatile ? 0 : Infinity,
+    queryFn: () => source.find(key),
+    initialData: () => shownRows(source).find((row) => source.keyOf(row) === key),
     gcTime: 0,
   });
 }

@@ -1,7 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
-import type { FleetCalls, Listing } from '@vehicle-cases/client';
+import { listAll, type FleetCalls, type Listing } from '@vehicle-cases/client';
 import type {
-  AdminLogEntry,
   Invite,
   MemberChange,
   MemberRow,
@@ -10,20 +9,27 @@ import type {
   SlaHours,
 } from '@vehicle-cases/domain';
 import { api, refreshMembership } from '../api';
+import { confirmedByReading, hasValues, isRefusal, type CreateAttempt } from '../api/lost-answer';
 import { refreshPicker } from '../common/pickers';
 import { queryClient } from '../query/query-client';
+
+// A form counts an invite's expiry from the moment of sending, and offers lifetimes that are days apart.
+const SAME_EXPIRY_MS = 12 * 3_600_000;
 
 /** One of the admin's lists. */
 export interface Source<Row> {
   name: string;
   list: Listing<Row>;
+  /** Null when there is no such row. */
+  find: (key: string) => Promise<Row | null>;
   keyOf: (row: Row) => string;
-  /** Its rows change without an admin's doing, so they are read again whenever they come into view. */
-  volatile?: boolean;
 }
 
-export type FleetSource<Row, New> = Source<Row> & FleetCalls<Row, New> & { name: FleetName };
-type FleetName = 'depots' | 'vehicles' | 'categories';
+export interface FleetSource<Row, New> extends Source<Row> {
+  name: 'depots' | 'vehicles' | 'categories';
+  create(values: New, attempt: CreateAttempt): Promise<Row>;
+  change(id: string, values: Partial<New>): Promise<Row>;
+}
 
 export const DEPOTS = fleetSource('depots', api.depots);
 export const VEHICLES = fleetSource('vehicles', api.vehicles);
@@ -31,74 +37,140 @@ export const CATEGORIES = fleetSource('categories', api.categories);
 export const MEMBERS: Source<MemberRow> = {
   name: 'members',
   list: api.members.list,
-  keyOf: idOf,
-  volatile: true,
+  find: (id) => api.members.get(id).catch(nullIfMissing),
+  keyOf: ({ id }) => id,
 };
 export const INVITES: Source<Invite> = {
   name: 'invites',
   list: api.invites.list,
+  find: async (code) => (await listAll(api.invites.list)).find((invite) => invite.code === code) ?? null,
   keyOf: ({ code }) => code,
-  volatile: true,
 };
-export const ADMIN_LOG: Source<AdminLogEntry> = { name: 'log', list: api.adminLog.list, keyOf: idOf };
 
 export const adminKeys = {
   lists: (name: string): QueryKey => ['admin-list', name],
   list: (name: string, search: string): QueryKey => ['admin-list', name, search],
+  wholeLog: ['admin-log'],
+  rows: ['admin-row'],
   row: (name: string, key: string): QueryKey => ['admin-row', name, key],
 };
 
-export async function changeMember(id: string, values: MemberChange): Promise<void> {
-  const member = await api.members.change(id, values);
-  queryClient.setQueryData(adminKeys.row(MEMBERS.name, id), member);
-  refreshMembership();
-  await Promise.all([refreshList(MEMBERS.name), refreshList(INVITES.name), refreshPicker('staff')]);
+/** For the forms that are open, when another admin may have changed their rows. */
+export function refreshOpenedRows(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: adminKeys.rows });
 }
 
-export async function createInvite(values: NewInvite): Promise<Invite> {
-  const invite = await api.invites.create(values);
+export async function changeMember(id: string, values: MemberChange): Promise<void> {
+  const { change, get } = api.members;
+  await showRow(
+    MEMBERS.name,
+    id,
+    await confirmedByReading(change(id, values), () => get(id), hasValues(values)),
+  );
+  refreshMembership();
+  await Promise.all([refreshList(MEMBERS.name), refreshInvites(), refreshPicker('staff')]);
+}
+
+export async function createInvite(values: NewInvite, attempt: CreateAttempt): Promise<Invite> {
+  const send = (): Promise<Invite> =>
+    thenRefresh(
+      attempt.send((client_id) => api.invites.create({ ...values, client_id })),
+      refreshInvites,
+    );
+  let invite = await send();
+  // An invite cannot be changed, so one that was made before the form was mended is replaced.
+  if (!hasTerms(invite, values)) {
+    await revokeInvite(invite.code);
+    attempt.restart();
+    invite = await send();
+  }
   queryClient.setQueryData(adminKeys.row(INVITES.name, invite.code), invite);
-  await refreshList(INVITES.name);
   return invite;
 }
 
+/** A code that is gone already is no failure. */
 export async function revokeInvite(code: string): Promise<void> {
-  await api.invites.revoke(code).finally(() => refreshList(INVITES.name));
+  const revoking = api.invites.revoke(code).catch(nullIfMissing);
+  await thenRefresh(
+    confirmedByReading(
+      revoking,
+      () => INVITES.find(code),
+      (invite) => invite === null,
+    ),
+    refreshInvites,
+  );
 }
 
 export async function changeSlaHours(hours: Partial<SlaHours>): Promise<void> {
-  await api.sla.set({ ...(await api.sla.get()), ...hours });
+  const { get, set } = api.sla;
+  await confirmedByReading(set({ ...(await get()), ...hours }), get, hasValues(hours));
   await refreshPicker('sla');
 }
 
 export async function changeOrganisation(values: OrganisationChange): Promise<void> {
-  await api.organisation.change(values);
+  const { change, get } = api.organisation;
+  await confirmedByReading(change(values), get, hasValues(values));
   refreshMembership();
 }
 
-// A save ends only when the lists behind the form show it.
-function fleetSource<Row extends { id: string }, New>(
-  name: FleetName,
+function fleetSource<Row extends { id: string }, New extends object>(
+  name: FleetSource<Row, New>['name'],
   calls: FleetCalls<Row, New>,
 ): FleetSource<Row, New> {
-  async function shown(row: Row): Promise<Row> {
-    queryClient.setQueryData<Row>(adminKeys.row(name, row.id), (opened) => opened && row);
-    await Promise.all([refreshList(name), refreshPicker(name)]);
+  const refresh = (): Promise<unknown> => Promise.all([refreshList(name), refreshPicker(name)]);
+
+  async function change(id: string, values: Partial<New>): Promise<Row> {
+    const row = await confirmedByReading(calls.change(id, values), () => calls.get(id), hasValues(values));
+    await showRow(name, id, row);
     return row;
   }
+
+  async function create(values: New, attempt: CreateAttempt): Promise<Row> {
+    const row = await attempt.send((client_id) => calls.create({ ...values, client_id }));
+    return hasValues(values)(row) ? row : change(row.id, values);
+  }
+
   return {
     name,
-    keyOf: idOf,
     list: calls.list,
-    create: (values) => calls.create(values).then(shown),
-    change: (id, values) => calls.change(id, values).then(shown),
+    find: (id) => calls.get(id).catch(nullIfMissing),
+    keyOf: ({ id }) => id,
+    create: (values, attempt) => thenRefresh(create(values, attempt), refresh),
+    change: (id, values) => thenRefresh(change(id, values), refresh),
   };
+}
+
+/** A save ends only when the lists behind the form show it. After a failure they catch up too, unawaited. */
+async function thenRefresh<Saved>(saving: Promise<Saved>, refresh: () => Promise<unknown>): Promise<Saved> {
+  const saved = await saving.catch((error: unknown) => {
+    void refresh();
+    throw error;
+  });
+  await refresh();
+  return saved;
+}
+
+async function showRow<Row>(name: string, key: string, row: Row): Promise<void> {
+  const queryKey = adminKeys.row(name, key);
+  // A read that began before the change must not end after it.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<Row>(queryKey, (opened) => opened && row);
+}
+
+function hasTerms(invite: Invite, { expires_at, ...terms }: NewInvite): boolean {
+  const expiryApart = Math.abs(Date.parse(invite.expires_at) - Date.parse(expires_at ?? invite.expires_at));
+  return hasValues(terms)(invite) && expiryApart < SAME_EXPIRY_MS;
 }
 
 function refreshList(name: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: adminKeys.lists(name) });
 }
 
-function idOf({ id }: { id: string }): string {
-  return id;
+function refreshInvites(): Promise<void> {
+  return refreshList(INVITES.name);
+}
+
+function nullIfMissing(error: unknown): null {
+  if (!isRefusal(error, 'not_found')) throw error;
+  return null;
 }

@@ -45,7 +45,8 @@ function handleResponse({ status, headers }: Response, sentWith: string | null):
   if (!headers.has('X-Server-Time')) return void checkConnection();
   markOnline();
   if (sentWith === null || sentWith !== currentToken()) return;
-  if (status === 401) endSession({ lost: true });
+  if (status === 401)
+    endSession({ lost: headers.get('X-Session-Ended') === 'deactivated' ? 'deactivated' : 'ended' });
   if (status === 403) refreshMembership();
 }
 

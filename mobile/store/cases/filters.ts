@@ -1,5 +1,8 @@
 import type { CaseFilters } from '@vehicle-cases/domain';
 import { create } from 'zustand';
+import { readJson, writeJson } from '@/lib/storage/key-value';
+import { cacheStorage } from '@/lib/storage/stores';
+import { useDepots } from '../common/pickers';
 import { onCacheWipe, useMembership } from '../session';
 
 export const STARTING_FILTERS: Record<'cases' | 'history', CaseFilters> = {
@@ -23,17 +26,26 @@ interface DepotFilter {
   setDepotId(depotId: string | null): void;
 }
 
-const useChoice = create<{ chosen?: string | null }>(() => ({}));
+const CHOSEN_DEPOT = 'chosen-depot';
+
+type Choice = { chosen?: string | null };
+
+const useChoice = create<Choice>(() => readJson<Choice>(cacheStorage, CHOSEN_DEPOT) ?? {});
 
 onCacheWipe(() => useChoice.setState({ chosen: undefined }));
 
-/** The depot that Home, Take next, Overview and Statistics look at: the member's own, until they choose. */
+/**
+ * The depot that Home, Take next, Overview and Statistics look at: the member's own, unless it is deactivated,
+ * until they choose. The choice lasts as long as the session.
+ */
 export function useDepotFilter(): DepotFilter {
   const { depot_id } = useMembership();
-  const { chosen } = useChoice();
-  return { depotId: chosen === undefined ? depot_id : chosen, setDepotId };
+  const isRetired = useDepots().data?.some(({ id, active }) => id === depot_id && !active);
+  const { chosen = isRetired ? null : depot_id } = useChoice();
+  return { depotId: chosen, setDepotId };
 }
 
 function setDepotId(chosen: string | null): void {
   useChoice.setState({ chosen });
+  writeJson(cacheStorage, CHOSEN_DEPOT, { chosen });
 }

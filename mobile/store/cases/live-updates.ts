@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import { throttle } from '@/lib/common/throttle';
 import { useInForeground } from '@/lib/device/app-state';
+import { refreshOpenedRows } from '../admin/sources';
 import { api, refreshMembership } from '../api';
 import { useOffline } from '../api/connection';
+import { refreshPicker } from '../common/pickers';
 import { refreshCases } from './cache';
 
 const SHORTEST_GAP_MS = 2000;
@@ -18,17 +20,23 @@ export function useLiveUpdates(): void {
 
 function followChanges(): () => void {
   const refresh = throttle(refreshCases, SHORTEST_GAP_MS);
+  const refreshAdminChanges = throttle(
+    () => Promise.all([refreshPicker('depots'), refreshOpenedRows()]),
+    SHORTEST_GAP_MS,
+  );
   const timer = setInterval(refresh.request, LONGEST_GAP_MS);
   const stopFollowing = api.follow({
     onCase: refresh.request,
     onRefetch() {
       refreshMembership();
       refresh.request();
+      refreshAdminChanges.request();
     },
   });
   return () => {
     stopFollowing();
     clearInterval(timer);
     refresh.stop();
+    refreshAdminChanges.stop();
   };
 }

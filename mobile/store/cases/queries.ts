@@ -33,10 +33,14 @@ export function useOtherOpenCases({ id, vehicle_id }: CaseRow): CaseRow[] {
   return data?.items.filter((other) => other.id !== id) ?? [];
 }
 
-export function useOverview(depotId: string | null): UseQueryResult<Overview> {
+export function useOverview(
+  depotId: string | null,
+  options?: { refetchInterval?: number; enabled?: boolean },
+): UseQueryResult<Overview> {
   return useLiveQuery({
     queryKey: caseKeys.overview(depotId),
     queryFn: () => api.cases.overview(depotId),
+    ...options,
     meta: { keep: 'list' },
   });
 }

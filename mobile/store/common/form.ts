@@ -3,9 +3,10 @@ import { checkInput, messageText } from '@vehicle-cases/domain';
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { useLanguage } from '@/lib/i18n';
-import { errorText } from '../api/errors';
+import { sendFailureText } from '../cases/send-once';
 
 interface FormOptions<Values, Schema extends z.ZodType> {
+  /** A field follows it until the user has touched that field. */
   initial: Values;
   schema: Schema;
   /** Turns what was typed into what the schema takes, under the same field names. */
@@ -22,6 +23,7 @@ export interface Form<Values> {
   /** A failure that belongs to no field. */
   error: string | null;
   changed: boolean;
+  isTouched(name: string): boolean;
   busy: boolean;
   submit(): void;
 }
@@ -32,7 +34,8 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
 ): Form<Values> {
   const { initial, schema, toInput, onSubmit } = options;
   const language = useLanguage();
-  const [values, setValues] = useState(initial);
+  const [edits, setEdits] = useState<Partial<Values>>({});
+  const values = { ...initial, ...edits };
   const [problems, setProblems] = useState<Record<string, string | undefined>>({});
   const [error, setError] = useState<string | null>(null);
   const [busy, setBusy] = useState(false);
@@ -57,8 +60,8 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
     setProblems({});
     setError(null);
     onSubmit(checked.value)
-      .catch((failure: unknown) =>
-        show(failure instanceof ApiRefusal ? failure.fields : {}, errorText(failure)),
+      .catch((failure: Error) =>
+        show(failure instanceof ApiRefusal ? failure.fields : {}, sendFailureText(failure)),
       )
       .finally(() => {
         sending.current = false;
@@ -72,13 +75,14 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
       value: values[name],
       error: problems[name],
       onChange(value) {
-        setValues((before) => ({ ...before, [name]: value }));
+        setEdits((before) => ({ ...before, [name]: value }));
         setProblems((before) => ({ ...before, [name]: undefined }));
         setError(null);
       },
     }),
     error,
     changed: JSON.stringify(values) !== JSON.stringify(initial),
+    isTouched: (name) => name in edits,
     busy,
     submit,
   };

@@ -19,6 +19,7 @@ import { queryClient } from '../query/query-client';
 import { useCan } from '../session';
 
 const FRESH_MS = 30_000;
+const EMPTY_FLEET_RECHECK_MS = 4000;
 
 type PickerName = 'depots' | 'vehicles' | 'categories' | 'staff' | 'sla';
 
@@ -27,7 +28,7 @@ const pickerKeys = { list: (name: PickerName): QueryKey => ['pickers', name] };
 const depots = picker('depots', () => listAll(api.depots.list));
 const vehicles = picker('vehicles', () => listAll(api.vehicles.list));
 const categories = picker('categories', () => listAll(api.categories.list));
-const staff = picker('staff', async () => (await listAll(api.members.list)).filter(isActiveStaff));
+const staff = picker('staff', () => listAll((page) => api.members.list({ ...page, assignees: true })));
 const sla = picker('sla', () => api.sla.get());
 
 /** Deactivated depots, vehicles and categories are included, since past cases still name them. */
@@ -40,6 +41,21 @@ export function useDepotName(): (id: string | null) => string | undefined {
   return (id) => data?.find((depot) => depot.id === id)?.name;
 }
 
+/** A deactivated depot counts as none. */
+export function useActiveDepot(): (id: string | null) => Depot | undefined {
+  const { data } = useDepots();
+  return (id) => data?.find((depot) => depot.id === id && depot.active);
+}
+
+/** While it is true, the fleet is read again until an admin has added to it. */
+export function useHasNoVehicles(): boolean {
+  const { data } = useQuery({
+    ...vehicles,
+    refetchInterval: ({ state }) => state.data?.length === 0 && EMPTY_FLEET_RECHECK_MS,
+  });
+  return data?.length === 0;
+}
+
 export function useVehicles(): UseQueryResult<Vehicle[]> {
   return useQuery(vehicles);
 }
@@ -50,11 +66,16 @@ export function useCategories(): UseQueryResult<Category[]> {
 
 /** The members that a case can be assigned to. A reporter gets no data. */
 export function useStaff(): UseQueryResult<MemberRow[]> {
+  return useQuery({ ...staff, select: activeStaff, enabled: useCan('handle_cases') });
+}
+
+/** The staff, and former staff whom cases still name as their assignee. A reporter gets no data. */
+export function useAssignees(): UseQueryResult<MemberRow[]> {
   return useQuery({ ...staff, enabled: useCan('handle_cases') });
 }
 
-export function useSlaHours(): UseQueryResult<SlaHours> {
-  return useQuery(sla);
+export function useSlaHours({ afresh = false } = {}): UseQueryResult<SlaHours> {
+  return useQuery({ ...sla, refetchOnMount: afresh ? 'always' : true });
 }
 
 /** Loads the lists at sign-in and after every spell offline, so that a report can be made without a signal. */
@@ -65,6 +86,10 @@ export function usePickersKeptReady(): void {
 
 export function refreshPicker(name: PickerName): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: pickerKeys.list(name) });
+}
+
+function activeStaff(members: MemberRow[]): MemberRow[] {
+  return members.filter(isActiveStaff);
 }
 
 function picker<Data>(name: PickerName, queryFn: () => Promise<Data>): UseQueryOptions<Data> {

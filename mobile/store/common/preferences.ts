@@ -4,6 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { i18n } from '@/lib/i18n';
 import { deviceStorage } from '@/lib/storage/stores';
 import type { Scheme } from '@/lib/theme';
+import { queryClient } from '../query/query-client';
 
 /** Null follows the device. */
 interface Preferences {
@@ -27,5 +28,6 @@ export function chooseScheme(scheme: Scheme): void {
 
 export function chooseLanguage(language: Language): void {
   usePreferences.setState({ language });
-  void i18n.changeLanguage(language);
+  // The server orders names by the language's alphabet.
+  void i18n.changeLanguage(language).then(() => queryClient.invalidateQueries());
 }

@@ -105,6 +105,8 @@ function sla(row: Saved<SlaHours, 'critical' | 'high' | 'medium' | 'low'>): SlaH
 
 export function upgradeSavedMe(me: Saved<Me, 'membership' | 'memberships'>): Me {
   return {
+    email: me.membership?.email ?? '',
+    deactivated_in: [],
     ...me,
     membership: me.membership && membership(me.membership),
     memberships: me.memberships.map(membership),

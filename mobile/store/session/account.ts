@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { ApiUnreachable } from '@vehicle-cases/client';
 import type { Me } from '@vehicle-cases/domain';
 import { useEffect } from 'react';
 import { onResumeOrNetworkChange } from '@/lib/device/app-state';
 import { api, refreshMembership, sessionKeys } from '../api';
-import { beginSession, currentMembership, currentToken, endSession, setMe } from './index';
+import { isRefusal } from '../api/lost-answer';
+import { beginSession, currentMembership, currentToken, endSession, setMe, useSession } from './index';
 import { retireSession } from './retired-sessions';
 
 const RECHECK_MS = 60_000;
@@ -14,16 +16,24 @@ export function useMeQuery(): UseQueryResult<Me> {
   return useQuery({ queryKey: sessionKeys.me, queryFn: fetchMe, refetchInterval: RECHECK_MS });
 }
 
-export async function joinOrganisation(code: string): Promise<void> {
+/** Gives a function that joins with a code. It is safe to call again after a lost answer. */
+export function newJoinAttempt(): (code: string) => Promise<void> {
+  const known = useSession.getState().me?.memberships.map(({ org_id }) => org_id) ?? [];
   const isFirst = currentMembership() === null;
-  try {
-    const { org_id } = await api.auth.redeem(code);
-    await (isFirst ? fetchMe() : switchOrganisation(org_id));
-  } catch (error) {
-    // The user may be a member all the same: the answer was lost, or the code is one that they have used.
+
+  async function joinedUnanswered(error: unknown): Promise<{ org_id: string }> {
+    const mayHaveJoined = error instanceof ApiUnreachable || isRefusal(error, 'already_member');
+    const me = mayHaveJoined ? await api.auth.me().catch(() => null) : null;
+    const joined = me?.memberships.find(({ org_id }) => !known.includes(org_id));
+    if (joined) return joined;
     refreshMembership();
     throw error;
   }
+
+  return async (code) => {
+    const { org_id } = await api.auth.redeem(code).catch(joinedUnanswered);
+    await (isFirst ? fetchMe() : switchOrganisation(org_id));
+  };
 }
 
 export async function switchOrganisation(orgId: string): Promise<void> {

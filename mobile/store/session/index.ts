@@ -13,8 +13,8 @@ interface Session {
   token: string | null;
   /** Null until the server has said whose the token is. */
   me: Me | null;
-  /** The server ended the last session; the user did not. */
-  lost: boolean;
+  /** Why the server ended the last session. False when the user did. */
+  lost: 'ended' | 'deactivated' | false;
   /** The role has changed, and the user has yet to say that they have seen it. */
   newRole: boolean;
 }

@@ -3,7 +3,9 @@ import type { Fairness, Stats, StatsQuery } from '@vehicle-cases/domain';
 import { api } from '../api';
 import { useLiveQuery } from '../query/live-query';
 
-// These are the costliest queries, so they are renewed when their screen is shown and not on every change.
+// These are the costliest queries, so they are renewed at intervals and not on every change.
+const REFRESH_MS = 30_000;
+
 const statisticsKeys = {
   figures: (query: StatsQuery | null): QueryKey => ['statistics', 'figures', query],
   fairness: (query: StatsQuery): QueryKey => ['statistics', 'fairness', query],
@@ -14,6 +16,7 @@ export function useStats(query: StatsQuery | null): UseQueryResult<Stats> {
   return useLiveQuery({
     queryKey: statisticsKeys.figures(query),
     queryFn: () => api.statistics.figures(query ?? {}),
+    refetchInterval: REFRESH_MS,
     enabled: query !== null,
   });
 }
@@ -22,6 +25,7 @@ export function useFairness(query: StatsQuery): UseQueryResult<Fairness> {
   return useLiveQuery({
     queryKey: statisticsKeys.fairness(query),
     queryFn: () => fetchFairness(query),
+    refetchInterval: REFRESH_MS,
   });
 }
 

@@ -1,18 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import type { Category, ListQuery, NewCategory, Page } from '@vehicle-cases/domain';
+import type { Category, NewCategory, Page } from '@vehicle-cases/domain';
 import type { Db } from '../db/database';
 import type { Author } from './administer';
-import { holds, pageByName } from './listing';
+import { pageByName, type ListRequest } from './listing';
 import { logChange, logEntry } from './log';
-import { notFound } from './refusals';
+import { found } from './refusals';
 
-export function listCategories(db: Db, orgId: string, query: ListQuery): Promise<Page<Category>> {
-  const categories = db
+export function listCategories(db: Db, orgId: string, query: ListRequest): Promise<Page<Category>> {
+  return pageByName(db.selectFrom('categories').selectAll().where('org_id', '=', orgId), 'name', query);
+}
+
+export function findCategory(db: Db, org_id: string, id: string): Promise<Category | undefined> {
+  return db
     .selectFrom('categories')
     .selectAll()
-    .where('org_id', '=', orgId)
-    .where(holds(query.q, 'name'));
-  return pageByName(categories, 'name', query);
+    .where((is) => is.and({ id, org_id }))
+    .executeTakeFirst();
 }
 
 export async function createCategory(db: Db, author: Author, values: NewCategory): Promise<Category> {
@@ -29,11 +32,7 @@ export async function changeCategory(
   id: string,
   values: Partial<NewCategory>,
 ): Promise<Category> {
-  const before = await db
-    .selectFrom('categories')
-    .selectAll()
-    .where((is) => is.and({ id, org_id: author.orgId }))
-    .executeTakeFirstOrThrow(notFound);
+  const before = found(await findCategory(db, author.orgId, id));
   const category = { ...before, ...values };
   await db.updateTable('categories').set(category).where('id', '=', id).execute();
   await logChange(db, author, { subject: 'category', subject_name: category.name }, before, category);

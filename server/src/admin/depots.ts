@@ -1,18 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import type { Depot, ListQuery, NewDepot, Page } from '@vehicle-cases/domain';
+import type { Depot, NewDepot, Page } from '@vehicle-cases/domain';
 import type { Db } from '../db/database';
 import type { Author } from './administer';
-import { holds, pageByName } from './listing';
+import { pageByName, type ListRequest } from './listing';
 import { logChange, logEntry } from './log';
-import { notFound } from './refusals';
+import { found } from './refusals';
 
-export function listDepots(db: Db, orgId: string, query: ListQuery): Promise<Page<Depot>> {
-  const depots = db
+export function listDepots(db: Db, orgId: string, query: ListRequest): Promise<Page<Depot>> {
+  return pageByName(db.selectFrom('depots').selectAll().where('org_id', '=', orgId), 'name', query);
+}
+
+export function findDepot(db: Db, org_id: string, id: string): Promise<Depot | undefined> {
+  return db
     .selectFrom('depots')
     .selectAll()
-    .where('org_id', '=', orgId)
-    .where(holds(query.q, 'name'));
-  return pageByName(depots, 'name', query);
+    .where((is) => is.and({ id, org_id }))
+    .executeTakeFirst();
 }
 
 export async function createDepot(db: Db, author: Author, values: NewDepot): Promise<Depot> {
@@ -29,11 +32,7 @@ export async function changeDepot(
   id: string,
   values: Partial<NewDepot>,
 ): Promise<Depot> {
-  const before = await db
-    .selectFrom('depots')
-    .selectAll()
-    .where((is) => is.and({ id, org_id: author.orgId }))
-    .executeTakeFirstOrThrow(notFound);
+  const before = found(await findDepot(db, author.orgId, id));
   const depot = { ...before, ...values };
   await db.updateTable('depots').set(depot).where('id', '=', id).execute();
   await logChange(db, author, { subject: 'depot', subject_name: depot.name }, before, depot);

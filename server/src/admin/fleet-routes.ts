@@ -14,50 +14,58 @@ import type { z } from 'zod';
 import type { Db } from '../db/database';
 import { asCaller, idParams, type Routes } from '../platform/routes';
 import { administer, type Author } from './administer';
-import { changeCategory, createCategory, listCategories } from './categories';
-import { changeDepot, createDepot, listDepots } from './depots';
-import { changeVehicle, createVehicle, listVehicles } from './vehicles';
+import { changeCategory, createCategory, findCategory, listCategories } from './categories';
+import { createOnce, withClientId, type Creator } from './create-once';
+import { changeDepot, createDepot, findDepot, listDepots } from './depots';
+import { listRequest, type ListRequest } from './listing';
+import { found } from './refusals';
+import { changeVehicle, createVehicle, findVehicle, listVehicles } from './vehicles';
 
-interface Register<Row, New> {
+interface Register<Row, New> extends Omit<Creator<Row, New>, 'keyOf'> {
   plural: string;
   rowSchema: z.ZodType<Row>;
-  newSchema: z.ZodType<New> & { partial(): z.ZodType<Partial<New>> };
-  list(db: Db, orgId: string, query: ListQuery): Promise<Page<Row>>;
-  create(db: Db, author: Author, values: New): Promise<Row>;
+  newSchema: z.ZodType<New> & z.ZodObject;
+  list(db: Db, orgId: string, query: ListRequest): Promise<Page<Row>>;
   change(db: Db, author: Author, id: string, values: Partial<New>): Promise<Row>;
 }
 
 export const fleetRoutes: Routes = async (app, services) => {
   const depots = registerRoutes({
+    subject: 'depot',
     plural: 'depots',
     rowSchema: depotSchema,
     newSchema: newDepotSchema,
     list: listDepots,
+    find: findDepot,
     create: createDepot,
     change: changeDepot,
   });
   const vehicles = registerRoutes({
+    subject: 'vehicle',
     plural: 'vehicles',
     rowSchema: fleetVehicleSchema,
     newSchema: newVehicleSchema,
     list: listVehicles,
+    find: findVehicle,
     create: createVehicle,
     change: changeVehicle,
   });
   const categories = registerRoutes({
+    subject: 'category',
     plural: 'categories',
     rowSchema: categorySchema,
     newSchema: newCategorySchema,
     list: listCategories,
+    find: findCategory,
     create: createCategory,
     change: changeCategory,
   });
   for (const routes of [depots, vehicles, categories]) await app.register(routes, services);
 };
 
-// Fastify cannot work out a body's type from a generic schema, hence the two casts.
-function registerRoutes<Row, New>(register: Register<Row, New>): Routes {
-  const { plural, rowSchema, newSchema, list, create, change } = register;
+// Fastify cannot work out a body's type from a generic schema, hence the cast.
+function registerRoutes<Row extends { id: string }, New>(register: Register<Row, New>): Routes {
+  const { plural, rowSchema, newSchema, list, find, change } = register;
   return async (app, services) => {
     app.route<{ Querystring: ListQuery }>({
       method: 'GET',
@@ -68,20 +76,30 @@ function registerRoutes<Row, New>(register: Register<Row, New>): Routes {
         querystring: listQuerySchema,
         response: { 200: pageSchema(rowSchema) },
       },
-      handler: (request) => asCaller(services, request, (db, { org_id }) => list(db, org_id, request.query)),
+      handler: (request) =>
+        asCaller(services, request, (db, { org_id }) => list(db, org_id, listRequest(request))),
+    });
+
+    app.route<{ Params: { id: string }; Reply: unknown }>({
+      method: 'GET',
+      url: `/${plural}/:id`,
+      config: { access: 'read_fleet' },
+      schema: { summary: `Read one of the ${plural}`, params: idParams, response: { 200: rowSchema } },
+      handler: (request) =>
+        asCaller(services, request, (db, { org_id }) => find(db, org_id, request.params.id)).then(found),
     });
 
     app.route<{ Reply: unknown }>({
       method: 'POST',
       url: `/${plural}`,
       config: { access: 'administer' },
-      schema: { summary: `Add to the ${plural}`, body: newSchema, response: { 201: rowSchema } },
-      async handler(request, reply) {
-        const row = await administer(services, request, (db, author) =>
-          create(db, author, request.body as New),
-        );
-        return reply.code(201).send(row);
+      schema: {
+        summary: `Add to the ${plural}`,
+        body: withClientId(newSchema),
+        response: { 200: rowSchema, 201: rowSchema },
       },
+      handler: (request, reply) =>
+        createOnce(services, request, reply, { ...register, keyOf: ({ id }) => id }),
     });
 
     app.route<{ Params: { id: string }; Reply: unknown }>({

@@ -7,6 +7,8 @@ import {
   inviteSchema,
   MAX_INVITE_DAYS,
   PAGE_SIZE,
+  searchMatcher,
+  inviteCodeField,
   timeField,
   type Invite,
   type ListQuery,
@@ -19,13 +21,12 @@ import type { Db } from '../db/database';
 import { pageOf, readCursor } from '../platform/cursor';
 import { refuse } from '../platform/errors';
 import type { Author } from './administer';
-import { holds, storedText } from './listing';
 import { logEntry } from './log';
 import { notFound, refuseViolation } from './refusals';
 
 const DAY_MS = 24 * 3_600_000;
 const COLUMNS = inviteSchema.keyof().options;
-const inviteKeySchema = z.tuple([timeField, storedText]);
+const inviteKeySchema = z.tuple([timeField, inviteCodeField]);
 
 /** Those that can still be redeemed, newest first. */
 export async function listInvites(db: Db, orgId: string, query: ListQuery, now: Date): Promise<Page<Invite>> {
@@ -35,12 +36,21 @@ export async function listInvites(db: Db, orgId: string, query: ListQuery, now: 
     .selectFrom('invites')
     .select([...COLUMNS, 'created_at'])
     .where(redeemable(orgId, now))
-    .where(holds(q, 'code'))
     .orderBy('created_at', 'desc')
-    .orderBy('code', 'desc')
-    .limit(limit + 1);
+    .orderBy('code', 'desc');
   const rest = after ? invites.where(sql<boolean>`(created_at, code) < (${after[0]}, ${after[1]})`) : invites;
-  return pageOf(await rest.execute(), limit, ({ created_at, code }) => [created_at, code]);
+  const matches = searchMatcher(q);
+  const wanted = (await rest.execute()).filter(({ code }) => matches(code));
+  return pageOf(wanted, limit, ({ created_at, code }) => [created_at, code]);
+}
+
+/** Also one that is used up. */
+export function findInvite(db: Db, org_id: string, code: string): Promise<Invite | undefined> {
+  return db
+    .selectFrom('invites')
+    .select(COLUMNS)
+    .where((is) => is.and({ code, org_id }))
+    .executeTakeFirst();
 }
 
 export async function issueInvite(db: Db, author: Author, values: NewInvite): Promise<Invite> {
@@ -97,8 +107,8 @@ async function revokeWhere(
   return revoked.length;
 }
 
-function redeemable(orgId: string, now: Date): RawBuilder<boolean> {
-  return sql`org_id = ${orgId} and uses_left > 0 and expires_at > ${now.toISOString()}`;
+export function redeemable(orgId: string, now: Date): RawBuilder<boolean> {
+  return sql`invites.org_id = ${orgId} and uses_left > 0 and expires_at > ${now.toISOString()}`;
 }
 
 function expiry(chosen: NewInvite['expires_at'], now: Date): string {

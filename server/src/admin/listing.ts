@@ -1,37 +1,65 @@
-import { foldCase, idField, PAGE_SIZE, textField, type ListQuery, type Page } from '@vehicle-cases/domain';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import {
+  idField,
+  PAGE_SIZE,
+  searchMatcher,
+  type Language,
+  type ListQuery,
+  type Page,
+} from '@vehicle-cases/domain';
+import type { FastifyRequest } from 'fastify';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { pageOf, readCursor } from '../platform/cursor';
+import { languageOf } from '../platform/errors';
 
-export const storedText = textField(0, 200, 'bad_cursor');
-const nameKeySchema = z.tuple([storedText, idField]);
+/** The language decides the alphabet: Swedish ends with Å, Ä and Ö, and English puts them with A and O. */
+export type ListRequest<Query = ListQuery> = Query & { language: Language };
 
-/** One page in alphabetical order. The id tells equal names apart. */
-export async function pageByName<Tables, From extends keyof Tables, Row extends { id: string }>(
-  rows: SelectQueryBuilder<Tables, From, Row>,
-  column: keyof Row & string,
-  { cursor, limit = PAGE_SIZE }: ListQuery,
-): Promise<Page<Row>> {
-  const name = sql`lower(${sql.ref(column)} collate "default")`;
-  const after = readCursor(cursor, nameKeySchema);
-  const rest = after ? rows.where(sql<boolean>`(${name}, id) > (lower(${after[0]}), ${after[1]})`) : rows;
-  const found = await rest
-    .orderBy(name)
-    .orderBy(sql`id`)
-    .limit(limit + 1)
-    .execute();
-  return pageOf(found, limit, (row) => [row[column], row.id]);
+interface Entry {
+  id: string;
+  name: string;
+  searched: string;
+}
+
+const nameKeySchema = z.tuple([z.string().regex(/^[^\0]*$/), idField]);
+
+export function listRequest<Query>(request: FastifyRequest & { query: Query }): ListRequest<Query> {
+  return { ...request.query, language: languageOf(request) };
 }
 
 /**
- * Whether any of the columns holds the text, literally and in any case. ILIKE would know only A to Z in a
- * database with the C locale, so the capitals of the text's own letters are translated instead.
+ * One page in the alphabetical order of `column`, of the rows that match the search in it or in `alsoSearched`.
+ * The id tells equal names apart. Names are compared here, since the database's order and case depend on how
+ * it was installed.
  */
-export function holds(text: string | undefined, ...columns: string[]): RawBuilder<boolean> {
-  if (!text) return sql`true`;
-  const wanted = foldCase(text);
-  const letters = [...new Set(wanted)].filter((letter) => letter.toUpperCase().length === letter.length);
-  const small = letters.join('');
-  const joined = sql`concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))})`;
-  return sql`strpos(translate(${joined}, ${`${small.toUpperCase()}ς`}, ${`${small}σ`}), ${wanted}) > 0`;
+export async function pageByName<Tables, From extends keyof Tables, Row extends { id: string }>(
+  rows: SelectQueryBuilder<Tables, From, Row>,
+  column: keyof Row & string,
+  { q, cursor, limit = PAGE_SIZE, language }: ListRequest,
+  alsoSearched: (keyof Row & string)[] = [],
+): Promise<Page<Row>> {
+  const after = readCursor(cursor, nameKeySchema);
+  const { compare } = new Intl.Collator(language, { sensitivity: 'accent' });
+  const inOrder = (a: Omit<Entry, 'searched'>, b: Omit<Entry, 'searched'>): number =>
+    compare(a.name, b.name) || Number(a.id > b.id) - Number(a.id < b.id);
+  const matches = searchMatcher(q);
+
+  const searched = q ? sql`concat_ws(' ', ${sql.join([column, ...alsoSearched].map(sql.ref))})` : sql`''`;
+  const entries = await rows
+    .clearSelect()
+    .select([sql`id`.as('id'), sql.ref(column).as('name'), searched.as('searched')])
+    // Nearly the final order, which makes the sort below quick.
+    .orderBy(sql.ref(column))
+    .$castTo<Entry>()
+    .execute();
+  const wanted = entries
+    .filter(
+      (entry) => (!after || inOrder(entry, { name: after[0], id: after[1] }) > 0) && matches(entry.searched),
+    )
+    .sort(inOrder);
+
+  const page = pageOf(wanted, limit, ({ name, id }) => [name, id]);
+  const found = await rows.where(sql<boolean>`id = any(${page.items.map(({ id }) => id)})`).execute();
+  const byId = new Map(found.map((row) => [row.id, row]));
+  return { ...page, items: page.items.flatMap(({ id }) => byId.get(id) ?? []) };
 }

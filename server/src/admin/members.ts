@@ -2,8 +2,8 @@ import {
   can,
   refusal,
   rolesWith,
-  type ListQuery,
   type MemberChange,
+  type MemberQuery,
   type MemberRow,
   type Page,
 } from '@vehicle-cases/domain';
@@ -12,30 +12,33 @@ import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import { refuse } from '../platform/errors';
 import type { Author } from './administer';
-import { revokeInvitesBy } from './invites';
-import { holds, pageByName } from './listing';
+import { redeemable, revokeInvitesBy } from './invites';
+import { pageByName, type ListRequest } from './listing';
 import { logChange } from './log';
-import { notFound, refuseViolation } from './refusals';
+import { found, refuseViolation } from './refusals';
 
 const PUBLIC_COLUMNS = ['id', 'org_id', 'display_name', 'role', 'depot_id', 'active'] as const;
+const IS_STAFF = sql<boolean>`role = any(${rolesWith('handle_cases')})`;
+// With a limit, it is one look in an index for each member, and never a pass over all cases.
+const IS_STAFF_OR_ASSIGNEE = sql<boolean>`(${IS_STAFF}
+  or (select true from cases where assignee_id = members.id limit 1))`;
 
 /** What handlers and managers see: the staff, without addresses. */
-export function listStaff(db: Db, orgId: string, query: ListQuery): Promise<Page<MemberRow>> {
+export function listStaff(db: Db, orgId: string, query: ListRequest<MemberQuery>): Promise<Page<MemberRow>> {
   const staff = db
     .selectFrom('members')
     .select(PUBLIC_COLUMNS)
     .where('org_id', '=', orgId)
-    .where('role', 'in', rolesWith('handle_cases'))
-    .where(holds(query.q, 'display_name'));
+    .where(query.assignees ? IS_STAFF_OR_ASSIGNEE : IS_STAFF);
   return pageByName(staff, 'display_name', query);
 }
 
-export function listMembers(db: Db, orgId: string, query: ListQuery): Promise<Page<MemberRow>> {
-  return pageByName(
-    membersInFull(db, orgId).where(holds(query.q, 'display_name', 'email')),
-    'display_name',
-    query,
-  );
+export function listMembers(db: Db, orgId: string, query: ListRequest, now: Date): Promise<Page<MemberRow>> {
+  return pageByName(membersInFull(db, orgId, now), 'display_name', query, ['email']);
+}
+
+export async function readMember(db: Db, orgId: string, id: string, now: Date): Promise<MemberRow> {
+  return found(await membersInFull(db, orgId, now).where('id', '=', id).executeTakeFirst());
 }
 
 /** A trigger ends the sessions of a member who is deactivated. */
@@ -45,11 +48,11 @@ export async function changeMember(
   id: string,
   values: MemberChange,
 ): Promise<{ member: MemberRow; accessChanged: boolean }> {
-  const before = await membersInFull(db, author.orgId).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  const before = await readMember(db, author.orgId, id, author.now);
   const member = { ...before, ...values };
   const { role, depot_id, display_name, active } = member;
   const stepsDown = isActiveAdmin(before) && !isActiveAdmin(member);
-  if (stepsDown && !(await hasOtherAdmin(db, member))) refuse(refusal('last_admin'));
+  if (stepsDown && before.last_admin) refuse(refusal('last_admin'));
 
   await db
     .updateTable('members')
@@ -59,31 +62,28 @@ export async function changeMember(
     .catch(refuseViolation);
   await logChange(db, author, { subject: 'member', subject_name: display_name }, before, member);
   if (stepsDown) await revokeInvitesBy(db, author, id);
-  return { member, accessChanged: role !== before.role || active !== before.active };
+  return {
+    member: await readMember(db, author.orgId, id, author.now),
+    accessChanged: role !== before.role || active !== before.active,
+  };
 }
 
-function membersInFull(db: Db, orgId: string): SelectQueryBuilder<Tables, 'members', MemberRow> {
+function membersInFull(db: Db, orgId: string, now: Date): SelectQueryBuilder<Tables, 'members', MemberRow> {
   const openCases = sql<number>`(
     select count(*) from cases
     where cases.org_id = members.org_id and assignee_id = members.id and closed_at is null)`;
+  const openInvites = sql<number>`(
+    select count(*) from invites where ${redeemable(orgId, now)} and created_by = members.id)`;
+  const activeAdmin = sql`active and role = any(${rolesWith('administer')})`;
+  const lastAdmin = sql<boolean>`(${activeAdmin}
+    and (select count(*) from members where org_id = ${orgId} and ${activeAdmin}) = 1)`;
   return db
     .selectFrom('members')
-    .select([...PUBLIC_COLUMNS, 'user_id', 'email', openCases.as('open_cases')])
+    .select([...PUBLIC_COLUMNS, 'user_id', 'email'])
+    .select([openCases.as('open_cases'), openInvites.as('open_invites'), lastAdmin.as('last_admin')])
     .where('org_id', '=', orgId);
 }
 
 function isActiveAdmin({ role, active }: MemberRow): boolean {
   return active && can(role, 'administer');
-}
-
-async function hasOtherAdmin(db: Db, { id, org_id }: MemberRow): Promise<boolean> {
-  const other = await db
-    .selectFrom('members')
-    .select('id')
-    .where((is) => is.and({ org_id, active: true }))
-    .where('role', 'in', rolesWith('administer'))
-    .where('id', '!=', id)
-    .limit(1)
-    .executeTakeFirst();
-  return other !== undefined;
 }

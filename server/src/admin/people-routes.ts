@@ -4,6 +4,7 @@ import {
   inviteSchema,
   listQuerySchema,
   memberChangeSchema,
+  memberQuerySchema,
   memberRowSchema,
   newInviteSchema,
   pageSchema,
@@ -12,8 +13,10 @@ import { z } from 'zod';
 import { callerOf } from '../platform/guard';
 import { asCaller, idParams, type Routes } from '../platform/routes';
 import { administer } from './administer';
-import { issueInvite, listInvites, revokeInvite } from './invites';
-import { changeMember, listMembers, listStaff } from './members';
+import { createOnce, withClientId } from './create-once';
+import { findInvite, issueInvite, listInvites, revokeInvite } from './invites';
+import { listRequest } from './listing';
+import { changeMember, listMembers, listStaff, readMember } from './members';
 
 export const peopleRoutes: Routes = async (app, services) => {
   app.route({
@@ -22,13 +25,27 @@ export const peopleRoutes: Routes = async (app, services) => {
     config: { access: 'handle_cases' },
     schema: {
       summary: 'List the members for an admin, and the staff for other staff',
-      querystring: listQuerySchema,
+      querystring: memberQuerySchema,
       response: { 200: pageSchema(memberRowSchema) },
     },
     handler(request) {
-      const list = can(callerOf(request).role, 'administer') ? listMembers : listStaff;
-      return asCaller(services, request, (db, { org_id }) => list(db, org_id, request.query));
+      const inFull = can(callerOf(request).role, 'administer') && !request.query.assignees;
+      const list = inFull ? listMembers : listStaff;
+      return asCaller(services, request, (db, { org_id }) =>
+        list(db, org_id, listRequest(request), services.clock()),
+      );
     },
+  });
+
+  app.route({
+    method: 'GET',
+    url: '/members/:id',
+    config: { access: 'administer' },
+    schema: { summary: 'Read a member', params: idParams, response: { 200: memberRowSchema } },
+    handler: (request) =>
+      asCaller(services, request, (db, { org_id }) =>
+        readMember(db, org_id, request.params.id, services.clock()),
+      ),
   });
 
   app.route({
@@ -69,13 +86,18 @@ export const peopleRoutes: Routes = async (app, services) => {
     method: 'POST',
     url: '/invites',
     config: { access: 'administer' },
-    schema: { summary: 'Make an invite', body: newInviteSchema, response: { 201: inviteSchema } },
-    async handler(request, reply) {
-      const invite = await administer(services, request, (db, author) =>
-        issueInvite(db, author, request.body),
-      );
-      return reply.code(201).send(invite);
+    schema: {
+      summary: 'Make an invite',
+      body: withClientId(newInviteSchema),
+      response: { 200: inviteSchema, 201: inviteSchema },
     },
+    handler: (request, reply) =>
+      createOnce(services, request, reply, {
+        subject: 'invite',
+        create: issueInvite,
+        find: findInvite,
+        keyOf: ({ code }) => code,
+      }),
   });
 
   app.route({

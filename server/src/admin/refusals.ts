@@ -8,6 +8,11 @@ export function notFound(): Refused {
   return new Refused(refusal('not_found'));
 }
 
+export function found<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw notFound();
+  return row;
+}
+
 /** The database's constraints are the check, so it holds in a race too. */
 export function refuseViolation(error: unknown): never {
   if (DEPOT_REFERENCES.some((name) => violates(error, name)))

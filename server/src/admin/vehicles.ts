@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import {
   fleetVehicleSchema,
   registrationKey,
-  type ListQuery,
   type NewVehicle,
   type Page,
   type Vehicle,
@@ -10,21 +9,23 @@ import {
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import type { Author } from './administer';
-import { holds, pageByName } from './listing';
+import { pageByName, type ListRequest } from './listing';
 import { logChange, logEntry } from './log';
-import { notFound, refuseViolation } from './refusals';
+import { found, refuseViolation } from './refusals';
 
 const COLUMNS = fleetVehicleSchema.keyof().options;
 
-export function listVehicles(db: Db, orgId: string, query: ListQuery): Promise<Page<Vehicle>> {
-  const key = registrationKey(query.q ?? '');
-  const byModel = holds(query.q, 'make', 'model');
-  const vehicles = db
+export function listVehicles(db: Db, orgId: string, query: ListRequest): Promise<Page<Vehicle>> {
+  const vehicles = db.selectFrom('vehicles').select(COLUMNS).where('org_id', '=', orgId);
+  return pageByName(vehicles, 'registration', query, ['make', 'model']);
+}
+
+export function findVehicle(db: Db, org_id: string, id: string): Promise<Vehicle | undefined> {
+  return db
     .selectFrom('vehicles')
     .select(COLUMNS)
-    .where('org_id', '=', orgId)
-    .where((is) => (key ? is.or([holds(key, 'search_key'), byModel]) : byModel));
-  return pageByName(vehicles, 'registration', query);
+    .where((is) => is.and({ id, org_id }))
+    .executeTakeFirst();
 }
 
 export async function createVehicle(db: Db, author: Author, values: NewVehicle): Promise<Vehicle> {
@@ -46,11 +47,7 @@ export async function changeVehicle(
   id: string,
   values: Partial<NewVehicle>,
 ): Promise<Vehicle> {
-  const before = await db
-    .selectFrom('vehicles')
-    .select(COLUMNS)
-    .where((is) => is.and({ id, org_id: author.orgId }))
-    .executeTakeFirstOrThrow(notFound);
+  const before = found(await findVehicle(db, author.orgId, id));
   const vehicle = { ...before, ...values };
   await db
     .updateTable('vehicles')

@@ -1,4 +1,4 @@
-import { memberSchema, type Membership } from '@vehicle-cases/domain';
+import { memberSchema, type Me, type Membership } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 
@@ -15,6 +15,17 @@ export function activeMemberships(db: Db, userId: string): Promise<Membership[]>
     .orderBy('org_name')
     .orderBy('members.id')
     .execute();
+}
+
+export function readAccount(db: Db, userId: string): Promise<Pick<Me, 'email' | 'deactivated_in'>> {
+  const deactivatedIn = sql<string[]>`array(
+    select o.name from members m join organisations o on o.id = m.org_id
+    where m.user_id = users.id and not m.active order by o.name)`;
+  return db
+    .selectFrom('users')
+    .select(['email', deactivatedIn.as('deactivated_in')])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
 }
 
 /**

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { memberSchema, refusal, type Member } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
 import type { Database, Db } from '../db/database';
 import { refuse } from '../platform/errors';
 import type { Session } from '../platform/sessions';
 import { enterMembership } from './memberships';
 import { noteFailure, throttleGuesses } from './throttle';
+
+const ACTIVE_DEPOT = sql<string | null>`(select id from depots where id = invites.depot_id and active)`;
 
 export async function redeemInvite(
   database: Database,
@@ -25,13 +28,15 @@ export async function redeemInvite(
 
 /** Null when the code is wrong, expired, revoked or used up. */
 async function joinOrganisation(db: Db, userId: string, code: string, now: Date): Promise<Member | null> {
+  // First, so that someone who repeats the code that they joined with is not told that it is used up.
+  if (await isMemberBehind(db, userId, code)) refuse(refusal('already_member'));
   const invite = await db
     .updateTable('invites')
     .set((column) => ({ uses_left: column('uses_left', '-', 1) }))
     .where('code', '=', code)
     .where('uses_left', '>', 0)
     .where('expires_at', '>', now.toISOString())
-    .returning(['org_id', 'role', 'depot_id'])
+    .returning(['org_id', 'role', ACTIVE_DEPOT.as('depot_id')])
     .executeTakeFirst();
   if (!invite) return null;
 
@@ -43,12 +48,21 @@ async function joinOrganisation(db: Db, userId: string, code: string, now: Date)
   const member = await db
     .insertInto('members')
     .values({ id: randomUUID(), ...invite, ...user, active: true })
-    .onConflict((conflict) => conflict.constraint('members_user_unique').doNothing())
     .returning(memberSchema.keyof().options)
-    .executeTakeFirst();
-  if (!member) refuse(refusal('already_member'));
+    .executeTakeFirstOrThrow();
   await logJoining(db, member, code, now);
   return member;
+}
+
+async function isMemberBehind(db: Db, userId: string, code: string): Promise<boolean> {
+  const member = await db
+    .selectFrom('invites')
+    .innerJoin('members', 'members.org_id', 'invites.org_id')
+    .select('members.id')
+    .where('code', '=', code)
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+  return member !== undefined;
 }
 
 async function logJoining(db: Db, member: Member, code: string, now: Date): Promise<void> {

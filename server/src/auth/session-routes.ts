@@ -12,7 +12,7 @@ import { refuse } from '../platform/errors';
 import { sessionOf } from '../platform/guard';
 import { createSession } from '../platform/sessions';
 import { checkIdToken, spendIdToken } from './id-token';
-import { activeMemberships, enterMembership } from './memberships';
+import { activeMemberships, enterMembership, readAccount } from './memberships';
 import { redeemInvite } from './redeem';
 import type { SignInRoutes } from './services';
 import { rememberUser } from './users';
@@ -46,8 +46,10 @@ export const sessionRoutes: SignInRoutes = async (app, { database, clock, feed, 
     schema: { summary: "This session's membership, and all of its user's", response: { 200: meSchema } },
     async handler(request) {
       const { user_id, member } = sessionOf(request);
-      const memberships = await database.withoutTransaction((db) => activeMemberships(db, user_id));
-      return { membership: memberships.find(({ id }) => id === member?.id) ?? null, memberships };
+      const [memberships, account] = await database.withoutTransaction((db) =>
+        Promise.all([activeMemberships(db, user_id), readAccount(db, user_id)]),
+      );
+      return { membership: memberships.find(({ id }) => id === member?.id) ?? null, memberships, ...account };
     },
   });
 

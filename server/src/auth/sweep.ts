@@ -12,5 +12,6 @@ export async function sweepExpired(db: Db, now: Date): Promise<void> {
   await db.deleteFrom('used_id_tokens').where('expires_at', '<', ago(0)).execute();
   await db.deleteFrom('invites').where('expires_at', '<', ago(0)).execute();
   await db.deleteFrom('invite_failures').where('failed_at', '<', ago(FAILURE_WINDOW_MS)).execute();
+  await db.deleteFrom('deactivated_sessions').where('last_used_at', '<', ago(SESSION_IDLE_MS)).execute();
   await db.deleteFrom('sessions').where('last_used_at', '<', ago(SESSION_IDLE_MS)).execute();
 }

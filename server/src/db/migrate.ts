@@ -6,13 +6,14 @@ import { cases } from './migrations/003-cases';
 import { caseQueries } from './migrations/004-case-queries';
 import { pendingEntries } from './migrations/005-pending-entries';
 import { installation } from './migrations/006-installation';
+import { adminReceipts } from './migrations/007-admin-receipts';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
 import { FIND_TRIGRAMS, LINK_TRIGRAMS } from './trigram-schema';
 
 /** In order. A released migration is never edited. */
-const MIGRATIONS = [organisations, signIn, cases, caseQueries, pendingEntries, installation];
+const MIGRATIONS = [organisations, signIn, cases, caseQueries, pendingEntries, installation, adminReceipts];
 const OLDEST_POSTGRES = 15;
 
 /** Brings the schema, the roles and row security up to date. Processes that start together take turns. */

@@ -20,7 +20,7 @@ grant update on sla_settings to ${ADMIN};
 grant insert, update on depots, vehicles, categories to ${ADMIN};
 grant select, update (role, depot_id, display_name, active) on members to ${ADMIN};
 grant select, insert, update, delete on invites to ${ADMIN};
-grant select, insert on admin_log to ${ADMIN};
+grant select, insert on admin_log, admin_receipts to ${ADMIN};
 
 revoke execute on function cases_with_text, queue_place, end_sessions from public;
 grant execute on function cases_with_text, queue_place to ${EVERYONE};
@@ -60,8 +60,10 @@ const POLICIES: Record<keyof Tables, Record<string, string>> = {
   case_events: { ...FOR_STAFF, ...OF_OWN_REPORTS, ...writtenAs('actor_id') },
   photos: { ...FOR_STAFF, ...OF_OWN_REPORTS },
   action_receipts: { own_receipts: `to ${EVERYONE} using (${IN_ORG} and member_id = ${ME})` },
+  admin_receipts: { own_receipts: `to ${ADMIN} using (${IN_ORG} and member_id = ${ME})` },
   users: OWNER_ONLY,
   sessions: OWNER_ONLY,
+  deactivated_sessions: OWNER_ONLY,
   sign_in_attempts: OWNER_ONLY,
   used_id_tokens: OWNER_ONLY,
   invite_failures: OWNER_ONLY,

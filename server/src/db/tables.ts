@@ -1,5 +1,6 @@
 import type {
   AdminLogEntry,
+  AdminSubject,
   CaseEvent,
   CaseState,
   Category,
@@ -25,6 +26,14 @@ export interface Tables {
   invites: Invite & { created_by: string | null; created_at: string };
   /** `seq` orders entries that share a time. */
   admin_log: Omit<AdminLogEntry, 'actor_name'> & { org_id: string; seq: GeneratedAlways<number> };
+  /** `row_key` is the id, or an invite's code, of what the call with this `client_id` created. */
+  admin_receipts: {
+    org_id: string;
+    member_id: string;
+    client_id: string;
+    subject: AdminSubject;
+    row_key: string;
+  };
 
   users: { id: string; issuer: string; subject: string; email: string; name: string; created_at: string };
   sessions: {
@@ -35,6 +44,7 @@ export interface Tables {
     created_at: string;
     last_used_at: string;
   };
+  deactivated_sessions: { token_hash: string; member_id: string; last_used_at: string };
   sign_in_attempts: {
     id: string;
     return_url: string;

@@ -44,6 +44,8 @@ export class OpenStreams {
         return this.end(this.where((stream) => stream.tokenHash === notice.token_hash));
       case 'member_changed':
         return this.end(this.where((stream) => stream.member.id === notice.member_id));
+      case 'admin_change':
+        return this.tellStaff(notice.org_id, GAP);
       case 'gap':
         return this.tellAll(GAP);
     }
@@ -55,6 +57,11 @@ export class OpenStreams {
 
   endAll(): void {
     this.end([...this.streams]);
+  }
+
+  private tellStaff(orgId: string, text: string): void {
+    const staff = this.where(({ member }) => member.org_id === orgId && can(member.role, 'see_all_cases'));
+    for (const stream of staff) stream.send(text);
   }
 
   private tellAll(text: string): void {

@@ -16,6 +16,7 @@ export type Notice =
   | ({ type: 'case'; org_id: string; reporter_id: string } & CaseNotice)
   | { type: 'session_ended'; token_hash: string }
   | { type: 'member_changed'; member_id: string }
+  | { type: 'admin_change'; org_id: string }
   /** Notices may have been missed. */
   | { type: 'gap' };
 

@@ -1,5 +1,5 @@
 import { can, refusal, type Permission } from '@vehicle-cases/domain';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { refuse } from './errors';
 import { sha256 } from './hash';
 import { createRateLimits } from './rate-limits';
@@ -18,6 +18,7 @@ interface GuardedRoute {
 interface SessionLookups {
   findSession: FindSession;
   isStoredToken: IsStoredToken;
+  isDeactivated: (tokenHash: string) => Promise<boolean>;
 }
 
 declare module 'fastify' {
@@ -60,31 +61,38 @@ export async function confirmAccess(request: FastifyRequest): Promise<void> {
 /** Before a body is read: the rate limit, the session, then the route's permission. */
 export async function guardRoutes(
   app: FastifyInstance,
-  { findSession, isStoredToken }: SessionLookups,
+  { findSession, isStoredToken, isDeactivated }: SessionLookups,
   perMinute: number,
 ): Promise<void> {
   requireDeclaredAccess(app);
   const limits = await createRateLimits(app, perMinute);
 
-  async function identify(request: FastifyRequest, hash: string): Promise<Session | null> {
+  async function identify(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    hash: string,
+  ): Promise<Session | null> {
     await limits.token.count(request);
     const isFlood = await limits.unknownTokens.isUsedUp(request);
     const session = isFlood && !(await isStoredToken(hash)) ? null : await findSession(hash);
-    if (!session) await limits.unknownTokens.count(request);
-    return session;
+    if (session) return session;
+    await limits.unknownTokens.count(request);
+    if (isFlood || !(await isDeactivated(hash))) return null;
+    reply.header('X-Session-Ended', 'deactivated');
+    refuse(refusal('unauthenticated', 'deactivated'));
   }
 
   app.decorate('findSession', findSession);
   app.decorateRequest('session', null);
   app.decorateRequest('tokenHash', null);
   app.decorateRequest('waitedForBody', false);
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', async (request, reply) => {
     // Only the answer for an unknown address has declared nothing.
     const { access = 'public', rateLimit: limited } = request.routeOptions.config;
     const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
     if (token && access !== 'public') {
       request.tokenHash = sha256(token);
-      request.session = await identify(request, request.tokenHash);
+      request.session = await identify(request, reply, request.tokenHash);
       request.waitedForBody = request.method !== 'GET' && request.raw.complete === false;
     } else if (limited !== false) {
       await limits.anonymous.count(request);

@@ -84,6 +84,16 @@ export function sessionFinder(database: Database, clock: Clock): FindSession {
     });
 }
 
+/** For a token with no session: whether it had one until its member was deactivated. */
+export function deactivationChecker(database: Database): (tokenHash: string) => Promise<boolean> {
+  return async (tokenHash) => {
+    const rows = await database.withoutTransaction((db) =>
+      runPrepared(db, sql`select from deactivated_sessions where token_hash = ${tokenHash}`),
+    );
+    return rows.length > 0;
+  };
+}
+
 export function liveSessionFinder(database: Database, clock: Clock): LiveSessions {
   return async (tokenHashes) => {
     const idleSince = new Date(clock().getTime() - SESSION_IDLE_MS).toISOString();

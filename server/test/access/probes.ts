@@ -71,6 +71,10 @@ export const PROBES = [
   probe('GET /stats/fairness id', 'depot', (id) => [`/stats/fairness?level=depot&id=${id}`]),
   probe('GET /stats/fairness id', 'vehicle', (id) => [`/stats/fairness?level=vehicle&id=${id}`]),
 
+  probe('GET /depots/{id} id', 'depot', (id) => [`/depots/${id}`]),
+  probe('GET /vehicles/{id} id', 'vehicle', (id) => [`/vehicles/${id}`]),
+  probe('GET /categories/{id} id', 'category', (id) => [`/categories/${id}`]),
+  probe('GET /members/{id} id', 'member', (id) => [`/members/${id}`]),
   probe('PATCH /depots/{id} id', 'depot', (id) => [`/depots/${id}`, DEACTIVATE]),
   probe('POST /vehicles depot_id', 'depot', (depot_id) => ['/vehicles', { ...VEHICLE, depot_id }]),
   probe('PATCH /vehicles/{id} id', 'vehicle', (id) => [`/vehicles/${id}`, DEACTIVATE]),

@@ -45,6 +45,10 @@ export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
   'POST /cases/:id/photos': ({ report }) => ({ url: `/cases/${report.id}/photos`, body: photoForm() }),
   'GET /cases/:id/photos/:photo_id': ({ photo }) => ({ url: `/cases/${photo.case_id}/photos/${photo.id}` }),
 
+  'GET /depots/:id': ({ depots }) => ({ url: `/depots/${depots[0].id}` }),
+  'GET /vehicles/:id': ({ vehicles }) => ({ url: `/vehicles/${vehicles[0].id}` }),
+  'GET /categories/:id': ({ categories }) => ({ url: `/categories/${categories.fault.id}` }),
+  'GET /members/:id': ({ handler }) => ({ url: `/members/${handler.id}` }),
   'POST /depots': () => ({ body: { name: 'Harbour' } }),
   'PATCH /depots/:id': ({ depots }) => ({ url: `/depots/${depots[0].id}`, body: { active: false } }),
   'POST /vehicles': ({ depots }) => ({

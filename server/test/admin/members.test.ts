@@ -25,7 +25,35 @@ async function listedFor(by: Person, q = ''): Promise<MemberRow[]> {
   return succeeded(await by.call<Page<MemberRow>>('GET', `/members?q=${q}`)).items;
 }
 
+it('tells a deactivated member why their session has ended, until they are reactivated', async () => {
+  succeeded(await change(org.handler, { active: false }));
+  const ended = await org.handler.call('GET', '/me');
+  expect([ended.status, ended.headers['x-session-ended']]).toEqual([401, 'deactivated']);
+  expect(ended.body).toEqual({
+    code: 'unauthenticated',
+    message: 'An admin has deactivated your membership.',
+  });
+
+  succeeded(await change(org.handler, { active: true }));
+  const later = await org.handler.call('GET', '/me');
+  expect([later.status, later.headers['x-session-ended']]).toEqual([401, undefined]);
+});
+
 describe('the list of members', () => {
+  it('adds, when asked, the former staff whom a case names as its assignee', async () => {
+    await act(org.handler, await reportCase(org), 'take');
+    succeeded(await change(org.handler, { role: 'reporter' }));
+    const { items } = succeeded(await org.manager.call('GET', '/members?assignees=true'));
+
+    expect(items.map(({ display_name }) => display_name)).toEqual([
+      'Ada Admin',
+      'Hanna Handler',
+      'Mats Manager',
+    ]);
+    expect(items[1]).not.toHaveProperty('email');
+    expect(await listedFor(org.manager)).toHaveLength(2);
+  });
+
   it("gives an admin each member's email and number of open cases", async () => {
     await act(org.handler, await reportCase(org), 'take');
     await act(org.handler, await act(org.handler, await reportCase(org), 'take'), 'resolve', {

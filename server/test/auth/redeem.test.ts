@@ -35,6 +35,22 @@ describe('redeeming an invite', () => {
     expect((await user.call('GET', '/overview')).status).toBe(200);
   });
 
+  it('gives no depot once the depot is deactivated', async () => {
+    const { code } = await invite(org, { depot_id: org.depots[1].id });
+    succeeded(await org.admin.call('PATCH', `/depots/${org.depots[1].id}`, { active: false }));
+
+    expect((await redeem(await rig.signIn(), code)).body).toMatchObject({ active: true, depot_id: null });
+  });
+
+  it('tells whoever used up a code, and nobody else, that they have joined', async () => {
+    const { code } = await invite(org);
+    const user = await rig.signIn();
+    succeeded(await redeem(user, code));
+
+    expect((await redeem(user, code)).body.code).toBe('already_member');
+    expect((await redeem(await rig.signIn(), code)).body.code).toBe('invalid_invite');
+  });
+
   it('takes the code however it is typed or pasted', async () => {
     const typings = [' k7m-2qx ', 'K7M 2QX', 'k7m–2qx', '"K7M2QX".', '\u200bK7M2QX\n', 'Ｋ７Ｍ２ＱＸ'];
     const { code } = await invite(org, { uses_left: typings.length });

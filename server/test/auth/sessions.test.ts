@@ -28,7 +28,12 @@ describe('a session', () => {
     const { call, memberships } = await rig.signIn();
 
     expect(memberships).toEqual([]);
-    expect((await call('GET', '/me')).body).toEqual({ membership: null, memberships: [] });
+    expect((await call('GET', '/me')).body).toEqual({
+      membership: null,
+      memberships: [],
+      email: 'kim@example.com',
+      deactivated_in: [],
+    });
     expect((await call('GET', '/cases')).body.code).toBe('no_membership');
   });
 

@@ -37,6 +37,16 @@ async function busyOrganisation(): Promise<TestOrganisation & { caseIds: string[
       .insertInto('admin_log')
       .values({ ...stored, ...entry })
       .execute();
+    const receipt = {
+      org_id: org.id,
+      client_id: randomUUID(),
+      subject: 'invite',
+      row_key: invite.code,
+    } as const;
+    await db
+      .insertInto('admin_receipts')
+      .values([org.admin, org.manager].map(({ id }) => ({ ...receipt, member_id: id })))
+      .execute();
   });
   return { ...org, caseIds };
 }
@@ -68,6 +78,8 @@ const VISIBLE: Record<string, (number | typeof DENIED)[]> = {
   pending_entries: [DENIED, DENIED, DENIED],
   invites: [DENIED, DENIED, 1],
   admin_log: [DENIED, DENIED, 1],
+  admin_receipts: [DENIED, DENIED, 1],
+  deactivated_sessions: [DENIED, DENIED, DENIED],
   users: [DENIED, DENIED, DENIED],
   sessions: [DENIED, DENIED, DENIED],
   sign_in_attempts: [DENIED, DENIED, DENIED],

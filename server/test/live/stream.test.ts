@@ -43,6 +43,24 @@ describe('a stream', () => {
     );
   });
 
+  test("tells an organisation's staff, and nobody else, to refetch after an admin's change", async () => {
+    const elsewhere = await makeOrganisation(server);
+    const [staff, reporter, outsider] = await Promise.all(
+      [org.handler, org.reporter, elsewhere.admin].map((person) => watch(server, person)),
+    );
+    succeeded(await org.admin.call('POST', '/depots', { name: 'Harbour' }));
+    await Promise.all([reportCase(org), reportCase(elsewhere)]);
+    await soon(() =>
+      expect([staff, reporter, outsider].map((stream) => stream.cases().length)).toEqual([1, 1, 1]),
+    );
+
+    expect([staff, reporter, outsider].map(({ text }) => text.includes('event: gap'))).toEqual([
+      true,
+      false,
+      false,
+    ]);
+  });
+
   test("tells nothing of another reporter's case, or another organisation's", async () => {
     const elsewhere = await makeOrganisation(server);
     const [reporter, outsider] = [await watch(server, org.reporter), await watch(server, elsewhere.admin)];

@@ -1,0 +1,52 @@
+import { ApiRefusal, ApiUnreachable } from '@vehicle-cases/client';
+import { newId } from '@/lib/common/ids';
+
+/** All that one form does to create one thing, however often it is sent and whatever is mended in between. */
+export interface CreateAttempt {
+  /** After a lost answer, the server gives what it made the first time, which may differ from the form. */
+  send<Row>(create: (clientId: string) => Promise<Row>): Promise<Row>;
+  /** What is sent next is a new thing. */
+  restart(): void;
+}
+
+export function newCreateAttempt(): CreateAttempt {
+  let clientId = newId();
+  const restart = (): void => void (clientId = newId());
+  return {
+    restart,
+    send: (create) =>
+      create(clientId).catch((error: unknown) => {
+        // What the lost answer held has been revoked since.
+        if (!isRefusal(error, 'client_id_reused')) throw error;
+        restart();
+        return create(clientId);
+      }),
+  };
+}
+
+/** A change whose answer is lost has succeeded if a fresh read shows it. */
+export async function confirmedByReading<Row>(
+  change: Promise<Row>,
+  read: () => Promise<Row>,
+  isDone: (row: Row) => boolean,
+): Promise<Row> {
+  try {
+    return await change;
+  } catch (error) {
+    if (!(error instanceof ApiUnreachable)) throw error;
+    const row = await read().catch(() => Promise.reject(error));
+    if (!isDone(row)) throw error;
+    return row;
+  }
+}
+
+export function hasValues(values: object): (row: object) => boolean {
+  return (row) =>
+    Object.entries(values).every(
+      ([name, value]) => JSON.stringify(row[name as keyof typeof row]) === JSON.stringify(value),
+    );
+}
+
+export function isRefusal(error: unknown, code: string): boolean {
+  return error instanceof ApiRefusal && error.code === code;
+}
