@@ -24,7 +24,7 @@ function onFreshCopy(): void {
 
 async function expectSound(tally: Partial<Tally>): Promise<void> {
   const faults: string[] = [];
-  const store = await server.database.asOwner((db) => openPhotoStore({ folder: server.photoFolder }, db));
+  const store = await openPhotoStore({ folder: server.photoFolder }, server.database);
   const found = await server.database.asOwner(
     (db) => verifyAll(db, store, { onFault: (fault) => faults.push(fault), onProgress: () => undefined }),
     { snapshot: true },
