@@ -64,7 +64,7 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
       }
     >
       <Results
-        key={spelled(filters)}
+        key={filtersKey(filters)}
         filters={closedOnly ? { ...filters, status: filters.status ?? ['closed'] } : filters}
         empty={empty && sameFilters(filters, starting) ? empty : noMatch}
         header={<ActiveFilters filters={filters} options={options} onChange={onChange} />}
@@ -108,10 +108,10 @@ function Results({
 }
 
 function sameFilters(a: CaseFilters, b: CaseFilters): boolean {
-  return spelled(a) === spelled(b);
+  return filtersKey(a) === filtersKey(b);
 }
 
-function spelled(filters: CaseFilters): string {
+function filtersKey(filters: CaseFilters): string {
   return JSON.stringify(toParams(filters));
 }
 

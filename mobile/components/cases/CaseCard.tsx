@@ -22,18 +22,18 @@ export function CaseCard({ row, now, onPress, queuePlace }: Props): ReactElement
   const styles = useStyles();
   const format = useFormat();
   const marks = useMarks();
-  const standsStill = !row.drivable && !isClosed(row.status);
+  const outOfService = !row.drivable && !isClosed(row.status);
   return (
     <Card
       testID="case-row"
       onPress={() => onPress(row.id)}
-      style={[styles.card, standsStill && styles.standsStill]}
+      style={[styles.card, outOfService && styles.outOfService]}
     >
       <View style={styles.heading}>
         <AppText variant="titleMedium" bold>
           {`#${row.number} · ${row.registration}`}
         </AppText>
-        {!row.drivable && <Pill {...marks.notDrivable} tone={standsStill ? 'red' : 'neutral'} />}
+        {!row.drivable && <Pill {...marks.notDrivable} tone={outOfService ? 'red' : 'neutral'} />}
         <AppText variant="bodySmall" muted style={styles.when}>
           {row.closed_at === null ? format.ago(row.created_at, now) : format.date(row.closed_at)}
         </AppText>
@@ -53,7 +53,7 @@ const EDGE = 4;
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: 0, paddingVertical: space.sm },
-  standsStill: {
+  outOfService: {
     borderLeftWidth: EDGE,
     borderColor: colors.tones.red.foreground,
     paddingLeft: space.md - EDGE,

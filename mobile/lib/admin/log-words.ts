@@ -34,7 +34,7 @@ export function logSentence(entry: AdminLogEntry, t: TFunction): string {
   const subject = isOneOf(ADMIN_SUBJECTS, entry.subject)
     ? t(`admin.log.subject.${entry.subject}`, { name })
     : name;
-  return t([`admin.log.deed.${deedOf(entry)}`, 'admin.log.deed.changed'], { actor, subject });
+  return t([`admin.log.deed.${shownAction(entry)}`, 'admin.log.deed.changed'], { actor, subject });
 }
 
 /** One line for each field, leaving out what the sentence has said already. */
@@ -54,7 +54,10 @@ export function logDetails(entry: AdminLogEntry, wording: LogWording): string[] 
   });
 }
 
-function deedOf({ action, after }: AdminLogEntry): AdminLogEntry['action'] | 'deactivated' | 'reactivated' {
+function shownAction({
+  action,
+  after,
+}: AdminLogEntry): AdminLogEntry['action'] | 'deactivated' | 'reactivated' {
   if (action !== 'changed' || after?.active === undefined) return action;
   return after.active ? 'reactivated' : 'deactivated';
 }

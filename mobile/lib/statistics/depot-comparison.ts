@@ -45,7 +45,7 @@ export function findOutliers(all: FairnessGroup[]): Outlier[] {
     depots
       .flatMap((groups) =>
         [...groups.map((group) => [group]), groups]
-          .flatMap((scope) => markedGap(matter, scope, all))
+          .flatMap((scope) => significantGap(matter, scope, all))
           .filter((gap) => gap.evidence >= needed)
           .sort((a, b) => b.evidence - a.evidence)
           .slice(0, 1),
@@ -68,7 +68,7 @@ export function latestFirst(groups: FairnessGroup[]): FairnessGroup[] {
     .map(({ group }) => group);
 }
 
-function markedGap(matter: Matter, groups: FairnessGroup[], all: FairnessGroup[]): Outlier[] {
+function significantGap(matter: Matter, groups: FairnessGroup[], all: FairnessGroup[]): Outlier[] {
   const [depot] = groups;
   const matches = matchesOf(matter, groups, all);
   const { wrong, of } = total(matches.map(({ own }) => own));
