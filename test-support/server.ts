@@ -27,7 +27,9 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-interface Options extends Partial<Pick<AppParts, 'photoStore' | 'logger' | 'webFolder' | 'trial'>> {
+interface Options extends Partial<
+  Pick<AppParts, 'photoStore' | 'logger' | 'webFolder' | 'trial' | 'manualWorker'>
+> {
   /** Settings, by their names in the environment. */
   env?: Record<string, string>;
   /** Makes this a second server, on the other's database, clock and photo store. */
@@ -39,7 +41,10 @@ interface Options extends Partial<Pick<AppParts, 'photoStore' | 'logger' | 'webF
   clock?: TestClock;
 }
 
-/** The real app on a fresh database. Set TEST_LOG=error to see why something answers 500. */
+/**
+ * The real app on a fresh database. Set TEST_LOG=error to see why something answers 500.
+ * Its worker moves only on `server.app.worker.runUntilIdle()`, unless `manualWorker` is false.
+ */
 export async function startServer({
   env,
   beside,
@@ -69,6 +74,7 @@ export async function startServer({
     logger: createLogger(process.env.TEST_LOG ?? 'silent'),
     webFolder: join(folder, 'web'),
     trial: false,
+    manualWorker: true,
     ...overrides,
   };
   const app = await buildApp(parts);

@@ -21,7 +21,10 @@ export interface BrowserServer extends TestServer {
   accounts: StandInAccount[];
 }
 
-/** The real server in this process, with the web build and the stand-in for Google on its one port. */
+/**
+ * The real server in this process, with the web build and the stand-in for Google on its one port.
+ * Its worker moves only on `server.app.worker.runUntilIdle()`, so that no alert appears in the middle of a test.
+ */
 export async function startBrowserServer({ trial }: { trial: boolean }): Promise<BrowserServer> {
   if (!existsSync(join(webFolder, 'index.html')))
     throw new Error(`Build the web app first: ${webFolder} is empty`);
@@ -36,6 +39,7 @@ export async function startBrowserServer({ trial }: { trial: boolean }): Promise
     photoStore,
     webFolder,
     trial,
+    manualWorker: true,
     clock: clock.now,
     logger: createLogger(process.env.TEST_LOG ?? 'error'),
     accounts: async () => accounts,

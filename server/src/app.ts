@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { adminRoutes } from './admin/routes';
 import { authRoutes } from './auth/routes';
+import { signInSweep } from './auth/sweep';
 import { caseRoutes } from './cases/routes';
 import type { Database } from './db/database';
 import { liveRoutes } from './live/routes';
@@ -17,6 +18,7 @@ import { deactivationChecker, liveSessionFinder, sessionFinder } from './platfor
 import type { ServerSettings } from './platform/settings';
 import { tokenChecker } from './platform/stored-tokens';
 import { webApp } from './platform/web-app';
+import { Worker } from './platform/worker';
 import { statisticsRoutes } from './statistics/routes';
 
 export interface AppParts {
@@ -28,6 +30,8 @@ export interface AppParts {
   /** The app's web build. While it is missing, /app/ answers 404. */
   webFolder: string;
   trial: boolean;
+  /** Leaves the worker to be run by hand, with `app.worker.runUntilIdle()`. */
+  manualWorker?: boolean;
 }
 
 /** The whole server, not yet listening. Closing it leaves the database open. */
@@ -41,7 +45,6 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   };
   await guardRoutes(app, lookups, settings.rateLimitPerMinute);
   await serveOpenApi(app);
-  serveHealth(app, () => checkPhotoStore(photoStore, database), parts.trial);
   await app.register(webApp, { folder: parts.webFolder });
 
   const feed = new ChangeFeed(database, logger);
@@ -49,6 +52,19 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   app.addHook('onClose', () => feed.close());
 
   const services = { database, clock, feed, settings };
+  const worker = new Worker({
+    database,
+    feed,
+    logger,
+    steps: [],
+    timedJobs: [signInSweep(services)],
+  });
+  app.decorate('worker', worker);
+  if (!parts.manualWorker) app.addHook('onReady', async () => worker.start());
+  // These hooks run last to first, so the feed still carries what the worker's last run has to say.
+  app.addHook('onClose', () => worker.stop());
+
+  serveHealth(app, () => checkPhotoStore(photoStore, database).then(() => worker.jobsBehind()), parts.trial);
   await app.register(authRoutes, services);
   await app.register(adminRoutes, services);
   await app.register(caseRoutes, services);

@@ -26,5 +26,9 @@ export type Me = z.infer<typeof meSchema>;
 export const healthSchema = z.object({
   status: z.literal('ok'),
   trial: z.boolean().meta({ description: 'Whether this is the trial, with its sample fleet' }),
+  behind: z
+    .array(z.string())
+    .optional()
+    .meta({ description: "The worker's jobs that have fallen behind, if any has" }),
 });
 export type Health = z.infer<typeof healthSchema>;

@@ -1,4 +1,6 @@
-import type { Db } from '../db/database';
+import type { Database, Db } from '../db/database';
+import type { Clock } from '../platform/clock';
+import type { TimedJob } from '../platform/loop';
 import { SESSION_IDLE_MS } from '../platform/sessions';
 import { FAILURE_WINDOW_MS } from './throttle';
 
@@ -6,7 +8,15 @@ import { FAILURE_WINDOW_MS } from './throttle';
 const GRACE_MS = 3_600_000;
 
 /** Only frees space: every check compares times by itself. */
-export async function sweepExpired(db: Db, now: Date): Promise<void> {
+export function signInSweep({ database, clock }: { database: Database; clock: Clock }): TimedJob {
+  return {
+    name: 'sign_in_sweep',
+    everyMs: 10 * 60_000,
+    run: () => database.withoutTransaction((db) => sweepExpired(db, clock())),
+  };
+}
+
+async function sweepExpired(db: Db, now: Date): Promise<void> {
   const ago = (ms: number): string => new Date(now.getTime() - ms - GRACE_MS).toISOString();
   await db.deleteFrom('sign_in_attempts').where('expires_at', '<', ago(0)).execute();
   await db.deleteFrom('used_id_tokens').where('expires_at', '<', ago(0)).execute();

@@ -70,6 +70,7 @@ export interface Tables {
     case_id: string | null;
     seq: number | null;
     entry_id: string | null;
+    queued_at: Generated<string>;
   };
   action_receipts: {
     org_id: string;

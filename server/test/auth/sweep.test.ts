@@ -1,12 +1,11 @@
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
-import { DAY, HOUR, MINUTE } from '../../../test-support/clock';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { DAY, HOUR } from '../../../test-support/clock';
 import { makeOrganisation } from '../../../test-support/organisation';
 import { begin } from './browser';
 import { invite, startSignInRig, type SignInRig } from './sign-in-rig';
 
 const TABLES = ['sign_in_attempts', 'used_id_tokens', 'invite_failures', 'invites', 'sessions'] as const;
 
-const intervals = vi.spyOn(globalThis, 'setInterval');
 let rig: SignInRig;
 beforeAll(async () => {
   rig = await startSignInRig();
@@ -25,7 +24,7 @@ function rowCounts(): Promise<number[]> {
   );
 }
 
-it('removes what has expired every ten minutes, and keeps the rest', async () => {
+it('removes what has expired, and keeps the rest', async () => {
   await leaveRowsInEveryTable();
   const oneRound = await rowCounts();
   rig.server.clock.advance(30 * DAY + 2 * HOUR);
@@ -33,6 +32,6 @@ it('removes what has expired every ten minutes, and keeps the rest', async () =>
   expect(oneRound).not.toContain(0);
   expect(await rowCounts()).toEqual(oneRound.map((count) => 2 * count));
 
-  for (const [run, everyMs] of intervals.mock.calls) if (everyMs === 10 * MINUTE) run();
-  await vi.waitFor(async () => expect(await rowCounts()).toEqual(oneRound), { timeout: 60_000 });
+  await rig.server.app.worker.runUntilIdle();
+  expect(await rowCounts()).toEqual(oneRound);
 });

@@ -7,6 +7,8 @@ create table pending_entries (
   case_id uuid,
   seq integer,
   entry_id uuid,
+  -- By the database's clock, which /health compares it with.
+  queued_at timestamptz(3) not null default now(),
   primary key (org_id, id)
 ) with (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 1000);
 

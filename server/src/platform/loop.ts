@@ -1,0 +1,57 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import type { BaseLogger } from 'pino';
+
+// What arrives during a run or this pause is handled together in the next run.
+const SHORTEST_PAUSE_MS = 25;
+
+export interface TimedJob {
+  /** For the log and for /health. */
+  name: string;
+  everyMs: number;
+  /**
+   * Does a short piece of work, and gives true if more is waiting. Every server runs it, at any moment.
+   * `stopping` aborts when this server shuts down.
+   */
+  run(stopping: AbortSignal): Promise<boolean | void>;
+  /** Whether its work has waited for so long that the operator should look. */
+  isBehind?(): Promise<boolean>;
+}
+
+/** Runs one job again and again, never twice at once. */
+export class Loop {
+  private woken = new AbortController();
+  private lastFailure: string | null = null;
+
+  constructor(
+    private readonly job: TimedJob,
+    private readonly log: Pick<BaseLogger, 'warn'>,
+  ) {}
+
+  /** Has the job run again soon, also if it is running now. */
+  wake(): void {
+    this.woken.abort();
+  }
+
+  async runUntil(stopping: AbortSignal): Promise<void> {
+    stopping.addEventListener('abort', () => this.wake());
+    while (!stopping.aborted) {
+      this.woken = new AbortController();
+      if (await this.runOnce(stopping)) this.wake();
+      await pause(SHORTEST_PAUSE_MS);
+      await pause(this.job.everyMs, null, { signal: this.woken.signal, ref: false }).catch(() => null);
+    }
+  }
+
+  private async runOnce(stopping: AbortSignal): Promise<boolean | void> {
+    try {
+      const hasMore = await this.job.run(stopping);
+      this.lastFailure = null;
+      return hasMore;
+    } catch (error) {
+      // An outage would otherwise log the same line every second.
+      if (String(error) !== this.lastFailure)
+        this.log.warn({ err: error, job: this.job.name }, 'a job failed');
+      this.lastFailure = String(error);
+    }
+  }
+}
