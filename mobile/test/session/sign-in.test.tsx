@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ApiRefusal } from '@vehicle-cases/client';
 import { openAuthSessionAsync, type WebBrowserAuthSessionResult } from 'expo-web-browser';
 import { beginAttempt, nonceOf } from '@/lib/session/sign-in-attempt';
 import { api } from '@/store/api';
@@ -63,6 +64,17 @@ test('a server that cannot be reached is said so before any browser opens', asyn
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(browser).not.toHaveBeenCalled();
+});
+
+test('a server that has lost only its photo store still signs people in', async () => {
+  const refusal = new ApiRefusal(503, { code: 'photo_store_unavailable', message: 'No photos just now.' });
+  const health = jest.spyOn(api, 'health').mockRejectedValueOnce(refusal);
+  browserReturns();
+  await continueWithGoogle();
+
+  expect(await findJoinScreen()).toBeOnTheScreen();
+  expect(health).toHaveBeenCalledTimes(1);
+  health.mockRestore();
 });
 
 test('a link that arrives after the browser was reported closed still signs in', async () => {

@@ -102,7 +102,8 @@ describe('the rate limit', () => {
     expect(await statuses(server, ['a', 'b', 'c', reporter.token].map(bearing))).toEqual([
       401, 401, 429, 200,
     ]);
-    expect((await server.call('POST', '/auth/google', { id_token: 'x' })).status).toBe(429);
+    const signIn = async () => (await server.call('POST', '/auth/google', { id_token: 'x' })).status;
+    expect([await signIn(), await signIn(), await signIn()]).toEqual([401, 401, 429]);
     expect((await server.call('GET', '/auth/start')).bytes.toString()).toContain('Continue in this browser');
   });
 
