@@ -226,6 +226,28 @@ test('a half-filled form comes back after a reload, with its photo and position'
   expect(made).toMatchObject({ description: DESCRIPTION, odometer_km: 123456, lat: 57.7089, lng: 11.9746 });
 });
 
+test('a reload while photos are being prepared is questioned, and then says how many were lost', async ({
+  org,
+  openAs,
+}) => {
+  const page = await openAs(org.reporter);
+  await beginReport(page);
+  await pickPhotos(page, [JPEG]);
+  // Photos are encoded under this lock, so the next three wait for as long as the page lives.
+  await page.evaluate(() => void navigator.locks.request('encode-photo', () => new Promise(() => undefined)));
+  await pickPhotos(page, [JPEG, JPEG, JPEG], 1);
+  await expect(page.getByLabel('Preparing photo')).toHaveCount(3);
+  const questions: string[] = [];
+  page.on('dialog', (dialog) => (questions.push(dialog.type()), dialog.accept()));
+  await page.reload();
+
+  const lost = page.getByText('3 photos were still being prepared');
+  await expect(lost).toBeInViewport();
+  expect(questions).toEqual(['beforeunload']);
+  await pickPhotos(page, [JPEG], 2);
+  await expect(lost).toHaveCount(0);
+});
+
 test('Submit tapped three times on a slow link makes one case', async ({ org, openAs, apiOf }) => {
   const page = await openAs(org.reporter);
   await fillInReport(page);

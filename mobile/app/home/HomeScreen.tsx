@@ -8,6 +8,8 @@ import { CaseRows } from '../cases/CaseRows';
 import { FleetRequired } from '../frame/FleetRequired';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { DraftList, useHasDrafts } from '../report/DraftList';
+import { useDraftListKey } from '../report/go-to-drafts';
+import { useStartReport } from '../report/use-start-report';
 import { StaffHome } from './StaffHome';
 
 export function HomeScreen(): ReactElement {
@@ -22,7 +24,8 @@ export function HomeScreen(): ReactElement {
 
 function ReporterHome(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const report = useStartReport();
+  const listKey = useDraftListKey();
   const { org_name } = useMembership();
   const list = useCaseList({ sort: 'newest' });
   const queuePlaces = useQueuePlaces(list.rows);
@@ -30,12 +33,14 @@ function ReporterHome(): ReactElement {
   return (
     <ScreenFrame title={t('home.myCases')} subtitle={org_name} scroll={false}>
       <CaseRows
+        key={listKey}
         list={list}
         queuePlaces={queuePlaces}
         header={<DraftList />}
         empty={{ icon: 'car-wrench', title: t(`home.${nothing}`), hint: t(`home.${nothing}Hint`) }}
-        add={{ label: t('report.title'), onPress: () => navigation.navigate('Report') }}
+        add={report.button}
       />
+      {report.dialog}
     </ScreenFrame>
   );
 }

@@ -17,6 +17,8 @@ import { useOpenCaseList } from '../cases/use-open-case-list';
 import { useTakeNextButton } from '../cases/use-take-next-button';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { DraftList } from '../report/DraftList';
+import { useDraftListKey } from '../report/go-to-drafts';
+import { useStartReport } from '../report/use-start-report';
 import { HomeLinks } from './HomeLinks';
 
 const TABS = ['queue', 'mine'] as const;
@@ -34,6 +36,8 @@ export function StaffHome(): ReactElement {
   );
   const takeNext = useTakeNextButton(depotId, (id) => navigation.navigate('CaseDetail', { id }));
   const empty = useEmptyCard(tab);
+  const report = useStartReport();
+  const listKey = useDraftListKey();
   return (
     <ScreenFrame
       title={t('common.tabs.Home')}
@@ -43,14 +47,12 @@ export function StaffHome(): ReactElement {
       footer={
         <>
           <Notice {...takeNext.notice} />
-          <ButtonPair
-            secondary={{ label: t('report.title'), onPress: () => navigation.navigate('Report') }}
-            primary={takeNext.button}
-          />
+          <ButtonPair secondary={report.button} primary={takeNext.button} />
         </>
       }
     >
       <CaseRows
+        key={listKey}
         list={list}
         empty={empty}
         header={
@@ -65,6 +67,7 @@ export function StaffHome(): ReactElement {
           </>
         }
       />
+      {report.dialog}
     </ScreenFrame>
   );
 }

@@ -5,15 +5,13 @@ import { Notice } from '@/components/common/Notice';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { api } from '@/store/api';
 import { useOffline } from '@/store/api/connection';
-import { useDrafts } from '@/store/report/drafts';
+import { unsentPhotoCount, useDrafts } from '@/store/report/drafts';
 
 /** A case's photos, and a word about those that this device has yet to send. */
 export function CasePhotos({ item }: { item: Pick<FullCase, 'id' | 'photos'> }): ReactElement {
   const { t } = useTranslation();
   const offline = useOffline();
-  const unsent = useDrafts(
-    ({ drafts }) => drafts.find(({ filed }) => filed?.id === item.id)?.photos.length ?? 0,
-  );
+  const unsent = useDrafts((outbox) => unsentPhotoCount(outbox, item.id));
   const pictures = item.photos.map((photo) => {
     const { uri, headers } = api.photos.source(photo);
     return { id: photo.id, uri, authorization: headers.Authorization, offline };

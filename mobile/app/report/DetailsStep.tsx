@@ -2,13 +2,16 @@ import { DESCRIPTION_LENGTH } from '@vehicle-cases/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { AppText } from '@/components/common/AppText';
 import { Choices } from '@/components/common/Choices';
 import { TextField } from '@/components/common/TextField';
 import { LocationField } from '@/components/report/LocationField';
 import { SafetyCard } from '@/components/report/SafetyCard';
 import type { ReportForm } from '@/lib/report/form';
-import { changeForm, useReportForm } from '@/store/report/form';
+import { formTitle } from '@/lib/report/format';
+import { changeForm } from '@/store/report/form';
 import { usePhotoImport } from '@/store/report/photos';
+import { findPosition, usePositionSearch } from '@/store/report/position';
 import { PhotosField } from './PhotosField';
 import { StepFrame } from './StepFrame';
 import { useStepCheck } from './use-step-check';
@@ -24,7 +27,8 @@ interface Props {
 export function DetailsStep({ form, atPhotos, onBack, onNext }: Props): ReactElement {
   const { t } = useTranslation();
   const { errors, passes } = useStepCheck(form);
-  const preparing = usePhotoImport((intake) => intake.preparing > 0);
+  const preparing = usePhotoImport((state) => state.picking || state.preparing > 0);
+  const { search } = usePositionSearch();
   const scroll = useRef<ScrollView>(null);
   const photosHeight = useRef(atPhotos ? 0 : Infinity);
 
@@ -41,6 +45,9 @@ export function DetailsStep({ form, atPhotos, onBack, onNext }: Props): ReactEle
       scrollRef={scroll}
       primary={{ label: t('common.next'), busy: preparing, onPress: () => passes() && onNext() }}
     >
+      <AppText variant="titleMedium" bold>
+        {formTitle(form, t)}
+      </AppText>
       <Choices
         label={t('report.drivableQuestion')}
         options={[
@@ -70,8 +77,9 @@ export function DetailsStep({ form, atPhotos, onBack, onNext }: Props): ReactEle
       />
       <LocationField
         value={form}
-        // A position that is found after this report was submitted must not land in the next.
-        onChange={(place) => useReportForm.getState().client_id === form.client_id && changeForm(place)}
+        search={search}
+        onFind={findPosition}
+        onChange={changeForm}
         error={errors.location_text}
       />
       <View onLayout={revealPhotos}>

@@ -11,7 +11,7 @@ import { formOf, isBegun } from '@/lib/report/form';
 import { space } from '@/lib/theme';
 import { useOffline } from '@/store/api/connection';
 import { currentOutbox, useDrafts } from '@/store/report/drafts';
-import { discardForm, replaceForm, useReportForm } from '@/store/report/form';
+import { discardForm, replaceForm, useFormUnsaved, useReportForm } from '@/store/report/form';
 
 /** The member's reports that have not reached the server: the one being filled in, then the outbox. */
 export function DraftList(): ReactElement | null {
@@ -19,6 +19,7 @@ export function DraftList(): ReactElement | null {
   const navigation = useNavigation();
   const { drafts, sending } = useDrafts();
   const form = useReportForm();
+  const unsaved = useFormUnsaved();
   const offline = useOffline();
   const { ask, dialog } = useQuestion();
   const [failed, setFailed] = useState(false);
@@ -58,6 +59,7 @@ export function DraftList(): ReactElement | null {
       {isBegun(form) && (
         <UnfinishedCard
           form={form}
+          unsaved={unsaved}
           onContinue={() => navigation.navigate('Report')}
           onDiscard={() => performIfSure('discard', discardForm)}
         />

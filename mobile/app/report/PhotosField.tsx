@@ -9,19 +9,24 @@ import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { Viewfinder } from '@/components/photos/Viewfinder';
 import { visitSettings, type Denial } from '@/lib/device/permission';
 import { askForCamera } from '@/lib/photos/camera';
-import { pickFromGallery } from '@/lib/photos/gallery';
 import type { PhotoFile } from '@/lib/report/draft';
 import { space } from '@/lib/theme';
-import { removePhoto } from '@/store/report/form';
-import { addPhotos, useDraftPictures, usePhotoImport } from '@/store/report/photos';
+import {
+  addFromGallery,
+  addPhotos,
+  removePhoto,
+  useDraftPictures,
+  usePhotoImport,
+  useRoomForPhotos,
+} from '@/store/report/photos';
 
 export function PhotosField({ photos }: { photos: PhotoFile[] }): ReactElement {
   const { t } = useTranslation();
   const pictures = useDraftPictures(photos);
-  const { preparing, unreadable, tooMany } = usePhotoImport();
+  const { picking, preparing, unreadable, tooMany, galleryFailed } = usePhotoImport();
   const [camera, setCamera] = useState<'closed' | 'open' | 'unavailable' | Denial>('closed');
-  const room = MAX_PHOTOS - photos.length - preparing;
-  const button = { mode: 'tonal', disabled: room <= 0, style: styles.button } as const;
+  const room = useRoomForPhotos();
+  const button = { mode: 'tonal', disabled: picking || room <= 0, style: styles.button } as const;
   const settings = { label: t('report.openSettings'), onPress: () => void visitSettings().then(openCamera) };
 
   function openCamera(): void {
@@ -33,7 +38,7 @@ export function PhotosField({ photos }: { photos: PhotoFile[] }): ReactElement {
 
   function openGallery(): void {
     setCamera('closed');
-    void addPhotos(pickFromGallery(room));
+    void addFromGallery(room);
   }
 
   function keep(uri: string): void {
@@ -63,9 +68,10 @@ export function PhotosField({ photos }: { photos: PhotoFile[] }): ReactElement {
             action={camera === 'blocked' ? settings : undefined}
           />
         )}
+        {galleryFailed && <Notice message={t('report.photos.galleryFailed')} />}
         {tooMany && <Notice tone="amber" message={t('report.photos.tooMany', { max: MAX_PHOTOS })} />}
         {unreadable > 0 && <Notice message={t('report.photos.unreadable', { count: unreadable })} />}
-        <PhotoGrid pictures={pictures} preparing={preparing} onRemove={removePhoto} />
+        <PhotoGrid pictures={pictures} preparing={preparing + Number(picking)} onRemove={removePhoto} />
       </View>
       {camera === 'open' && (
         <Viewfinder

@@ -1,11 +1,13 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import type { ReportPart } from '@/components/report/ReportSummary';
-import type { ReportForm } from '@/lib/report/form';
+import { isBegun, type ReportForm } from '@/lib/report/form';
+import { refreshPicker } from '@/store/common/pickers';
 import { changeForm, useReportForm } from '@/store/report/form';
 import type { ScreenProps } from '../navigation/routes';
 import { DetailsStep } from './DetailsStep';
 import { ReviewStep } from './ReviewStep';
 import { SubjectStep } from './SubjectStep';
+import { useRetiredChoices } from './use-retired-choices';
 
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
   const current = useReportForm();
@@ -13,6 +15,18 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   const [submitted, setSubmitted] = useState<ReportForm | null>(null);
   const [atPhotos, setAtPhotos] = useState(false);
   const form = submitted ?? current;
+
+  // A report that is taken up again is checked against the fleet as it is now.
+  useEffect(() => {
+    if (isBegun(useReportForm.getState()))
+      void Promise.all([refreshPicker('vehicles'), refreshPicker('categories')]);
+  }, []);
+
+  const retired = useRetiredChoices(current);
+  const mustChooseAgain = current.step !== 'subject' && Boolean(retired.vehicle ?? retired.category);
+  useLayoutEffect(() => {
+    if (mustChooseAgain) changeForm({ step: 'subject' });
+  }, [mustChooseAgain]);
 
   // Reloaded while it waited, the page would show a blank form and invite the same report again.
   const [reloaded] = useState(route.params?.submitted !== undefined);

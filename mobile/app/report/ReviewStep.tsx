@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
+import { LocationProblemNotice } from '@/components/report/LocationField';
 import { ReportSummary, type ReportPart } from '@/components/report/ReportSummary';
 import type { ReportForm } from '@/lib/report/form';
+import { showSnackbar } from '@/store/common/snackbar';
 import { useDraftPictures } from '@/store/report/photos';
+import { findPosition, usePositionSearch } from '@/store/report/position';
 import { submitReport } from '@/store/report/submit';
 import type { ScreenProps } from '../navigation/routes';
+import { goToDrafts } from './go-to-drafts';
 import { StepFrame } from './StepFrame';
 
 interface Props {
@@ -22,16 +26,20 @@ export function ReviewStep({ form, onEdit, onSubmitted }: Props): ReactElement {
   const [outcome, setOutcome] = useState<Promise<string | null> | null>(null);
   const [failed, setFailed] = useState(false);
   const busy = outcome !== null;
+  const { search } = usePositionSearch();
+  const finding = search === 'finding';
+  const placeless = form.position === null && form.location_text.trim() === '';
 
   useEffect(() => {
     let waiting = true;
     void outcome?.then((id) => {
       if (!waiting) return;
-      if (id === null) navigation.popTo('Tabs', { screen: 'Home' });
-      else navigation.replace('CaseDetail', { id });
+      if (id !== null) return navigation.replace('CaseDetail', { id });
+      showSnackbar(t('report.savedUnsent'));
+      goToDrafts(navigation);
     });
     return () => void (waiting = false);
-  }, [outcome, navigation]);
+  }, [outcome, navigation, t]);
 
   function submit(): void {
     try {
@@ -49,9 +57,23 @@ export function ReviewStep({ form, onEdit, onSubmitted }: Props): ReactElement {
     <StepFrame
       form={form}
       onBack={busy ? undefined : () => onEdit('details')}
-      notice={<Notice message={failed ? t('report.notSaved') : null} />}
-      primary={{ label: t('report.submit'), icon: 'send', busy, onPress: submit }}
+      notice={
+        failed ? (
+          <Notice message={t('report.notSaved')} />
+        ) : finding ? (
+          <Notice tone="amber" icon="crosshairs-gps" message={t('report.location.stillFinding')} />
+        ) : undefined
+      }
+      primary={{
+        label: t(finding ? 'report.submitWithoutPosition' : 'report.submit'),
+        icon: 'send',
+        busy,
+        onPress: submit,
+      }}
     >
+      {search !== null && !finding && placeless && (
+        <LocationProblemNotice problem={search} onRetry={findPosition} />
+      )}
       <ReportSummary form={form} pictures={pictures} onEdit={busy ? undefined : onEdit} />
     </StepFrame>
   );

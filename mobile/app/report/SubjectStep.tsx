@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
+import { Notice } from '@/components/common/Notice';
 import { CategoryFields } from '@/components/report/CategoryFields';
 import { VehicleField } from '@/components/report/VehicleField';
 import type { ReportForm } from '@/lib/report/form';
@@ -11,6 +12,7 @@ import { recentVehicles } from '@/store/report/recent-vehicles';
 import { useCan, useMembership } from '@/store/session';
 import { Loaded } from '../frame/Loaded';
 import { StepFrame } from './StepFrame';
+import { useRetiredChoices } from './use-retired-choices';
 import { useStepCheck } from './use-step-check';
 
 export function SubjectStep({ form, onNext }: { form: ReportForm; onNext: () => void }): ReactElement {
@@ -22,8 +24,14 @@ export function SubjectStep({ form, onNext }: { form: ReportForm; onNext: () => 
   const [recentIds] = useState(recentVehicles);
   const vehicles = vehiclesToOffer(fleet.data ?? [], recentIds, depot_id);
   const categories = allCategories.data?.filter(({ active }) => active) ?? [];
+  const retired = useRetiredChoices(form);
   const vehicle = form.vehicle ?? likelyVehicle(vehicles, recentIds);
-  const { errors, passes } = useStepCheck({ ...form, vehicle });
+  const offered = {
+    vehicle: retired.vehicle ? null : vehicle,
+    kind: categories.some(({ kind }) => kind === form.kind) ? form.kind : null,
+    category: retired.category ? null : form.category,
+  };
+  const { errors, passes } = useStepCheck({ ...form, ...offered });
 
   function next(): void {
     if (!passes()) return;
@@ -49,16 +57,24 @@ export function SubjectStep({ form, onNext }: { form: ReportForm; onNext: () => 
   }
   return (
     <StepFrame form={form} primary={{ label: t('common.next'), onPress: next }}>
+      <Notice
+        tone="amber"
+        message={retired.vehicle && t('report.retiredVehicle', { name: retired.vehicle })}
+      />
       <VehicleField
         vehicles={vehicles}
         recentIds={recentIds}
-        value={vehicle}
+        value={offered.vehicle}
         onChange={(chosen) => changeForm({ vehicle: chosen })}
         error={errors.vehicle}
       />
+      <Notice
+        tone="amber"
+        message={retired.category && t('report.retiredCategory', { name: retired.category })}
+      />
       <CategoryFields
         categories={categories}
-        value={form}
+        value={offered}
         onChange={(choice) => changeForm({ ...choice, vehicle })}
         errors={errors}
       />

@@ -1,8 +1,8 @@
-import { useLayoutEffect } from 'react';
-import { pickedWhileEnded } from '@/lib/photos/gallery';
+import { useEffect, useLayoutEffect } from 'react';
+import { confirmBeforeUnload } from '@/lib/device/before-unload';
 import { runOutbox } from '@/store/report/drafts';
-import { followStoredForm, useReportForm } from '@/store/report/form';
-import { addPhotos } from '@/store/report/photos';
+import { followStoredForm, useFormUnsaved } from '@/store/report/form';
+import { followInterruptedPicks, usePhotoImport } from '@/store/report/photos';
 import { useMembership, useSession } from '@/store/session';
 import type { Topic } from '../navigation/routes';
 import { ReportScreen } from './ReportScreen';
@@ -21,11 +21,12 @@ function ReportService(): null {
 
   useLayoutEffect(() => (token === null ? undefined : runOutbox(id, token)), [id, token]);
 
-  useLayoutEffect(() => {
-    const stop = followStoredForm();
-    if (useReportForm.getState().step === 'details') void addPhotos(pickedWhileEnded());
-    return stop;
-  }, [id, token]);
+  useLayoutEffect(() => followStoredForm(), [id, token]);
+  useLayoutEffect(() => followInterruptedPicks(), []);
+
+  const unsaved = useFormUnsaved();
+  const preparing = usePhotoImport((state) => state.preparing > 0);
+  useEffect(() => (unsaved || preparing ? confirmBeforeUnload() : undefined), [unsaved, preparing]);
 
   return null;
 }

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Picture } from '@/lib/photos/picture';
@@ -7,13 +7,15 @@ import { makeStyles, space } from '@/lib/theme';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 
+const RETRY_MS = { first: 3000, longest: 60_000 };
+
 interface Props {
   picture: Picture;
   label: string;
   fit: 'cover' | 'contain';
 }
 
-/** Fills its parent with a photo, or says that it cannot. */
+/** Fills its parent with a photo, or says that it cannot and keeps trying, less and less often. */
 export function PhotoImage({
   picture: { uri, authorization, offline = false },
   label,
@@ -23,6 +25,18 @@ export function PhotoImage({
   const styles = useStyles();
   const [failure, setFailure] = useState<{ offline: boolean } | null>(null);
   if (failure && failure.offline !== offline) setFailure(null);
+  const [retries, setRetries] = useState(0);
+  useEffect(() => {
+    if (!failure || offline) return undefined;
+    const timer = setTimeout(
+      () => {
+        setRetries(retries + 1);
+        setFailure(null);
+      },
+      Math.min(RETRY_MS.first * 2 ** retries, RETRY_MS.longest),
+    );
+    return () => clearTimeout(timer);
+  }, [failure, offline, retries]);
   // In a browser, each new source object fetches the image again.
   const source = useMemo(
     () => (uri ? { uri, headers: authorization ? { Authorization: authorization } : undefined } : null),

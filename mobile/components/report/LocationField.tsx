@@ -1,11 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { visitSettings } from '@/lib/device/permission';
 import type { ReportForm } from '@/lib/report/form';
 import { formatPosition } from '@/lib/report/format';
-import { locate } from '@/lib/report/locate';
-import type { LocationProblem } from '@/lib/report/position';
+import { WORST_ACCURACY_M, type LocationProblem, type PositionSearch } from '@/lib/report/position';
 import { space } from '@/lib/theme';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
@@ -16,23 +15,16 @@ type Place = Pick<ReportForm, 'location_text' | 'position'>;
 
 interface Props {
   value: Place;
+  search: PositionSearch;
+  onFind: () => void;
   onChange: (changes: Partial<Place>) => void;
   error?: string;
 }
 
-export function LocationField({ value: { location_text, position }, onChange, error }: Props): ReactElement {
+export function LocationField({ value, search, onFind, onChange, error }: Props): ReactElement {
   const { t } = useTranslation();
-  const [state, setState] = useState<LocationProblem | 'finding' | null>(null);
-  const finding = state === 'finding';
-  const settings = { label: t('report.openSettings'), onPress: () => void visitSettings().then(find) };
-
-  async function find(): Promise<void> {
-    setState('finding');
-    const found = await locate();
-    setState('problem' in found ? found.problem : null);
-    if ('position' in found) onChange(found);
-  }
-
+  const { location_text, position } = value;
+  const finding = search === 'finding';
   return (
     <View style={styles.field}>
       <TextField
@@ -41,7 +33,7 @@ export function LocationField({ value: { location_text, position }, onChange, er
         value={location_text}
         onChange={(text) => onChange({ location_text: text })}
         error={error}
-        trailing={{ icon: 'crosshairs-gps', label: t('report.location.use'), busy: finding, onPress: find }}
+        trailing={{ icon: 'crosshairs-gps', label: t('report.location.use'), busy: finding, onPress: onFind }}
       />
       {position && (
         <View style={styles.position}>
@@ -53,14 +45,26 @@ export function LocationField({ value: { location_text, position }, onChange, er
           />
         </View>
       )}
-      {state !== null && !finding && (
-        <Notice
-          tone="amber"
-          message={t(`report.location.${state === 'blocked' ? 'denied' : state}`)}
-          action={state === 'blocked' ? settings : undefined}
-        />
-      )}
+      {search !== null && !finding && <LocationProblemNotice problem={search} onRetry={onFind} />}
     </View>
+  );
+}
+
+export function LocationProblemNotice(props: {
+  problem: LocationProblem;
+  onRetry: () => void;
+}): ReactElement {
+  const { problem, onRetry } = props;
+  const { t } = useTranslation();
+  const settings = { label: t('report.openSettings'), onPress: () => void visitSettings().then(onRetry) };
+  return (
+    <Notice
+      tone="amber"
+      message={t(`report.location.${problem === 'blocked' ? 'denied' : problem}`, {
+        metres: WORST_ACCURACY_M,
+      })}
+      action={problem === 'blocked' ? settings : undefined}
+    />
   );
 }
 

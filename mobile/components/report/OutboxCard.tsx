@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/lib/i18n/format';
-import type { Draft, DraftState } from '@/lib/report/draft';
+import { canWithdraw, type Draft, type DraftState } from '@/lib/report/draft';
 import type { Mark } from '@/lib/theme/marks';
 import type { ButtonProps } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -36,17 +36,13 @@ export function OutboxCard({ draft, state, onSend, onEdit, onDiscard, onDropPhot
   const photoCount = !filed && count > 0 && t('report.photos.pill', { count });
   const keepOpen = GOES_BY_ITSELF.includes(state) && t('report.drafts.keepOpen');
   // "Could not be sent" above a received case would invite the same report again.
-  const wording =
-    filed && (state === 'retrying' || state === 'stopped') ? (`${state}_photos` as const) : state;
-  const send = [{ label: t('report.drafts.sendNow'), icon: 'send', onPress: onSend } as const];
-  const actions: Partial<Record<DraftState, ButtonProps[]>> = {
-    retrying: send,
-    stopped: send,
-    refused: [
-      { label: t('report.drafts.discard'), danger: true, onPress: onDiscard },
-      { label: t('common.edit'), icon: 'pencil', onPress: onEdit },
-    ],
-  };
+  const resting = state === 'retrying' || state === 'stopped';
+  const wording = filed && resting ? (`${state}_photos` as const) : state;
+  const send: ButtonProps = { label: t('report.drafts.sendNow'), icon: 'send', onPress: onSend };
+  const withdraw: ButtonProps[] = [
+    { label: t('report.drafts.discard'), danger: true, onPress: onDiscard },
+    { label: t('common.edit'), icon: 'pencil', onPress: onEdit },
+  ];
   return (
     <DraftCard
       title={`${vehicle.registration} · ${category.name}`}
@@ -54,7 +50,7 @@ export function OutboxCard({ draft, state, onSend, onEdit, onDiscard, onDropPhot
       excerpt={payload.description}
       state={{ ...LOOKS[state], label: t(`report.drafts.state.${wording}`) }}
       explanation={[progress, state !== 'sending' && draft.last_error, keepOpen].filter(Boolean).join(' ')}
-      actions={actions[state] ?? []}
+      actions={[...(canWithdraw(draft) ? withdraw : []), ...(resting ? [send] : [])]}
     >
       {photos.map(
         ({ id, problem }) =>

@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportForm } from '@/lib/report/form';
+import { formTitle } from '@/lib/report/format';
+import { Notice } from '../common/Notice';
 import { DraftCard } from './DraftCard';
 
 interface Props {
   form: ReportForm;
+  /** It could not be stored. */
+  unsaved: boolean;
   onContinue: () => void;
   onDiscard: () => void;
 }
 
-export function UnfinishedCard({ form, onContinue, onDiscard }: Props): ReactElement {
+export function UnfinishedCard({ form, unsaved, onContinue, onDiscard }: Props): ReactElement {
   const { t } = useTranslation();
-  const about = form.category?.name ?? t(`common.kind.${form.kind ?? 'other'}`);
   return (
     <DraftCard
-      title={form.vehicle ? `${form.vehicle.registration} · ${about}` : about}
+      title={formTitle(form, t)}
       excerpt={form.description.trim()}
       state={{ tone: 'amber', icon: 'progress-pencil', label: t('report.drafts.unfinished') }}
       actions={[
         { label: t('report.drafts.discard'), danger: true, onPress: onDiscard },
         { label: t('report.drafts.continue'), onPress: onContinue },
       ]}
-    />
+    >
+      <Notice message={unsaved ? t('report.storageFull') : null} />
+    </DraftCard>
   );
 }

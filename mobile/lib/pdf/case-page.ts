@@ -13,8 +13,8 @@ interface Wording {
   time: (iso: string) => string;
 }
 
-/** The page that becomes a case's PDF. `photos` are data URIs. */
-export function casePage(exported: CaseExport, photos: string[], language: Language): string {
+/** The page that becomes a case's PDF. `photos` are data URIs, and `unsent` more are still on this device. */
+export function casePage(exported: CaseExport, photos: string[], language: Language, unsent = 0): string {
   const { case: item, org_name, time_zone, exported_at } = exported;
   const wording = { t: i18n.getFixedT(language), language, time: zonedTime(exported, language) };
   const { t, time } = wording;
@@ -35,7 +35,8 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
   <h2>${t('handling.section.handling')}</h2>
   ${handlingFacts(item, wording)}
   <h2>${t('pdf.photos', { total: photos.length })}</h2>
-  <div class="photos">${photos.length > 0 ? photos.map((uri) => markup`<img alt="" src="${uri}">`) : t('report.photos.none')}</div>
+  ${unsent > 0 ? markup`<p>${t('pdf.unsentPhotos', { count: unsent })}</p>` : null}
+  <div class="photos">${photos.length + unsent > 0 ? photos.map((uri) => markup`<img alt="" src="${uri}">`) : t('report.photos.none')}</div>
   <h2>${t('handling.section.timeline')}</h2>
   ${timeline(item, wording)}
   <footer>

@@ -1,12 +1,17 @@
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
+let unanswered = false;
+
 /** Opens the system's picker, which needs no permission. A browser ignores the limit. */
 export async function pickFromGallery(limit: number): Promise<string[]> {
+  // After a call that Android left unanswered, the library reports every later one as cancelled.
+  if (unanswered) throw new Error('The picker cannot open until the app is restarted');
+  unanswered = true;
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
     allowsMultipleSelection: true,
     selectionLimit: limit,
-  });
+  }).finally(() => (unanswered = false));
   return assets?.map(({ uri }) => uri) ?? [];
 }
 

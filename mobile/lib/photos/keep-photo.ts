@@ -2,16 +2,17 @@ import { MAX_PHOTO_BYTES } from '@vehicle-cases/domain';
 import { newId } from '../common/ids';
 import { withLock } from '../common/lock';
 import type { PhotoFile } from '../report/draft';
+import { removeOriginal } from '../storage/cached-files';
 import { writeDraftFile } from './draft-files';
 import { jpegBytes } from './jpeg';
 import { UPLOAD_FITS } from './jpeg-fit';
 
-/** Stores a taken or picked image as a JPEG that the server accepts. One at a time, to spare memory. */
+/** Replaces a taken or picked image with a JPEG that the server accepts. One at a time, to spare memory. */
 export function keepPhoto(uri: string): Promise<PhotoFile> {
   return withLock('encode-photo', async () => {
     const id = newId();
     const file = `${id}.jpg`;
-    await writeDraftFile(file, await smallEnough(uri));
+    await writeDraftFile(file, await smallEnough(uri).finally(() => removeOriginal(uri)));
     return { id, file };
   });
 }

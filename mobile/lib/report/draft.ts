@@ -1,7 +1,7 @@
 import { categorySchema, filedReportSchema, fleetVehicleSchema } from '@vehicle-cases/domain';
 import { z } from 'zod';
 
-/** Raise it when the stored form changes, and convert older drafts as they are read. */
+/** A new field with a default keeps it. For any other change, raise it and convert older drafts as they are read. */
 export const DRAFT_VERSION = 1;
 
 // Copies, so that a draft can be shown after sign-out has wiped the fleet's lists.
@@ -43,6 +43,8 @@ export const draftSchema = z.object({
   /** The case, once the server has confirmed it. */
   filed: z.object({ id: z.string(), number: z.int() }).nullable(),
   refused: z.boolean(),
+  /** False until a request with it has left the device. Drafts from 0.1.0 do not say. */
+  may_have_arrived: z.boolean().default(true),
   /** Failures in a row. */
   attempts: z.int(),
   /** When to send next, by the phone's clock, or null when only a person or a reconnection will. */
@@ -63,6 +65,11 @@ export function draftState(draft: Draft, now: { sending: boolean; offline: boole
   if (now.offline && draft.due_at !== null) return 'offline';
   if (now.sending) return 'sending';
   return draft.due_at === null ? 'stopped' : 'retrying';
+}
+
+/** Whether the server surely does not have it, so that it can still be changed or discarded. */
+export function canWithdraw(draft: Draft): boolean {
+  return draft.refused || !draft.may_have_arrived;
 }
 
 /** Whether anything is left that sending could settle. */

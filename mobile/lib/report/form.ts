@@ -35,6 +35,10 @@ export const reportFormSchema = z.object({
   location_text: z.string(),
   position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
   photos: z.array(photoFileSchema),
+  /** Chosen but not yet stored. If nothing is preparing them, they were lost when the app closed. */
+  unprepared_photos: z.int().default(0),
+  /** The last one removed. Its file is kept for Undo. */
+  removed_photo: photoFileSchema.nullable().default(null),
 });
 export type ReportForm = z.infer<typeof reportFormSchema>;
 
@@ -65,12 +69,21 @@ export function blankForm(clientId: string): ReportForm {
     location_text: '',
     position: null,
     photos: [],
+    unprepared_photos: 0,
+    removed_photo: null,
   };
 }
 
 /** Whether there is a report to come back to. The vehicle does not count, since it may be preselected. */
 export function isBegun(form: ReportForm): boolean {
   return form.kind !== null;
+}
+
+type Listed = { id: string; active: boolean }[] | undefined;
+
+/** Whether the form's vehicle or category has been deactivated since it was chosen. */
+export function isRetired(choice: { id: string } | null, list: Listed): boolean {
+  return list?.some(({ id, active }) => id === choice?.id && !active) ?? false;
 }
 
 /** What stands in the way of leaving the form's present step. */

@@ -1,5 +1,7 @@
 import type { Language, Vehicle } from '@vehicle-cases/domain';
+import type { TFunction } from 'i18next';
 import { formatsFor } from '../i18n/format';
+import type { ReportForm } from './form';
 import type { Position } from './position';
 
 export function formatOdometer(km: number, language: Language): string {
@@ -13,4 +15,10 @@ export function formatPosition({ lat, lng }: Position): string {
 
 export function vehicleName(vehicle: Pick<Vehicle, 'registration' | 'make' | 'model'>): string {
   return `${vehicle.registration} · ${vehicle.make} ${vehicle.model}`;
+}
+
+/** What a half-filled report is about, as far as that has been chosen. */
+export function formTitle({ vehicle, kind, category }: ReportForm, t: TFunction): string {
+  const about = category?.name ?? t(`common.kind.${kind ?? 'other'}`);
+  return vehicle ? `${vehicle.registration} · ${about}` : about;
 }

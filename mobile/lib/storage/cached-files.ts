@@ -1,17 +1,26 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+
+const EXPORTS = 'exports';
+/** Where Expo's libraries write, on both phones. Originals keep their EXIF tags, the position among them. */
+const LIBRARY_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', 'Print'];
 
 /** Where a shared PDF waits, since the app that receives it may read it much later. */
 export function exportFolder(): Directory {
-  return new Directory(Paths.cache, 'exports');
+  return new Directory(Paths.cache, EXPORTS);
+}
+
+/** Removes the app's full-size copy of a taken or picked image. */
+export async function removeOriginal(uri: string): Promise<void> {
+  await Promise.allSettled([remove(new File(uri))]);
 }
 
 /** Removes the photos and PDFs that the last member left, which are not encrypted. */
 export function clearCachedFiles(): void {
-  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache(), removeExports()]);
+  const folders = [EXPORTS, ...LIBRARY_FOLDERS].map((name) => new Directory(Paths.cache, name));
+  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache(), ...folders.map(remove)]);
 }
 
-async function removeExports(): Promise<void> {
-  const folder = exportFolder();
-  if (folder.exists) folder.delete();
+async function remove(entry: File | Directory): Promise<void> {
+  if (entry.exists) entry.delete();
 }

@@ -5,6 +5,7 @@ import { sharePdf } from '@/lib/pdf/share-pdf';
 import { jpegDataUri } from '@/lib/photos/jpeg';
 import { PRINT_FIT } from '@/lib/photos/jpeg-fit';
 import { api } from '../api';
+import { unsentPhotoCount, useDrafts } from '../report/drafts';
 
 export function useCasePdf(caseId: string): UseMutationResult<void, Error, void> {
   return useMutation({ mutationFn: () => exportCase(caseId) });
@@ -13,10 +14,11 @@ export function useCasePdf(caseId: string): UseMutationResult<void, Error, void>
 // The print view sends no session and cannot open files, so each photo goes into the page itself.
 // A photo that fails stops the export: a record must not lack one unnoticed.
 async function exportCase(caseId: string): Promise<void> {
+  const unsent = unsentPhotoCount(useDrafts.getState(), caseId);
   const exported = await api.exportCase(caseId);
   const photos: string[] = [];
   for (const photo of exported.case.photos) {
     photos.push(await jpegDataUri(await api.photos.download(photo), PRINT_FIT));
   }
-  await sharePdf(casePage(exported, photos, currentLanguage()), `case-${exported.case.number}`);
+  await sharePdf(casePage(exported, photos, currentLanguage(), unsent), `case-${exported.case.number}`);
 }

@@ -1,5 +1,5 @@
 import { ApiRefusal } from '@vehicle-cases/client';
-import { canSend, DRAFT_VERSION, type Draft, type NewDraft } from '../../lib/report/draft';
+import { canSend, canWithdraw, DRAFT_VERSION, type Draft, type NewDraft } from '../../lib/report/draft';
 import { DraftRepository } from './draft-repository';
 import { DraftUploader } from './draft-uploader';
 import type { OutboxPorts } from './ports';
@@ -14,6 +14,8 @@ export class Outbox {
   private readonly repository: DraftRepository;
   private readonly uploader: DraftUploader;
   private readonly sending = new Set<string>();
+  /** Drafts whose author has asked for a try outside the schedule. */
+  private readonly requested = new Set<string>();
   private cancelTimer = (): void => undefined;
   private stopped = false;
 
@@ -37,6 +39,7 @@ export class Outbox {
         photos: photos.map((photo) => ({ ...photo, problem: null })),
         filed: null,
         refused: false,
+        may_have_arrived: false,
         attempts: 0,
         due_at: this.ports.clock.now(),
         last_error: null,
@@ -45,10 +48,11 @@ export class Outbox {
     return this.send(report.client_id);
   }
 
-  /** The link may have come back while the app was not running, so a draft that only waited for it goes at once. */
+  /** The link or the server may have come back meanwhile, so only a draft between two tries keeps its time. */
   start(): void {
-    for (const { client_id, attempts, last_error } of this.repository.all()) {
-      if (attempts === 0 && last_error === null) this.repository.change(client_id, () => ({ due_at: 0 }));
+    for (const { client_id, attempts, last_error, due_at } of this.repository.all()) {
+      const awaitedLink = attempts === 0 && last_error === null;
+      if (awaitedLink || due_at === null) this.repository.change(client_id, () => ({ due_at: 0 }));
     }
     this.sendDue();
   }
@@ -59,19 +63,24 @@ export class Outbox {
     this.refresh();
   }
 
-  /** Sends one draft, or on reconnecting all of them, without waiting for its time. */
-  sendNow(id?: string): void {
+  /** Sends every draft without waiting for its time, as on reconnecting. */
+  sendAll(): void {
     for (const draft of this.repository.all().filter(canSend)) {
-      if (id === undefined || id === draft.client_id)
-        this.repository.put({ ...draft, due_at: this.ports.clock.now() });
+      this.repository.put({ ...draft, due_at: this.ports.clock.now() });
     }
     this.sendDue();
   }
 
-  /** Hands a refused draft over and forgets it. No other may leave, since the server may have it already. */
+  /** One extra try, which leaves the automatic ones as they were. */
+  sendNow(id: string): void {
+    this.requested.add(id);
+    this.sendDue();
+  }
+
+  /** Hands a draft over and forgets it, unless the server may have it already. */
   withdraw(id: string, takeOver: (draft: Draft) => void): void {
     const draft = this.repository.find(id);
-    if (!draft?.refused) return;
+    if (!draft || !canWithdraw(draft)) return;
     takeOver(draft);
     this.repository.remove(id);
     this.refresh();
@@ -99,14 +108,26 @@ export class Outbox {
     if (this.sending.has(id)) return null;
     this.sending.add(id);
     this.refresh();
-    const caseId = await this.attempt('reports', id, (draft) => this.uploader.fileReport(draft));
+    const caseId = await this.attempt('reports', id, (draft) => this.fileReport(draft));
     const rest =
       caseId === null ? null : this.attempt('photos', id, (draft) => this.uploader.sendPhotos(draft, caseId));
     void Promise.resolve(rest).then(() => {
       this.sending.delete(id);
+      this.requested.delete(id);
       this.refresh();
     });
     return caseId;
+  }
+
+  // A failed request may still have arrived. So none is made while offline, and the draft can still be changed.
+  private async fileReport(draft: Draft): Promise<string | null> {
+    if (draft.may_have_arrived) return this.uploader.fileReport(draft);
+    if (await this.ports.isOffline()) return this.postpone(draft, null, true);
+    const current = this.repository.find(draft.client_id);
+    if (!current || this.stopped) return null;
+    this.repository.put({ ...current, may_have_arrived: true });
+    this.refresh();
+    return this.uploader.fileReport(current);
   }
 
   private attempt<Result>(
@@ -118,25 +139,32 @@ export class Outbox {
       // Another tab may have sent or postponed it while this one waited for the lock.
       const draft = this.repository.find(id);
       if (!draft || !this.isDue(draft)) return null;
-      return work(draft).catch((error: unknown) => this.postpone(draft, error));
+      return work(draft).catch((error: unknown) => this.handleFailure(draft, error));
     });
     // Only a failing storage rejects here. The draft is then as it was, and is tried again.
     return result.catch(() => null);
   }
 
-  private async postpone(tried: Draft, error: unknown): Promise<null> {
+  private async handleFailure(tried: Draft, error: unknown): Promise<null> {
     if (error instanceof ApiRefusal && error.status === 401) this.stop();
     if (this.stopped) return null;
-    const offline = await this.ports.isOffline();
-    this.repository.change(tried.client_id, (draft) =>
+    return this.postpone(tried, error, await this.ports.isOffline());
+  }
+
+  private postpone(tried: Draft, error: unknown, offline: boolean): null {
+    this.repository.change(tried.client_id, (draft) => {
       // A reconnection during the try has made it due again, and this failure was the old link's.
-      draft.due_at === tried.due_at ? afterFailure(draft, error, this.ports.clock.now(), offline) : {},
-    );
+      if (draft.due_at !== tried.due_at) return {};
+      const next = afterFailure(draft, error, this.ports.clock.now(), offline);
+      const keepsSchedule = this.requested.has(draft.client_id) && draft.due_at !== null;
+      return keepsSchedule ? { last_error: next.last_error } : next;
+    });
     return null;
   }
 
   private isDue(draft: Draft): boolean {
-    return !this.stopped && waitLeft(draft, this.ports.clock.now()) === 0;
+    if (this.stopped || !canSend(draft)) return false;
+    return this.requested.has(draft.client_id) || waitLeft(draft, this.ports.clock.now()) === 0;
   }
 
   /** Shows the drafts as they now are, and sets the timer for the next one due. */

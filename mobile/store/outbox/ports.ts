@@ -22,7 +22,7 @@ export interface OutboxPorts {
     after(ms: number, call: () => void): () => void;
   };
   withLock<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
-  /** Asked after a failure: whether nothing gets through, or only that request failed. */
+  /** Whether nothing gets through. Asked before a report's first request, and after any failure. */
   isOffline(): Promise<boolean>;
   onChange(view: OutboxView): void;
   onFiled(filed: FullCase): void;

@@ -1,12 +1,14 @@
 import { create } from 'zustand';
 import { withLock } from '@/lib/common/lock';
 import { onResumeOrNetworkChange } from '@/lib/device/app-state';
+import { i18n } from '@/lib/i18n';
 import { readDraftFile, removeDraftFile } from '@/lib/photos/draft-files';
 import { onOtherTabWrite } from '@/lib/storage/other-tabs';
 import { draftStorage } from '@/lib/storage/stores';
 import { apiFor } from '../api';
 import { checkConnection, onReconnect } from '../api/connection';
 import { refreshCases, rememberCase } from '../cases/cache';
+import { showSnackbar } from '../common/snackbar';
 import { Outbox } from '../outbox/outbox';
 import type { OutboxPorts, OutboxView } from '../outbox/ports';
 import { useSession } from '../session';
@@ -15,6 +17,11 @@ const NO_DRAFTS: OutboxView = { drafts: [], sending: [] };
 
 /** The signed-in member's unsent reports. */
 export const useDrafts = create(() => NO_DRAFTS);
+
+/** How many photos of a case this device has yet to send. */
+export function unsentPhotoCount({ drafts }: OutboxView, caseId: string): number {
+  return drafts.find(({ filed }) => filed?.id === caseId)?.photos.length ?? 0;
+}
 
 let running: Outbox | null = null;
 
@@ -27,7 +34,7 @@ export function currentOutbox(): Outbox {
 export function runOutbox(memberId: string, token: string): () => void {
   const outbox = new Outbox(devicePorts(memberId, token));
   const subscriptions = [
-    onReconnect(() => outbox.sendNow()),
+    onReconnect(() => outbox.sendAll()),
     // Timers stand still in the background, so the stored times decide what is due on return.
     onResumeOrNetworkChange(() => outbox.sendDue()),
     onOtherTabWrite(() => outbox.sendDue()),
@@ -66,7 +73,10 @@ function devicePorts(memberId: string, token: string): OutboxPorts {
     withLock,
     isOffline: async () => !(await checkConnection()),
     onChange: (view) => useDrafts.setState(view),
-    onFiled: rememberCase,
+    onFiled(filed) {
+      rememberCase(filed);
+      showSnackbar(i18n.t('report.received', { number: filed.number }));
+    },
     onPhotoAdded: () => void refreshCases(),
   };
 }

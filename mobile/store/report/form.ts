@@ -13,13 +13,16 @@ const SIGNED_OUT_FORM = blankForm('');
 /** The report being filled in. Every change is stored at once, for its author alone. */
 export const useReportForm = create(() => SIGNED_OUT_FORM);
 
-onCacheWipe(() => useReportForm.setState(SIGNED_OUT_FORM));
+/** The last change could not be stored, so the form lasts only while the app is open. */
+export const useFormUnsaved = create(() => false);
+
+onCacheWipe(() => showForm(SIGNED_OUT_FORM));
 
 /** Loads the member's form, and follows what their other tabs do to it until the function it gives is called. */
 export function followStoredForm(): () => void {
   function load(): void {
     const stored = reportFormSchema.safeParse(readJson(draftStorage, formKey())).data;
-    useReportForm.setState(stored ?? blankForm(newId()));
+    showForm(stored ?? blankForm(newId()));
   }
   load();
   return onOtherTabWrite((key) => key.endsWith(formKey()) && load());
@@ -31,22 +34,19 @@ export function changeForm(changes: Partial<ReportForm>): void {
   useReportForm.setState(changes);
   try {
     writeJson(draftStorage, formKey(), useReportForm.getState());
+    useFormUnsaved.setState(false);
   } catch {
-    // A full storage must not stop the typing. Submit says so, if it is still full then.
+    // A full storage must not stop the typing.
+    useFormUnsaved.setState(true);
   }
-}
-
-export function removePhoto(id: string): void {
-  const { photos } = useReportForm.getState();
-  changeForm({ photos: photos.filter((photo) => photo.id !== id) });
-  removeFiles(photos.filter((photo) => photo.id === id));
 }
 
 /** Puts another report in place of the one being filled in. Throws, and changes nothing, if it cannot be stored. */
 export function replaceForm(form: ReportForm): void {
   writeJson(draftStorage, formKey(), form);
-  removeFiles(useReportForm.getState().photos);
-  useReportForm.setState(form);
+  const { photos, removed_photo } = useReportForm.getState();
+  removeFiles([...photos, removed_photo]);
+  showForm(form);
 }
 
 export function discardForm(): void {
@@ -58,11 +58,17 @@ export function discardForm(): void {
 /** Starts a blank form, and leaves the photo files to the draft that has taken them over. */
 export function releaseForm(): void {
   draftStorage.removeItem(formKey());
-  useReportForm.setState(blankForm(newId()));
+  removeFiles([useReportForm.getState().removed_photo]);
+  showForm(blankForm(newId()));
 }
 
-export function removeFiles(photos: PhotoFile[]): void {
-  void Promise.allSettled(photos.map(({ file }) => removeDraftFile(file)));
+export function removeFiles(photos: (PhotoFile | null)[]): void {
+  void Promise.allSettled(photos.map((photo) => photo && removeDraftFile(photo.file)));
+}
+
+function showForm(form: ReportForm): void {
+  useReportForm.setState(form);
+  useFormUnsaved.setState(false);
 }
 
 function formKey(): string {

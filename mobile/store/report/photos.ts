@@ -1,56 +1,110 @@
 import { useQueries, type QueryKey } from '@tanstack/react-query';
 import { MAX_PHOTOS } from '@vehicle-cases/domain';
 import { create } from 'zustand';
+import { onResumeOrNetworkChange } from '@/lib/device/app-state';
+import { i18n } from '@/lib/i18n';
 import { draftFileUri } from '@/lib/photos/draft-files';
+import { pickedWhileEnded, pickFromGallery } from '@/lib/photos/gallery';
 import { keepPhoto } from '@/lib/photos/keep-photo';
 import type { Picture } from '@/lib/photos/picture';
 import type { PhotoFile } from '@/lib/report/draft';
+import type { ReportForm } from '@/lib/report/form';
+import { hideSnackbar, offerUndo, useSnackbar } from '../common/snackbar';
 import { changeForm, removeFiles, useReportForm } from './form';
+
+const NO_PROBLEMS = { unreadable: 0, tooMany: false, galleryFailed: false };
 
 const reportKeys = { draftPhoto: (file: string): QueryKey => ['draft-photo', file] };
 
-const NO_PROBLEMS = { unreadable: 0, tooMany: false };
-
 /** The progress and problems of the photos last taken or picked for the form. */
-export const usePhotoImport = create(() => ({ preparing: 0, ...NO_PROBLEMS }));
+export const usePhotoImport = create(() => ({ picking: false, preparing: 0, ...NO_PROBLEMS }));
 
 useReportForm.subscribe((now, before) => {
   if (now.client_id !== before.client_id || now.photos.length < before.photos.length) {
     usePhotoImport.setState(NO_PROBLEMS);
   }
+  // The removed photo's file is gone, or its place has been given to another.
+  if (before.removed_photo && !now.removed_photo && useSnackbar.getState().undo) hideSnackbar();
 });
 
-function roomForPhotos(): number {
-  return MAX_PHOTOS - useReportForm.getState().photos.length - usePhotoImport.getState().preparing;
+export function useRoomForPhotos(): number {
+  return roomForPhotos(useReportForm(), usePhotoImport());
+}
+
+/** How many photos were still being prepared when the app closed. */
+export function useLostPhotoCount(): number {
+  const preparing = usePhotoImport((state) => state.preparing);
+  return useReportForm((form) => (preparing > 0 ? 0 : form.unprepared_photos));
+}
+
+// A phone's picker closes long before it hands the images over. Next must not overtake them.
+export async function addFromGallery(limit: number): Promise<void> {
+  usePhotoImport.setState({ picking: true, galleryFailed: false });
+  const uris = await pickFromGallery(limit).catch(noteGalleryFailure);
+  usePhotoImport.setState({ picking: false });
+  await addPhotos(uris);
+}
+
+/** Collects what was picked while Android had destroyed the screen, until the function it gives is called. */
+export function followInterruptedPicks(): () => void {
+  const collect = (): void => void pickedWhileEnded().catch(noteGalleryFailure).then(addPhotos);
+  // The script outlives a destroyed screen, whose call to the picker is never answered.
+  usePhotoImport.setState({ picking: false });
+  collect();
+  // The result is handed over only once the new screen is in front.
+  return onResumeOrNetworkChange(collect);
 }
 
 /** Adds images to the form as far as there is room. One that fails does not stop the others. */
-export async function addPhotos(source: Promise<string[]> | string[]): Promise<void> {
-  const formId = useReportForm.getState().client_id;
-  // A phone's picker closes long before it hands the images over. Submit must not overtake them.
-  countPreparing(1);
-  const uris = await Promise.resolve(source).catch(() => null);
-  countPreparing(-1);
-  if (uris === null) return usePhotoImport.setState({ ...NO_PROBLEMS, unreadable: 1 });
-  const taken = uris.slice(0, roomForPhotos());
-  countPreparing(taken.length);
-  usePhotoImport.setState({ unreadable: 0, tooMany: taken.length < uris.length });
-  for (const uri of taken) {
-    const photo = await keepPhoto(uri).catch(() => null);
-    countPreparing(-1);
-    if (photo) attach(photo, formId);
-    else usePhotoImport.setState(({ unreadable }) => ({ unreadable: unreadable + 1 }));
-  }
+export async function addPhotos(uris: string[]): Promise<void> {
+  if (uris.length === 0) return;
+  const form = useReportForm.getState();
+  const taken = uris.slice(0, roomForPhotos(form, usePhotoImport.getState()));
+  usePhotoImport.setState({ ...NO_PROBLEMS, tooMany: taken.length < uris.length });
+  changeForm({ removed_photo: null, unprepared_photos: countPreparing(taken.length) });
+  removeFiles([form.removed_photo]);
+  for (const uri of taken) attach(await keepPhoto(uri).catch(() => null), form.client_id);
 }
 
-function countPreparing(change: number): void {
-  usePhotoImport.setState(({ preparing }) => ({ preparing: preparing + change }));
+export function removePhoto(id: string): void {
+  const { photos, removed_photo: earlier } = useReportForm.getState();
+  const place = photos.findIndex((photo) => photo.id === id);
+  if (place === -1) return;
+  changeForm({ photos: photos.filter((photo) => photo.id !== id), removed_photo: photos[place] });
+  removeFiles([earlier]);
+  offerUndo(i18n.t('report.photos.removed'), () => restorePhoto(place));
 }
 
-function attach(photo: PhotoFile, formId: string): void {
+function restorePhoto(place: number): void {
+  const { photos, removed_photo } = useReportForm.getState();
+  if (!removed_photo) return;
+  changeForm({
+    photos: [...photos.slice(0, place), removed_photo, ...photos.slice(place)],
+    removed_photo: null,
+  });
+}
+
+function attach(photo: PhotoFile | null, formId: string): void {
+  const unprepared_photos = countPreparing(-1);
   const { client_id, photos } = useReportForm.getState();
-  if (client_id === formId) changeForm({ photos: [...photos, photo] });
-  else removeFiles([photo]);
+  if (client_id !== formId) return removeFiles([photo]);
+  changeForm({ photos: photo ? [...photos, photo] : photos, unprepared_photos });
+  if (!photo) usePhotoImport.setState(({ unreadable }) => ({ unreadable: unreadable + 1 }));
+}
+
+function roomForPhotos({ photos }: ReportForm, { preparing }: { preparing: number }): number {
+  return MAX_PHOTOS - photos.length - preparing;
+}
+
+function countPreparing(change: number): number {
+  const preparing = usePhotoImport.getState().preparing + change;
+  usePhotoImport.setState({ preparing });
+  return preparing;
+}
+
+function noteGalleryFailure(): string[] {
+  usePhotoImport.setState({ galleryFailed: true });
+  return [];
 }
 
 /** Photos that are still on the device, ready to be shown. */

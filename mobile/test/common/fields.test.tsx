@@ -58,3 +58,11 @@ test('a text field counts as the server does: trimmed, in code points', () => {
 
   expect(screen.getByText('4 / 2,000')).toBeOnTheScreen();
 });
+
+test("a field's error is in a live region that Android keeps as a view", () => {
+  render(<TextField label="Note" value="" error="This is required." onChange={onChange} />);
+
+  const region = screen.root.find(({ type, props }) => String(type) === 'View' && props.role === 'alert');
+  expect(region).toHaveTextContent('This is required.');
+  expect(region.props).toMatchObject({ 'aria-live': 'polite', collapsable: false });
+});

@@ -87,6 +87,30 @@ describe('retries', () => {
     expect(await filed()).toEqual([[id, []]]);
   });
 
+  test('Send now uses none of the automatic tries, and moves none', async () => {
+    phone.link = answering(503);
+    const id = await submit();
+    for (const _ of [1, 2, 3]) {
+      await phone.wait(1000);
+      app.outbox.sendNow(id);
+    }
+    await phone.wait(DAY);
+    expect(secondsOfRequests()).toEqual([0, 1, 2, 3, 5, 35, 155]);
+  });
+
+  test('a draft whose tries are used up is tried once at each start', async () => {
+    phone.link = answering(503);
+    const id = await submit();
+    for (const link of [answering(503), working]) {
+      await phone.wait(DAY);
+      app.kill();
+      phone.link = link;
+      app = phone.launch(org.reporter);
+    }
+    await phone.wait();
+    expect([phone.requests.length, await filed()]).toEqual([6, [[id, []]]]);
+  });
+
   test('a restart keeps to the stored times', async () => {
     phone.link = losingRequest;
     await submit();
@@ -116,7 +140,7 @@ describe('retries', () => {
     expect(app.view.drafts.map(({ attempts }) => attempts)).toEqual([0, 0]);
 
     Object.assign(phone, { offline: false, link: working });
-    app.outbox.sendNow();
+    app.outbox.sendAll();
     await phone.wait();
     expect((await filed()).map(([id]) => id)).toEqual([first, second]);
   });
@@ -156,7 +180,7 @@ describe('refusals', () => {
   test('a refused report stays with its reason, is not repeated, and can be discarded', async () => {
     const draft = await phone.fillIn(org, [41]);
     await app.outbox.submit({ ...draft, payload: { ...draft.payload, vehicle_id: randomUUID() } });
-    app.outbox.sendNow();
+    app.outbox.sendAll();
     await phone.wait(HOUR);
     expect(phone.requests).toHaveLength(1);
     expect(app.view.drafts).toMatchObject([
@@ -176,6 +200,36 @@ describe('refusals', () => {
     app.outbox.dropPhoto(id, app.view.drafts[0]!.photos[0]!.id);
     expect(edit).not.toHaveBeenCalled();
     expect(app.view.drafts).toMatchObject([{ photos: [{}] }]);
+  });
+
+  test('a draft made offline has never left, and can be discarded', async () => {
+    Object.assign(phone, { offline: true, link: losingRequest });
+    const id = await submit([41]);
+    await phone.wait(HOUR);
+    app.outbox.discard(id);
+    expect([phone.requests, app.view.drafts, phone.files.size]).toEqual([[], [], 0]);
+  });
+
+  test('a draft that is discarded just before its first request is not sent', async () => {
+    const draft = await phone.fillIn(org);
+    Object.defineProperty(phone, 'offline', {
+      get: () => (queueMicrotask(() => app.outbox.discard(draft.client_id)), false),
+    });
+    await app.outbox.submit(draft);
+    expect([phone.requests, app.view.drafts]).toEqual([[], []]);
+  });
+
+  test('a draft from 0.1.0 may have arrived, so it is sent and cannot be discarded', async () => {
+    const draft = await phone.fillIn(org);
+    const progress = { version: 1, filed: null, refused: false, attempts: 4, due_at: null, last_error: null };
+    phone.stored.set(
+      `draft.${org.reporter.id}.${draft.client_id}`,
+      JSON.stringify({ ...draft, ...progress }),
+    );
+    app.outbox.discard(draft.client_id);
+    phone.launch(org.reporter);
+    await phone.wait();
+    expect(await filed()).toEqual([[draft.client_id, []]]);
   });
 
   test('a missing and a refused photo block nothing, and are dropped one by one', async () => {
@@ -205,7 +259,7 @@ describe('a shared device', () => {
     app.outbox.stop();
     phone.link = working;
     const other = phone.launch(org.otherReporter);
-    other.outbox.sendNow();
+    other.outbox.sendAll();
     await phone.wait(HOUR);
     expect([other.view.drafts, phone.requests.length]).toEqual([[], 1]);
 
@@ -241,7 +295,7 @@ describe('a shared device', () => {
     await phone.wait();
     phone.link = working;
     phone.requests.length = 0;
-    for (const { outbox } of [app, tab]) outbox.sendNow();
+    for (const { outbox } of [app, tab]) outbox.sendAll();
     await phone.wait();
     expect((await filed()).map(([, photos]) => photos)).toEqual([[41], [42, 43]]);
     expect([phone.requests.length, phone.stored.size]).toEqual([5, 0]);

@@ -81,7 +81,7 @@ test('through any run of faults, each report reaches the server once, as its aut
           await relaunch();
         } else {
           phone.offline = move === 'go offline';
-          if (!phone.offline) app.outbox.sendNow();
+          if (!phone.offline) app.outbox.sendAll();
         }
         await phone.wait();
       }
@@ -89,7 +89,7 @@ test('through any run of faults, each report reaches the server once, as its aut
       phone.link = working;
       for (driver of drivers) {
         await relaunch();
-        app.outbox.sendNow();
+        app.outbox.sendAll();
         await phone.wait();
       }
       for (const [author, drafts] of written) {

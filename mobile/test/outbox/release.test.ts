@@ -30,7 +30,7 @@ test("0.1.0's drafts are read whole, and each reaches the upgraded server once, 
   const left = (): string[] => app.view.drafts.map(({ client_id }) => client_id);
   expect(left()).toEqual([drafts.stopped, drafts['photo problems'], drafts.refused]);
 
-  app.outbox.sendNow();
+  app.outbox.sendAll();
   await phone.wait();
   expect(left()).toEqual([drafts['photo problems'], drafts.refused]);
   const filed = await filedBy(server, reporter);

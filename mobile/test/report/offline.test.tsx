@@ -9,6 +9,7 @@ import {
   press,
   restartApp,
   signInAgain,
+  type,
   type TestOrganisation,
 } from '../support';
 import { beginReport, DESCRIPTION, expectFiled, pickPhoto, submit } from './driver';
@@ -40,6 +41,20 @@ test('started offline after seven days, the app takes a report and sends it on r
 
   network.goOnline();
   await expectFiled(org.reporter, [{ registration: 'ABC-123', description: DESCRIPTION, photo_count: 1 }]);
+});
+
+test('a draft that has never left the phone is changed, and then sent with its photo', async () => {
+  await reportOffline();
+  await screen.findByText('Your report is saved on this device. It is not received yet.');
+  await press('Edit');
+  await press('Change details');
+  await type('Description', 'It is the right mirror after all');
+  await submit();
+  await screen.findByText('Waiting for a connection');
+
+  network.goOnline();
+  await screen.findByText('Your report is received, as case 1.');
+  await expectFiled(org.reporter, [{ description: 'It is the right mirror after all', photo_count: 1 }]);
 });
 
 test("a draft's photo is sent after an update has moved the document folder and emptied the cache", async () => {

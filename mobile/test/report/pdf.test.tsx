@@ -7,6 +7,7 @@ import { newId } from '@/lib/common/ids';
 import { apiFor } from '@/store/api';
 import { signOut } from '@/store/session/account';
 import { makeOrganisation, openAs, press, reportCase } from '../support';
+import { beginReport, pickPhoto, submit } from './driver';
 import { cachedImage, JPEG_BASE64 } from './manipulator';
 
 beforeEach(() => {
@@ -52,6 +53,24 @@ test('acceptance check 11: the share sheet receives the printed PDF, also a seco
     expect(shared).toContain(part);
   }
   expect(shared).not.toContain('<b>badly');
+});
+
+test('a PDF says that a photo is still on the phone, not that there are none', async () => {
+  const org = await makeOrganisation();
+  const working = fetch;
+  globalThis.fetch = (url, request) =>
+    String(url).endsWith('/photos')
+      ? Promise.reject(new Error('Network request failed'))
+      : working(url, request);
+  await openAs(org.reporter);
+  await beginReport();
+  await pickPhoto();
+  await submit();
+  await press('Export PDF');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const html = jest.mocked(printToFileAsync).mock.lastCall![0]?.html;
+  expect(html).toContain('1 photo had not been sent');
+  expect(html).not.toContain('No photos');
 });
 
 test('a shared PDF stays on the phone only until its member signs out', async () => {

@@ -2,10 +2,12 @@
 import { BLOCKED, GRANTED, location } from './devices';
 import { MAX_PHOTO_BYTES } from '@vehicle-cases/domain';
 import { newId } from '@/lib/common/ids';
+import { File, Paths } from 'expo-file-system';
 import { readDraftFile } from '@/lib/photos/draft-files';
 import { keepPhoto } from '@/lib/photos/keep-photo';
 import { blankForm, draftOf, stepProblems, type ReportForm } from '@/lib/report/form';
 import { locate } from '@/lib/report/locate';
+import { endSession } from '@/store/session';
 import { cachedImage, encoder } from './manipulator';
 
 describe('keeping a photo', () => {
@@ -22,6 +24,17 @@ describe('keeping a photo', () => {
   test('a small one is encoded anew, and not enlarged', async () => {
     await keepPhoto(cachedImage({ width: 640, height: 480 }));
     expect(encoder.saved).toMatchObject([{ width: 640, height: 480, format: 'jpeg' }]);
+  });
+
+  test('the original, with its tags, is removed at once, and any that is left over at sign-out', async () => {
+    const original = cachedImage();
+    await keepPhoto(original);
+    expect(new File(original).exists).toBe(false);
+
+    const leftOver = ['Camera', 'ImagePicker'].map((folder) => new File(Paths.cache, folder, 'photo.jpg'));
+    for (const file of leftOver) file.create({ intermediates: true });
+    endSession({ lost: false });
+    expect(leftOver.map(({ exists }) => exists)).toEqual([false, false]);
   });
 
   test('one that cannot be read fails alone', async () => {
@@ -52,6 +65,17 @@ describe('finding the position', () => {
     await jest.advanceTimersByTimeAsync(10_000);
     expect(await found).toEqual({ position: { lat: 57.708912, lng: 12 } });
     expect(location.getLastKnownPositionAsync).toHaveBeenLastCalledWith({ maxAge: 120_000 });
+  });
+
+  test.each([
+    [100, { position: { lat: 57.7, lng: 12 } }],
+    [101, { problem: 'approximate' }],
+    [2000, { problem: 'approximate' }],
+  ])('a fix good to %i m gives %j', async (accuracy, expected) => {
+    location.getCurrentPositionAsync.mockResolvedValue({
+      coords: { latitude: 57.7, longitude: 12, accuracy },
+    });
+    expect(await locate()).toEqual(expected);
   });
 
   test('a failed fix, a blocked permission and location switched off are told apart', async () => {
