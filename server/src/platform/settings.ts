@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import { z } from 'zod';
+import { mailSchema, type MailSettings } from './mail-settings';
 
 type Environment = Record<string, string | undefined>;
 
@@ -19,6 +20,8 @@ export interface ServerSettings {
   trustedProxies: string[];
   rateLimitPerMinute: number;
   logLevel: string;
+  /** Null when no mail is sent. */
+  mail: MailSettings | null;
 }
 
 interface BucketSettings {
@@ -98,7 +101,14 @@ export function readServerSettings(environment: Environment): ServerSettings {
     trustedProxies: given.TRUST_PROXY,
     rateLimitPerMinute: given.RATE_LIMIT_PER_MINUTE,
     logLevel: given.LOG_LEVEL,
+    mail: readMailSettings(environment),
   };
+}
+
+function readMailSettings(environment: Environment): MailSettings | null {
+  if (!environment.SMTP_URL?.trim()) return null;
+  const { SMTP_URL: server, MAIL_FROM: from } = read(mailSchema, environment);
+  return { ...server, from, requireTLS: !isLoopback(server.host) };
 }
 
 export function readPhotoSettings(environment: Environment): PhotoSettings {

@@ -13,6 +13,7 @@ test('only the Google client has to be given, and an empty setting is none', () 
     trustedProxies: [],
     rateLimitPerMinute: 1200,
     logLevel: 'info',
+    mail: null,
   });
 });
 
