@@ -43,7 +43,8 @@ export const SCENES: Record<Who, Scene[]> = {
     { name: 'Report, photos', steps: [escape, type((t) => t.report.description), pickPhoto] },
     { name: 'Report, review', steps: [next] },
     { name: 'Home, unfinished report', steps: [press((t) => t.report.later)] },
-    { name: 'Discard question', steps: [press((t) => t.report.drafts.discard)] },
+    { name: 'Resume question', steps: [press((t) => t.report.title)] },
+    { name: 'Discard question', steps: [escape, press((t) => t.report.drafts.discard)] },
     {
       name: 'Home, offline with a draft',
       steps: [escape, press((t) => t.report.drafts.continue), goOffline, press((t) => t.report.submit)],

@@ -1,26 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/common/Notice';
 import { COLUMN, space } from '@/lib/theme';
-import { hideSnackbar, useSnackbar } from '@/store/common/snackbar';
-
-const SHOWN_MS = 8000;
+import { useSnackbar } from '@/store/common/snackbar';
 
 /** It takes its room from the foot of the content, so that it covers no control and moves no text. */
 export function Snackbar(): ReactElement | null {
   const { t } = useTranslation();
-  const snackbar = useSnackbar();
-  const { message, undo } = snackbar;
-  const shown = useIsFocused() && message !== null;
-
-  useEffect(() => {
-    const timer = shown ? setTimeout(hideSnackbar, SHOWN_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [shown, snackbar]);
-
-  if (!shown) return null;
+  const { message, undo } = useSnackbar();
+  if (!useIsFocused() || message === null) return null;
   return (
     <View testID="snackbar" style={styles.snackbar}>
       <Notice

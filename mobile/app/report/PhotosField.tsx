@@ -1,5 +1,5 @@
 import { MAX_PHOTOS } from '@vehicle-cases/domain';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -11,6 +11,7 @@ import { visitSettings, type Denial } from '@/lib/device/permission';
 import { askForCamera } from '@/lib/photos/camera';
 import type { PhotoFile } from '@/lib/report/draft';
 import { space } from '@/lib/theme';
+import { withdrawUndo } from '@/store/common/snackbar';
 import {
   addFromGallery,
   addPhotos,
@@ -28,6 +29,8 @@ export function PhotosField({ photos }: { photos: PhotoFile[] }): ReactElement {
   const room = useRoomForPhotos();
   const button = { mode: 'tonal', disabled: picking || room <= 0, style: styles.button } as const;
   const settings = { label: t('report.openSettings'), onPress: () => void visitSettings().then(openCamera) };
+
+  useEffect(() => withdrawUndo, []);
 
   function openCamera(): void {
     askForCamera().then(

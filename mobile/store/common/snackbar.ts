@@ -1,8 +1,16 @@
 import { create } from 'zustand';
 import { onCacheWipe } from '../session';
 
+const SHOWN_MS = 8000;
+
 /** A short confirmation at the foot of whichever screen is in front. A new one replaces the last. */
 export const useSnackbar = create<{ message: string | null; undo?: () => void }>(() => ({ message: null }));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+useSnackbar.subscribe(({ message }) => {
+  clearTimeout(timer);
+  if (message !== null) timer = setTimeout(hideSnackbar, SHOWN_MS);
+});
 
 onCacheWipe(hideSnackbar);
 
@@ -17,6 +25,11 @@ export function offerUndo(message: string, undo: () => void): void {
     undo();
   }
   useSnackbar.setState({ message, undo: undoOnce }, true);
+}
+
+/** For when the offer no longer holds. A plain confirmation stays. */
+export function withdrawUndo(): void {
+  if (useSnackbar.getState().undo) hideSnackbar();
 }
 
 export function hideSnackbar(): void {

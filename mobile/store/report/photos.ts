@@ -9,7 +9,7 @@ import { keepPhoto } from '@/lib/photos/keep-photo';
 import type { Picture } from '@/lib/photos/picture';
 import type { PhotoFile } from '@/lib/report/draft';
 import type { ReportForm } from '@/lib/report/form';
-import { hideSnackbar, offerUndo, useSnackbar } from '../common/snackbar';
+import { offerUndo, withdrawUndo } from '../common/snackbar';
 import { changeForm, removeFiles, useReportForm } from './form';
 
 const NO_PROBLEMS = { unreadable: 0, tooMany: false, galleryFailed: false };
@@ -24,7 +24,7 @@ useReportForm.subscribe((now, before) => {
     usePhotoImport.setState(NO_PROBLEMS);
   }
   // The removed photo's file is gone, or its place has been given to another.
-  if (before.removed_photo && !now.removed_photo && useSnackbar.getState().undo) hideSnackbar();
+  if (before.removed_photo && !now.removed_photo) withdrawUndo();
 });
 
 export function useRoomForPhotos(): number {
