@@ -5,7 +5,7 @@ import type { TestOrganisation } from './organisation';
 import type { Person } from './person';
 
 type Version = Pick<FullCase, 'id' | 'updated_at'>;
-type Extra = { to?: string; text?: string | null; client_id?: string };
+type Extra = Record<string, unknown>;
 
 /** A valid report of a fault on the first vehicle. */
 export function sampleReport(org: TestOrganisation, values: Partial<NewReport> = {}): NewReport {

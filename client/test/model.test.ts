@@ -43,7 +43,9 @@ async function play(worlds, move) {
   const [actual, expected] = await Promise.all(
     [worlds.http, worlds.memory].map((world) => attempt(world, worlds.org, { ...move, client_id })),
   );
-  expect(comparable(actual)).toEqual(comparable(expected));
+  expect(comparable(actual, await everyCase(worlds.http))).toEqual(
+    comparable(expected, await everyCase(worlds.memory)),
+  );
   return actual?.code ?? actual?.status;
 }
 
@@ -70,9 +72,17 @@ function call(calls, org, move, cases) {
     return calls.report(sampleReport(org, { ...chosen, description, drivable, client_id }));
   }
   const target = cases[move.target % Math.min(cases.length, 4)] ?? { id: org.id, updated_at: LONG_AGO };
+  if (move.move === 'addNote') return calls.addNote(target.id, { text: move.text, client_id });
+  const main = cases[move.main % Math.min(cases.length, 4)] ?? target;
   return calls.act(target.id, {
     type: move.type,
-    to: move.type === 'assign' ? org[move.assignee].id : move.severity,
+    to: { assign: org[move.assignee].id, duplicate: main.id }[move.type] ?? move.severity,
+    off_road: move.off_road,
+    until: move.until,
+    expected_passed_over: move.expected_passed_over,
+    vehicle_id: org.vehicles[move.vehicle]?.id,
+    depot_id: depot,
+    odometer_km: move.odometer_km,
     text: move.text,
     expected_updated_at: move.stale ? LONG_AGO : target.updated_at,
     client_id,
@@ -96,6 +106,10 @@ async function everyCase(world) {
   return (await allPages(world.admin, { sort: 'newest' })).flat();
 }
 
-function comparable(answer) {
-  return JSON.parse(JSON.stringify(answer, (key, value) => (OWN_TO_EACH.has(key) ? undefined : value)));
+/** Where an answer names another case, its number stands for its id. */
+function comparable(answer, cases) {
+  const numbered = (value) => cases.find(({ id }) => id === value)?.number ?? value;
+  return JSON.parse(
+    JSON.stringify(answer, (key, value) => (OWN_TO_EACH.has(key) ? undefined : numbered(value))),
+  );
 }

@@ -66,8 +66,8 @@ describe('reopening', () => {
 
   it('is not offered after that', () => {
     const { state } = resolvedCase();
-    expect(offeredActions(state, 'admin', new Date(START + lastMoment))).toEqual(['reopen', 'comment']);
-    expect(offeredActions(state, 'admin', new Date(START + lastMoment + 1))).toEqual(['comment']);
+    expect(offeredActions(state, people.admin, new Date(START + lastMoment))).toEqual(['reopen', 'comment']);
+    expect(offeredActions(state, people.admin, new Date(START + lastMoment + 1))).toEqual(['comment']);
   });
 
   it('hands the case to the actor when its assignee has left', () => {

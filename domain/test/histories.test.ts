@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ACTION_TYPES, firstBrokenLink, offeredActions, replay, SEVERITIES } from '../src';
 import { givenCase, HOUR, people, sha256, START } from './scenario';
 
+const MAIN_CASE = givenCase().state;
 const step = fc.record({
-  type: fc.constantFrom(...ACTION_TYPES),
+  type: fc.constantFrom(...ACTION_TYPES, 'set_severity', 'start', 'start', 'wait'),
+  off_road: fc.boolean(),
   severity: fc.constantFrom(...SEVERITIES),
   by: fc.constantFrom(...Object.values(people)),
   // Servers' clocks can disagree, so time may stand still or step back.
@@ -13,13 +16,21 @@ const step = fc.record({
 const history = fc.array(step, { minLength: 1, maxLength: 40, size: 'max' });
 
 function play(steps, observe = () => {}) {
-  const subject = givenCase();
+  const subject = givenCase(people.reporter, { drivable: steps.length % 2 === 0 });
   let after = 0;
-  for (const { type, severity, by, elapsed } of steps) {
+  for (const { type, severity, off_road, by, elapsed } of steps) {
     after += elapsed;
     const before = subject.state;
-    const to = type === 'assign' ? people.admin.id : severity;
-    const outcome = subject.when({ type, to, text: 'A good reason' }, { by, after });
+    const to = { assign: people.admin.id, duplicate: MAIN_CASE.id }[type] ?? severity;
+    const fields = {
+      off_road: type === 'set_off_road' ? before.off_road_since === null : off_road,
+      vehicle_id: randomUUID(),
+      until: '2026-03-09',
+    };
+    const outcome = subject.when(
+      { type, to, ...fields, text: 'A good reason' },
+      { by, after, mainCase: MAIN_CASE },
+    );
     observe({ before, state: subject.state, outcome, type, by, now: new Date(START + after) });
   }
   return subject;
@@ -42,7 +53,7 @@ it('only ever makes the moves that the specification lists', () => {
   const seen = new Set();
   const observe = ({ before, state }) =>
     before.status !== state.status && seen.add(`${before.status}>${state.status}`);
-  for (const steps of fc.sample(history, 500)) play(steps, observe);
+  for (const steps of fc.sample(history, 1000)) play(steps, observe);
   expect(seen).toEqual(allowed);
 });
 
@@ -63,7 +74,7 @@ it('offers exactly the actions that succeed, and Start work before its time', ()
   const observe = ({ before, outcome, type, by, now }) => {
     const explainsWhatIsMissing =
       type === 'start' && outcome !== 'forbidden' && ['new', 'assigned'].includes(before.status);
-    expect(offeredActions(before, by.role, now).includes(type)).toBe(
+    expect(offeredActions(before, by, now).includes(type)).toBe(
       Array.isArray(outcome) || explainsWhatIsMissing,
     );
   };

@@ -13,11 +13,16 @@ const usual = {
   sla: DEFAULT_SLA_HOURS,
   suggestedSeverity: null,
   passedOver: 0,
+  movedPast: 0,
   targetIsActiveStaff: true,
+  mainCase: null,
+  duplicates: [],
+  hasDuplicates: false,
+  correction: { vehicleDepotId: randomUUID(), categoryExists: true, depotExists: true },
 };
 
 /** A case reported at START, which a test moves along one action at a time. */
-export function givenCase(reporter = people.reporter) {
+export function givenCase(reporter = people.reporter, values = {}) {
   const context = (actor, ms) => ({ actor, now: new Date(START + ms), newId: randomUUID, sha256 });
   const report = {
     number: 1,
@@ -32,6 +37,7 @@ export function givenCase(reporter = people.reporter) {
     lng: null,
     location_text: null,
     reported_at: null,
+    ...values,
   };
   const subject = {
     ...openCase(randomUUID(), report, context(reporter, 0)),

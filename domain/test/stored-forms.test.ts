@@ -22,7 +22,14 @@ it('gives a request the key that stored receipts hold for it', () => {
 it('tells two requests apart by any field but the conflict check', () => {
   const keyWith = (fields) => actionKey('case', { ...caseActionSchema.parse(rating), ...fields });
   expect(new Set([{}, { extra: true }, { extra: false }, { other: false }].map(keyWith)).size).toBe(4);
-  expect(keyWith({ extra: null, client_id: randomUUID(), expected_updated_at: 'later' })).toBe(keyWith({}));
+  expect(
+    keyWith({
+      extra: undefined,
+      expected_passed_over: 1,
+      client_id: randomUUID(),
+      expected_updated_at: 'later',
+    }),
+  ).toBe(keyWith({}));
 });
 
 it('takes a lasting flag from the event that names it', () => {

@@ -51,7 +51,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   app.addHook('onReady', () => feed.open());
   app.addHook('onClose', () => feed.close());
 
-  const services = { database, clock, feed, settings };
+  const services = { database, clock, feed, settings, log: logger };
   const worker = new Worker({
     database,
     feed,

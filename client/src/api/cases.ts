@@ -3,7 +3,9 @@ import type {
   CaseFilters,
   CaseRow,
   FullCase,
+  NamedNote,
   NewReport,
+  NoteRequest,
   Overview,
   Page,
   TakeNextRequest,
@@ -15,6 +17,7 @@ export interface CaseCalls {
   list(filters?: CaseFilters, cursor?: string | null): Promise<Page<CaseRow>>;
   get(id: string): Promise<FullCase>;
   act(id: string, action: ActionRequest): Promise<FullCase>;
+  addNote(id: string, note: NoteRequest): Promise<NamedNote>;
   /** Null when no case is waiting. */
   takeNext(request?: TakeNextRequest): Promise<FullCase | null>;
   overview(depotId?: string | null): Promise<Overview>;

@@ -4,25 +4,26 @@ import {
   actionKey,
   byPriority,
   decide,
+  decideNote,
   fieldRefusal,
-  isActiveStaff,
+  FULL_AT_EVENTS,
   openCase,
-  queuePlace,
   refusal,
-  suggestedSeverity,
   takeNextKey,
   type CaseAction,
   type CaseState,
   type EventContext,
-  type Facts,
+  type NamedNote,
+  type NewNote,
   type Report,
   type TakeNextRequest,
 } from '@vehicle-cases/domain';
 import { v4 as uuid } from 'uuid';
+import { factsFor } from './facts';
 import { findById } from './fleet';
 import { refuse } from './refuse';
 import { newCases, save, type MemoryCall } from './store';
-import { caseRow, visibleCase } from './views';
+import { namedNote, visibleCase } from './views';
 
 export function fileReport(call: MemoryCall, report: Report): CaseState {
   const { fleet, cases, actor } = call;
@@ -38,8 +39,20 @@ export function fileReport(call: MemoryCall, report: Report): CaseState {
 
 export function act(call: MemoryCall, id: string, action: CaseAction): CaseState {
   const state = visibleCase(call, id);
-  const passedOver = queuePlace(state, newCases(call, state.depot_id)).passedOver;
-  return perform(call, state, action, actionKey(state.id, action), passedOver);
+  return perform(call, state, action, actionKey(state.id, action));
+}
+
+export function addNote(call: MemoryCall, id: string, request: NewNote): NamedNote {
+  const state = visibleCase(call, id);
+  const { client_id } = request;
+  const earlier = call.notes.find(
+    (note) => client_id && note.client_id === client_id && note.author_id === call.actor.id,
+  );
+  const count = call.notes.filter(({ case_id }) => case_id === state.id).length;
+  const note = decideNote(state, request, { earlier, count }, eventContext(call));
+  if ('refusal' in note) refuse(note.refusal);
+  if (!earlier) call.notes.push({ ...note, client_id });
+  return namedNote(call, note);
 }
 
 export function takeNext(call: MemoryCall, request: TakeNextRequest): CaseState | null {
@@ -49,39 +62,32 @@ export function takeNext(call: MemoryCall, request: TakeNextRequest): CaseState 
   if (receipt)
     return receipt.key === key ? visibleCase(call, receipt.caseId) : refuse(refusal('client_id_reused'));
   if (depot_id && !findById(call.fleet.depots, depot_id)) unknownId('depot_id');
-  const [first] = newCases(call, depot_id).sort(byPriority);
+  const [first] = newCases(call, depot_id)
+    .filter(({ last_seq }) => last_seq < FULL_AT_EVENTS)
+    .sort(byPriority);
   if (!first) return null;
   return perform(
     call,
     first,
     { type: 'take', expected_updated_at: first.updated_at, text: null, client_id },
     key,
-    0,
   );
 }
 
-function perform(
-  call: MemoryCall,
-  state: CaseState,
-  action: CaseAction,
-  key: string,
-  passedOver: number,
-): CaseState {
-  const { members, sla } = call.fleet;
+function perform(call: MemoryCall, state: CaseState, action: CaseAction, key: string): CaseState {
   const receipt = call.receipts.get(receiptId(call, action.client_id));
   const clientId = receipt ? (receipt.key === key ? 'retry' : 'reused') : 'unused';
-  const facts: Facts = {
-    sla,
-    passedOver,
-    suggestedSeverity: suggestedSeverity(caseRow(call, state)),
-    assigneeIsActiveStaff: isActiveStaff(findById(members, state.assignee_id)),
-    targetIsActiveStaff: action.type === 'assign' && isActiveStaff(findById(members, action.to)),
-  };
-  const decision = decide(state, { action, facts, clientId }, eventContext(call));
+  const decision = decide(
+    state,
+    { action, facts: factsFor(call, state, action), clientId },
+    eventContext(call),
+  );
   if ('refusal' in decision) refuse(decision.refusal);
   if (action.client_id && decision.events.length > 0) {
     call.receipts.set(receiptId(call, action.client_id), { key, caseId: state.id });
   }
+  for (const other of decision.others) save(call, other);
+  if (decision.note) call.notes.push(decision.note);
   return save(call, decision);
 }
 

@@ -1,4 +1,4 @@
-import type { Category, Depot, Member, SlaHours, Vehicle } from '@vehicle-cases/domain';
+import type { Category, Depot, Member, Severity, SlaHours, Vehicle } from '@vehicle-cases/domain';
 
 /** The one organisation that an in-memory API knows. */
 export interface MemoryFleet {
@@ -6,8 +6,11 @@ export interface MemoryFleet {
   time_zone: string;
   sla: SlaHours;
   depots: Pick<Depot, 'id' | 'name'>[];
-  vehicles: Pick<Vehicle, 'id' | 'depot_id' | 'registration' | 'make' | 'model'>[];
-  categories: Pick<Category, 'id' | 'kind' | 'name'>[];
+  vehicles: ({ fleet_number?: string | null } & Pick<
+    Vehicle,
+    'id' | 'depot_id' | 'registration' | 'make' | 'model' | 'active'
+  >)[];
+  categories: ({ suggested_severity?: Severity | null } & Pick<Category, 'id' | 'kind' | 'name'>)[];
   members: Pick<Member, 'id' | 'role' | 'display_name' | 'active'>[];
 }
 

@@ -2,6 +2,7 @@ import {
   can,
   caseActionSchema,
   caseQuerySchema,
+  newNoteSchema,
   newReportSchema,
   overviewQuerySchema,
   refusal,
@@ -10,7 +11,7 @@ import {
 } from '@vehicle-cases/domain';
 import type { CaseCalls } from '../api/cases';
 import { queryParameters } from '../http/transport';
-import { act, fileReport, takeNext } from './commands';
+import { act, addNote, fileReport, takeNext } from './commands';
 import { findById, type MemoryFleet } from './fleet';
 import { MemoryLink } from './link';
 import { listCases, overview } from './queries';
@@ -26,7 +27,7 @@ export interface MemoryCaseApi {
 
 /** The case calls of `CaseApi` over maps, on a fixed fleet, by the same rules as the server. */
 export function createMemoryCaseApi(fleet: MemoryFleet, clock: () => Date): MemoryCaseApi {
-  const store: MemoryStore = { fleet, cases: new Map(), events: [], receipts: new Map() };
+  const store: MemoryStore = { fleet, cases: new Map(), events: [], notes: [], receipts: new Map() };
   const link = new MemoryLink();
 
   function as(memberId: string): CaseCalls {
@@ -49,6 +50,7 @@ export function createMemoryCaseApi(fleet: MemoryFleet, clock: () => Date): Memo
       get: (id) => run('read_cases', (call) => fullCase(call, visibleCase(call, id))),
       act: (id, action) =>
         run('comment', (call) => fullCase(call, act(call, id, accept(caseActionSchema, action)))),
+      addNote: (id, note) => run('handle_cases', (call) => addNote(call, id, accept(newNoteSchema, note))),
       takeNext: (request = {}) =>
         run('handle_cases', (call) => {
           const taken = takeNext(call, accept(takeNextSchema, request));

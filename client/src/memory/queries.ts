@@ -3,9 +3,11 @@ import {
   can,
   canSeeCase,
   caseRowSchema,
+  deadlineOutcome,
   fieldRefusal,
   foldCase,
   isClosed,
+  NO_DEADLINE,
   OLDEST_OPEN_COUNT,
   OPEN_STATUSES,
   PAGE_SIZE,
@@ -25,7 +27,7 @@ import { refuse } from './refuse';
 import type { MemoryCall } from './store';
 import { caseRow } from './views';
 
-type Place = Pick<CaseRow, 'severity' | 'created_at' | 'closed_at' | 'number'>;
+type Place = Pick<CaseRow, 'severity' | 'off_road_since' | 'due_at' | 'created_at' | 'closed_at' | 'number'>;
 
 export function listCases(call: MemoryCall, query: CaseQuery): Page<CaseRow> {
   if (query.flag && !can(call.actor.role, 'see_all_cases')) refuse(refusal('forbidden'));
@@ -38,7 +40,8 @@ export function listCases(call: MemoryCall, query: CaseQuery): Page<CaseRow> {
 export function overview(call: MemoryCall, depot: string | undefined): Overview {
   const { from } = periodEndingOn(localDate(call.now, call.fleet.time_zone), '30d');
   const open = matchingRows(call, { depot, status: [...OPEN_STATUSES], sort: 'age' });
-  const closed = matchingRows(call, { depot, date: 'closed', from });
+  const closed = matchingRows(call, { depot, date: 'closed', from, duplicate: false });
+  const held = new Set(matchingRows(call, { off_road: true }).map(({ vehicle_id }) => vehicle_id));
   const inStatus = (status: Status): number =>
     (isClosed(status) ? closed : open).filter((row) => row.status === status).length;
   const flagged = (flag: Flag): number => open.filter(({ flags }) => flags.includes(flag)).length;
@@ -48,6 +51,11 @@ export function overview(call: MemoryCall, depot: string | undefined): Overview 
     overdue: flagged('overdue'),
     needs_triage: flagged('needs_triage'),
     needs_owner: flagged('needs_owner'),
+    stalled: flagged('stalled'),
+    duplicates: matchingRows(call, { depot, date: 'closed', from, duplicate: true }).length,
+    off_road: call.fleet.vehicles.filter(
+      ({ id, depot_id }) => held.has(id) && depot_id === (depot ?? depot_id),
+    ).length,
     oldest_open: open.slice(0, OLDEST_OPEN_COUNT),
   };
 }
@@ -62,7 +70,7 @@ function matchingRows(call: MemoryCall, query: CaseQuery): CaseRow[] {
 
 type FilterName = Exclude<keyof CaseQuery, 'q' | 'sort' | 'cursor' | 'date'>;
 
-function matchesFilters({ actor, fleet }: MemoryCall, row: CaseRow, query: CaseQuery): boolean {
+function matchesFilters({ actor, fleet, now }: MemoryCall, row: CaseRow, query: CaseQuery): boolean {
   const time = timeOf(row, query);
   const date = (): string => localDate(new Date(time!), fleet.time_zone);
   if (time === null) return false;
@@ -74,6 +82,9 @@ function matchesFilters({ actor, fleet }: MemoryCall, row: CaseRow, query: CaseQ
     depot: () => query.depot === row.depot_id,
     assignee: () => (query.assignee === 'me' ? actor.id : query.assignee) === row.assignee_id,
     flag: () => row.flags.includes(query.flag!),
+    off_road: () => query.off_road === row.off_road,
+    duplicate: () => query.duplicate === (row.duplicate_of !== null),
+    deadline: () => query.deadline === deadlineOutcome(row, now),
     from: () => date() >= query.from!,
     to: () => date() <= query.to!,
   };
@@ -93,7 +104,8 @@ function matchesSearch(row: CaseRow, { q }: CaseQuery): boolean {
 function order(query: CaseQuery): (a: Place, b: Place) => number {
   if ((query.sort ?? 'priority') === 'priority') return byPriority;
   const direction = query.sort === 'newest' ? -1 : 1;
-  const ms = (place: Place): number => Date.parse(timeOf(place, query) ?? '');
+  const ms = (place: Place): number =>
+    Date.parse(query.sort === 'due' ? (place.due_at ?? NO_DEADLINE) : (timeOf(place, query) ?? ''));
   return (a, b) => direction * (ms(a) - ms(b) || a.number - b.number);
 }
 
@@ -101,14 +113,21 @@ function timeOf(place: Place, { date }: CaseQuery): string | null {
   return date === 'closed' ? place.closed_at : place.created_at;
 }
 
-function writeCursor({ severity, created_at, closed_at, number }: Place): string {
-  return JSON.stringify({ severity, created_at, closed_at, number });
+function writeCursor({ severity, off_road_since, due_at, created_at, closed_at, number }: Place): string {
+  return JSON.stringify({ severity, off_road_since, due_at, created_at, closed_at, number });
 }
 
 function readCursor(cursor: string): Place {
   try {
     return caseRowSchema
-      .pick({ severity: true, created_at: true, closed_at: true, number: true })
+      .pick({
+        severity: true,
+        off_road_since: true,
+        due_at: true,
+        created_at: true,
+        closed_at: true,
+        number: true,
+      })
       .parse(JSON.parse(cursor));
   } catch {
     return refuse(fieldRefusal({ cursor: 'bad_cursor' }));

@@ -1,4 +1,4 @@
-import type { Actor, CaseEvent, CaseState, Change } from '@vehicle-cases/domain';
+import type { Actor, CaseEvent, CaseNote, CaseState, Change } from '@vehicle-cases/domain';
 import type { MemoryFleet } from './fleet';
 
 /** All that the in-memory API holds. */
@@ -6,6 +6,7 @@ export interface MemoryStore {
   fleet: MemoryFleet;
   cases: Map<string, CaseState>;
   events: CaseEvent[];
+  notes: (CaseNote & { client_id?: string | null })[];
   /** What each `client_id` of an action stood for, by member and `client_id`. */
   receipts: Map<string, { key: string; caseId: string }>;
 }
@@ -26,4 +27,8 @@ export function newCases({ cases }: MemoryStore, depotId?: string | null): CaseS
   return [...cases.values()].filter(
     ({ status, depot_id }) => status === 'new' && depot_id === (depotId ?? depot_id),
   );
+}
+
+export function duplicatesOf({ cases }: MemoryStore, { id }: CaseState): CaseState[] {
+  return [...cases.values()].filter(({ duplicate_of }) => duplicate_of === id);
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { ROLES } from '../access/permissions';
 import { LASTING_FLAGS } from './flags';
+import { HOLD_CHANGES } from './hold';
 import { SEVERITIES } from './severity';
-import { STATUSES } from './status';
+import { CLOSED_STATUSES, STATUSES } from './status';
 
 /** What a `created` event records: the report, its number and its depot. */
 export const filedReportSchema = z.object({
@@ -24,6 +25,12 @@ export type FiledReport = z.infer<typeof filedReportSchema>;
 const photoRecordSchema = z.object({ id: z.uuid(), sha256: z.string(), width: z.int(), height: z.int() });
 export type PhotoRecord = z.infer<typeof photoRecordSchema>;
 
+export const CORRECTABLE_FIELDS = ['vehicle_id', 'category_id', 'depot_id', 'odometer_km'] as const;
+const correctionSchema = filedReportSchema
+  .pick({ vehicle_id: true, category_id: true, depot_id: true, odometer_km: true })
+  .partial();
+export type Correction = z.infer<typeof correctionSchema>;
+
 const none = z.null();
 const status = z.enum(STATUSES);
 const severity = z.enum(SEVERITIES);
@@ -31,7 +38,13 @@ const time = z.iso.datetime();
 
 const anyDetails = z.object({
   flags: z.array(z.enum(LASTING_FLAGS)).optional().meta({ description: 'Lasting flags that it raises' }),
+  hold: z
+    .enum(HOLD_CHANGES)
+    .optional()
+    .meta({ description: "What it does to the case's hold on its vehicle" }),
+  off_road_since: time.optional().meta({ description: 'When a hold that is received began' }),
 });
+export type EventDetails = z.infer<typeof anyDetails>;
 
 /** Everything but `hash` is hashed, so an event holds no names or emails. */
 const anyEvent = z.object({
@@ -74,15 +87,42 @@ export const caseEventSchema = z.discriminatedUnion('type', [
       suggested: severity
         .optional()
         .meta({ description: 'On a first rating that differs from the suggestion' }),
+      promoted_past: z
+        .int()
+        .optional()
+        .meta({ description: 'New cases that it moved past, unless as suggested' }),
     }),
   }),
-  anyEvent.extend({ type: z.literal('status_changed'), from_value: status, to_value: status }),
+  anyEvent.extend({
+    type: z.literal('status_changed'),
+    from_value: status,
+    to_value: status,
+    details: anyDetails.extend({
+      until: z.iso.date().optional().meta({ description: 'On waiting: when the parts are expected' }),
+      duplicate_of: z.uuid().optional().meta({ description: 'On a rejection as a duplicate: the main case' }),
+    }),
+  }),
   anyEvent.extend({ type: z.literal('comment') }),
   anyEvent.extend({ type: z.literal('reopened'), from_value: status, to_value: status }),
   anyEvent.extend({
     type: z.literal('photo_added'),
     to_value: z.uuid(),
-    details: anyDetails.extend({ photo: photoRecordSchema }),
+    details: anyDetails.extend({ photo: photoRecordSchema, kind: z.literal('work').optional() }),
+  }),
+  anyEvent.extend({
+    type: z.literal('off_road_set'),
+    details: anyDetails.extend({ hold: z.enum(['placed', 'lifted']) }),
+  }),
+  anyEvent.extend({
+    type: z.literal('corrected'),
+    details: anyDetails.extend({ before: correctionSchema, after: correctionSchema }),
+  }),
+  anyEvent.extend({ type: z.literal('handed_back') }),
+  anyEvent.extend({ type: z.literal('duplicate_added') }),
+  anyEvent.extend({ type: z.literal('duplicate_moved'), from_value: z.uuid(), to_value: z.uuid() }),
+  anyEvent.extend({
+    type: z.literal('main_case_changed'),
+    to_value: z.enum([...CLOSED_STATUSES, 'reopened']),
   }),
 ]);
 export type CaseEvent = z.infer<typeof caseEventSchema>;

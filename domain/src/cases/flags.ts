@@ -1,6 +1,6 @@
 import type { CaseEvent } from './event';
 import { isLowerSeverity } from './severity';
-import { isOverdue, triageCutoff, type SlaHours } from './sla';
+import { halfTimeAt, isOverdue, triageDueAt, type SlaHours } from './sla';
 import type { CaseState } from './state';
 import { isClosed } from './status';
 
@@ -12,11 +12,15 @@ export const LASTING_FLAGS = [
   'resolved_unrated',
   'reopened',
   'self_handled',
+  'released_unrepaired',
+  'transferred',
+  'under_rated',
+  'self_promoted',
 ] as const;
 export type LastingFlag = (typeof LASTING_FLAGS)[number];
 
 /** True of an open case as it is now. */
-export const CURRENT_FLAGS = ['overdue', 'needs_triage', 'needs_owner'] as const;
+export const CURRENT_FLAGS = ['overdue', 'needs_triage', 'needs_owner', 'stalled'] as const;
 export type CurrentFlag = (typeof CURRENT_FLAGS)[number];
 
 export const FLAGS = [...CURRENT_FLAGS, ...LASTING_FLAGS] as const;
@@ -24,20 +28,45 @@ export type Flag = (typeof FLAGS)[number];
 
 type Flagged = Pick<
   CaseState,
-  'status' | 'severity' | 'created_at' | 'due_at' | 'assignee_id' | 'lasting_flags'
+  | 'status'
+  | 'severity'
+  | 'created_at'
+  | 'due_at'
+  | 'assignee_id'
+  | 'lasting_flags'
+  | 'off_road_since'
+  | 'handed_back'
+  | 'waiting_until'
 >;
 
 interface FlagContext {
   now: Date;
+  /** The date in the organisation's zone. */
+  today: string;
   sla: SlaHours;
   assigneeIsActiveStaff: boolean;
 }
 
 const HAS_FLAG: Record<CurrentFlag, (state: Flagged, context: FlagContext) => boolean> = {
   overdue: (state, { now }) => isOverdue(state, now),
-  needs_triage: (state, { sla, now }) => state.severity === null && state.created_at < triageCutoff(sla, now),
-  needs_owner: (state, { assigneeIsActiveStaff }) => state.assignee_id !== null && !assigneeIsActiveStaff,
+  needs_triage: (state, { sla, now }) => hasPassed(triageDueAt(state, sla), now),
+  needs_owner: (state, { assigneeIsActiveStaff }) =>
+    state.handed_back || (state.assignee_id !== null && !assigneeIsActiveStaff),
+  stalled: (state, { now, today }) =>
+    state.status === 'assigned' ? hasPassed(halfTimeAt(state), now) : (state.waiting_until ?? today) < today,
 };
+
+function hasPassed(time: string | null, now: Date): boolean {
+  return time !== null && Date.parse(time) < now.getTime();
+}
+
+/** Whether it raises `self_promoted` for this member to be the case's first assignee by their own doing. */
+export function isSelfPromotion(
+  state: Pick<CaseState, 'promoted_by' | 'off_road_since'>,
+  memberId: string,
+): boolean {
+  return state.promoted_by === memberId && state.off_road_since === null;
+}
 
 export function isLasting(flag: Flag): flag is LastingFlag {
   return LASTING_FLAGS.some((lasting) => lasting === flag);

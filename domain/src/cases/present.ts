@@ -1,13 +1,20 @@
-import { can, type Role } from '../access/permissions';
-import { caseFlags } from './flags';
-import { isOverdue, type SlaHours } from './sla';
+import { can, type Actor, type Role } from '../access/permissions';
+import { caseFlags, isSelfPromotion } from './flags';
+import { SEVERITIES, suggestedSeverity, type Severity } from './severity';
+import { dueAt, isOverdue, type SlaHours } from './sla';
 import type { CaseState } from './state';
-import type { CaseRow } from './views';
+import type { CaseRow, FullCase } from './views';
 
 /** What a row shows from other tables. */
 export type CaseNames = Pick<
   CaseRow,
-  'registration' | 'depot_name' | 'category_name' | 'category_kind' | 'reporter_name' | 'assignee_name'
+  | 'registration'
+  | 'fleet_number'
+  | 'depot_name'
+  | 'category_name'
+  | 'category_kind'
+  | 'reporter_name'
+  | 'assignee_name'
 > & { assignee_is_active_staff: boolean };
 
 /** Stored with a case, but in no row of a list. */
@@ -15,20 +22,27 @@ export const INTERNAL_FIELDS = [
   'first_rated_at',
   'first_assigned_at',
   'closed_ms',
+  'hold_restorable',
+  'promoted_by',
+  'work_photo_count',
   'last_seq',
   'fingerprint',
 ] as const;
 
-export type NamedCase = Omit<CaseState, (typeof INTERNAL_FIELDS)[number]> & CaseNames;
+export type NamedCase = Omit<CaseState, (typeof INTERNAL_FIELDS)[number]> &
+  CaseNames &
+  Partial<Pick<CaseRow, 'queue_position'>>;
 
 export interface Viewpoint {
   role: Role;
   now: Date;
+  /** The date in the organisation's zone. */
+  today: string;
   sla: SlaHours;
 }
 
 /** A stored case as one role sees it. Fields are named one by one, so that no internal column leaks. */
-export function presentCase(source: NamedCase, { role, now, sla }: Viewpoint): CaseRow {
+export function presentCase(source: NamedCase, { role, now, today, sla }: Viewpoint): CaseRow {
   const assigneeIsActiveStaff = source.assignee_is_active_staff;
   return {
     id: source.id,
@@ -37,6 +51,7 @@ export function presentCase(source: NamedCase, { role, now, sla }: Viewpoint): C
     client_id: source.client_id,
     vehicle_id: source.vehicle_id,
     registration: source.registration,
+    fleet_number: source.fleet_number,
     depot_id: source.depot_id,
     depot_name: source.depot_name,
     category_id: source.category_id,
@@ -61,8 +76,54 @@ export function presentCase(source: NamedCase, { role, now, sla }: Viewpoint): C
     updated_at: source.updated_at,
     due_at: source.due_at,
     closed_at: source.closed_at,
+    off_road: source.off_road_since !== null,
+    off_road_since: source.off_road_since,
+    duplicate_of: source.duplicate_of,
+    main_case_outcome: source.main_case_outcome,
+    waiting_until: source.waiting_until,
+    queue_position: source.queue_position ?? null,
     photo_count: source.photo_count,
     overdue: isOverdue(source, now),
-    flags: can(role, 'see_all_cases') ? caseFlags(source, { now, sla, assigneeIsActiveStaff }) : [],
+    flags: can(role, 'see_all_cases') ? caseFlags(source, { now, today, sla, assigneeIsActiveStaff }) : [],
+  };
+}
+
+/** What the case in full shows besides its row, as it is stored. Notes and linked cases are read only for staff. */
+export interface CaseExtras
+  extends
+    Pick<CaseState, 'hold_restorable' | 'promoted_by' | 'last_seq' | 'fingerprint'>,
+    Pick<FullCase, 'make' | 'model' | 'vehicle_active' | 'events' | 'photos'> {
+  category_severity: Severity | null;
+  /** Of a case that has never had an assignee, with the hold that reopening would restore. */
+  passed_over: number | null;
+  staff?: Pick<FullCase, 'notes' | 'duplicates' | 'main_case' | 'held_by_other_case'>;
+}
+
+export function presentFullCase(
+  source: NamedCase & CaseExtras,
+  actor: Actor,
+  viewpoint: Viewpoint,
+): FullCase {
+  const { staff, created_at } = source;
+  const deadlines = SEVERITIES.map((severity) => [severity, dueAt(created_at, severity, viewpoint.sla)]);
+  return {
+    ...presentCase(source, viewpoint),
+    make: source.make,
+    model: source.model,
+    vehicle_active: source.vehicle_active,
+    events: source.events,
+    photos: source.photos,
+    suggested_severity: suggestedSeverity(source),
+    last_seq: source.last_seq,
+    fingerprint: source.fingerprint,
+    hold_restorable: source.hold_restorable,
+    notes: staff?.notes ?? [],
+    duplicates: staff?.duplicates ?? [],
+    main_case: staff?.main_case ?? null,
+    held_by_other_case: staff?.held_by_other_case ?? null,
+    assignee_is_active_staff: staff ? source.assignee_is_active_staff : null,
+    would_pass_over: staff ? source.passed_over : null,
+    would_self_promote: staff ? source.assignee_id === null && isSelfPromotion(source, actor.id) : null,
+    deadlines: staff ? Object.fromEntries(deadlines) : null,
   };
 }

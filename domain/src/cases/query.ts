@@ -14,7 +14,7 @@ import { FLAGS, type Flag } from './flags';
 import { SEVERITIES, type Severity } from './severity';
 import { CLOSED_STATUSES, OPEN_STATUSES, STATUSES, type Status } from './status';
 
-export const SORTS = ['priority', 'age', 'newest'] as const;
+export const SORTS = ['priority', 'age', 'newest', 'due'] as const;
 export type Sort = (typeof SORTS)[number];
 
 /** The filters of `GET /cases`, as a caller writes them. */
@@ -27,12 +27,22 @@ export interface CaseFilters {
   /** A member's id, or `me`. */
   assignee?: string;
   flag?: Flag;
+  /** Whether the case holds its vehicle. */
+  off_road?: boolean;
+  /** Whether it is marked as a duplicate. */
+  duplicate?: boolean;
+  deadline?: 'met' | 'missed';
   from?: string;
   to?: string;
   date?: 'created' | 'closed';
   q?: string;
   sort?: Sort;
 }
+
+export const booleanParameter = z.enum(['true', 'false']).transform((text) => text === 'true');
+
+/** Where a case with no deadline stands in the order by deadline. The database's `due_order` holds it too. */
+export const NO_DEADLINE = '2999-12-31T00:00:00.000Z';
 
 const STATUS_GROUPS = { open: OPEN_STATUSES, closed: CLOSED_STATUSES };
 
@@ -63,6 +73,9 @@ export const caseQuerySchema = z
     depot: parameter(idField),
     assignee: parameter(z.union([z.literal('me'), idField], says('bad_id'))),
     flag: parameter(z.enum(FLAGS)),
+    off_road: parameter(booleanParameter),
+    duplicate: parameter(booleanParameter),
+    deadline: parameter(z.enum(['met', 'missed'])),
     from: parameter(dateField),
     to: parameter(dateField),
     date: parameter(z.enum(['created', 'closed'])),

@@ -1,5 +1,3 @@
-import type { CategoryKind } from '../fleet/fleet';
-
 /** Gravest first. */
 export const SEVERITIES = ['critical', 'high', 'medium', 'low'] as const;
 export type Severity = (typeof SEVERITIES)[number];
@@ -8,9 +6,11 @@ export function isLowerSeverity(severity: Severity, than: Severity | null): bool
   return than !== null && SEVERITIES.indexOf(severity) > SEVERITIES.indexOf(than);
 }
 
+/** High for a report that is not drivable, or its category's suggestion. The graver wins. */
 export function suggestedSeverity(report: {
-  category_kind: CategoryKind;
+  category_severity: Severity | null;
   drivable: boolean;
 }): Severity | null {
-  return report.category_kind === 'damage' && !report.drivable ? 'high' : null;
+  const suggestions = [report.category_severity, report.drivable ? null : 'high'];
+  return SEVERITIES.find((severity) => suggestions.includes(severity)) ?? null;
 }

@@ -5,6 +5,8 @@ import { SEVERITIES, type Severity } from './severity';
 import type { CaseState } from './state';
 import { isClosed, type Status } from './status';
 
+const OFF_ROAD_TRIAGE_MINUTES = 30;
+
 const hoursField = wholeNumberField(1, 8760, 'sla_hours');
 
 export const slaHoursSchema = z.object({
@@ -35,9 +37,45 @@ export function resolvedLateBy({
   return Math.max(Date.parse(closed_at) - Date.parse(due_at), 0);
 }
 
-/** An open, unrated case created before this time needs triage: were it critical, it would be overdue. */
-export function triageCutoff(sla: SlaHours, now: Date): string {
-  return addHours(now, -sla.critical).toISOString();
+type Timed = Pick<CaseState, 'created_at' | 'due_at'>;
+
+/** When half of a case's time has gone. Null while it is unrated. */
+export function halfTimeAt(state: Timed): string | null {
+  return whenShareHasGone(state, 1 / 2);
+}
+
+/** When three quarters of it have. */
+export function dueSoonAt(state: Timed): string | null {
+  return whenShareHasGone(state, 3 / 4);
+}
+
+function whenShareHasGone({ created_at, due_at }: Timed, share: number): string | null {
+  const start = Date.parse(created_at);
+  return due_at && new Date(start + (Date.parse(due_at) - start) * share).toISOString();
+}
+
+/** How long an open case may stay unrated: until it would be overdue were it critical, or less if it holds its vehicle. */
+export function triageWaitMs(holdsVehicle: boolean, sla: SlaHours): number {
+  return (holdsVehicle ? OFF_ROAD_TRIAGE_MINUTES : sla.critical * 60) * 60_000;
+}
+
+/** After this time an open case needs triage. Null once it is rated. */
+export function triageDueAt(
+  { severity, created_at, off_road_since }: Pick<CaseState, 'severity' | 'created_at' | 'off_road_since'>,
+  sla: SlaHours,
+): string | null {
+  if (severity !== null) return null;
+  return new Date(Date.parse(created_at) + triageWaitMs(off_road_since !== null, sla)).toISOString();
+}
+
+/** Null for a case that is unrated, still has time, was rejected in time, or is a duplicate. */
+export function deadlineOutcome(
+  state: Pick<CaseState, 'status' | 'due_at' | 'closed_at' | 'duplicate_of'>,
+  now: Date,
+): 'met' | 'missed' | null {
+  if (state.due_at === null || state.duplicate_of !== null) return null;
+  if ((state.closed_at ?? now.toISOString()) > state.due_at) return 'missed';
+  return state.status === 'resolved' ? 'met' : null;
 }
 
 /** The first pair of levels where the graver one gets more time, which is allowed but seldom meant. */

@@ -1,7 +1,8 @@
 import type { CaseEvent, EventOf, FiledReport } from './event';
 import { flagsRaisedBy, LASTING_FLAGS, type LastingFlag } from './flags';
+import { holdAfter, NO_HOLD } from './hold';
 import type { Severity } from './severity';
-import { isClosed, type Status } from './status';
+import { isClosed, type ClosedStatus, type Status } from './status';
 
 /** A case's stored row. All of it follows from the case's events, and only events change it. */
 export interface CaseState extends FiledReport {
@@ -22,7 +23,22 @@ export interface CaseState extends FiledReport {
   /** Time spent closed before being reopened, which resolve time leaves out. */
   closed_ms: number;
   lasting_flags: LastingFlag[];
+  /** When its hold on the vehicle began. Null when it has none. */
+  off_road_since: string | null;
+  /** Whether closing lifted a hold or passed it on, so that reopening restores it. */
+  hold_restorable: boolean;
+  duplicate_of: string | null;
+  /** On a duplicate: how its main case was closed. Null while that is open. */
+  main_case_outcome: ClosedStatus | null;
+  /** The date on which the parts are expected. */
+  waiting_until: string | null;
+  /** Whether the assignee has asked for a new one. */
+  handed_back: boolean;
+  /** The member whose rating moved it past other cases, while that is its latest rating. */
+  promoted_by: string | null;
+  /** Work photos included. */
   photo_count: number;
+  work_photo_count: number;
   last_seq: number;
   fingerprint: string;
 }
@@ -51,7 +67,14 @@ export function initialState(created: EventOf<'created'>): CaseState {
     first_assigned_at: null,
     closed_ms: 0,
     lasting_flags: [],
+    ...holdAfter(NO_HOLD, created),
+    duplicate_of: null,
+    main_case_outcome: null,
+    waiting_until: null,
+    handed_back: false,
+    promoted_by: null,
     photo_count: 0,
+    work_photo_count: 0,
     last_seq: created.seq,
     fingerprint: created.hash,
   };
@@ -64,6 +87,7 @@ export function applyEvent(state: CaseState, event: CaseEvent): CaseState {
   return {
     ...state,
     ...fieldsChangedBy(state, event),
+    ...holdAfter(state, event),
     lasting_flags: LASTING_FLAGS.filter(
       (flag) => raised.includes(flag) || state.lasting_flags.includes(flag),
     ),
@@ -77,12 +101,17 @@ function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState>
   const at = event.created_at;
   switch (event.type) {
     case 'assigned':
-      return { assignee_id: event.to_value, first_assigned_at: state.first_assigned_at ?? at };
+      return {
+        assignee_id: event.to_value,
+        first_assigned_at: state.first_assigned_at ?? at,
+        handed_back: false,
+      };
     case 'severity_set':
       return {
         severity: event.to_value,
         due_at: event.details.to_due_at,
         first_rated_at: state.first_rated_at ?? at,
+        promoted_by: event.details.promoted_past ? event.actor_id : null,
       };
     case 'status_changed': {
       const status = event.to_value;
@@ -91,6 +120,9 @@ function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState>
         closed_at: isClosed(status) ? at : null,
         resolution_note: status === 'resolved' ? event.text : null,
         reject_reason: status === 'rejected' ? event.text : null,
+        duplicate_of: event.details.duplicate_of ?? null,
+        waiting_until: event.details.until ?? null,
+        handed_back: state.handed_back && !isClosed(status),
       };
     }
     case 'reopened':
@@ -99,10 +131,25 @@ function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState>
         closed_at: null,
         resolution_note: null,
         reject_reason: null,
+        duplicate_of: null,
+        main_case_outcome: null,
         closed_ms: state.closed_ms + Date.parse(at) - Date.parse(state.closed_at ?? at),
       };
     case 'photo_added':
-      return { photo_count: state.photo_count + 1 };
+      return {
+        photo_count: state.photo_count + 1,
+        work_photo_count: state.work_photo_count + (event.details.kind === 'work' ? 1 : 0),
+      };
+    case 'corrected':
+      return event.details.after;
+    case 'handed_back':
+      return { handed_back: true };
+    case 'duplicate_moved':
+      return { duplicate_of: event.to_value };
+    case 'main_case_changed':
+      return { main_case_outcome: event.to_value === 'reopened' ? null : event.to_value };
+    case 'off_road_set':
+    case 'duplicate_added':
     case 'created':
     case 'comment':
       return {};

@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { can, type Permission, type Role } from '../access/permissions';
+import { can, type Actor, type Permission, type Role } from '../access/permissions';
 import type { MessageKey } from '../messages/messages';
 import { refusal, type Refusal } from '../messages/refusal';
 import type { ActionType } from './action';
@@ -24,6 +24,10 @@ export const STATUS_TABLE: Record<ActionType, ActionRule> = {
   reject: { from: ['new', 'assigned'], minText: 5 },
   reopen: { from: CLOSED_STATUSES, minText: 0 },
   comment: { from: STATUSES, minText: 1 },
+  set_off_road: { from: STATUSES, minText: 5 },
+  correct: { from: OPEN_STATUSES, minText: 5 },
+  duplicate: { from: ['new', 'assigned'], minText: 0 },
+  hand_back: { from: ['assigned', 'in_progress', 'waiting'], minText: 5 },
 };
 
 export const ACTION_TYPES = Object.keys(STATUS_TABLE) as ActionType[];
@@ -54,12 +58,22 @@ export function reopenDeadline({ closed_at }: Pick<StatusFields, 'closed_at'>): 
 }
 
 /** The buttons to show. Start work also shows before it can succeed, since its refusal says what is missing. */
-export function offeredActions(state: StatusFields, role: Role, now: Date): ActionType[] {
-  const beforeWork = state.status === 'new' || state.status === 'assigned';
-  return ACTION_TYPES.filter(
-    (type) =>
-      can(role, permissionFor(type, state.status)) &&
-      ((type === 'start' && beforeWork) || statusRefusal(state, type, now) === null),
+export function offeredActions(
+  state: StatusFields & Pick<CaseState, 'assignee_id' | 'off_road_since'>,
+  actor: Actor,
+  now: Date,
+): ActionType[] {
+  const applies: Partial<Record<ActionType, boolean>> = {
+    hand_back: state.assignee_id === actor.id,
+    set_off_road: !isClosed(state.status) || state.off_road_since !== null,
+  };
+  return ACTION_TYPES.filter((type) => (applies[type] ?? true) && statusOffers(state, type, actor.role, now));
+}
+
+function statusOffers(state: StatusFields, type: ActionType, role: Role, now: Date): boolean {
+  const startsEarly = type === 'start' && (state.status === 'new' || state.status === 'assigned');
+  return (
+    can(role, permissionFor(type, state.status)) && (startsEarly || statusRefusal(state, type, now) === null)
   );
 }
 
@@ -74,9 +88,10 @@ const USUAL_STEP: Record<Status, ActionType> = {
 
 /** The step that most often comes next: rate, take, start, resolve. */
 export function likelyAction(state: StatusFields, role: Role, now: Date): ActionType {
-  const offered = offeredActions(state, role, now);
   const rating: ActionType[] = state.severity === null ? ['set_severity'] : [];
-  return [...rating, USUAL_STEP[state.status]].find((type) => offered.includes(type)) ?? 'comment';
+  return (
+    [...rating, USUAL_STEP[state.status]].find((type) => statusOffers(state, type, role, now)) ?? 'comment'
+  );
 }
 
 function whatToDoInstead(type: ActionType, status: Status): MessageKey {
@@ -85,6 +100,7 @@ function whatToDoInstead(type: ActionType, status: Status): MessageKey {
   if (status === 'new') return 'take_first';
   if (type === 'take') return 'already_taken';
   if (type === 'reject') return 'resolve_instead';
+  if (type === 'duplicate') return 'duplicate_after_start';
   if (type === 'start') return 'already_started';
   return status === 'waiting' ? 'already_waiting' : 'start_first';
 }

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { CATEGORY_KINDS } from '../fleet/fleet';
 import { caseEventSchema, filedReportSchema } from './event';
 import { FLAGS } from './flags';
+import { namedNoteSchema } from './note';
 import { photoSchema } from './photo';
 import { SEVERITIES } from './severity';
-import { STATUSES } from './status';
+import { CLOSED_STATUSES, STATUSES } from './status';
 
 const time = z.iso.datetime();
 
@@ -22,11 +23,24 @@ export const caseRowSchema = filedReportSchema.extend({
   due_at: time.nullable(),
   closed_at: time.nullable(),
   registration: z.string(),
+  fleet_number: z.string().nullable(),
   depot_name: z.string(),
   category_name: z.string(),
   category_kind: z.enum(CATEGORY_KINDS),
   reporter_name: z.string(),
   assignee_name: z.string().nullable(),
+  off_road: z.boolean().meta({ description: 'Whether this case holds its vehicle off the road' }),
+  off_road_since: time.nullable().meta({ description: "When this case's hold began" }),
+  duplicate_of: z.uuid().nullable(),
+  main_case_outcome: z
+    .enum(CLOSED_STATUSES)
+    .nullable()
+    .meta({ description: 'On a duplicate whose main case is closed' }),
+  waiting_until: z.iso.date().nullable(),
+  queue_position: z
+    .int()
+    .nullable()
+    .meta({ description: "For a New case, in full or in a reporter's list; 1 is next at its depot" }),
   photo_count: z.int(),
   overdue: z.boolean(),
   flags: z.array(z.enum(FLAGS)).meta({ description: 'Empty for reporters' }),
@@ -37,9 +51,26 @@ const eventNamesSchema = z.object({
   actor_name: z.string(),
   from_name: z.string().nullable().meta({ description: 'On assigned: the earlier assignee' }),
   to_name: z.string().nullable().meta({ description: 'On assigned: the new assignee' }),
+  names: z
+    .record(z.string(), z.string())
+    .nullable()
+    .meta({ description: 'On corrected: the name of each id in it' }),
 });
 const timelineEventSchema = caseEventSchema.and(eventNamesSchema);
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
+
+const duplicateSchema = caseRowSchema.pick({
+  id: true,
+  number: true,
+  description: true,
+  reporter_name: true,
+  created_at: true,
+  photo_count: true,
+});
+
+function forStaff<Schema extends z.ZodType>(schema: Schema, meaning: string): z.ZodNullable<Schema> {
+  return schema.nullable().meta({ description: `For staff: ${meaning}` });
+}
 
 export const fullCaseSchema = caseRowSchema.extend({
   make: z.string(),
@@ -47,11 +78,16 @@ export const fullCaseSchema = caseRowSchema.extend({
   events: z.array(timelineEventSchema),
   photos: z.array(photoSchema),
   suggested_severity: z.enum(SEVERITIES).nullable(),
-  queue_position: z.int().nullable().meta({ description: 'For a New case; 1 is next at its depot' }),
-  would_pass_over: z
-    .int()
-    .nullable()
-    .meta({ description: 'For staff, on a New case: what taking it now records' }),
+  vehicle_active: z.boolean(),
+  hold_restorable: z.boolean().meta({ description: 'Whether reopening would restore a hold' }),
+  notes: z.array(namedNoteSchema).meta({ description: 'Empty for reporters' }),
+  duplicates: z.array(duplicateSchema).meta({ description: 'Empty for reporters' }),
+  main_case: forStaff(z.object({ id: z.uuid(), number: z.int() }), 'on a duplicate'),
+  held_by_other_case: forStaff(z.boolean(), 'whether another case holds the vehicle'),
+  assignee_is_active_staff: forStaff(z.boolean(), 'whether a reopened case would stay with its assignee'),
+  would_pass_over: forStaff(z.int(), 'what taking or reopening a case that has had no assignee would record'),
+  would_self_promote: forStaff(z.boolean(), 'whether taking it would raise self_promoted'),
+  deadlines: forStaff(z.record(z.enum(SEVERITIES), time), 'the due_at that each severity would give'),
   last_seq: z.int(),
   fingerprint: z.string(),
 });
@@ -80,6 +116,11 @@ export const overviewSchema = z.object({
   overdue: z.int(),
   needs_triage: z.int(),
   needs_owner: z.int(),
+  stalled: z.int(),
+  duplicates: z
+    .int()
+    .meta({ description: 'Closed as duplicates since closed_from, and left out of rejected' }),
+  off_road: z.int().meta({ description: 'Vehicles that are off the road' }),
   oldest_open: z.array(caseRowSchema),
 });
 export type Overview = z.infer<typeof overviewSchema>;

@@ -55,11 +55,49 @@ export const caseMessages = {
     en: 'This client_id was already used for something else. Send a new one.',
     sv: 'Detta client_id har redan använts till något annat. Skicka ett nytt.',
   },
+  queue_changed: {
+    en: 'More cases now stand ahead of this one in the queue.',
+    sv: 'Fler ärenden står nu före det här i kön.',
+  },
+  not_your_case: {
+    en: 'Only the assignee can hand a case back.',
+    sv: 'Bara den ansvariga kan lämna tillbaka ett ärende.',
+  },
+  nothing_to_correct: {
+    en: 'Change the vehicle, category, depot or odometer.',
+    sv: 'Ändra fordon, kategori, depå eller mätarställning.',
+  },
+  has_duplicates: {
+    en: 'A case that has duplicates cannot change vehicle.',
+    sv: 'Ett ärende som har dubbletter kan inte byta fordon.',
+  },
+  bad_main_case: {
+    en: 'Choose another open case on the same vehicle.',
+    sv: 'Välj ett annat öppet ärende på samma fordon.',
+  },
+  duplicate_after_start: {
+    en: 'Work has started, so the case cannot be a duplicate. Make it the main case instead.',
+    sv: 'Arbetet har börjat, så ärendet kan inte vara en dubblett. Gör det till huvudärende i stället.',
+  },
+  note_required: { en: 'Write a note first.', sv: 'Skriv en anteckning först.' },
+  case_full: {
+    en: 'The case has 1,000 events, so it can only be closed. Report a new case.',
+    sv: 'Ärendet har 1 000 händelser och kan bara stängas. Anmäl ett nytt ärende.',
+  },
+  comments_full: {
+    en: 'The case has 500 events, and takes no more comments.',
+    sv: 'Ärendet har 500 händelser och tar inte emot fler kommentarer.',
+  },
+  notes_full: { en: 'A case holds at most 500 notes.', sv: 'Ett ärende kan ha högst 500 anteckningar.' },
+  too_many_work_photos: {
+    en: 'A case holds at most 24 work photos.',
+    sv: 'Ett ärende kan ha högst 24 arbetsfoton.',
+  },
   photo_not_yours: {
     en: 'Only the person who reported the case can add photos.',
     sv: 'Bara den som anmälde ärendet kan lägga till foton.',
   },
-  too_many_photos: { en: 'A case holds at most 6 photos.', sv: 'Ett ärende kan ha högst 6 foton.' },
+  too_many_photos: { en: 'A report holds at most 6 photos.', sv: 'En anmälan kan ha högst 6 foton.' },
   invalid_photo: {
     en: 'The file is not a whole JPEG or PNG image.',
     sv: 'Filen är inte en hel JPEG- eller PNG-bild.',

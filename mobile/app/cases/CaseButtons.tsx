@@ -71,7 +71,7 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
       : step === 'take_first'
         ? { ...takeNext.button, label: t('handling.takeFirst') }
         : { ...button(step), disabled, busy: sender.busy };
-  const others = offeredActions(item, member.role, now).filter((type) => type !== step);
+  const others = offeredActions(item, member, now).filter((type) => type !== step);
   const more = {
     label: t('handling.more'),
     icon: 'dots-horizontal',

@@ -30,7 +30,7 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactEle
 
 function CaseDetail({ open }: { open: OpenCase }): ReactElement {
   const { t } = useTranslation();
-  const { role } = useMembership();
+  const member = useMembership();
   const now = useNow();
   const { version: item, newEvents } = open;
   const sender = useCaseAction(item.id);
@@ -44,7 +44,7 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
     >
       <CaseSummary item={item} now={now} />
       <Section title={t('handling.section.handling')}>
-        <HandlingFacts item={item} canReopen={offeredActions(item, role, now).includes('reopen')} />
+        <HandlingFacts item={item} canReopen={offeredActions(item, member, now).includes('reopen')} />
       </Section>
       <Section title={t('handling.section.photos')}>
         <CasePhotos item={item} />

@@ -1,10 +1,11 @@
 import type { ActionType } from '@vehicle-cases/domain';
 import { OutOfTurnNote, ReopenNote, SuggestionNote } from '@/components/cases/ActionNotes';
 import { casesPassedOver, ratingDeparture } from '@/lib/cases/action-form';
-import type { ActionFields, ActionSpec, TextSpec } from './action-spec';
+import type { ActionFields, ActionSpec, FieldSpec, TextSpec } from './action-spec';
 import { AssigneeChoice, SeverityChoice } from './ActionPickers';
 
 const OPTIONAL_REASON: TextSpec<object> = { label: (t) => t('handling.text.reason') };
+const PASSED_OVER: FieldSpec<number> = { initial: casesPassedOver };
 
 /** An action, or a field of its request, that has no entry here does not compile. */
 const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
@@ -14,7 +15,7 @@ const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
     confirm: (t) => t('handling.confirm.take'),
     isOneTap: (item) => casesPassedOver(item) === 0,
     Notes: OutOfTurnNote,
-    fields: {},
+    fields: { expected_passed_over: PASSED_OVER },
     text: OPTIONAL_REASON,
   },
   assign: {
@@ -22,7 +23,10 @@ const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
     label: (t, { status }) => t(status === 'new' ? 'handling.action.assign' : 'handling.action.reassign'),
     confirm: (t) => t('handling.confirm.assign'),
     Notes: OutOfTurnNote,
-    fields: { to: { Picker: AssigneeChoice, missing: (t) => t('handling.assign.choose') } },
+    fields: {
+      to: { Picker: AssigneeChoice, missing: (t) => t('handling.assign.choose') },
+      expected_passed_over: PASSED_OVER,
+    },
     // An ordinary first assignment or rating asks for no reason, to keep the usual way short.
     text: { ...OPTIONAL_REASON, isAsked: (item) => item.status !== 'new' || casesPassedOver(item) > 0 },
   },
@@ -53,14 +57,14 @@ const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
     label: (t) => t('handling.action.wait'),
     confirm: (t) => t('handling.confirm.wait'),
     isOneTap: () => true,
-    fields: {},
+    fields: { until: {} },
     text: OPTIONAL_REASON,
   },
   resolve: {
     icon: 'check-circle',
     label: (t) => t('handling.action.resolve'),
     confirm: (t) => t('handling.confirm.resolve'),
-    fields: {},
+    fields: { off_road: {} },
     text: {
       label: (t) => t('handling.text.resolve'),
       phrases: (t) => t('handling.common.resolve', { returnObjects: true }),
@@ -71,7 +75,7 @@ const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
     label: (t) => t('handling.action.reject'),
     confirm: (t) => t('handling.confirm.reject'),
     danger: true,
-    fields: {},
+    fields: { off_road: {} },
     text: {
       label: (t) => t('handling.text.reject'),
       phrases: (t) => t('handling.common.reject', { returnObjects: true }),
@@ -82,7 +86,7 @@ const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
     label: (t) => t('handling.action.reopen'),
     confirm: (t) => t('handling.confirm.reopen'),
     Notes: ReopenNote,
-    fields: {},
+    fields: { off_road: {} },
     text: OPTIONAL_REASON,
   },
   comment: {
@@ -91,6 +95,34 @@ const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
     confirm: (t) => t('handling.confirm.comment'),
     fields: {},
     text: { label: (t) => t('handling.text.comment'), autoFocus: true },
+  },
+  set_off_road: {
+    icon: 'car-off',
+    label: (t, { off_road }) => t(off_road ? 'handling.action.release' : 'handling.action.stop'),
+    confirm: (t, { off_road }) => t(off_road ? 'handling.action.release' : 'handling.action.stop'),
+    fields: { off_road: { initial: ({ off_road }) => !off_road } },
+    text: OPTIONAL_REASON,
+  },
+  correct: {
+    icon: 'pencil',
+    label: (t) => t('handling.action.correct'),
+    confirm: (t) => t('handling.action.correct'),
+    fields: { vehicle_id: {}, category_id: {}, depot_id: {}, odometer_km: {} },
+    text: OPTIONAL_REASON,
+  },
+  duplicate: {
+    icon: 'call-merge',
+    label: (t) => t('handling.action.duplicate'),
+    confirm: (t) => t('handling.action.duplicate'),
+    fields: { to: {} },
+    text: OPTIONAL_REASON,
+  },
+  hand_back: {
+    icon: 'account-arrow-left',
+    label: (t) => t('handling.action.hand_back'),
+    confirm: (t) => t('handling.action.hand_back'),
+    fields: {},
+    text: OPTIONAL_REASON,
   },
 };
 

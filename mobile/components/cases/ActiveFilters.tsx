@@ -47,11 +47,17 @@ function useChips(filters: CaseFilters, options: FilterOptions): Chip[] {
   const { t } = useTranslation();
   const marks = useMarks();
   const format = useFormat();
-  const { status = [], severity = [], flag, date = 'created' } = filters;
+  const { status = [], severity = [], flag, deadline, date = 'created' } = filters;
   const idChip = (by: keyof FilterOptions): Chip[] => {
     const id = filters[by];
     const name = options[by]?.find(({ value }) => value === id)?.label ?? t(`cases.filter.${by}`);
     return id === undefined ? [] : [{ name, without: { [by]: undefined } }];
+  };
+  const yesNoChip = (by: 'off_road' | 'duplicate'): Chip[] => {
+    const value = filters[by];
+    return value === undefined
+      ? []
+      : [{ name: t(`cases.filter.${by}.${value}`), without: { [by]: undefined } }];
   };
   const dateChip = (end: 'from' | 'to'): Chip[] => {
     const day = filters[end];
@@ -69,6 +75,11 @@ function useChips(filters: CaseFilters, options: FilterOptions): Chip[] {
       without: { severity: toggled(severity, one) },
     })),
     flag: flag ? [{ name: marks.flag(flag).label, without: { flag: undefined } }] : [],
+    off_road: yesNoChip('off_road'),
+    duplicate: yesNoChip('duplicate'),
+    deadline: deadline
+      ? [{ name: t(`cases.filter.deadline.${deadline}`), without: { deadline: undefined } }]
+      : [],
     depot: idChip('depot'),
     vehicle: idChip('vehicle'),
     category: idChip('category'),

@@ -92,6 +92,10 @@ export function FilterFields({ filters, options, statuses, flags, onChange }: Pr
     // The search has its own field above the list, and the screen decides which date counts.
     q: null,
     date: null,
+    // A number on Overview or in Statistics opens a list with these.
+    off_road: null,
+    duplicate: null,
+    deadline: null,
   };
   return (
     <>

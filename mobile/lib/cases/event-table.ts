@@ -50,6 +50,33 @@ const EVENTS: { [Type in EventType]: EventSpec<EventOf<Type>> } = {
     look: () => ({ icon: 'camera', tone: 'neutral' }),
     sentence: (_, t) => t('cases.event.photo_added'),
   },
+  off_road_set: {
+    look: ({ details }, marks) =>
+      details.hold === 'placed' ? marks.notDrivable : marks.flag('released_unrepaired'),
+    sentence: ({ details }, t) =>
+      t(details.hold === 'placed' ? 'cases.event.stopped' : 'cases.event.released'),
+  },
+  corrected: {
+    look: () => ({ icon: 'pencil', tone: 'neutral' }),
+    sentence: (_, t) => t('cases.event.corrected'),
+  },
+  handed_back: {
+    look: (_, marks) => marks.flag('needs_owner'),
+    sentence: (_, t) => t('cases.event.handed_back'),
+  },
+  duplicate_added: {
+    look: () => ({ icon: 'call-merge', tone: 'neutral' }),
+    sentence: (_, t) => t('cases.event.duplicate_added'),
+  },
+  duplicate_moved: {
+    look: () => ({ icon: 'call-merge', tone: 'neutral' }),
+    sentence: (_, t) => t('cases.event.duplicate_moved'),
+  },
+  main_case_changed: {
+    look: ({ to_value }, marks) =>
+      to_value === 'reopened' ? marks.flag('reopened') : marks.status(to_value),
+    sentence: ({ to_value }, t) => t(`cases.event.mainCase.${to_value}`),
+  },
 };
 
 /** For a type from a server that is newer than this app. */

@@ -6,6 +6,7 @@ export type FilterParams = Partial<Record<keyof CaseFilters, string>>;
 type FilterName = Exclude<keyof CaseQuery, 'cursor'> | keyof CaseFilters;
 
 const asText = (text: string): string => text;
+const asBoolean = (text: string): boolean => text === 'true';
 const asList = (text: string): string[] => text.split(',').map((part) => part.trim());
 
 // The API's schema has checked the text by then, so only its shape is left to convert.
@@ -20,6 +21,9 @@ const PARSERS: { [Name in FilterName]: (text: string) => Shape<NonNullable<CaseF
   depot: asText,
   assignee: asText,
   flag: asText,
+  off_road: asBoolean,
+  duplicate: asBoolean,
+  deadline: asText,
   from: asText,
   to: asText,
   date: asText,

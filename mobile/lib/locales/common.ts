@@ -78,6 +78,11 @@ export const common = defineTexts({
       resolved_unrated: 'Resolved unrated',
       reopened: 'Reopened',
       self_handled: 'Self-handled',
+      stalled: 'Stalled',
+      released_unrepaired: 'Released unrepaired',
+      transferred: 'Transferred',
+      under_rated: 'Rated below suggestion',
+      self_promoted: 'Self-promoted',
     },
   },
   sv: {
@@ -157,6 +162,11 @@ export const common = defineTexts({
       resolved_unrated: 'Löst utan bedömning',
       reopened: 'Återöppnat',
       self_handled: 'Stängt av anmälaren',
+      stalled: 'Står still',
+      released_unrepaired: 'Släppt utan reparation',
+      transferred: 'Flyttat',
+      under_rated: 'Lägre än förslaget',
+      self_promoted: 'Höjt och taget själv',
     },
   },
 });

@@ -55,6 +55,11 @@ export const handling = defineTexts({
       reject: 'Reject',
       reopen: 'Reopen',
       comment: 'Comment',
+      stop: 'Take off the road',
+      release: 'Lift the stop',
+      correct: 'Correct',
+      duplicate: 'Mark as duplicate',
+      hand_back: 'Hand back',
     },
     confirm: {
       take: 'Take case',
@@ -164,6 +169,11 @@ export const handling = defineTexts({
       reject: 'Avvisa',
       reopen: 'Öppna igen',
       comment: 'Kommentera',
+      stop: 'Ta ur trafik',
+      release: 'Häv stoppet',
+      correct: 'Rätta',
+      duplicate: 'Markera som dubblett',
+      hand_back: 'Lämna tillbaka',
     },
     confirm: {
       take: 'Ta ärendet',

@@ -62,6 +62,10 @@ export const statistics = defineTexts({
       resolved_unrated: 'Never had a deadline',
       reopened: 'Closed, then opened again',
       self_handled: 'Closed by its own reporter',
+      released_unrepaired: 'Its stop was lifted without a repair',
+      transferred: 'Moved to another depot',
+      under_rated: 'First rated below the suggestion',
+      self_promoted: 'Taken by the person whose rating moved it ahead',
     },
     finding: {
       title: { late: '{{depot}} is late', rejected: '{{depot}} rejects more' },
@@ -157,6 +161,10 @@ export const statistics = defineTexts({
       resolved_unrated: 'Fick aldrig en tidsgräns',
       reopened: 'Stängdes och öppnades igen',
       self_handled: 'Stängdes av anmälaren själv',
+      released_unrepaired: 'Stoppet hävdes utan reparation',
+      transferred: 'Flyttades till en annan depå',
+      under_rated: 'Bedömdes först lägre än förslaget',
+      self_promoted: 'Togs av den vars bedömning flyttade fram det',
     },
     finding: {
       title: { late: '{{depot}} ligger efter', rejected: '{{depot}} avvisar fler' },

@@ -47,6 +47,11 @@ const FLAG: Looks<Flag> = {
   resolved_unrated: { tone: 'violet', icon: 'help-rhombus' },
   reopened: { tone: 'violet', icon: 'restore' },
   self_handled: { tone: 'violet', icon: 'account-sync' },
+  stalled: { tone: 'amber', icon: 'pause-circle' },
+  released_unrepaired: { tone: 'violet', icon: 'car-arrow-right' },
+  transferred: { tone: 'violet', icon: 'swap-horizontal' },
+  under_rated: { tone: 'violet', icon: 'chevron-double-down' },
+  self_promoted: { tone: 'violet', icon: 'account-arrow-up' },
 };
 
 const ROLE: Looks<Role> = {

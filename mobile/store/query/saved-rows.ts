@@ -46,25 +46,50 @@ type LogField =
 type OverviewField = 'counts' | 'closed_from' | 'overdue' | 'needs_triage' | 'needs_owner' | 'oldest_open';
 
 function caseRow(row: Saved<CaseRow, CaseRowField>): CaseRow {
-  return { ...row };
+  // As the server's upgrade does: an open case that was reported as not drivable holds its vehicle.
+  const off_road = !row.drivable && row.closed_at === null;
+  return {
+    fleet_number: null,
+    off_road,
+    off_road_since: off_road ? row.created_at : null,
+    duplicate_of: null,
+    main_case_outcome: null,
+    waiting_until: null,
+    queue_position: null,
+    ...row,
+  };
 }
 
 function fullCase(row: Saved<FullCase, FullCaseField>): FullCase {
-  return { ...row, ...caseRow(row), events: row.events.map(event), photos: row.photos.map(photo) };
+  return {
+    vehicle_active: true,
+    hold_restorable: !row.drivable && row.closed_at !== null,
+    notes: [],
+    duplicates: [],
+    main_case: null,
+    held_by_other_case: null,
+    assignee_is_active_staff: null,
+    would_self_promote: null,
+    deadlines: null,
+    ...row,
+    ...caseRow(row),
+    events: row.events.map(event),
+    photos: row.photos.map(photo),
+  };
 }
 
 function event(row: Saved<TimelineEvent, EventField>): TimelineEvent {
-  return { ...row };
+  return { names: null, ...row };
 }
 
 function photo(
   row: Saved<Photo, 'id' | 'case_id' | 'storage_path' | 'width' | 'height' | 'created_at'>,
 ): Photo {
-  return { ...row };
+  return { kind: 'report', ...row };
 }
 
 function overview(row: Saved<Overview, OverviewField>): Overview {
-  return { ...row, oldest_open: row.oldest_open.map(caseRow) };
+  return { stalled: 0, duplicates: 0, off_road: 0, ...row, oldest_open: row.oldest_open.map(caseRow) };
 }
 
 function depot(row: Saved<Depot, FleetField | 'name'>): Depot {

@@ -19,7 +19,7 @@ export function activeStaff(alias: string): RawBuilder<boolean> {
 /** The columns of a `NamedCase`, from a case called `c` followed by `NAME_JOINS`. */
 export const NAMED_CASE = sql`
   ${columnList(SHOWN_COLUMNS, 'c.')},
-  vehicle.registration, depot.name as depot_name, category.name as category_name, category.kind as category_kind,
+  vehicle.registration, vehicle.fleet_number, depot.name as depot_name, category.name as category_name, category.kind as category_kind,
   reporter.display_name as reporter_name, assignee.display_name as assignee_name,
   ${activeStaff('assignee')} is true as assignee_is_active_staff`;
 

@@ -2,9 +2,9 @@ import {
   can,
   canSeeCase,
   eventsOfType,
-  presentCase,
+  presentFullCase,
   refusal,
-  suggestedSeverity,
+  type CaseExtras,
   type FullCase,
   type NamedCase,
 } from '@vehicle-cases/domain';
@@ -14,58 +14,71 @@ import { runPrepared } from '../db/prepared';
 import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
 import { NAME_JOINS, NAMED_CASE } from './columns';
-
-type Stored = NamedCase &
-  Pick<FullCase, 'make' | 'model' | 'last_seq' | 'fingerprint' | 'queue_position' | 'events' | 'photos'> & {
-    passed_over: number | null;
-  };
+import { viewpointOf } from './viewpoint';
 
 // Inside JSON, a time would come in the database's own form.
-const CREATED_AT = `to_char(created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as created_at`;
+const CREATED_AT = `to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as created_at`;
 
-const EVENTS = sql.raw(`
+const CORRECTED_NAMES = `
+  select coalesce(json_object_agg(value, case key
+      when 'vehicle_id' then (select registration from vehicles where id = value::uuid)
+      when 'category_id' then (select name from categories where id = value::uuid)
+      else (select name from depots where id = value::uuid) end), '{}')
+  from unnest(array[details->'before', details->'after']) side, jsonb_each_text(side)
+  where key <> 'odometer_km'`;
+
+const EVENTS = jsonArray(`
   select id, org_id, case_id, seq, type, actor_id, actor_role, from_value, to_value, text, details, hash,
     ${CREATED_AT},
     (select display_name from members where id = actor_id) as actor_name,
     case when type = 'assigned' then (select display_name from members where id = from_value::uuid) end as from_name,
-    case when type = 'assigned' then (select display_name from members where id = to_value::uuid) end as to_name
+    case when type = 'assigned' then (select display_name from members where id = to_value::uuid) end as to_name,
+    case when type = 'corrected' then (${CORRECTED_NAMES}) end as names
   from case_events where case_id = c.id order by seq`);
 
-const PHOTOS = sql.raw(`
-  select id, case_id, storage_path, width, height, ${CREATED_AT}
+const PHOTOS = jsonArray(`
+  select id, case_id, kind, storage_path, width, height, ${CREATED_AT}
   from photos where c.photo_count > 0 and case_id = c.id`);
+
+const NOTES = jsonArray(`
+  select id, org_id, case_id, author_id, author_role, text, ${CREATED_AT},
+    (select display_name from members where id = author_id) as author_name
+  from case_notes where case_id = c.id order by seq`);
+
+const DUPLICATES = jsonArray(`
+  select id, number, description, photo_count, ${CREATED_AT},
+    (select display_name from members where id = other.reporter_id) as reporter_name
+  from cases other where duplicate_of = c.id order by number`);
+
+const FOR_STAFF = `json_build_object(
+  'notes', ${NOTES},
+  'duplicates', ${DUPLICATES},
+  'main_case', (select json_build_object('id', id, 'number', number) from cases where id = c.duplicate_of),
+  'held_by_other_case', exists (
+    select from cases where org_id = c.org_id and vehicle_id = c.vehicle_id and off_road_since is not null and id <> c.id))`;
 
 /** One statement, so that the row, its events and its photos are of the same moment. */
 export async function readCase(db: Db, caller: Caller, id: string, now: Date): Promise<FullCase> {
-  const [stored] = await readStored(db, caller, id);
-  if (!stored || !canSeeCase(caller, stored)) refuse(refusal('not_found'));
-  const { events, photos } = stored;
-  return {
-    ...presentCase(stored, { role: caller.role, now, sla: caller.sla }),
-    make: stored.make,
-    model: stored.model,
-    events,
-    photos: eventsOfType(events, 'photo_added').flatMap(({ to_value }) =>
-      photos.filter(({ id }) => id === to_value),
-    ),
-    suggested_severity: suggestedSeverity(stored),
-    queue_position: stored.queue_position,
-    would_pass_over: can(caller.role, 'handle_cases') ? stored.passed_over : null,
-    last_seq: stored.last_seq,
-    fingerprint: stored.fingerprint,
-  };
-}
-
-function readStored(db: Db, caller: Caller, id: string): Promise<Stored[]> {
-  return runPrepared(
+  const [stored] = await runPrepared(
     db,
-    sql<Stored>`
-      select ${NAMED_CASE}, vehicle.make, vehicle.model, c.last_seq, c.fingerprint,
-        place.queue_position, place.passed_over,
-        to_json(array(select event from (${EVENTS}) event)) as events,
-        to_json(array(select photo from (${PHOTOS}) photo)) as photos
+    sql<NamedCase & CaseExtras>`
+      select ${NAMED_CASE}, c.last_seq, c.fingerprint, c.hold_restorable, c.promoted_by,
+        vehicle.make, vehicle.model, vehicle.active as vehicle_active, category.suggested_severity as category_severity,
+        case when c.status = 'new' then place.queue_position end as queue_position, place.passed_over,
+        ${sql.raw(EVENTS)} as events, ${sql.raw(PHOTOS)} as photos,
+        ${sql.raw(can(caller.role, 'handle_cases') ? FOR_STAFF : 'null')} as staff
       from cases c ${NAME_JOINS}
-      cross join queue_place(case when c.status = 'new' then c.id end) place
+      cross join queue_place(
+        case when c.assignee_id is null then c.id end, c.off_road_since is not null or c.hold_restorable) place
       where c.id = ${id} and c.org_id = ${caller.org_id}`,
   );
+  if (!stored || !canSeeCase(caller, stored)) refuse(refusal('not_found'));
+  const photos = eventsOfType(stored.events, 'photo_added').flatMap(({ to_value }) =>
+    stored.photos.filter((photo) => photo.id === to_value),
+  );
+  return presentFullCase({ ...stored, photos }, caller, viewpointOf(caller, now));
+}
+
+function jsonArray(rows: string): string {
+  return `to_json(array(select found from (${rows}) found))`;
 }

@@ -4,15 +4,15 @@ import {
   isClosed,
   isLasting,
   OPEN_STATUSES,
-  priorityRank,
-  triageCutoff,
+  severityRanks,
+  triageWaitMs,
   type CaseQuery,
   type CurrentFlag,
   type Flag,
   type Severity,
   type Status,
 } from '@vehicle-cases/domain';
-import { dayEnd, dayStart } from '@vehicle-cases/domain/calendar';
+import { dayEnd, dayStart, localDate } from '@vehicle-cases/domain/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import type { Caller } from '../platform/sessions';
 import { activeStaff } from './columns';
@@ -44,6 +44,9 @@ const FILTERS: {
   depot: (id) => sql`c.depot_id = ${id}`,
   assignee: (id, { caller }) => sql`c.assignee_id = ${id === 'me' ? caller.id : id}`,
   flag: (flag, { caller, now }) => flagCondition(flag, caller, now),
+  off_road: (holds) => (holds ? sql`c.off_road_since is not null` : sql`c.off_road_since is null`),
+  duplicate: (isDuplicate) => (isDuplicate ? sql`c.duplicate_of is not null` : sql`c.duplicate_of is null`),
+  deadline: (outcome, { now }) => deadlineCondition(outcome, now),
   from: (date, { caller, time }) => sql`${time} >= ${dayStart(date, caller.time_zone)}`,
   to: (date, { caller, time }) => sql`${time} < ${dayEnd(date, caller.time_zone)}`,
 };
@@ -64,18 +67,38 @@ export function filterCondition(caller: Caller, query: CaseQuery, now: Date): Co
 }
 
 /** The domain's `caseFlags` in SQL, for a case that is known to be open. */
-export function openFlagCondition(flag: CurrentFlag, { org_id, sla }: Caller, now: Date): Condition {
+export function openFlagCondition(
+  flag: CurrentFlag,
+  { org_id, sla, time_zone }: Caller,
+  now: Date,
+): Condition {
   switch (flag) {
     case 'overdue':
       return sql`c.due_at < ${now.toISOString()}`;
-    case 'needs_triage':
-      return sql`${severityCondition([null])} and c.created_at < ${triageCutoff(sla, now)}`;
+    case 'needs_triage': {
+      const [holding, other] = severityRanks(null).map((rank) => sql.lit(rank));
+      const cutoff = (holds: boolean): string =>
+        new Date(now.getTime() - triageWaitMs(holds, sla)).toISOString();
+      return sql`(c.priority = ${holding} and c.created_at < ${cutoff(true)}
+        or c.priority = ${other} and c.created_at < ${cutoff(false)})`;
+    }
     case 'needs_owner':
-      return sql`c.assignee_id = any(array(
+      return sql`(c.handed_back or c.assignee_id = any(array(
         select m.id from members m
         where m.org_id = ${org_id} and not ${activeStaff('m')}
-          and (select true from cases held where held.assignee_id = m.id and held.closed_at is null limit 1)))`;
+          and (select true from cases held
+            where held.assignee_id = m.id and held.org_id = m.org_id and held.closed_at is null limit 1))))`;
+    case 'stalled':
+      return sql`(c.status = 'assigned' and c.due_at - ${now.toISOString()}::timestamptz < ${now.toISOString()}::timestamptz - c.created_at
+        or c.waiting_until < ${localDate(now, time_zone)})`;
   }
+}
+
+/** The domain's `deadlineOutcome` in SQL. */
+function deadlineCondition(outcome: 'met' | 'missed', now: Date): Condition {
+  return outcome === 'met'
+    ? sql`c.status = 'resolved' and c.closed_at <= c.due_at`
+    : sql`c.due_at < coalesce(c.closed_at, ${now.toISOString()}) and c.duplicate_of is null`;
 }
 
 function flagCondition(flag: Flag, caller: Caller, now: Date): Condition {
@@ -100,7 +123,7 @@ function statusCondition(statuses: Status[]): Condition | null {
 
 /** The lower bound lets a list in priority order start at its first severity, and not read its way there. */
 function severityCondition(severities: (Severity | null)[]): Condition {
-  const ranks = severities.map(priorityRank);
+  const ranks = severities.flatMap(severityRanks);
   const listed = sql`c.priority in (${sql.join(ranks.map((rank) => sql.lit(rank)))})`;
   return ranks.length > 1 ? sql`${listed} and c.priority >= ${sql.lit(Math.min(...ranks))}` : listed;
 }

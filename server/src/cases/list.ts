@@ -18,6 +18,11 @@ import { NAME_JOINS, NAMED_CASE } from './columns';
 import { allOf } from './filters';
 import { searchCondition } from './search';
 import { firstCases, selectionOf } from './selection';
+import { viewpointOf } from './viewpoint';
+
+// Staff read a case's place off their list. A reporter's list holds only their own cases.
+const QUEUE_POSITION = sql`,
+  (queue_place(case when c.status = 'new' then c.id end, c.off_road_since is not null)).queue_position`;
 
 export async function listCases(
   db: Db,
@@ -34,7 +39,7 @@ export async function listCases(
   const first = firstCases({ ...selection, where: allOf([where, found]) }, limit);
 
   const named = (cases: RawBuilder<unknown>): RawBuilder<NamedCase> =>
-    sql`select ${NAMED_CASE} from ${cases} c ${NAME_JOINS} ${order.clause}`;
+    sql`select ${NAMED_CASE} ${can(caller.role, 'see_all_cases') ? sql`` : QUEUE_POSITION} from ${cases} c ${NAME_JOINS} ${order.clause}`;
   // A filter may pass over many cases. Asked only for numbers, it can do so within an index.
   const byNumber = sql`(
     select * from cases c
@@ -43,7 +48,7 @@ export async function listCases(
   const rows = await (isEverydayList(query)
     ? runPrepared(db, named(first))
     : runPlanned(db, named(byNumber)));
-  const viewpoint = { role: caller.role, now, sla: caller.sla };
+  const viewpoint = viewpointOf(caller, now);
   return pageOf(
     rows.map((row) => presentCase(row, viewpoint)),
     size,
@@ -52,6 +57,6 @@ export async function listCases(
 }
 
 /** The queue, Mine, Home and History. Other filters come in too many shapes, and their best plan varies by value. */
-function isEverydayList({ severity, category, vehicle, flag, from, to, q }: CaseQuery): boolean {
-  return !(severity ?? category ?? vehicle ?? flag ?? from ?? to ?? q);
+function isEverydayList({ status, depot, assignee, date, cursor, sort, ...others }: CaseQuery): boolean {
+  return sort !== 'due' && Object.values(others).every((value) => value === undefined);
 }

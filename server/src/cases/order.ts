@@ -1,10 +1,17 @@
-import { priorityRank, timeField, type CaseQuery, type CaseRow } from '@vehicle-cases/domain';
+import {
+  LAST_RANK,
+  NO_DEADLINE,
+  priorityRank,
+  timeField,
+  type CaseQuery,
+  type CaseRow,
+} from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { readCursor } from '../platform/cursor';
 import type { Condition } from './filters';
 
-type Place = Pick<CaseRow, 'severity' | 'created_at' | 'closed_at' | 'number'>;
+type Place = Pick<CaseRow, 'severity' | 'off_road_since' | 'due_at' | 'created_at' | 'closed_at' | 'number'>;
 
 /** A total order of cases called `c`. The case number comes last, so that ties have a fixed place. */
 export interface Order {
@@ -15,13 +22,15 @@ export interface Order {
 }
 
 const KEYS = {
-  priority: { schema: z.int().min(0).max(4), of: ({ severity }: Place) => priorityRank(severity) },
+  priority: { schema: z.int().min(0).max(LAST_RANK), of: priorityRank },
+  due_order: { schema: timeField, of: ({ due_at }: Place) => due_at ?? NO_DEADLINE },
   created_at: { schema: timeField, of: ({ created_at }: Place) => created_at },
   closed_at: { schema: timeField, of: ({ closed_at }: Place) => closed_at },
   number: { schema: z.int32(), of: ({ number }: Place) => number },
 };
 
 const PRIORITY = order('priority', 'asc', ['priority', 'created_at', 'number']);
+const DEADLINE = order('due', 'asc', ['due_order', 'number']);
 const BY_TIME = {
   created: {
     age: order('age', 'asc', ['created_at', 'number']),
@@ -34,6 +43,7 @@ const BY_TIME = {
 };
 
 export function orderOf({ sort = 'priority', date = 'created' }: CaseQuery): Order {
+  if (sort === 'due') return DEADLINE;
   return sort === 'priority' ? PRIORITY : BY_TIME[date][sort];
 }
 

@@ -24,30 +24,47 @@ export async function readOverview(
   const { from } = periodEndingOn(localDate(now, caller.time_zone), '30d');
   const open: CaseQuery = { depot, status: [...OPEN_STATUSES], sort: 'age' };
   const among = (query: CaseQuery): Condition => filterCondition(caller, query, now);
-  const flags = (['overdue', 'needs_triage'] as const).map(
+  const flags = (['overdue', 'needs_triage', 'stalled'] as const).map(
     (flag) => [flag, openFlagCondition(flag, caller, now)] as const,
   );
 
   // The pass over every open case takes longer than all the rest, so it gets a connection of its own.
-  const [{ overdue, needs_triage, ...openCounts }, [closedCounts, { needs_owner }, oldest]] =
-    await Promise.all([
-      database.asMember(caller, (db) => count(db, among(open), [...OPEN_STATUSES.map(inStatus), ...flags])),
-      database.asMember(caller, (db) =>
-        Promise.all([
-          count(db, among({ depot, date: 'closed', from }), CLOSED_STATUSES.map(inStatus)),
-          count(db, among({ depot, flag: 'needs_owner' }), [['needs_owner', sql`true`]]),
-          listCases(db, caller, open, now, OLDEST_OPEN_COUNT),
-        ]),
-      ),
-    ]);
+  const [
+    { overdue, needs_triage, stalled, ...openCounts },
+    [closed, { duplicates }, { needs_owner }, off_road, oldest],
+  ] = await Promise.all([
+    database.asMember(caller, (db) => count(db, among(open), [...OPEN_STATUSES.map(inStatus), ...flags])),
+    database.asMember(caller, (db) =>
+      Promise.all([
+        count(db, among({ depot, date: 'closed', from }), CLOSED_STATUSES.map(inStatus)),
+        count(db, among({ depot, date: 'closed', from, duplicate: true }), [['duplicates', sql`true`]]),
+        count(db, among({ depot, flag: 'needs_owner' }), [['needs_owner', sql`true`]]),
+        countOffRoad(db, depot),
+        listCases(db, caller, open, now, OLDEST_OPEN_COUNT),
+      ]),
+    ),
+  ]);
   return {
-    counts: { ...openCounts, ...closedCounts },
+    counts: { ...openCounts, ...closed, rejected: closed.rejected - duplicates },
     closed_from: from,
     overdue,
     needs_triage,
     needs_owner,
+    stalled,
+    duplicates,
+    off_road,
     oldest_open: oldest.items,
   };
+}
+
+/** By the depot that the vehicle belongs to now, as the list of vehicles goes. */
+async function countOffRoad(db: Db, depot: string | undefined): Promise<number> {
+  const atDepot = depot ? sql`join vehicles on id = vehicle_id where depot_id = ${depot}` : sql``;
+  const [row] = await runPlanned(
+    db,
+    sql<{ count: number }>`select count(*) from off_road_vehicles() ${atDepot}`,
+  );
+  return row!.count;
 }
 
 function inStatus<Name extends Status>(status: Name): readonly [Name, Condition] {

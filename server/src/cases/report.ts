@@ -3,9 +3,11 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { advisoryLock } from '../db/lock';
 import { runPrepared } from '../db/prepared';
+import type { Tables } from '../db/tables';
 import { refuse } from '../platform/errors';
 import type { Services } from '../platform/routes';
 import type { Caller } from '../platform/sessions';
+import { timeAfterStamp } from './event-time';
 import { eventContext, saveChange } from './store';
 
 interface Known {
@@ -16,7 +18,7 @@ interface Known {
 
 /** Let the transaction end after it, since every other report in the organisation waits for its number until then. */
 export async function fileReport(
-  { clock, feed }: Services,
+  services: Services,
   db: Db,
   caller: Caller,
   report: Report,
@@ -27,9 +29,13 @@ export async function fileReport(
   if (!known.depot_id) refuse(fieldRefusal({ vehicle_id: 'unknown_id' }));
   if (!known.category_exists) refuse(fieldRefusal({ category_id: 'unknown_id' }));
 
-  const filed = { ...report, depot_id: known.depot_id, number: await nextNumber(db, caller.org_id) };
-  const change = openCase(caller.org_id, filed, eventContext(caller, clock()));
-  saveChange(db, feed, change);
+  const { number, time } = await takeNumber(services, db, caller.org_id);
+  const change = openCase(
+    caller.org_id,
+    { ...report, depot_id: known.depot_id, number },
+    eventContext(caller, time),
+  );
+  saveChange(db, services.feed, change);
   return { id: change.state.id, isNew: true };
 }
 
@@ -45,15 +51,23 @@ async function lookUp(db: Db, { id, org_id }: Caller, report: Report): Promise<K
 }
 
 /** A row and not a sequence, so that a report that rolls back gives its number back. */
-async function nextNumber(db: Db, orgId: string): Promise<number> {
+async function takeNumber(
+  services: Services,
+  db: Db,
+  orgId: string,
+): Promise<{ number: number; time: Date }> {
   // Left to wait for the row itself, every report in line would wake and try again at each commit.
   advisoryLock(db, `number ${orgId}`);
-  const [counter] = await runPrepared(
+  const [last] = await runPrepared(
     db,
-    sql<{ last_number: number }>`
-      insert into case_counters (org_id, last_number) values (${orgId}, 1)
-      on conflict (org_id) do update set last_number = case_counters.last_number + 1
-      returning last_number`,
+    sql<
+      Tables['case_counters']
+    >`select last_number, last_created_at from case_counters where org_id = ${orgId}`,
   );
-  return counter!.last_number;
+  const number = (last?.last_number ?? 0) + 1;
+  const time = timeAfterStamp(services, last?.last_created_at ?? null);
+  db.enqueue(sql`
+    insert into case_counters (org_id, last_number, last_created_at) values (${orgId}, ${number}, ${time.toISOString()})
+    on conflict (org_id) do update set (last_number, last_created_at) = (excluded.last_number, excluded.last_created_at)`);
+  return { number, time };
 }

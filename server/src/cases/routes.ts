@@ -4,6 +4,8 @@ import {
   caseQuerySchema,
   caseRowSchema,
   fullCaseSchema,
+  namedNoteSchema,
+  newNoteSchema,
   newReportSchema,
   overviewQuerySchema,
   overviewSchema,
@@ -17,6 +19,7 @@ import { act } from './act';
 import { readCase } from './detail';
 import { exportCase } from './export';
 import { listCases } from './list';
+import { addNote } from './notes';
 import { readOverview } from './overview';
 import { fileReport } from './report';
 import { takeNext } from './take-next';
@@ -58,6 +61,26 @@ export const caseRoutes: Routes = async (app, services) => {
     },
     (request) =>
       asCaller(services, request, (db, caller) => act(services, db, caller, request.params.id, request.body)),
+  );
+
+  app.post(
+    '/cases/:id/notes',
+    {
+      config: { access: 'handle_cases' },
+      schema: {
+        summary:
+          'Add an internal note, which no reporter sees. A repeated client_id gives the same note, with 200',
+        params: idParams,
+        body: newNoteSchema,
+        response: { 200: namedNoteSchema, 201: namedNoteSchema },
+      },
+    },
+    async (request, reply) => {
+      const { note, isNew } = await asCaller(services, request, (db, caller) =>
+        addNote(services, db, caller, request.params.id, request.body),
+      );
+      return reply.code(isNew ? 201 : 200).send(note);
+    },
   );
 
   app.post(

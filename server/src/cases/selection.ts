@@ -21,7 +21,8 @@ export function selectionOf(caller: Caller, query: CaseQuery, now: Date): Select
   return {
     where: allOf([filterCondition(caller, query, now), cursor && order.after(cursor)]),
     order,
-    gatherFirst: flag !== undefined && (flag === 'needs_owner' || isLasting(flag)),
+    gatherFirst:
+      query.off_road === true || (flag !== undefined && (flag === 'needs_owner' || isLasting(flag))),
   };
 }
 

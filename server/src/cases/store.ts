@@ -30,7 +30,7 @@ export async function lockCase(db: Db, caller: Caller, id: string): Promise<Case
   return state && canSeeCase(caller, state) ? state : refuse(refusal('not_found'));
 }
 
-/** Read the clock after taking the lock, so that a case's events are in the order of their times. */
+/** Take the time from `timeAfterEvents`, so that a case's events are in the order of their times. */
 export function eventContext({ id, role }: Actor, now: Date): EventContext {
   return { actor: { id, role }, now, newId: randomUUID, sha256 };
 }
@@ -56,6 +56,16 @@ export function saveChange(
   db.enqueue(sql`with ${sql.join(writes)} ${insertEvents(events)}`);
   const { id, org_id, reporter_id, updated_at } = state;
   db.afterCommit(() => feed.publish({ type: 'case', id, org_id, reporter_id, updated_at }));
+  for (const vehicleId of vehiclesAffected(before, state)) {
+    db.afterCommit(() => feed.publish({ type: 'vehicle', id: vehicleId, org_id }));
+  }
+}
+
+/** The vehicles on which a hold began, ended or moved. */
+function vehiclesAffected(before: CaseState | null, state: CaseState): Set<string> {
+  const isSame = before?.off_road_since === state.off_road_since && before.vehicle_id === state.vehicle_id;
+  const holding = isSame ? [] : [before, state].filter((version) => version?.off_road_since);
+  return new Set(holding.map((version) => version!.vehicle_id));
 }
 
 function insertCase(state: CaseState): RawBuilder<unknown> {

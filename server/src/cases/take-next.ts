@@ -1,6 +1,7 @@
 import {
   decide,
   fieldRefusal,
+  FULL_AT_EVENTS,
   refusal,
   takeNextKey,
   type CaseState,
@@ -16,12 +17,13 @@ import type { Services } from '../platform/routes';
 import type { Caller } from '../platform/sessions';
 import { STATE } from './columns';
 import { readCase } from './detail';
+import { timeAfterEvents } from './event-time';
 import { findEarlierUse, receiptFor } from './receipts';
 import { eventContext, saveChange } from './store';
 
 /** Gives the caller the first New case in priority order. Null when none is waiting. */
 export async function takeNext(
-  { clock, feed }: Services,
+  services: Services,
   db: Db,
   caller: Caller,
   request: TakeNextRequest,
@@ -29,33 +31,41 @@ export async function takeNext(
   const receipt = receiptFor(caller, request.client_id, takeNextKey(request));
   const earlier = await findEarlierUse(db, receipt);
   if (earlier.use === 'reused') refuse(refusal('client_id_reused'));
-  if (earlier.use === 'retry') return readCase(db, caller, earlier.caseId, clock());
+  if (earlier.use === 'retry') return readCase(db, caller, earlier.caseId, services.clock());
 
   const first = await lockFirst(db, caller.org_id, request.depot_id);
   if (!first) {
     if (request.depot_id) await requireDepot(db, caller.org_id, request.depot_id);
     return null;
   }
-  const now = clock();
+  const now = await timeAfterEvents(services, db, [first]);
   const action = { type: 'take', expected_updated_at: first.updated_at, text: null } as const;
   const decision = decide<'take'>(first, { action, facts: { passedOver: 0 } }, eventContext(caller, now));
   if ('refusal' in decision) refuse(decision.refusal);
-  saveChange(db, feed, decision, receipt);
+  saveChange(db, services.feed, decision, receipt);
   return readCase(db, caller, first.id, now);
 }
 
-// One caller at a time. SKIP LOCKED would pass over a case just because a photo was being added to it.
+/**
+ * Callers go one at a time: SKIP LOCKED would pass over a case just because a photo was being added to it.
+ * The queue can change during the wait for a case's lock, so the lock is given back unless the case is still first.
+ */
 async function lockFirst(db: Db, orgId: string, depotId?: string | null): Promise<CaseState | undefined> {
+  const firstId = sql<{ id: string }>`
+    select id from cases
+    where org_id = ${orgId} and status = 'new' and last_seq < ${sql.lit(FULL_AT_EVENTS)}
+      ${depotId ? sql`and depot_id = ${depotId}` : sql``}
+    order by priority, created_at, number limit 1`;
   advisoryLock(db, `take next ${orgId}`);
-  const [first] = await runPrepared(
-    db,
-    sql<CaseState>`
-      select ${STATE} from cases
-      where org_id = ${orgId} and status = 'new' ${depotId ? sql`and depot_id = ${depotId}` : sql``}
-      order by priority, created_at, number
-      limit 1 for no key update`,
-  );
-  return first;
+  db.enqueue(sql`savepoint unlocked`);
+  for (;;) {
+    const [[locked], [first]] = await Promise.all([
+      runPrepared(db, sql<CaseState>`select ${STATE} from cases where id = (${firstId}) for no key update`),
+      runPrepared(db, firstId),
+    ]);
+    if (locked?.id === first?.id) return locked;
+    db.enqueue(sql`rollback to savepoint unlocked`);
+  }
 }
 
 async function requireDepot(db: Db, orgId: string, id: string): Promise<void> {

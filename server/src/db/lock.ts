@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { runPrepared } from './prepared';
 import type { Db } from './transaction';
 
 /** Holds the advisory lock of this name until the transaction ends. Every later statement runs once it is held. */
-export function advisoryLock(db: Db, name: string): void {
+export function advisoryLock(db: Db, name: string | RawBuilder<unknown>): void {
   db.enqueue(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }
 

@@ -7,13 +7,23 @@ import { caseQueries } from './migrations/004-case-queries';
 import { pendingEntries } from './migrations/005-pending-entries';
 import { installation } from './migrations/006-installation';
 import { adminReceipts } from './migrations/007-admin-receipts';
+import { holdsAndDuplicates } from './migrations/008-holds-and-duplicates';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
 import { FIND_TRIGRAMS, LINK_TRIGRAMS } from './trigram-schema';
 
 /** In order. A released migration is never edited. */
-const MIGRATIONS = [organisations, signIn, cases, caseQueries, pendingEntries, installation, adminReceipts];
+const MIGRATIONS = [
+  organisations,
+  signIn,
+  cases,
+  caseQueries,
+  pendingEntries,
+  installation,
+  adminReceipts,
+  holdsAndDuplicates,
+];
 const OLDEST_POSTGRES = 15;
 
 /** Brings the schema, the roles and row security up to date. Processes that start together take turns. */

@@ -11,9 +11,10 @@ grant select on organisations, sla_settings, depots, vehicles, categories to ${E
 grant select (id, org_id, display_name, role, depot_id, active) on members to ${EVERYONE};
 grant select, insert on cases, case_counters, case_texts, case_events, action_receipts, photos to ${EVERYONE};
 grant insert on pending_entries to ${EVERYONE};
-grant update (last_number) on case_counters to ${EVERYONE};
+grant update (last_number, last_created_at) on case_counters to ${EVERYONE};
 grant update (${MEMBER_COLUMNS.join()}) on cases to ${EVERYONE};
 grant update (${STAFF_COLUMNS.join()}) on cases to ${ALL_STAFF};
+grant select, insert on case_notes to ${ALL_STAFF};
 
 grant update (name, time_zone) on organisations to ${ADMIN};
 grant update on sla_settings to ${ADMIN};
@@ -22,8 +23,8 @@ grant select, update (role, depot_id, display_name, active) on members to ${ADMI
 grant select, insert, update, delete on invites to ${ADMIN};
 grant select, insert on admin_log, admin_receipts to ${ADMIN};
 
-revoke execute on function cases_with_text, queue_place, end_sessions from public;
-grant execute on function cases_with_text, queue_place to ${EVERYONE};
+revoke execute on function cases_with_text, queue_place, off_road_vehicles, end_sessions from public;
+grant execute on function cases_with_text, queue_place, off_road_vehicles to ${EVERYONE};
 `;
 
 // As subqueries, these are worked out once for a statement and not once for each row.
@@ -58,6 +59,7 @@ const POLICIES: Record<keyof Tables, Record<string, string>> = {
   cases: { ...FOR_STAFF, ...OWN_REPORTS, ...writtenAs('reporter_id') },
   case_texts: { ...FOR_STAFF, ...OWN_REPORTS },
   case_events: { ...FOR_STAFF, ...OF_OWN_REPORTS, ...writtenAs('actor_id') },
+  case_notes: { ...FOR_STAFF, ...writtenAs('author_id') },
   photos: { ...FOR_STAFF, ...OF_OWN_REPORTS },
   action_receipts: { own_receipts: `to ${EVERYONE} using (${IN_ORG} and member_id = ${ME})` },
   admin_receipts: { own_receipts: `to ${ADMIN} using (${IN_ORG} and member_id = ${ME})` },

@@ -2,6 +2,7 @@ import type {
   AdminLogEntry,
   AdminSubject,
   CaseEvent,
+  CaseNote,
   CaseState,
   Category,
   Depot,
@@ -56,17 +57,18 @@ export interface Tables {
   used_id_tokens: { token_hash: string; expires_at: string };
   invite_failures: { user_id: string; failed_at: string };
 
-  /** `priority` is the `priorityRank` of the severity. */
-  cases: CaseState & { priority: GeneratedAlways<number> };
-  case_counters: { org_id: string; last_number: number };
+  /** `priority` is the `priorityRank` of the case, and `due_order` its deadline or `NO_DEADLINE`. */
+  cases: CaseState & { priority: GeneratedAlways<number>; due_order: GeneratedAlways<string> };
+  case_counters: { org_id: string; last_number: number; last_created_at: string | null };
   /** `folded` is the `foldCase` of the description. */
   case_texts: { org_id: string; number: number; reporter_id: string; folded: string };
   case_events: CaseEvent;
+  case_notes: CaseNote & { client_id: string | null; seq: GeneratedAlways<number> };
   /** What the worker has yet to handle: an event by `case_id` and `seq`, and anything else by `entry_id`. */
   pending_entries: {
     org_id: string;
     id: GeneratedAlways<number>;
-    kind: 'event' | 'admin_log';
+    kind: 'event' | 'note' | 'admin_log';
     case_id: string | null;
     seq: number | null;
     entry_id: string | null;

@@ -1,4 +1,4 @@
-import { can, canSeeCase } from '@vehicle-cases/domain';
+import { can } from '@vehicle-cases/domain';
 import type { BaseLogger } from 'pino';
 import type { Notice } from '../platform/feed';
 import type { LiveSessions } from '../platform/sessions';
@@ -9,12 +9,12 @@ const HEARTBEAT = ':\n\n';
 // An event without data is never dispatched.
 const GAP = 'event: gap\ndata: {}\n\n';
 
-type ChangedCase = Extract<Notice, { type: 'case' }>;
+type Changed = Extract<Notice, { type: 'case' | 'vehicle' }>;
 
 /** The streams that are open on this server, and what each is told. */
 export class OpenStreams {
   private readonly streams = new Set<Stream>();
-  private readonly gathered = new Map<string, ChangedCase[]>();
+  private readonly gathered = new Map<string, Changed[]>();
   private nextSendAt = 0;
 
   constructor(
@@ -39,6 +39,7 @@ export class OpenStreams {
   hear(notice: Notice): void {
     switch (notice.type) {
       case 'case':
+      case 'vehicle':
         return this.gather(notice);
       case 'session_ended':
         return this.end(this.where((stream) => stream.tokenHash === notice.token_hash));
@@ -83,7 +84,7 @@ export class OpenStreams {
   }
 
   /** A busy moment costs each stream one write, however many cases change in it. */
-  private gather(changed: ChangedCase): void {
+  private gather(changed: Changed): void {
     if (this.gathered.size === 0) {
       setTimeout(() => this.sendGathered(), Math.max(this.nextSendAt - performance.now(), 0)).unref();
     }
@@ -94,7 +95,7 @@ export class OpenStreams {
 
   private sendGathered(): void {
     const news = new Map(
-      [...this.gathered].map(([orgId, cases]) => [orgId, { cases, whole: Buffer.from(caseEvents(cases)) }]),
+      [...this.gathered].map(([orgId, all]) => [orgId, { all, whole: Buffer.from(streamEvents(all)) }]),
     );
     this.gathered.clear();
     for (const stream of this.streams) {
@@ -103,7 +104,9 @@ export class OpenStreams {
       if (!ours) continue;
       const text = can(member.role, 'see_all_cases')
         ? ours.whole
-        : caseEvents(ours.cases.filter((changed) => canSeeCase(member, changed)));
+        : streamEvents(
+            ours.all.filter((changed) => changed.type === 'vehicle' || changed.reporter_id === member.id),
+          );
       if (text.length > 0) stream.send(text);
     }
     this.nextSendAt = performance.now() + PAUSE_BETWEEN_SENDS_MS;
@@ -118,8 +121,10 @@ export class OpenStreams {
   }
 }
 
-function caseEvents(cases: ChangedCase[]): string {
-  return cases
-    .map(({ id, updated_at }) => `event: case\ndata: ${JSON.stringify({ id, updated_at })}\n\n`)
+function streamEvents(changes: Changed[]): string {
+  const dataOf = (changed: Changed): object =>
+    changed.type === 'case' ? { id: changed.id, updated_at: changed.updated_at } : { id: changed.id };
+  return changes
+    .map((changed) => `event: ${changed.type}\ndata: ${JSON.stringify(dataOf(changed))}\n\n`)
     .join('');
 }

@@ -13,7 +13,8 @@ const MAX_STREAMS_IN_A_SESSION = 10;
 const RETRY_SECONDS = 15;
 
 const events = z.string().meta({
-  description: '`case` with {id, updated_at} for each change, and `gap` when changes may have been missed',
+  description:
+    '`case` with {id, updated_at} for each change, `vehicle` with {id} when its holds change, and `gap` when changes may have been missed',
 });
 
 export const liveRoutes: Routes<{ liveSessions: LiveSessions }> = async (app, { feed, liveSessions }) => {

@@ -1,5 +1,5 @@
 import type { MultipartFile } from '@fastify/multipart';
-import { idField, MAX_PHOTO_BYTES, refusal } from '@vehicle-cases/domain';
+import { idField, MAX_PHOTO_BYTES, PHOTO_KINDS, refusal } from '@vehicle-cases/domain';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Refused } from '../platform/errors';
@@ -8,6 +8,7 @@ const limits = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 100
 
 export const photoFormSchema = z.object({
   client_id: idField,
+  kind: z.enum(PHOTO_KINDS).default('report').meta({ description: 'Staff add photos of the work' }),
   file: z
     .custom<Buffer>(Buffer.isBuffer)
     .meta({ type: 'string', format: 'binary', description: 'JPEG or PNG, at most 1,500,000 bytes' }),

@@ -18,7 +18,8 @@ export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, servi
     {
       config: { access: 'report' },
       schema: {
-        summary: 'Add a photo to your own report. A repeated client_id gives the same photo.',
+        summary:
+          'Add a photo to your own report, or a work photo to any case. A repeated client_id gives the same photo.',
         consumes: ['multipart/form-data'],
         params: idParams,
         body: photoFormSchema,
@@ -27,11 +28,12 @@ export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, servi
       preValidation: readPhotoForm,
     },
     async (request, reply) => {
-      const { client_id: clientId, file } = request.body;
+      const { client_id: clientId, kind, file } = request.body;
       const upload = {
         caller: callerOf(request),
         caseId: request.params.id,
         clientId,
+        kind,
         file,
         isAbandoned: () => request.socket.destroyed,
         confirmAccess: () => confirmAccess(request),

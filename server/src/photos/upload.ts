@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { addPhoto, photoRefusal, type CaseState, type Photo } from '@vehicle-cases/domain';
+import {
+  addPhoto,
+  photoAccessRefusal,
+  photoLimitRefusal,
+  refusal,
+  type CaseState,
+  type Photo,
+  type PhotoKind,
+} from '@vehicle-cases/domain';
+import { timeAfterEvents } from '../cases/event-time';
 import { eventContext, lockCase, saveChange } from '../cases/store';
 import type { Db } from '../db/database';
 import { refuse, Refused } from '../platform/errors';
@@ -15,6 +24,7 @@ interface Upload {
   caller: Caller;
   caseId: string;
   clientId: string;
+  kind: PhotoKind;
   file: Buffer;
   isAbandoned(): boolean;
   /** Refuses if the caller's access has ended. */
@@ -52,7 +62,7 @@ export async function uploadPhoto(services: PhotoServices, upload: Upload): Prom
 /** Locks the case, and refuses unless the upload is a retry or the case can take it. */
 async function admit(
   db: Db,
-  { caller, caseId, clientId }: Upload,
+  { caller, caseId, clientId, kind }: Upload,
 ): Promise<{ state: CaseState; earlier: Photo | undefined }> {
   const state = await lockCase(db, caller, caseId);
   const earlier = await db
@@ -61,9 +71,10 @@ async function admit(
     .where('case_id', '=', caseId)
     .where('client_id', '=', clientId)
     .executeTakeFirst();
-  const refused = photoRefusal(state, caller);
-  const isRetryOnFullCase = earlier !== undefined && refused?.code === 'too_many_photos';
-  return refused && !isRetryOnFullCase ? refuse(refused) : { state, earlier };
+  const refused =
+    photoAccessRefusal(state, kind, caller) ?? (earlier ? null : photoLimitRefusal(state, kind));
+  if (refused) refuse(refused);
+  return earlier && earlier.kind !== kind ? refuse(refusal('client_id_reused')) : { state, earlier };
 }
 
 async function storeFile(store: PhotoStore, { file, isAbandoned }: Upload): Promise<StoredFile> {
@@ -75,24 +86,25 @@ async function storeFile(store: PhotoStore, { file, isAbandoned }: Upload): Prom
   return { id, storage_path, width: image.width, height: image.height, sha256: sha256(image.bytes) };
 }
 
-async function attach(
-  { database, clock, feed }: Services,
-  upload: Upload,
-  file: StoredFile,
-): Promise<Outcome> {
-  const { caller, caseId: case_id, clientId: client_id } = upload;
+async function attach(services: Services, upload: Upload, file: StoredFile): Promise<Outcome> {
+  const { caller, caseId: case_id, clientId: client_id, kind } = upload;
   const { id, storage_path, width, height } = file;
-  return database.asMember(caller, async (db) => {
+  return services.database.asMember(caller, async (db) => {
     const { state, earlier } = await admit(db, upload);
     if (earlier) return { photo: earlier, isNew: false };
-    const now = clock();
-    const added = addPhoto(state, { id, sha256: file.sha256, width, height }, eventContext(caller, now));
-    const row = { id, case_id, storage_path, width, height, created_at: now.toISOString() };
+    const now = await timeAfterEvents(services, db, [state]);
+    const added = addPhoto(
+      state,
+      { id, sha256: file.sha256, width, height },
+      kind,
+      eventContext(caller, now),
+    );
+    const row = { id, case_id, kind, storage_path, width, height, created_at: now.toISOString() };
     await db
       .insertInto('photos')
       .values({ ...row, org_id: caller.org_id, client_id })
       .execute();
-    saveChange(db, feed, added);
+    saveChange(db, services.feed, added);
     return { photo: row, isNew: true };
   });
 }

@@ -13,7 +13,10 @@ const NOTICES_IN_A_PAYLOAD = 30;
 
 /** Every subscriber on every server hears every notice, so each must filter on organisation and reporter. */
 export type Notice =
-  | ({ type: 'case'; org_id: string; reporter_id: string } & CaseNotice)
+  /** `reporter_id` is null for what only staff may hear of. */
+  | ({ type: 'case'; org_id: string; reporter_id: string | null } & CaseNotice)
+  /** A hold on this vehicle began, ended or moved. */
+  | { type: 'vehicle'; org_id: string; id: string }
   | { type: 'session_ended'; token_hash: string }
   | { type: 'member_changed'; member_id: string }
   | { type: 'admin_change'; org_id: string }

@@ -1,5 +1,5 @@
 import { idField } from '@vehicle-cases/domain';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Db, MemberDatabase } from '../db/database';
@@ -15,6 +15,7 @@ export interface Services {
   clock: Clock;
   feed: ChangeFeed;
   settings: ServerSettings;
+  log: Pick<FastifyBaseLogger, 'error'>;
 }
 
 /** A feature's entry: a Fastify plugin whose options are the services, and whatever else it needs. */

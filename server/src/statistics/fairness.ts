@@ -1,7 +1,7 @@
 import {
   LASTING_FLAGS,
   PRIORITY_ORDER,
-  priorityRank,
+  severityRanks,
   type Fairness,
   type FairnessGroup,
 } from '@vehicle-cases/domain';
@@ -12,6 +12,9 @@ import type { Caller } from '../platform/sessions';
 import { median, secondsUntil, WITHIN_SLA_COUNT, WITHIN_SLA_PERCENT } from './measures';
 import type { Scope } from './scope';
 
+const LEVELS = JSON.stringify(
+  PRIORITY_ORDER.map((severity) => ({ severity, ranks: severityRanks(severity) })),
+);
 const FLAG_COUNTS = LASTING_FLAGS.map(
   (flag) => sql`count(*) filter (where ${sql.lit(flag)} = any(lasting_flags)) as ${sql.id(flag)}`,
 );
@@ -38,7 +41,7 @@ function measureGroups(db: Db, scope: Scope, half: 0 | 1): Promise<FairnessGroup
     sql<FairnessGroup>`
       select depots.id as depot_id, depots.name as depot_name, levels.severity, figures.*
       from depots
-      cross join unnest(${PRIORITY_ORDER}::text[]) with ordinality levels (severity, place)
+      cross join json_to_recordset(${LEVELS}) levels (severity text, ranks smallint[])
       cross join lateral (
         select
           count(*),
@@ -54,7 +57,7 @@ function measureGroups(db: Db, scope: Scope, half: 0 | 1): Promise<FairnessGroup
           ${median(secondsUntil('first_assigned_at'))} as median_first_assignment_seconds,
           ${WITHIN_SLA_PERCENT} as within_sla_percent,
           100 * count(*) filter (where status = 'rejected')::float8 / nullif(count(*), 0) as rejected_percent
-        from cases where ${scope.created} and depot_id = depots.id and priority = place - 1
+        from cases where ${scope.created} and depot_id = depots.id and priority = any(ranks)
       ) figures
       where depots.org_id = ${scope.orgId} and get_bit(uuid_send(depots.id), 0) = ${half} and count > 0`,
   );
@@ -70,5 +73,8 @@ async function countFlags(db: Db, scope: Scope): Promise<Fairness['flags']> {
 }
 
 function bySeverityAndDepot(a: FairnessGroup, b: FairnessGroup): number {
-  return priorityRank(a.severity) - priorityRank(b.severity) || a.depot_name.localeCompare(b.depot_name);
+  return (
+    PRIORITY_ORDER.indexOf(a.severity) - PRIORITY_ORDER.indexOf(b.severity) ||
+    a.depot_name.localeCompare(b.depot_name)
+  );
 }

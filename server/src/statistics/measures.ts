@@ -11,7 +11,12 @@ export const WITHIN_SLA_PERCENT = sql`
 
 /** Seconds from the report to a later time of the case. `extract` would work in numeric, several times slower. */
 export function secondsUntil(column: string): RawBuilder<number> {
-  return sql`date_part('epoch', ${sql.ref(column)} - created_at)`;
+  return notNegative(sql`date_part('epoch', ${sql.ref(column)} - created_at)`);
+}
+
+/** A server with a wrong clock can stamp a case's times out of order. Unlike `greatest`, this leaves null as it is. */
+export function notNegative(seconds: RawBuilder<number>): RawBuilder<number> {
+  return sql`float8larger(${seconds}, 0)`;
 }
 
 /** Leaves out nulls. Times are whole milliseconds, so rounding to microseconds removes only floating-point noise. */

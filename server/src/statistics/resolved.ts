@@ -2,12 +2,12 @@ import type { Stats } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned } from '../db/prepared';
-import { median, ROOM_TO_SORT, secondsUntil, WITHIN_SLA_PERCENT } from './measures';
+import { median, notNegative, ROOM_TO_SORT, secondsUntil, WITHIN_SLA_PERCENT } from './measures';
 import type { Scope } from './scope';
 
 type Resolving = Pick<Stats, 'resolved_count' | 'median_resolve_seconds' | 'within_sla_percent'>;
 
-const SECONDS_OPEN = sql<number>`${secondsUntil('closed_at')} - closed_ms / 1000::float8`;
+const SECONDS_OPEN = notNegative(sql`${secondsUntil('closed_at')} - closed_ms / 1000::float8`);
 
 /** Measures the cases that are resolved now, and were last closed in the period. */
 export async function measureResolved(db: Db, scope: Scope): Promise<Resolving> {

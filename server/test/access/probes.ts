@@ -59,6 +59,13 @@ export const PROBES = [
     `/cases/${report.id}/actions`,
     { type: 'assign', to, expected_updated_at: report.updated_at },
   ]),
+  ...(['vehicle', 'category', 'depot'] as const).map((kind) =>
+    probe(`POST /cases/{id}/actions ${kind}_id`, kind, (id, { report }) => [
+      `/cases/${report.id}/actions`,
+      { type: 'correct', [`${kind}_id`]: id, text: 'It was wrong', expected_updated_at: report.updated_at },
+    ]),
+  ),
+  probe('POST /cases/{id}/notes id', 'case', (id) => [`/cases/${id}/notes`, { text: 'For staff' }]),
   probe('POST /cases/take-next depot_id', 'depot', (depot_id) => ['/cases/take-next', { depot_id }]),
   probe('POST /cases/{id}/photos id', 'case', (id) => [`/cases/${id}/photos`, photoForm()]),
   probe('GET /cases/{id}/photos/{photo_id} id', 'case', (id, own) => [`/cases/${id}/photos/${own.photo.id}`]),

@@ -41,6 +41,20 @@ export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
     const body = { type: 'assign', to: scene.manager.id, expected_updated_at: updated_at };
     return { url: `/cases/${id}/actions`, body };
   },
+  'POST /cases/:id/actions (set_off_road)': async (scene) => {
+    const { id, updated_at } = await reportCase(scene, { drivable: false });
+    const body = { type: 'set_off_road', off_road: false, text: 'Checked', expected_updated_at: updated_at };
+    return { url: `/cases/${id}/actions`, body };
+  },
+  'POST /cases/:id/notes': ({ report }) => ({
+    url: `/cases/${report.id}/notes`,
+    body: { text: 'For staff' },
+  }),
+  'POST /cases/:id/photos (work)': ({ report }) => {
+    const body = photoForm();
+    body.append('kind', 'work');
+    return { url: `/cases/${report.id}/photos`, body };
+  },
   'POST /cases/take-next': (scene) => reportCase(scene).then(() => ({})),
   'POST /cases/:id/photos': ({ report }) => ({ url: `/cases/${report.id}/photos`, body: photoForm() }),
   'GET /cases/:id/photos/:photo_id': ({ photo }) => ({ url: `/cases/${photo.case_id}/photos/${photo.id}` }),

@@ -140,7 +140,7 @@ describe('rules', () => {
       due_at: taken.due_at,
       assignee_id: org.handler.id,
       overdue: true,
-      flags: ['overdue', 'reopened'],
+      flags: ['overdue', 'stalled', 'reopened'],
     });
   });
 
@@ -220,5 +220,5 @@ test('the events of a long history name people, form one chain, and lead to the 
     ['reopened', 'Hanna Handler', null, null, null],
   ]);
   expect(firstBrokenLink(events, sha256)).toBeNull();
-  expect(row).toEqual({ ...replay(events), priority: 1 });
+  expect(row).toEqual({ ...replay(events), priority: 2, due_order: expect.any(String) });
 });

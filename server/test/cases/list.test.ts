@@ -110,6 +110,15 @@ describe('in an organisation where everything has happened', () => {
     const atSouth = { vehicle_id: org.vehicles[2].id };
     await act(org.handler, await reportCase(org, atSouth, org.handler), 'reject', { text: 'My mistake' });
     await reportCase(org, atSouth);
+    const stopped = await act(org.handler, await reportCase(org, { drivable: false }), 'set_severity', {
+      to: 'low',
+    });
+    await act(org.handler, stopped, 'correct', { ...atSouth, text: 'Wrong bus' });
+    await reportCase(org, { drivable: false });
+    await act(org.handler, await caseIn(org, 'new', 'critical'), 'take');
+    await act(org.handler, await caseIn(org, 'in_progress'), 'wait', { until: '2020-01-01' });
+    await act(org.handler, await caseIn(org, 'assigned'), 'hand_back', { text: 'Not my trade' });
+    await act(org.handler, await reportCase(org), 'duplicate', { to: (await reportCase(org)).id });
     const late = await caseIn(org, 'new', 'critical');
     server.clock.advance(5 * HOUR);
     await act(org.handler, late, 'reject', { text: 'Too late now' });
@@ -129,10 +138,12 @@ describe('in an organisation where everything has happened', () => {
     const whole = (await org.manager.call<Overview>('GET', '/overview')).body;
     expect(overviewSchema.parse(whole)).toEqual(whole);
     expect(whole).toMatchObject({
-      counts: { new: 7, assigned: 3, in_progress: 1, waiting: 1, resolved: 2, rejected: 3 },
-      overdue: 4,
-      needs_triage: 1,
-      needs_owner: 1,
+      counts: { new: 10, assigned: 5, in_progress: 1, waiting: 2, resolved: 2, rejected: 3 },
+      overdue: 5,
+      needs_triage: 3,
+      needs_owner: 2,
+      duplicates: 1,
+      off_road: 2,
     });
 
     for (const depot of ['', ...org.depots.map(({ id }) => id)]) {
@@ -141,10 +152,12 @@ describe('in an organisation where everything has happened', () => {
         listed(org.manager, `depot=${depot}&${query}`);
       for (const status of STATUSES) {
         const period =
-          status === 'resolved' || status === 'rejected' ? `date=closed&from=${body.closed_from}` : '';
+          status === 'resolved' || status === 'rejected'
+            ? `duplicate=false&date=closed&from=${body.closed_from}`
+            : '';
         expect(await list(`status=${status}&${period}`)).toHaveLength(body.counts[status]);
       }
-      for (const flag of ['overdue', 'needs_triage', 'needs_owner'] as const) {
+      for (const flag of ['overdue', 'needs_triage', 'needs_owner', 'stalled'] as const) {
         expect(await list(`flag=${flag}`)).toHaveLength(body[flag]);
       }
       expect(body.oldest_open).toEqual((await list('status=open&sort=age')).slice(0, 10));

@@ -21,7 +21,7 @@ function takeNext(request?: TakeNextRequest): Promise<Answer<FullCase>> {
 describe('Take next', () => {
   test('goes critical, unrated, high, medium, low, oldest first, and then answers 204', async () => {
     for (const severity of ['low', 'high', null, 'medium', 'critical', 'high'] as const) {
-      await caseIn(org, 'new', severity);
+      await caseIn(org, 'new', severity, org.manager);
     }
     const order = [5, 3, 2, 6, 4, 1];
     expect(await numbers(org.handler)).toEqual(order);

@@ -71,7 +71,7 @@ test('20 copies of one action, or of one Take next, each happen once', async () 
 
 test('20 handlers pressing Take next together get the first 20 cases, one each, and none is flagged', async () => {
   const severities = ['low', null, 'critical', 'medium', 'high'] as const;
-  for (const place of oneTo(30)) await caseIn(org, 'new', severities[place % 5]);
+  for (const place of oneTo(30)) await caseIn(org, 'new', severities[place % 5], org.manager);
   const queue = await numbers(org.admin);
   const handlers = await together(20, () => org.addPerson('handler'));
   await Promise.all(handlers.map((handler) => handler.call('POST', '/cases/take-next')));

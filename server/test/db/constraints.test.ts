@@ -29,7 +29,9 @@ test.each([
   ['rejected_has_reason', `status = 'rejected', closed_at = created_at`],
   ['position_is_whole', 'lat = 59'],
   ['cases_status_check', `status = 'lost', ${TAKEN}`],
-  ['cases_photo_count_check', 'photo_count = 7'],
+  ['photos_within_limits', 'photo_count = 7'],
+  ['photos_within_limits', 'photo_count = 25, work_photo_count = 25'],
+  ['duplicate_is_rejected', 'duplicate_of = id'],
 ])('%s refuses an impossible case, even from the owner (%#)', async (constraint, change) => {
   await expect(asOwner(`update cases set ${change} where id = '${id}'`)).rejects.toMatchObject({
     constraint,

@@ -17,6 +17,7 @@ async function busyOrganisation(): Promise<TestOrganisation & { caseIds: string[
   for (const reporter of [org.reporter, org.otherReporter]) {
     const reported = await reportCase(org, {}, reporter);
     await act(reporter, reported, 'comment', { text: 'Still there', client_id: randomUUID() });
+    await org.handler.call('POST', `/cases/${reported.id}/notes`, { text: 'For staff' });
     const photo = { id: randomUUID(), client_id: randomUUID(), storage_path: 'a.jpg', width: 1, height: 1 };
     await server.database.asOwner((db) =>
       db
@@ -73,6 +74,7 @@ const VISIBLE: Record<string, (number | typeof DENIED)[]> = {
   cases: [1, 2, 2],
   case_texts: [1, 2, 2],
   case_events: [2, 4, 4],
+  case_notes: [DENIED, 2, 2],
   photos: [1, 2, 2],
   action_receipts: [1, 0, 0],
   pending_entries: [DENIED, DENIED, DENIED],
@@ -116,7 +118,7 @@ test('only admins read emails', async () => {
 test('the functions that run as the owner keep the same limits', async () => {
   const search = `select * from cases_with_text('%brakes%') number order by 1`;
   const place = async (person: Person, id?: string): Promise<unknown> =>
-    (await raw(person, `select queue_position from queue_place('${id}')`))[0];
+    (await raw(person, `select queue_position from queue_place('${id}', false)`))[0];
 
   expect(await raw(org.otherReporter, search)).toEqual([{ number: 2 }]);
   expect(await raw(org.handler, search)).toEqual([{ number: 1 }, { number: 2 }]);

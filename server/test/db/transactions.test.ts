@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { priorityRank, PRIORITY_ORDER } from '@vehicle-cases/domain';
+import { NO_DEADLINE, priorityRank, PRIORITY_ORDER } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import type { Db } from '../../src/db/database';
 import { runPlanned, runPrepared } from '../../src/db/prepared';
-import { caseIn } from '../cases/helpers';
+import { act, reportCase } from '../../../test-support/cases';
 import { makeOrganisation } from '../../../test-support/organisation';
 import { startServer } from '../../../test-support/server';
 
@@ -91,10 +91,14 @@ test('times are ISO strings with milliseconds, dates are dates, and counts are n
   });
 });
 
-test.each(PRIORITY_ORDER)('the database ranks the severity %s as the domain does', async (severity) => {
-  const { id } = await caseIn(org, 'new', severity);
-  const row = await database.asOwner((db) =>
-    db.selectFrom('cases').select('priority').where('id', '=', id).executeTakeFirst(),
-  );
-  expect(row).toEqual({ priority: priorityRank(severity) });
-});
+test.each(PRIORITY_ORDER.flatMap((severity) => [true, false].map((drivable) => [severity, drivable])))(
+  'the database ranks the severity %s, with drivable %s, as the domain does',
+  async (severity, drivable) => {
+    const reported = await reportCase(org, { drivable });
+    const shown = severity ? await act(org.handler, reported, 'set_severity', { to: severity }) : reported;
+    const row = await database.asOwner((db) =>
+      db.selectFrom('cases').select(['priority', 'due_order']).where('id', '=', shown.id).executeTakeFirst(),
+    );
+    expect(row).toEqual({ priority: priorityRank(shown), due_order: shown.due_at ?? NO_DEADLINE });
+  },
+);

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import {
   addPhoto,
   caseActionSchema,
+  casesMovedPast,
   decide,
   DEFAULT_SLA_HOURS,
   openCase,
   queuePlace,
   suggestedSeverity,
+  type ActionOf,
   type CaseEvent,
   type CaseState,
   type Change,
@@ -55,7 +57,7 @@ export class CaseSimulator {
     for (const picture of this.random.pick(this.pictures[scene]).slice(0, this.random.pick([1, 2]))) {
       const { bytes, width, height } = picture;
       const id = randomUUID();
-      const change = addPhoto(state, { id, sha256: sha256(bytes), width, height }, context);
+      const change = addPhoto(state, { id, sha256: sha256(bytes), width, height }, 'report', context);
       this.photos.push(...change.events.map((event) => ({ id, picture, event })));
       state = this.record(plan, change);
     }
@@ -96,17 +98,19 @@ export class CaseSimulator {
       ...(planned.type === 'assign' && { to: this.fleet.memberId(planned.to) }),
       ...(planned.type === 'take' && passedOver > 0 && { text: OUT_OF_TURN_REASON }),
       expected_updated_at: state.updated_at,
-    });
-    const decision = decide(
+    }) as ActionOf<PlannedAction['type']>;
+    const decision = decide<PlannedAction['type']>(
       state,
       {
         action,
         facts: {
           sla: DEFAULT_SLA_HOURS,
-          suggestedSeverity: suggestedSeverity({ ...state, category_kind: plan.defect.kind }),
+          suggestedSeverity: suggestedSeverity({ ...state, category_severity: null }),
           passedOver,
           assigneeIsActiveStaff: true,
           targetIsActiveStaff: true,
+          movedPast: action.type === 'set_severity' ? casesMovedPast(state, action.to, queue) : 0,
+          duplicates: [],
         },
       },
       this.eventContext(planned.by, at),

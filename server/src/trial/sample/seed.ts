@@ -51,7 +51,17 @@ async function storePhotos(db: Db, store: PhotoStore, { photos }: CaseSimulator)
     photos.map(async ({ id, picture: { bytes, width, height }, event: { org_id, case_id, created_at } }) => {
       const storage_path = photoKey(id, 'jpg');
       await store.put(storage_path, bytes);
-      return { id, org_id, case_id, created_at, client_id: randomUUID(), storage_path, width, height };
+      return {
+        id,
+        org_id,
+        case_id,
+        created_at,
+        client_id: randomUUID(),
+        kind: 'report' as const,
+        storage_path,
+        width,
+        height,
+      };
     }),
   );
   await db.insertInto('photos').values(rows).execute();

@@ -1,0 +1,19 @@
+import type { EventOf } from '../event';
+import { isLowerSeverity } from '../severity';
+import { dueAt } from '../sla';
+import { onlyComment, type Rule } from './rule';
+
+export const setSeverity: Rule<'set_severity'> = ({ state, action: { to, text }, facts }) => {
+  if (to === state.severity) return onlyComment(text);
+  const { sla, suggestedSeverity: suggested, movedPast } = facts;
+  const details: EventOf<'severity_set'>['details'] = {
+    from_due_at: state.due_at,
+    to_due_at: dueAt(state.created_at, to, sla),
+  };
+  if (state.severity === null && suggested !== null && suggested !== to) {
+    details.suggested = suggested;
+    if (isLowerSeverity(to, suggested)) details.flags = ['under_rated'];
+  }
+  if (state.status === 'new' && movedPast > 0 && to !== suggested) details.promoted_past = movedPast;
+  return { events: [{ type: 'severity_set', from_value: state.severity, to_value: to, text, details }] };
+};

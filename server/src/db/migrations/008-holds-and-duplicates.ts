@@ -1,0 +1,114 @@
+export const holdsAndDuplicates = `
+alter table categories add column suggested_severity text
+  check (suggested_severity in ('critical', 'high', 'medium', 'low'));
+alter table vehicles add column fleet_number text;
+alter table photos add column kind text not null default 'report' check (kind in ('report', 'work'));
+
+alter table case_counters add column last_created_at timestamptz(3);
+update case_counters counter set last_created_at =
+  (select created_at from cases where org_id = counter.org_id and number = counter.last_number);
+
+-- This also drops every index on priority. They are made again below, once the rows are in place.
+drop index cases_flagged;
+alter table cases
+  drop column priority,
+  drop constraint cases_photo_count_check,
+  add column off_road_since timestamptz(3),
+  add column hold_restorable boolean not null default false,
+  add column duplicate_of uuid,
+  add column main_case_outcome text,
+  add column waiting_until date,
+  add column handed_back boolean not null default false,
+  add column promoted_by uuid,
+  add column work_photo_count smallint not null default 0;
+
+-- As replaying their events gives: the report places a hold, closing lifts it, and reopening restores it.
+update cases c set
+  hold_restorable = closed_at is not null,
+  off_road_since = case when closed_at is null then coalesce(
+    (select created_at from case_events where case_id = c.id and type = 'reopened' order by seq desc limit 1),
+    created_at) end
+where not drivable;
+
+alter table cases
+  add column priority smallint not null generated always as (
+    case severity when 'critical' then 0 when 'high' then 3 when 'medium' then 4 when 'low' then 5
+      else case when off_road_since is null then 2 else 1 end end
+  ) stored,
+  -- Under row security, a cursor cannot start within an index on an expression.
+  add column due_order timestamptz(3) not null generated always as (coalesce(due_at, '2999-12-31 00:00Z')) stored,
+  add foreign key (duplicate_of, org_id) references cases (id, org_id),
+  add constraint photos_within_limits
+    check (work_photo_count between 0 and 24 and photo_count - work_photo_count between 0 and 6),
+  add constraint duplicate_is_rejected check (duplicate_of is null or (status = 'rejected' and duplicate_of <> id));
+
+create index cases_open_by_priority on cases (org_id, priority, created_at, number)
+  include (status, depot_id, due_at, vehicle_id, waiting_until) where closed_at is null;
+create index cases_open_by_depot on cases (depot_id, priority, created_at, number)
+  include (org_id, status, due_at, vehicle_id, waiting_until) where closed_at is null;
+create index cases_open_by_assignee on cases (assignee_id, org_id, priority, created_at, number)
+  where closed_at is null;
+create index cases_new_by_priority on cases (org_id, priority, created_at, number) where status = 'new';
+create index cases_new_by_depot on cases (depot_id, priority, created_at, number) where status = 'new';
+create index cases_by_priority on cases (org_id, priority, created_at, number) include (status, closed_at, vehicle_id);
+create index cases_by_depot on cases (org_id, depot_id, priority, created_at, number) include (
+  vehicle_id, category_id, first_rated_at, first_assigned_at, due_at, closed_at, status, lasting_flags, duplicate_of);
+create index cases_flagged on cases (org_id, created_at)
+  include (lasting_flags, number, priority, status, closed_at, depot_id, vehicle_id, category_id, assignee_id, duplicate_of)
+  where lasting_flags <> '{}';
+create index cases_by_deadline on cases (org_id, due_order, number) include (status, closed_at, depot_id);
+create index cases_holding on cases (org_id, vehicle_id, off_road_since) where off_road_since is not null;
+create index cases_handed_back on cases (org_id) where handed_back;
+create index cases_duplicates on cases (duplicate_of) where duplicate_of is not null;
+create index cases_duplicates_by_closing on cases (org_id, closed_at) include (depot_id) where duplicate_of is not null;
+
+create table case_notes (
+  id uuid primary key,
+  org_id uuid not null,
+  case_id uuid not null,
+  author_id uuid not null,
+  client_id uuid,
+  created_at timestamptz(3) not null,
+  -- Orders notes that share a time.
+  seq bigint generated always as identity,
+  author_role text not null check (author_role in ('handler', 'manager', 'admin')),
+  text text not null,
+  unique (author_id, client_id),
+  foreign key (case_id, org_id) references cases (id, org_id),
+  foreign key (org_id, author_id) references members (org_id, id)
+);
+create index case_notes_in_order on case_notes (case_id, seq);
+create trigger append_only before update or delete or truncate on case_notes
+  for each statement execute function refuse_change();
+create trigger pending after insert on case_notes for each row execute function add_pending_entry('note');
+
+-- Runs as the owner, since every member sees that a vehicle is off the road. It gives only the time.
+create function off_road_vehicles() returns table (vehicle_id uuid, off_road_since timestamptz)
+language sql stable security definer set search_path = public, pg_temp as $$
+  select vehicle_id, min(off_road_since) from cases
+  where org_id = (select caller_org()) and off_road_since is not null group by vehicle_id
+$$;
+
+-- The domain's queuePlace, for a case that has never had an assignee. "holds" says whether it would hold its
+-- vehicle. It runs as the owner, since a reporter's place counts cases that they may not see.
+drop function queue_place;
+create function queue_place(of_case uuid, holds boolean, out queue_position integer, out passed_over integer)
+language plpgsql stable strict security definer set search_path = public, pg_temp as $$
+declare
+  subject record;
+begin
+  select depot_id, created_at, number, case when severity is null then 2 - holds::integer else priority end as priority
+  into subject from cases
+  where id = of_case and org_id = caller_org() and assignee_id is null
+    and (caller_is_staff() or reporter_id = caller_member());
+  if not found then return; end if;
+
+  select
+    count(*) + 1,
+    count(*) filter (where priority not in (1, 2)
+      or ((created_at, number) < (subject.created_at, subject.number) and not (holds and priority = 2)))
+  into queue_position, passed_over from cases
+  where status = 'new' and depot_id = subject.depot_id
+    and (priority, created_at, number) < (subject.priority::smallint, subject.created_at, subject.number);
+end $$;
+`;
