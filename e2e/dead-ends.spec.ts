@@ -117,6 +117,6 @@ test('demoting an admin counts the codes that stop working, partly used ones too
   await button(page, 'Save').click();
 
   await expect(page.getByRole('dialog')).toContainText(
-    '1 invite code from this admin still works, and is revoked',
+    '1 working invite code from this admin will be revoked',
   );
 });

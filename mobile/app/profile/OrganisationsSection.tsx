@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
+import { compareNames } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { useDrafts } from '@/store/report/drafts';
@@ -15,7 +16,9 @@ export function OrganisationsSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const current = useMembership();
-  const others = useSession((session) => session.me?.memberships)?.filter(({ id }) => id !== current.id);
+  const others = useSession((session) => session.me?.memberships)
+    ?.filter(({ id }) => id !== current.id)
+    .sort((a, b) => compareNames(a.org_name, b.org_name));
   const count = useDrafts(({ drafts }) => drafts.length);
   const switching = useMutation({ mutationFn: switchOrganisation });
   const disabled = useOffline() || switching.isPending;

@@ -24,8 +24,8 @@ export function SignInScreen(): ReactElement {
   );
   return (
     <ScreenFrame title={t('common.appName')} subtitle={t('session.signIn.title')} footer={footer}>
-      <Welcome />
       <LanguageChoices />
+      <Welcome />
     </ScreenFrame>
   );
 }

@@ -9,6 +9,7 @@ import { FigureSection, Subheading } from '@/components/statistics/FigureSection
 import { KeyFigures } from '@/components/statistics/KeyFigures';
 import { SlaShareFlags } from '@/components/statistics/SlaShareFlags';
 import { WeeklyCases } from '@/components/statistics/WeeklyCases';
+import { compareNames } from '@/lib/i18n';
 import { sum } from '@/lib/statistics/sum';
 import { useFairness } from '@/store/statistics/queries';
 import { useOpenCaseList } from '../cases/use-open-case-list';
@@ -21,7 +22,8 @@ export function Figures({ query, stats }: { query: StatsQuery; stats: Stats }): 
   const open = (filters: CaseFilters = {}): void =>
     openList({ ...caseFiltersFor(query, stats), sort: 'newest', ...filters });
   const reported = sum(stats.per_week, ({ count }) => count);
-  const categories = stats.by_category.map(({ category_id: category, name, kind, count }) => ({
+  const byCount = [...stats.by_category].sort((a, b) => b.count - a.count || compareNames(a.name, b.name));
+  const categories = byCount.map(({ category_id: category, name, kind, count }) => ({
     key: category,
     label: name,
     detail: t(`common.kind.${kind}`),

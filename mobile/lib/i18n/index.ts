@@ -30,6 +30,11 @@ export function currentLanguage(): Language {
   return i18n.language as Language;
 }
 
+/** Orders names by the alphabet of the app's language, which need not be the device's. */
+export function compareNames(a: string, b: string): number {
+  return a.localeCompare(b, currentLanguage());
+}
+
 function onLanguageChange(listener: () => void): () => void {
   i18n.on('languageChanged', listener);
   return () => i18n.off('languageChanged', listener);

@@ -21,9 +21,9 @@ export const people = defineTexts({
       ownDemotion: 'You lose access to Admin at once.',
       demotion: 'They lose access to Admin at once.',
       invitesRevoked_one:
-        '{{count}} invite code from this admin still works, and is revoked. Anyone who has yet to join with it needs a new one.',
+        '{{count}} working invite code from this admin will be revoked. Anyone who has yet to join with it needs a new one.',
       invitesRevoked_other:
-        '{{count}} invite codes from this admin still work, and are revoked. Anyone who has yet to join with them needs a new one.',
+        '{{count}} working invite codes from this admin will be revoked. Anyone who has yet to join with them needs a new one.',
       noOrphans: 'No open case will need a new assignee.',
       orphans_one: '{{count}} open case will need a new assignee, and is listed in Overview.',
       orphans_other: '{{count}} open cases will need a new assignee, and are listed in Overview.',
@@ -87,9 +87,9 @@ export const people = defineTexts({
       ownDemotion: 'Du förlorar åtkomsten till Admin direkt.',
       demotion: 'Personen förlorar åtkomsten till Admin direkt.',
       invitesRevoked_one:
-        '{{count}} inbjudningskod från den här administratören gäller fortfarande och återkallas. Den som inte har gått med än behöver en ny.',
+        '{{count}} giltig inbjudningskod från den här administratören återkallas. Den som inte har gått med än behöver en ny.',
       invitesRevoked_other:
-        '{{count}} inbjudningskoder från den här administratören gäller fortfarande och återkallas. Den som inte har gått med än behöver en ny.',
+        '{{count}} giltiga inbjudningskoder från den här administratören återkallas. Den som inte har gått med än behöver en ny.',
       noOrphans: 'Inget öppet ärende behöver en ny ansvarig.',
       orphans_one: '{{count}} öppet ärende behöver en ny ansvarig och visas i Översikt.',
       orphans_other: '{{count}} öppna ärenden behöver en ny ansvarig och visas i Översikt.',

@@ -1,4 +1,5 @@
 import type { FairnessGroup } from '@vehicle-cases/domain';
+import { compareNames } from '../i18n';
 import { evidence, expectedWrong, total, type Match, type Tally } from './excess';
 import { sum } from './sum';
 
@@ -64,7 +65,7 @@ export function canCompare(all: FairnessGroup[], depotId?: string): boolean {
 export function latestFirst(groups: FairnessGroup[]): FairnessGroup[] {
   return groups
     .map((group) => ({ group, excess: lateCount(group) - expectedWrong(matchesOf('late', [group], groups)) }))
-    .sort((a, b) => b.excess - a.excess || a.group.depot_name.localeCompare(b.group.depot_name))
+    .sort((a, b) => b.excess - a.excess || compareNames(a.group.depot_name, b.group.depot_name))
     .map(({ group }) => group);
 }
 

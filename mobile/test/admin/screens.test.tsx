@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { apiOf, makeOrganisation, openAs, press, type } from '../support';
 
@@ -39,11 +39,9 @@ test('an edited vehicle shows in its list, and leaving a changed form is questio
 test('the last admin is told why they cannot be deactivated', async () => {
   const org = await makeOrganisation();
   await openAs(org.admin, `admin/members/${org.admin.id}`);
-  await press('Deactivate');
-  await screen.findByText(/No open case will need a new assignee/);
-  fireEvent.press(within(screen.getByLabelText('Deactivate Ada Admin?')).getByText('Deactivate'));
 
   expect(await screen.findByText(/^An organisation needs one active admin/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Deactivate' })).toBeDisabled();
 });
 
 test('a new member’s code goes to the share sheet', async () => {

@@ -1,3 +1,4 @@
+import { compareNames, i18n } from '@/lib/i18n';
 import { formatsFor } from '@/lib/i18n/format';
 import { textsIn } from '@/lib/locales';
 
@@ -47,4 +48,12 @@ test('a time just ahead of the clock is "just now", and an earlier one keeps its
 test('numbers follow the language', () => {
   expect([en.number(123456), en.percent(66.666)]).toEqual(['123,456', '66.7\u00a0%']);
   expect([sv.number(123456), sv.percent(75)]).toEqual(['123\u00a0456', '75\u00a0%']);
+});
+
+test.each([
+  ['sv', ['Ystad', 'Åre', 'Älvsjö']],
+  ['en', ['Älvsjö', 'Åre', 'Ystad']],
+])('names follow the alphabet of %s', async (language, order) => {
+  await i18n.changeLanguage(language);
+  expect(['Åre', 'Ystad', 'Älvsjö'].sort(compareNames)).toEqual(order);
 });

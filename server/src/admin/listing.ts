@@ -21,7 +21,7 @@ interface Entry {
   searched: string;
 }
 
-const nameKeySchema = z.tuple([z.string().regex(/^[^\0]*$/), idField]);
+export const nameKeySchema = z.tuple([z.string().regex(/^[^\0]*$/), idField]);
 
 export function listRequest<Query>(request: FastifyRequest & { query: Query }): ListRequest<Query> {
   return { ...request.query, language: languageOf(request) };

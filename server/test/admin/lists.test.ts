@@ -127,3 +127,25 @@ it.each(LISTS)('refuses a bad limit, cursor or search of %s', async (path) => {
   for (const query of queries)
     expect((await org.admin.call('GET', `${path}?${query}`)).status, query).toBe(422);
 });
+
+it.each(['', 'scania'])('orders plates with Å before Ä, in a search for %j', async (q) => {
+  const { admin, depots } = await makeOrganisation(server);
+  for (const registration of ['ÄLG-1', 'ÖL-1', 'ÅKE-1', 'ZZ-1']) {
+    succeeded(
+      await admin.call('POST', '/vehicles', {
+        depot_id: depots[0].id,
+        registration,
+        make: 'Scania',
+        model: 'R450',
+      }),
+    );
+  }
+  const { items } = succeeded(await admin.call('GET', `/vehicles?q=${q}`));
+
+  expect(items.filter(({ make }) => make === 'Scania').map(({ registration }) => registration)).toEqual([
+    'ZZ-1',
+    'ÅKE-1',
+    'ÄLG-1',
+    'ÖL-1',
+  ]);
+});
