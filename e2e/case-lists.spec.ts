@@ -19,6 +19,14 @@ test('acceptance check 9: a reporter sees only their own cases', async ({ org, o
   await expectAccessible(page);
 });
 
+test("each of a reporter's New cases shows its place in the queue", async ({ org, openAs }) => {
+  for (let n = 0; n < 7; n++) await reportCase(org);
+  const page = await openAs(org.reporter);
+  await expect(rows(page)).toHaveText(
+    [7, 6, 5, 4, 3, 2].map((n) => new RegExp(`No. ${n} in queue`)).concat(/Next in queue/),
+  );
+});
+
 test('Home gives each role its own buttons', async ({ org, emptyOrg, openAs }) => {
   const expected = {
     reporter: ['Report case'],

@@ -5,14 +5,14 @@ import { beginReport, DESCRIPTION, pickPhotos } from './steps/reporting';
 import { expect, reportCase, test } from './support';
 import { button, field, radio } from './support/locators';
 
-/** Taps a control, and the same spot again as soon as the first tap's result is there. */
-async function tapTwice(control: Locator, result: Locator): Promise<void> {
+/** Taps one end of a control, and the same spot again as soon as the first tap's result is there. */
+async function tapTwice(control: Locator, result: Locator, end: 'left' | 'right' = 'right'): Promise<void> {
   const page = control.page();
   await control.hover();
   const { x, y, width, height } = (await control.boundingBox())!;
   // The page's clock moves only while the result is awaited, so the taps are close together on any machine.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-  const tap = () => page.touchscreen.tap(x + width - 24, y + height / 2);
+  const tap = () => page.touchscreen.tap(x + (end === 'left' ? 24 : width - 24), y + height / 2);
   await tap();
   await expect.poll(() => page.clock.runFor(20).then(() => result.isVisible())).toBe(true);
   await page.clock.runFor(450);
@@ -49,7 +49,7 @@ test('a double tap on Resolve case does not take the next case', async ({ org, o
 test("a double tap on Create code or a depot's Save opens nothing more", async ({ org, openAs }) => {
   const page = await openAs(org.admin, 'admin/members');
   await button(page, 'Add member').click();
-  await tapTwice(button(page, 'Create code'), page.getByTestId('invite-code'));
+  await tapTwice(button(page, 'Create code'), page.getByTestId('invite-code'), 'left');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await page.goto('admin/depots');

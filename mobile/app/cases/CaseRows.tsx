@@ -18,10 +18,9 @@ interface Props {
   empty: EmptyCardProps;
   header?: ReactNode;
   add?: AddButtonProps;
-  queuePlaces?: Record<string, number | undefined>;
 }
 
-export function CaseRows({ list, queuePlaces, ...parts }: Props): ReactElement {
+export function CaseRows({ list, ...parts }: Props): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const { onRowsShown } = list;
@@ -43,7 +42,7 @@ export function CaseRows({ list, queuePlaces, ...parts }: Props): ReactElement {
       testID="case-rows"
       list={list}
       keyOf={({ id }) => id}
-      renderRow={(row) => <CaseCard row={row} now={now} onPress={open} queuePlace={queuePlaces?.[row.id]} />}
+      renderRow={(row) => <CaseCard row={row} now={now} onPress={open} />}
       maintainVisibleContentPosition={KEEP_PLACE}
       viewabilityConfig={ANY_PART_VISIBLE}
       onViewableItemsChanged={onViewableItemsChanged}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCaseList } from '@/store/cases/list';
-import { useQueuePlaces } from '@/store/cases/queries';
 import { useCan, useMembership } from '@/store/session';
 import { CaseRows } from '../cases/CaseRows';
 import { FleetRequired } from '../frame/FleetRequired';
@@ -27,14 +26,12 @@ function ReporterHome(): ReactElement {
   const listKey = useDraftListKey();
   const { org_name } = useMembership();
   const list = useCaseList({ sort: 'newest' });
-  const queuePlaces = useQueuePlaces(list.rows);
   const nothing = useHasDrafts() ? 'noneSent' : 'noCases';
   return (
     <ScreenFrame title={t('home.myCases')} subtitle={org_name} scroll={false}>
       <CaseRows
         key={listKey}
         list={list}
-        queuePlaces={queuePlaces}
         header={<DraftList />}
         empty={{ icon: 'car-wrench', title: t(`home.${nothing}`), hint: t(`home.${nothing}Hint`) }}
         add={report.button}

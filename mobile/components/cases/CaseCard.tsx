@@ -15,10 +15,9 @@ interface Props {
   row: CaseRow;
   now: Date;
   onPress: (id: string) => void;
-  queuePlace?: number;
 }
 
-export function CaseCard({ row, now, onPress, queuePlace }: Props): ReactElement {
+export function CaseCard({ row, now, onPress }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const marks = useMarks();
@@ -44,7 +43,7 @@ export function CaseCard({ row, now, onPress, queuePlace }: Props): ReactElement
       <AppText numberOfLines={2} style={styles.excerpt}>
         {row.description}
       </AppText>
-      <CasePills row={row} now={now} flags={FLAGS_TO_ACT_ON} queuePlace={queuePlace} />
+      <CasePills row={row} now={now} flags={FLAGS_TO_ACT_ON} queuePlace={row.queue_position ?? undefined} />
     </Card>
   );
 }

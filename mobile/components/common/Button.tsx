@@ -1,5 +1,6 @@
 import { use, type ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { useJustRelabelled } from '@/lib/common/double-tap';
 import { makeStyles, radius, space, useColors } from '@/lib/theme';
 import type { IconName } from '@/lib/theme/marks';
 import { AppIcon } from './AppIcon';
@@ -31,6 +32,7 @@ export function Button(props: ButtonProps): ReactElement {
   const foreground = {
     color: mode === 'filled' ? colors.onPrimary : colors.tones[danger ? 'red' : 'blue'].foreground,
   };
+  const relabelled = useJustRelabelled(label);
   const problems = use(ProblemsInView);
 
   function press(): void {
@@ -46,7 +48,13 @@ export function Button(props: ButtonProps): ReactElement {
       disabled={disabled || busy}
       onPress={press}
       rippleColor={foreground.color + RIPPLE_ALPHA}
-      style={[styles.button, styles[mode], danger && mode === 'filled' && styles.danger, style]}
+      style={[
+        styles.button,
+        styles[mode],
+        danger && mode === 'filled' && styles.danger,
+        relabelled && styles.untouchable,
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden {...foreground} />
@@ -71,6 +79,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.xs,
     borderRadius: radius.sheet,
   },
+  untouchable: { pointerEvents: 'none' },
   label: { fontSize: 15 },
   filled: { backgroundColor: colors.primary },
   danger: { backgroundColor: colors.tones.red.foreground },

@@ -1,9 +1,12 @@
 import { useId, useLayoutEffect } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
+import { useDebounced } from './use-debounced';
 
 /** Counted from when the result of a press is drawn. A desktop's double click takes up to 500 ms. */
 const DOUBLE_TAP_MS = 600;
+/** How long a finger on its way takes to stop for a change on the screen. */
+const REACTION_MS = 400;
 /** How far a second tap may stray, in points. It is less than the distance between two controls' centres. */
 export const DOUBLE_TAP_SLOP = 32;
 
@@ -45,6 +48,12 @@ export function useSinglePress(
     startWait(press);
     onPress();
   };
+}
+
+/** Whether a label has just changed, so that a finger on its way was aimed at the old one. A count does not matter. */
+export function useJustRelabelled(label: string): boolean {
+  const words = label.replace(/\d/g, '');
+  return useDebounced(words, REACTION_MS) !== words;
 }
 
 function repeatsLastPress({ controlId, point }: Press): boolean {

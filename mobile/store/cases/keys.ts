@@ -7,7 +7,6 @@ export const caseKeys = {
   detail: (id: string): QueryKey => ['cases', 'detail', id],
   list: (screen: string, filters: CaseFilters): QueryKey => ['cases', 'list', screen, filters],
   overview: (depotId: string | null): QueryKey => ['cases', 'overview', depotId],
-  queuePlace: (id: string): QueryKey => ['cases', 'place', id],
   openOnVehicle: (vehicleId: string): QueryKey => ['cases', 'vehicle', vehicleId],
   isDetail: (key: QueryKey): boolean => key[1] === 'detail',
 };

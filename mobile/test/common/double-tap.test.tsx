@@ -42,9 +42,19 @@ test('after a slow answer, the wait starts when the button changes', () => {
   screen.rerender(<Button busy label="Resolve" onPress={() => undefined} />);
   wait(3000);
   screen.rerender(<Button label="Take next" onPress={onPress} />);
-  wait(100);
+  wait(450);
   tap('Take next');
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a button that becomes another by itself ignores a tap already on its way, but not for a new count', () => {
+  render(<Button label="Take" onPress={onPress} />);
+  screen.rerender(<Button label="Show 2 cases" onPress={onPress} />);
+  expect(screen.getByRole('button')).toHaveStyle({ pointerEvents: 'none' });
+
+  wait(400);
+  screen.rerender(<Button label="Show 31 cases" onPress={onPress} />);
+  expect(screen.getByRole('button')).not.toHaveStyle({ pointerEvents: 'none' });
 });
 
 test('a neighbour answers at once, and a repeatable button every time', () => {
