@@ -1,5 +1,10 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { adminRoutes } from './admin/routes';
+import { alertMailJob } from './alerts/mail/job';
+import { alertRoutes } from './alerts/routes';
+import { alertStep } from './alerts/step';
+import { readAlertSweep } from './alerts/sweep';
+import { deadlineSweep } from './alerts/timers';
 import { authRoutes } from './auth/routes';
 import { signInSweep } from './auth/sweep';
 import { caseRoutes } from './cases/routes';
@@ -13,6 +18,7 @@ import { ChangeFeed } from './platform/feed';
 import { guardRoutes } from './platform/guard';
 import { serveHealth } from './platform/health';
 import { createHttpServer } from './platform/http';
+import { smtpMailer } from './platform/mailer';
 import { serveOpenApi } from './platform/openapi';
 import { deactivationChecker, liveSessionFinder, sessionFinder } from './platform/sessions';
 import type { ServerSettings } from './platform/settings';
@@ -52,12 +58,19 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   app.addHook('onClose', () => feed.close());
 
   const services = { database, clock, feed, settings, log: logger };
+  const mailer = settings.mail && smtpMailer(settings.mail);
+  const mailing = mailer && { ...services, mailer, publicUrl: settings.publicUrl, logger };
   const worker = new Worker({
     database,
     feed,
     logger,
-    steps: [],
-    timedJobs: [signInSweep(services)],
+    steps: [alertStep(services)],
+    timedJobs: [
+      deadlineSweep(services),
+      ...(mailing ? [alertMailJob(mailing)] : []),
+      readAlertSweep(services),
+      signInSweep(services),
+    ],
   });
   app.decorate('worker', worker);
   if (!parts.manualWorker) app.addHook('onReady', async () => worker.start());
@@ -70,6 +83,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   await app.register(caseRoutes, services);
   await app.register(photoRoutes, { ...services, photoStore });
   await app.register(liveRoutes, { ...services, liveSessions: liveSessionFinder(database, clock) });
+  await app.register(alertRoutes, services);
   await app.register(statisticsRoutes, services);
   return app;
 }

@@ -1,4 +1,4 @@
-import type { CodeExchange, Me, Member, SignedIn } from '@vehicle-cases/domain';
+import type { CodeExchange, Me, MeChange, Member, SignedIn } from '@vehicle-cases/domain';
 import type { Transport } from './transport';
 
 export interface AuthCalls {
@@ -9,6 +9,7 @@ export interface AuthCalls {
   switchTo(orgId: string): Promise<{ token: string }>;
   signOut(): Promise<null>;
   me(): Promise<Me>;
+  changeMe(change: MeChange): Promise<Me>;
   redeem(code: string): Promise<Member>;
 }
 
@@ -20,6 +21,7 @@ export function authCalls(transport: Transport): AuthCalls {
     switchTo: (org_id) => transport.json('POST', '/auth/switch', { json: { org_id } }),
     signOut: () => transport.json('POST', '/auth/sign-out'),
     me: () => transport.json('GET', '/me'),
+    changeMe: (change) => transport.json('PATCH', '/me', { json: change }),
     redeem: (code) => transport.json('POST', '/invites/redeem', { json: { code } }),
   };
 }

@@ -1,6 +1,7 @@
 import type { CaseExport, Fairness, Health, Stats, StatsQuery } from '@vehicle-cases/domain';
 import type { CaseCalls } from '../api/cases';
 import { adminCalls, type AdminCalls } from './admin';
+import { alertCalls, type AlertCalls } from './alerts';
 import { authCalls, type AuthCalls } from './auth';
 import { caseCalls } from './cases';
 import { followCases, type Follower } from './follow';
@@ -10,6 +11,7 @@ import { path, Transport, type HttpOptions } from './transport';
 
 /** Every call to the backend, in parts by feature. */
 export interface CaseApi extends AdminCalls {
+  alerts: AlertCalls;
   auth: AuthCalls;
   cases: CaseCalls;
   photos: PhotoCalls;
@@ -27,6 +29,7 @@ export function createHttpCaseApi(options: HttpOptions): CaseApi {
   const transport = new Transport(options);
   return {
     ...adminCalls(transport),
+    alerts: alertCalls(transport),
     auth: authCalls(transport),
     cases: caseCalls(transport),
     photos: photoCalls(transport),

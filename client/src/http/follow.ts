@@ -9,6 +9,7 @@ export type OpenStream = (listener: StreamListener, stop: AbortSignal) => Promis
 
 export interface Follower {
   onCase: StreamListener['onCase'];
+  onAlerts?: StreamListener['onAlerts'];
   /** Anything may have changed, the member's own role included: after a gap, and every 4 s without a stream. */
   onRefetch(): void;
 }
@@ -43,7 +44,7 @@ export function followCases(open: OpenStream, follower: Follower): () => void {
 
   function connect(): void {
     poll ??= setInterval(follower.onRefetch, POLL_MS);
-    open({ onOpen, onCase: follower.onCase, onGap: follower.onRefetch }, stopped.signal).then(onDown, onDown);
+    open({ ...follower, onOpen, onGap: follower.onRefetch }, stopped.signal).then(onDown, onDown);
   }
 
   connect();

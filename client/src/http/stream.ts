@@ -8,6 +8,8 @@ const SILENCE_LIMIT_MS = 40_000;
 export interface StreamListener {
   onOpen(): void;
   onCase(notice: CaseNotice): void;
+  /** The member has a new alert, or has read some on any device. */
+  onAlerts?(): void;
   /** The server may have missed changes. */
   onGap(): void;
 }
@@ -30,6 +32,7 @@ export async function readStream(
   const parser = createParser({
     onEvent({ event, data }) {
       if (event === 'case') listener.onCase(JSON.parse(data) as CaseNotice);
+      if (event === 'alert' || event === 'alerts_read') listener.onAlerts?.();
       if (event === 'gap') listener.onGap();
     },
   });

@@ -79,6 +79,8 @@ function namedCase({ fleet }: MemoryCall, state: CaseState): NamedCase {
     reporter_name: getById(fleet.members, state.reporter_id).display_name,
     assignee_name: assignee?.display_name ?? null,
     assignee_is_active_staff: isActiveStaff(assignee),
+    // Alerts are the server's alone.
+    unread: false,
   };
 }
 

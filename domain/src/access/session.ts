@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idField, textField } from '../input/fields';
+import { LANGUAGES } from '../messages/language';
 import { membershipSchema } from './member';
 
 export const googleSignInSchema = z.object({ id_token: z.string() });
@@ -20,8 +21,17 @@ export const meSchema = z.object({
   deactivated_in: z
     .array(z.string())
     .meta({ description: 'Names of the organisations that have deactivated this user' }),
+  language: z
+    .enum(LANGUAGES)
+    .nullable()
+    .meta({ description: "Of this membership's mail. English until it is set" }),
+  email_alerts: z.boolean().meta({ description: "Whether this membership's alerts also go by mail" }),
+  sends_mail: z.boolean().meta({ description: 'Whether the server has a mail server to send through' }),
 });
 export type Me = z.infer<typeof meSchema>;
+
+export const meChangeSchema = z.object({ language: z.enum(LANGUAGES), email_alerts: z.boolean() }).partial();
+export type MeChange = z.input<typeof meChangeSchema>;
 
 export const healthSchema = z.object({
   status: z.literal('ok'),

@@ -15,6 +15,7 @@ export type CaseNames = Pick<
   | 'category_kind'
   | 'reporter_name'
   | 'assignee_name'
+  | 'unread'
 > & { assignee_is_active_staff: boolean };
 
 /** Stored with a case, but in no row of a list. */
@@ -83,6 +84,7 @@ export function presentCase(source: NamedCase, { role, now, today, sla }: Viewpo
     waiting_until: source.waiting_until,
     queue_position: source.queue_position ?? null,
     photo_count: source.photo_count,
+    unread: source.unread,
     overdue: isOverdue(source, now),
     flags: can(role, 'see_all_cases') ? caseFlags(source, { now, today, sla, assigneeIsActiveStaff }) : [],
   };

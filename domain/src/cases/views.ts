@@ -42,6 +42,7 @@ export const caseRowSchema = filedReportSchema.extend({
     .nullable()
     .meta({ description: "For a New case, in full or in a reporter's list; 1 is next at its depot" }),
   photo_count: z.int(),
+  unread: z.boolean().meta({ description: 'Whether you have an unread alert on it' }),
   overdue: z.boolean(),
   flags: z.array(z.enum(FLAGS)).meta({ description: 'Empty for reporters' }),
 });

@@ -50,6 +50,7 @@ function caseRow(row: Saved<CaseRow, CaseRowField>): CaseRow {
   const off_road = !row.drivable && row.closed_at === null;
   return {
     fleet_number: null,
+    unread: false,
     off_road,
     off_road_since: off_road ? row.created_at : null,
     duplicate_of: null,
@@ -132,6 +133,9 @@ export function upgradeSavedMe(me: Saved<Me, 'membership' | 'memberships'>): Me 
   return {
     email: me.membership?.email ?? '',
     deactivated_in: [],
+    language: null,
+    email_alerts: true,
+    sends_mail: false,
     ...me,
     membership: me.membership && membership(me.membership),
     memberships: me.memberships.map(membership),

@@ -2,7 +2,6 @@ import {
   fieldRefusal,
   googleSignInSchema,
   memberSchema,
-  meSchema,
   organisationSwitchSchema,
   redemptionSchema,
   signedInSchema,
@@ -12,7 +11,7 @@ import { refuse } from '../platform/errors';
 import { sessionOf } from '../platform/guard';
 import { createSession } from '../platform/sessions';
 import { checkIdToken, spendIdToken } from './id-token';
-import { activeMemberships, enterMembership, readAccount } from './memberships';
+import { activeMemberships, enterMembership } from './memberships';
 import { redeemInvite } from './redeem';
 import type { SignInRoutes } from './services';
 import { rememberUser } from './users';
@@ -36,20 +35,6 @@ export const sessionRoutes: SignInRoutes = async (app, { database, clock, feed, 
         const token = await createSession(db, userId, await enterMembership(db, userId, null, now), now);
         return { token, memberships: await activeMemberships(db, userId) };
       });
-    },
-  });
-
-  app.route({
-    method: 'GET',
-    url: '/me',
-    config: { access: 'session' },
-    schema: { summary: "This session's membership, and all of its user's", response: { 200: meSchema } },
-    async handler(request) {
-      const { user_id, member } = sessionOf(request);
-      const [memberships, account] = await database.withoutTransaction((db) =>
-        Promise.all([activeMemberships(db, user_id), readAccount(db, user_id)]),
-      );
-      return { membership: memberships.find(({ id }) => id === member?.id) ?? null, memberships, ...account };
     },
   });
 

@@ -21,7 +21,9 @@ export const NAMED_CASE = sql`
   ${columnList(SHOWN_COLUMNS, 'c.')},
   vehicle.registration, vehicle.fleet_number, depot.name as depot_name, category.name as category_name, category.kind as category_kind,
   reporter.display_name as reporter_name, assignee.display_name as assignee_name,
-  ${activeStaff('assignee')} is true as assignee_is_active_staff`;
+  ${activeStaff('assignee')} is true as assignee_is_active_staff,
+  (select true from alerts where member_id = (select caller_member()) and case_id = c.id and read_at is null limit 1)
+    is true as unread`;
 
 export const NAME_JOINS = sql`
   left join vehicles vehicle on vehicle.id = c.vehicle_id

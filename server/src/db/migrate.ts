@@ -8,6 +8,7 @@ import { pendingEntries } from './migrations/005-pending-entries';
 import { installation } from './migrations/006-installation';
 import { adminReceipts } from './migrations/007-admin-receipts';
 import { holdsAndDuplicates } from './migrations/008-holds-and-duplicates';
+import { alerts } from './migrations/009-alerts';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -23,6 +24,7 @@ const MIGRATIONS = [
   installation,
   adminReceipts,
   holdsAndDuplicates,
+  alerts,
 ];
 const OLDEST_POSTGRES = 15;
 

@@ -1,3 +1,4 @@
+import { REPORTER_ALERT_KINDS } from '@vehicle-cases/domain';
 import { MEMBER_COLUMNS, STAFF_COLUMNS } from './case-columns';
 import { ADMIN, REPORTER, STAFF } from './roles';
 import type { Tables } from './tables';
@@ -11,6 +12,7 @@ grant select on organisations, sla_settings, depots, vehicles, categories to ${E
 grant select (id, org_id, display_name, role, depot_id, active) on members to ${EVERYONE};
 grant select, insert on cases, case_counters, case_texts, case_events, action_receipts, photos to ${EVERYONE};
 grant insert on pending_entries to ${EVERYONE};
+grant select, update (read_at) on alerts to ${EVERYONE};
 grant update (last_number, last_created_at) on case_counters to ${EVERYONE};
 grant update (${MEMBER_COLUMNS.join()}) on cases to ${EVERYONE};
 grant update (${STAFF_COLUMNS.join()}) on cases to ${ALL_STAFF};
@@ -38,6 +40,11 @@ const FOR_ADMINS = { for_admins: `to ${ADMIN} using (${IN_ORG})` };
 const FOR_STAFF = { for_staff: `to ${ALL_STAFF} using (${IN_ORG})` };
 const OWN_REPORTS = { for_reporters: `to ${REPORTER} using (${IN_ORG} and reporter_id = ${ME})` };
 const OF_OWN_REPORTS = { for_reporters: `to ${REPORTER} using (${ON_VISIBLE_CASE})` };
+const OWN_ALERTS = {
+  for_staff: `to ${ALL_STAFF} using (${IN_ORG} and member_id = ${ME})`,
+  for_reporters: `to ${REPORTER}
+    using (${ON_VISIBLE_CASE} and member_id = ${ME} and kind = any('{${REPORTER_ALERT_KINDS.join()}}'))`,
+};
 const OWNER_ONLY = {};
 
 function writtenAs(column: string): Record<string, string> {
@@ -63,6 +70,10 @@ const POLICIES: Record<keyof Tables, Record<string, string>> = {
   photos: { ...FOR_STAFF, ...OF_OWN_REPORTS },
   action_receipts: { own_receipts: `to ${EVERYONE} using (${IN_ORG} and member_id = ${ME})` },
   admin_receipts: { own_receipts: `to ${ADMIN} using (${IN_ORG} and member_id = ${ME})` },
+  alerts: OWN_ALERTS,
+  alert_timers: OWNER_ONLY,
+  mail_items: OWNER_ONLY,
+  mailboxes: OWNER_ONLY,
   users: OWNER_ONLY,
   sessions: OWNER_ONLY,
   deactivated_sessions: OWNER_ONLY,

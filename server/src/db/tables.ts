@@ -7,6 +7,7 @@ import type {
   Category,
   Depot,
   Invite,
+  Language,
   Member,
   Organisation,
   Photo,
@@ -14,16 +15,21 @@ import type {
   Vehicle,
 } from '@vehicle-cases/domain';
 import type { Generated, GeneratedAlways } from 'kysely';
+import type { AlertTables } from './alert-tables';
 
 /** Times are read and written as ISO strings. Ids and times come from the server process, never from defaults. */
-export interface Tables {
+export interface Tables extends AlertTables {
   organisations: Organisation;
   sla_settings: SlaHours & { org_id: string };
   depots: Depot;
   /** `search_key` is the `registrationKey` of the registration. */
   vehicles: Vehicle & { search_key: string };
   categories: Category;
-  members: Member & { last_used_at: Generated<string | null> };
+  members: Member & {
+    last_used_at: Generated<string | null>;
+    language: Generated<Language | null>;
+    email_alerts: Generated<boolean>;
+  };
   invites: Invite & { created_by: string | null; created_at: string };
   /** `seq` orders entries that share a time. */
   admin_log: Omit<AdminLogEntry, 'actor_name'> & { org_id: string; seq: GeneratedAlways<number> };
@@ -68,10 +74,12 @@ export interface Tables {
   pending_entries: {
     org_id: string;
     id: GeneratedAlways<number>;
-    kind: 'event' | 'note' | 'admin_log';
+    kind: 'event' | 'note' | 'admin_log' | 'staff_left';
     case_id: string | null;
     seq: number | null;
     entry_id: string | null;
+    /** On `staff_left`, which is no part of the record: who deactivated or demoted the member. */
+    actor_id: string | null;
     queued_at: Generated<string>;
   };
   action_receipts: {

@@ -9,12 +9,14 @@ const HEARTBEAT = ':\n\n';
 // An event without data is never dispatched.
 const GAP = 'event: gap\ndata: {}\n\n';
 
+type ForMember = Extract<Notice, { type: 'alert' | 'alerts_read' }>;
 type Changed = Extract<Notice, { type: 'case' | 'vehicle' }>;
 
 /** The streams that are open on this server, and what each is told. */
 export class OpenStreams {
   private readonly streams = new Set<Stream>();
   private readonly gathered = new Map<string, Changed[]>();
+  private readonly gatheredForMembers = new Map<string, string>();
   private nextSendAt = 0;
 
   constructor(
@@ -47,6 +49,9 @@ export class OpenStreams {
         return this.end(this.where((stream) => stream.member.id === notice.member_id));
       case 'admin_change':
         return this.tellStaff(notice.org_id, GAP);
+      case 'alert':
+      case 'alerts_read':
+        return this.gatherForMember(notice);
       case 'gap':
         return this.tellAll(GAP);
     }
@@ -85,12 +90,21 @@ export class OpenStreams {
 
   /** A busy moment costs each stream one write, however many cases change in it. */
   private gather(changed: Changed): void {
-    if (this.gathered.size === 0) {
-      setTimeout(() => this.sendGathered(), Math.max(this.nextSendAt - performance.now(), 0)).unref();
-    }
+    this.sendSoon();
     const inOrganisation = this.gathered.get(changed.org_id);
     if (inOrganisation) inOrganisation.push(changed);
     else this.gathered.set(changed.org_id, [changed]);
+  }
+
+  private gatherForMember({ type, member_id, ...data }: ForMember): void {
+    this.sendSoon();
+    const earlier = this.gatheredForMembers.get(member_id) ?? '';
+    this.gatheredForMembers.set(member_id, `${earlier}event: ${type}\ndata: ${JSON.stringify(data)}\n\n`);
+  }
+
+  private sendSoon(): void {
+    if (this.gathered.size + this.gatheredForMembers.size > 0) return;
+    setTimeout(() => this.sendGathered(), Math.max(this.nextSendAt - performance.now(), 0)).unref();
   }
 
   private sendGathered(): void {
@@ -100,6 +114,8 @@ export class OpenStreams {
     this.gathered.clear();
     for (const stream of this.streams) {
       const { member } = stream;
+      const own = this.gatheredForMembers.get(member.id);
+      if (own) stream.send(own);
       const ours = news.get(member.org_id);
       if (!ours) continue;
       const text = can(member.role, 'see_all_cases')
@@ -109,6 +125,7 @@ export class OpenStreams {
           );
       if (text.length > 0) stream.send(text);
     }
+    this.gatheredForMembers.clear();
     this.nextSendAt = performance.now() + PAUSE_BETWEEN_SENDS_MS;
   }
 

@@ -14,7 +14,8 @@ const RETRY_SECONDS = 15;
 
 const events = z.string().meta({
   description:
-    '`case` with {id, updated_at} for each change, `vehicle` with {id} when its holds change, and `gap` when changes may have been missed',
+    '`case` with {id, updated_at} for each change, `vehicle` with {id} when its holds change, ' +
+    '`alert` with {id, kind, case_id} for each of your alerts, `alerts_read` when you have read some, and `gap` when changes may have been missed',
 });
 
 export const liveRoutes: Routes<{ liveSessions: LiveSessions }> = async (app, { feed, liveSessions }) => {

@@ -1,8 +1,8 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import type { CaseNotice } from '@vehicle-cases/domain';
-import { sql } from 'kysely';
+import type { AlertNotice, CaseNotice } from '@vehicle-cases/domain';
+import { sql, type RawBuilder } from 'kysely';
 import type { BaseLogger } from 'pino';
-import type { Database } from '../db/database';
+import type { Database, Db } from '../db/database';
 import { runPrepared } from '../db/prepared';
 
 const CHANNEL = 'vehicle_cases';
@@ -20,6 +20,8 @@ export type Notice =
   | { type: 'session_ended'; token_hash: string }
   | { type: 'member_changed'; member_id: string }
   | { type: 'admin_change'; org_id: string }
+  | ({ type: 'alert'; member_id: string } & AlertNotice)
+  | { type: 'alerts_read'; member_id: string }
   /** Notices may have been missed. */
   | { type: 'gap' };
 
@@ -41,6 +43,11 @@ export class ChangeFeed {
     if (this.closed) return;
     this.waiting.push(notice);
     this.sending ??= this.sendWaiting();
+  }
+
+  /** For the worker, whose commits are few: these go out even if this server dies just after the commit. */
+  publishWithCommit(db: Db, notices: Notice[]): void {
+    db.enqueue(notify(notices));
   }
 
   /** Gives a function that ends the subscription. */
@@ -77,15 +84,8 @@ export class ChangeFeed {
   private async sendWaiting(): Promise<void> {
     try {
       while (this.waiting.length > 0) {
-        const payloads: string[] = [];
-        while (this.waiting.length > 0)
-          payloads.push(JSON.stringify(this.waiting.splice(0, NOTICES_IN_A_PAYLOAD)));
-        await this.database.withoutTransaction((db) =>
-          runPrepared(
-            db,
-            sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`,
-          ),
-        );
+        const statement = notify(this.waiting.splice(0));
+        await this.database.withoutTransaction((db) => runPrepared(db, statement));
         await pause(PAUSE_BETWEEN_SENDS_MS);
       }
     } catch (error) {
@@ -118,4 +118,12 @@ export class ChangeFeed {
   private later(retry: () => void): void {
     setTimeout(() => this.closed || retry(), RETRY_MS).unref();
   }
+}
+
+function notify(notices: Notice[]): RawBuilder<unknown> {
+  const payloads: string[] = [];
+  for (let start = 0; start < notices.length; start += NOTICES_IN_A_PAYLOAD) {
+    payloads.push(JSON.stringify(notices.slice(start, start + NOTICES_IN_A_PAYLOAD)));
+  }
+  return sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`;
 }

@@ -20,7 +20,9 @@ export interface Site {
 }
 
 /** Takes the port first, so that a busy one is known before any slow work, and port 0 has its number. */
-export async function claimPort(env: { PORT?: string; RATE_LIMIT_PER_MINUTE?: string }): Promise<Site> {
+export async function claimPort(
+  env: Partial<Record<'PORT' | 'RATE_LIMIT_PER_MINUTE' | 'SMTP_URL' | 'MAIL_FROM', string>>,
+): Promise<Site> {
   const given = { ...env, GOOGLE_CLIENT_ID: CLIENT_ID, GOOGLE_CLIENT_SECRET: randomUUID() };
   const wanted = readServerSettings(given);
   let app: FastifyInstance | undefined;

@@ -8,7 +8,18 @@ import { startServer, type TestServer } from '../../../test-support/server';
 import { idsOf, PROBES, type Probe } from './probes';
 import { everyRowOf, makeScene, type Scene } from './scene';
 
-const PAGED = ['/cases', '/depots', '/vehicles', '/categories', '/members', '/invites', '/admin-log'];
+const PAGED = [
+  '/cases',
+  '/depots',
+  '/vehicles',
+  '/categories',
+  '/members',
+  '/invites',
+  '/admin-log',
+  '/alerts',
+];
+// It answers alike for every id, so it has a test of its own.
+const READ_ALERTS = 'POST /alerts/read case_id';
 
 interface Operation {
   parameters?: { name: string; in: string }[];
@@ -20,7 +31,9 @@ let theirs: Scene;
 beforeAll(async () => {
   server = await startServer();
   theirs = await makeScene(server);
-  for (let count = 0; count < 30; count++) await act(theirs.handler, await reportCase(theirs), 'take');
+  for (let count = 0; count < 31; count++)
+    await act(theirs.handler, await reportCase(theirs, { drivable: false }), 'take');
+  await server.app.worker.runUntilIdle();
   succeeded(await theirs.admin.call('POST', '/invites', { role: 'handler' }));
 });
 afterAll(() => server.close());
@@ -35,7 +48,11 @@ it('tries every path parameter, id and cursor in the OpenAPI document', async ()
       referencesIn(operation).map((name) => `${method.toUpperCase()} ${path} ${name}`),
     ),
   );
-  const tried = [...PROBES.map(({ place }) => place), ...PAGED.map((path) => `GET ${path} cursor`)];
+  const tried = [
+    ...PROBES.map(({ place }) => place),
+    ...PAGED.map((path) => `GET ${path} cursor`),
+    READ_ALERTS,
+  ];
 
   expect(new Set(tried)).toEqual(new Set(documented.filter((place) => !place.endsWith(' client_id'))));
 });
@@ -51,6 +68,15 @@ it.each(PROBES)("treats another organisation's $kind in $place as one that does 
   // The same request with an id of our own shows that the field is really read.
   expect(await send(probe, own, idsOf(own)[probe.kind])).not.toEqual(unknown);
   expect(unknown.status).toBeLessThan(500);
+});
+
+it("reads none of another organisation's alerts", async () => {
+  const own = await makeScene(server);
+  const [{ case_id }] = (await theirs.admin.call('GET', '/alerts')).body.items;
+  const before = await everyRowOf(server, theirs);
+  for (const body of [{ case_id }, {}])
+    expect((await own.admin.call('POST', '/alerts/read', body)).status).toBe(204);
+  expect(await everyRowOf(server, theirs)).toEqual(before);
 });
 
 it.each(PAGED)("shows only its own rows in %s, also with another organisation's cursor", async (path) => {

@@ -29,6 +29,9 @@ describe('a session', () => {
 
     expect(memberships).toEqual([]);
     expect((await call('GET', '/me')).body).toEqual({
+      language: null,
+      email_alerts: true,
+      sends_mail: false,
       membership: null,
       memberships: [],
       email: 'kim@example.com',

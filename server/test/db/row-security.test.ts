@@ -54,6 +54,7 @@ async function busyOrganisation(): Promise<TestOrganisation & { caseIds: string[
 
 const org = await busyOrganisation();
 const other = await busyOrganisation();
+await server.app.worker.runUntilIdle('entries');
 const [ownCase, colleaguesCase] = org.caseIds;
 
 async function raw(person: Person, statement: string): Promise<unknown[]> {
@@ -82,6 +83,10 @@ const VISIBLE: Record<string, (number | typeof DENIED)[]> = {
   admin_log: [DENIED, DENIED, 1],
   admin_receipts: [DENIED, DENIED, 1],
   deactivated_sessions: [DENIED, DENIED, DENIED],
+  alerts: [0, 2, 2],
+  alert_timers: [DENIED, DENIED, DENIED],
+  mail_items: [DENIED, DENIED, DENIED],
+  mailboxes: [DENIED, DENIED, DENIED],
   users: [DENIED, DENIED, DENIED],
   sessions: [DENIED, DENIED, DENIED],
   sign_in_attempts: [DENIED, DENIED, DENIED],

@@ -1,4 +1,12 @@
-import { FLAGS, STATUSES, type CaseRow, type Depot, type Page, type Stats } from '@vehicle-cases/domain';
+import {
+  FLAGS,
+  ROLES,
+  STATUSES,
+  type CaseRow,
+  type Depot,
+  type Page,
+  type Stats,
+} from '@vehicle-cases/domain';
 import { describe, afterAll, beforeAll, expect, test } from 'vitest';
 import { verifyAll } from '../../src/audit/verify';
 import { seedSample } from '../../src/trial/sample/seed';
@@ -46,6 +54,21 @@ describe.each(['2027-01-01T00:05:00Z', '2028-07-16T21:50:00Z'])('the sample made
       'q=windscreen',
     ];
     for (const filter of filters) expect(await items<CaseRow>(`/cases?${filter}`), filter).not.toEqual([]);
+  });
+
+  test('has unread alerts for reporters and staff, and not a year of them', async () => {
+    await server.app.worker.runUntilIdle();
+    const unread = await server.database.asOwner((db) =>
+      db
+        .selectFrom('alerts')
+        .innerJoin('members', 'members.id', 'member_id')
+        .select(['role', (rows) => rows.fn.countAll().as('count')])
+        .where('read_at', 'is', null)
+        .groupBy(['member_id', 'role'])
+        .execute(),
+    );
+    expect(new Set(unread.map(({ role }) => role))).toEqual(new Set(ROLES));
+    expect(Math.max(...unread.map(({ count }) => count))).toBeLessThan(30);
   });
 
   test('has one depot that is plainly later than the others', async () => {

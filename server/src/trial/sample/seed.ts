@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { foldCase } from '@vehicle-cases/domain';
 import type { Db } from '../../db/database';
 import { photoKey, type PhotoStore } from '../../photos/store';
+import { storeAlerts } from './alerts';
 import { FORMER_HANDLER } from './fleet-data';
 import { CaseSimulator } from './case-simulator';
 import { SeededRandom } from './seeded-random';
@@ -28,6 +29,7 @@ export async function seedSample(db: Db, store: PhotoStore, issuer: string, now:
     .set({ active: false })
     .where('id', '=', fleet.memberId(FORMER_HANDLER))
     .execute();
+  await storeAlerts(db, fleet.orgId, simulator, now);
 }
 
 async function storeCases(db: Db, org_id: string, simulator: CaseSimulator): Promise<void> {

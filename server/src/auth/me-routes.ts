@@ -1,0 +1,56 @@
+import { meChangeSchema, meSchema, type Me } from '@vehicle-cases/domain';
+import type { Db } from '../db/database';
+import { callerOf, sessionOf } from '../platform/guard';
+import type { Session } from '../platform/sessions';
+import { activeMemberships, readAccount } from './memberships';
+import type { SignInRoutes } from './services';
+
+const NO_PREFERENCES = { language: null, email_alerts: true };
+
+export const meRoutes: SignInRoutes = async (app, { database, settings }) => {
+  async function readMe(db: Db, { user_id, member }: Session): Promise<Me> {
+    const [memberships, account, preferences] = await Promise.all([
+      activeMemberships(db, user_id),
+      readAccount(db, user_id),
+      member &&
+        db
+          .selectFrom('members')
+          .select(['language', 'email_alerts'])
+          .where('id', '=', member.id)
+          .executeTakeFirst(),
+    ]);
+    return {
+      membership: memberships.find(({ id }) => id === member?.id) ?? null,
+      memberships,
+      ...account,
+      ...(preferences ?? NO_PREFERENCES),
+      sends_mail: settings.mail !== null,
+    };
+  }
+
+  app.route({
+    method: 'GET',
+    url: '/me',
+    config: { access: 'session' },
+    schema: { summary: "This session's membership, and all of its user's", response: { 200: meSchema } },
+    handler: (request) => database.withoutTransaction((db) => readMe(db, sessionOf(request))),
+  });
+
+  app.route({
+    method: 'PATCH',
+    url: '/me',
+    config: { access: 'read_cases' },
+    schema: {
+      summary: 'Choose whether, and in which language, this membership gets mail',
+      body: meChangeSchema,
+      response: { 200: meSchema },
+    },
+    handler: (request) =>
+      database.withoutTransaction(async (db) => {
+        if (Object.keys(request.body).length > 0) {
+          await db.updateTable('members').set(request.body).where('id', '=', callerOf(request).id).execute();
+        }
+        return readMe(db, sessionOf(request));
+      }),
+  });
+};
