@@ -79,9 +79,9 @@ function sampleFleet(org_id: string): Pick<TestOrganisation, 'depots' | 'vehicle
     depots: [north, south],
     vehicles: [vehicle('ABC-123', north), vehicle('DEF-456', north), vehicle('ÅÄÖ-789', south)],
     categories: {
-      fault: { ...stored(), kind: 'fault', name: 'Brakes' },
-      damage: { ...stored(), kind: 'damage', name: 'Bodywork' },
-      other: { ...stored(), kind: 'other', name: 'Cleaning' },
+      fault: { ...stored(), kind: 'fault', name: 'Brakes', suggested_severity: null },
+      damage: { ...stored(), kind: 'damage', name: 'Bodywork', suggested_severity: null },
+      other: { ...stored(), kind: 'other', name: 'Cleaning', suggested_severity: null },
     },
   };
 }

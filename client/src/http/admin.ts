@@ -15,7 +15,8 @@ import type {
   OrganisationChange,
   Page,
   SlaHours,
-  Vehicle,
+  VehicleQuery,
+  VehicleRow,
   WithClientId,
 } from '@vehicle-cases/domain';
 import { MAX_PAGE_SIZE } from '@vehicle-cases/domain';
@@ -23,8 +24,8 @@ import { path, type Transport } from './transport';
 
 export type Listing<Row> = (query?: ListQuery) => Promise<Page<Row>>;
 
-export interface FleetCalls<Row, New> {
-  list: Listing<Row>;
+export interface FleetCalls<Row, New, Query = ListQuery> {
+  list: (query?: Query) => Promise<Page<Row>>;
   get(id: string): Promise<Row>;
   create(values: WithClientId<New>): Promise<Row>;
   change(id: string, values: Partial<New>): Promise<Row>;
@@ -32,7 +33,7 @@ export interface FleetCalls<Row, New> {
 
 export interface AdminCalls {
   depots: FleetCalls<Depot, NewDepot>;
-  vehicles: FleetCalls<Vehicle, NewVehicle>;
+  vehicles: FleetCalls<VehicleRow, NewVehicle, VehicleQuery>;
   categories: FleetCalls<Category, NewCategory>;
   members: {
     list(query?: MemberQuery): Promise<Page<MemberRow>>;

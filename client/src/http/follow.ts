@@ -7,9 +7,7 @@ const LAST_RECONNECT_MS = 30_000;
 
 export type OpenStream = (listener: StreamListener, stop: AbortSignal) => Promise<void>;
 
-export interface Follower {
-  onCase: StreamListener['onCase'];
-  onAlerts?: StreamListener['onAlerts'];
+export interface Follower extends Omit<StreamListener, 'onOpen' | 'onGap'> {
   /** Anything may have changed, the member's own role included: after a gap, and every 4 s without a stream. */
   onRefetch(): void;
 }

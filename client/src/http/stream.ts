@@ -1,4 +1,4 @@
-import type { CaseNotice } from '@vehicle-cases/domain';
+import type { CaseNotice, Vehicle } from '@vehicle-cases/domain';
 import { createParser } from 'eventsource-parser';
 import { asApiError, type Transport } from './transport';
 
@@ -10,6 +10,8 @@ export interface StreamListener {
   onCase(notice: CaseNotice): void;
   /** The member has a new alert, or has read some on any device. */
   onAlerts?(): void;
+  /** A hold on this vehicle began or ended. */
+  onVehicle?(notice: Pick<Vehicle, 'id'>): void;
   /** The server may have missed changes. */
   onGap(): void;
 }
@@ -33,6 +35,7 @@ export async function readStream(
     onEvent({ event, data }) {
       if (event === 'case') listener.onCase(JSON.parse(data) as CaseNotice);
       if (event === 'alert' || event === 'alerts_read') listener.onAlerts?.();
+      if (event === 'vehicle') listener.onVehicle?.(JSON.parse(data) as Pick<Vehicle, 'id'>);
       if (event === 'gap') listener.onGap();
     },
   });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { registrationKey } from '../fleet/registration';
 import { says } from '../input/check';
 import {
+  booleanParameter,
   cursorField,
   dateField,
   foldCase,
@@ -38,8 +39,6 @@ export interface CaseFilters {
   q?: string;
   sort?: Sort;
 }
-
-export const booleanParameter = z.enum(['true', 'false']).transform((text) => text === 'true');
 
 /** Where a case with no deadline stands in the order by deadline. The database's `due_order` holds it too. */
 export const NO_DEADLINE = '2999-12-31T00:00:00.000Z';

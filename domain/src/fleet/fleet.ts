@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { idField, nameField, textField, wholeNumberField } from '../input/fields';
+import { SEVERITIES } from '../cases/severity';
+import {
+  booleanParameter,
+  idField,
+  nameField,
+  parameter,
+  textField,
+  wholeNumberField,
+} from '../input/fields';
+import { listQuerySchema } from '../input/page';
 import { registrationField } from './registration';
 
 export const CATEGORY_KINDS = ['fault', 'damage', 'other'] as const;
@@ -34,6 +43,19 @@ export const fleetVehicleSchema = z.object({
   year: z.int().nullable(),
 });
 export type Vehicle = z.infer<typeof fleetVehicleSchema>;
+/** A vehicle as the API gives it. */
+export const vehicleRowSchema = fleetVehicleSchema.extend({
+  off_road_since: z.iso
+    .datetime()
+    .nullable()
+    .meta({ description: 'When the earliest hold on it began. Null while no case holds it.' }),
+});
+export type VehicleRow = z.infer<typeof vehicleRowSchema>;
+export const vehicleQuerySchema = listQuerySchema.extend({
+  off_road: parameter(booleanParameter),
+  depot: parameter(idField),
+});
+export type VehicleQuery = z.output<typeof vehicleQuerySchema>;
 export const newVehicleSchema = z.object({
   depot_id: idField,
   registration: registrationField,
@@ -44,11 +66,17 @@ export const newVehicleSchema = z.object({
 });
 export type NewVehicle = z.input<typeof newVehicleSchema>;
 
-export const categorySchema = z.object({ ...stored, kind: z.enum(CATEGORY_KINDS), name: z.string() });
+export const categorySchema = z.object({
+  ...stored,
+  kind: z.enum(CATEGORY_KINDS),
+  name: z.string(),
+  suggested_severity: z.enum(SEVERITIES).nullable(),
+});
 export type Category = z.infer<typeof categorySchema>;
 export const newCategorySchema = z.object({
   kind: z.enum(CATEGORY_KINDS),
   name: nameField,
+  suggested_severity: z.enum(SEVERITIES).nullish(),
   active: z.boolean().optional(),
 });
 export type NewCategory = z.input<typeof newCategorySchema>;

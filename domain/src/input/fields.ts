@@ -43,6 +43,8 @@ export const timeField = z.iso
   .regex(PLAUSIBLE_YEAR, says('bad_time'))
   .transform((time) => new Date(time).toISOString());
 
+export const booleanParameter = z.enum(['true', 'false']).transform((text) => text === 'true');
+
 /** A query parameter, where an empty value is the same as none. */
 export function parameter<Schema extends z.ZodType>(
   schema: Schema,

@@ -1,8 +1,15 @@
-import { CATEGORY_KINDS, newCategorySchema, type Category, type CategoryKind } from '@vehicle-cases/domain';
+import {
+  CATEGORY_KINDS,
+  newCategorySchema,
+  SEVERITIES,
+  type Category,
+  type CategoryKind,
+} from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordRow } from '@/components/admin/RecordRow';
 import { Choices } from '@/components/common/Choices';
+import { Select } from '@/components/common/Select';
 import { TextField } from '@/components/common/TextField';
 import { useMarks } from '@/lib/theme/marks';
 import { CATEGORIES } from '@/store/admin/sources';
@@ -12,7 +19,9 @@ import { duplicateNameQuestion } from './duplicate-name-question';
 import { FleetEditor, NEW } from './FleetEditor';
 import { ListScreen } from './ListScreen';
 
-const BLANK: { name: string; kind: CategoryKind | null } = { name: '', kind: null };
+type Values = Pick<Category, 'name' | 'suggested_severity'> & { kind: CategoryKind | null };
+
+const BLANK: Values = { name: '', kind: null, suggested_severity: null };
 
 export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): ReactElement {
   const { t } = useTranslation();
@@ -23,12 +32,13 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): Rea
       topic="categories"
       source={CATEGORIES}
       add={{ label: t('admin.categories.add'), onPress: () => open(NEW) }}
-      renderRow={({ id, name, kind, active }) => (
+      renderRow={({ id, name, kind, suggested_severity, active }) => (
         <RecordRow
           title={name}
           detail={marks.kind(kind).label}
           icon={marks.kind(kind).icon}
           active={active}
+          pills={[suggested_severity !== null && marks.severity(suggested_severity)]}
           onPress={() => open(id)}
         />
       )}
@@ -40,6 +50,7 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>): ReactElement
   const { t } = useTranslation();
   const marks = useMarks();
   const kinds = CATEGORY_KINDS.map((value) => ({ value, ...marks.kind(value) }));
+  const severities = SEVERITIES.map((value) => ({ value, label: marks.severity(value).label }));
   const { id } = route.params;
   const { data: categories = [] } = useCategories();
   const under = (kind: CategoryKind): Category[] => categories.filter((category) => category.kind === kind);
@@ -49,7 +60,7 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>): ReactElement
       source={CATEGORIES}
       schema={newCategorySchema}
       blank={BLANK}
-      valuesOf={({ name, kind }) => ({ name, kind })}
+      valuesOf={({ name, kind, suggested_severity }) => ({ name, kind, suggested_severity })}
       nameOf={({ name }) => name}
       question={({ kind, name }) => duplicateNameQuestion(under(kind), id, name, t)}
     >
@@ -57,6 +68,13 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>): ReactElement
         <>
           <Choices label={t('admin.field.kind')} options={kinds} {...form.field('kind')} />
           <TextField label={t('admin.field.name')} onSubmitEditing={form.submit} {...form.field('name')} />
+          <Select
+            label={t('admin.field.suggested_severity')}
+            hint={t('admin.categories.suggestionHint')}
+            placeholder={t('admin.categories.noSuggestion')}
+            options={severities}
+            {...form.field('suggested_severity')}
+          />
         </>
       )}
     </FleetEditor>

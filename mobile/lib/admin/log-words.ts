@@ -7,6 +7,7 @@ const FIELDS = [
   'display_name',
   'registration',
   'kind',
+  'suggested_severity',
   'role',
   'depot_id',
   'make',
@@ -67,6 +68,7 @@ function valueText(field: Field, value: Value, { t, depotName, dateTime }: LogWo
   const text = String(value);
   if (field === 'role' && isOneOf(ROLES, text)) return t(`common.role.${text}`);
   if (field === 'kind' && isOneOf(CATEGORY_KINDS, text)) return t(`common.kind.${text}`);
+  if (field === 'suggested_severity' && isOneOf(SEVERITIES, text)) return t(`common.severity.${text}`);
   if (field === 'depot_id') return depotName(text) ?? '–';
   if (field === 'expires_at') return dateTime(text);
   return isOneOf(SEVERITIES, field) ? t('common.time.hours', { value: text }) : text;

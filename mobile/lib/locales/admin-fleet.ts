@@ -33,6 +33,9 @@ export const fleet = defineTexts({
       add: 'Add category',
       edit: 'Edit category',
       search: 'Search categories',
+      noSuggestion: 'No suggestion',
+      suggestionHint:
+        'Offered to whoever rates a case. A vehicle that is not drivable is suggested as at least High.',
       emptyTitle: 'No categories yet',
       emptyHint: 'Add one under Fault, Damage or Other, such as Brakes.',
       deactivation: 'The category is hidden when reporting. Its past cases still show it.',
@@ -70,6 +73,9 @@ export const fleet = defineTexts({
       add: 'Lägg till kategori',
       edit: 'Ändra kategori',
       search: 'Sök kategori',
+      noSuggestion: 'Inget förslag',
+      suggestionHint:
+        'Föreslås den som bedömer ett ärende. För ett fordon som inte är körbart föreslås minst Hög.',
       emptyTitle: 'Inga kategorier än',
       emptyHint: 'Lägg till en under Fel, Skada eller Övrigt, till exempel Bromsar.',
       deactivation: 'Kategorin döljs vid anmälan. Tidigare ärenden visar den fortfarande.',

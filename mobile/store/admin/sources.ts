@@ -5,8 +5,10 @@ import type {
   MemberChange,
   MemberRow,
   NewInvite,
+  NewVehicle,
   OrganisationChange,
   SlaHours,
+  Vehicle,
 } from '@vehicle-cases/domain';
 import { api, refreshMembership } from '../api';
 import { confirmedByReading, hasValues, isRefusal, type CreateAttempt } from '../api/lost-answer';
@@ -32,7 +34,7 @@ export interface FleetSource<Row, New> extends Source<Row> {
 }
 
 export const DEPOTS = fleetSource('depots', api.depots);
-export const VEHICLES = fleetSource('vehicles', api.vehicles);
+export const VEHICLES = fleetSource<Vehicle, NewVehicle>('vehicles', api.vehicles);
 export const CATEGORIES = fleetSource('categories', api.categories);
 export const MEMBERS: Source<MemberRow> = {
   name: 'members',

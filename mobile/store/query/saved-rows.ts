@@ -104,7 +104,7 @@ function vehicle(
 }
 
 function category(row: Saved<Category, FleetField | 'kind' | 'name'>): Category {
-  return { ...row };
+  return { suggested_severity: null, ...row };
 }
 
 function member(row: Saved<MemberRow, MemberField>): MemberRow {

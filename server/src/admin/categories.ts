@@ -19,7 +19,7 @@ export function findCategory(db: Db, org_id: string, id: string): Promise<Catego
 }
 
 export async function createCategory(db: Db, author: Author, values: NewCategory): Promise<Category> {
-  const after = { active: true, ...values };
+  const after = { suggested_severity: null, active: true, ...values };
   const category = { id: randomUUID(), org_id: author.orgId, ...after };
   await db.insertInto('categories').values(category).execute();
   await logEntry(db, author, { subject: 'category', subject_name: category.name, action: 'created', after });

@@ -1,12 +1,13 @@
 import {
   categorySchema,
   depotSchema,
-  fleetVehicleSchema,
   listQuerySchema,
   newCategorySchema,
   newDepotSchema,
   newVehicleSchema,
   pageSchema,
+  vehicleQuerySchema,
+  vehicleRowSchema,
   type ListQuery,
   type Page,
 } from '@vehicle-cases/domain';
@@ -23,6 +24,7 @@ import { changeVehicle, createVehicle, findVehicle, listVehicles } from './vehic
 
 interface Register<Row, New> extends Omit<Creator<Row, New>, 'keyOf'> {
   plural: string;
+  querySchema?: z.ZodType<ListQuery>;
   rowSchema: z.ZodType<Row>;
   newSchema: z.ZodType<New> & z.ZodObject;
   list(db: Db, orgId: string, query: ListRequest): Promise<Page<Row>>;
@@ -43,7 +45,8 @@ export const fleetRoutes: Routes = async (app, services) => {
   const vehicles = registerRoutes({
     subject: 'vehicle',
     plural: 'vehicles',
-    rowSchema: fleetVehicleSchema,
+    querySchema: vehicleQuerySchema,
+    rowSchema: vehicleRowSchema,
     newSchema: newVehicleSchema,
     list: listVehicles,
     find: findVehicle,
@@ -65,7 +68,7 @@ export const fleetRoutes: Routes = async (app, services) => {
 
 // Fastify cannot work out a body's type from a generic schema, hence the cast.
 function registerRoutes<Row extends { id: string }, New>(register: Register<Row, New>): Routes {
-  const { plural, rowSchema, newSchema, list, find, change } = register;
+  const { plural, querySchema = listQuerySchema, rowSchema, newSchema, list, find, change } = register;
   return async (app, services) => {
     app.route<{ Querystring: ListQuery }>({
       method: 'GET',
@@ -73,7 +76,7 @@ function registerRoutes<Row extends { id: string }, New>(register: Register<Row,
       config: { access: 'read_fleet' },
       schema: {
         summary: `List the ${plural}, deactivated ones included`,
-        querystring: listQuerySchema,
+        querystring: querySchema,
         response: { 200: pageSchema(rowSchema) },
       },
       handler: (request) =>

@@ -40,7 +40,14 @@ export async function createOrganisation(
   const org_id = randomUUID();
   const organisation = { id: org_id, ...after, created_at: now.toISOString() };
   const categories = CATEGORY_KINDS.flatMap((kind) =>
-    STARTER_CATEGORIES[kind].map((name) => ({ id: randomUUID(), org_id, kind, name, active: true })),
+    STARTER_CATEGORIES[kind].map((name) => ({
+      id: randomUUID(),
+      org_id,
+      kind,
+      name,
+      suggested_severity: null,
+      active: true,
+    })),
   );
   await db.insertInto('organisations').values(organisation).execute();
   await db

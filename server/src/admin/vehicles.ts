@@ -1,13 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import {
   fleetVehicleSchema,
+  idField,
   PAGE_SIZE,
   registrationKey,
+  searchMatcher,
+  timeField,
   type NewVehicle,
   type Page,
   type Vehicle,
+  type VehicleQuery,
+  type VehicleRow,
 } from '@vehicle-cases/domain';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import { pageOf, readCursor } from '../platform/cursor';
@@ -17,11 +23,32 @@ import { logChange, logEntry } from './log';
 import { found, refuseViolation } from './refusals';
 
 const COLUMNS = fleetVehicleSchema.keyof().options;
+const SEARCHED = ['make', 'model'] as const;
+
+// Any member may call the function, whoever's cases hold the vehicles.
+const HOLDS = sql<{ vehicle_id: string; off_road_since: string }>`off_road_vehicles()`.as('hold');
+const holdKeySchema = z.tuple([timeField, idField]);
+
+type Vehicles = SelectQueryBuilder<Tables, 'vehicles', Vehicle>;
+
+export async function listVehicles(
+  db: Db,
+  orgId: string,
+  query: ListRequest<VehicleQuery>,
+): Promise<Page<VehicleRow>> {
+  let vehicles = db.selectFrom('vehicles').select(COLUMNS).where('org_id', '=', orgId);
+  if (query.depot) vehicles = vehicles.where('depot_id', '=', query.depot);
+  if (query.off_road) return pageByTimeOffRoad(vehicles, query);
+  if (query.off_road === false) {
+    vehicles = vehicles.where('id', 'not in', db.selectFrom(HOLDS).select('vehicle_id'));
+  }
+  const page = await pageByRegistration(vehicles, query);
+  return { ...page, items: await withHolds(db, page.items) };
+}
 
 /** Plates have one order in every language, with Å, Ä and Ö last. */
-export async function listVehicles(db: Db, orgId: string, query: ListRequest): Promise<Page<Vehicle>> {
-  const vehicles = db.selectFrom('vehicles').select(COLUMNS).where('org_id', '=', orgId);
-  if (query.q) return pageByName(vehicles, 'registration', { ...query, language: 'sv' }, ['make', 'model']);
+async function pageByRegistration(vehicles: Vehicles, query: ListRequest): Promise<Page<Vehicle>> {
+  if (query.q) return pageByName(vehicles, 'registration', { ...query, language: 'sv' }, [...SEARCHED]);
 
   // Every phone reads the whole fleet, page by page, so here the database does the work.
   const { cursor, limit = PAGE_SIZE } = query;
@@ -38,15 +65,47 @@ export async function listVehicles(db: Db, orgId: string, query: ListRequest): P
   );
 }
 
-export function findVehicle(db: Db, org_id: string, id: string): Promise<Vehicle | undefined> {
-  return db
+/** Longest off the road first. */
+async function pageByTimeOffRoad(vehicles: Vehicles, query: ListRequest): Promise<Page<VehicleRow>> {
+  const { q, cursor, limit = PAGE_SIZE } = query;
+  const after = readCursor(cursor, holdKeySchema);
+  const rows = await vehicles
+    .innerJoin(HOLDS, 'hold.vehicle_id', 'vehicles.id')
+    .select('hold.off_road_since')
+    .$if(after !== null, (rest) =>
+      rest.where(sql<boolean>`(off_road_since, id) > (${after![0]}, ${after![1]})`),
+    )
+    .orderBy('hold.off_road_since')
+    .orderBy('id')
+    .$if(!q, (all) => all.limit(limit + 1))
+    .execute();
+  const matches = searchMatcher(q);
+  const wanted = rows.filter((row) =>
+    matches([row.registration, ...SEARCHED.map((name) => row[name])].join(' ')),
+  );
+  return pageOf(wanted, limit, ({ off_road_since, id }) => [off_road_since, id]);
+}
+
+async function withHolds(db: Db, vehicles: Vehicle[]): Promise<VehicleRow[]> {
+  const holds = await db
+    .selectFrom(HOLDS)
+    .select(['vehicle_id', 'off_road_since'])
+    .where(sql<boolean>`vehicle_id = any(${vehicles.map(({ id }) => id)})`)
+    .execute();
+  const since = new Map(holds.map((hold) => [hold.vehicle_id, hold.off_road_since]));
+  return vehicles.map((vehicle) => ({ ...vehicle, off_road_since: since.get(vehicle.id) ?? null }));
+}
+
+export async function findVehicle(db: Db, org_id: string, id: string): Promise<VehicleRow | undefined> {
+  const vehicles = await db
     .selectFrom('vehicles')
     .select(COLUMNS)
     .where((is) => is.and({ id, org_id }))
-    .executeTakeFirst();
+    .execute();
+  return (await withHolds(db, vehicles))[0];
 }
 
-export async function createVehicle(db: Db, author: Author, values: NewVehicle): Promise<Vehicle> {
+export async function createVehicle(db: Db, author: Author, values: NewVehicle): Promise<VehicleRow> {
   const after = { year: null, active: true, ...values };
   const vehicle = { id: randomUUID(), org_id: author.orgId, ...after };
   await db.insertInto('vehicles').values(searchable(vehicle)).execute().catch(refuseViolation);
@@ -56,7 +115,7 @@ export async function createVehicle(db: Db, author: Author, values: NewVehicle):
     action: 'created',
     after,
   });
-  return vehicle;
+  return { ...vehicle, off_road_since: null };
 }
 
 export async function changeVehicle(
@@ -64,8 +123,8 @@ export async function changeVehicle(
   author: Author,
   id: string,
   values: Partial<NewVehicle>,
-): Promise<Vehicle> {
-  const before = found(await findVehicle(db, author.orgId, id));
+): Promise<VehicleRow> {
+  const { off_road_since, ...before } = found(await findVehicle(db, author.orgId, id));
   const vehicle = { ...before, ...values };
   await db
     .updateTable('vehicles')
@@ -74,7 +133,7 @@ export async function changeVehicle(
     .execute()
     .catch(refuseViolation);
   await logChange(db, author, { subject: 'vehicle', subject_name: vehicle.registration }, before, vehicle);
-  return vehicle;
+  return { ...vehicle, off_road_since };
 }
 
 /** By code point, except that Unicode has Ä before Å. */

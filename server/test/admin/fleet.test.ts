@@ -101,7 +101,7 @@ describe('a vehicle', () => {
     }
     const { items } = (await org.reporter.call<Page<Vehicle>>('GET', '/vehicles')).body;
 
-    expect(items).toContainEqual({ ...vehicle, active: false, year: null });
+    expect(items).toContainEqual({ ...vehicle, active: false, year: null, off_road_since: null });
   });
 
   it('leaves its cases at their depot when it moves', async () => {

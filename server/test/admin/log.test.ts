@@ -54,7 +54,13 @@ it('holds the values of what was created', async () => {
   expect(await summaries()).toEqual([
     ['created', 'depot', 'Harbour', null, { name: 'Harbour', active: true }],
     ['created', 'vehicle', 'NEW-1', null, { ...vehicle, year: null, active: true }],
-    ['created', 'category', 'Tail lift', null, { kind: 'fault', name: 'Tail lift', active: false }],
+    [
+      'created',
+      'category',
+      'Tail lift',
+      null,
+      { kind: 'fault', name: 'Tail lift', suggested_severity: null, active: false },
+    ],
   ]);
 });
 
