@@ -50,6 +50,7 @@ export function caseFiltersFor(
   return {
     depot: level === 'depot' ? id : undefined,
     vehicle: level === 'vehicle' ? id : undefined,
+    duplicate: false,
     from,
     to,
   };

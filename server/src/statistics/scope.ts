@@ -24,7 +24,7 @@ export function scopeOf(query: StatsQuery, { org_id, time_zone: zone }: Caller, 
     vehicle: sql`and cases.vehicle_id = ${query.id}`,
   }[query.level ?? 'organisation'];
   const during = (time: RawBuilder<unknown>): RawBuilder<boolean> =>
-    sql`cases.org_id = ${org_id} ${level} and ${time} >= ${start} and ${time} < ${end}`;
+    sql`cases.org_id = ${org_id} ${level} and cases.duplicate_of is null and ${time} >= ${start} and ${time} < ${end}`;
   return {
     orgId: org_id,
     zone,

@@ -155,6 +155,24 @@ test('a group counts its late cases, open or resolved, and those that waited hal
   });
 });
 
+test('a duplicate is in no figure until it is reopened', async () => {
+  const main = await reportCase(org);
+  const second = await act(org.handler, await reportCase(org), 'set_severity', { to: 'critical' });
+  server.clock.advance(5 * HOUR);
+  const duplicate = await act(org.handler, second, 'duplicate', { to: main.id });
+  const fairness = async (): Promise<Fairness> =>
+    succeeded(await org.manager.call<Fairness>('GET', '/stats/fairness'));
+  expect(await stats()).toMatchObject({ by_category: [{ count: 1 }], top_vehicles: [{ count: 1 }] });
+  expect(await fairness()).toMatchObject({
+    groups: [{ severity: null, count: 1, rejected_count: 0 }],
+    flags: { rejected_overdue: 0 },
+  });
+
+  await act(org.handler, duplicate, 'reopen');
+  expect(await stats()).toMatchObject({ by_category: [{ count: 2 }] });
+  expect(await fairness()).toMatchObject({ flags: { rejected_overdue: 1 } });
+});
+
 test('a case stays with its depot when its vehicle moves', async () => {
   await reportCase(org);
   const [north, south] = org.depots;
