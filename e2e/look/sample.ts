@@ -30,9 +30,11 @@ export async function makeSample(server: BrowserServer): Promise<Sample> {
   succeeded(await admin.call('PATCH', `/depots/${depots[0].id}`, { name: LONG_NAME }));
   succeeded(await admin.call('PATCH', `/categories/${categories.damage.id}`, { name: LONG_NAME }));
   const invite = succeeded(await admin.call<Invite>('POST', '/invites', { role: 'reporter' }));
+  const cases = await makeCases(server, org, handler);
+  await server.app.worker.runUntilIdle();
   return {
     ids: {
-      ...(await makeCases(server, org, handler)),
+      ...cases,
       depot: depots[0].id,
       vehicle: vehicles[0].id,
       category: categories.damage.id,

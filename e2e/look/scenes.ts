@@ -31,6 +31,7 @@ export const SCENES: Record<Who, Scene[]> = {
   founder: [
     { name: 'Home, before set-up', address: 'home' },
     { name: 'History, loading', steps: [stall, press((t) => t.common.tabs.History, 'tab')], loading: true },
+    { name: 'Alerts, empty', address: 'alerts' },
     { name: 'Vehicles, empty', address: 'admin/vehicles' },
   ],
   otherReporter: [
@@ -79,6 +80,7 @@ export const SCENES: Record<Who, Scene[]> = {
     { name: 'Case, closed', address: 'cases/:closed' },
     { name: 'Case, missing', address: 'cases/:depot' },
     { name: 'Profile', address: 'profile' },
+    { name: 'Alerts', steps: [press((t) => t.alerts.title)] },
   ],
   admin: [
     { name: 'Home, admin', address: 'home' },

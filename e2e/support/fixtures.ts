@@ -33,15 +33,18 @@ interface TestFixtures {
 interface WorkerFixtures {
   /** Whether the server says that it is the trial. */
   trial: boolean;
+  /** Whether it has a mail server, which is then `server.smtp`. */
+  sendsMail: boolean;
   server: BrowserServer;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   trial: [false, { scope: 'worker', option: true }],
+  sendsMail: [false, { scope: 'worker', option: true }],
 
   server: [
-    async ({ trial }, provide) => {
-      const server = await startBrowserServer({ trial });
+    async ({ trial, sendsMail }, provide) => {
+      const server = await startBrowserServer({ trial, sendsMail });
       await provide(server);
       await server.close();
     },

@@ -9,6 +9,7 @@ import { claimPort } from '../../server/src/trial/site';
 import type { StandInAccount } from '../../server/src/trial/stand-in/pages';
 import { callWith } from '../../test-support/call';
 import { freshDatabase } from '../../test-support/database';
+import { MailServer } from '../../test-support/mail-server';
 import type { TestServer } from '../../test-support/server';
 import { RunningClock } from './clock';
 
@@ -17,6 +18,8 @@ const webFolder = fileURLToPath(new URL('../../dist/web', import.meta.url));
 export interface BrowserServer extends TestServer {
   clock: RunningClock;
   issuer: string;
+  /** Null unless the server sends mail. */
+  smtp: MailServer | null;
   /** Whom the stand-in for Google offers. */
   accounts: StandInAccount[];
 }
@@ -25,7 +28,13 @@ export interface BrowserServer extends TestServer {
  * The real server in this process, with the web build and the stand-in for Google on its one port.
  * Its worker moves only on `server.app.worker.runUntilIdle()`, so that no alert appears in the middle of a test.
  */
-export async function startBrowserServer({ trial }: { trial: boolean }): Promise<BrowserServer> {
+export async function startBrowserServer({
+  trial,
+  sendsMail,
+}: {
+  trial: boolean;
+  sendsMail?: boolean;
+}): Promise<BrowserServer> {
   if (!existsSync(join(webFolder, 'index.html')))
     throw new Error(`Build the web app first: ${webFolder} is empty`);
   const { database, url: databaseUrl, drop } = await freshDatabase();
@@ -33,7 +42,8 @@ export async function startBrowserServer({ trial }: { trial: boolean }): Promise
   const photoStore = folderStore(photoFolder);
   const clock = new RunningClock();
   const accounts: StandInAccount[] = [];
-  const site = await claimPort({ PORT: '0', RATE_LIMIT_PER_MINUTE: '1000000' });
+  const smtp = sendsMail ? await MailServer.start() : null;
+  const site = await claimPort({ ...smtp?.env, PORT: '0', RATE_LIMIT_PER_MINUTE: '1000000' });
   const app = await site.open({
     database,
     photoStore,
@@ -51,11 +61,13 @@ export async function startBrowserServer({ trial }: { trial: boolean }): Promise
     photoStore,
     clock,
     accounts,
+    smtp,
     url: site.settings.publicUrl,
     issuer: site.settings.google.issuer,
     call: callWith(app, () => null),
     async close() {
       await site.close();
+      await smtp?.down();
       await drop();
       await rm(photoFolder, { recursive: true });
     },

@@ -18,7 +18,7 @@ const HAPPENINGS = {
   duplicate: { en: 'Already reported', sv: 'Redan anmält' },
   needs_triage: { en: 'Needs triage', sv: 'Behöver bedömas' },
   due_soon: { en: 'Deadline is near', sv: 'Tidsgränsen närmar sig' },
-  overdue: { en: 'Deadline passed', sv: 'Tidsgränsen passerades' },
+  overdue: { en: 'Past its deadline', sv: 'Över tidsgränsen' },
   needs_owner: { en: 'Needs a new assignee', sv: 'Behöver en ny ansvarig' },
 } satisfies Record<Happening, Catalogue[string]>;
 

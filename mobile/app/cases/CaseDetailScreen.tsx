@@ -8,6 +8,7 @@ import { ReportFacts } from '@/components/cases/ReportFacts';
 import { Timeline } from '@/components/cases/Timeline';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
+import { useReadWhileOpen } from '@/store/alerts/queries';
 import { useNow } from '@/store/api/clock';
 import { useCaseAction } from '@/store/cases/actions';
 import type { OpenCase } from '@/store/cases/shown-version';
@@ -21,6 +22,7 @@ import { OtherOpenCases } from './OtherOpenCases';
 
 export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactElement {
   const { id } = route.params;
+  useReadWhileOpen(id);
   return (
     <OpenedCase key={id} id={id}>
       {(open) => <CaseDetail open={open} />}

@@ -4,6 +4,7 @@ import { use, useEffect, type ReactElement, type ReactNode, type Ref } from 'rea
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, makeStyles, space } from '@/lib/theme';
+import { ArrivedAlerts } from '../alerts/ArrivedAlerts';
 import { RoleNotice } from '../session/RoleNotice';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -45,6 +46,7 @@ export function ScreenFrame({
 
   const below = (
     <>
+      <ArrivedAlerts />
       <Snackbar />
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </>

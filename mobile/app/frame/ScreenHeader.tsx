@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { LARGEST_PINNED_TEXT, space, useScheme } from '@/lib/theme';
 import { chooseScheme } from '@/store/common/preferences';
+import { AlertBell } from '../alerts/AlertBell';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -21,6 +22,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
   const navigation = useNavigation();
   const { key } = useRoute();
   const stacked = useNavigationState((state) => state.type === 'stack' && state.routes[0]?.key !== key);
+  const isTab = useNavigationState((state) => state.type === 'tab');
   const dark = useScheme() === 'dark';
   return (
     <View style={[styles.header, stacked && styles.withArrow]}>
@@ -38,6 +40,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
         ) : null}
       </View>
       {actions}
+      {isTab && <AlertBell />}
       <IconButton
         icon={dark ? 'white-balance-sunny' : 'moon-waning-crescent'}
         label={t(dark ? 'common.frame.toLight' : 'common.frame.toDark')}

@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { entryAddress } from '@/lib/device/addresses';
 import { useColors, useScheme } from '@/lib/theme';
+import { useUnreadCount } from '@/store/alerts/queries';
 import type { Linking } from './linking';
 import type { StackParams } from './routes';
 import { guardScreen } from './ScreenGuard';
@@ -23,6 +24,8 @@ export function AppStack({ linking, onReady, children }: Props): ReactElement {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const [initialState] = useState(() => linking.getStateFromPath(entryAddress() ?? '', linking.config));
   const appName = t('common.appName');
+  const unread = useUnreadCount();
+  const count = unread > 0 ? `(${unread}) ` : '';
   return (
     <NavigationContainer
       linking={linking}
@@ -33,7 +36,7 @@ export function AppStack({ linking, onReady, children }: Props): ReactElement {
         colors: { ...base.colors, background, card: background, border: divider, primary, text },
       }}
       documentTitle={{
-        formatter: (options) => [...new Set([options?.title ?? appName, appName])].join(' · '),
+        formatter: (options) => count + [...new Set([options?.title ?? appName, appName])].join(' · '),
       }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>

@@ -4,6 +4,7 @@ import type { Permission } from '@vehicle-cases/domain';
 import type { ComponentType } from 'react';
 import type { IconName } from '@/lib/theme/marks';
 import type { AdminParams } from '../admin/topic';
+import type { AlertsParams } from '../alerts/topic';
 import type { CasesParams } from '../cases/topic';
 import type { ReportParams } from '../report/topic';
 import type { StatisticsParams } from '../statistics/topic';
@@ -11,7 +12,11 @@ import type { StatisticsParams } from '../statistics/topic';
 type TabName = 'Home' | 'Cases' | 'History' | 'Overview' | 'Profile';
 export type TabParams = Record<TabName, undefined>;
 
-type TopicParams = AdminParams & CasesParams & ReportParams & StatisticsParams & { Join: undefined };
+type TopicParams = AdminParams &
+  AlertsParams &
+  CasesParams &
+  ReportParams &
+  StatisticsParams & { Join: undefined };
 
 export type StackParams = TopicParams & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;

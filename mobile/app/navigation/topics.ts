@@ -1,5 +1,6 @@
 import { can, type Permission, type Role } from '@vehicle-cases/domain';
 import { adminTopic } from '../admin/topic';
+import { alertsTopic } from '../alerts/topic';
 import { casesTopic } from '../cases/topic';
 import { homeTopic } from '../home/topic';
 import { overviewTopic } from '../overview/topic';
@@ -9,7 +10,16 @@ import { statisticsTopic } from '../statistics/topic';
 import type { ScreenEntry, TabEntry } from './routes';
 
 /** In the order of the tab bar. */
-const TOPICS = [homeTopic, casesTopic, overviewTopic, profileTopic, reportTopic, statisticsTopic, adminTopic];
+const TOPICS = [
+  homeTopic,
+  casesTopic,
+  overviewTopic,
+  profileTopic,
+  reportTopic,
+  statisticsTopic,
+  adminTopic,
+  alertsTopic,
+];
 
 export const SERVICES = TOPICS.flatMap((topic) => topic.Service ?? []);
 

@@ -13,6 +13,7 @@ import { useDepotName } from '@/store/common/pickers';
 import { useDrafts } from '@/store/report/drafts';
 import { useMembership } from '@/store/session';
 import { signOut } from '@/store/session/account';
+import { MailSection } from '../alerts/MailSection';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { LanguageChoices } from '../session/LanguageChoices';
 import { OrganisationsSection } from './OrganisationsSection';
@@ -38,6 +39,7 @@ export function ProfileScreen(): ReactElement {
       <Section title={t('session.profile.language')}>
         <LanguageChoices />
       </Section>
+      <MailSection />
       <OrganisationsSection />
       <SignOutButton />
     </ScreenFrame>

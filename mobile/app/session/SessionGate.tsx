@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { Skeleton } from '@/components/common/Skeleton';
 import { forgetEntryAddress } from '@/lib/device/addresses';
+import { useSwitchToLinked } from '@/store/alerts/linked-organisation';
 import { runClock } from '@/store/api/clock';
 import { watchConnection } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
@@ -40,9 +41,10 @@ export function SessionGate(): ReactElement {
 function SignedIn({ me }: { me: Me | null }): ReactElement {
   const { t } = useTranslation();
   const { error, refetch } = useMeQuery();
+  const switching = useSwitchToLinked(me);
 
-  if (me?.membership) return <MemberNavigator />;
-  if (me) {
+  if (me?.membership && !switching) return <MemberNavigator />;
+  if (me && !switching) {
     return (
       <AppStack linking={singleScreenLinking('Join')} onReady={forgetEntryAddress}>
         <Stack.Screen name="Join" component={JoinScreen} />

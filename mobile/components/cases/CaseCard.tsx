@@ -1,6 +1,7 @@
 import { isClosed, type CaseRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { UnreadDot } from '@/components/alerts/UnreadDot';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Pill } from '@/components/common/Pill';
@@ -29,6 +30,7 @@ export function CaseCard({ row, now, onPress }: Props): ReactElement {
       style={[styles.card, outOfService && styles.outOfService]}
     >
       <View style={styles.heading}>
+        {row.unread && <UnreadDot />}
         <AppText variant="titleMedium" bold>
           {`#${row.number} · ${row.registration}`}
         </AppText>

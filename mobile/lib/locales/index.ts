@@ -1,5 +1,6 @@
 import type { Language } from '@vehicle-cases/domain';
 import { admin } from './admin';
+import { alerts } from './alerts';
 import { cases } from './cases';
 import { common } from './common';
 import { handling } from './handling';
@@ -11,7 +12,20 @@ import { report } from './report';
 import { session } from './session';
 import { statistics } from './statistics';
 
-const TOPICS = { admin, cases, common, handling, home, overview, pdf, rating, report, session, statistics };
+const TOPICS = {
+  admin,
+  alerts,
+  cases,
+  common,
+  handling,
+  home,
+  overview,
+  pdf,
+  rating,
+  report,
+  session,
+  statistics,
+};
 
 export type EnglishTexts = { [Topic in keyof typeof TOPICS]: (typeof TOPICS)[Topic]['en'] };
 

@@ -2,12 +2,14 @@ import { useEffect } from 'react';
 import { throttle } from '@/lib/common/throttle';
 import { useInForeground } from '@/lib/device/app-state';
 import { refreshOpenedRows } from '../admin/sources';
+import { refreshAlerts } from '../alerts/queries';
 import { api, refreshMembership } from '../api';
 import { useOffline } from '../api/connection';
 import { refreshPicker } from '../common/pickers';
 import { refreshCases } from './cache';
 
 const SHORTEST_GAP_MS = 2000;
+const SHORTEST_ALERT_GAP_MS = 500;
 // Flags and queue places also change with the clock, and with cases that a reporter is never told about.
 const LONGEST_GAP_MS = 60_000;
 
@@ -24,10 +26,16 @@ function followChanges(): () => void {
     () => Promise.all([refreshPicker('depots'), refreshOpenedRows()]),
     SHORTEST_GAP_MS,
   );
+  const alerts = throttle(refreshAlerts, SHORTEST_ALERT_GAP_MS);
   const timer = setInterval(refresh.request, LONGEST_GAP_MS);
   const stopFollowing = api.follow({
     onCase: refresh.request,
+    onAlerts() {
+      alerts.request();
+      refresh.request();
+    },
     onRefetch() {
+      alerts.request();
       refreshMembership();
       refresh.request();
       refreshAdminChanges.request();
@@ -37,6 +45,7 @@ function followChanges(): () => void {
     stopFollowing();
     clearInterval(timer);
     refresh.stop();
+    alerts.stop();
     refreshAdminChanges.stop();
   };
 }
