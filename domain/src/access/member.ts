@@ -15,7 +15,7 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-/** A row of `GET /members`. Only admins get the optional fields. */
+/** A row of `GET /members`. Of the optional fields, other staff than admins get only `open_cases`. */
 export const memberRowSchema = memberSchema.partial({ email: true, user_id: true }).extend({
   open_cases: z.int().optional().meta({ description: 'Open cases assigned to this member' }),
   open_invites: z.int().optional().meta({ description: 'Invites by this member that can still be redeemed' }),

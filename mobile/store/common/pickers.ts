@@ -64,9 +64,14 @@ export function useCategories(): UseQueryResult<Category[]> {
   return useQuery(categories);
 }
 
-/** The members that a case can be assigned to. A reporter gets no data. */
+/** The members that a case can be assigned to, read afresh for their open cases. A reporter gets no data. */
 export function useStaff(): UseQueryResult<MemberRow[]> {
-  return useQuery({ ...staff, select: activeStaff, enabled: useCan('handle_cases') });
+  return useQuery({
+    ...staff,
+    select: activeStaff,
+    refetchOnMount: 'always',
+    enabled: useCan('handle_cases'),
+  });
 }
 
 /** The staff, and former staff whom cases still name as their assignee. A reporter gets no data. */

@@ -24,21 +24,34 @@ const IS_STAFF_OR_ASSIGNEE = sql<boolean>`(${IS_STAFF}
   or (select true from cases where assignee_id = members.id limit 1))`;
 
 /** What handlers and managers see: the staff, without addresses. */
-export function listStaff(db: Db, orgId: string, query: ListRequest<MemberQuery>): Promise<Page<MemberRow>> {
+export async function listStaff(
+  db: Db,
+  orgId: string,
+  query: ListRequest<MemberQuery>,
+): Promise<Page<MemberRow>> {
   const staff = db
     .selectFrom('members')
     .select(PUBLIC_COLUMNS)
     .where('org_id', '=', orgId)
     .where(query.assignees ? IS_STAFF_OR_ASSIGNEE : IS_STAFF);
-  return pageByName(staff, 'display_name', query);
+  const page = await pageByName(staff, 'display_name', query);
+  return { ...page, items: await withOpenCases(db, orgId, page.items) };
 }
 
-export function listMembers(db: Db, orgId: string, query: ListRequest, now: Date): Promise<Page<MemberRow>> {
-  return pageByName(membersInFull(db, orgId, now), 'display_name', query, ['email']);
+export async function listMembers(
+  db: Db,
+  orgId: string,
+  query: ListRequest,
+  now: Date,
+): Promise<Page<MemberRow>> {
+  const page = await pageByName(membersInFull(db, orgId, now), 'display_name', query, ['email']);
+  return { ...page, items: await withOpenCases(db, orgId, page.items) };
 }
 
 export async function readMember(db: Db, orgId: string, id: string, now: Date): Promise<MemberRow> {
-  return found(await membersInFull(db, orgId, now).where('id', '=', id).executeTakeFirst());
+  const members = await membersInFull(db, orgId, now).where('id', '=', id).execute();
+  const [member] = await withOpenCases(db, orgId, members);
+  return found(member);
 }
 
 /** A trigger ends the sessions of a member who is deactivated. */
@@ -68,10 +81,16 @@ export async function changeMember(
   };
 }
 
+async function withOpenCases(db: Db, orgId: string, members: MemberRow[]): Promise<MemberRow[]> {
+  const { rows } = await sql<{ assignee_id: string; count: number }>`
+    select assignee_id, count(*) from cases
+    where org_id = ${orgId} and assignee_id = any(${members.map(({ id }) => id)}) and closed_at is null
+    group by assignee_id`.execute(db);
+  const counts = new Map(rows.map(({ assignee_id, count }) => [assignee_id, count]));
+  return members.map((member) => ({ ...member, open_cases: counts.get(member.id) ?? 0 }));
+}
+
 function membersInFull(db: Db, orgId: string, now: Date): SelectQueryBuilder<Tables, 'members', MemberRow> {
-  const openCases = sql<number>`(
-    select count(*) from cases
-    where cases.org_id = members.org_id and assignee_id = members.id and closed_at is null)`;
   const openInvites = sql<number>`(
     select count(*) from invites where ${redeemable(orgId, now)} and created_by = members.id)`;
   const activeAdmin = sql`active and role = any(${rolesWith('administer')})`;
@@ -80,7 +99,7 @@ function membersInFull(db: Db, orgId: string, now: Date): SelectQueryBuilder<Tab
   return db
     .selectFrom('members')
     .select([...PUBLIC_COLUMNS, 'user_id', 'email'])
-    .select([openCases.as('open_cases'), openInvites.as('open_invites'), lastAdmin.as('last_admin')])
+    .select([openInvites.as('open_invites'), lastAdmin.as('last_admin')])
     .where('org_id', '=', orgId);
 }
 

@@ -66,6 +66,21 @@ describe('the list of members', () => {
     ]);
   });
 
+  it.each(['handler', 'admin'] as const)("gives a %s each assignee's number of open cases", async (role) => {
+    await act(org.handler, await reportCase(org), 'take');
+    await act(org.handler, await reportCase(org), 'take');
+    await act(org.manager, await act(org.manager, await reportCase(org), 'take'), 'resolve', {
+      text: 'New pads',
+    });
+    await act(org.admin, await reportCase(org), 'take');
+
+    expect(succeeded(await org[role].call('GET', '/members?assignees=true')).items).toMatchObject([
+      { id: org.admin.id, open_cases: 1 },
+      { id: org.handler.id, open_cases: 2 },
+      { id: org.manager.id, open_cases: 0 },
+    ]);
+  });
+
   it.each(['handler', 'manager'] as const)(
     'gives a %s only the staff, and no way to an email',
     async (role) => {
@@ -81,6 +96,7 @@ describe('the list of members', () => {
         'depot_id',
         'display_name',
         'id',
+        'open_cases',
         'org_id',
         'role',
       ]);
