@@ -74,6 +74,6 @@ test('a neighbour answers at once, and a repeatable button every time', () => {
 
 test('a key pressed twice on one control acts once', () => {
   render(<Button label="Take" onPress={onPress} />);
-  for (const _ of [1, 2]) fireEvent.press(screen.getByRole('button'));
+  for (let n = 0; n < 2; n++) fireEvent.press(screen.getByRole('button'));
   expect(onPress).toHaveBeenCalledTimes(1);
 });

@@ -90,7 +90,7 @@ describe('retries', () => {
   test('Send now uses none of the automatic tries, and moves none', async () => {
     phone.link = answering(503);
     const id = await submit();
-    for (const _ of [1, 2, 3]) {
+    for (let n = 0; n < 3; n++) {
       await phone.wait(1000);
       app.outbox.sendNow(id);
     }
