@@ -5,6 +5,7 @@ import { ADMIN_ICONS } from '@/components/admin/icons';
 import { RecordRow } from '@/components/admin/RecordRow';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
+import { StopLine } from '@/components/vehicles/StopLine';
 import { typedNumber } from '@/lib/admin/typed-number';
 import { VEHICLES } from '@/store/admin/sources';
 import type { Form } from '@/store/common/form';
@@ -39,7 +40,9 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactEl
           detail={[`${make} ${model}`, year, depotName(depot_id)].filter(Boolean).join(' · ')}
           active={active}
           onPress={() => open(id)}
-        />
+        >
+          <StopLine id={id} />
+        </RecordRow>
       )}
     />
   );

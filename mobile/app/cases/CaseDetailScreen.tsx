@@ -15,6 +15,7 @@ import type { OpenCase } from '@/store/cases/shown-version';
 import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
 import { CasePhotos } from '../report/CasePhotos';
+import { CaseVehicleState, VehicleLink } from '../vehicles/CaseVehicle';
 import { CaseButtons } from './CaseButtons';
 import { CaseFrame } from './CaseFrame';
 import { OpenedCase } from './OpenedCase';
@@ -44,6 +45,7 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
       sender={sender}
       footer={<CaseButtons item={item} sender={sender} />}
     >
+      <CaseVehicleState shown={item} />
       <CaseSummary item={item} now={now} />
       <Section title={t('handling.section.handling')}>
         <HandlingFacts item={item} canReopen={offeredActions(item, member, now).includes('reopen')} />
@@ -54,6 +56,7 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
       <OtherOpenCases item={item} />
       <Section title={t('handling.section.report')}>
         <ReportFacts item={item} />
+        <VehicleLink item={item} />
       </Section>
       <Section title={t('handling.section.timeline')}>
         <Card>

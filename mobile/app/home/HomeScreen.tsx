@@ -8,6 +8,7 @@ import { ScreenFrame } from '../frame/ScreenFrame';
 import { DraftList, useHasDrafts } from '../report/DraftList';
 import { useDraftListKey } from '../report/go-to-drafts';
 import { useStartReport } from '../report/use-start-report';
+import { VehicleCheck } from '../vehicles/VehicleCheck';
 import { StaffHome } from './StaffHome';
 
 export function HomeScreen(): ReactElement {
@@ -32,7 +33,12 @@ function ReporterHome(): ReactElement {
       <CaseRows
         key={listKey}
         list={list}
-        header={<DraftList />}
+        header={
+          <>
+            <VehicleCheck lastReportedId={list.rows?.[0]?.vehicle_id} />
+            <DraftList />
+          </>
+        }
         empty={{ icon: 'car-wrench', title: t(`home.${nothing}`), hint: t(`home.${nothing}Hint`) }}
         add={report.button}
       />

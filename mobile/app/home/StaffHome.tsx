@@ -19,6 +19,7 @@ import { ScreenFrame } from '../frame/ScreenFrame';
 import { DraftList } from '../report/DraftList';
 import { useDraftListKey } from '../report/go-to-drafts';
 import { useStartReport } from '../report/use-start-report';
+import { OffRoadBar } from '../vehicles/OffRoadCount';
 import { HomeLinks } from './HomeLinks';
 
 const TABS = ['queue', 'mine'] as const;
@@ -58,6 +59,7 @@ export function StaffHome(): ReactElement {
         header={
           <>
             <QueueCounts />
+            <OffRoadBar />
             <DraftList />
             <Tabs
               options={TABS.map((value) => ({ value, label: t(`home.${value}`) }))}

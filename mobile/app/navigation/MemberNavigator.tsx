@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { forgetEntryAddress } from '@/lib/device/addresses';
 import { usePickersKeptReady } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
+import { StopsProvider } from '../vehicles/StopsProvider';
 import { AppStack, Stack } from './AppStack';
 import { memberLinking } from './linking';
 import { RoleTabs } from './RoleTabs';
@@ -12,7 +13,7 @@ export function MemberNavigator(): ReactElement {
   const { role } = useMembership();
   usePickersKeptReady();
   return (
-    <>
+    <StopsProvider>
       {SERVICES.map((Service, place) => (
         <Service key={place} />
       ))}
@@ -24,6 +25,6 @@ export function MemberNavigator(): ReactElement {
         ))}
         <Stack.Screen name="Unavailable" component={UnavailableScreen} />
       </AppStack>
-    </>
+    </StopsProvider>
   );
 }

@@ -8,6 +8,7 @@ import type { AlertsParams } from '../alerts/topic';
 import type { CasesParams } from '../cases/topic';
 import type { ReportParams } from '../report/topic';
 import type { StatisticsParams } from '../statistics/topic';
+import type { VehiclesParams } from '../vehicles/topic';
 
 type TabName = 'Home' | 'Cases' | 'History' | 'Overview' | 'Profile';
 export type TabParams = Record<TabName, undefined>;
@@ -16,7 +17,8 @@ type TopicParams = AdminParams &
   AlertsParams &
   CasesParams &
   ReportParams &
-  StatisticsParams & { Join: undefined };
+  StatisticsParams &
+  VehiclesParams & { Join: undefined };
 
 export type StackParams = TopicParams & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;

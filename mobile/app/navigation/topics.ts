@@ -7,6 +7,7 @@ import { overviewTopic } from '../overview/topic';
 import { profileTopic } from '../profile/topic';
 import { reportTopic } from '../report/topic';
 import { statisticsTopic } from '../statistics/topic';
+import { vehiclesTopic } from '../vehicles/topic';
 import type { ScreenEntry, TabEntry } from './routes';
 
 /** In the order of the tab bar. */
@@ -18,6 +19,7 @@ const TOPICS = [
   reportTopic,
   statisticsTopic,
   adminTopic,
+  vehiclesTopic,
   alertsTopic,
 ];
 

@@ -19,6 +19,7 @@ import { useOpenCaseList } from '../cases/use-open-case-list';
 import { FleetRequired } from '../frame/FleetRequired';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
+import { OffRoadSignal } from '../vehicles/OffRoadCount';
 
 // Cases become overdue or need triage by the clock alone, and no stream tells of that.
 const REFRESH_MS = 4000;
@@ -58,7 +59,7 @@ function Overview(): ReactElement {
       <Loaded figures query={overview}>
         {(data) => (
           <>
-            <OverviewCounts overview={data} onOpen={open} />
+            <OverviewCounts overview={data} onOpen={open} firstSignal={<OffRoadSignal />} />
             <Section title={t('overview.oldest')}>
               {openCount === 0 && (
                 <EmptyCard

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { Pill, PillRow } from '@/components/common/Pill';
@@ -11,15 +11,17 @@ interface Props {
   active?: boolean;
   pills?: (Mark | false)[];
   onPress: () => void;
+  children?: ReactNode;
 }
 
 /** A row of an admin list, which says so when it is deactivated. */
-export function RecordRow({ active = true, pills = [], ...row }: Props): ReactElement {
+export function RecordRow({ active = true, pills = [], children, ...row }: Props): ReactElement {
   const { t } = useTranslation();
   const deactivated: Mark = { tone: 'amber', icon: 'cancel', label: t('admin.deactivated') };
   const shown = [!active && deactivated, ...pills].filter((pill) => pill !== false);
   return (
     <ListRow {...row}>
+      {children}
       {shown.length > 0 && (
         <PillRow>
           {shown.map((pill) => (

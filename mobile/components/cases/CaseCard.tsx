@@ -1,13 +1,12 @@
-import { isClosed, type CaseRow } from '@vehicle-cases/domain';
+import type { CaseRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UnreadDot } from '@/components/alerts/UnreadDot';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Pill } from '@/components/common/Pill';
+import { CaseStopLine, ClosedHoldLine } from '@/components/vehicles/StopLine';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, space } from '@/lib/theme';
-import { useMarks } from '@/lib/theme/marks';
 import { CasePills } from './CasePills';
 
 const FLAGS_TO_ACT_ON = ['needs_triage', 'needs_owner'] as const;
@@ -16,29 +15,30 @@ interface Props {
   row: CaseRow;
   now: Date;
   onPress: (id: string) => void;
+  /** Where the screen already says it. */
+  hidesVehicleState?: boolean;
 }
 
-export function CaseCard({ row, now, onPress }: Props): ReactElement {
+export function CaseCard({ row, now, onPress, hidesVehicleState }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
-  const marks = useMarks();
-  const outOfService = !row.drivable && !isClosed(row.status);
   return (
     <Card
       testID="case-row"
       onPress={() => onPress(row.id)}
-      style={[styles.card, outOfService && styles.outOfService]}
+      style={[styles.card, row.off_road && styles.holding]}
     >
       <View style={styles.heading}>
         {row.unread && <UnreadDot />}
         <AppText variant="titleMedium" bold>
           {`#${row.number} · ${row.registration}`}
         </AppText>
-        {!row.drivable && <Pill {...marks.notDrivable} tone={outOfService ? 'red' : 'neutral'} />}
         <AppText variant="bodySmall" muted style={styles.when}>
           {row.closed_at === null ? format.ago(row.created_at, now) : format.date(row.closed_at)}
         </AppText>
       </View>
+      {!hidesVehicleState && <CaseStopLine row={row} />}
+      <ClosedHoldLine row={row} />
       <AppText variant="bodySmall" muted numberOfLines={1}>
         {[row.category_name, row.depot_name, row.assignee_name].filter(Boolean).join(' · ')}
       </AppText>
@@ -54,7 +54,7 @@ const EDGE = 4;
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: 0, paddingVertical: space.sm },
-  outOfService: {
+  holding: {
     borderLeftWidth: EDGE,
     borderColor: colors.tones.red.foreground,
     paddingLeft: space.md - EDGE,

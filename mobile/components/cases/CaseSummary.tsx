@@ -16,7 +16,7 @@ export function CaseSummary({ item, now }: { item: FullCase; now: Date }): React
         <AppText variant="titleMedium" bold>
           {`${marks.kind(item.category_kind).label} · ${item.category_name}`}
         </AppText>
-        {!item.drivable && <Pill {...marks.notDrivable} />}
+        {!item.drivable && <Pill {...marks.notDrivable} tone={item.off_road ? 'red' : 'neutral'} />}
       </View>
       <CasePills row={item} now={now} flags={FLAGS} />
       <AppText variant="bodyLarge" selectable>

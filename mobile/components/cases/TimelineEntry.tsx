@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { eventLook, eventSentence } from '@/lib/cases/event-table';
+import type { HoldLine } from '@/lib/cases/hold-sentences';
 import { useLanguage } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space, useToneStyles } from '@/lib/theme';
@@ -12,13 +13,14 @@ import { useMarks } from '@/lib/theme/marks';
 
 interface Props {
   event: TimelineEvent;
+  hold?: HoldLine;
   now: Date;
   isNew?: boolean;
   /** Draws the line down to the next entry. */
   continues: boolean;
 }
 
-export function TimelineEntry({ event, now, isNew, continues }: Props): ReactElement {
+export function TimelineEntry({ event, hold, now, isNew, continues }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -44,6 +46,11 @@ export function TimelineEntry({ event, now, isNew, continues }: Props): ReactEle
             <AppText variant="bodySmall" tone="amber" bold>{` · ${t('handling.timeline.isNew')}`}</AppText>
           )}
         </AppText>
+        {hold && (
+          <AppText bold tone={hold.stops ? 'red' : undefined}>
+            {hold.text}
+          </AppText>
+        )}
         {event.text !== null && (
           <View style={event.type === 'comment' ? styles.comment : styles.reason}>
             <AppText selectable>{event.text}</AppText>

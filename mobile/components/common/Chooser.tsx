@@ -19,6 +19,7 @@ interface Props extends FieldProps {
 export function Chooser(props: Props): ReactElement {
   const { options, value, onChange, text, searchLabel, clearable, ...field } = props;
   const [open, setOpen] = useState(false);
+  const current = options.find((option) => option.value === value);
 
   function choose(chosen: string): void {
     setOpen(false);
@@ -29,11 +30,12 @@ export function Chooser(props: Props): ReactElement {
     <>
       <FieldButton
         {...field}
-        text={text ?? options.find((option) => option.value === value)?.label}
+        text={text ?? current?.label}
         icon="magnify"
         onPress={() => setOpen(true)}
         onClear={clearable ? () => onChange(null) : undefined}
       />
+      {current?.Warning && <current.Warning id={current.value} />}
       {open && (
         <ChooserList
           title={field.label}

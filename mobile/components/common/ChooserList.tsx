@@ -52,7 +52,9 @@ export function ChooserList({ title, searchLabel, options, value, onChoose, onCl
                     icon={item.icon}
                     trailingIcon={item.value === value ? 'check' : null}
                     onPress={() => onChoose(item.value)}
-                  />
+                  >
+                    {item.Warning && <item.Warning id={item.value} />}
+                  </ListRow>
                 </View>
               )}
             />

@@ -1,6 +1,9 @@
 import type { Depot, Vehicle } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
+import type { ComponentType } from 'react';
 import type { IconName } from '@/lib/theme/marks';
+import { makeAndModel, vehicleLabel } from '@/lib/vehicles/name';
+import { StopLine } from '../vehicles/StopLine';
 
 export interface Option<Value extends string = string> {
   value: Value;
@@ -8,6 +11,8 @@ export interface Option<Value extends string = string> {
   /** A second, muted line. */
   detail?: string;
   icon?: IconName;
+  /** Drawn beneath the option in a `Chooser`, and beneath the field once it is chosen. */
+  Warning?: ComponentType<{ id: string }>;
 }
 
 export function namedOption({ id, name }: { id: string; name: string }): Option {
@@ -19,5 +24,10 @@ export function depotOption({ id, name, active }: Depot, t: TFunction): Option {
 }
 
 export function vehicleOption(vehicle: Pick<Vehicle, 'id' | 'registration' | 'make' | 'model'>): Option {
-  return { value: vehicle.id, label: vehicle.registration, detail: `${vehicle.make} ${vehicle.model}` };
+  return {
+    value: vehicle.id,
+    label: vehicleLabel(vehicle),
+    detail: makeAndModel(vehicle),
+    Warning: StopLine,
+  };
 }

@@ -5,7 +5,7 @@ import {
   type Overview,
   type Status,
 } from '@vehicle-cases/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountTile, TileRow } from '@/components/common/CountTile';
@@ -18,11 +18,12 @@ const SIGNALS = ['overdue', 'needs_triage', 'needs_owner'] as const;
 
 interface Props {
   overview: Overview;
+  firstSignal: ReactNode;
   /** Called with the filters that list exactly what was counted. */
   onOpen: (filters: CaseFilters) => void;
 }
 
-export function OverviewCounts({ overview, onOpen }: Props): ReactElement {
+export function OverviewCounts({ overview, firstSignal, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const marks = useMarks();
   const tiles = (statuses: readonly Status[], filters?: CaseFilters): ReactElement => (
@@ -40,6 +41,7 @@ export function OverviewCounts({ overview, onOpen }: Props): ReactElement {
   return (
     <>
       <View style={styles.signals}>
+        {firstSignal}
         {SIGNALS.map((flag) => (
           <FlagCount
             key={flag}

@@ -5,6 +5,7 @@ import { canWithdraw, type Draft, type DraftState } from '@/lib/report/draft';
 import type { Mark } from '@/lib/theme/marks';
 import type { ButtonProps } from '../common/Button';
 import { Notice } from '../common/Notice';
+import { UntoldNotice } from '../vehicles/UntoldNotice';
 import { DraftCard } from './DraftCard';
 
 const LOOKS: Record<DraftState, Omit<Mark, 'label'>> = {
@@ -52,6 +53,7 @@ export function OutboxCard({ draft, state, onSend, onEdit, onDiscard, onDropPhot
       explanation={[progress, state !== 'sending' && draft.last_error, keepOpen].filter(Boolean).join(' ')}
       actions={[...(canWithdraw(draft) ? withdraw : []), ...(resting ? [send] : [])]}
     >
+      {!payload.drivable && !filed && <UntoldNotice mayHaveArrived={!canWithdraw(draft)} />}
       {photos.map(
         ({ id, problem }) =>
           problem && (

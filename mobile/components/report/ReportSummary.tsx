@@ -12,6 +12,7 @@ import { Fact } from '../common/Fact';
 import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
 import { Section } from '../common/Section';
+import { StopLine } from '../vehicles/StopLine';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
 export type ReportPart = 'subject' | 'details' | 'photos';
@@ -38,6 +39,7 @@ export function ReportSummary({ form, pictures, onEdit }: Props): ReactElement {
       <Section title={t('report.steps.subject')} action={pencil(t('report.editSubject'), 'subject')}>
         <Card>
           <Fact label={t('report.vehicle')}>{vehicle && vehicleName(vehicle)}</Fact>
+          {vehicle && <StopLine id={vehicle.id} />}
           <Fact label={t('report.category')}>
             {category && `${marks.kind(category.kind).label} · ${category.name}`}
           </Fact>

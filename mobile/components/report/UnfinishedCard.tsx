@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ReportForm } from '@/lib/report/form';
 import { formTitle } from '@/lib/report/format';
 import { Notice } from '../common/Notice';
+import { UntoldNotice } from '../vehicles/UntoldNotice';
 import { DraftCard } from './DraftCard';
 
 interface Props {
@@ -25,6 +26,7 @@ export function UnfinishedCard({ form, unsaved, onContinue, onDiscard }: Props):
         { label: t('report.drafts.continue'), onPress: onContinue },
       ]}
     >
+      {form.drivable === false && <UntoldNotice />}
       <Notice message={unsaved ? t('report.storageFull') : null} />
     </DraftCard>
   );

@@ -11,6 +11,7 @@ import { rating } from './rating';
 import { report } from './report';
 import { session } from './session';
 import { statistics } from './statistics';
+import { vehicles } from './vehicles';
 
 const TOPICS = {
   admin,
@@ -25,6 +26,7 @@ const TOPICS = {
   report,
   session,
   statistics,
+  vehicles,
 };
 
 export type EnglishTexts = { [Topic in keyof typeof TOPICS]: (typeof TOPICS)[Topic]['en'] };

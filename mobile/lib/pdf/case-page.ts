@@ -1,6 +1,7 @@
 import { notableReportTime, type CaseExport, type FullCase, type Language } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import { eventSentence } from '../cases/event-table';
+import { holdLines } from '../cases/hold-sentences';
 import { i18n } from '../i18n';
 import { formatsFor } from '../i18n/format';
 import { formatOdometer, formatPosition, vehicleName } from '../report/format';
@@ -68,6 +69,10 @@ function handlingFacts(item: FullCase, { t, time }: Wording): Markup {
   const overdue = item.overdue ? ` · ${t('common.flag.overdue')}` : '';
   return facts([
     [t('cases.filter.status'), t(`common.status.${item.status}`)],
+    [
+      t('vehicles.pdf.label'),
+      item.off_road_since && t('vehicles.pdf.since', { time: time(item.off_road_since) }),
+    ],
     [t('rating.label'), t(`common.severity.${item.severity ?? 'none'}`)],
     [t('handling.field.assignee'), item.assignee_name ?? '–'],
     [t('handling.field.due'), item.due_at && time(item.due_at) + overdue],
@@ -86,11 +91,13 @@ function facts(rows: [label: string, value: string | null][]): Markup {
 }
 
 function timeline({ events }: FullCase, { t, language, time }: Wording): Markup {
+  const holds = holdLines(events, t);
   const rows = events.map(
     (event) => markup`<tr>
       <th class="muted">${event.seq} · ${time(event.created_at)}</th>
       <td>
         <b>${event.actor_name}</b> (${t(`common.role.${event.actor_role}`)}) ${eventSentence(event, language, time)}
+        ${holds.has(event.id) ? markup`<p><b>${holds.get(event.id)!.text}</b></p>` : null}
         ${event.text ? markup`<p class="typed quoted">${event.text}</p>` : null}
       </td>
     </tr>`,

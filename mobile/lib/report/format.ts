@@ -1,6 +1,7 @@
 import type { Language, Vehicle } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import { formatsFor } from '../i18n/format';
+import { makeAndModel, vehicleLabel } from '../vehicles/name';
 import type { ReportForm } from './form';
 import type { Position } from './position';
 
@@ -14,7 +15,7 @@ export function formatPosition({ lat, lng }: Position): string {
 }
 
 export function vehicleName(vehicle: Pick<Vehicle, 'registration' | 'make' | 'model'>): string {
-  return `${vehicle.registration} · ${vehicle.make} ${vehicle.model}`;
+  return `${vehicleLabel(vehicle)} · ${makeAndModel(vehicle)}`;
 }
 
 /** What a half-filled report is about, as far as that has been chosen. */

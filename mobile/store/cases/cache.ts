@@ -2,6 +2,7 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import type { FullCase } from '@vehicle-cases/domain';
 import { api } from '../api';
 import { queryClient } from '../query/query-client';
+import { rememberHold } from '../vehicles/off-road';
 import { caseKeys } from './keys';
 
 export function caseQuery(id: string): Omit<UseQueryOptions<FullCase>, 'enabled'> {
@@ -13,6 +14,7 @@ export function rememberCase(answer: FullCase): void {
   queryClient.setQueryData<FullCase>(caseKeys.detail(answer.id), (known) =>
     known && known.last_seq > answer.last_seq ? known : answer,
   );
+  rememberHold(answer);
   void queryClient.invalidateQueries({
     queryKey: caseKeys.all,
     predicate: ({ queryKey }) => !caseKeys.isDetail(queryKey),

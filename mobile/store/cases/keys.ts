@@ -8,5 +8,7 @@ export const caseKeys = {
   list: (screen: string, filters: CaseFilters): QueryKey => ['cases', 'list', screen, filters],
   overview: (depotId: string | null): QueryKey => ['cases', 'overview', depotId],
   openOnVehicle: (vehicleId: string): QueryKey => ['cases', 'vehicle', vehicleId],
+  groupsOnVehicle: (vehicleId: string): QueryKey => ['cases', 'vehicle-groups', vehicleId],
+  closedHolds: (depotId: string | null): QueryKey => ['cases', 'closed-holds', depotId],
   isDetail: (key: QueryKey): boolean => key[1] === 'detail',
 };

@@ -6,6 +6,7 @@ import { refreshAlerts } from '../alerts/queries';
 import { api, refreshMembership } from '../api';
 import { useOffline } from '../api/connection';
 import { refreshPicker } from '../common/pickers';
+import { refreshOffRoadList } from '../vehicles/off-road';
 import { refreshCases } from './cache';
 
 const SHORTEST_GAP_MS = 2000;
@@ -27,15 +28,22 @@ function followChanges(): () => void {
     SHORTEST_GAP_MS,
   );
   const alerts = throttle(refreshAlerts, SHORTEST_ALERT_GAP_MS);
-  const timer = setInterval(refresh.request, LONGEST_GAP_MS);
+  const offRoad = throttle(refreshOffRoadList, SHORTEST_GAP_MS);
+  const timer = setInterval(() => {
+    refresh.request();
+    // In case a notice was lost.
+    offRoad.request();
+  }, LONGEST_GAP_MS);
   const stopFollowing = api.follow({
     onCase: refresh.request,
+    onVehicle: offRoad.request,
     onAlerts() {
       alerts.request();
       refresh.request();
     },
     onRefetch() {
       alerts.request();
+      offRoad.request();
       refreshMembership();
       refresh.request();
       refreshAdminChanges.request();
@@ -46,6 +54,7 @@ function followChanges(): () => void {
     clearInterval(timer);
     refresh.stop();
     alerts.stop();
+    offRoad.stop();
     refreshAdminChanges.stop();
   };
 }

@@ -152,6 +152,10 @@ const UPGRADES: Record<string, (saved: never) => unknown> = {
   'pickers/categories': inList(category),
   'pickers/staff': inList(member),
   'pickers/sla': sla,
+  'vehicles/off-road': (saved: { vehicles: Vehicle[] }) => ({
+    ...saved,
+    vehicles: saved.vehicles.map(vehicle),
+  }),
   'admin-list/depots': inPages(depot),
   'admin-list/vehicles': inPages(vehicle),
   'admin-list/categories': inPages(category),

@@ -56,6 +56,13 @@ describe.each(['2027-01-01T00:05:00Z', '2028-07-16T21:50:00Z'])('the sample made
     for (const filter of filters) expect(await items<CaseRow>(`/cases?${filter}`), filter).not.toEqual([]);
   });
 
+  test('has a few vehicles off the road, and one of them is held by a closed case', async () => {
+    const stopped = await items('/vehicles?off_road=true');
+    expect(stopped.length).toBeGreaterThan(2);
+    expect(stopped.length).toBeLessThan(10);
+    expect(await items('/cases?off_road=true&status=closed')).toHaveLength(1);
+  });
+
   test('has unread alerts for reporters and staff, and not a year of them', async () => {
     await server.app.worker.runUntilIdle();
     const unread = await server.database.asOwner((db) =>

@@ -41,7 +41,7 @@ const OPEN_CASES: OpenCase[] = [
   [38, 1, 'medium', 'downgraded', 3], [46, 0, 'medium', 'parts', 5], [52, 2, 'high', 'parts', 4],
   [60, 1, 'low', 'question', 3], [70, 0, 'low', 'reassigned', 3], [80, 0, 'medium', 'reopened', 6],
   [98, 2, 'medium', 'question', 5], [120, 1, 'low', 'parts', 5], [150, 2, 'medium', 'parts', 5],
-  [210, 2, 'low', 'plain', 2],
+  [210, 2, 'low', 'plain', 2], [100, 0, 'critical', 'leased', 3],
 ];
 
 export function planYear(now: Date, random: SeededRandom): CasePlan[] {
@@ -50,7 +50,7 @@ export function planYear(now: Date, random: SeededRandom): CasePlan[] {
 
 function pastCases(now: number, random: SeededRandom): CasePlan[] {
   const today = now - (now % DAY_MS);
-  const count = 270;
+  const count = 269;
   return Array.from({ length: count }, (_, place) => {
     // Denser towards today, so that the last 30 days have figures worth reading.
     const daysAgo = 3 + Math.floor(358 * (place / count) ** 1.45);
@@ -92,7 +92,9 @@ function openCases(now: number, random: SeededRandom): CasePlan[] {
 function defectsFor(scenario: Scenario): Defect[] {
   if (scenario === 'dropped' || scenario === 'unrated')
     return DEFECTS.filter(({ severity }) => severity === 'low');
-  if (scenario === 'question' || scenario === 'downgraded') return DEFECTS.filter(({ drivable }) => drivable);
+  if (scenario === 'leased') return DEFECTS.filter(({ drivable }) => !drivable);
+  if (['question', 'downgraded', 'duplicate'].includes(scenario))
+    return DEFECTS.filter(({ drivable }) => drivable);
   return DEFECTS;
 }
 

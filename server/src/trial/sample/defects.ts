@@ -69,7 +69,7 @@ export const DEFECTS = [
   ]),
   ...group('damage', 'Bodywork', 'bodywork', [
     ['low', 'drivable', 'Found a long scratch on the {side} side at the morning check.', 'Polished out and touched up.'],
-    ['low', 'drivable', 'Reversed into a bollard at walking slaShare. Dent in the rear {side} corner.', 'Dent pulled and corner cap replaced.'],
+    ['low', 'drivable', 'Reversed into a bollard at walking pace. Dent in the rear {side} corner.', 'Dent pulled and corner cap replaced.'],
     ['medium', 'drivable', 'A forklift caught the sliding door, which now sticks halfway.', 'Door rail straightened and rollers replaced.'],
     ['high', 'stopped', 'The wind tore the rear {side} door back, and it no longer latches.', 'Hinges and check strap replaced. Door locks properly.'],
     ['high', 'stopped', 'A car ran into the {side} side at a junction. Nobody hurt. The wheel arch rubs on the tyre.', 'Panel and arch repaired by the body shop. Insurer has the estimate.'],

@@ -88,6 +88,19 @@ export const SCENARIOS = {
     [0.15, { by: input.handler, type: 'reject', text: 'Already reported by the previous shift.' }],
   ],
 
+  // Rejecting keeps the hold, so this closed case still stops its vehicle.
+  leased: (input) => [
+    ...ratedAndTaken(input),
+    [
+      0.3,
+      {
+        by: input.handler,
+        type: 'reject',
+        text: 'A warranty job. The leasing company will collect the vehicle.',
+      },
+    ],
+  ],
+
   dropped: (input) => [
     ...ratedAndTaken(input),
     [2.5, { by: input.handler, type: 'reject', text: 'Left until the next planned service.' }],

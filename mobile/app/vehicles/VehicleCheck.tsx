@@ -1,0 +1,62 @@
+import { use, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChooserList } from '@/components/common/ChooserList';
+import { ListRow } from '@/components/common/ListRow';
+import { vehicleOption } from '@/components/common/options';
+import { StateCard } from '@/components/vehicles/StateCard';
+import { vehicleName } from '@/lib/report/format';
+import { vehiclesToOffer } from '@/lib/report/vehicle-order';
+import { StopsContext, vehicleState } from '@/lib/vehicles/state';
+import { useVehicles } from '@/store/common/pickers';
+import { noteVehicleUsed, useRecentVehicles } from '@/store/report/recent-vehicles';
+import { useMembership } from '@/store/session';
+
+/** The state of the vehicle last checked or reported. On a new device, that of the member's latest case. */
+export function VehicleCheck({ lastReportedId }: { lastReportedId?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const stops = use(StopsContext);
+  const fleet = useVehicles().data ?? [];
+  const recentIds = useRecentVehicles();
+  const { depot_id } = useMembership();
+  const [choosing, setChoosing] = useState(false);
+  const shownId = recentIds[0] ?? lastReportedId;
+  const shown = fleet.find(({ id }) => id === shownId);
+  if (fleet.length === 0) return null;
+
+  function choose(id: string): void {
+    setChoosing(false);
+    noteVehicleUsed(id);
+  }
+
+  // A stopped vehicle can be checked also after it is retired, since it may still stand in the yard.
+  const retiredAndStopped = fleet.filter(({ id, active }) => !active && stops.offRoad?.has(id));
+  const open = (): void => setChoosing(true);
+  return (
+    <>
+      {shown ? (
+        <StateCard
+          name={vehicleName(shown)}
+          state={vehicleState(stops, shown.id)}
+          actions={[{ label: t('vehicles.check.other'), icon: 'magnify', onPress: open }]}
+        />
+      ) : (
+        <ListRow
+          icon="magnify"
+          title={t('vehicles.check.open')}
+          detail={t('vehicles.check.hint')}
+          onPress={open}
+        />
+      )}
+      {choosing && (
+        <ChooserList
+          title={t('vehicles.check.open')}
+          searchLabel={t('report.searchVehicle')}
+          options={[...vehiclesToOffer(fleet, recentIds, depot_id), ...retiredAndStopped].map(vehicleOption)}
+          value={null}
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { Section } from '@/components/common/Section';
+import { KeyFigures } from '@/components/statistics/KeyFigures';
+import { sum } from '@/lib/statistics/sum';
+import { useStats } from '@/store/statistics/queries';
+import { useOpenCaseList } from '../cases/use-open-case-list';
+import { Loaded } from '../frame/Loaded';
+import { caseFiltersFor } from '../statistics/selection';
+
+export function VehicleFigures({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openList = useOpenCaseList();
+  const query = { level: 'vehicle', id, period: '90d' } as const;
+  const all = (
+    <Button
+      mode="text"
+      label={t('vehicles.screen.allStatistics')}
+      onPress={() => navigation.navigate('Statistics', query)}
+    />
+  );
+  return (
+    <Section title={t('vehicles.screen.statistics')} action={all}>
+      <Loaded figures query={useStats(query)} skeletonRows={1}>
+        {(stats) => (
+          <KeyFigures
+            stats={stats}
+            reported={sum(stats.per_week, ({ count }) => count)}
+            onOpenReported={() => openList({ ...caseFiltersFor(query, stats), sort: 'newest' })}
+            onOpenResolved={() =>
+              openList({
+                ...caseFiltersFor(query, stats),
+                sort: 'newest',
+                status: ['resolved'],
+                date: 'closed',
+              })
+            }
+          />
+        )}
+      </Loaded>
+    </Section>
+  );
+}

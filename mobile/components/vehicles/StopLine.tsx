@@ -1,0 +1,54 @@
+import { isClosed, type CaseRow } from '@vehicle-cases/domain';
+import { use, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/lib/i18n/format';
+import { space } from '@/lib/theme';
+import type { Mark } from '@/lib/theme/marks';
+import { hasNoStopNow, StopsContext, useVehicleState } from '@/lib/vehicles/state';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+
+/** "Do not drive", and since when, under a vehicle's name. Nothing for one that is not stopped. */
+export function StopLine({ id, heldSince }: { id: string; heldSince?: string | null }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { now } = use(StopsContext);
+  const state = useVehicleState(id, heldSince);
+  if (state.kind !== 'stopped' && state.kind !== 'unsent') return null;
+  const label =
+    state.kind === 'stopped'
+      ? t('vehicles.stoppedSince', { time: format.moment(state.since, now) })
+      : t('vehicles.state.unsent');
+  return <MarkLine tone="red" icon="car-off" label={label} />;
+}
+
+/** The state of a case's vehicle, on the case's row. */
+export function CaseStopLine({ row }: { row: CaseRow }): ReactElement {
+  const { t } = useTranslation();
+  const state = useVehicleState(row.vehicle_id, row.off_road_since);
+  return !row.drivable && hasNoStopNow(state) ? (
+    <MarkLine tone="neutral" icon="road-variant" label={t('vehicles.backInService')} />
+  ) : (
+    <StopLine id={row.vehicle_id} heldSince={row.off_road_since} />
+  );
+}
+
+export function ClosedHoldLine({ row }: { row: CaseRow }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!row.off_road || !isClosed(row.status)) return null;
+  return <MarkLine tone="amber" icon="alert" label={t('vehicles.offRoad.closedPill')} />;
+}
+
+export function MarkLine({ tone, icon, label }: Mark): ReactElement {
+  return (
+    <View style={styles.line}>
+      <AppIcon name={icon} size={16} tone={tone} />
+      <AppText variant="labelLarge" tone={tone} bold>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: space.xs } });
