@@ -20,6 +20,7 @@ const MAY_IMPORT = {
     FEATURES.map((name) => [`server/src/${name}`, [...server('db', 'platform'), 'domain']]),
   ),
   'server/src/photos': [...server('cases', 'db', 'platform'), 'domain'],
+  'server/src/statistics': [...server('cases', 'db', 'platform'), 'domain'],
   'server/src/audit': [...server('cases', 'photos', 'db', 'platform'), 'domain'],
   'server/src': ['domain'],
   'mobile/lib': ['domain'],

@@ -5,11 +5,7 @@ import type { StatsPeriod, StatsQuery } from './statistics/statistics';
 
 const MAX_PERIOD_YEARS = 10;
 
-const PERIOD_LENGTH: Record<StatsPeriod, Temporal.DurationLike> = {
-  '30d': { days: 30 },
-  '90d': { days: 90 },
-  '12m': { months: 12 },
-};
+const ROLLING_LENGTH = { '30d': { days: 30 }, '90d': { days: 90 }, '12m': { months: 12 } };
 
 /** Dates as `YYYY-MM-DD`, both included. */
 export interface Period {
@@ -45,16 +41,31 @@ export function dayEnd(date: string, zone: string): string {
   return dayStart(Temporal.PlainDate.from(date).add({ days: 1 }).toString(), zone);
 }
 
-export function periodEndingOn(to: string, period: StatsPeriod): Period {
-  return {
-    from: Temporal.PlainDate.from(to).subtract(PERIOD_LENGTH[period]).add({ days: 1 }).toString(),
-    to,
-  };
+/** The named period as it is on this date. Only last month ends before it. */
+export function periodEndingOn(date: string, period: StatsPeriod): Period {
+  const day = Temporal.PlainDate.from(date);
+  const firstOfMonth = day.with({ day: 1 });
+  if (period === 'this_month') return between(firstOfMonth, day);
+  if (period === 'last_month')
+    return between(firstOfMonth.subtract({ months: 1 }), firstOfMonth.subtract({ days: 1 }));
+  return between(day.subtract(ROLLING_LENGTH[period]).add({ days: 1 }), day);
+}
+
+/** As many days just before it. A month so far is set beside the same days of the month before. */
+export function previousPeriod(query: StatsQuery, { from, to }: Period): Period {
+  const [first, last] = [Temporal.PlainDate.from(from), Temporal.PlainDate.from(to)];
+  const dayBefore = first.subtract({ days: 1 });
+  const named = query.from ? undefined : query.period;
+  if (named === 'last_month') return periodEndingOn(from, named);
+  if (named === 'this_month') return periodEndingOn(last.subtract({ months: 1 }).toString(), named);
+  return between(dayBefore.subtract(first.until(last)), dayBefore);
 }
 
 export function statsPeriod(query: StatsQuery, now: Date, zone: string): Period | { refusal: Refusal } {
-  const to = query.to ?? localDate(now, zone);
-  const from = query.from ?? periodEndingOn(to, query.period ?? '30d').from;
+  const date = query.to ?? localDate(now, zone);
+  const { from, to } = query.from
+    ? { from: query.from, to: date }
+    : periodEndingOn(date, query.period ?? '30d');
   if (from > to) return { refusal: fieldRefusal({ to: 'period_order' }) };
   const limit = Temporal.PlainDate.from(from).add({ years: MAX_PERIOD_YEARS }).toString();
   return to > limit ? { refusal: fieldRefusal({ to: 'period_length' }) } : { from, to };
@@ -66,6 +77,10 @@ export function weekStarts({ from, to }: Period): string[] {
   const monday = first.subtract({ days: first.dayOfWeek - 1 });
   const count = Math.floor(monday.until(to).days / 7) + 1;
   return Array.from({ length: count }, (_, weeks) => monday.add({ weeks }).toString());
+}
+
+function between(first: Temporal.PlainDate, last: Temporal.PlainDate): Period {
+  return { from: first.toString(), to: last.toString() };
 }
 
 function inZone(time: Date, zone: string): Temporal.ZonedDateTime {

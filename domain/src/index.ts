@@ -25,6 +25,7 @@ export * from './cases/report';
 export { DUPLICATE_REASON, holdsAfterReopening } from './cases/rules/closing';
 export * from './cases/severity';
 export * from './cases/sla';
+export * from './cases/stages';
 export * from './cases/state';
 export * from './cases/status-table';
 export * from './cases/status';

@@ -1,4 +1,4 @@
-import type { CaseExport, Fairness, Health, Stats, StatsQuery } from '@vehicle-cases/domain';
+import type { CaseExport, Fairness, Health, StaffFigures, Stats, StatsQuery } from '@vehicle-cases/domain';
 import type { CaseCalls } from '../api/cases';
 import { adminCalls, type AdminCalls } from './admin';
 import { alertCalls, type AlertCalls } from './alerts';
@@ -18,6 +18,7 @@ export interface CaseApi extends AdminCalls {
   statistics: {
     figures(query?: StatsQuery): Promise<Stats>;
     fairness(query?: StatsQuery): Promise<Fairness>;
+    staff(query?: StatsQuery): Promise<StaffFigures>;
   };
   exportCase(id: string): Promise<CaseExport>;
   health(): Promise<Health>;
@@ -36,6 +37,7 @@ export function createHttpCaseApi(options: HttpOptions): CaseApi {
     statistics: {
       figures: (query) => transport.json('GET', '/stats', { query }),
       fairness: (query) => transport.json('GET', '/stats/fairness', { query }),
+      staff: (query) => transport.json('GET', '/stats/staff', { query }),
     },
     exportCase: (id) => transport.json('GET', path`/cases/${id}/export`),
     health: () => transport.json('GET', '/health'),

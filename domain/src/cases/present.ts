@@ -1,4 +1,5 @@
 import { can, type Actor, type Role } from '../access/permissions';
+import { FIGURE_FIELDS } from '../statistics/case-figures';
 import { caseFlags, isSelfPromotion } from './flags';
 import { SEVERITIES, suggestedSeverity, type Severity } from './severity';
 import { dueAt, isOverdue, type SlaHours } from './sla';
@@ -20,6 +21,7 @@ export type CaseNames = Pick<
 
 /** Stored with a case, but in no row of a list. */
 export const INTERNAL_FIELDS = [
+  ...FIGURE_FIELDS,
   'first_rated_at',
   'first_assigned_at',
   'closed_ms',

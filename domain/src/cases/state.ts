@@ -1,3 +1,4 @@
+import { FIGURES_OF_NEW_CASE, figuresChangedBy, type CaseFigures } from '../statistics/case-figures';
 import type { CaseEvent, EventOf, FiledReport } from './event';
 import { flagsRaisedBy, LASTING_FLAGS, type LastingFlag } from './flags';
 import { holdAfter, NO_HOLD } from './hold';
@@ -5,7 +6,7 @@ import type { Severity } from './severity';
 import { isClosed, type ClosedStatus, type Status } from './status';
 
 /** A case's stored row. All of it follows from the case's events, and only events change it. */
-export interface CaseState extends FiledReport {
+export interface CaseState extends FiledReport, CaseFigures {
   id: string;
   org_id: string;
   reporter_id: string;
@@ -51,6 +52,7 @@ export function replay([first, ...rest]: CaseEvent[]): CaseState | null {
 export function initialState(created: EventOf<'created'>): CaseState {
   return {
     ...created.details.report,
+    ...FIGURES_OF_NEW_CASE,
     id: created.case_id,
     org_id: created.org_id,
     reporter_id: created.actor_id,
@@ -88,6 +90,7 @@ export function applyEvent(state: CaseState, event: CaseEvent): CaseState {
     ...state,
     ...fieldsChangedBy(state, event),
     ...holdAfter(state, event),
+    ...figuresChangedBy(state, event, raised),
     lasting_flags: LASTING_FLAGS.filter(
       (flag) => raised.includes(flag) || state.lasting_flags.includes(flag),
     ),

@@ -95,7 +95,7 @@ export function openFlagCondition(
 }
 
 /** The domain's `deadlineOutcome` in SQL. */
-function deadlineCondition(outcome: 'met' | 'missed', now: Date): Condition {
+export function deadlineCondition(outcome: 'met' | 'missed', now: Date): Condition {
   return outcome === 'met'
     ? sql`c.status = 'resolved' and c.closed_at <= c.due_at`
     : sql`c.due_at < coalesce(c.closed_at, ${now.toISOString()}) and c.duplicate_of is null`;

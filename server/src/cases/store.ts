@@ -73,8 +73,13 @@ function insertCase(state: CaseState): RawBuilder<unknown> {
       insert into case_texts (org_id, reporter_id, number, folded)
       values (${state.org_id}, ${state.reporter_id}, ${state.number}, ${foldCase(state.description)})
     )
-    insert into cases (${STATE})
-    select ${STATE} from json_populate_record(null::cases, ${JSON.stringify(state)})`;
+    ${insertCases([state])}`;
+}
+
+/** The rows alone. Outside this file it is only for seeding. */
+export function insertCases(states: CaseState[]): RawBuilder<unknown> {
+  return sql`insert into cases (${STATE})
+    select ${STATE} from json_populate_recordset(null::cases, ${JSON.stringify(states)})`;
 }
 
 /** Writes every column that differs. The database refuses one that the member may not change. */

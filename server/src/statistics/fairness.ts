@@ -2,15 +2,19 @@ import {
   LASTING_FLAGS,
   PRIORITY_ORDER,
   severityRanks,
+  STAGES,
   type Fairness,
   type FairnessGroup,
 } from '@vehicle-cases/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import { deadlineCondition, openFlagCondition } from '../cases/filters';
 import type { Db, MemberDatabase } from '../db/database';
 import { runPlanned } from '../db/prepared';
-import type { Caller } from '../platform/sessions';
-import { median, secondsUntil, WITHIN_SLA_COUNT, WITHIN_SLA_PERCENT } from './measures';
+import { median, secondsUntil } from './measures';
 import type { Scope } from './scope';
+
+/** PostgreSQL finds medians on one core, so this many connections share the depots. */
+const CONNECTIONS = 3;
 
 const LEVELS = JSON.stringify(
   PRIORITY_ORDER.map((severity) => ({ severity, ranks: severityRanks(severity) })),
@@ -18,56 +22,95 @@ const LEVELS = JSON.stringify(
 const FLAG_COUNTS = LASTING_FLAGS.map(
   (flag) => sql`count(*) filter (where ${sql.lit(flag)} = any(lasting_flags)) as ${sql.id(flag)}`,
 );
+const MISSED_SECONDS = STAGES.map(
+  (stage) => sql`${sql.lit(stage)}, coalesce(${sql.ref(`${stage}_ms`)}, 0)::float8 / 1000`,
+);
 
-export async function readFairness(
-  database: MemberDatabase,
-  caller: Caller,
-  scope: Scope,
-): Promise<Fairness> {
-  // PostgreSQL finds medians on one core, so two connections share the depots. A case never changes depot.
-  const [even, odd, flags] = await Promise.all([
-    database.asMember(caller, (db) => measureGroups(db, scope, 0)),
-    database.asMember(caller, (db) => measureGroups(db, scope, 1)),
-    database.asMember(caller, (db) => countFlags(db, scope)),
+interface Share {
+  groups: FairnessGroup[];
+  /** A digest of which depot each transferred case was at, as this connection saw it. */
+  transfers: string;
+}
+
+export async function readFairness(database: MemberDatabase, scope: Scope): Promise<Fairness> {
+  const [groups, flags] = await Promise.all([
+    readGroups(database, scope, scope.query.level === 'vehicle' ? 1 : CONNECTIONS),
+    database.asMember(scope.caller, (db) => countFlags(db, scope)),
   ]);
-  return { ...scope.period, groups: [...even, ...odd].sort(bySeverityAndDepot), flags };
+  return { ...scope.period, groups: groups.sort(bySeverityAndDepot), flags };
+}
+
+/** A case that moves to another depot between two connections' snapshots would be counted twice, or not at all. */
+async function readGroups(database: MemberDatabase, scope: Scope, parts: number): Promise<FairnessGroup[]> {
+  const shares = await Promise.all(
+    Array.from({ length: parts }, (_, part) =>
+      database.asMember(scope.caller, (db) => readShare(db, scope, part, parts)),
+    ),
+  );
+  const agree = new Set(shares.map(({ transfers }) => transfers)).size === 1;
+  return agree ? shares.flatMap(({ groups }) => groups) : readGroups(database, scope, 1);
 }
 
 /** Each group is read as its own range of one index, so that the period's cases are never sorted into groups. */
-function measureGroups(db: Db, scope: Scope, half: 0 | 1): Promise<FairnessGroup[]> {
-  const now = scope.now.toISOString();
-  return runPlanned(
+async function readShare(db: Db, scope: Scope, part: number, parts: number): Promise<Share> {
+  const [share] = await runPlanned(
     db,
-    sql<FairnessGroup>`
-      select depots.id as depot_id, depots.name as depot_name, levels.severity, figures.*
-      from depots
-      cross join json_to_recordset(${LEVELS}) levels (severity text, ranks smallint[])
-      cross join lateral (
-        select
-          count(*),
-          count(*) filter (where status = 'resolved') as resolved_count,
-          ${WITHIN_SLA_COUNT} as within_sla_count,
-          count(*) filter (where status = 'rejected') as rejected_count,
-          count(*) filter (where closed_at is null and due_at < ${now}) as overdue_count,
-          count(*) filter (
-            where due_at < coalesce(closed_at, ${now}) and status <> 'rejected'
-              and (first_assigned_at is null or first_assigned_at - created_at > due_at - first_assigned_at)
-          ) as slow_start_count,
-          ${median(secondsUntil('first_rated_at'))} as median_first_rating_seconds,
-          ${median(secondsUntil('first_assigned_at'))} as median_first_assignment_seconds,
-          ${WITHIN_SLA_PERCENT} as within_sla_percent,
-          100 * count(*) filter (where status = 'rejected')::float8 / nullif(count(*), 0) as rejected_percent
-        from cases where ${scope.created} and depot_id = depots.id and priority = any(ranks)
-      ) figures
-      where depots.org_id = ${scope.orgId} and get_bit(uuid_send(depots.id), 0) = ${half} and count > 0`,
+    sql<Share>`
+      with own_depots as (
+        select id, name from depots
+        where org_id = ${scope.caller.org_id} and get_byte(uuid_send(id), 0) % ${parts} = ${part}
+      ), groups as (
+        select depot.id as depot_id, depot.name as depot_name, levels.severity,
+          count, resolved_count, rejected_count, overdue_count, slow_start_count, needs_triage_count,
+          met_count, met_count as within_sla_count, missed_count,
+          json_build_object(${sql.join(MISSED_SECONDS)}) as missed_seconds,
+          median_first_rating_seconds, median_first_assignment_seconds,
+          case when levels.severity is not null
+            then 100 * met_count::float8 / nullif(resolved_count, 0) end as within_sla_percent,
+          100 * rejected_count::float8 / count as rejected_percent
+        from own_depots depot
+        cross join json_to_recordset(${LEVELS}) levels (severity text, ranks smallint[])
+        cross join lateral (
+          select ${measures(scope)} from cases c
+          where ${scope.created} and depot_id = depot.id and priority = any(ranks)
+        ) figures
+        where count > 0
+      )
+      select
+        (select coalesce(json_agg(groups), '[]') from groups) as groups,
+        (select coalesce(sum(hashtext(number || ' ' || depot_id)), 0)::text from cases c
+          where ${scope.created} and 'transferred' = any(lasting_flags)) as transfers`,
   );
+  return share!;
+}
+
+/** The counts have the conditions of the lists that they open. */
+function measures({ caller, now }: Scope): RawBuilder<unknown> {
+  const missed = deadlineCondition('missed', now);
+  const stages = STAGES.map((stage) => sql.ref(`${stage}_ms`));
+  return sql`
+    count(*),
+    count(*) filter (where status = 'resolved') as resolved_count,
+    count(*) filter (where status = 'rejected') as rejected_count,
+    count(*) filter (where ${deadlineCondition('met', now)}) as met_count,
+    count(*) filter (where ${missed}) as missed_count,
+    ${sql.join(stages.map((column) => sql`sum(${column}) filter (where ${missed}) as ${column}`))},
+    count(*) filter (where closed_at is null and ${openFlagCondition('overdue', caller, now)}) as overdue_count,
+    count(*) filter (where closed_at is null and ${openFlagCondition('needs_triage', caller, now)})
+      as needs_triage_count,
+    count(*) filter (
+      where ${missed} and status <> 'rejected'
+        and (first_assigned_at is null or first_assigned_at - created_at > due_at - first_assigned_at)
+    ) as slow_start_count,
+    ${median(secondsUntil('first_rated_at'))} as median_first_rating_seconds,
+    ${median(secondsUntil('first_assigned_at'))} as median_first_assignment_seconds`;
 }
 
 async function countFlags(db: Db, scope: Scope): Promise<Fairness['flags']> {
   const [counts] = await runPlanned(
     db,
     sql<Fairness['flags']>`
-      select ${sql.join(FLAG_COUNTS)} from cases where ${scope.created} and lasting_flags <> '{}'`,
+      select ${sql.join(FLAG_COUNTS)} from cases c where ${scope.created} and lasting_flags <> '{}'`,
   );
   return counts!;
 }

@@ -3,12 +3,6 @@ import { sql, type RawBuilder } from 'kysely';
 /** With the default of 4 MB, a large fleet's year is sorted on disk. */
 export const ROOM_TO_SORT = sql`set local work_mem = '32MB'`;
 
-export const WITHIN_SLA_COUNT = sql`count(*) filter (where status = 'resolved' and closed_at <= due_at)`;
-
-/** Of the resolved cases that have a deadline, the percentage that met it. */
-export const WITHIN_SLA_PERCENT = sql`
-  100 * ${WITHIN_SLA_COUNT}::float8 / nullif(count(due_at) filter (where status = 'resolved'), 0)`;
-
 /** Seconds from the report to a later time of the case. `extract` would work in numeric, several times slower. */
 export function secondsUntil(column: string): RawBuilder<number> {
   return notNegative(sql`date_part('epoch', ${sql.ref(column)} - created_at)`);

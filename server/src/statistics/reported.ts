@@ -13,7 +13,7 @@ type Row = Omit<Counts, 'per_week'> & { by_week: Record<number, number> };
 export async function countReported(db: Db, scope: Scope): Promise<Counts> {
   const weeks = weekStarts(scope.period);
   // The server places the weeks, since the database's own table of time zones may be older or newer.
-  const weekBounds = weeks.map((monday) => dayStart(monday, scope.zone));
+  const weekBounds = weeks.map((monday) => dayStart(monday, scope.caller.time_zone));
   await runPlanned(db, ROOM_TO_SORT);
   const [row] = await runPlanned(
     db,
@@ -21,7 +21,7 @@ export async function countReported(db: Db, scope: Scope): Promise<Counts> {
       with counts as (
         select week, category_id, vehicle_id, count(*) from (
           select width_bucket(created_at, ${weekBounds}::timestamptz[]) - 1 as week, category_id, vehicle_id
-          from cases where ${scope.created}
+          from cases c where ${scope.created}
         ) reported
         group by grouping sets (week, category_id, vehicle_id)
       ), by_category as (

@@ -2,7 +2,7 @@ import type { Stats } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned } from '../db/prepared';
-import { median, notNegative, ROOM_TO_SORT, secondsUntil, WITHIN_SLA_PERCENT } from './measures';
+import { median, notNegative, ROOM_TO_SORT, secondsUntil } from './measures';
 import type { Scope } from './scope';
 
 type Resolving = Pick<Stats, 'resolved_count' | 'median_resolve_seconds' | 'within_sla_percent'>;
@@ -18,8 +18,8 @@ export async function measureResolved(db: Db, scope: Scope): Promise<Resolving> 
       select
         count(*) as resolved_count,
         ${median(SECONDS_OPEN)} as median_resolve_seconds,
-        ${WITHIN_SLA_PERCENT} as within_sla_percent
-      from cases where ${scope.closed} and status = 'resolved'`,
+        100 * count(*) filter (where closed_at <= due_at)::float8 / nullif(count(due_at), 0) as within_sla_percent
+      from cases c where ${scope.closed} and status = 'resolved'`,
   );
   return row!;
 }

@@ -1,10 +1,14 @@
-import { fairnessSchema, statsQuerySchema, statsSchema } from '@vehicle-cases/domain';
+import { fairnessSchema, staffFiguresSchema, statsQuerySchema, statsSchema } from '@vehicle-cases/domain';
+import { previousPeriod } from '@vehicle-cases/domain/calendar';
 import { callerOf } from '../platform/guard';
+import { languageOf } from '../platform/errors';
 import type { Routes } from '../platform/routes';
+import { countDeadlines } from './deadlines';
 import { readFairness } from './fairness';
 import { countReported } from './reported';
 import { measureResolved } from './resolved';
 import { scopeOf } from './scope';
+import { readStaff } from './staff';
 
 export const statisticsRoutes: Routes = async (app, { database, clock }) => {
   app.get(
@@ -12,7 +16,8 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
     {
       config: { access: 'see_statistics' },
       schema: {
-        summary: 'Cases by week, category and vehicle, the median time to resolve and the share within SLA',
+        summary:
+          'Cases by week, category and vehicle, the median time to resolve and both shares of deadlines',
         querystring: statsQuerySchema,
         response: { 200: statsSchema },
       },
@@ -20,12 +25,14 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
     async (request) => {
       const caller = callerOf(request);
       const scope = scopeOf(request.query, caller, clock());
-      // The halves are about different cases and take equally long, so each gets a connection.
-      const [counts, resolving] = await Promise.all([
+      // Each part is a pass over the period's cases, so each gets a connection.
+      const [counts, resolving, deadlines] = await Promise.all([
         database.asMember(caller, (db) => countReported(db, scope)),
         database.asMember(caller, (db) => measureResolved(db, scope)),
+        database.asMember(caller, (db) => countDeadlines(db, scope)),
       ]);
-      return { ...scope.period, ...counts, ...resolving };
+      const previous = previousPeriod(request.query, scope.period);
+      return { ...scope.period, previous, ...counts, ...resolving, ...deadlines };
     },
   );
 
@@ -39,10 +46,20 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
         response: { 200: fairnessSchema },
       },
     },
-    async (request) => {
-      const caller = callerOf(request);
-      const scope = scopeOf(request.query, caller, clock());
-      return readFairness(database, caller, scope);
+    async (request) => readFairness(database, scopeOf(request.query, callerOf(request), clock())),
+  );
+
+  app.get(
+    '/stats/staff',
+    {
+      config: { access: 'see_statistics' },
+      schema: {
+        summary: "Each staff member's open cases, and what they took, closed and flagged in the period",
+        querystring: statsQuerySchema,
+        response: { 200: staffFiguresSchema },
+      },
     },
+    async (request) =>
+      readStaff(database, scopeOf(request.query, callerOf(request), clock()), languageOf(request)),
   );
 };

@@ -75,6 +75,8 @@ export const PROBES = [
   probe('GET /overview depot', 'depot', (id) => [`/overview?depot=${id}`]),
   probe('GET /stats id', 'depot', (id) => [`/stats?level=depot&id=${id}`]),
   probe('GET /stats id', 'vehicle', (id) => [`/stats?level=vehicle&id=${id}`]),
+  probe('GET /stats/staff id', 'depot', (id) => [`/stats/staff?level=depot&id=${id}`]),
+  probe('GET /stats/staff id', 'vehicle', (id) => [`/stats/staff?level=vehicle&id=${id}`]),
   probe('GET /stats/fairness id', 'depot', (id) => [`/stats/fairness?level=depot&id=${id}`]),
   probe('GET /stats/fairness id', 'vehicle', (id) => [`/stats/fairness?level=vehicle&id=${id}`]),
 

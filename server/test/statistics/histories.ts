@@ -15,7 +15,7 @@ function span(longest: number): fc.Arbitrary<number> {
 
 const step = fc.record({
   after: fc.oneof(fc.constantFrom(0, 4 * HOUR, 24 * HOUR), span(2 * DAY)),
-  choice: fc.noBias(fc.nat(59)),
+  choice: fc.noBias(fc.nat(55)),
   severity: fc.constantFrom(...SEVERITIES),
 });
 
@@ -25,17 +25,17 @@ export const histories = fc.array(
     vehicle: fc.constantFrom(0, 1, 2),
     kind: fc.constantFrom('fault', 'damage', 'other'),
     byHandler: fc.boolean(),
-    steps: fc.array(step, { maxLength: 7, size: 'max' }),
+    steps: fc.array(step, { maxLength: 10, size: 'max' }),
   }),
   { minLength: 8, maxLength: 16, size: 'max' },
 );
 type Histories = typeof histories extends fc.Arbitrary<infer Value> ? Value : never;
 
 const LIKELY_NEXT: Record<FullCase['status'], ActionType[]> = {
-  new: ['set_severity', 'set_severity', 'take', 'take', 'take', 'reject'],
-  assigned: ['set_severity', 'resolve', 'resolve', 'reject'],
-  in_progress: ['resolve'],
-  waiting: ['resolve'],
+  new: ['set_severity', 'set_severity', 'take', 'take', 'assign', 'reject', 'duplicate'],
+  assigned: ['set_severity', 'start', 'start', 'start', 'resolve', 'reject', 'correct'],
+  in_progress: ['resolve', 'wait', 'wait', 'set_severity'],
+  waiting: ['resolve', 'start', 'start', 'set_severity'],
   resolved: ['reopen', 'comment'],
   rejected: ['reopen', 'comment'],
 };
@@ -51,19 +51,23 @@ export async function play(
   for (const { after, vehicle, kind, byHandler, steps } of all) {
     clock.set(new Date(Date.parse(start) + after));
     const by = byHandler ? org.handler : org.reporter;
-    await Promise.all([by.signInAgain(), org.handler.signInAgain()]);
-    let item = await reportCase(
-      org,
-      { vehicle_id: org.vehicles[vehicle].id, category_id: org.categories[kind].id },
-      by,
-    );
+    await Promise.all([by, org.handler, org.manager].map((person) => person.signInAgain()));
+    const report = (): Promise<FullCase> =>
+      reportCase(org, { vehicle_id: org.vehicles[vehicle].id, category_id: org.categories[kind].id }, by);
+    let item = await report();
     for (const { after: pause, choice, severity } of steps) {
       clock.advance(pause);
       const options = LIKELY_NEXT[item.status];
-      item = await act(org.handler, item, options[choice % options.length]!, {
-        to: severity,
-        text: 'As agreed',
-      });
+      const wanted = options[choice % options.length]!;
+      const type = wanted === 'start' && !item.severity ? 'set_severity' : wanted;
+      if (type === 'duplicate') cases.push(await report());
+      const fields = {
+        set_severity: { to: severity },
+        assign: { to: org.handler.id },
+        duplicate: { to: cases.at(-1)?.id },
+        correct: { depot_id: org.depots.find(({ id }) => id !== item.depot_id)!.id },
+      }[type];
+      item = await act(choice < 36 ? org.handler : org.manager, item, type, { ...fields, text: 'As agreed' });
     }
     cases.push(item);
   }

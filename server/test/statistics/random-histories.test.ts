@@ -1,9 +1,9 @@
-import type { Fairness, Stats } from '@vehicle-cases/domain';
+import type { Fairness, StaffFigures, Stats } from '@vehicle-cases/domain';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { makeOrganisation } from '../../../test-support/organisation';
 import { startServer, type TestServer } from '../../../test-support/server';
-import { addDays, fairnessByHand, statsByHand } from './by-hand';
+import { addDays, fairnessByHand, staffByHand, statsByHand } from './by-hand';
 import { histories, play } from './histories';
 
 let server: TestServer;
@@ -22,12 +22,14 @@ test.each([
   ['Asia/Kathmandu', '2026-12-22'],
   ['Pacific/Kiritimati', '2028-02-20'],
 ])('the figures equal a plain calculation over random histories in %s', async (time_zone, start) => {
-  const flagsMet = new Set<string>();
+  const met = new Set<string | null>();
   await fc.assert(
     fc.asyncProperty(histories, periods, async (all, drawn) => {
       const org = await makeOrganisation(server, { time_zone });
       const cases = await play(server, org, start, all);
-      for (const flag of cases.flatMap((item) => item.flags)) flagsMet.add(flag);
+      for (const flag of cases.flatMap((item) => item.flags)) met.add(flag);
+      for (const { to_value } of cases.flatMap((item) => item.events)) met.add(to_value);
+      if (cases.some((item) => item.duplicate_of)) met.add('duplicate');
       await org.manager.signInAgain();
       const [depot, vehicle] = [org.depots[0].id, org.vehicles[1].id];
       const levels = {
@@ -41,12 +43,21 @@ test.each([
           const query = `${level}&from=${period.from}&to=${period.to}`;
           const stats = await org.manager.call<Stats>('GET', `/stats?${query}`);
           const fairness = await org.manager.call<Fairness>('GET', `/stats/fairness?${query}`);
-          expect(stats.body).toEqual(statsByHand(atLevel, period, time_zone));
+          expect(stats.body).toEqual(statsByHand(atLevel, period, time_zone, server.clock.now()));
           expect(fairness.body).toEqual(fairnessByHand(atLevel, period, time_zone, server.clock.now()));
+          const { items } = (await org.manager.call<StaffFigures>('GET', `/stats/staff?${query}`)).body;
+          for (const { id } of [org.handler, org.manager]) {
+            // Below the organisation, a member with nothing to count has no row.
+            const row =
+              items.find(({ member_id }) => member_id === id) ?? staffByHand([], id, period, time_zone);
+            expect(row).toMatchObject(staffByHand(atLevel, id, period, time_zone));
+          }
         }
       }
     }),
     { numRuns: 6, endOnFailure: true },
   );
-  expect([...flagsMet]).toEqual(expect.arrayContaining(['reopened', 'downgraded', 'out_of_turn']));
+  expect([...met]).toEqual(
+    expect.arrayContaining(['reopened', 'downgraded', 'out_of_turn', 'transferred', 'waiting', 'duplicate']),
+  );
 });

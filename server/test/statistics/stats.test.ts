@@ -79,14 +79,36 @@ describe('the period', () => {
     expect(await stats()).toEqual({
       from: '2026-10-18',
       to: '2026-11-16',
+      previous: { from: '2026-09-18', to: '2026-10-17' },
       per_week: mondays.map((week_start) => ({ week_start, count: 0 })),
       by_category: [],
       top_vehicles: [],
       resolved_count: 0,
       median_resolve_seconds: null,
       within_sla_percent: null,
+      met_count: 0,
+      missed_count: 0,
+      deadlines_met_percent: null,
+      duplicate_count: 0,
     });
     expect(await stats('period=12m')).toMatchObject({ from: '2025-11-17', to: '2026-11-16' });
+  });
+
+  test.each([
+    ['period=this_month', '2026-11-01 2026-11-16', '2026-10-01 2026-10-16'],
+    ['period=this_month&to=2028-03-31', '2028-03-01 2028-03-31', '2028-02-01 2028-02-29'],
+    ['period=last_month', '2026-10-01 2026-10-31', '2026-09-01 2026-09-30'],
+    ['period=last_month&to=2027-01-01', '2026-12-01 2026-12-31', '2026-11-01 2026-11-30'],
+    ['period=last_month&from=2026-11-10', '2026-11-10 2026-11-16', '2026-11-03 2026-11-09'],
+    ['from=2026-03-01&to=2026-03-01', '2026-03-01 2026-03-01', '2026-02-28 2026-02-28'],
+  ])('%s is %s, beside %s', async (query, period, before) => {
+    const { from, to, previous } = await stats(query);
+    expect([`${from} ${to}`, `${previous.from} ${previous.to}`]).toEqual([period, before]);
+  });
+
+  test('turns to a new month at midnight in the organisation', async () => {
+    server.clock.set('2026-11-30T23:00:00Z');
+    expect(await stats('period=this_month')).toMatchObject({ from: '2026-12-01', to: '2026-12-01' });
   });
 
   test('and its weeks begin and end at midnight in the organisation', async () => {
@@ -107,7 +129,7 @@ describe('the period', () => {
     ['level=depot', 'id'],
     ['level=team', 'level'],
   ])('%s is refused', async (query, field) => {
-    for (const path of ['/stats', '/stats/fairness']) {
+    for (const path of ['/stats', '/stats/fairness', '/stats/staff']) {
       const { status, body } = await org.manager.call('GET', `${path}?${query}`);
       expect([status, Object.keys(body.fields ?? {})]).toEqual([422, [field]]);
     }
@@ -162,7 +184,12 @@ test('a duplicate is in no figure until it is reopened', async () => {
   const duplicate = await act(org.handler, second, 'duplicate', { to: main.id });
   const fairness = async (): Promise<Fairness> =>
     succeeded(await org.manager.call<Fairness>('GET', '/stats/fairness'));
-  expect(await stats()).toMatchObject({ by_category: [{ count: 1 }], top_vehicles: [{ count: 1 }] });
+  expect(await stats()).toMatchObject({
+    by_category: [{ count: 1 }],
+    top_vehicles: [{ count: 1 }],
+    duplicate_count: 1,
+    missed_count: 0,
+  });
   expect(await fairness()).toMatchObject({
     groups: [{ severity: null, count: 1, rejected_count: 0 }],
     flags: { rejected_overdue: 0 },
@@ -193,7 +220,7 @@ test('a case stays with its depot when its vehicle moves', async () => {
 test("another organisation's depot looks like one that does not exist", async () => {
   await resolvedAfter(HOUR);
   const { manager } = await makeOrganisation(server);
-  for (const path of ['/stats', '/stats/fairness']) {
+  for (const path of ['/stats', '/stats/fairness', '/stats/staff']) {
     const theirs = await manager.call('GET', `${path}?level=depot&id=${org.depots[0].id}`);
     const unknown = await manager.call('GET', `${path}?level=depot&id=${randomUUID()}`);
     expect([theirs.status, theirs.body]).toEqual([200, unknown.body]);

@@ -1,3 +1,5 @@
+import { FIGURES_OF_OLD_CASES } from './008-figures-of-old-cases';
+
 export const holdsAndDuplicates = `
 alter table categories add column suggested_severity text
   check (suggested_severity in ('critical', 'high', 'medium', 'low'));
@@ -8,8 +10,9 @@ alter table case_counters add column last_created_at timestamptz(3);
 update case_counters counter set last_created_at =
   (select created_at from cases where org_id = counter.org_id and number = counter.last_number);
 
--- This also drops every index on priority. They are made again below, once the rows are in place.
-drop index cases_flagged;
+-- Dropping priority takes the other indexes with it. They are made again below, once the rows are in place.
+drop index cases_flagged, cases_open_by_age, cases_by_reporter, cases_closed_by_reporter, cases_by_assignee,
+  cases_by_vehicle, cases_by_category, cases_by_age, cases_by_closing;
 alter table cases
   drop column priority,
   drop constraint cases_photo_count_check,
@@ -20,15 +23,24 @@ alter table cases
   add column waiting_until date,
   add column handed_back boolean not null default false,
   add column promoted_by uuid,
-  add column work_photo_count smallint not null default 0;
+  add column work_photo_count smallint not null default 0,
+  add column queue_ms bigint not null default 0,
+  add column not_started_ms bigint not null default 0,
+  add column work_ms bigint not null default 0,
+  add column waiting_ms bigint not null default 0,
+  add column last_flagged_at timestamptz(3),
+  add column taken_by uuid,
+  add column closed_by uuid,
+  add column status_history jsonb not null default '[]',
+  add column raised_flags jsonb not null default '[]';
 
 -- As replaying their events gives: the report places a hold, closing lifts it, and reopening restores it.
 update cases c set
-  hold_restorable = closed_at is not null,
-  off_road_since = case when closed_at is null then coalesce(
+  hold_restorable = not drivable and closed_at is not null,
+  off_road_since = case when not drivable and closed_at is null then coalesce(
     (select created_at from case_events where case_id = c.id and type = 'reopened' order by seq desc limit 1),
-    created_at) end
-where not drivable;
+    created_at) end,
+  ${FIGURES_OF_OLD_CASES};
 
 alter table cases
   add column priority smallint not null generated always as (
@@ -52,7 +64,23 @@ create index cases_new_by_priority on cases (org_id, priority, created_at, numbe
 create index cases_new_by_depot on cases (depot_id, priority, created_at, number) where status = 'new';
 create index cases_by_priority on cases (org_id, priority, created_at, number) include (status, closed_at, vehicle_id);
 create index cases_by_depot on cases (org_id, depot_id, priority, created_at, number) include (
-  vehicle_id, category_id, first_rated_at, first_assigned_at, due_at, closed_at, status, lasting_flags, duplicate_of);
+  vehicle_id, category_id, first_rated_at, first_assigned_at, due_at, closed_at, status, lasting_flags, duplicate_of,
+  queue_ms, not_started_ms, work_ms, waiting_ms);
+create index cases_by_age on cases (org_id, created_at, number)
+  include (depot_id, vehicle_id, category_id, due_at, closed_at, status, duplicate_of);
+create index cases_by_closing on cases (org_id, closed_at, number)
+  include (depot_id, vehicle_id, created_at, due_at, closed_ms, status, closed_by, duplicate_of)
+  where closed_at is not null;
+create index cases_by_taking on cases (org_id, first_assigned_at) include (taken_by, depot_id, duplicate_of)
+  where taken_by is not null;
+create index cases_by_flagging on cases (org_id, last_flagged_at, created_at, depot_id) where last_flagged_at is not null;
+create index cases_transferred on cases (org_id, created_at) where 'transferred' = any(lasting_flags);
+create index cases_open_by_age on cases (org_id, created_at, number) where closed_at is null;
+create index cases_by_reporter on cases (reporter_id, created_at, number);
+create index cases_closed_by_reporter on cases (reporter_id, closed_at, number) where closed_at is not null;
+create index cases_by_assignee on cases (assignee_id, created_at) where assignee_id is not null;
+create index cases_by_vehicle on cases (vehicle_id, created_at);
+create index cases_by_category on cases (category_id, created_at);
 create index cases_flagged on cases (org_id, created_at)
   include (lasting_flags, number, priority, status, closed_at, depot_id, vehicle_id, category_id, assignee_id, duplicate_of)
   where lasting_flags <> '{}';

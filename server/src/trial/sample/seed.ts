@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { foldCase } from '@vehicle-cases/domain';
+import { insertCases } from '../../cases/store';
 import type { Db } from '../../db/database';
 import { photoKey, type PhotoStore } from '../../photos/store';
 import { storeAlerts } from './alerts';
@@ -37,7 +38,7 @@ async function storeCases(db: Db, org_id: string, simulator: CaseSimulator): Pro
   const texts = cases.map(({ number, reporter_id, description }) => {
     return { org_id, number, reporter_id, folded: foldCase(description) };
   });
-  await db.insertInto('cases').values(cases).execute();
+  await insertCases(cases).execute(db);
   await db.insertInto('case_texts').values(texts).execute();
   await db.insertInto('case_counters').values({ org_id, last_number: cases.length }).execute();
   for (let start = 0; start < simulator.events.length; start += ROWS_IN_AN_INSERT) {

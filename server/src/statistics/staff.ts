@@ -1,0 +1,77 @@
+import { LASTING_FLAGS, type Language, type StaffFigures, type StaffRow } from '@vehicle-cases/domain';
+import { sql, type RawBuilder } from 'kysely';
+import { activeStaff } from '../cases/columns';
+import type { Db, MemberDatabase } from '../db/database';
+import { runPlanned } from '../db/prepared';
+import type { Scope } from './scope';
+
+/** One number of one member's row, named by its field or its flag. */
+interface Cell {
+  member_id: string;
+  figure: string;
+  count: number;
+}
+
+/** Each member who serves the level or has a figure at it, in order of name. */
+export async function readStaff(
+  database: MemberDatabase,
+  scope: Scope,
+  language: Language,
+): Promise<StaffFigures> {
+  const count = (query: RawBuilder<Cell>): Promise<Cell[]> =>
+    database.asMember(scope.caller, (db) => runPlanned(db, query));
+  const cells = (await Promise.all(cellQueries(scope).map(count))).flat();
+  const counts = new Map(cells.map((cell) => [`${cell.member_id} ${cell.figure}`, cell.count]));
+  const counted = [...new Set(cells.map(({ member_id }) => member_id))];
+  const members = await database.asMember(scope.caller, (db) => listMembers(db, scope, counted));
+  const { compare } = new Intl.Collator(language);
+  const items = members
+    .sort((a, b) => compare(a.name, b.name))
+    .map(({ member_id, name }): StaffRow => {
+      const of = (figure: string): number => counts.get(`${member_id} ${figure}`) ?? 0;
+      return {
+        member_id,
+        name,
+        open: of('open'),
+        taken: of('taken'),
+        resolved: of('resolved'),
+        rejected: of('rejected'),
+        flags: Object.fromEntries(LASTING_FLAGS.map((flag) => [flag, of(flag)])) as StaffRow['flags'],
+      };
+    });
+  return { ...scope.period, items };
+}
+
+/** Three shares of about equal work, for a connection each. */
+function cellQueries({ atLevel, counted, closed, inPeriod, start, end }: Scope): RawBuilder<Cell>[] {
+  return [
+    sql`select taken_by as member_id, 'taken' as figure, count(*) from cases c
+      where ${counted} and taken_by is not null and ${inPeriod('first_assigned_at')} group by 1`,
+    sql`select closed_by as member_id, status as figure, count(*) from cases c where ${closed} group by 1, 2`,
+    sql`select assignee_id as member_id, 'open' as figure, count(*) from cases c
+      where ${atLevel} and closed_at is null and assignee_id is not null group by 1
+      union all
+      select member_id, flag, count(*)
+      from cases c, jsonb_to_recordset(raised_flags) raised (flag text, member_id uuid, raised_at timestamptz)
+      where ${counted} and last_flagged_at >= ${start} and created_at < ${end} and ${inPeriod('raised_at')}
+      group by 1, 2`,
+  ];
+}
+
+function listMembers(
+  db: Db,
+  { caller, query }: Scope,
+  counted: string[],
+): Promise<Pick<StaffRow, 'member_id' | 'name'>[]> {
+  const servesLevel = {
+    organisation: sql`true`,
+    depot: sql`m.depot_id = ${query.id}`,
+    vehicle: sql`false`,
+  }[query.level ?? 'organisation'];
+  return runPlanned(
+    db,
+    sql`select id as member_id, display_name as name from members m
+      where org_id = ${caller.org_id} and (id = any(${counted}::uuid[]) or ${activeStaff('m')} and ${servesLevel})
+      order by id`,
+  );
+}
