@@ -86,7 +86,7 @@ test('through any run of faults, each report reaches the server once, as its aut
         await phone.wait();
       }
 
-      phone.link = working;
+      Object.assign(phone, { offline: false, link: working });
       for (driver of drivers) {
         await relaunch();
         app.outbox.sendAll();
