@@ -10,6 +10,8 @@ const COMPILED = [
   '@gorhom',
   'standard-navigation',
   '@noble',
+  'uuid',
+  'temporal-',
 ];
 
 // Every test runs as iOS. These run again as Android, since they reach code that differs by platform.

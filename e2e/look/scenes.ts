@@ -24,6 +24,8 @@ const PHOTO = await picture(640, 480).jpeg().toBuffer();
 const escape: Step = (page) => page.keyboard.press('Escape');
 const stall: Step = (page) => page.route(/\/cases\?/, () => undefined);
 const next = press((t) => t.common.next);
+const selectCases = press((t) => t.bulk.select);
+const selectAll = press((t) => t.bulk.selectAll);
 
 export const SCENES: Record<Who, Scene[]> = {
   visitor: [{ name: 'Sign-in', address: 'sign-in' }],
@@ -80,6 +82,37 @@ export const SCENES: Record<Who, Scene[]> = {
     { name: 'Case, closed', address: 'cases/:closed' },
     { name: 'Case, missing', address: 'cases/:depot' },
     { name: 'Profile', address: 'profile' },
+    { name: 'Nothing selected', address: 'selected/assign' },
+    { name: 'Selection', address: 'cases', steps: [selectCases, selectAll] },
+    {
+      name: 'Rate many',
+      steps: [press((t) => t.handling.action.set_severity), press((t) => t.common.severity.low, 'radio')],
+    },
+    {
+      name: 'Assign many',
+      steps: [
+        press((t) => t.common.cancel),
+        press((t) => t.handling.action.assign),
+        press(() => 'Mats', 'radio'),
+      ],
+    },
+    { name: 'Triage', address: 'triage' },
+    {
+      name: 'Triage, assignee',
+      steps: [press((t) => t.triage.assignToo, 'checkbox'), press((t) => t.common.severity.low)],
+    },
+    { name: 'Triage, finished', steps: [press((t) => t.triage.skip), press((t) => t.triage.skip)] },
+    {
+      name: 'Result of many',
+      address: 'cases',
+      steps: [
+        selectCases,
+        selectAll,
+        press((t) => t.handling.action.assign),
+        press(() => 'Mats', 'radio'),
+        press((t) => before('{{', t.bulk.confirm.assign_other)),
+      ],
+    },
     { name: 'Alerts', steps: [press((t) => t.alerts.title)] },
   ],
   admin: [
@@ -99,6 +132,7 @@ export const SCENES: Record<Who, Scene[]> = {
     { name: 'Category', address: 'admin/categories/:category' },
     { name: 'Members', address: 'admin/members' },
     { name: 'Member', address: 'admin/members/:member' },
+    { name: 'Deactivate and move', steps: [press((t) => t.admin.deactivate)] },
     { name: 'New member', address: 'admin/members/new' },
     { name: 'Invites', address: 'admin/invites' },
     { name: 'New invite', address: 'admin/invites/new' },
@@ -121,7 +155,10 @@ export async function enter(page: Page, scene: Scene, { ids }: Sample, language:
 }
 
 /** The first control, in the top dialog if there is one, whose name begins so. */
-function press(name: (texts: EnglishTexts) => string, role: 'button' | 'radio' | 'tab' = 'button'): Step {
+function press(
+  name: (texts: EnglishTexts) => string,
+  role: 'button' | 'radio' | 'tab' | 'checkbox' = 'button',
+): Step {
   return async (page, texts) => {
     const dialog = page.getByRole('dialog').last();
     const within = (await dialog.count()) > 0 ? dialog : page;

@@ -14,10 +14,13 @@ interface Props {
   /** What deactivating would do, for the question. */
   consequence: string;
   setActive: (active: boolean) => Promise<unknown>;
+  /** A second way to say yes, which goes on to this once the deactivation is done. */
+  followUp?: { label: string; start: () => void };
 }
 
 /** Deactivates after a question, or reactivates at once. The form around it keeps what was typed. */
-export function Activation({ name, active, disabled, consequence, setActive }: Props): ReactElement {
+export function Activation(props: Props): ReactElement {
+  const { name, active, disabled, consequence, setActive, followUp } = props;
   const { t } = useTranslation();
   const offline = useOffline();
   const { ask, dialog } = useQuestion();
@@ -27,7 +30,12 @@ export function Activation({ name, active, disabled, consequence, setActive }: P
 
   async function deactivate(): Promise<void> {
     const title = t('admin.deactivateQuestion', { name });
-    if (await ask({ title, message: consequence, confirmLabel: label, danger: true })) mutate(false);
+    const alternative = followUp && {
+      label: followUp.label,
+      onPress: () => mutate(false, { onSuccess: followUp.start }),
+    };
+    if (await ask({ title, message: consequence, confirmLabel: label, danger: true, alternative }))
+      mutate(false);
   }
 
   return (

@@ -10,12 +10,15 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoleChoices } from '@/components/admin/RoleChoices';
+import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import type { Question } from '@/components/common/use-question';
 import { useLanguage } from '@/lib/i18n';
 import { changeMember, MEMBERS } from '@/store/admin/sources';
+import { errorText } from '@/store/api/errors';
 import { useMembership } from '@/store/session';
+import { useMoveCasesOf } from '../bulk/use-review';
 import type { ScreenProps } from '../navigation/routes';
 import { Activation } from './Activation';
 import { DepotField } from './DepotField';
@@ -36,6 +39,8 @@ function MemberForm({ member }: { member: MemberRow }): ReactElement {
   const { id, display_name, role, depot_id, active, last_admin } = member;
   const language = useLanguage();
   const isSelf = useMembership().id === id;
+  const move = useMoveCasesOf();
+  const moveCases = member.open_cases ? () => move.mutate(id) : undefined;
   return (
     <FormScreen
       title={t('admin.members.edit')}
@@ -59,12 +64,25 @@ function MemberForm({ member }: { member: MemberRow }): ReactElement {
           {!active && (
             <Notice tone="amber" title={t('admin.deactivated')} message={t('admin.members.lockedOut')} />
           )}
+          <Notice message={move.error && errorText(move.error)} />
+          {moveCases && (
+            <Button
+              mode="outlined"
+              icon="account-arrow-right"
+              label={t('bulk.moveOpen')}
+              busy={move.isPending}
+              onPress={moveCases}
+            />
+          )}
           <Activation
             name={display_name}
             active={active}
             disabled={last_admin}
             consequence={deactivationWarning(member, isSelf, t)}
             setActive={(wanted) => changeMember(id, { active: wanted })}
+            followUp={
+              moveCases && !isSelf ? { label: t('bulk.deactivateAndMove'), start: moveCases } : undefined
+            }
           />
         </>
       )}

@@ -12,13 +12,18 @@ import { ActiveFilters } from '@/components/cases/ActiveFilters';
 import { FilterFields, type FilterOptions } from '@/components/cases/FilterFields';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
+import { IconButton } from '@/components/common/IconButton';
 import { depotOption, vehicleOption } from '@/components/common/options';
 import { Sheet } from '@/components/common/Sheet';
 import { toParams } from '@/lib/cases/filter-params';
 import { cleared } from '@/lib/cases/filters';
+import { NOTHING_SELECTED } from '@/store/bulk/selection';
 import { useCaseList } from '@/store/cases/list';
 import { useAssignees, useCategories, useDepots, useVehicles } from '@/store/common/pickers';
 import { useCan, useMembership } from '@/store/session';
+import { BulkRunNotice } from '../bulk/BulkRunNotice';
+import { SelectionBar } from '../bulk/SelectionBar';
+import { useSelecting, type Selecting } from '../bulk/use-selecting';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { CaseRows } from './CaseRows';
 import { CaseSearch } from './CaseSearch';
@@ -41,6 +46,9 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
   const seesFlags = useCan('see_all_cases');
   const flags = closedOnly || filters.date === 'closed' ? LASTING_FLAGS : FLAGS;
   const [choosing, setChoosing] = useState(false);
+  const selecting = useSelecting(filtersKey(filters));
+  const { selection, setSelection } = selecting;
+  const canSelect = useCan('handle_cases') && !closedOnly && filters.date !== 'closed';
   const close = (): void => setChoosing(false);
   const noMatch: EmptyCardProps = {
     icon: 'magnify',
@@ -55,6 +63,25 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
       title={title}
       subtitle={t(`cases.sort.${filters.date ?? 'created'}.${filters.sort ?? 'priority'}`)}
       scroll={false}
+      actions={
+        (canSelect || selection) && (
+          <IconButton
+            icon={selection ? 'close' : 'checkbox-multiple-marked-outline'}
+            label={t(selection ? 'bulk.stopSelecting' : 'bulk.select')}
+            onPress={() => setSelection(selection ? null : NOTHING_SELECTED)}
+          />
+        )
+      }
+      footer={
+        selection && (
+          <SelectionBar
+            key={filtersKey(filters)}
+            filters={filters}
+            selection={selection}
+            onChange={setSelection}
+          />
+        )
+      }
       pinned={
         <CaseSearch
           current={filters.q}
@@ -67,7 +94,13 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
         key={filtersKey(filters)}
         filters={closedOnly ? { ...filters, status: filters.status ?? ['closed'] } : filters}
         empty={empty && sameFilters(filters, starting) ? empty : noMatch}
-        header={<ActiveFilters filters={filters} options={options} onChange={onChange} />}
+        selecting={selecting}
+        header={
+          <>
+            {canSelect && <BulkRunNotice />}
+            <ActiveFilters filters={filters} options={options} onChange={onChange} />
+          </>
+        }
       />
       <Sheet
         open={choosing}
@@ -103,6 +136,7 @@ function Results({
   filters: CaseFilters;
   empty: EmptyCardProps;
   header: ReactNode;
+  selecting: Selecting;
 }): ReactElement {
   return <CaseRows {...parts} list={useCaseList(filters)} />;
 }

@@ -8,6 +8,7 @@ import { PagedList } from '@/components/common/PagedList';
 import { keepScrollPosition } from '@/lib/cases/keep-scroll-position';
 import { useNow } from '@/store/api/clock';
 import type { CaseList } from '@/store/cases/list';
+import type { Selecting } from '../bulk/use-selecting';
 
 // A scrolled list holds still as cases come and go above it. One at its top shows what arrives.
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 24 };
@@ -18,12 +19,14 @@ interface Props {
   empty: EmptyCardProps;
   header?: ReactNode;
   add?: AddButtonProps;
+  selecting?: Selecting;
 }
 
-export function CaseRows({ list, ...parts }: Props): ReactElement {
+export function CaseRows({ list, selecting, ...parts }: Props): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const { onRowsShown } = list;
+  const selected = selecting?.selection && new Set(selecting.selection.cases.map(({ id }) => id));
   const open = (id: string): void => navigation.navigate('CaseDetail', { id });
 
   // The list throws if this callback ever changes.
@@ -42,7 +45,18 @@ export function CaseRows({ list, ...parts }: Props): ReactElement {
       testID="case-rows"
       list={list}
       keyOf={({ id }) => id}
-      renderRow={(row) => <CaseCard row={row} now={now} onPress={open} />}
+      renderRow={(row) =>
+        selected ? (
+          <CaseCard
+            row={row}
+            now={now}
+            checked={selected.has(row.id)}
+            onPress={() => selecting.toggle(row)}
+          />
+        ) : (
+          <CaseCard row={row} now={now} onPress={open} />
+        )
+      }
       maintainVisibleContentPosition={KEEP_PLACE}
       viewabilityConfig={ANY_PART_VISIBLE}
       onViewableItemsChanged={onViewableItemsChanged}

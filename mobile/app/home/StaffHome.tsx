@@ -2,16 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { OPEN_STATUSES } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { CountTile, TileRow } from '@/components/common/CountTile';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { Notice } from '@/components/common/Notice';
 import { Tabs } from '@/components/common/Tabs';
+import { space, TOUCH_TARGET } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
 import { useDepotFilter } from '@/store/cases/filters';
 import { useCaseList } from '@/store/cases/list';
 import { useOverview } from '@/store/cases/queries';
 import { useMembership } from '@/store/session';
+import { BulkRunNotice } from '../bulk/BulkRunNotice';
 import { CaseRows } from '../cases/CaseRows';
 import { useOpenCaseList } from '../cases/use-open-case-list';
 import { useTakeNextButton } from '../cases/use-take-next-button';
@@ -58,19 +62,52 @@ export function StaffHome(): ReactElement {
         empty={empty}
         header={
           <>
+            <BulkRunNotice />
             <QueueCounts />
             <OffRoadBar />
             <DraftList />
-            <Tabs
-              options={TABS.map((value) => ({ value, label: t(`home.${value}`) }))}
-              value={tab}
+            <ListTabs
+              tab={tab}
               onChange={setTab}
+              hasUnrated={list.rows?.some(({ severity }) => severity === null)}
             />
           </>
         }
       />
       {report.dialog}
     </ScreenFrame>
+  );
+}
+
+interface ListTabsProps {
+  tab: Tab;
+  onChange: (tab: Tab) => void;
+  hasUnrated?: boolean;
+}
+
+/** Triage shares the tabs' row, and only while there is something to rate. */
+function ListTabs({ tab, onChange, hasUnrated }: ListTabsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.tabRow}>
+      <View style={styles.tabs}>
+        <Tabs
+          options={TABS.map((value) => ({ value, label: t(`home.${value}`) }))}
+          value={tab}
+          onChange={onChange}
+        />
+      </View>
+      {hasUnrated && (
+        <Button
+          mode="tonal"
+          icon="speedometer"
+          label={t('triage.title')}
+          onPress={() => navigation.navigate('Triage')}
+          style={styles.triage}
+        />
+      )}
+    </View>
   );
 }
 
@@ -104,3 +141,9 @@ function QueueCounts(): ReactElement {
     </TileRow>
   );
 }
+
+const styles = StyleSheet.create({
+  tabRow: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tabs: { flexGrow: 1 },
+  triage: { minHeight: TOUCH_TARGET },
+});

@@ -5,9 +5,11 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/lib/theme/marks';
 import type { AdminParams } from '../admin/topic';
 import type { AlertsParams } from '../alerts/topic';
+import type { BulkParams } from '../bulk/topic';
 import type { CasesParams } from '../cases/topic';
 import type { ReportParams } from '../report/topic';
 import type { StatisticsParams } from '../statistics/topic';
+import type { TriageParams } from '../triage/topic';
 import type { VehiclesParams } from '../vehicles/topic';
 
 type TabName = 'Home' | 'Cases' | 'History' | 'Overview' | 'Profile';
@@ -15,7 +17,9 @@ export type TabParams = Record<TabName, undefined>;
 
 type TopicParams = AdminParams &
   AlertsParams &
+  BulkParams &
   CasesParams &
+  TriageParams &
   ReportParams &
   StatisticsParams &
   VehiclesParams & { Join: undefined };

@@ -1,12 +1,14 @@
 import { can, type Permission, type Role } from '@vehicle-cases/domain';
 import { adminTopic } from '../admin/topic';
 import { alertsTopic } from '../alerts/topic';
+import { bulkTopic } from '../bulk/topic';
 import { casesTopic } from '../cases/topic';
 import { homeTopic } from '../home/topic';
 import { overviewTopic } from '../overview/topic';
 import { profileTopic } from '../profile/topic';
 import { reportTopic } from '../report/topic';
 import { statisticsTopic } from '../statistics/topic';
+import { triageTopic } from '../triage/topic';
 import { vehiclesTopic } from '../vehicles/topic';
 import type { ScreenEntry, TabEntry } from './routes';
 
@@ -21,6 +23,8 @@ const TOPICS = [
   adminTopic,
   vehiclesTopic,
   alertsTopic,
+  triageTopic,
+  bulkTopic,
 ];
 
 export const SERVICES = TOPICS.flatMap((topic) => topic.Service ?? []);

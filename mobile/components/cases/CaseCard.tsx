@@ -1,7 +1,8 @@
-import type { CaseRow } from '@vehicle-cases/domain';
+import { CURRENT_FLAGS, type CaseRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UnreadDot } from '@/components/alerts/UnreadDot';
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { CaseStopLine, ClosedHoldLine } from '@/components/vehicles/StopLine';
@@ -9,26 +10,30 @@ import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, space } from '@/lib/theme';
 import { CasePills } from './CasePills';
 
-const FLAGS_TO_ACT_ON = ['needs_triage', 'needs_owner'] as const;
-
 interface Props {
   row: CaseRow;
   now: Date;
   onPress: (id: string) => void;
+  /** Whether it is selected, while cases are being selected. */
+  checked?: boolean;
   /** Where the screen already says it. */
   hidesVehicleState?: boolean;
 }
 
-export function CaseCard({ row, now, onPress, hidesVehicleState }: Props): ReactElement {
+export function CaseCard({ row, now, onPress, checked, hidesVehicleState }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   return (
     <Card
       testID="case-row"
       onPress={() => onPress(row.id)}
+      checked={checked}
       style={[styles.card, row.off_road && styles.holding]}
     >
       <View style={styles.heading}>
+        {checked !== undefined && (
+          <AppIcon name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} tone="blue" />
+        )}
         {row.unread && <UnreadDot />}
         <AppText variant="titleMedium" bold>
           {`#${row.number} · ${row.registration}`}
@@ -45,7 +50,7 @@ export function CaseCard({ row, now, onPress, hidesVehicleState }: Props): React
       <AppText numberOfLines={2} style={styles.excerpt}>
         {row.description}
       </AppText>
-      <CasePills row={row} now={now} flags={FLAGS_TO_ACT_ON} queuePlace={row.queue_position ?? undefined} />
+      <CasePills row={row} now={now} flags={CURRENT_FLAGS} queuePlace={row.queue_position ?? undefined} />
     </Card>
   );
 }

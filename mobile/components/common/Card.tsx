@@ -9,18 +9,28 @@ interface Props {
   tone?: Tone;
   /** Makes the whole card a button, which must then hold no other. */
   onPress?: () => void;
+  /** Makes it a checkbox instead of a button. */
+  checked?: boolean;
   disabled?: boolean;
   spokenLabel?: string;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, tone, onPress, disabled, spokenLabel, testID, style }: Props): ReactElement {
+export function Card(props: Props): ReactElement {
+  const { children, tone, onPress, checked, disabled, spokenLabel, testID, style } = props;
   const styles = useStyles();
   const { tint } = useToneStyles(tone ?? 'neutral');
   const shared = { children, testID, style: [styles.card, tone && tint, style] };
   return onPress ? (
-    <Touchable {...shared} aria-label={spokenLabel} disabled={disabled} onPress={onPress} />
+    <Touchable
+      {...shared}
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      aria-label={spokenLabel}
+      disabled={disabled}
+      onPress={onPress}
+    />
   ) : (
     <Surface {...shared} mode="flat" container />
   );

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Button, type ButtonProps } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 
 export interface Question {
@@ -6,6 +7,8 @@ export interface Question {
   message: string;
   confirmLabel: string;
   danger?: boolean;
+  /** A third answer. The question settles as a no, and this is done instead. */
+  alternative?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 /** `ask` settles with the user's answer, as long as `dialog` is rendered. */
@@ -26,7 +29,19 @@ export function useQuestion(): { ask: (question: Question) => Promise<boolean>; 
         message={asked.message}
         confirm={{ label: asked.confirmLabel, danger: asked.danger, onPress: () => answer(true) }}
         onCancel={() => answer(false)}
-      />
+      >
+        {asked.alternative && (
+          <Button
+            mode="outlined"
+            danger={asked.danger}
+            label={asked.alternative.label}
+            onPress={() => {
+              answer(false);
+              asked.alternative?.onPress();
+            }}
+          />
+        )}
+      </ConfirmDialog>
     ),
   };
 }

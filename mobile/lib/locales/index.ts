@@ -1,6 +1,7 @@
 import type { Language } from '@vehicle-cases/domain';
 import { admin } from './admin';
 import { alerts } from './alerts';
+import { bulk } from './bulk';
 import { cases } from './cases';
 import { common } from './common';
 import { handling } from './handling';
@@ -11,11 +12,13 @@ import { rating } from './rating';
 import { report } from './report';
 import { session } from './session';
 import { statistics } from './statistics';
+import { triage } from './triage';
 import { vehicles } from './vehicles';
 
 const TOPICS = {
   admin,
   alerts,
+  bulk,
   cases,
   common,
   handling,
@@ -26,6 +29,7 @@ const TOPICS = {
   report,
   session,
   statistics,
+  triage,
   vehicles,
 };
 

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/common/Notice';
+import { useBulkRun } from '@/store/bulk/run';
+import { progressText } from './BulkResult';
+
+/** Leads back to a run that was left before its end, also after a restart. */
+export function BulkRunNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const run = useBulkRun((state) => state.run);
+  if (!run) return null;
+  return (
+    <Notice
+      tone="blue"
+      icon="checkbox-multiple-marked-outline"
+      title={`${t(`handling.action.${run.type}`)}: ${progressText(run, t)}`}
+      action={{
+        label: t('bulk.show'),
+        onPress: () => navigation.navigate('BulkAction', { action: run.type }),
+      }}
+    />
+  );
+}
