@@ -1,60 +1,33 @@
-import { can, messageText, STATUS_TABLE, type ActionType, type FieldProblems } from '@vehicle-cases/domain';
+import { messageText } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTextField } from '@/components/cases/ActionTextField';
 import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
-import { actionBlocker, checkAction } from '@/lib/cases/action-form';
+import { leastText } from '@/lib/cases/action-form';
 import { useLanguage } from '@/lib/i18n';
-import { useNow } from '@/store/api/clock';
 import { useOffline } from '@/store/api/connection';
-import { useActionText } from '@/store/cases/action-text';
-import { actionFailureText, useCaseAction } from '@/store/cases/actions';
-import type { OpenCase } from '@/store/cases/shown-version';
-import { useMembership } from '@/store/session';
-import { fieldsFor, fieldValues } from './action-spec';
+import { actionFailureText } from '@/store/cases/actions';
+import { CasePhotos } from '../report/CasePhotos';
+import { fieldsFor } from './action-spec';
 import { actionSpec } from './action-table';
 import { CaseFrame } from './CaseFrame';
+import { useActionForm, type ActionFormProps } from './use-action-form';
 
-interface Props {
-  type: ActionType;
-  open: OpenCase;
-  onLeave: () => void;
-}
-
-export function ActionForm({ type, open, onLeave }: Props): ReactElement {
+export function ActionForm(props: ActionFormProps): ReactElement {
+  const { type, open, onLeave } = props;
   const { t } = useTranslation();
-  const { role } = useMembership();
   const language = useLanguage();
-  const now = useNow();
   const offline = useOffline();
+  const form = useActionForm(props);
+  const { values, text, problems, blocker, sentAs, sender } = form;
   const { version: item } = open;
   const spec = actionSpec(type);
   const [title] = useState(spec.label(t, item));
-  const [text, setText] = useActionText(item.id, type);
-  const [chosen, setChosen] = useState<Record<string, unknown>>({});
-  const [problems, setProblems] = useState<FieldProblems>({});
-  const sender = useCaseAction(item.id, () => {
-    setText('');
-    onLeave();
-  });
-
+  const [photosAtStart] = useState(item.photos.length);
+  const newPhotos = item.photos.slice(photosAtStart);
   const fields = fieldsFor(spec, item);
-  const values = fieldValues(spec, item, chosen);
-  const blocker = sender.busy || sender.done ? null : actionBlocker(item, type, role, now);
-  const wantsText = spec.text.isAsked?.(item, values) ?? true;
-  // When someone else's change has ruled the action out, what was typed can still reach the case.
-  const sentAs = blocker && text.trim() !== '' ? 'comment' : type;
-
-  function submit(): void {
-    const [unanswered] = fields.find(([name, { missing }]) => missing && values[name] === undefined) ?? [];
-    const checked = checkAction(item, { ...values, type: sentAs, text });
-    const found: FieldProblems = checked.ok ? {} : { ...checked.fields };
-    if (unanswered && sentAs === type) found[unanswered] = 'required';
-    setProblems(found);
-    if (checked.ok && Object.keys(found).length === 0) sender.send({ shown: item, action: checked.value });
-  }
 
   function problemText(name: string): string | undefined {
     const problem = problems[name];
@@ -63,13 +36,16 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
 
   const [, unchosen] = fields.find(([name, { missing }]) => missing && problems[name] === 'required') ?? [];
   const formProblem = unchosen?.missing?.(t, item) ?? problemText('body');
-  const readers = can(role, 'handle_cases') ? 'seenByReporter' : 'seenByStaff';
-  const confirm = {
-    label: sentAs === type ? spec.confirm(t, item) : t('handling.asComment'),
+  const remark = form.remark ? t(`handling.${form.remark}`) : blocker && messageText(blocker, language);
+  const confirm = sentAs && {
+    label:
+      sentAs === type
+        ? spec.confirm(t, item)
+        : t(`handling.sendAs.${sentAs === 'note' ? 'note' : 'comment'}`),
     danger: actionSpec(sentAs).danger,
     busy: sender.busy,
     disabled: offline || sender.done,
-    onPress: submit,
+    onPress: form.submit,
   };
   return (
     <CaseFrame
@@ -77,15 +53,17 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
       subtitle={`#${item.number} · ${item.registration} · ${item.category_name}`}
       open={open}
       sender={sender}
-      showsEnd={Object.keys(chosen).length > 0 && wantsText}
+      showsEnd={form.hasChosen && text !== null && spec.text.isAsked !== undefined}
+      onArrived={form.onArrived}
       footer={
         <>
-          <Notice tone="amber" message={blocker && messageText(blocker, language)} />
+          {sentAs === type && spec.Warning && <spec.Warning item={item} values={values} />}
+          <Notice tone="amber" message={remark} />
           <Notice message={formProblem ?? actionFailureText(sender.error)} />
-          {blocker && sentAs === type ? (
-            <ButtonPair primary={{ label: t('handling.backToCase'), onPress: onLeave }} />
+          {confirm ? (
+            <ButtonPair secondary={{ label: t('common.cancel'), onPress: form.cancel }} primary={confirm} />
           ) : (
-            <ButtonPair secondary={{ label: t('common.cancel'), onPress: onLeave }} primary={confirm} />
+            <ButtonPair primary={{ label: t('handling.backToCase'), onPress: onLeave }} />
           )}
         </>
       }
@@ -95,6 +73,7 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
           <AppText muted numberOfLines={3}>
             {item.description}
           </AppText>
+          {newPhotos.length > 0 && <CasePhotos item={{ id: item.id, photos: newPhotos }} />}
           {spec.Notes && <spec.Notes item={item} />}
           {fields.map(
             ([name, { Picker }]) =>
@@ -103,30 +82,25 @@ export function ActionForm({ type, open, onLeave }: Props): ReactElement {
                   key={name}
                   item={item}
                   value={values[name]}
+                  values={values}
                   error={problemText(name)}
-                  onChange={(value) => {
-                    setChosen((before) => ({ ...before, [name]: value }));
-                    setProblems({});
-                  }}
+                  onChange={(value) => form.choose(name, value)}
                 />
               ),
           )}
         </>
       )}
-      {(text !== '' || (wantsText && !blocker)) && (
+      {text !== null && (
         <ActionTextField
           label={spec.text.label(t, item)}
-          audience={(sentAs === type && spec.text.audience?.(t, item)) || t(`handling.text.${readers}`)}
-          minLength={STATUS_TABLE[type].minText}
+          isInternal={spec.text.isInternal}
+          minLength={leastText(sentAs ?? type)}
           phrases={Object.values(spec.text.phrases?.(t) ?? {})}
           autoFocus={spec.text.autoFocus}
           value={text}
           sending={sender.busy}
           error={problemText('text')}
-          onChange={(typed) => {
-            setText(typed);
-            setProblems({});
-          }}
+          onChange={form.write}
         />
       )}
     </CaseFrame>

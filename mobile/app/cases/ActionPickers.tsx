@@ -9,22 +9,21 @@ import { useNow } from '@/store/api/clock';
 import { useDepotName, useSlaHours, useStaff } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import { Loaded } from '../frame/Loaded';
-import type { PickerProps } from './action-spec';
+import type { PickerProps, WarningProps } from './action-spec';
 
 export function SeverityChoice({ item, value, onChange }: PickerProps<Severity>): ReactElement {
-  const { t } = useTranslation();
   const now = useNow();
-  const departure = ratingDeparture(item, value);
   return (
-    <>
-      <Loaded query={useSlaHours()}>
-        {(sla) => (
-          <SeverityPicker item={item} sla={sla} now={now} value={value ?? null} onChange={onChange} />
-        )}
-      </Loaded>
-      <Notice tone="amber" message={departure && t(`rating.${departure}`)} />
-    </>
+    <Loaded query={useSlaHours()}>
+      {(sla) => <SeverityPicker item={item} sla={sla} now={now} value={value ?? null} onChange={onChange} />}
+    </Loaded>
   );
+}
+
+export function RatingWarning({ item, values }: WarningProps<{ to: Severity }>): ReactElement {
+  const { t } = useTranslation();
+  const departure = ratingDeparture(item, values.to);
+  return <Notice tone="amber" message={departure && t(`rating.${departure}`)} />;
 }
 
 export function AssigneeChoice({ item, value, onChange }: PickerProps<string>): ReactElement {

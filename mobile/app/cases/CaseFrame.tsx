@@ -1,13 +1,17 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { NewEventsCard } from '@/components/cases/NewEventsCard';
 import { Notice } from '@/components/common/Notice';
+import type { FormRequest } from '@/lib/cases/action-form';
 import { useNow } from '@/store/api/clock';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
+import { isRefusal } from '@/store/api/lost-answer';
 import { isConflict } from '@/store/cases/actions';
+import { useLostAttemptArrival } from '@/store/cases/lost-attempts';
 import type { OpenCase } from '@/store/cases/shown-version';
+import { useMembership } from '@/store/session';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
 interface Props {
@@ -18,26 +22,37 @@ interface Props {
   sender: { busy: boolean; error: Error | null; reset(): void };
   /** Scrolls down on becoming true, to show a field that has just appeared. */
   showsEnd?: boolean;
+  /** A request whose answer was lost turns out to have been carried out. */
+  onArrived?: (request: FormRequest) => void;
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a case being read: it tells of a newer version or a conflict, and shows what changed. */
-export function CaseFrame({ open, sender, showsEnd, children, ...frame }: Props): ReactElement {
+export function CaseFrame({ open, sender, showsEnd, onArrived, children, ...frame }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const scroll = useRef<ScrollView>(null);
   const offline = useOffline();
   const { newEvents, showLatest, dismissNewEvents, error, refetch } = open;
   const conflict = isConflict(sender.error);
+  const memberId = useMembership().id;
+  const isOwnConflict = newEvents.length > 0 && newEvents.every(({ actor_id }) => actor_id === memberId);
+  const showsStart = conflict || newEvents.length > 0 || isRefusal(sender.error, 'queue_changed');
+
+  useLostAttemptArrival(open, sender.busy, (request) => {
+    sender.reset();
+    onArrived?.(request);
+  });
 
   useEffect(() => {
-    if (conflict || newEvents.length > 0) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [conflict, newEvents]);
+    if (showsStart) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [showsStart, sender.error, newEvents]);
 
+  const showEnd = useEffectEvent(() => !showsStart && scroll.current?.scrollToEnd({ animated: false }));
   useEffect(() => {
     if (!showsEnd) return;
-    const frame = requestAnimationFrame(() => scroll.current?.scrollToEnd());
+    const frame = requestAnimationFrame(() => showEnd());
     return () => cancelAnimationFrame(frame);
   }, [showsEnd]);
 
@@ -63,7 +78,12 @@ export function CaseFrame({ open, sender, showsEnd, children, ...frame }: Props)
   );
   return (
     <ScreenFrame {...frame} scrollRef={scroll} pinned={newer || unchecked}>
-      {conflict && <Notice title={errorText(sender.error)} message={t('handling.news.notDone')} />}
+      {conflict && (
+        <Notice
+          title={isOwnConflict ? t('handling.ownConflict') : errorText(sender.error)}
+          message={t('handling.news.notDone')}
+        />
+      )}
       <NewEventsCard newEvents={newEvents} now={now} onDismiss={dismiss} />
       {children}
     </ScreenFrame>

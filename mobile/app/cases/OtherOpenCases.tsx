@@ -1,11 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { FullCase } from '@vehicle-cases/domain';
+import { statusRefusal, type FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CaseCard } from '@/components/cases/CaseCard';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
 import { useNow } from '@/store/api/clock';
+import { useOffline } from '@/store/api/connection';
 import { useOtherOpenCases } from '@/store/cases/queries';
 import { useOpenCaseList } from './use-open-case-list';
 
@@ -17,13 +19,30 @@ export function OtherOpenCases({ item }: { item: FullCase }): ReactElement | nul
   const navigation = useNavigation();
   const openList = useOpenCaseList();
   const now = useNow();
-  const others = useOtherOpenCases(item);
+  const offline = useOffline();
+  const mayBeDuplicate = statusRefusal(item, 'duplicate', now) === null;
+  const others = useOtherOpenCases(item).data ?? [];
   if (others.length === 0) return null;
   const open = (id: string): void => navigation.dispatch(StackActions.push('CaseDetail', { id }));
   return (
     <Section title={t('handling.section.sameVehicle', { registration: item.registration })}>
       {others.slice(0, MOST_SHOWN).map((row) => (
-        <CaseCard key={row.id} row={row} now={now} onPress={open} />
+        <View key={row.id}>
+          <CaseCard row={row} now={now} onPress={open} />
+          {mayBeDuplicate && (
+            <Button
+              mode="text"
+              icon="call-merge"
+              label={t('handling.duplicate.ofThis')}
+              spokenLabel={t('handling.duplicate.ofNumber', { number: row.number })}
+              disabled={offline}
+              onPress={() =>
+                navigation.navigate('CaseAction', { id: item.id, action: 'duplicate', to: row.id })
+              }
+              style={styles.duplicate}
+            />
+          )}
+        </View>
       ))}
       {others.length > MOST_SHOWN && (
         <Button
@@ -35,3 +54,5 @@ export function OtherOpenCases({ item }: { item: FullCase }): ReactElement | nul
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ duplicate: { alignSelf: 'flex-end', maxWidth: '100%' } });

@@ -1,6 +1,7 @@
-import type { ActionRequest, ActionType, FullCase } from '@vehicle-cases/domain';
+import type { CaseAction, FullCase } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import type { ComponentType } from 'react';
+import type { FormType } from '@/lib/cases/action-form';
 import type { IconName } from '@/lib/theme/marks';
 
 type OwnFields<Request, Type> = Request extends { type: infer Types }
@@ -10,16 +11,23 @@ type OwnFields<Request, Type> = Request extends { type: infer Types }
   : never;
 
 /** The fields that this action's request has, besides those of every action. */
-export type ActionFields<Type extends ActionType> = OwnFields<ActionRequest, Type>;
+export type ActionFields<Type extends FormType> = OwnFields<CaseAction | { type: 'note' }, Type>;
 
 type Wording = (t: TFunction, item: FullCase) => string;
 
 export interface PickerProps<Value> {
   item: FullCase;
   value: Value | undefined;
+  /** All of the form's values, for a field that depends on another. */
+  values: Record<string, unknown>;
   /** Why the value was refused. */
   error?: string;
   onChange: (value: Value | undefined) => void;
+}
+
+export interface WarningProps<Fields> {
+  item: FullCase;
+  values: Partial<Fields>;
 }
 
 export interface FieldSpec<Value> {
@@ -36,8 +44,8 @@ export interface TextSpec<Fields> {
   label: Wording;
   /** Without it, the text field is always shown. */
   isAsked?(item: FullCase, values: Partial<Fields>): boolean;
-  /** Who will read the text, where that is not the reporter or the workshop. */
-  audience?: Wording;
+  /** Only staff will read the text. */
+  isInternal?: boolean;
   /** Offered as buttons that add to the text. */
   phrases?(t: TFunction): Record<string, string>;
   autoFocus?: boolean;
@@ -55,7 +63,11 @@ export interface ActionSpec<Fields = Record<string, unknown>> {
   isOneTap?(item: FullCase): boolean;
   /** What to know before acting. */
   Notes?: ComponentType<{ item: FullCase }>;
-  fields: { [Name in keyof Fields]-?: FieldSpec<NonNullable<Fields[Name]>> };
+  /** What these choices would lead to. It stays in view, above the buttons. */
+  Warning?: ComponentType<WarningProps<Fields>>;
+  /** Whether the case already is as these choices would make it. */
+  isAlreadySo?(item: FullCase, values: Partial<Fields>): boolean;
+  fields: { [Name in keyof Fields]-?: FieldSpec<Exclude<Fields[Name], undefined>> };
   text: TextSpec<Fields>;
 }
 

@@ -1,14 +1,22 @@
-import type { ActionType } from '@vehicle-cases/domain';
-import { OutOfTurnNote, ReopenNote, SuggestionNote } from '@/components/cases/ActionNotes';
-import { casesPassedOver, ratingDeparture } from '@/lib/cases/action-form';
+import { HandBackNote, OutOfTurnNote, ReopenNote, SuggestionNote } from '@/components/cases/ActionNotes';
+import { casesPassedOver, ratingDeparture, type FormType } from '@/lib/cases/action-form';
 import type { ActionFields, ActionSpec, FieldSpec, TextSpec } from './action-spec';
-import { AssigneeChoice, SeverityChoice } from './ActionPickers';
+import { AssigneeChoice, RatingWarning, SeverityChoice } from './ActionPickers';
+import {
+  CategoryCorrection,
+  CorrectionWarning,
+  DepotCorrection,
+  OdometerCorrection,
+  VehicleCorrection,
+} from './CorrectionFields';
+import { MainCaseChoice, MainCaseWarning } from './DuplicateFields';
+import { ExpectedDate, PastDateWarning } from './WaitFields';
 
 const OPTIONAL_REASON: TextSpec<object> = { label: (t) => t('handling.text.reason') };
 const PASSED_OVER: FieldSpec<number> = { initial: casesPassedOver };
 
 /** An action, or a field of its request, that has no entry here does not compile. */
-const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
+const ACTIONS: { [Type in FormType]: ActionSpec<ActionFields<Type>> } = {
   take: {
     icon: 'hand-back-right',
     label: (t) => t('handling.action.take'),
@@ -23,6 +31,7 @@ const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
     label: (t, { status }) => t(status === 'new' ? 'handling.action.assign' : 'handling.action.reassign'),
     confirm: (t) => t('handling.confirm.assign'),
     Notes: OutOfTurnNote,
+    isAlreadySo: (item, { to }) => to === item.assignee_id,
     fields: {
       to: { Picker: AssigneeChoice, missing: (t) => t('handling.assign.choose') },
       expected_passed_over: PASSED_OVER,
@@ -35,6 +44,8 @@ const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
     label: (t) => t('handling.action.set_severity'),
     confirm: (t) => t('handling.confirm.set_severity'),
     Notes: SuggestionNote,
+    Warning: RatingWarning,
+    isAlreadySo: (item, { to }) => to === item.severity,
     fields: {
       to: {
         Picker: SeverityChoice,
@@ -56,9 +67,9 @@ const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
     icon: 'timer-sand',
     label: (t) => t('handling.action.wait'),
     confirm: (t) => t('handling.confirm.wait'),
-    isOneTap: () => true,
-    fields: { until: {} },
-    text: OPTIONAL_REASON,
+    Warning: PastDateWarning,
+    fields: { until: { Picker: ExpectedDate } },
+    text: { label: (t) => t('handling.wait.text') },
   },
   resolve: {
     icon: 'check-circle',
@@ -106,27 +117,42 @@ const ACTIONS: { [Type in ActionType]: ActionSpec<ActionFields<Type>> } = {
   correct: {
     icon: 'pencil',
     label: (t) => t('handling.action.correct'),
-    confirm: (t) => t('handling.action.correct'),
-    fields: { vehicle_id: {}, category_id: {}, depot_id: {}, odometer_km: {} },
-    text: OPTIONAL_REASON,
+    confirm: (t) => t('handling.correct.confirm'),
+    Warning: CorrectionWarning,
+    fields: {
+      vehicle_id: { Picker: VehicleCorrection },
+      category_id: { Picker: CategoryCorrection },
+      depot_id: { Picker: DepotCorrection },
+      odometer_km: { Picker: OdometerCorrection },
+    },
+    text: { label: (t) => t('handling.correct.label') },
   },
   duplicate: {
     icon: 'call-merge',
     label: (t) => t('handling.action.duplicate'),
     confirm: (t) => t('handling.action.duplicate'),
-    fields: { to: {} },
+    Warning: MainCaseWarning,
+    fields: { to: { Picker: MainCaseChoice, missing: (t) => t('handling.duplicate.choose') } },
     text: OPTIONAL_REASON,
   },
   hand_back: {
     icon: 'account-arrow-left',
     label: (t) => t('handling.action.hand_back'),
-    confirm: (t) => t('handling.action.hand_back'),
+    confirm: (t) => t('handling.handBack.confirm'),
+    Notes: HandBackNote,
     fields: {},
-    text: OPTIONAL_REASON,
+    text: { label: (t) => t('handling.handBack.label'), isInternal: true },
+  },
+  note: {
+    icon: 'lock',
+    label: (t) => t('handling.note.action'),
+    confirm: (t) => t('handling.note.confirm'),
+    fields: {},
+    text: { label: (t) => t('handling.note.label'), isInternal: true, autoFocus: true },
   },
 };
 
 /** The table has matched each picker with its field's type, so the screens treat all actions alike. */
-export function actionSpec(type: ActionType): ActionSpec {
+export function actionSpec(type: FormType): ActionSpec {
   return ACTIONS[type] as ActionSpec;
 }

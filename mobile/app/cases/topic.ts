@@ -9,7 +9,8 @@ import { HistoryScreen } from './HistoryScreen';
 
 export type CasesParams = {
   CaseDetail: { id: string };
-  CaseAction: { id: string; action: string };
+  /** `to` is chosen beforehand. */
+  CaseAction: { id: string; action: string; to?: string };
   FilteredCases: FilterParams | undefined;
 };
 

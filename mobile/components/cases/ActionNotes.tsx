@@ -29,7 +29,24 @@ export function ReopenNote({ item }: Props): ReactElement | null {
   const format = useFormat();
   const deadline = reopenDeadline(item);
   if (!deadline) return null;
-  return <Notice tone="blue" message={t('handling.reopenNote', { time: format.dateTime(deadline) })} />;
+  const owner = item.assignee_is_active_staff
+    ? t('handling.reopen.back', { name: item.assignee_name ?? '' })
+    : t('handling.reopen.yours');
+  return (
+    <>
+      <Notice
+        tone="blue"
+        title={owner}
+        message={t('handling.reopenNote', { time: format.dateTime(deadline) })}
+      />
+      <OutOfTurnNote item={item} />
+    </>
+  );
+}
+
+export function HandBackNote(): ReactElement {
+  const { t } = useTranslation();
+  return <Notice tone="blue" message={t('handling.handBack.effect')} />;
 }
 
 export function SuggestionNote({ item }: Props): ReactElement | null {

@@ -6,11 +6,11 @@ import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
 import { TextField } from '@/components/common/TextField';
 import { space } from '@/lib/theme';
+import { Audience } from './Audience';
 
 interface Props {
   label: string;
-  /** Says who will read the text. */
-  audience: string;
+  isInternal?: boolean;
   minLength: number;
   phrases: string[];
   autoFocus?: boolean;
@@ -21,18 +21,21 @@ interface Props {
   onChange: (text: string) => void;
 }
 
-export function ActionTextField({ audience, minLength, phrases, sending, ...field }: Props): ReactElement {
+export function ActionTextField({ isInternal, minLength, phrases, sending, ...field }: Props): ReactElement {
   const { t } = useTranslation();
   const { value, onChange } = field;
   return (
     <>
-      <TextField
-        {...field}
-        multiline
-        hint={minLength > 1 ? `${t('handling.text.least', { min: minLength })} ${audience}` : audience}
-        limit={MAX_TEXT_LENGTH}
-        readOnly={sending}
-      />
+      <View style={styles.text}>
+        <TextField
+          {...field}
+          multiline
+          hint={minLength > 1 ? t('handling.text.least', { min: minLength }) : undefined}
+          limit={MAX_TEXT_LENGTH}
+          readOnly={sending}
+        />
+        <Audience isInternal={isInternal} />
+      </View>
       {phrases.length > 0 && (
         <Field label={t('handling.text.startFrom')}>
           <View style={styles.phrases}>
@@ -59,6 +62,7 @@ function withPhrase(text: string, phrase: string): string {
 }
 
 const styles = StyleSheet.create({
+  text: { gap: space.xs },
   phrases: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   phrase: { maxWidth: '100%', minHeight: 44 },
 });

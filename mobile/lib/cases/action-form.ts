@@ -1,11 +1,18 @@
 import {
+  actionKey,
   can,
   caseActionSchema,
   checkInput,
+  COMMENTS_END_AT_EVENTS,
+  FULL_AT_EVENTS,
   isLowerSeverity,
+  MAX_NOTES,
+  newNoteSchema,
   permissionFor,
+  STATUS_TABLE,
   statusRefusal,
   textRefusal,
+  visibleLength,
   type ActionType,
   type CaseAction,
   type Checked,
@@ -15,23 +22,53 @@ import {
   type Severity,
 } from '@vehicle-cases/domain';
 
+/** A note is no action on the case, but it is written and sent like one. */
+export type FormType = ActionType | 'note';
+export type FormRequest = CaseAction | { type: 'note'; text: string };
+
 /** What someone has chosen and typed for an action, under the names of its request's fields. */
 interface ActionInput extends Record<string, unknown> {
-  type: ActionType;
+  type: FormType;
 }
 
 /** The request for the version that was read, checked by the server's own rules. */
-export function checkAction(version: FullCase, input: ActionInput): Checked<CaseAction> {
+export function checkAction(version: FullCase, input: ActionInput): Checked<FormRequest> {
+  if (input.type === 'note') return checkNote(input);
   const expected_updated_at = input.type === 'comment' ? null : version.updated_at;
   const checked = checkInput(caseActionSchema, { ...input, expected_updated_at });
   const fields = checked.ok && textRefusal(input.type, checked.value.text ?? '')?.fields;
   return fields ? { ok: false, fields } : checked;
 }
 
+function checkNote(input: ActionInput): Checked<FormRequest> {
+  const checked = checkInput(newNoteSchema, input);
+  if (!checked.ok) return checked;
+  const text = checked.value.text ?? '';
+  return visibleLength(text) > 0
+    ? { ok: true, value: { type: 'note', text } }
+    : { ok: false, fields: { text: 'note_required' } };
+}
+
+/** Equal for two requests that ask for the same thing. */
+export function requestKey(caseId: string, request: FormRequest): string {
+  return request.type === 'note' ? `note ${request.text}` : actionKey(caseId, request);
+}
+
+export function leastText(type: FormType): number {
+  return type === 'note' ? 1 : STATUS_TABLE[type].minText;
+}
+
 /** Why an action whose form is open is not possible for the case as it now is. */
-export function actionBlocker(version: FullCase, type: ActionType, role: Role, now: Date): MessageKey | null {
+export function actionBlocker(version: FullCase, type: FormType, role: Role, now: Date): MessageKey | null {
+  if (type === 'note') return version.notes.length >= MAX_NOTES ? 'notes_full' : null;
   if (!can(role, permissionFor(type, version.status))) return 'reassign_forbidden';
-  return statusRefusal(version, type, now)?.message ?? null;
+  return statusRefusal(version, type, now)?.message ?? capacityBlocker(version, type);
+}
+
+function capacityBlocker({ last_seq, off_road }: FullCase, type: ActionType): MessageKey | null {
+  const fits = ['resolve', 'reject', 'duplicate'].includes(type) || (type === 'set_off_road' && off_road);
+  if (last_seq >= FULL_AT_EVENTS && !fits) return 'case_full';
+  return type === 'comment' && last_seq >= COMMENTS_END_AT_EVENTS ? 'comments_full' : null;
 }
 
 /** How many cases in the queue would be passed over by taking or assigning this one. */

@@ -20,14 +20,11 @@ export function withOthersChanges(shown: FullCase, latest: FullCase, memberId: s
   };
 }
 
-/**
- * Whether `latest` may replace `shown` unannounced: it differs only in what the clock and the queue decide,
- * or by photos that the reader's own phone is still sending.
- */
-export function isQuietUpdate(shown: FullCase, latest: FullCase, memberId: string): boolean {
+/** Whether `latest` may replace `shown` unannounced: it differs only in photos, notes, the clock or the queue. */
+export function isQuietUpdate(shown: FullCase, latest: FullCase): boolean {
   return (
     latest.last_seq >= shown.last_seq &&
-    eventsSince(shown, latest).every((event) => event.type === 'photo_added' && event.actor_id === memberId)
+    eventsSince(shown, latest).every(({ type }) => type === 'photo_added')
   );
 }
 

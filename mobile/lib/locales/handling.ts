@@ -1,7 +1,9 @@
 import { defineTexts } from './define';
+import { workshop } from './workshop';
 
 export const handling = defineTexts({
   en: {
+    ...workshop.en,
     title: 'Case #{{number}}',
     untitled: 'Case',
     missing: 'This case is not available',
@@ -77,7 +79,6 @@ export const handling = defineTexts({
     exportPdf: 'Export PDF',
     takeFirst: 'Take first in queue',
     backToCase: 'Back to the case',
-    asComment: 'Send as comment',
     unanswered: 'No answer from the server. It is safe to try again: nothing is done twice.',
     text: {
       resolve: 'Resolution note',
@@ -97,9 +98,7 @@ export const handling = defineTexts({
         noFault: 'Inspected, no fault found',
       },
       reject: {
-        duplicate: 'Already reported',
         normal: 'Normal wear',
-        wrongVehicle: 'Wrong vehicle',
         unclear: 'Too little information',
       },
     },
@@ -116,6 +115,7 @@ export const handling = defineTexts({
     reopenNote: 'This case can be reopened until {{time}}. It keeps its original deadline.',
   },
   sv: {
+    ...workshop.sv,
     title: 'Ärende #{{number}}',
     untitled: 'Ärende',
     missing: 'Ärendet är inte tillgängligt',
@@ -191,7 +191,6 @@ export const handling = defineTexts({
     exportPdf: 'Exportera PDF',
     takeFirst: 'Ta första i kön',
     backToCase: 'Tillbaka till ärendet',
-    asComment: 'Skicka som kommentar',
     unanswered: 'Inget svar från servern. Det går bra att försöka igen: inget görs två gånger.',
     text: {
       resolve: 'Beskrivning av lösningen',
@@ -211,9 +210,7 @@ export const handling = defineTexts({
         noFault: 'Undersökt, inget fel hittat',
       },
       reject: {
-        duplicate: 'Redan anmält',
         normal: 'Normalt slitage',
-        wrongVehicle: 'Fel fordon',
         unclear: 'För lite information',
       },
     },

@@ -6,13 +6,16 @@ import { useCan } from '../session';
 import { caseKeys } from './keys';
 
 /** The other open cases on this case's vehicle. Only staff are shown any. */
-export function useOtherOpenCases({ id, vehicle_id }: CaseRow): CaseRow[] {
-  const { data } = useLiveQuery({
+export function useOtherOpenCases({
+  id,
+  vehicle_id,
+}: CaseRow): Pick<UseQueryResult<CaseRow[]>, 'data' | 'error'> & { refetch(): unknown } {
+  const { data, error, refetch } = useLiveQuery({
     queryKey: caseKeys.openOnVehicle(vehicle_id),
     queryFn: (): Promise<Page<CaseRow>> => api.cases.list({ vehicle: vehicle_id, status: ['open'] }),
     enabled: useCan('see_all_cases'),
   });
-  return data?.items.filter((other) => other.id !== id) ?? [];
+  return { data: data?.items.filter((other) => other.id !== id), error, refetch };
 }
 
 export function useOverview(

@@ -11,6 +11,8 @@ interface Sending<Request, Answer> {
   /** What is being asked for. The same content is sent under the same `client_id` until it is answered. */
   contentOf(request: Request): string;
   send(request: Request, clientId: string): Promise<Answer>;
+  /** Whether the answer is that of an earlier attempt, and of no use now. The request is then made afresh. */
+  isOutdated?(answer: Answer): boolean;
   onAnswer(answer: Answer, request: Request): void;
   onFailure?(error: Error, request: Request): Promise<void>;
 }
@@ -31,9 +33,8 @@ export function useSendOnce<Request, Answer>(
   const underWay = useRef(false);
   const { mutate, isPending, isSuccess, error, reset } = useMutation({
     async mutationFn(request: Request) {
-      const answer = await sending.send(request, clientIdFor(subject, sending.contentOf(request)));
-      forgetAttempt(subject);
-      return answer;
+      const answer = await attempt(request);
+      return sending.isOutdated?.(answer) ? attempt(request) : answer;
     },
     onSuccess: (answer, request) => sending.onAnswer(answer, request),
     onError: (failure, request) => sending.onFailure?.(failure, request),
@@ -41,6 +42,12 @@ export function useSendOnce<Request, Answer>(
       underWay.current = false;
     },
   });
+
+  async function attempt(request: Request): Promise<Answer> {
+    const answer = await sending.send(request, clientIdFor(subject, sending.contentOf(request)));
+    forgetAttempt(subject);
+    return answer;
+  }
 
   function send(request: Request): void {
     if (underWay.current) return;

@@ -13,6 +13,8 @@ import { onCacheWipe, useMembership } from '../session';
 import { caseQuery } from './cache';
 
 export interface OpenCase extends ShownVersion {
+  /** The newest that the server has given. Actions are never sent against it. */
+  latest: FullCase;
   /** Moves on to the newer version. It is there only while one exists. */
   showLatest?: () => void;
   dismissNewEvents(): void;
@@ -49,7 +51,7 @@ export function useOpenCase(id: string): OpenCaseQuery {
   useEffect(() => {
     if (!latest || latest === pinned?.version) return;
     if (pinned) {
-      if (isQuietUpdate(pinned.version, latest, memberId)) setShownVersion({ ...pinned, version: latest });
+      if (isQuietUpdate(pinned.version, latest)) setShownVersion({ ...pinned, version: latest });
     } else if (isFetchedAfterMount) {
       setShownVersion(withOthersChanges(savedCopy ?? latest, latest, memberId));
     }
@@ -61,8 +63,9 @@ export function useOpenCase(id: string): OpenCaseQuery {
   const { version, newEvents } = pinned ?? { version: latest, newEvents: [] };
   const data = {
     version,
+    latest,
     newEvents,
-    showLatest: isQuietOrOlder(version, latest, memberId)
+    showLatest: isQuietOrOlder(version, latest)
       ? undefined
       : () => setShownVersion(withAllChanges(version, latest)),
     dismissNewEvents: () => setShownVersion({ version, newEvents: [] }),
@@ -76,8 +79,8 @@ export function setShownVersion(shown: ShownVersion): void {
   if (readers.has(shown.version.id)) useShownVersions.setState({ [shown.version.id]: shown });
 }
 
-function isQuietOrOlder(shown: FullCase, latest: FullCase, memberId: string): boolean {
-  return latest.last_seq < shown.last_seq || isQuietUpdate(shown, latest, memberId);
+function isQuietOrOlder(shown: FullCase, latest: FullCase): boolean {
+  return latest.last_seq < shown.last_seq || isQuietUpdate(shown, latest);
 }
 
 function addReader(id: string): () => void {

@@ -1,0 +1,70 @@
+import { isLowerSeverity, byAge } from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/common/AppText';
+import { Choices } from '@/components/common/Choices';
+import { Notice } from '@/components/common/Notice';
+import { useFormat } from '@/lib/i18n/format';
+import { useMarks } from '@/lib/theme/marks';
+import { useNow } from '@/store/api/clock';
+import { useOtherOpenCases } from '@/store/cases/queries';
+import { Loaded } from '../frame/Loaded';
+import type { ActionFields, PickerProps, WarningProps } from './action-spec';
+
+const EXCERPT_LENGTH = 120;
+
+export function MainCaseChoice({ item, value, onChange }: PickerProps<string>): ReactElement {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const format = useFormat();
+  const now = useNow();
+  return (
+    <Loaded query={useOtherOpenCases(item)}>
+      {(others) =>
+        others.length === 0 ? (
+          <Notice tone="blue" message={t('handling.duplicate.none', { registration: item.registration })} />
+        ) : (
+          <>
+            <Choices
+              label={t('handling.duplicate.label')}
+              options={others.map((other) => ({
+                value: other.id,
+                label: [
+                  `#${other.number}`,
+                  other.category_name,
+                  marks.severity(other.severity).label,
+                  format.ago(other.created_at, now),
+                ].join(' · '),
+                detail: excerpt(other.description),
+              }))}
+              value={value ?? null}
+              onChange={onChange}
+            />
+            <AppText muted>{t('handling.duplicate.effect')}</AppText>
+          </>
+        )
+      }
+    </Loaded>
+  );
+}
+
+/** The main case keeps its own age and severity, so the fault could lose its place in the queue. */
+export function MainCaseWarning({
+  item,
+  values,
+}: WarningProps<ActionFields<'duplicate'>>): ReactElement | null {
+  const { t } = useTranslation();
+  const main = useOtherOpenCases(item).data?.find(({ id }) => id === values.to);
+  if (!main) return null;
+  const isOlder = byAge(item, main) < 0;
+  const isGraver =
+    item.severity !== null && (main.severity === null || isLowerSeverity(main.severity, item.severity));
+  if (!isOlder && !isGraver) return null;
+  const warning = isOlder && isGraver ? 'olderAndGraver' : isOlder ? 'older' : 'graver';
+  return <Notice tone="amber" message={t(`handling.duplicate.${warning}`, { number: main.number })} />;
+}
+
+function excerpt(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
+}

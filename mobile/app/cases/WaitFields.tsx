@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/common/DateField';
+import { Notice } from '@/components/common/Notice';
+import { isoDate } from '@/lib/i18n/format';
+import { useNow } from '@/store/api/clock';
+import type { ActionFields, PickerProps, WarningProps } from './action-spec';
+
+export function ExpectedDate({ value, error, onChange }: PickerProps<string>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DateField
+      label={t('handling.wait.until')}
+      hint={t('handling.wait.untilHint')}
+      value={value ?? null}
+      error={error}
+      onChange={(date) => onChange(date ?? undefined)}
+    />
+  );
+}
+
+export function PastDateWarning({ values: { until } }: WarningProps<ActionFields<'wait'>>): ReactElement {
+  const { t } = useTranslation();
+  const today = isoDate(useNow());
+  return <Notice tone="amber" message={until && until < today ? t('handling.wait.past') : null} />;
+}
