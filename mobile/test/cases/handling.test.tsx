@@ -9,7 +9,7 @@ it('takes a case from the queue to resolved, and shows its reporter the result',
   const org = await makeOrganisation();
   await reportCase(org, { category_id: org.categories.damage.id, drivable: false });
   await openAs(org.handler);
-  expect(await screen.findByTestId('case-row')).toHaveTextContent(/#1 · ABC-123.*Not drivable/);
+  expect(await screen.findByTestId('case-row')).toHaveTextContent(/#1 · ABC-123.*Do not drive/);
 
   await press('Take next');
   await press('More');

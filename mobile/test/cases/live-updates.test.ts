@@ -20,16 +20,17 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-it('refreshes the cases once a minute while the stream is silent, until it is stopped', async () => {
+it('refreshes the cases and the vehicles off the road once a minute while the stream is silent, until it is stopped', async () => {
   const { refreshes, stop } = follow();
   await jest.advanceTimersByTimeAsync(59_999);
   expect(refreshes).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(60_001);
-  expect(refreshes.mock.calls).toEqual([[{ queryKey: ['cases'] }], [{ queryKey: ['cases'] }]]);
+  const eachMinute = [[{ queryKey: ['cases'] }], [{ queryKey: ['vehicles', 'off-road'] }]];
+  expect(refreshes.mock.calls).toEqual([...eachMinute, ...eachMinute]);
 
   stop();
   await jest.advanceTimersByTimeAsync(120_000);
-  expect(refreshes).toHaveBeenCalledTimes(2);
+  expect(refreshes).toHaveBeenCalledTimes(4);
 });
 
 it('refreshes at most every 2 s, however busy the stream is', async () => {

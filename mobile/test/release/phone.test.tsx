@@ -57,6 +57,16 @@ test("a driver's phone keeps its session, drafts, photos, half-filled form and s
   await expectSavedCase();
 });
 
+test('a fleet saved by 0.1.0 does not read as free of stops', async () => {
+  await startOn(phones.driver);
+  await press('Check another');
+  await press(/^GHI-112/);
+  expect(await screen.findByTestId('vehicle-state')).toHaveTextContent(
+    /GHI-112.*Not known whether it is stopped/,
+  );
+  expect(screen.queryByText(/No stop reported|Back in service/)).toBeNull();
+});
+
 test("a handler's phone keeps its queue, its saved case and an unsent comment", async () => {
   await startOn(phones.handler);
   expect(await screen.findAllByTestId('case-row')).toHaveLength(3);

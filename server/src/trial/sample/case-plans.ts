@@ -28,13 +28,16 @@ const USUAL_MIX: Scenario[] = [
   'parts', 'plain', 'unrated', 'question', 'plain', 'reopened', 'parts', 'plain', 'question', 'dropped',
 ];
 
+/** By their place among the past cases, newest first. */
+const RARE: Record<number, Scenario> = { 7: 'released', 23: 'transferred', 130: 'released' };
+
 type OpenCase = [hoursAgo: number, depot: number, Severity, Scenario, actionsDone: number];
 
 // prettier-ignore
 const OPEN_CASES: OpenCase[] = [
   [0.3, 0, 'high', 'plain', 0], [0.7, 2, 'medium', 'plain', 0], [1.2, 0, 'critical', 'plain', 1],
   [1.6, 1, 'low', 'plain', 0], [2, 1, 'critical', 'plain', 3], [2.5, 0, 'medium', 'plain', 0],
-  [3, 2, 'low', 'plain', 2], [5, 1, 'high', 'plain', 1], [6, 2, 'critical', 'plain', 3],
+  [3, 2, 'high', 'downgraded', 3], [5, 1, 'high', 'plain', 1], [6, 2, 'critical', 'plain', 3],
   [7, 0, 'medium', 'plain', 1], [9, 2, 'high', 'plain', 0], [11, 0, 'low', 'plain', 1],
   [14, 0, 'high', 'question', 4], [17, 1, 'medium', 'plain', 1], [20, 1, 'high', 'plain', 3],
   [22, 2, 'medium', 'plain', 0], [26, 0, 'medium', 'plain', 3], [31, 2, 'high', 'plain', 1],
@@ -57,7 +60,7 @@ function pastCases(now: number, random: SeededRandom): CasePlan[] {
     const options: PlanOptions = {
       depot: random.pick(DEPOTS),
       reportedAt: today - daysAgo * DAY_MS + random.between(5, 16) * HOUR_MS,
-      scenario: USUAL_MIX[place % USUAL_MIX.length] ?? 'plain',
+      scenario: RARE[place] ?? USUAL_MIX[place % USUAL_MIX.length] ?? 'plain',
       byHandler: place % 40 === 3,
     };
     const defect = random.pick(defectsFor(options.scenario));
@@ -92,7 +95,7 @@ function openCases(now: number, random: SeededRandom): CasePlan[] {
 function defectsFor(scenario: Scenario): Defect[] {
   if (scenario === 'dropped' || scenario === 'unrated')
     return DEFECTS.filter(({ severity }) => severity === 'low');
-  if (scenario === 'leased') return DEFECTS.filter(({ drivable }) => !drivable);
+  if (scenario === 'leased' || scenario === 'released') return DEFECTS.filter(({ drivable }) => !drivable);
   if (['question', 'downgraded', 'duplicate'].includes(scenario))
     return DEFECTS.filter(({ drivable }) => drivable);
   return DEFECTS;

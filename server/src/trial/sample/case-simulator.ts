@@ -96,6 +96,7 @@ export class CaseSimulator {
     const action = caseActionSchema.parse({
       ...planned,
       ...(planned.type === 'assign' && { to: this.fleet.memberId(planned.to) }),
+      ...(planned.type === 'correct' && { depot_id: this.fleet.vehiclesAt(planned.depot)[0]?.depot_id }),
       ...(planned.type === 'take' && passedOver > 0 && { text: OUT_OF_TURN_REASON }),
       expected_updated_at: state.updated_at,
     }) as ActionOf<PlannedAction['type']>;
@@ -111,6 +112,8 @@ export class CaseSimulator {
           targetIsActiveStaff: true,
           movedPast: action.type === 'set_severity' ? casesMovedPast(state, action.to, queue) : 0,
           duplicates: [],
+          hasDuplicates: false,
+          correction: { vehicleDepotId: null, categoryExists: true, depotExists: true },
         },
       },
       this.eventContext(planned.by, at),

@@ -1,5 +1,5 @@
 import { SEVERITIES, type Severity } from '@vehicle-cases/domain';
-import { MANAGER, type Person } from './fleet-data';
+import { DEPOTS, MANAGER, type Person, type SampleDepot } from './fleet-data';
 import type { SeededRandom } from './seeded-random';
 import { QUESTIONS_AND_ANSWERS, type Defect } from './defects';
 
@@ -7,6 +7,8 @@ export type PlannedAction = { by: Person; text?: string } & (
   | { type: 'take' | 'start' | 'wait' | 'resolve' | 'reject' | 'reopen' | 'comment' }
   | { type: 'assign'; to: Person }
   | { type: 'set_severity'; to: Severity }
+  | { type: 'set_off_road'; off_road: boolean }
+  | { type: 'correct'; depot: SampleDepot }
 );
 
 /** An action and when it is done, where 0 is the report and 1 is when the case is first closed. */
@@ -100,6 +102,34 @@ export const SCENARIOS = {
       },
     ],
   ],
+
+  released(input) {
+    const by = input.handler;
+    return [
+      [0.05, { by, type: 'set_severity', to: 'medium', text: 'Could not be reproduced in the yard.' }],
+      [0.1, { by, type: 'take' }],
+      [
+        0.2,
+        {
+          by,
+          type: 'set_off_road',
+          off_road: false,
+          text: 'Test driven without fault. Booked in for a closer look.',
+        },
+      ],
+      ...repaired(input),
+    ];
+  },
+
+  transferred(input) {
+    const depot = input.random.pick(DEPOTS.filter((other) => other !== input.handler.depot));
+    const text = 'The vehicle is on loan there this week.';
+    return [
+      ...ratedAndTaken(input),
+      [0.2, { by: MANAGER, type: 'correct', depot, text }],
+      ...repaired(input),
+    ];
+  },
 
   dropped: (input) => [
     ...ratedAndTaken(input),
