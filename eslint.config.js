@@ -105,7 +105,14 @@ export default defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['node:*', '@vehicle-cases/domain/calendar', '@vehicle-cases/client/memory'] },
+        {
+          patterns: [
+            'node:*',
+            '@vehicle-cases/domain/calendar',
+            '@vehicle-cases/domain/deadline',
+            '@vehicle-cases/client/memory',
+          ],
+        },
       ],
     },
   },

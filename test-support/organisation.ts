@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  ALWAYS_OPEN,
   DEFAULT_SLA_HOURS,
   registrationKey,
   type Category,
@@ -65,8 +66,8 @@ export async function makeOrganisation(
 
 function sampleFleet(org_id: string): Pick<TestOrganisation, 'depots' | 'vehicles' | 'categories'> {
   const stored = (): Pick<Depot, 'id' | 'org_id' | 'active'> => ({ id: randomUUID(), org_id, active: true });
-  const north = { ...stored(), name: 'North' };
-  const south = { ...stored(), name: 'South' };
+  const north = { ...stored(), name: 'North', ...ALWAYS_OPEN };
+  const south = { ...stored(), name: 'South', ...ALWAYS_OPEN };
   const vehicle = (registration: string, depot: Depot): Vehicle => ({
     ...stored(),
     depot_id: depot.id,

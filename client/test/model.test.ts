@@ -38,7 +38,9 @@ it('the server and the in-memory version agree on any history', async () => {
 async function play(worlds, move) {
   if (move.move === 'wait') return wait(worlds, move.ms);
   if (move.move === 'changeRole') return worlds.changeRole('handler', move.role);
-  if (move.move === 'changeSla') return worlds.changeSla({ ...DEFAULT_SLA_HOURS, critical: move.hours });
+  if (move.move === 'changeSla')
+    return worlds.changeSla({ ...DEFAULT_SLA_HOURS, critical: move.hours, opening_hours_for: move.counted });
+  if (move.move === 'changeHours') return worlds.changeDepot(move.depot, { opening_hours: move.week });
   const client_id = move.client_id ?? crypto.randomUUID();
   const [actual, expected] = await Promise.all(
     [worlds.http, worlds.memory].map((world) => attempt(world, worlds.org, { ...move, client_id })),

@@ -78,7 +78,14 @@ const kinds = {
   overview: [1, { by: person, depot: sometimes(fc.nat(1)) }],
   wait: [3, { ms: one(1, HOUR, 5 * HOUR, 30 * HOUR, 15 * 24 * HOUR) }],
   changeRole: [1, { role: one('reporter', 'handler', 'manager') }],
-  changeSla: [1, { hours: fc.integer({ min: 1, max: 100 }) }],
+  changeSla: [
+    1,
+    { hours: fc.integer({ min: 1, max: 100 }), counted: fc.subarray(['critical', 'high', 'medium', 'low']) },
+  ],
+  changeHours: [
+    1,
+    { depot: fc.nat(1), week: one(null, { mon: [['08:00', '16:00']], wed: [['22:00', '06:00']] }) },
+  ],
 };
 
 /** What people might do in one organisation, as plain data. */

@@ -1,4 +1,4 @@
-import { DEFAULT_SLA_HOURS } from '@vehicle-cases/domain';
+import { DEFAULT_SLA } from '@vehicle-cases/domain';
 import { makeOrganisation } from '../../test-support/organisation';
 import { createHttpCaseApi } from '../src';
 import { createMemoryCaseApi } from '../src/memory';
@@ -15,7 +15,7 @@ export async function twinWorlds(server) {
   const fleet = {
     org_id: org.id,
     time_zone: org.time_zone,
-    sla: DEFAULT_SLA_HOURS,
+    sla: DEFAULT_SLA,
     depots: org.depots,
     vehicles: org.vehicles,
     categories: Object.values(org.categories),
@@ -32,6 +32,9 @@ export async function twinWorlds(server) {
     async changeRole(name, role) {
       await overHttp(org.admin).members.change(org[name].id, { role });
       members[PEOPLE.indexOf(name)].role = role;
+    },
+    async changeDepot(place, values) {
+      fleet.depots[place] = await overHttp(org.admin).depots.change(org.depots[place].id, values);
     },
     async changeSla(hours) {
       fleet.sla = await overHttp(org.admin).sla.set(hours);

@@ -31,6 +31,7 @@ export * from './cases/status-table';
 export * from './cases/status';
 export * from './cases/views';
 export * from './fleet/fleet';
+export * from './fleet/opening-hours';
 export * from './fleet/registration';
 export * from './input/check';
 export * from './input/fields';

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { caseActionSchema, decide, DEFAULT_SLA_HOURS, openCase } from '../src';
+import { caseActionSchema, decide, DEFAULT_SLA_HOURS, openCase, plainDeadline } from '../src';
 
 export const HOUR = 3_600_000;
 export const START = Date.parse('2026-03-02T08:00:00.000Z');
@@ -10,7 +10,6 @@ export const people = Object.fromEntries(
 );
 
 const usual = {
-  sla: DEFAULT_SLA_HOURS,
   suggestedSeverity: null,
   passedOver: 0,
   movedPast: 0,
@@ -42,9 +41,16 @@ export function givenCase(reporter = people.reporter, values = {}) {
   const subject = {
     ...openCase(randomUUID(), report, context(reporter, 0)),
     /** Gives the refusal's code, or the events written. */
-    when(request, { by = people.handler, after = 0, clientId, ...given } = {}) {
+    when(request, { by = people.handler, after = 0, clientId, sla = DEFAULT_SLA_HOURS, ...given } = {}) {
       const action = caseActionSchema.parse({ expected_updated_at: subject.state.updated_at, ...request });
-      const facts = { ...usual, assigneeIsActiveStaff: subject.state.assignee_id !== null, ...given };
+      const deadline =
+        action.type === 'set_severity' ? plainDeadline(subject.state.created_at, sla[action.to]) : null;
+      const facts = {
+        ...usual,
+        deadline,
+        assigneeIsActiveStaff: subject.state.assignee_id !== null,
+        ...given,
+      };
       const decision = decide(subject.state, { action, facts, clientId }, context(by, after));
       if ('refusal' in decision) return decision.refusal.code;
       subject.state = decision.state;

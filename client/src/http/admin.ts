@@ -14,7 +14,10 @@ import type {
   Organisation,
   OrganisationChange,
   Page,
-  SlaHours,
+  Sla,
+  SlaChange,
+  SlaExample,
+  SlaExampleRequest,
   VehicleQuery,
   VehicleRow,
   WithClientId,
@@ -45,7 +48,11 @@ export interface AdminCalls {
     create(values: WithClientId<NewInvite>): Promise<Invite>;
     revoke(code: string): Promise<null>;
   };
-  sla: { get(): Promise<SlaHours>; set(hours: SlaHours): Promise<SlaHours> };
+  sla: {
+    get(): Promise<Sla>;
+    set(values: SlaChange): Promise<Sla>;
+    example(values: SlaExampleRequest): Promise<SlaExample>;
+  };
   organisation: { get(): Promise<Organisation>; change(values: OrganisationChange): Promise<Organisation> };
   adminLog: { list: Listing<AdminLogEntry> };
 }
@@ -71,6 +78,7 @@ export function adminCalls(transport: Transport): AdminCalls {
     sla: {
       get: () => transport.json('GET', '/sla'),
       set: (json) => transport.json('PUT', '/sla', { json }),
+      example: (json) => transport.json('POST', '/sla/example', { json }),
     },
     organisation: {
       get: () => transport.json('GET', '/organisation'),

@@ -8,17 +8,21 @@ import {
   type CaseState,
   type Facts,
 } from '@vehicle-cases/domain';
+import { deadlineFor } from '@vehicle-cases/domain/deadline';
 import { findById, getById } from './fleet';
 import { duplicatesOf, newCases, type MemoryCall } from './store';
 
 export function factsFor(call: MemoryCall, state: CaseState, action: CaseAction): Facts {
-  const { members, vehicles, categories, depots, sla } = call.fleet;
+  const { members, vehicles, categories, depots } = call.fleet;
   const category_severity = getById(categories, state.category_id).suggested_severity ?? null;
   const main = action.type === 'duplicate' ? call.cases.get(action.to) : undefined;
   const { vehicle_id = null, category_id = null, depot_id = null } = action.type === 'correct' ? action : {};
   const duplicates = duplicatesOf(call, state);
   return {
-    sla,
+    deadline:
+      action.type === 'set_severity'
+        ? deadlineFor(state.created_at, action.to, call.fleet, getById(depots, state.depot_id))
+        : null,
     suggestedSeverity: suggestedSeverity({ ...state, category_severity }),
     passedOver: passedOver(call, state, action.type === 'reopen' ? action.off_road : undefined),
     movedPast:

@@ -1,11 +1,11 @@
-import type { Category, Depot, Member, Severity, SlaHours, Vehicle } from '@vehicle-cases/domain';
+import type { Category, Depot, Member, Severity, Sla, Vehicle } from '@vehicle-cases/domain';
 
 /** The one organisation that an in-memory API knows. */
 export interface MemoryFleet {
   org_id: string;
   time_zone: string;
-  sla: SlaHours;
-  depots: Pick<Depot, 'id' | 'name'>[];
+  sla: Sla;
+  depots: Pick<Depot, 'id' | 'name' | 'opening_hours' | 'closed_dates'>[];
   vehicles: ({ fleet_number?: string | null } & Pick<
     Vehicle,
     'id' | 'depot_id' | 'registration' | 'make' | 'model' | 'active'

@@ -18,6 +18,7 @@ import {
   type Viewpoint,
 } from '@vehicle-cases/domain';
 import { localDate } from '@vehicle-cases/domain/calendar';
+import { deadlinesBySeverity } from '@vehicle-cases/domain/deadline';
 import { passedOver } from './facts';
 import { findById, getById } from './fleet';
 import { refuse } from './refuse';
@@ -110,6 +111,7 @@ function staffExtras(call: MemoryCall, state: CaseState): CaseExtras['staff'] {
       const { id, number, description, reporter_name, created_at, photo_count } = namedCase(call, duplicate);
       return { id, number, description, reporter_name, created_at, photo_count };
     }),
+    deadlines: deadlinesBySeverity(state.created_at, call.fleet, getById(call.fleet.depots, state.depot_id)),
     main_case: main ? { id: main.id, number: main.number } : null,
     held_by_other_case: [...call.cases.values()].some(
       (other) =>

@@ -84,6 +84,8 @@ export const caseEventSchema = z.discriminatedUnion('type', [
     details: anyDetails.extend({
       from_due_at: time.nullable(),
       to_due_at: time,
+      half_time_at: time.optional().meta({ description: 'In opening hours: when half of them have gone' }),
+      due_soon_at: time.optional().meta({ description: 'In opening hours: when three quarters have' }),
       suggested: severity
         .optional()
         .meta({ description: 'On a first rating that differs from the suggestion' }),

@@ -1,11 +1,12 @@
 import type { ActionType } from './action';
 import type { Severity } from './severity';
-import type { SlaHours } from './sla';
+import type { Deadline } from './sla';
 import type { CaseState } from './state';
 
 /** What the rules can need to know beyond the case itself. Facts are read under the case's lock. */
 export interface Facts {
-  sla: SlaHours;
+  /** What the severity that a rating names would give, at the case's depot. Null for other actions. */
+  deadline: Deadline | null;
   suggestedSeverity: Severity | null;
   /** The `queuePlace` count of a case that has never had an assignee, with the hold that the action leaves it. */
   passedOver: number;
@@ -28,7 +29,7 @@ export type FactName = keyof Facts;
 export const ACTION_FACTS = {
   take: ['passedOver'],
   assign: ['passedOver', 'targetIsActiveStaff'],
-  set_severity: ['sla', 'suggestedSeverity', 'movedPast'],
+  set_severity: ['deadline', 'suggestedSeverity', 'movedPast'],
   start: [],
   wait: [],
   resolve: ['duplicates'],

@@ -32,6 +32,7 @@ type Flagged = Pick<
   | 'severity'
   | 'created_at'
   | 'due_at'
+  | 'half_time_at'
   | 'assignee_id'
   | 'lasting_flags'
   | 'off_road_since'

@@ -1,8 +1,8 @@
 import { can, type Actor, type Role } from '../access/permissions';
 import { FIGURE_FIELDS } from '../statistics/case-figures';
 import { caseFlags, isSelfPromotion } from './flags';
-import { SEVERITIES, suggestedSeverity, type Severity } from './severity';
-import { dueAt, isOverdue, type SlaHours } from './sla';
+import { suggestedSeverity, type Severity } from './severity';
+import { isOverdue, type SlaHours } from './sla';
 import type { CaseState } from './state';
 import type { CaseRow, FullCase } from './views';
 
@@ -24,6 +24,7 @@ export const INTERNAL_FIELDS = [
   ...FIGURE_FIELDS,
   'first_rated_at',
   'first_assigned_at',
+  'due_soon_at',
   'closed_ms',
   'hold_restorable',
   'promoted_by',
@@ -100,7 +101,7 @@ export interface CaseExtras
   category_severity: Severity | null;
   /** Of a case that has never had an assignee, with the hold that reopening would restore. */
   passed_over: number | null;
-  staff?: Pick<FullCase, 'notes' | 'duplicates' | 'main_case' | 'held_by_other_case'>;
+  staff?: Pick<FullCase, 'notes' | 'duplicates' | 'main_case' | 'held_by_other_case' | 'deadlines'>;
 }
 
 export function presentFullCase(
@@ -108,8 +109,7 @@ export function presentFullCase(
   actor: Actor,
   viewpoint: Viewpoint,
 ): FullCase {
-  const { staff, created_at } = source;
-  const deadlines = SEVERITIES.map((severity) => [severity, dueAt(created_at, severity, viewpoint.sla)]);
+  const { staff } = source;
   return {
     ...presentCase(source, viewpoint),
     make: source.make,
@@ -128,6 +128,6 @@ export function presentFullCase(
     assignee_is_active_staff: staff ? source.assignee_is_active_staff : null,
     would_pass_over: staff ? source.passed_over : null,
     would_self_promote: staff ? source.assignee_id === null && isSelfPromotion(source, actor.id) : null,
-    deadlines: staff ? Object.fromEntries(deadlines) : null,
+    deadlines: staff?.deadlines ?? null,
   };
 }

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { z } from 'zod';
-import { wholeNumberField } from '../input/fields';
+import { idField, wholeNumberField } from '../input/fields';
 import { SEVERITIES, type Severity } from './severity';
 import type { CaseState } from './state';
 import { isClosed, type Status } from './status';
@@ -19,8 +19,38 @@ export type SlaHours = z.infer<typeof slaHoursSchema>;
 
 export const DEFAULT_SLA_HOURS: SlaHours = { critical: 4, high: 24, medium: 72, low: 168 };
 
-export function dueAt(createdAt: string, severity: Severity, sla: SlaHours): string {
-  return addHours(createdAt, sla[severity]).toISOString();
+export const slaSchema = slaHoursSchema.extend({
+  opening_hours_for: z
+    .array(z.enum(SEVERITIES))
+    .overwrite((chosen) => SEVERITIES.filter((severity) => chosen.includes(severity)))
+    .meta({ description: "The severities that count only the depot's opening hours" }),
+});
+export type Sla = z.infer<typeof slaSchema>;
+export const slaChangeSchema = slaSchema.partial({ opening_hours_for: true });
+export type SlaChange = z.infer<typeof slaChangeSchema>;
+
+export const DEFAULT_SLA: Sla = { ...DEFAULT_SLA_HOURS, opening_hours_for: [] };
+
+export const slaExampleRequestSchema = slaSchema.extend({ depot_id: idField });
+export type SlaExampleRequest = z.infer<typeof slaExampleRequestSchema>;
+
+const localTime = z.iso.datetime({ local: true }).meta({ description: "In the organisation's zone" });
+export const slaExampleSchema = z.object({
+  reported: localTime,
+  due: z.record(z.enum(SEVERITIES), localTime),
+});
+export type SlaExample = z.infer<typeof slaExampleSchema>;
+
+/** What a rating fixes for good. One in plain hours leaves out the times that follow from `due_at`. */
+export interface Deadline {
+  due_at: string;
+  half_time_at?: string;
+  due_soon_at?: string;
+}
+
+/** In hours that run through nights and weekends. `deadlineFor` says which kind a case gets. */
+export function plainDeadline(createdAt: string, hours: number): Deadline {
+  return { due_at: addHours(createdAt, hours).toISOString() };
 }
 
 export function isOverdue({ status, due_at }: { status: Status; due_at: string | null }, now: Date): boolean {
@@ -40,13 +70,13 @@ export function resolvedLateBy({
 type Timed = Pick<CaseState, 'created_at' | 'due_at'>;
 
 /** When half of a case's time has gone. Null while it is unrated. */
-export function halfTimeAt(state: Timed): string | null {
-  return whenShareHasGone(state, 1 / 2);
+export function halfTimeAt(state: Timed & Pick<CaseState, 'half_time_at'>): string | null {
+  return state.half_time_at ?? whenShareHasGone(state, 1 / 2);
 }
 
 /** When three quarters of it have. */
-export function dueSoonAt(state: Timed): string | null {
-  return whenShareHasGone(state, 3 / 4);
+export function dueSoonAt(state: Timed & Pick<CaseState, 'due_soon_at'>): string | null {
+  return state.due_soon_at ?? whenShareHasGone(state, 3 / 4);
 }
 
 function whenShareHasGone({ created_at, due_at }: Timed, share: number): string | null {
@@ -54,7 +84,7 @@ function whenShareHasGone({ created_at, due_at }: Timed, share: number): string 
   return due_at && new Date(start + (Date.parse(due_at) - start) * share).toISOString();
 }
 
-/** How long an open case may stay unrated: until it would be overdue were it critical, or less if it holds its vehicle. */
+/** How long an open case may stay unrated: a critical case's hours, open or not, or less if it holds its vehicle. */
 export function triageWaitMs(holdsVehicle: boolean, sla: SlaHours): number {
   return (holdsVehicle ? OFF_ROAD_TRIAGE_MINUTES : sla.critical * 60) * 60_000;
 }

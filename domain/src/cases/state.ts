@@ -18,6 +18,9 @@ export interface CaseState extends FiledReport, CaseFigures {
   created_at: string;
   updated_at: string;
   due_at: string | null;
+  /** Null unless the deadline counts opening hours. Read them through `halfTimeAt` and `dueSoonAt`. */
+  half_time_at: string | null;
+  due_soon_at: string | null;
   closed_at: string | null;
   first_rated_at: string | null;
   first_assigned_at: string | null;
@@ -64,6 +67,8 @@ export function initialState(created: EventOf<'created'>): CaseState {
     created_at: created.created_at,
     updated_at: created.created_at,
     due_at: null,
+    half_time_at: null,
+    due_soon_at: null,
     closed_at: null,
     first_rated_at: null,
     first_assigned_at: null,
@@ -113,6 +118,8 @@ function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState>
       return {
         severity: event.to_value,
         due_at: event.details.to_due_at,
+        half_time_at: event.details.half_time_at ?? null,
+        due_soon_at: event.details.due_soon_at ?? null,
         first_rated_at: state.first_rated_at ?? at,
         promoted_by: event.details.promoted_past ? event.actor_id : null,
       };

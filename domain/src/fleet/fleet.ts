@@ -9,6 +9,7 @@ import {
   wholeNumberField,
 } from '../input/fields';
 import { listQuerySchema } from '../input/page';
+import { scheduleSchema } from './opening-hours';
 import { registrationField } from './registration';
 
 export const CATEGORY_KINDS = ['fault', 'damage', 'other'] as const;
@@ -29,9 +30,13 @@ export const organisationChangeSchema = z
   .partial();
 export type OrganisationChange = z.input<typeof organisationChangeSchema>;
 
-export const depotSchema = z.object({ ...stored, name: z.string() });
+export const depotSchema = z.object({ ...stored, name: z.string(), ...scheduleSchema.shape });
 export type Depot = z.infer<typeof depotSchema>;
-export const newDepotSchema = z.object({ name: nameField, active: z.boolean().optional() });
+export const newDepotSchema = z.object({
+  name: nameField,
+  active: z.boolean().optional(),
+  ...scheduleSchema.partial().shape,
+});
 export type NewDepot = z.input<typeof newDepotSchema>;
 
 export const fleetVehicleSchema = z.object({

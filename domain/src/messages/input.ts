@@ -54,6 +54,39 @@ export const inputMessages = {
   },
   year_range: { en: 'Give a year from 1900 to 2100.', sv: 'Ange ett år från 1900 till 2100.' },
   sla_hours: { en: 'Give whole hours from 1 to 8,760.', sv: 'Ange hela timmar från 1 till 8 760.' },
+  bad_clock_time: {
+    en: 'Give a time such as 07:30. Only a closing time can be 24:00.',
+    sv: 'Ange ett klockslag, till exempel 07:30. Bara en stängningstid kan vara 24:00.',
+  },
+  bad_weekday: {
+    en: 'Name the days mon, tue, wed, thu, fri, sat and sun.',
+    sv: 'Ange dagarna som mon, tue, wed, thu, fri, sat och sun.',
+  },
+  bad_span: {
+    en: 'Give each day as a list of opening and closing times, such as [["07:00", "16:00"]].',
+    sv: 'Ange varje dag som en lista med öppnings- och stängningstider, till exempel [["07:00", "16:00"]].',
+  },
+  empty_span: {
+    en: 'It opens and closes at the same time. For the whole day, give 00:00 to 24:00.',
+    sv: 'Den öppnar och stänger samtidigt. Ange 00:00 till 24:00 för hela dygnet.',
+  },
+  too_many_spans: { en: 'Give at most 6 spans a day.', sv: 'Ange högst 6 pass per dag.' },
+  never_open: {
+    en: 'The depot would never be open. Give it hours on at least one day.',
+    sv: 'Depån skulle aldrig ha öppet. Ange tider för minst en dag.',
+  },
+  too_many_closed_dates: {
+    en: 'Give at most 1,000 closed dates. Remove some that have passed.',
+    sv: 'Ange högst 1 000 stängda datum. Ta bort några som har passerat.',
+  },
+  week_too_short: {
+    en: 'With so few hours a week, a deadline would be over five years away. Add hours, or shorten the SLA.',
+    sv: 'Med så få timmar i veckan hamnar en tidsgräns mer än fem år bort. Lägg till tid eller korta SLA-timmarna.',
+  },
+  sla_too_long: {
+    en: 'At the depot that is open least, this would take over five years. Give fewer hours.',
+    sv: 'På den depå som har öppet minst skulle det ta mer än fem år. Ange färre timmar.',
+  },
   bad_time_zone: {
     en: 'Give a time zone by its name, such as Europe/Stockholm.',
     sv: 'Ange en tidszon med dess namn, till exempel Europe/Stockholm.',

@@ -1,14 +1,21 @@
 import { newDepotSchema } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ClosedDatesField } from '@/components/admin/ClosedDatesField';
 import { RecordRow } from '@/components/admin/RecordRow';
+import { WeekField } from '@/components/admin/WeekField';
+import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
+import { fromTypedWeek, toTypedWeek, type TypedWeek } from '@/lib/admin/typed-hours';
 import { DEPOTS } from '@/store/admin/sources';
-import { useDepots, useVehicles } from '@/store/common/pickers';
+import { useDepots, useSlaHours, useVehicles } from '@/store/common/pickers';
+import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
 import { duplicateNameQuestion } from './duplicate-name-question';
 import { FleetEditor, NEW } from './FleetEditor';
 import { ListScreen } from './ListScreen';
+
+const BLANK = { name: '', opening_hours: null as TypedWeek | null, closed_dates: [] as string[] };
 
 export function DepotsScreen({ navigation }: ScreenProps<'Depots'>): ReactElement {
   const { t } = useTranslation();
@@ -40,19 +47,47 @@ export function DepotScreen({ route }: ScreenProps<'Depot'>): ReactElement {
       id={id}
       source={DEPOTS}
       schema={newDepotSchema}
-      blank={{ name: '' }}
-      valuesOf={({ name }) => ({ name })}
+      blank={BLANK}
+      valuesOf={({ name, opening_hours, closed_dates }) => ({
+        name,
+        opening_hours: opening_hours && toTypedWeek(opening_hours),
+        closed_dates,
+      })}
+      toInput={(typed) => ({
+        ...typed,
+        opening_hours: typed.opening_hours && fromTypedWeek(typed.opening_hours),
+      })}
       nameOf={({ name }) => name}
       question={({ name }) => duplicateNameQuestion(depots, id, name, t)}
     >
       {(form) => (
-        <TextField
-          label={t('admin.field.name')}
-          autoFocus={id === NEW}
-          onSubmitEditing={form.submit}
-          {...form.field('name')}
-        />
+        <>
+          <TextField
+            label={t('admin.field.name')}
+            autoFocus={id === NEW}
+            onSubmitEditing={form.submit}
+            {...form.field('name')}
+          />
+          <WeekField {...form.field('opening_hours')} />
+          <ClosedDatesField {...form.field('closed_dates')} />
+          {(form.values.opening_hours || form.values.closed_dates.length > 0) && <CountedHoursNote />}
+        </>
       )}
     </FleetEditor>
+  );
+}
+
+/** Which deadlines the hours bear on. */
+function CountedHoursNote(): ReactElement | null {
+  const { t } = useTranslation();
+  const zone = useMembership().time_zone;
+  const counted = useSlaHours().data?.opening_hours_for;
+  if (!counted) return null;
+  const severities = counted.map((severity) => t(`common.severity.${severity}`)).join(', ');
+  return (
+    <Notice
+      tone="blue"
+      message={severities ? t('admin.hours.counted', { zone, severities }) : t('admin.hours.notCounted')}
+    />
   );
 }

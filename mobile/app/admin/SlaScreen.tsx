@@ -1,13 +1,8 @@
-import {
-  invertedSlaPair,
-  SEVERITIES,
-  slaHoursSchema,
-  type Severity,
-  type SlaHours,
-} from '@vehicle-cases/domain';
+import { invertedSlaPair, SEVERITIES, slaSchema, type Severity, type SlaHours } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Choices } from '@/components/common/Choices';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import type { Question } from '@/components/common/use-question';
@@ -18,6 +13,7 @@ import { useSlaHours } from '@/store/common/pickers';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { FormScreen } from './FormScreen';
+import { SlaExample } from './SlaExample';
 
 const HOUR_MS = 3_600_000;
 
@@ -43,9 +39,9 @@ export function SlaScreen(): ReactElement {
   return (
     <FormScreen
       {...heading}
-      initial={bySeverity(hours, String)}
-      schema={slaHoursSchema}
-      toInput={(typed) => bySeverity(typed, typedNumber)}
+      initial={{ ...hours, ...bySeverity(hours, String) }}
+      schema={slaSchema}
+      toInput={toInput}
       question={(scale) => invertedScaleQuestion(scale, t)}
       save={(_, { edited }) => changeSlaHours(edited)}
     >
@@ -61,10 +57,37 @@ export function SlaScreen(): ReactElement {
               {...form.field(severity)}
             />
           ))}
+          <CountedSeverities {...form.field('opening_hours_for')} />
+          <SlaExample sla={slaSchema.safeParse(toInput(form.values)).data} />
         </>
       )}
     </FormScreen>
   );
+}
+
+function CountedSeverities({
+  value,
+  onChange,
+}: {
+  value: Severity[];
+  onChange: (chosen: Severity[]) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Choices
+      label={t('admin.hours.countFor')}
+      hint={t('admin.hours.countForHint')}
+      options={SEVERITIES.map((severity) => ({ value: severity, label: t(`common.severity.${severity}`) }))}
+      value={value}
+      onChange={(toggled) =>
+        onChange(SEVERITIES.filter((level) => value.includes(level) !== (level === toggled)))
+      }
+    />
+  );
+}
+
+function toInput(typed: Record<Severity, string>): unknown {
+  return { ...typed, ...bySeverity(typed, typedNumber) };
 }
 
 function invertedScaleQuestion(hours: SlaHours, t: TFunction): Question | null {

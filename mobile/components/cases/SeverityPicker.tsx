@@ -1,10 +1,10 @@
 import {
-  dueAt,
   isOverdue,
+  plainDeadline,
   SEVERITIES,
   type FullCase,
   type Severity,
-  type SlaHours,
+  type Sla,
 } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ import { useMarks } from '@/lib/theme/marks';
 
 interface Props {
   item: FullCase;
-  sla: SlaHours;
+  sla: Sla;
   now: Date;
   value: Severity | null;
   onChange: (severity: Severity) => void;
@@ -46,9 +46,14 @@ function Level({ item, sla, now, value, onChange, severity }: Props & { severity
   const chosen = severity === value;
   const current = severity === item.severity;
   // Choosing the present level changes nothing, even if its hours have been changed since.
-  const due_at = (current ? item.due_at : null) ?? dueAt(item.created_at, severity, sla);
+  const due_at = (current ? item.due_at : null) ?? item.deadlines?.[severity] ?? null;
   const late = isOverdue({ status: item.status, due_at }, now);
-  const terms = { hours: sla[severity], time: format.moment(due_at, now) };
+  // Only a depot's opening hours put a deadline later than its plain hours.
+  const inOpeningHours =
+    sla.opening_hours_for.includes(severity) &&
+    due_at !== plainDeadline(item.created_at, sla[severity]).due_at;
+  const hours = t(inOpeningHours ? 'rating.openingHours' : 'common.time.hours', { value: sla[severity] });
+  const terms = { hours, time: due_at ? format.moment(due_at, now) : '' };
   const note = current
     ? 'current'
     : item.severity === null && severity === item.suggested_severity && 'suggested';
@@ -69,9 +74,11 @@ function Level({ item, sla, now, value, onChange, severity }: Props & { severity
           )}
         </PillRow>
         <AppText>{t(`rating.means.${severity}`)}</AppText>
-        <AppText variant="bodySmall" tone={late ? 'red' : 'neutral'} bold={late}>
-          {current ? t('rating.standing', terms) : t(late ? 'rating.overdueAtOnce' : 'rating.due', terms)}
-        </AppText>
+        {due_at && (
+          <AppText variant="bodySmall" tone={late ? 'red' : 'neutral'} bold={late}>
+            {current ? t('rating.standing', terms) : t(late ? 'rating.overdueAtOnce' : 'rating.due', terms)}
+          </AppText>
+        )}
       </View>
       <AppIcon
         name={chosen ? 'radiobox-marked' : 'radiobox-blank'}

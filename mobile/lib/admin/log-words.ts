@@ -1,5 +1,14 @@
-import { ADMIN_SUBJECTS, CATEGORY_KINDS, ROLES, SEVERITIES, type AdminLogEntry } from '@vehicle-cases/domain';
+import {
+  ADMIN_SUBJECTS,
+  CATEGORY_KINDS,
+  ROLES,
+  SEVERITIES,
+  WEEKDAYS,
+  type OpeningHours,
+  type AdminLogEntry,
+} from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
+import { spansText } from './typed-hours';
 
 /** In the order that they are read out. */
 const FIELDS = [
@@ -14,6 +23,8 @@ const FIELDS = [
   'model',
   'year',
   'time_zone',
+  'opening_hours',
+  'opening_hours_for',
   'uses_left',
   'expires_at',
   'code',
@@ -43,7 +54,7 @@ export function logDetails(entry: AdminLogEntry, wording: LogWording): string[] 
   const { t } = wording;
   const { before, after } = entry;
   const values = after ?? before ?? {};
-  return [...FIELDS, ...SEVERITIES].flatMap((name) => {
+  const lines = [...FIELDS, ...SEVERITIES].flatMap((name) => {
     if (!(name in values)) return [];
     const field = isOneOf(SEVERITIES, name) ? t(`common.severity.${name}`) : t(`admin.field.${name}`);
     const value = valueText(name, values[name], wording);
@@ -53,6 +64,24 @@ export function logDetails(entry: AdminLogEntry, wording: LogWording): string[] 
       ? []
       : t('admin.log.value', { field, value });
   });
+  return [...lines, ...closedDateLines(entry, t)];
+}
+
+function closedDateLines({ before, after }: AdminLogEntry, t: TFunction): string[] {
+  const [old = [], now = []] = [before, after].map((values) => values?.closed_dates?.toString().split(','));
+  const changes = {
+    datesAdded: now.filter((date) => !old.includes(date)),
+    datesRemoved: old.filter((date) => !now.includes(date)),
+  };
+  return (['datesAdded', 'datesRemoved'] as const)
+    .filter((change) => changes[change].length > 0)
+    .map((change) => t(`admin.hours.${change}`, { dates: changes[change].join(', ') }));
+}
+
+function weekText(week: OpeningHours, t: TFunction): string {
+  return WEEKDAYS.filter((day) => week[day]?.length)
+    .map((day) => `${t(`admin.hours.day.${day}`)} ${spansText(week[day])}`)
+    .join('; ');
 }
 
 function shownAction({
@@ -64,12 +93,18 @@ function shownAction({
 }
 
 function valueText(field: Field, value: Value, { t, depotName, dateTime }: LogWording): string {
-  if (value == null) return t('admin.log.none');
+  if (value == null) return t(field === 'opening_hours' ? 'admin.hours.always' : 'admin.log.none');
   const text = String(value);
   if (field === 'role' && isOneOf(ROLES, text)) return t(`common.role.${text}`);
   if (field === 'kind' && isOneOf(CATEGORY_KINDS, text)) return t(`common.kind.${text}`);
   if (field === 'suggested_severity' && isOneOf(SEVERITIES, text)) return t(`common.severity.${text}`);
   if (field === 'depot_id') return depotName(text) ?? '–';
+  if (field === 'opening_hours') return weekText(JSON.parse(text), t);
+  if (field === 'opening_hours_for') {
+    return SEVERITIES.filter((level) => text.includes(level))
+      .map((level) => t(`common.severity.${level}`))
+      .join(', ');
+  }
   if (field === 'expires_at') return dateTime(text);
   return isOneOf(SEVERITIES, field) ? t('common.time.hours', { value: text }) : text;
 }

@@ -21,6 +21,8 @@ export interface Formats {
   monthAndYear(when: When): string;
   /** 6 Jan 2027 14:00 */
   dateTime(when: When): string;
+  /** Wed 6 Jan 2027 14:00 */
+  weekdayAndTime(when: When): string;
   /** The shortest form that is clear today: Tue 14:00, 6 Jan 14:00 or 6 Jan 2026 14:00. */
   moment(when: When, now: Date): string;
   /** 45 min, 3 h 20 min or 2 d 4 h. The sign is dropped. */
@@ -60,6 +62,7 @@ export function formatsFor(language: Language): Formats {
     dayAndMonth: (when) => show(when, 'd MMM'),
     monthAndYear: (when) => show(when, 'MMM yyyy'),
     dateTime: (when) => show(when, 'd MMM yyyy HH:mm'),
+    weekdayAndTime: (when) => show(when, 'EEE d MMM yyyy HH:mm'),
     moment: (when, now) => show(when, momentPattern(asDate(when), now)),
     duration: (milliseconds) => durationParts(milliseconds).join(' '),
     ago(when, now) {

@@ -1,4 +1,5 @@
 import { fleet } from './admin-fleet';
+import { hours } from './admin-hours';
 import { log } from './admin-log';
 import { people } from './admin-people';
 import { defineTexts } from './define';
@@ -7,6 +8,7 @@ export const admin = defineTexts({
   en: {
     ...fleet.en,
     ...people.en,
+    hours: hours.en,
     log: log.en,
     title: 'Admin',
     group: { fleet: 'Fleet', people: 'People', settings: 'Settings' },
@@ -52,6 +54,8 @@ export const admin = defineTexts({
       uses_left: 'Uses',
       expires_at: 'Expires',
       time_zone: 'Time zone',
+      opening_hours: 'Opening hours',
+      opening_hours_for: 'Only opening hours for',
       code: 'Invite code',
     },
     sla: {
@@ -67,13 +71,15 @@ export const admin = defineTexts({
     organisation: {
       title: 'Organisation',
       about: 'Name and time zone',
-      zoneHint: 'Such as Europe/Stockholm. It decides date filters, weeks and the times in PDFs.',
+      zoneHint:
+        'Such as Europe/Stockholm. It decides opening hours, date filters, weeks and the times in PDFs.',
       useDeviceZone: 'Use this device’s: {{zone}}',
     },
   },
   sv: {
     ...fleet.sv,
     ...people.sv,
+    hours: hours.sv,
     log: log.sv,
     title: 'Admin',
     group: { fleet: 'Fordonsflotta', people: 'Personer', settings: 'Inställningar' },
@@ -119,6 +125,8 @@ export const admin = defineTexts({
       uses_left: 'Användningar',
       expires_at: 'Går ut',
       time_zone: 'Tidszon',
+      opening_hours: 'Öppettider',
+      opening_hours_for: 'Bara öppettid för',
       code: 'Inbjudningskod',
     },
     sla: {
@@ -134,7 +142,8 @@ export const admin = defineTexts({
     organisation: {
       title: 'Organisation',
       about: 'Namn och tidszon',
-      zoneHint: 'Till exempel Europe/Stockholm. Den styr datumfilter, veckor och tiderna i PDF:er.',
+      zoneHint:
+        'Till exempel Europe/Stockholm. Den styr öppettider, datumfilter, veckor och tiderna i PDF:er.',
       useDeviceZone: 'Använd enhetens: {{zone}}',
     },
   },

@@ -7,7 +7,7 @@ import type {
   NewInvite,
   NewVehicle,
   OrganisationChange,
-  SlaHours,
+  Sla,
   Vehicle,
 } from '@vehicle-cases/domain';
 import { api, refreshMembership } from '../api';
@@ -52,6 +52,7 @@ export const INVITES: Source<Invite> = {
 export const adminKeys = {
   lists: (name: string): QueryKey => ['admin-list', name],
   list: (name: string, search: string): QueryKey => ['admin-list', name, search],
+  slaExample: (request: string): QueryKey => ['admin-sla-example', request],
   wholeLog: ['admin-log'],
   rows: ['admin-row'],
   row: (name: string, key: string): QueryKey => ['admin-row', name, key],
@@ -103,7 +104,7 @@ export async function revokeInvite(code: string): Promise<void> {
   );
 }
 
-export async function changeSlaHours(hours: Partial<SlaHours>): Promise<void> {
+export async function changeSlaHours(hours: Partial<Sla>): Promise<void> {
   const { get, set } = api.sla;
   await confirmedByReading(set({ ...(await get()), ...hours }), get, hasValues(hours));
   await refreshPicker('sla');

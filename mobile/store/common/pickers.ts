@@ -11,7 +11,7 @@ import {
   type Category,
   type Depot,
   type MemberRow,
-  type SlaHours,
+  type Sla,
   type Vehicle,
 } from '@vehicle-cases/domain';
 import { api } from '../api';
@@ -79,7 +79,7 @@ export function useAssignees(): UseQueryResult<MemberRow[]> {
   return useQuery({ ...staff, enabled: useCan('handle_cases') });
 }
 
-export function useSlaHours({ afresh = false } = {}): UseQueryResult<SlaHours> {
+export function useSlaHours({ afresh = false } = {}): UseQueryResult<Sla> {
   return useQuery({ ...sla, refetchOnMount: afresh ? 'always' : true });
 }
 

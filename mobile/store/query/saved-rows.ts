@@ -12,7 +12,7 @@ import type {
   Overview,
   Page,
   Photo,
-  SlaHours,
+  Sla,
   TimelineEvent,
   Vehicle,
 } from '@vehicle-cases/domain';
@@ -94,7 +94,7 @@ function overview(row: Saved<Overview, OverviewField>): Overview {
 }
 
 function depot(row: Saved<Depot, FleetField | 'name'>): Depot {
-  return { ...row };
+  return { opening_hours: null, closed_dates: [], ...row };
 }
 
 function vehicle(
@@ -125,8 +125,8 @@ function logEntry(row: Saved<AdminLogEntry, LogField>): AdminLogEntry {
   return { ...row };
 }
 
-function sla(row: Saved<SlaHours, 'critical' | 'high' | 'medium' | 'low'>): SlaHours {
-  return { ...row };
+function sla(row: Saved<Sla, 'critical' | 'high' | 'medium' | 'low'>): Sla {
+  return { opening_hours_for: [], ...row };
 }
 
 export function upgradeSavedMe(me: Saved<Me, 'membership' | 'memberships'>): Me {

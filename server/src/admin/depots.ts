@@ -1,10 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import type { Depot, NewDepot, Page } from '@vehicle-cases/domain';
+import {
+  ALWAYS_OPEN,
+  fieldRefusal,
+  isAlwaysOpen,
+  WEEKDAYS,
+  type Depot,
+  type NewDepot,
+  type Page,
+  type Schedule,
+} from '@vehicle-cases/domain';
+import { unreachableSeverity } from '@vehicle-cases/domain/deadline';
 import type { Db } from '../db/database';
+import { refuse } from '../platform/errors';
 import type { Author } from './administer';
 import { pageByName, type ListRequest } from './listing';
 import { logChange, logEntry } from './log';
 import { found } from './refusals';
+import { findSla } from './sla';
 
 export function listDepots(db: Db, orgId: string, query: ListRequest): Promise<Page<Depot>> {
   return pageByName(db.selectFrom('depots').selectAll().where('org_id', '=', orgId), 'name', query);
@@ -19,8 +31,13 @@ export function findDepot(db: Db, org_id: string, id: string): Promise<Depot | u
 }
 
 export async function createDepot(db: Db, author: Author, values: NewDepot): Promise<Depot> {
-  const after = { active: true, ...values };
-  const depot = { id: randomUUID(), org_id: author.orgId, ...after };
+  const depot = { id: randomUUID(), org_id: author.orgId, active: true, ...ALWAYS_OPEN, ...values };
+  await checkWeek(db, depot);
+  const after = {
+    active: depot.active,
+    name: depot.name,
+    ...(!isAlwaysOpen(depot) && loggedSchedule(depot)),
+  };
   await db.insertInto('depots').values(depot).execute();
   await logEntry(db, author, { subject: 'depot', subject_name: depot.name, action: 'created', after });
   return depot;
@@ -34,7 +51,28 @@ export async function changeDepot(
 ): Promise<Depot> {
   const before = found(await findDepot(db, author.orgId, id));
   const depot = { ...before, ...values };
+  await checkWeek(db, depot);
   await db.updateTable('depots').set(depot).where('id', '=', id).execute();
-  await logChange(db, author, { subject: 'depot', subject_name: depot.name }, before, depot);
+  await logChange(
+    db,
+    author,
+    { subject: 'depot', subject_name: depot.name },
+    { ...before, ...loggedSchedule(before) },
+    { ...depot, ...loggedSchedule(depot) },
+  );
   return depot;
+}
+
+async function checkWeek(db: Db, { org_id, opening_hours }: Depot): Promise<void> {
+  if (unreachableSeverity(await findSla(db, org_id), opening_hours)) {
+    refuse(fieldRefusal({ opening_hours: 'week_too_short' }));
+  }
+}
+
+/** The log holds only plain values: the week as JSON, and the dates with commas between them. */
+function loggedSchedule(depot: Schedule): Record<keyof Schedule, string | null> {
+  return {
+    opening_hours: depot.opening_hours && JSON.stringify(depot.opening_hours, [...WEEKDAYS]),
+    closed_dates: depot.closed_dates.join() || null,
+  };
 }

@@ -4,13 +4,17 @@ import {
   organisationChangeSchema,
   organisationSchema,
   pageSchema,
-  slaHoursSchema,
+  slaChangeSchema,
+  slaExampleRequestSchema,
+  slaExampleSchema,
+  slaSchema,
 } from '@vehicle-cases/domain';
 import { callerOf } from '../platform/guard';
 import { asCaller, type Routes } from '../platform/routes';
 import { administer } from './administer';
 import { listLog } from './log';
-import { changeOrganisation, changeSla, findOrganisation } from './organisation';
+import { changeOrganisation, findOrganisation } from './organisation';
+import { changeSla, slaExample } from './sla';
 
 export const organisationRoutes: Routes = async (app, services) => {
   app.route({
@@ -38,7 +42,7 @@ export const organisationRoutes: Routes = async (app, services) => {
     method: 'GET',
     url: '/sla',
     config: { access: 'read_fleet' },
-    schema: { summary: 'Read the hours for each severity', response: { 200: slaHoursSchema } },
+    schema: { summary: 'Read the hours for each severity', response: { 200: slaSchema } },
     handler: async (request) => callerOf(request).sla,
   });
 
@@ -48,10 +52,23 @@ export const organisationRoutes: Routes = async (app, services) => {
     config: { access: 'administer' },
     schema: {
       summary: 'Set the hours for each severity. Existing deadlines stand.',
-      body: slaHoursSchema,
-      response: { 200: slaHoursSchema },
+      body: slaChangeSchema,
+      response: { 200: slaSchema },
     },
     handler: (request) => administer(services, request, (db, author) => changeSla(db, author, request.body)),
+  });
+
+  app.route({
+    method: 'POST',
+    url: '/sla/example',
+    config: { access: 'administer' },
+    schema: {
+      summary: 'Work out the deadlines that these hours would give a case of Friday 15:00. Nothing is saved.',
+      body: slaExampleRequestSchema,
+      response: { 200: slaExampleSchema },
+    },
+    handler: (request) =>
+      asCaller(services, request, (db, caller) => slaExample(db, caller, request.body, services.clock())),
   });
 
   app.route({

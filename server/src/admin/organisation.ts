@@ -1,10 +1,4 @@
-import {
-  fieldRefusal,
-  SEVERITIES,
-  type Organisation,
-  type OrganisationChange,
-  type SlaHours,
-} from '@vehicle-cases/domain';
+import { fieldRefusal, type Organisation, type OrganisationChange } from '@vehicle-cases/domain';
 import { canonicalTimeZone } from '@vehicle-cases/domain/calendar';
 import type { Db } from '../db/database';
 import { refuse } from '../platform/errors';
@@ -27,17 +21,6 @@ export async function changeOrganisation(
   const organisation = { ...before, name, time_zone };
   await logChange(db, author, { subject: 'organisation', subject_name: name }, before, organisation);
   return organisation;
-}
-
-export async function changeSla(db: Db, author: Author, hours: SlaHours): Promise<SlaHours> {
-  const before = await db
-    .selectFrom('sla_settings')
-    .select(SEVERITIES)
-    .where('org_id', '=', author.orgId)
-    .executeTakeFirstOrThrow();
-  await db.updateTable('sla_settings').set(hours).where('org_id', '=', author.orgId).execute();
-  await logChange(db, author, { subject: 'sla', subject_name: 'SLA' }, before, hours);
-  return hours;
 }
 
 export function knownTimeZone(name: string): string {

@@ -31,3 +31,7 @@ export const NAME_JOINS = sql`
   left join categories category on category.id = c.category_id
   left join members reporter on reporter.id = c.reporter_id
   left join members assignee on assignee.id = c.assignee_id`;
+
+/** The `Schedule` of a depot called `depot`. */
+export const DEPOT_SCHEDULE = sql`
+  json_build_object('opening_hours', depot.opening_hours, 'closed_dates', depot.closed_dates)`;

@@ -7,13 +7,15 @@ import {
   type CaseExtras,
   type FullCase,
   type NamedCase,
+  type Schedule,
 } from '@vehicle-cases/domain';
+import { deadlinesBySeverity } from '@vehicle-cases/domain/deadline';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { runPrepared } from '../db/prepared';
 import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
-import { NAME_JOINS, NAMED_CASE } from './columns';
+import { DEPOT_SCHEDULE, NAME_JOINS, NAMED_CASE } from './columns';
 import { viewpointOf } from './viewpoint';
 
 // Inside JSON, a time would come in the database's own form.
@@ -61,10 +63,11 @@ const FOR_STAFF = `json_build_object(
 export async function readCase(db: Db, caller: Caller, id: string, now: Date): Promise<FullCase> {
   const [stored] = await runPrepared(
     db,
-    sql<NamedCase & CaseExtras>`
+    sql<NamedCase & CaseExtras & { schedule: Schedule }>`
       select ${NAMED_CASE}, c.last_seq, c.fingerprint, c.hold_restorable, c.promoted_by,
         vehicle.make, vehicle.model, vehicle.active as vehicle_active, category.suggested_severity as category_severity,
         case when c.status = 'new' then place.queue_position end as queue_position, place.passed_over,
+        ${DEPOT_SCHEDULE} as schedule,
         ${sql.raw(EVENTS)} as events, ${sql.raw(PHOTOS)} as photos,
         ${sql.raw(can(caller.role, 'handle_cases') ? FOR_STAFF : 'null')} as staff
       from cases c ${NAME_JOINS}
@@ -76,7 +79,11 @@ export async function readCase(db: Db, caller: Caller, id: string, now: Date): P
   const photos = eventsOfType(stored.events, 'photo_added').flatMap(({ to_value }) =>
     stored.photos.filter((photo) => photo.id === to_value),
   );
-  return presentFullCase({ ...stored, photos }, caller, viewpointOf(caller, now));
+  const staff = stored.staff && {
+    ...stored.staff,
+    deadlines: deadlinesBySeverity(stored.created_at, caller, stored.schedule),
+  };
+  return presentFullCase({ ...stored, photos, staff }, caller, viewpointOf(caller, now));
 }
 
 function jsonArray(rows: string): string {

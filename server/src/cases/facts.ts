@@ -7,13 +7,15 @@ import {
   type CaseState,
   type FactName,
   type Facts,
+  type Schedule,
   type Severity,
 } from '@vehicle-cases/domain';
+import { deadlineFor } from '@vehicle-cases/domain/deadline';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { runPrepared } from '../db/prepared';
 import type { Caller } from '../platform/sessions';
-import { activeStaff, STATE } from './columns';
+import { activeStaff, DEPOT_SCHEDULE, STATE } from './columns';
 
 interface FactRequest {
   db: Db;
@@ -23,7 +25,11 @@ interface FactRequest {
 }
 
 const READ_FACT: { [Name in FactName]: (request: FactRequest) => Promise<Facts[Name]> } = {
-  sla: async ({ caller }) => caller.sla,
+  async deadline({ db, caller, state, action }) {
+    if (action.type !== 'set_severity') return null;
+    const depot = sql<Schedule>`(select ${DEPOT_SCHEDULE} from depots depot where id = ${state.depot_id})`;
+    return deadlineFor(state.created_at, action.to, caller, await valueOf(db, depot));
+  },
   async suggestedSeverity({ db, state: { category_id, drivable } }) {
     const category = sql<Severity | null>`(select suggested_severity from categories where id = ${category_id})`;
     return suggestedSeverity({ category_severity: await valueOf(db, category), drivable });

@@ -89,7 +89,8 @@ export function openFlagCondition(
           and (select true from cases held
             where held.assignee_id = m.id and held.org_id = m.org_id and held.closed_at is null limit 1))))`;
     case 'stalled':
-      return sql`(c.status = 'assigned' and c.due_at - ${now.toISOString()}::timestamptz < ${now.toISOString()}::timestamptz - c.created_at
+      return sql`(c.status = 'assigned'
+          and coalesce(c.half_time_at, c.created_at + (c.due_at - c.created_at) / 2) < ${now.toISOString()}
         or c.waiting_until < ${localDate(now, time_zone)})`;
   }
 }

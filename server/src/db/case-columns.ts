@@ -24,6 +24,8 @@ const UPDATED_BY: Record<keyof CaseState, 'nobody' | 'staff' | 'members'> = {
   resolution_note: 'staff',
   reject_reason: 'staff',
   due_at: 'staff',
+  half_time_at: 'staff',
+  due_soon_at: 'staff',
   closed_at: 'staff',
   first_rated_at: 'staff',
   first_assigned_at: 'staff',

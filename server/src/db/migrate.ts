@@ -9,6 +9,7 @@ import { installation } from './migrations/006-installation';
 import { adminReceipts } from './migrations/007-admin-receipts';
 import { holdsAndDuplicates } from './migrations/008-holds-and-duplicates';
 import { alerts } from './migrations/009-alerts';
+import { openingHours } from './migrations/011-opening-hours';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -25,6 +26,7 @@ const MIGRATIONS = [
   adminReceipts,
   holdsAndDuplicates,
   alerts,
+  openingHours,
 ];
 const OLDEST_POSTGRES = 15;
 

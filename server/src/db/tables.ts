@@ -11,6 +11,7 @@ import type {
   Member,
   Organisation,
   Photo,
+  Severity,
   SlaHours,
   Vehicle,
 } from '@vehicle-cases/domain';
@@ -20,7 +21,7 @@ import type { AlertTables } from './alert-tables';
 /** Times are read and written as ISO strings. Ids and times come from the server process, never from defaults. */
 export interface Tables extends AlertTables {
   organisations: Organisation;
-  sla_settings: SlaHours & { org_id: string };
+  sla_settings: SlaHours & { org_id: string; opening_hours_for: Generated<Severity[]> };
   depots: Depot;
   /** `search_key` is the `registrationKey` of the registration. */
   vehicles: Vehicle & { search_key: string };

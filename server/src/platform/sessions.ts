@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { Actor, Role, SlaHours } from '@vehicle-cases/domain';
+import type { Actor, Role, Sla } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Database, Db } from '../db/database';
 import { runPrepared } from '../db/prepared';
@@ -14,7 +14,7 @@ const USE_NOTED_EVERY_MS = 60_000;
 export interface Caller extends Actor {
   org_id: string;
   time_zone: string;
-  sla: SlaHours;
+  sla: Sla;
 }
 
 export interface Session {
@@ -52,7 +52,7 @@ export async function createSession(
   return token;
 }
 
-interface SessionRow extends SlaHours {
+interface SessionRow extends Sla {
   user_id: string;
   last_used_at: string;
   member_id: string | null;
@@ -68,7 +68,7 @@ export function sessionFinder(database: Database, clock: Clock): FindSession {
         db,
         sql<SessionRow>`
           select s.user_id, s.last_used_at, s.member_id, s.org_id, m.role, o.time_zone,
-            sla.critical, sla.high, sla.medium, sla.low
+            sla.critical, sla.high, sla.medium, sla.low, sla.opening_hours_for
           from sessions s
           left join members m on m.id = s.member_id
           left join organisations o on o.id = s.org_id
@@ -117,6 +117,8 @@ async function noteUse(db: Db, tokenHash: string, memberId: string | null, at: s
 }
 
 function callerFrom(row: SessionRow): Caller | null {
-  const { member_id: id, org_id, role, time_zone, critical, high, medium, low } = row;
-  return id === null ? null : { id, org_id, role, time_zone, sla: { critical, high, medium, low } };
+  const { member_id: id, org_id, role, time_zone, critical, high, medium, low, opening_hours_for } = row;
+  return id === null
+    ? null
+    : { id, org_id, role, time_zone, sla: { critical, high, medium, low, opening_hours_for } };
 }

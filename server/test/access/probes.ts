@@ -1,3 +1,4 @@
+import { DEFAULT_SLA } from '@vehicle-cases/domain';
 import { photoForm } from '../../../test-support/upload';
 import type { Call } from '../../../test-support/call';
 import { sampleReport } from '../../../test-support/cases';
@@ -85,6 +86,7 @@ export const PROBES = [
   probe('GET /categories/{id} id', 'category', (id) => [`/categories/${id}`]),
   probe('GET /members/{id} id', 'member', (id) => [`/members/${id}`]),
   probe('PATCH /depots/{id} id', 'depot', (id) => [`/depots/${id}`, DEACTIVATE]),
+  probe('POST /sla/example depot_id', 'depot', (depot_id) => ['/sla/example', { ...DEFAULT_SLA, depot_id }]),
   probe('POST /vehicles depot_id', 'depot', (depot_id) => ['/vehicles', { ...VEHICLE, depot_id }]),
   probe('PATCH /vehicles/{id} id', 'vehicle', (id) => [`/vehicles/${id}`, DEACTIVATE]),
   probe('PATCH /vehicles/{id} depot_id', 'depot', (depot_id, own) => [

@@ -1,3 +1,4 @@
+import { DEFAULT_SLA } from '@vehicle-cases/domain';
 import { begin, obtainCode, startAddress } from '../auth/browser';
 import { invite, type SignInRig } from '../auth/sign-in-rig';
 import { photoForm } from '../../../test-support/upload';
@@ -77,6 +78,7 @@ export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
   'PATCH /members/:id': ({ handler }) => ({ url: `/members/${handler.id}`, body: { role: 'admin' } }),
   'POST /invites': () => ({ body: { role: 'admin' } }),
   'DELETE /invites/:code': async (scene) => ({ url: `/invites/${(await invite(scene)).code}` }),
+  'POST /sla/example': ({ depots }) => ({ body: { ...DEFAULT_SLA, depot_id: depots[0].id } }),
   'PUT /sla': () => ({ body: { critical: 1, high: 2, medium: 3, low: 4 } }),
   'PATCH /organisation': () => ({ body: { name: 'Renamed' } }),
 };

@@ -30,7 +30,13 @@ it('starts with one admin, the default hours, categories of each kind and nothin
     org_name: 'Sample Buses',
     time_zone: 'Europe/Stockholm',
   });
-  expect((await call('GET', '/sla')).body).toEqual({ critical: 4, high: 24, medium: 72, low: 168 });
+  expect((await call('GET', '/sla')).body).toEqual({
+    critical: 4,
+    high: 24,
+    medium: 72,
+    low: 168,
+    opening_hours_for: [],
+  });
   const { items: categories } = (await call<Page<Category>>('GET', '/categories')).body;
   expect(new Set(categories.map(({ kind }) => kind))).toEqual(new Set(['fault', 'damage', 'other']));
   for (const empty of ['/depots', '/vehicles', '/invites', '/cases']) {

@@ -1,6 +1,6 @@
 import {
   DEFAULT_SLA_HOURS,
-  dueAt,
+  plainDeadline,
   newReportSchema,
   openCase,
   appendEvents,
@@ -90,7 +90,7 @@ export function storeCases(
       const opened = openCase(org.id, filed, eventContext(org.reporter, createdAt));
       const newEvents: NewEvent[] = [];
       if (severity) {
-        const to_due_at = dueAt(opened.state.created_at, severity, DEFAULT_SLA_HOURS);
+        const to_due_at = plainDeadline(opened.state.created_at, DEFAULT_SLA_HOURS[severity]).due_at;
         newEvents.push({ type: 'severity_set', to_value: severity, details: { to_due_at } });
       }
       if (rejectedAt) newEvents.push({ type: 'status_changed', to_value: 'rejected', text: 'No fault' });

@@ -14,7 +14,7 @@ const org = await makeOrganisation(server);
 const caller = {
   ...org.handler,
   time_zone: org.time_zone,
-  sla: { critical: 4, high: 24, medium: 72, low: 168 },
+  sla: { critical: 4, high: 24, medium: 72, low: 168, opening_hours_for: [] },
 };
 afterAll(() => server.close());
 

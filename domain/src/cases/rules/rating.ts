@@ -1,14 +1,15 @@
 import type { EventOf } from '../event';
 import { isLowerSeverity } from '../severity';
-import { dueAt } from '../sla';
 import { onlyComment, type Rule } from './rule';
 
 export const setSeverity: Rule<'set_severity'> = ({ state, action: { to, text }, facts }) => {
   if (to === state.severity) return onlyComment(text);
-  const { sla, suggestedSeverity: suggested, movedPast } = facts;
+  const { suggestedSeverity: suggested, movedPast } = facts;
+  const { due_at, ...earlierTimes } = facts.deadline!;
   const details: EventOf<'severity_set'>['details'] = {
     from_due_at: state.due_at,
-    to_due_at: dueAt(state.created_at, to, sla),
+    to_due_at: due_at,
+    ...earlierTimes,
   };
   if (state.severity === null && suggested !== null && suggested !== to) {
     details.suggested = suggested;

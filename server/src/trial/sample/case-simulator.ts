@@ -5,6 +5,7 @@ import {
   casesMovedPast,
   decide,
   DEFAULT_SLA_HOURS,
+  plainDeadline,
   openCase,
   queuePlace,
   suggestedSeverity,
@@ -105,7 +106,10 @@ export class CaseSimulator {
       {
         action,
         facts: {
-          sla: DEFAULT_SLA_HOURS,
+          deadline:
+            action.type === 'set_severity'
+              ? plainDeadline(state.created_at, DEFAULT_SLA_HOURS[action.to])
+              : null,
           suggestedSeverity: suggestedSeverity({ ...state, category_severity: null }),
           passedOver,
           assigneeIsActiveStaff: true,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { registrationKey, type Vehicle } from '@vehicle-cases/domain';
+import { ALWAYS_OPEN, registrationKey, type Vehicle } from '@vehicle-cases/domain';
 import { createOrganisation } from '../../admin/new-organisation';
 import { rememberUser } from '../../auth/users';
 import type { Db } from '../../db/database';
@@ -33,7 +33,13 @@ export async function createFleet(
 ): Promise<SampleFleet> {
   const orgId = await createSampleOrganisation(db, 'Sample Deliveries', at);
   const depotIds = new Map(DEPOTS.map((depot) => [depot, randomUUID()]));
-  const depots = [...depotIds].map(([{ name }, id]) => ({ id, org_id: orgId, name, active: true }));
+  const depots = [...depotIds].map(([{ name }, id]) => ({
+    id,
+    org_id: orgId,
+    name,
+    active: true,
+    ...ALWAYS_OPEN,
+  }));
   await db.insertInto('depots').values(depots).execute();
 
   const vehicles = [...depotIds].flatMap(([depot, id]) =>
