@@ -9,8 +9,8 @@ import {
   idField,
   parameter,
   searchField,
-  textLength,
 } from '../input/fields';
+import { textLength } from '../input/text';
 import { FLAGS, type Flag } from './flags';
 import { SEVERITIES, type Severity } from './severity';
 import { CLOSED_STATUSES, OPEN_STATUSES, STATUSES, type Status } from './status';

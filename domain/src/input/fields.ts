@@ -3,8 +3,6 @@ import type { MessageKey } from '../messages/messages';
 import { says } from './check';
 import { textLength, trimToVisible, visibleLength } from './text';
 
-export { textLength };
-
 // With the `u` flag, the surrogate range matches only a half that has lost its pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const PLAUSIBLE_YEAR = /^(19|2\d)\d\d-/;

@@ -105,13 +105,16 @@ describe('rules', () => {
     },
   );
 
-  test.each([undefined, '', '  four  ', '🔧🔧🔧🔧'])('closing with the text %j is refused', async (text) => {
-    const taken = await caseIn(org, 'assigned');
-    for (const type of ['resolve', 'reject'] as const) {
-      const { status, body } = await tryAction(org.handler, taken, type, { text });
-      expect([status, body.code]).toEqual([422, 'text_required']);
-    }
-  });
+  test.each([undefined, '', '  four  ', '🔧🔧🔧🔧', '\u200b'.repeat(5), 'four\u200e'])(
+    'closing with the text %j is refused',
+    async (text) => {
+      const taken = await caseIn(org, 'assigned');
+      for (const type of ['resolve', 'reject'] as const) {
+        const { status, body } = await tryAction(org.handler, taken, type, { text });
+        expect([status, body.code]).toEqual([422, 'text_required']);
+      }
+    },
+  );
 
   test('the same severity or assignee again writes nothing', async () => {
     const taken = await caseIn(org, 'assigned');
