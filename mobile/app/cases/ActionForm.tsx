@@ -1,5 +1,5 @@
 import { messageText } from '@vehicle-cases/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTextField } from '@/components/cases/ActionTextField';
 import { AppText } from '@/components/common/AppText';
@@ -21,12 +21,10 @@ export function ActionForm(props: ActionFormProps): ReactElement {
   const language = useLanguage();
   const offline = useOffline();
   const form = useActionForm(props);
-  const { values, text, problems, blocker, sentAs, sender } = form;
+  const { opened, values, text, problems, blocker, sentAs, sender } = form;
   const { version: item } = open;
   const spec = actionSpec(type);
-  const [title] = useState(spec.label(t, item));
-  const [photosAtStart] = useState(item.photos.length);
-  const newPhotos = item.photos.slice(photosAtStart);
+  const newPhotos = item.photos.slice(opened.photos.length);
   const fields = fieldsFor(spec, item);
 
   function problemText(name: string): string | undefined {
@@ -40,7 +38,7 @@ export function ActionForm(props: ActionFormProps): ReactElement {
   const confirm = sentAs && {
     label:
       sentAs === type
-        ? spec.confirm(t, item)
+        ? spec.confirm(t, opened)
         : t(`handling.sendAs.${sentAs === 'note' ? 'note' : 'comment'}`),
     danger: actionSpec(sentAs).danger,
     busy: sender.busy,
@@ -49,7 +47,7 @@ export function ActionForm(props: ActionFormProps): ReactElement {
   };
   return (
     <CaseFrame
-      title={title}
+      title={spec.label(t, opened)}
       subtitle={`#${item.number} · ${item.registration} · ${item.category_name}`}
       open={open}
       sender={sender}
@@ -92,7 +90,7 @@ export function ActionForm(props: ActionFormProps): ReactElement {
       )}
       {text !== null && (
         <ActionTextField
-          label={spec.text.label(t, item)}
+          label={spec.text.label(t, opened)}
           isInternal={spec.text.isInternal}
           minLength={leastText(sentAs ?? type)}
           phrases={Object.values(spec.text.phrases?.(t) ?? {})}

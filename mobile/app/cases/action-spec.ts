@@ -33,7 +33,8 @@ export interface WarningProps<Fields> {
 export interface FieldSpec<Value> {
   /** Without one, the initial value is sent unasked. */
   Picker?: ComponentType<PickerProps<Value>>;
-  initial?(item: FullCase): Value | undefined;
+  /** `opened` is the case as it was when the form opened. */
+  initial?(item: FullCase, opened: FullCase): Value | undefined;
   /** A field that does not apply to this case is neither shown nor sent. */
   appliesTo?(item: FullCase): boolean;
   /** Makes an answer required, and is shown above the buttons without one. */
@@ -82,11 +83,12 @@ export function fieldValues(
   spec: ActionSpec,
   item: FullCase,
   chosen: Record<string, unknown> = {},
+  opened = item,
 ): Record<string, unknown> {
   return Object.fromEntries(
     fieldsFor(spec, item).map(([name, field]) => [
       name,
-      name in chosen ? chosen[name] : field.initial?.(item),
+      name in chosen ? chosen[name] : field.initial?.(item, opened),
     ]),
   );
 }

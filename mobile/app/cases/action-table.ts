@@ -1,5 +1,6 @@
 import { HandBackNote, OutOfTurnNote, ReopenNote, SuggestionNote } from '@/components/cases/ActionNotes';
 import { casesPassedOver, ratingDeparture, type FormType } from '@/lib/cases/action-form';
+import { holdQuestion, SET_OFF_ROAD } from '../vehicles/hold-actions';
 import type { ActionFields, ActionSpec, FieldSpec, TextSpec } from './action-spec';
 import { AssigneeChoice, RatingWarning, SeverityChoice } from './ActionPickers';
 import {
@@ -75,7 +76,7 @@ const ACTIONS: { [Type in FormType]: ActionSpec<ActionFields<Type>> } = {
     icon: 'check-circle',
     label: (t) => t('handling.action.resolve'),
     confirm: (t) => t('handling.confirm.resolve'),
-    fields: { off_road: {} },
+    fields: { off_road: holdQuestion('resolve') },
     text: {
       label: (t) => t('handling.text.resolve'),
       phrases: (t) => t('handling.common.resolve', { returnObjects: true }),
@@ -86,7 +87,7 @@ const ACTIONS: { [Type in FormType]: ActionSpec<ActionFields<Type>> } = {
     label: (t) => t('handling.action.reject'),
     confirm: (t) => t('handling.confirm.reject'),
     danger: true,
-    fields: { off_road: {} },
+    fields: { off_road: holdQuestion('reject') },
     text: {
       label: (t) => t('handling.text.reject'),
       phrases: (t) => t('handling.common.reject', { returnObjects: true }),
@@ -97,7 +98,7 @@ const ACTIONS: { [Type in FormType]: ActionSpec<ActionFields<Type>> } = {
     label: (t) => t('handling.action.reopen'),
     confirm: (t) => t('handling.confirm.reopen'),
     Notes: ReopenNote,
-    fields: { off_road: {} },
+    fields: { off_road: holdQuestion('reopen') },
     text: OPTIONAL_REASON,
   },
   comment: {
@@ -107,13 +108,7 @@ const ACTIONS: { [Type in FormType]: ActionSpec<ActionFields<Type>> } = {
     fields: {},
     text: { label: (t) => t('handling.text.comment'), autoFocus: true },
   },
-  set_off_road: {
-    icon: 'car-off',
-    label: (t, { off_road }) => t(off_road ? 'handling.action.release' : 'handling.action.stop'),
-    confirm: (t, { off_road }) => t(off_road ? 'handling.action.release' : 'handling.action.stop'),
-    fields: { off_road: { initial: ({ off_road }) => !off_road } },
-    text: OPTIONAL_REASON,
-  },
+  set_off_road: SET_OFF_ROAD,
   correct: {
     icon: 'pencil',
     label: (t) => t('handling.action.correct'),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FieldProblems, MessageKey } from '@vehicle-cases/domain';
+import type { FieldProblems, FullCase, MessageKey } from '@vehicle-cases/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -29,6 +29,8 @@ export interface ActionFormProps {
 }
 
 export interface ActionFormState {
+  /** The case as it was when the form opened. It decides the form's wording. */
+  opened: FullCase;
   values: Values;
   /** Null while the text field is hidden. A hidden text is never sent. */
   text: string | null;
@@ -54,6 +56,7 @@ export function useActionForm({ type, open, preset, onLeave }: ActionFormProps):
   const now = useNow();
   const { version: item } = open;
   const spec = actionSpec(type);
+  const [opened] = useState(item);
   const [typed, setTyped] = useActionText(item.id, type);
   const [chosen, setChosen] = useState<Values>(preset ?? {});
   const [isTextWanted, setTextWanted] = useState(false);
@@ -61,7 +64,7 @@ export function useActionForm({ type, open, preset, onLeave }: ActionFormProps):
   const [problems, setProblems] = useState<FieldProblems>({});
   const sender = useCaseAction(item.id, finish);
 
-  const values = fieldValues(spec, item, chosen);
+  const values = fieldValues(spec, item, chosen, opened);
   const hasText = typed.trim() !== '';
   const blockerOf = (form: FormType): MessageKey | null =>
     sender.busy || sender.done ? null : actionBlocker(item, form, role, now);
@@ -111,6 +114,7 @@ export function useActionForm({ type, open, preset, onLeave }: ActionFormProps):
   }
 
   return {
+    opened,
     values,
     text,
     hasChosen: Object.keys(chosen).length > 0,

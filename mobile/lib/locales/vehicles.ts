@@ -82,7 +82,6 @@ export const vehicles = defineTexts({
       stopNote: 'Every driver will see “Do not drive” on {{name}}, and the staff of {{depot}} are told.',
       liftNote: 'This is recorded as released without repair, and the reporter and the managers are told.',
       resolveInstead: 'If it has been repaired, resolve the case instead.',
-      alreadyDone: 'Someone else has just done this. What you wrote can be sent as a comment.',
     },
     hold: {
       reported: 'Stopped the vehicle by reporting it as not drivable.',
@@ -178,7 +177,6 @@ export const vehicles = defineTexts({
       stopNote: 'Alla förare ser ”Kör inte” på {{name}}, och personalen på {{depot}} får veta.',
       liftNote: 'Det registreras som släppt utan reparation, och anmälaren och cheferna får veta.',
       resolveInstead: 'Om det är reparerat, lös ärendet i stället.',
-      alreadyDone: 'Någon annan har just gjort det. Det du skrev kan skickas som kommentar.',
     },
     hold: {
       reported: 'Stoppade fordonet genom att anmäla det som inte körbart.',

@@ -23,6 +23,7 @@ it('takes a case from the queue to resolved, and shows its reporter the result',
   await press('Resolve case');
   await screen.findByText('Write at least 5 characters.');
   await type('Resolution note', 'Door straightened');
+  await press(/^Lift the stop/, 'radio');
   await press('Resolve case');
   await screen.findByRole('button', { name: 'Take next' });
   expect(screen.getByTestId('case-summary')).toHaveTextContent(/Resolved/);
