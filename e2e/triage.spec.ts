@@ -13,8 +13,8 @@ test('Triage rates, skips, goes back and assigns by keyboard, and says first wha
   });
   await expect(inTriage(page, 3)).toBeVisible();
   await expect(shown(page, /^High is suggested\. A lower rating is recorded/)).toBeVisible();
-  await page.keyboard.press('2');
-  await expect(inTriage(page, 1)).toBeVisible();
+  await page.keyboard.type('22', { delay: 100 });
+  await expect(inTriage(page, 1), 'a double press rates one case').toBeVisible();
   await page.keyboard.press('ArrowLeft');
   await expect(shown(page, /^Rated High\. Lowering it is recorded/)).toBeVisible();
   await page.keyboard.press('ArrowRight');
@@ -57,4 +57,17 @@ test('a double tap rates one case, and a case that a colleague rates stays until
   await expect(button(page, 'Medium')).toHaveCount(0);
   await button(page, 'Next case').click();
   await expect(inTriage(page, 5), 'half of the rest is left to the colleague').toBeVisible();
+});
+
+test('a rating whose answer is lost is made once, and Triage moves on', async ({ org, openAs }) => {
+  const [first] = await reportCases(org, [{}, {}]);
+  const page = await openAs(org.handler, 'triage');
+  await page.route(/\/actions$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Low').click();
+
+  await expect(inTriage(page, 2)).toBeVisible();
+  expect((await readCase(org.handler, first!)).events).toMatchObject([
+    { type: 'created' },
+    { to_value: 'low' },
+  ]);
 });

@@ -14,7 +14,7 @@ export async function handled(
   return act(org.handler, rated, 'take');
 }
 
-export async function confirm(page: Page, name: string): Promise<void> {
+export async function confirm(page: Page, name: string | RegExp): Promise<void> {
   await button(page.getByRole('dialog'), name).click();
 }
 

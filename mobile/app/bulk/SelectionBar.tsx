@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { assigneeOptions } from '@/components/cases/AssigneePicker';
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
+import { Button, type ButtonProps } from '@/components/common/Button';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { ChooserList } from '@/components/common/ChooserList';
 import { LiveRegion } from '@/components/common/LiveRegion';
 import { Notice } from '@/components/common/Notice';
 import { MOST_SELECTED, type BulkChoice } from '@/lib/bulk/plan';
+import { HAS_KEYS } from '@/lib/device/keys';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { NOTHING_SELECTED, selectMatching, type Selection } from '@/store/bulk/selection';
@@ -34,7 +35,7 @@ export function SelectionBar({ filters, selection, onChange }: Props): ReactElem
   const all = useMutation({ mutationFn: () => selectMatching(filters) });
   const count = selection.cases.length;
   const selectAll = (): void => all.mutate(undefined, { onSuccess: onChange });
-  const actionButton = (type: BulkChoice['type']) => ({
+  const actionButton = (type: BulkChoice['type']): ButtonProps => ({
     label: t(`handling.action.${type}`),
     disabled: offline || count === 0,
     onPress: () => count > 0 && openReview(type, selection),
@@ -65,6 +66,11 @@ export function SelectionBar({ filters, selection, onChange }: Props): ReactElem
           />
         </View>
       </View>
+      {HAS_KEYS && count === 0 && (
+        <AppText variant="bodySmall" muted>
+          {t('bulk.keys')}
+        </AppText>
+      )}
       {count === 0 && reassigns ? <MoveOnePersonsCases /> : <ButtonPair secondary={rate} primary={assign} />}
     </>
   );

@@ -10,6 +10,7 @@ import { SeverityButtons } from '@/components/triage/SeverityButtons';
 import { TriageBar } from '@/components/triage/TriageBar';
 import { LowRatingNote, SeverityScale } from '@/components/triage/TriageNotes';
 import { useFormat } from '@/lib/i18n/format';
+import { useReadWhileOpen } from '@/store/alerts/queries';
 import { useNow } from '@/store/api/clock';
 import { useOffline } from '@/store/api/connection';
 import { actionFailureText } from '@/store/cases/actions';
@@ -17,6 +18,7 @@ import { CaseFrame } from '../cases/CaseFrame';
 import { OtherOpenCases } from '../cases/OtherOpenCases';
 import { digitShortcuts, useShortcuts } from '../frame/use-shortcuts';
 import { CasePhotos } from '../report/CasePhotos';
+import { CaseVehicleState } from '../vehicles/CaseVehicle';
 import { AssigneeStep } from './AssigneeStep';
 import { useTriageCase, type TriageCaseInput } from './use-triage-case';
 
@@ -29,7 +31,8 @@ export function TriageCase({ subtitle, onAssigning, ...input }: TriageCaseProps)
   const { t } = useTranslation();
   const { open, assigning } = input;
   const { version: item } = open;
-  const { step, goneNotice, sender, rate, assign, forward, back } = useTriageCase(input);
+  const { step, goneNotice, sender, proceed, rate, assign, forward, back } = useTriageCase(input);
+  useReadWhileOpen(item.id);
   const blocked = useOffline() || sender.busy;
   useShortcuts({ arrowright: forward, s: forward, arrowleft: back, b: back }, !sender.busy);
   useShortcuts(digitShortcuts(SEVERITIES, rate), step === 'rate' && !blocked);
@@ -39,6 +42,7 @@ export function TriageCase({ subtitle, onAssigning, ...input }: TriageCaseProps)
       subtitle={subtitle}
       open={open}
       sender={sender}
+      onArrived={proceed}
       footer={
         <>
           <Notice message={actionFailureText(sender.error)} />
@@ -80,6 +84,7 @@ function Report({ item }: { item: FullCase }): ReactElement {
         spokenLabel={`${t('triage.openCase')} ${title}`}
         onPress={() => navigation.navigate('CaseDetail', { id: item.id })}
       />
+      <CaseVehicleState shown={item} />
       <CaseSummary item={item} now={now} />
       {item.photos.length > 0 && <CasePhotos item={item} />}
       <OtherOpenCases item={item} />

@@ -25,6 +25,8 @@ interface TriageCaseState {
   /** Why there is nothing left to do on the case. */
   goneNotice: string | null;
   sender: ActionSender;
+  /** Goes on from the last action, once it is known to be done. */
+  proceed(): void;
   rate(severity: Severity): void;
   assign(member: Option): void;
   forward(): void;
@@ -39,7 +41,8 @@ export function useTriageCase({ open, triage, revisited, assigning }: TriageCase
   const [rated, setRated] = useState(false);
   const assigns = assigning && item.status === 'new';
   const onDone = useRef<() => void>(undefined);
-  const sender = useCaseAction(item.id, () => onDone.current?.());
+  const proceed = (): void => onDone.current?.();
+  const sender = useCaseAction(item.id, proceed);
 
   // The screen never moves on by itself after a colleague's change: a tap on its way would rate an unread case.
   const { status, events } = useLatestVersion(item);
@@ -68,6 +71,7 @@ export function useTriageCase({ open, triage, revisited, assigning }: TriageCase
     step,
     goneNotice: colleague === null ? closedNotice : t('triage.ratedByColleague', { name: colleague }),
     sender,
+    proceed,
     rate: (to) =>
       send(
         { ...common, type: 'set_severity', to },

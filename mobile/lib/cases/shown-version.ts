@@ -21,13 +21,13 @@ export function withOthersChanges(shown: FullCase, latest: FullCase, memberId: s
 }
 
 /** Whether `latest` may replace `shown` unannounced: it differs only in photos, notes, the clock or the queue. */
-export function isQuietUpdate(shown: FullCase, latest: FullCase): boolean {
+export function isQuietUpdate(shown: Pick<FullCase, 'last_seq'>, latest: FullCase): boolean {
   return (
     latest.last_seq >= shown.last_seq &&
     eventsSince(shown, latest).every(({ type }) => type === 'photo_added')
   );
 }
 
-function eventsSince(shown: FullCase, latest: FullCase): TimelineEvent[] {
+function eventsSince(shown: Pick<FullCase, 'last_seq'>, latest: FullCase): TimelineEvent[] {
   return latest.events.filter((event) => event.seq > shown.last_seq);
 }

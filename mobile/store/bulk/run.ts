@@ -1,5 +1,5 @@
 import { ApiRefusal } from '@vehicle-cases/client';
-import { messageText, type CaseAction, type CaseRow } from '@vehicle-cases/domain';
+import { messageText, type CaseAction, type FullCase } from '@vehicle-cases/domain';
 import { create } from 'zustand';
 import type { BulkChoice, BulkPlan } from '@/lib/bulk/plan';
 import { newId } from '@/lib/common/ids';
@@ -7,15 +7,17 @@ import { currentLanguage } from '@/lib/i18n';
 import { readJson, writeJson } from '@/lib/storage/key-value';
 import { cacheStorage } from '@/lib/storage/stores';
 import { refreshOpenedRows } from '../admin/sources';
-import { api } from '../api';
 import { errorText } from '../api/errors';
+import { actPastPhotos } from '../cases/actions';
 import { refreshCases } from '../cases/cache';
 import { onCacheWipe } from '../session';
 import { withinRateLimit } from './rate-limit';
 
 const STORAGE_KEY = 'bulk-run';
 
-export type RunStep = Pick<CaseRow, 'id' | 'number' | 'registration'> &
+type StepCase = Pick<FullCase, 'id' | 'number' | 'registration' | 'last_seq'>;
+
+export type RunStep = StepCase &
   (
     | { state: 'unsent' | 'unanswered'; action: CaseAction }
     | { state: 'done' }
@@ -48,7 +50,12 @@ onCacheWipe(() => useBulkRun.setState(NO_RUN));
 /** The reason goes only on the cases where something is recorded. */
 export function startRun(plan: BulkPlan, options: Pick<BulkRun, 'type' | 'more'>, reason: string): void {
   if (useBulkRun.getState().run) return;
-  const named = ({ id, number, registration }: CaseRow) => ({ id, number, registration });
+  const named = ({ id, number, registration, last_seq }: FullCase): StepCase => ({
+    id,
+    number,
+    registration,
+    last_seq,
+  });
   const leftOut = plan.leftOut.map(({ item, reason }): RunStep => ({
     ...named(item),
     state: 'refused',
@@ -107,7 +114,7 @@ async function sendStep(
   update({ ...step, action, state: 'unanswered' });
   try {
     // After a long wait the session may be someone else's.
-    await withinRateLimit(async () => isCurrent() && api.cases.act(step.id, action), showWaiting);
+    await withinRateLimit(async () => isCurrent() && actPastPhotos(step, action), showWaiting);
     update({ ...step, state: 'done' });
   } catch (error) {
     if (!(error instanceof ApiRefusal) || error.status >= 500) throw error;

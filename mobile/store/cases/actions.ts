@@ -82,7 +82,10 @@ async function sendRequest(shown: FullCase, request: FormRequest, client_id: str
 }
 
 /** A report's photos arrive one by one after it, and make no conflict. */
-async function actPastPhotos(shown: FullCase, action: CaseAction): Promise<FullCase> {
+export async function actPastPhotos(
+  shown: Pick<FullCase, 'id' | 'last_seq'>,
+  action: CaseAction,
+): Promise<FullCase> {
   try {
     return await api.cases.act(shown.id, action);
   } catch (error) {
