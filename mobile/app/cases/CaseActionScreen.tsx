@@ -5,12 +5,15 @@ import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
 import { ActionForm } from './ActionForm';
 import { OpenedCase } from './OpenedCase';
+import { WorkPhotoForm } from './WorkPhotoForm';
 
 export function CaseActionScreen({ route, navigation }: ScreenProps<'CaseAction'>): ReactElement | null {
   const { role } = useMembership();
   const { id, action, to } = route.params;
-  const allowed: FormType[] = ACTION_TYPES.filter((known) => can(role, permissionFor(known, 'new')));
-  if (can(role, 'handle_cases')) allowed.push('note');
+  const allowed: (FormType | 'photo')[] = ACTION_TYPES.filter((known) =>
+    can(role, permissionFor(known, 'new')),
+  );
+  if (can(role, 'handle_cases')) allowed.push('note', 'photo');
   const type = allowed.find((known) => known === action);
 
   useEffect(() => {
@@ -28,7 +31,13 @@ export function CaseActionScreen({ route, navigation }: ScreenProps<'CaseAction'
   if (!type) return null;
   return (
     <OpenedCase key={`${id}/${type}`} id={id}>
-      {(open) => <ActionForm type={type} open={open} preset={to ? { to } : undefined} onLeave={leave} />}
+      {(open) =>
+        type === 'photo' ? (
+          <WorkPhotoForm open={open} onLeave={leave} />
+        ) : (
+          <ActionForm type={type} open={open} preset={to ? { to } : undefined} onLeave={leave} />
+        )
+      }
     </OpenedCase>
   );
 }

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import {
+  can,
   messageText,
   offeredActions,
   statusRefusal,
@@ -19,10 +20,10 @@ import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { actionFailureText, type ActionSender } from '@/store/cases/actions';
 import { useDepotFilter } from '@/store/cases/filters';
-import { useCasePdf } from '@/store/cases/pdf';
 import { useMembership } from '@/store/session';
 import { fieldValues } from './action-spec';
 import { actionSpec } from './action-table';
+import { usePdfExport } from './use-pdf-export';
 import { useTakeNextButton } from './use-take-next-button';
 
 /** The next step, filled, and the other actions behind More. */
@@ -33,7 +34,7 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
   const language = useLanguage();
   const now = useNow();
   const disabled = useOffline() || sender.busy;
-  const pdf = useCasePdf(item.id);
+  const pdf = usePdfExport(item);
   const [openedAtSeq] = useState(item.last_seq);
   const step = nextStep(item, member, openedAtSeq, now);
   const { depotId } = useDepotFilter();
@@ -63,7 +64,7 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
   const exportPdf: SheetAction = {
     label: t('handling.exportPdf'),
     icon: 'file-pdf-box',
-    onPress: () => pdf.mutate(),
+    onPress: pdf.start,
   };
   const primary =
     step === 'take_next'
@@ -71,7 +72,13 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
       : step === 'take_first'
         ? { ...takeNext.button, label: t('handling.takeFirst') }
         : { ...button(step), disabled, busy: sender.busy };
-  const others = offeredActions(item, member, now).filter((type) => type !== step);
+  const others = offeredActions(item, member, now).filter((type) => type !== step && type !== 'comment');
+  const openForm = (action: string) => (): void => navigation.navigate('CaseAction', { id: item.id, action });
+  const additions: SheetAction[] = [
+    ...(step === 'comment' ? [] : [button('comment')]),
+    { label: t('handling.note.action'), icon: 'lock', onPress: openForm('note') },
+    { label: t('handling.photo.action'), icon: 'camera', onPress: openForm('photo') },
+  ];
   const more = {
     label: t('handling.more'),
     icon: 'dots-horizontal',
@@ -84,14 +91,16 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
       <Notice message={pdf.error && errorText(pdf.error)} />
       <Notice {...takeNext.notice} />
       <ButtonPair
-        secondary={{ ...(others.length > 0 ? more : exportPdf), disabled, busy: pdf.isPending }}
+        secondary={{ ...(can(member.role, 'handle_cases') ? more : exportPdf), disabled, busy: pdf.busy }}
         primary={primary}
       />
       <ActionSheet
         open={showingMore}
+        additions={additions}
         actions={[...others.map(button), exportPdf]}
         onClose={() => setShowingMore(false)}
       />
+      {pdf.dialog}
     </>
   );
 }

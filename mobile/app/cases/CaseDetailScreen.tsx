@@ -1,23 +1,27 @@
-import { offeredActions } from '@vehicle-cases/domain';
+import { can, offeredActions } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CaseSummary } from '@/components/cases/CaseSummary';
 import { Fingerprint } from '@/components/cases/Fingerprint';
 import { HandlingFacts } from '@/components/cases/HandlingFacts';
+import { LatestMessage } from '@/components/cases/LatestMessage';
 import { ReportFacts } from '@/components/cases/ReportFacts';
 import { Timeline } from '@/components/cases/Timeline';
 import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
+import { latestMessage } from '@/lib/cases/timeline';
 import { useReadWhileOpen } from '@/store/alerts/queries';
 import { useNow } from '@/store/api/clock';
 import { useCaseAction } from '@/store/cases/actions';
 import type { OpenCase } from '@/store/cases/shown-version';
 import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
-import { CasePhotos } from '../report/CasePhotos';
 import { CaseVehicleState, VehicleLink } from '../vehicles/CaseVehicle';
 import { CaseButtons } from './CaseButtons';
 import { CaseFrame } from './CaseFrame';
+import { CasePhotoSections } from './CasePhotoSections';
+import { Duplicates, MainCase } from './LinkedCases';
 import { OpenedCase } from './OpenedCase';
 import { OtherOpenCases } from './OtherOpenCases';
 
@@ -36,6 +40,9 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
   const member = useMembership();
   const now = useNow();
   const { version: item, newEvents } = open;
+  // Notes are no part of the version that an action is checked against.
+  const { notes } = open.latest;
+  const message = latestMessage(item.events, notes);
   const sender = useCaseAction(item.id);
   return (
     <CaseFrame
@@ -43,16 +50,18 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
       subtitle={`${item.registration} · ${item.make} ${item.model}`}
       open={open}
       sender={sender}
-      footer={<CaseButtons item={item} sender={sender} />}
+      footer={<CaseButtons item={{ ...item, notes }} sender={sender} />}
     >
       <CaseVehicleState shown={item} />
-      <CaseSummary item={item} now={now} />
-      <Section title={t('handling.section.handling')}>
-        <HandlingFacts item={item} canReopen={offeredActions(item, member, now).includes('reopen')} />
-      </Section>
-      <Section title={t('handling.section.photos')}>
-        <CasePhotos item={item} />
-      </Section>
+      <CaseSummary item={item} now={now} folds={message !== undefined} />
+      {message && <LatestMessage message={message} now={now} />}
+      <MainCase item={item} />
+      {!item.vehicle_active && can(member.role, 'handle_cases') && (
+        <Notice tone="amber" message={t('handling.retired', { registration: item.registration })} />
+      )}
+      <HandlingFacts item={item} canReopen={offeredActions(item, member, now).includes('reopen')} />
+      <CasePhotoSections item={item} />
+      <Duplicates item={item} />
       <OtherOpenCases item={item} />
       <Section title={t('handling.section.report')}>
         <ReportFacts item={item} />
@@ -63,6 +72,7 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
           <Timeline
             label={t('handling.section.timeline')}
             events={item.events}
+            notes={notes}
             newEvents={newEvents}
             now={now}
           />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Choices } from '@/components/common/Choices';
 import { Notice } from '@/components/common/Notice';
+import { excerpt } from '@/lib/common/excerpt';
 import { useFormat } from '@/lib/i18n/format';
 import { useMarks } from '@/lib/theme/marks';
 import { useNow } from '@/store/api/clock';
@@ -11,7 +12,7 @@ import { useOtherOpenCases } from '@/store/cases/queries';
 import { Loaded } from '../frame/Loaded';
 import type { ActionFields, PickerProps, WarningProps } from './action-spec';
 
-const EXCERPT_LENGTH = 120;
+const EXCERPT = { characters: 120, lines: 2 };
 
 export function MainCaseChoice({ item, value, onChange }: PickerProps<string>): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +36,7 @@ export function MainCaseChoice({ item, value, onChange }: PickerProps<string>): 
                   marks.severity(other.severity).label,
                   format.ago(other.created_at, now),
                 ].join(' · '),
-                detail: excerpt(other.description),
+                detail: excerpt(other.description, EXCERPT.characters, EXCERPT.lines),
               }))}
               value={value ?? null}
               onChange={onChange}
@@ -62,9 +63,4 @@ export function MainCaseWarning({
   if (!isOlder && !isGraver) return null;
   const warning = isOlder && isGraver ? 'olderAndGraver' : isOlder ? 'older' : 'graver';
   return <Notice tone="amber" message={t(`handling.duplicate.${warning}`, { number: main.number })} />;
-}
-
-function excerpt(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  return characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
 }

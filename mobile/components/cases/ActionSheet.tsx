@@ -2,6 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppIcon } from '@/components/common/AppIcon';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { TileRow } from '@/components/common/CountTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import { space } from '@/lib/theme';
@@ -9,6 +13,7 @@ import type { IconName } from '@/lib/theme/marks';
 
 const HEADING_HEIGHT = 92;
 const ROW_HEIGHT = 56;
+const TILES_HEIGHT = 84;
 
 export interface SheetAction {
   label: string;
@@ -18,15 +23,21 @@ export interface SheetAction {
 
 interface Props {
   open: boolean;
+  /** What can be added to the case, side by side above what changes it. */
+  additions: SheetAction[];
   actions: SheetAction[];
   onClose: () => void;
 }
 
-export function ActionSheet({ open, actions, onClose }: Props): ReactElement {
+export function ActionSheet({ open, additions, actions, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const needed = (HEADING_HEIGHT + actions.length * ROW_HEIGHT) * fontScale + bottom;
+  const needed = (HEADING_HEIGHT + TILES_HEIGHT + actions.length * ROW_HEIGHT) * fontScale + bottom;
+  const closing = (onPress: () => void) => (): void => {
+    onClose();
+    onPress();
+  };
   return (
     <Sheet
       open={open}
@@ -34,6 +45,16 @@ export function ActionSheet({ open, actions, onClose }: Props): ReactElement {
       height={Math.min(needed, height * 0.88)}
       onClose={onClose}
     >
+      <TileRow>
+        {additions.map(({ label, icon, onPress }) => (
+          <Card key={label} tone="blue" spokenLabel={label} onPress={closing(onPress)} style={styles.tile}>
+            <AppIcon name={icon} size={24} tone="blue" />
+            <AppText variant="labelLarge" bold centred>
+              {label}
+            </AppText>
+          </Card>
+        ))}
+      </TileRow>
       <View style={styles.rows}>
         {actions.map(({ label, icon, onPress }) => (
           <ListRow
@@ -42,10 +63,7 @@ export function ActionSheet({ open, actions, onClose }: Props): ReactElement {
             spokenLabel={label}
             icon={icon}
             trailingIcon={null}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
+            onPress={closing(onPress)}
           />
         ))}
       </View>
@@ -53,4 +71,7 @@ export function ActionSheet({ open, actions, onClose }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: space.sm } });
+const styles = StyleSheet.create({
+  rows: { gap: space.sm },
+  tile: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', gap: space.xs, paddingHorizontal: space.sm },
+});

@@ -2,6 +2,7 @@ import { isClosed, isOverdue, resolvedLateBy, type CaseRow, type Flag } from '@v
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill, PillRow } from '@/components/common/Pill';
+import { duplicateStatus } from '@/lib/cases/duplicates';
 import { useFormat } from '@/lib/i18n/format';
 import { useMarks } from '@/lib/theme/marks';
 
@@ -18,10 +19,18 @@ export function CasePills({ row, now, flags, queuePlace }: Props): ReactElement 
   const marks = useMarks();
   const format = useFormat();
   const open = !isClosed(row.status);
+  const asDuplicate = duplicateStatus(row);
   const lateBy = resolvedLateBy(row);
   return (
     <PillRow>
-      <Pill {...marks.status(row.status)} />
+      <Pill {...(asDuplicate ? marks.duplicate(asDuplicate) : marks.status(row.status))} />
+      {row.waiting_until !== null && (
+        <Pill
+          tone="neutral"
+          icon="package-variant"
+          label={t('handling.wait.expected', { date: format.dayAndMonth(row.waiting_until) })}
+        />
+      )}
       {(open || row.severity !== null) && <Pill {...marks.severity(row.severity)} />}
       {open && row.due_at !== null && (
         <DeadlinePill dueAt={row.due_at} overdue={isOverdue(row, now)} now={now} />

@@ -7,8 +7,16 @@ import { Pill } from '@/components/common/Pill';
 import { space } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
 import { CasePills } from './CasePills';
+import { FoldedText } from './FoldedText';
 
-export function CaseSummary({ item, now }: { item: FullCase; now: Date }): ReactElement {
+interface Props {
+  item: FullCase;
+  now: Date;
+  /** Cuts a long description short, to keep what follows in view. */
+  folds?: boolean;
+}
+
+export function CaseSummary({ item, now, folds = false }: Props): ReactElement {
   const marks = useMarks();
   return (
     <Card testID="case-summary">
@@ -19,9 +27,7 @@ export function CaseSummary({ item, now }: { item: FullCase; now: Date }): React
         {!item.drivable && <Pill {...marks.notDrivable} tone={item.off_road ? 'red' : 'neutral'} />}
       </View>
       <CasePills row={item} now={now} flags={FLAGS} />
-      <AppText variant="bodyLarge" selectable>
-        {item.description}
-      </AppText>
+      <FoldedText text={item.description} folds={folds} />
     </Card>
   );
 }

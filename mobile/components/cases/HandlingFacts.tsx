@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
+import { rejectReason } from '@/lib/cases/duplicates';
 import { useFormat } from '@/lib/i18n/format';
 
 export function HandlingFacts({ item, canReopen }: { item: FullCase; canReopen: boolean }): ReactElement {
@@ -16,7 +17,9 @@ export function HandlingFacts({ item, canReopen }: { item: FullCase; canReopen: 
       {item.resolution_note !== null && (
         <Fact label={t('handling.field.resolution')}>{item.resolution_note}</Fact>
       )}
-      {item.reject_reason !== null && <Fact label={t('handling.field.rejection')}>{item.reject_reason}</Fact>}
+      {item.reject_reason !== null && (
+        <Fact label={t('handling.field.rejection')}>{rejectReason(item, t)}</Fact>
+      )}
       {position !== null && (
         <Fact label={t('handling.field.queue')}>
           {position === 1
@@ -24,9 +27,9 @@ export function HandlingFacts({ item, canReopen }: { item: FullCase; canReopen: 
             : t('handling.field.queuePlace', { position, depot })}
         </Fact>
       )}
-      <Fact label={t('handling.field.assignee')}>
-        {item.assignee_name ?? (open ? t('handling.field.nobody') : null)}
-      </Fact>
+      {(open || item.assignee_name !== null) && (
+        <Fact label={t('handling.field.assignee')}>{item.assignee_name ?? t('handling.field.nobody')}</Fact>
+      )}
       {item.due_at !== null && <Fact label={t('handling.field.due')}>{format.dateTime(item.due_at)}</Fact>}
       {item.due_at === null && open && (
         <Fact label={t('handling.field.due')}>{t('handling.field.noDue')}</Fact>

@@ -1,32 +1,47 @@
-import type { TimelineEvent } from '@vehicle-cases/domain';
-import type { ReactElement } from 'react';
+import type { NamedNote, TimelineEvent } from '@vehicle-cases/domain';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/common/Button';
 import { holdLines } from '@/lib/cases/hold-sentences';
+import { timelineOf } from '@/lib/cases/timeline';
 import { TimelineEntry } from './TimelineEntry';
+
+const LATEST_SHOWN = 30;
 
 interface Props {
   label: string;
   events: TimelineEvent[];
+  notes?: NamedNote[];
   /** Those of the events to mark as new to the reader. */
   newEvents?: TimelineEvent[];
   now: Date;
 }
 
-export function Timeline({ label, events, newEvents = [], now }: Props): ReactElement {
-  const holds = holdLines(events, useTranslation().t);
+export function Timeline({ label, events, notes = [], newEvents = [], now }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  const holds = holdLines(events, t);
+  const entries = timelineOf(events, notes);
+  const shown = showsAll ? entries : entries.slice(-LATEST_SHOWN);
+  const count = entries.length - shown.length;
   return (
-    <View role="list" aria-label={label}>
-      {events.map((event, place) => (
-        <TimelineEntry
-          key={event.id}
-          event={event}
-          hold={holds.get(event.id)}
-          now={now}
-          isNew={newEvents.some(({ id }) => id === event.id)}
-          continues={place < events.length - 1}
-        />
-      ))}
-    </View>
+    <>
+      {count > 0 && (
+        <Button mode="text" label={t('handling.earlier', { count })} onPress={() => setShowsAll(true)} />
+      )}
+      <View role="list" aria-label={label}>
+        {shown.map((entry, place) => (
+          <TimelineEntry
+            key={entry.id}
+            entry={entry}
+            hold={holds.get(entry.id)}
+            now={now}
+            isNew={newEvents.some(({ id }) => id === entry.id)}
+            continues={place < shown.length - 1}
+          />
+        ))}
+      </View>
+    </>
   );
 }

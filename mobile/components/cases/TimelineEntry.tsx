@@ -1,18 +1,20 @@
-import type { TimelineEvent } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
-import { eventLook, eventSentence } from '@/lib/cases/event-table';
+import { eventChanges, eventLook, eventSentence, eventText } from '@/lib/cases/event-table';
 import type { HoldLine } from '@/lib/cases/hold-sentences';
+import { authorOf, type TimelineItem } from '@/lib/cases/timeline';
 import { useLanguage } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space, useToneStyles } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
+import { useCan } from '@/store/session';
+import { Audience } from './Audience';
 
 interface Props {
-  event: TimelineEvent;
+  entry: TimelineItem;
   hold?: HoldLine;
   now: Date;
   isNew?: boolean;
@@ -20,14 +22,18 @@ interface Props {
   continues: boolean;
 }
 
-export function TimelineEntry({ event, hold, now, isNew, continues }: Props): ReactElement {
+export function TimelineEntry({ entry, hold, now, isNew, continues }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const marks = useMarks();
-  const { icon, tone } = eventLook(event, marks);
+  const { icon, tone } = eventLook(entry, marks);
   const { tint } = useToneStyles(tone);
-  const sentence = eventSentence(event, useLanguage(), (time) => format.moment(time, now));
+  const language = useLanguage();
+  const sentence = eventSentence(entry, language, (time) => format.moment(time, now));
+  const author = authorOf(entry);
+  const text = eventText(entry);
+  const flags = (useCan('see_all_cases') && entry.type !== 'note' && entry.details.flags) || [];
   return (
     <View role="listitem" style={styles.entry}>
       <View style={styles.rail}>
@@ -38,22 +44,35 @@ export function TimelineEntry({ event, hold, now, isNew, continues }: Props): Re
       </View>
       <View style={[styles.words, continues && styles.aboveNext]}>
         <AppText>
-          <AppText bold>{event.actor_name}</AppText> {sentence}
+          <AppText bold>{author.name}</AppText> {sentence}
         </AppText>
         <AppText variant="bodySmall" muted>
-          {`${marks.role(event.actor_role).label} · ${format.moment(event.created_at, now)}`}
+          {`${marks.role(author.role).label} · ${format.moment(entry.created_at, now)}`}
           {isNew && (
             <AppText variant="bodySmall" tone="amber" bold>{` · ${t('handling.timeline.isNew')}`}</AppText>
           )}
         </AppText>
+        {eventChanges(entry, language).map((change) => (
+          <AppText key={change} selectable>
+            {change}
+          </AppText>
+        ))}
         {hold && (
           <AppText bold tone={hold.stops ? 'red' : undefined}>
             {hold.text}
           </AppText>
         )}
-        {event.text !== null && (
-          <View style={event.type === 'comment' ? styles.comment : styles.reason}>
-            <AppText selectable>{event.text}</AppText>
+        {flags.length > 0 && (
+          <AppText variant="bodySmall" tone="violet">
+            {t('handling.flagged', { flags: flags.map((flag) => marks.flag(flag).label).join(', ') })}
+          </AppText>
+        )}
+        {text !== null && (
+          <View
+            style={entry.type === 'comment' || entry.type === 'note' ? [styles.message, tint] : styles.reason}
+          >
+            <AppText selectable>{text}</AppText>
+            {entry.type === 'note' && <Audience isInternal />}
           </View>
         )}
       </View>
@@ -74,12 +93,12 @@ const useStyles = makeStyles((colors) => ({
   line: { flex: 1, width: 2, backgroundColor: colors.divider },
   words: { flex: 1 },
   aboveNext: { paddingBottom: space.md },
-  comment: {
+  message: {
+    gap: space.xs,
     marginTop: space.xs,
     padding: space.md,
     borderRadius: radius.card,
     borderTopLeftRadius: 2,
-    backgroundColor: colors.tones.blue.tint,
   },
   reason: { marginTop: space.xs, paddingLeft: space.sm, borderLeftWidth: 2, borderColor: colors.outline },
 }));

@@ -1,10 +1,4 @@
-import {
-  CLOSED_STATUSES,
-  OPEN_STATUSES,
-  type CaseFilters,
-  type Overview,
-  type Status,
-} from '@vehicle-cases/domain';
+import { OPEN_STATUSES, type CaseFilters, type Overview, type Status } from '@vehicle-cases/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,17 +20,14 @@ interface Props {
 export function OverviewCounts({ overview, firstSignal, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const marks = useMarks();
-  const tiles = (statuses: readonly Status[], filters?: CaseFilters): ReactElement => (
-    <TileRow>
-      {statuses.map((status) => (
-        <CountTile
-          key={status}
-          {...marks.status(status)}
-          count={overview.counts[status]}
-          onPress={() => onOpen({ ...filters, status: [status] })}
-        />
-      ))}
-    </TileRow>
+  const closed: CaseFilters = { date: 'closed', from: overview.closed_from, sort: 'newest' };
+  const tile = (status: Status, filters?: CaseFilters): ReactElement => (
+    <CountTile
+      key={status}
+      {...marks.status(status)}
+      count={overview.counts[status]}
+      onPress={() => onOpen({ ...filters, status: [status] })}
+    />
   );
   return (
     <>
@@ -53,9 +44,20 @@ export function OverviewCounts({ overview, firstSignal, onOpen }: Props): ReactE
           />
         ))}
       </View>
-      <Section title={t('overview.open')}>{tiles(OPEN_STATUSES)}</Section>
+      <Section title={t('overview.open')}>
+        <TileRow>{OPEN_STATUSES.map((status) => tile(status))}</TileRow>
+      </Section>
       <Section title={t('overview.closed')}>
-        {tiles(CLOSED_STATUSES, { date: 'closed', from: overview.closed_from, sort: 'newest' })}
+        <TileRow>
+          {tile('resolved', closed)}
+          {tile('rejected', { ...closed, duplicate: false })}
+          <CountTile
+            {...marks.duplicate('open')}
+            label={t('handling.duplicate.count')}
+            count={overview.duplicates}
+            onPress={() => onOpen({ ...closed, status: ['rejected'], duplicate: true })}
+          />
+        </TileRow>
       </Section>
     </>
   );

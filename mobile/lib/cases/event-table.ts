@@ -1,16 +1,28 @@
-import { isLowerSeverity, type Language, type Severity, type TimelineEvent } from '@vehicle-cases/domain';
+import {
+  CORRECTABLE_FIELDS,
+  DUPLICATE_REASON,
+  isLowerSeverity,
+  type Correction,
+  type Language,
+  type Severity,
+} from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import { i18n } from '../i18n';
+import { formatsFor } from '../i18n/format';
+import { formatOdometer } from '../report/format';
 import type { Mark, Marks } from '../theme/marks';
+import type { TimelineItem } from './timeline';
 
 type FormatTime = (time: string) => string;
-type EventType = TimelineEvent['type'];
-type EventOf<Type extends EventType> = TimelineEvent & { type: Type };
+type EventType = TimelineItem['type'];
+type EventOf<Type extends EventType> = TimelineItem & { type: Type };
 type EventLook = Pick<Mark, 'icon' | 'tone'>;
 
 interface EventSpec<Event> {
   look(event: Event, marks: Marks): EventLook;
-  sentence(event: Event, t: TFunction, formatTime: FormatTime): string;
+  sentence(event: Event, t: TFunction, formatTime: FormatTime, language: Language): string;
+  /** Lines beneath the sentence. */
+  changes?(event: Event, t: TFunction, language: Language): string[];
 }
 
 /** How the timeline and the PDF show each type of event. A type that has no entry does not compile. */
@@ -32,11 +44,9 @@ const EVENTS: { [Type in EventType]: EventSpec<EventOf<Type>> } = {
     sentence: rating,
   },
   status_changed: {
-    look: ({ to_value }, marks) => marks.status(to_value),
-    sentence: ({ from_value, to_value }, t) =>
-      from_value === 'waiting' && to_value === 'in_progress'
-        ? t('cases.event.resumed')
-        : t([`cases.event.movedTo.${to_value}`, 'cases.event.unknown']),
+    look: ({ to_value, details }, marks) =>
+      details.duplicate_of ? marks.duplicate('open') : marks.status(to_value),
+    sentence: (event, t, _, language) => statusChange(event, t, language),
   },
   reopened: {
     look: (_, marks) => marks.flag('reopened'),
@@ -46,9 +56,14 @@ const EVENTS: { [Type in EventType]: EventSpec<EventOf<Type>> } = {
     look: () => ({ icon: 'comment-text', tone: 'blue' }),
     sentence: (_, t) => t('cases.event.comment'),
   },
+  note: {
+    look: () => ({ icon: 'lock', tone: 'violet' }),
+    sentence: (_, t) => t('handling.note.added'),
+  },
   photo_added: {
     look: () => ({ icon: 'camera', tone: 'neutral' }),
-    sentence: (_, t) => t('cases.event.photo_added'),
+    sentence: ({ details }, t) =>
+      t(details.kind === 'work' ? 'handling.photo.event' : 'cases.event.photo_added'),
   },
   off_road_set: {
     look: ({ details }, marks) =>
@@ -59,6 +74,7 @@ const EVENTS: { [Type in EventType]: EventSpec<EventOf<Type>> } = {
   corrected: {
     look: () => ({ icon: 'pencil', tone: 'neutral' }),
     sentence: (_, t) => t('cases.event.corrected'),
+    changes: corrections,
   },
   handed_back: {
     look: (_, marks) => marks.flag('needs_owner'),
@@ -80,22 +96,59 @@ const EVENTS: { [Type in EventType]: EventSpec<EventOf<Type>> } = {
 };
 
 /** For a type from a server that is newer than this app. */
-const UNKNOWN_EVENT: EventSpec<TimelineEvent> = {
+const UNKNOWN_EVENT: EventSpec<TimelineItem> = {
   look: () => ({ icon: 'information-outline', tone: 'neutral' }),
   sentence: (_, t) => t('cases.event.unknown'),
 };
 
-export function eventLook(event: TimelineEvent, marks: Marks): EventLook {
+export function eventLook(event: TimelineItem, marks: Marks): EventLook {
   return specOf(event).look(event, marks);
 }
 
 /** What an event's actor did, to follow their name: "raised severity from medium to high; now due Tue 14:00". */
-export function eventSentence(event: TimelineEvent, language: Language, formatTime: FormatTime): string {
-  return specOf(event).sentence(event, i18n.getFixedT(language), formatTime);
+export function eventSentence(event: TimelineItem, language: Language, formatTime: FormatTime): string {
+  return specOf(event).sentence(event, i18n.getFixedT(language), formatTime, language);
 }
 
-function specOf({ type }: TimelineEvent): EventSpec<TimelineEvent> {
-  return (EVENTS[type] as EventSpec<TimelineEvent> | undefined) ?? UNKNOWN_EVENT;
+/** Each value that the event changed, before and after. */
+export function eventChanges(event: TimelineItem, language: Language): string[] {
+  return specOf(event).changes?.(event, i18n.getFixedT(language), language) ?? [];
+}
+
+/** What its actor wrote. The server's own reason for a duplicate only repeats the sentence. */
+export function eventText(event: TimelineItem): string | null {
+  const isDuplicate = event.type === 'status_changed' && event.details.duplicate_of !== undefined;
+  return isDuplicate && event.text === DUPLICATE_REASON ? null : event.text;
+}
+
+function specOf({ type }: TimelineItem): EventSpec<TimelineItem> {
+  return (EVENTS[type] as EventSpec<TimelineItem> | undefined) ?? UNKNOWN_EVENT;
+}
+
+function statusChange(event: EventOf<'status_changed'>, t: TFunction, language: Language): string {
+  const { from_value, to_value, details } = event;
+  if (details.duplicate_of) return t('handling.duplicate.event');
+  if (details.until) return t('handling.wait.event', { date: formatsFor(language).date(details.until) });
+  if (from_value === 'waiting' && to_value === 'in_progress') return t('cases.event.resumed');
+  return t([`cases.event.movedTo.${to_value}`, 'cases.event.unknown']);
+}
+
+function corrections({ details, names }: EventOf<'corrected'>, t: TFunction, language: Language): string[] {
+  const labels = {
+    vehicle_id: t('report.vehicle'),
+    category_id: t('report.category'),
+    depot_id: t('handling.field.depot'),
+    odometer_km: t('report.odometer'),
+  };
+  const shown = (value: Correction[keyof Correction]): string =>
+    typeof value === 'number' ? formatOdometer(value, language) : (names?.[value ?? ''] ?? '–');
+  return CORRECTABLE_FIELDS.filter((name) => name in details.after).map((name) =>
+    t('handling.correct.change', {
+      field: labels[name],
+      before: shown(details.before[name]),
+      after: shown(details.after[name]),
+    }),
+  );
 }
 
 function assignment(event: EventOf<'assigned'>, t: TFunction): string {

@@ -1,4 +1,4 @@
-import type { NamedNote, TimelineEvent } from '@vehicle-cases/domain';
+import { eventsOfType, type NamedNote, type TimelineEvent } from '@vehicle-cases/domain';
 
 export type TimelineItem = TimelineEvent | (NamedNote & { type: 'note' });
 
@@ -16,4 +16,8 @@ export function authorOf(item: TimelineItem): { name: string; role: NamedNote['a
   return item.type === 'note'
     ? { name: item.author_name, role: item.author_role }
     : { name: item.actor_name, role: item.actor_role };
+}
+
+export function latestMessage(events: TimelineEvent[], notes: NamedNote[]): TimelineItem | undefined {
+  return timelineOf(eventsOfType(events, 'comment').slice(-1), notes.slice(-1)).at(-1);
 }

@@ -1,7 +1,9 @@
 import { notableReportTime, type CaseExport, type FullCase, type Language } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
-import { eventSentence } from '../cases/event-table';
+import { duplicateStatus, rejectReason } from '../cases/duplicates';
+import { eventChanges, eventSentence, eventText } from '../cases/event-table';
 import { holdLines } from '../cases/hold-sentences';
+import { authorOf, timelineOf } from '../cases/timeline';
 import { i18n } from '../i18n';
 import { formatsFor } from '../i18n/format';
 import { formatOdometer, formatPosition, vehicleName } from '../report/format';
@@ -20,6 +22,9 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
   const wording = { t: i18n.getFixedT(language), language, time: zonedTime(exported, language) };
   const { t, time } = wording;
   const title = t('handling.title', { number: item.number });
+  const images = photos.map((uri) => markup`<img alt="" src="${uri}">`);
+  const workPhotos = images.filter((_, place) => item.photos[place]?.kind === 'work');
+  const reportPhotos = images.filter((image) => !workPhotos.includes(image));
   return markup`<!DOCTYPE html>
 <html lang="${language}">
 <head><meta charset="utf-8"><title>${title}</title><style>${{ html: PAGE_STYLE }}</style></head>
@@ -28,6 +33,7 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
     <h1>${title}</h1>
     <p>${item.registration} · ${item.category_name} · ${org_name}</p>
     <p class="muted">${t('pdf.exported', { time: time(exported_at), zone: time_zone })}</p>
+    ${item.notes.length > 0 ? markup`<p><b>${t('handling.pdf.contains')}</b></p>` : null}
   </header>
   <h2>${t('handling.section.report')}</h2>
   ${reportFacts(item, wording)}
@@ -35,9 +41,10 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
   <p class="typed boxed">${item.description}</p>
   <h2>${t('handling.section.handling')}</h2>
   ${handlingFacts(item, wording)}
-  <h2>${t('pdf.photos', { total: photos.length })}</h2>
+  <h2>${t('pdf.photos', { total: reportPhotos.length })}</h2>
   ${unsent > 0 ? markup`<p>${t('pdf.unsentPhotos', { count: unsent })}</p>` : null}
-  <div class="photos">${photos.length + unsent > 0 ? photos.map((uri) => markup`<img alt="" src="${uri}">`) : t('report.photos.none')}</div>
+  <div class="photos">${reportPhotos.length + unsent > 0 ? reportPhotos : t('report.photos.none')}</div>
+  ${workPhotos.length > 0 ? markup`<h2>${t('handling.photo.field')} (${workPhotos.length})</h2><div class="photos">${workPhotos}</div>` : null}
   <h2>${t('handling.section.timeline')}</h2>
   ${timeline(item, wording)}
   <footer>
@@ -65,10 +72,17 @@ function reportFacts(item: FullCase, { t, language, time }: Wording): Markup {
   ]);
 }
 
-function handlingFacts(item: FullCase, { t, time }: Wording): Markup {
+function handlingFacts(item: FullCase, { t, language, time }: Wording): Markup {
+  const asDuplicate = duplicateStatus(item);
   const overdue = item.overdue ? ` · ${t('common.flag.overdue')}` : '';
   return facts([
-    [t('cases.filter.status'), t(`common.status.${item.status}`)],
+    [
+      t('cases.filter.status'),
+      t(asDuplicate ? `handling.duplicate.status.${asDuplicate}` : `common.status.${item.status}`),
+    ],
+    [t('handling.wait.field'), item.waiting_until && formatsFor(language).date(item.waiting_until)],
+    [t('handling.duplicate.label'), item.main_case && `#${item.main_case.number}`],
+    [t('handling.duplicate.list'), item.duplicates.map(({ number }) => `#${number}`).join(', ') || null],
     [
       t('vehicles.pdf.label'),
       item.off_road_since && t('vehicles.pdf.since', { time: time(item.off_road_since) }),
@@ -78,7 +92,7 @@ function handlingFacts(item: FullCase, { t, time }: Wording): Markup {
     [t('handling.field.due'), item.due_at && time(item.due_at) + overdue],
     [t('handling.field.closed'), item.closed_at && time(item.closed_at)],
     [t('handling.text.resolve'), item.resolution_note],
-    [t('handling.text.reject'), item.reject_reason],
+    [t('handling.text.reject'), rejectReason(item, t)],
   ]);
 }
 
@@ -90,18 +104,21 @@ function facts(rows: [label: string, value: string | null][]): Markup {
   return markup`<table>${cells}</table>`;
 }
 
-function timeline({ events }: FullCase, { t, language, time }: Wording): Markup {
+function timeline({ events, notes }: FullCase, { t, language, time }: Wording): Markup {
   const holds = holdLines(events, t);
-  const rows = events.map(
-    (event) => markup`<tr>
-      <th class="muted">${event.seq} · ${time(event.created_at)}</th>
+  const rows = timelineOf(events, notes).map((entry) => {
+    const { name, role } = authorOf(entry);
+    const text = eventText(entry);
+    return markup`<tr>
+      <th class="muted">${entry.type === 'note' ? '' : `${entry.seq} · `}${time(entry.created_at)}</th>
       <td>
-        <b>${event.actor_name}</b> (${t(`common.role.${event.actor_role}`)}) ${eventSentence(event, language, time)}
-        ${holds.has(event.id) ? markup`<p><b>${holds.get(event.id)!.text}</b></p>` : null}
-        ${event.text ? markup`<p class="typed quoted">${event.text}</p>` : null}
+        <b>${name}</b> (${t(`common.role.${role}`)}) ${eventSentence(entry, language, time)}
+        ${eventChanges(entry, language).map((change) => markup`<p>${change}</p>`)}
+        ${holds.has(entry.id) ? markup`<p><b>${holds.get(entry.id)!.text}</b></p>` : null}
+        ${text ? markup`<p class="typed quoted ${entry.type === 'note' ? 'internal' : ''}">${text}</p>` : null}
       </td>
-    </tr>`,
-  );
+    </tr>`;
+  });
   return markup`<table>${rows}</table>`;
 }
 

@@ -24,4 +24,5 @@ code { display: block; margin: 2pt 0; font: 9pt Menlo, 'DejaVu Sans Mono', monos
 .typed { white-space: pre-wrap; }
 .boxed { padding: 8pt; border: 1px solid #ccd3dc; border-radius: 3pt; }
 .quoted { margin: 3pt 0; padding-left: 7pt; border-left: 2pt solid #196ec8; }
+.internal { border-left: 2pt dashed #6b3fa0; font-style: italic; }
 `;

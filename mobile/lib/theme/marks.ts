@@ -23,6 +23,11 @@ const STATUS: Looks<Status> = {
   rejected: { tone: 'neutral', icon: 'close-circle' },
 };
 
+const DUPLICATE: Looks<'open' | 'resolved'> = {
+  open: { tone: 'blue', icon: 'call-merge' },
+  resolved: STATUS.resolved,
+};
+
 const SEVERITY: Looks<Severity | 'none'> = {
   critical: { tone: 'red', icon: 'alert-octagon' },
   high: { tone: 'amber', icon: 'chevron-double-up' },
@@ -63,6 +68,8 @@ const ROLE: Looks<Role> = {
 
 export interface Marks {
   status(status: Status): Mark;
+  /** By how its main case stands. */
+  duplicate(mainCase: 'open' | 'resolved'): Mark;
   severity(severity: Severity | 'none' | null): Mark;
   kind(kind: CategoryKind): Mark;
   flag(flag: Flag): Mark;
@@ -74,6 +81,7 @@ export function useMarks(): Marks {
   const { t } = useTranslation();
   return {
     status: (status) => mark(STATUS, status, t(`common.status.${status}`)),
+    duplicate: (mainCase) => mark(DUPLICATE, mainCase, t(`handling.duplicate.status.${mainCase}`)),
     severity: (severity) => mark(SEVERITY, severity ?? 'none', t(`common.severity.${severity ?? 'none'}`)),
     kind: (kind) => mark(KIND, kind, t(`common.kind.${kind}`)),
     flag: (flag) => mark(FLAG, flag, t(`common.flag.${flag}`)),

@@ -7,15 +7,16 @@ import { PRINT_FIT } from '@/lib/photos/jpeg-fit';
 import { api } from '../api';
 import { unsentPhotoCount, useDrafts } from '../report/drafts';
 
-export function useCasePdf(caseId: string): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: () => exportCase(caseId) });
+export function useCasePdf(caseId: string): UseMutationResult<void, Error, { withNotes: boolean }> {
+  return useMutation({ mutationFn: ({ withNotes }) => exportCase(caseId, withNotes) });
 }
 
 // The print view sends no session and cannot open files, so each photo goes into the page itself.
 // A photo that fails stops the export: a record must not lack one unnoticed.
-async function exportCase(caseId: string): Promise<void> {
+async function exportCase(caseId: string, withNotes: boolean): Promise<void> {
   const unsent = unsentPhotoCount(useDrafts.getState(), caseId);
   const exported = await api.exportCase(caseId);
+  if (!withNotes) exported.case.notes = [];
   const photos: string[] = [];
   for (const photo of exported.case.photos) {
     photos.push(await jpegDataUri(await api.photos.download(photo), PRINT_FIT));

@@ -31,6 +31,7 @@ function timesIn(shown: FullCase): string[] {
       details.from_due_at,
       details.to_due_at,
     ]),
+    ...shown.notes.map(({ created_at }) => created_at),
     ...shown.photos.map(({ created_at }) => created_at),
   ].filter((time) => time != null);
 }
