@@ -8,7 +8,7 @@ import { ScreenFrame } from '../frame/ScreenFrame';
 import { DraftList, useHasDrafts } from '../report/DraftList';
 import { useDraftListKey } from '../report/go-to-drafts';
 import { useStartReport } from '../report/use-start-report';
-import { VehicleCheck } from '../vehicles/VehicleCheck';
+import { useVehicleCheck } from '../vehicles/use-vehicle-check';
 import { StaffHome } from './StaffHome';
 
 export function HomeScreen(): ReactElement {
@@ -27,6 +27,7 @@ function ReporterHome(): ReactElement {
   const listKey = useDraftListKey();
   const { org_name } = useMembership();
   const list = useCaseList({ sort: 'newest' });
+  const check = useVehicleCheck(list.rows?.[0]?.vehicle_id);
   const nothing = useHasDrafts() ? 'noneSent' : 'noCases';
   return (
     <ScreenFrame title={t('home.myCases')} subtitle={org_name} scroll={false}>
@@ -35,14 +36,15 @@ function ReporterHome(): ReactElement {
         list={list}
         header={
           <>
-            <VehicleCheck lastReportedId={list.rows?.[0]?.vehicle_id} />
             <DraftList />
+            {check.card}
           </>
         }
         empty={{ icon: 'car-wrench', title: t(`home.${nothing}`), hint: t(`home.${nothing}Hint`) }}
         add={report.button}
       />
       {report.dialog}
+      {check.chooser}
     </ScreenFrame>
   );
 }

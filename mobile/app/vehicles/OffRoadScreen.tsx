@@ -81,7 +81,7 @@ export function OffRoadScreen({ navigation }: ScreenProps<'OffRoad'>): ReactElem
         renderRow={renderRow}
         header={header}
         empty={{
-          icon: 'road-variant',
+          icon: 'car-side',
           title: t('vehicles.offRoad.emptyTitle'),
           hint: t('vehicles.offRoad.emptyHint'),
         }}

@@ -24,7 +24,7 @@ export function CaseSummary({ item, now, folds = false }: Props): ReactElement {
         <AppText variant="titleMedium" bold>
           {`${marks.kind(item.category_kind).label} · ${item.category_name}`}
         </AppText>
-        {!item.drivable && <Pill {...marks.notDrivable} tone={item.off_road ? 'red' : 'neutral'} />}
+        {!item.drivable && item.off_road && <Pill {...marks.notDrivable} />}
       </View>
       <CasePills row={item} now={now} flags={FLAGS} />
       <FoldedText text={item.description} folds={folds} />

@@ -18,7 +18,7 @@ const LOOKS: Record<VehicleState['kind'], Omit<Mark, 'label'>> = {
   unsent: { tone: 'red', icon: 'car-off' },
   retired: { tone: 'amber', icon: 'cancel' },
   unknown: { tone: 'amber', icon: 'help-circle-outline' },
-  no_stop: { tone: 'neutral', icon: 'road-variant' },
+  no_stop: { tone: 'neutral', icon: 'car-side' },
 };
 
 interface Props {

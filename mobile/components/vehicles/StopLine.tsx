@@ -9,8 +9,14 @@ import { hasNoStopNow, StopsContext, useVehicleState } from '@/lib/vehicles/stat
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 
+interface Props {
+  id: string;
+  /** On a case's row: since when that case holds the vehicle, or null if it does not. */
+  heldSince?: string | null;
+}
+
 /** "Do not drive", and since when, under a vehicle's name. Nothing for one that is not stopped. */
-export function StopLine({ id, heldSince }: { id: string; heldSince?: string | null }): ReactElement | null {
+export function StopLine({ id, heldSince }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { now } = use(StopsContext);
@@ -18,7 +24,9 @@ export function StopLine({ id, heldSince }: { id: string; heldSince?: string | n
   if (state.kind !== 'stopped' && state.kind !== 'unsent') return null;
   const label =
     state.kind === 'stopped'
-      ? t('vehicles.stoppedSince', { time: format.moment(state.since, now) })
+      ? t(heldSince === null ? 'vehicles.stoppedByOther' : 'vehicles.stoppedSince', {
+          time: format.moment(state.since, now),
+        })
       : t('vehicles.state.unsent');
   return <MarkLine tone="red" icon="car-off" label={label} />;
 }
@@ -28,7 +36,7 @@ export function CaseStopLine({ row }: { row: CaseRow }): ReactElement {
   const { t } = useTranslation();
   const state = useVehicleState(row.vehicle_id, row.off_road_since);
   return !row.drivable && hasNoStopNow(state) ? (
-    <MarkLine tone="neutral" icon="road-variant" label={t('vehicles.backInService')} />
+    <MarkLine tone="neutral" icon="car-side" label={t('vehicles.backInService')} />
   ) : (
     <StopLine id={row.vehicle_id} heldSince={row.off_road_since} />
   );
