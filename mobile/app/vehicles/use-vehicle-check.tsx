@@ -18,13 +18,18 @@ import { useMembership } from '@/store/session';
 export function useVehicleCheck(lastReportedId?: string): { card: ReactNode; chooser: ReactNode } {
   const { t } = useTranslation();
   const stops = use(StopsContext);
-  const fleet = useVehicles().data ?? [];
+  const { data: fleet = [], isStale, refetch } = useVehicles();
   const recentIds = useRecentVehicles();
   const { depot_id } = useMembership();
   const [choosing, setChoosing] = useState(false);
   const shownId = recentIds[0] ?? lastReportedId;
   const shown = fleet.find(({ id }) => id === shownId);
   if (fleet.length === 0) return { card: null, chooser: null };
+
+  function open(): void {
+    setChoosing(true);
+    if (isStale) void refetch();
+  }
 
   function choose(id: string): void {
     setChoosing(false);
@@ -33,7 +38,6 @@ export function useVehicleCheck(lastReportedId?: string): { card: ReactNode; cho
 
   // A stopped vehicle can be checked also after it is retired, since it may still stand in the yard.
   const retiredAndStopped = fleet.filter(({ id, active }) => !active && stops.offRoad?.has(id));
-  const open = (): void => setChoosing(true);
   return {
     card: shown ? (
       <StateCard
