@@ -15,7 +15,7 @@ test('the suggestion is preselected and explained, and a departure from it asks 
 
   await button(page, 'Set severity').click();
   await expect(page.getByRole('radio', { checked: true })).toHaveText(/High.*Suggested.*24 h · due/);
-  await expect(shown(page, 'High is suggested: the vehicle is damaged and not drivable.')).toBeVisible();
+  await expect(shown(page, 'High is suggested: the vehicle is not drivable.')).toBeVisible();
   await expect(page.getByRole('radio', { name: /^Critical/ })).toContainText(
     '4 h · would be overdue at once',
   );

@@ -7,6 +7,7 @@ import {
   decideNote,
   fieldRefusal,
   FULL_AT_EVENTS,
+  isSelfPromotion,
   openCase,
   refusal,
   takeNextKey,
@@ -66,6 +67,8 @@ export function takeNext(call: MemoryCall, request: TakeNextRequest): CaseState 
     .filter(({ last_seq }) => last_seq < FULL_AT_EVENTS)
     .sort(byPriority);
   if (!first) return null;
+  if (request.expected_self_promotion === false && isSelfPromotion(first, call.actor.id))
+    refuse(refusal('self_promotion'));
   return perform(
     call,
     first,

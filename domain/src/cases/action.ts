@@ -63,7 +63,13 @@ export type CaseAction = z.output<typeof caseActionSchema>;
 export type ActionType = CaseAction['type'];
 export type ActionOf<Type extends ActionType> = Extract<CaseAction, { type: Type }> & { type: Type };
 
-export const takeNextSchema = z.object({ depot_id: idField.nullish(), client_id: idField.nullish() });
+export const takeNextSchema = z.object({
+  depot_id: idField.nullish(),
+  client_id: idField.nullish(),
+  expected_self_promotion: optional(z.boolean()).meta({
+    description: 'If false, a case that would be flagged self_promoted is not taken, and the answer is 409',
+  }),
+});
 export type TakeNextRequest = z.input<typeof takeNextSchema>;
 
 /**

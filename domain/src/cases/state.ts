@@ -2,7 +2,7 @@ import { FIGURES_OF_NEW_CASE, figuresChangedBy, type CaseFigures } from '../stat
 import type { CaseEvent, EventOf, FiledReport } from './event';
 import { flagsRaisedBy, LASTING_FLAGS, type LastingFlag } from './flags';
 import { holdAfter, NO_HOLD } from './hold';
-import type { Severity } from './severity';
+import { isLowerSeverity, type Severity } from './severity';
 import { isClosed, type ClosedStatus, type Status } from './status';
 
 /** A case's stored row. All of it follows from the case's events, and only events change it. */
@@ -38,7 +38,7 @@ export interface CaseState extends FiledReport, CaseFigures {
   waiting_until: string | null;
   /** Whether the assignee has asked for a new one. */
   handed_back: boolean;
-  /** The member whose rating moved it past other cases, while that is its latest rating. */
+  /** The member whose rating moved it past other cases, until it is lowered or someone else rates it. */
   promoted_by: string | null;
   /** Work photos included. */
   photo_count: number;
@@ -121,7 +121,7 @@ function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState>
         half_time_at: event.details.half_time_at ?? null,
         due_soon_at: event.details.due_soon_at ?? null,
         first_rated_at: state.first_rated_at ?? at,
-        promoted_by: event.details.promoted_past ? event.actor_id : null,
+        promoted_by: promoterAfter(state, event),
       };
     case 'status_changed': {
       const status = event.to_value;
@@ -164,4 +164,11 @@ function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState>
     case 'comment':
       return {};
   }
+}
+
+/** Raising it once more, past nobody, does not undo one's own promotion of a case. */
+function promoterAfter(state: CaseState, event: EventOf<'severity_set'>): string | null {
+  const raisedAgain =
+    state.promoted_by === event.actor_id && !isLowerSeverity(event.to_value, state.severity);
+  return event.details.promoted_past || raisedAgain ? event.actor_id : null;
 }

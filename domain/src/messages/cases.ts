@@ -59,6 +59,10 @@ export const caseMessages = {
     en: 'More cases now stand ahead of this one in the queue.',
     sv: 'Fler ärenden står nu före det här i kön.',
   },
+  self_promotion: {
+    en: 'Your own rating moved the next case ahead of others. If you take it, that is recorded and shown to managers.',
+    sv: 'Din egen bedömning flyttade nästa ärende före andra. Om du tar det sparas det och visas för chefer.',
+  },
   not_your_case: {
     en: 'Only the assignee can hand a case back.',
     sv: 'Bara den ansvariga kan lämna tillbaka ett ärende.',

@@ -9,6 +9,7 @@ const HTTP_STATUS = {
   not_found: 404,
   stale: 409,
   queue_changed: 409,
+  self_promotion: 409,
   too_large: 413,
   invalid_input: 422,
   invalid_transition: 422,

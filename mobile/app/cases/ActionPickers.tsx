@@ -1,6 +1,7 @@
-import type { Severity } from '@vehicle-cases/domain';
+import { holdsAfterReopening, type Severity } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SelfPromotionNote } from '@/components/cases/ActionNotes';
 import { AssigneePicker } from '@/components/cases/AssigneePicker';
 import { SeverityPicker } from '@/components/cases/SeverityPicker';
 import { Notice } from '@/components/common/Notice';
@@ -24,6 +25,18 @@ export function RatingWarning({ item, values }: WarningProps<{ to: Severity }>):
   const { t } = useTranslation();
   const departure = ratingDeparture(item, values.to);
   return <Notice tone="amber" message={departure && t(`rating.${departure}`)} />;
+}
+
+export function AssigneeWarning({ item, values }: WarningProps<{ to: string }>): ReactElement {
+  return <SelfPromotionNote when={values.to === useMembership().id && item.would_self_promote} />;
+}
+
+export function ReopenWarning({ item, values }: WarningProps<{ off_road?: boolean | null }>): ReactElement {
+  return (
+    <SelfPromotionNote
+      when={item.would_self_promote && !holdsAfterReopening(item, values.off_road ?? undefined)}
+    />
+  );
 }
 
 export function AssigneeChoice({ item, value, onChange }: PickerProps<string>): ReactElement {

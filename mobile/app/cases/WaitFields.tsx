@@ -19,8 +19,14 @@ export function ExpectedDate({ value, error, onChange }: PickerProps<string>): R
   );
 }
 
-export function PastDateWarning({ values: { until } }: WarningProps<ActionFields<'wait'>>): ReactElement {
+export function WaitWarning({
+  item,
+  values: { until },
+}: WarningProps<ActionFields<'wait'>>): ReactElement | null {
   const { t } = useTranslation();
   const today = isoDate(useNow());
-  return <Notice tone="amber" message={until && until < today ? t('handling.wait.past') : null} />;
+  if (!until) return null;
+  if (until < today) return <Notice tone="amber" message={t('handling.wait.past')} />;
+  const isLate = item.due_at !== null && until > isoDate(new Date(item.due_at));
+  return <Notice tone="amber" message={isLate ? t('handling.wait.afterDeadline') : null} />;
 }

@@ -1,8 +1,20 @@
-import { HandBackNote, OutOfTurnNote, ReopenNote, SuggestionNote } from '@/components/cases/ActionNotes';
+import {
+  HandBackNote,
+  OutOfTurnNote,
+  ReopenNote,
+  SuggestionNote,
+  TakeNotes,
+} from '@/components/cases/ActionNotes';
 import { casesPassedOver, ratingDeparture, type FormType } from '@/lib/cases/action-form';
 import { holdQuestion, SET_OFF_ROAD } from '../vehicles/hold-actions';
 import type { ActionFields, ActionSpec, FieldSpec, TextSpec } from './action-spec';
-import { AssigneeChoice, RatingWarning, SeverityChoice } from './ActionPickers';
+import {
+  AssigneeChoice,
+  AssigneeWarning,
+  RatingWarning,
+  ReopenWarning,
+  SeverityChoice,
+} from './ActionPickers';
 import {
   CategoryCorrection,
   CorrectionWarning,
@@ -11,7 +23,7 @@ import {
   VehicleCorrection,
 } from './CorrectionFields';
 import { MainCaseChoice, MainCaseWarning } from './DuplicateFields';
-import { ExpectedDate, PastDateWarning } from './WaitFields';
+import { ExpectedDate, WaitWarning } from './WaitFields';
 
 const OPTIONAL_REASON: TextSpec<object> = { label: (t) => t('handling.text.reason') };
 const PASSED_OVER: FieldSpec<number> = { initial: casesPassedOver };
@@ -22,8 +34,8 @@ const ACTIONS: { [Type in FormType]: ActionSpec<ActionFields<Type>> } = {
     icon: 'hand-back-right',
     label: (t) => t('handling.action.take'),
     confirm: (t) => t('handling.confirm.take'),
-    isOneTap: (item) => casesPassedOver(item) === 0,
-    Notes: OutOfTurnNote,
+    isOneTap: (item) => casesPassedOver(item) === 0 && !item.would_self_promote,
+    Notes: TakeNotes,
     fields: { expected_passed_over: PASSED_OVER },
     text: OPTIONAL_REASON,
   },
@@ -32,13 +44,18 @@ const ACTIONS: { [Type in FormType]: ActionSpec<ActionFields<Type>> } = {
     label: (t, { status }) => t(status === 'new' ? 'handling.action.assign' : 'handling.action.reassign'),
     confirm: (t) => t('handling.confirm.assign'),
     Notes: OutOfTurnNote,
+    Warning: AssigneeWarning,
     isAlreadySo: (item, { to }) => to === item.assignee_id,
     fields: {
       to: { Picker: AssigneeChoice, missing: (t) => t('handling.assign.choose') },
       expected_passed_over: PASSED_OVER,
     },
     // An ordinary first assignment or rating asks for no reason, to keep the usual way short.
-    text: { ...OPTIONAL_REASON, isAsked: (item) => item.status !== 'new' || casesPassedOver(item) > 0 },
+    text: {
+      ...OPTIONAL_REASON,
+      isAsked: (item) =>
+        item.status !== 'new' || casesPassedOver(item) > 0 || Boolean(item.would_self_promote),
+    },
   },
   set_severity: {
     icon: 'speedometer',
@@ -68,7 +85,7 @@ const ACTIONS: { [Type in FormType]: ActionSpec<ActionFields<Type>> } = {
     icon: 'timer-sand',
     label: (t) => t('handling.action.wait'),
     confirm: (t) => t('handling.confirm.wait'),
-    Warning: PastDateWarning,
+    Warning: WaitWarning,
     fields: { until: { Picker: ExpectedDate } },
     text: { label: (t) => t('handling.wait.text') },
   },
@@ -98,6 +115,7 @@ const ACTIONS: { [Type in FormType]: ActionSpec<ActionFields<Type>> } = {
     label: (t) => t('handling.action.reopen'),
     confirm: (t) => t('handling.confirm.reopen'),
     Notes: ReopenNote,
+    Warning: ReopenWarning,
     fields: { off_road: holdQuestion('reopen') },
     text: OPTIONAL_REASON,
   },

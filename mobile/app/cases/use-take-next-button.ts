@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/common/Button';
 import type { Tone } from '@/lib/theme';
 import { useOffline } from '@/store/api/connection';
+import { isRefusal } from '@/store/api/lost-answer';
 import { useTakeNext } from '@/store/cases/actions';
 import { refreshCases } from '@/store/cases/cache';
 import { useOverview } from '@/store/cases/queries';
@@ -13,7 +14,7 @@ const NOTICE_MS = 6000;
 interface TakeNextButton {
   button: ButtonProps;
   /** Why the last press gave no case. */
-  notice: { message: string | null; tone: Tone };
+  notice: { message: string | null; tone: Tone; action?: ButtonProps };
 }
 
 export function useTakeNextButton(depotId: string | null, onTaken: (id: string) => void): TakeNextButton {
@@ -34,16 +35,29 @@ export function useTakeNextButton(depotId: string | null, onTaken: (id: string) 
   }, [foundEmpty]);
 
   const empty = t(depotId === null ? 'home.noneWaiting' : 'home.noneWaitingHere');
+  const disabled = useOffline();
+  const take = (expected_self_promotion: boolean): void =>
+    send({ depot_id: depotId, expected_self_promotion });
+
+  function notice(): TakeNextButton['notice'] {
+    if (!error) return { tone: 'blue', message: isStillEmpty ? empty : null };
+    const message = sendFailureText(error);
+    if (!isRefusal(error, 'self_promotion')) return { tone: 'red', message };
+    return {
+      tone: 'amber',
+      message,
+      action: { label: t('rating.takeAnyway'), disabled, onPress: () => take(true) },
+    };
+  }
+
   return {
     button: {
       label: t('home.takeNext'),
       icon: 'hand-back-right',
       busy,
-      disabled: useOffline(),
-      onPress: () => send(depotId),
+      disabled,
+      onPress: () => take(false),
     },
-    notice: error
-      ? { tone: 'red', message: sendFailureText(error) }
-      : { tone: 'blue', message: isStillEmpty ? empty : null },
+    notice: notice(),
   };
 }

@@ -25,6 +25,7 @@ import { useDraftListKey } from '../report/go-to-drafts';
 import { useStartReport } from '../report/use-start-report';
 import { OffRoadBar } from '../vehicles/OffRoadCount';
 import { HomeLinks } from './HomeLinks';
+import { UnstartedNote } from './UnstartedNote';
 
 const TABS = ['queue', 'mine'] as const;
 type Tab = (typeof TABS)[number];
@@ -51,6 +52,7 @@ export function StaffHome(): ReactElement {
       pinned={<HomeLinks />}
       footer={
         <>
+          <UnstartedNote />
           <Notice {...takeNext.notice} />
           <ButtonPair secondary={report.button} primary={takeNext.button} />
         </>

@@ -24,6 +24,20 @@ export function OutOfTurnNote({ item }: Props): ReactElement | null {
   );
 }
 
+export function SelfPromotionNote({ when }: { when: boolean | null }): ReactElement {
+  const { t } = useTranslation();
+  return <Notice tone="amber" icon="account-arrow-up" message={when ? t('rating.selfPromotion') : null} />;
+}
+
+export function TakeNotes({ item }: Props): ReactElement {
+  return (
+    <>
+      <OutOfTurnNote item={item} />
+      <SelfPromotionNote when={item.would_self_promote} />
+    </>
+  );
+}
+
 export function ReopenNote({ item }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
@@ -52,5 +66,12 @@ export function HandBackNote(): ReactElement {
 export function SuggestionNote({ item }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (item.severity !== null || item.suggested_severity === null) return null;
-  return <Notice tone="blue" icon="lightbulb-on-outline" message={t('rating.why')} />;
+  const why =
+    !item.drivable && item.suggested_severity === 'high'
+      ? t('rating.whyNotDrivable')
+      : t('rating.whyCategory', {
+          severity: t(`common.severity.${item.suggested_severity}`),
+          category: item.category_name,
+        });
+  return <Notice tone="blue" icon="lightbulb-on-outline" message={why} />;
 }

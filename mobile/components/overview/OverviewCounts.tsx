@@ -1,4 +1,10 @@
-import { OPEN_STATUSES, type CaseFilters, type Overview, type Status } from '@vehicle-cases/domain';
+import {
+  CURRENT_FLAGS,
+  OPEN_STATUSES,
+  type CaseFilters,
+  type Overview,
+  type Status,
+} from '@vehicle-cases/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +13,6 @@ import { Section } from '@/components/common/Section';
 import { space } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
 import { FlagCount } from './FlagCount';
-
-const SIGNALS = ['overdue', 'needs_triage', 'needs_owner'] as const;
 
 interface Props {
   overview: Overview;
@@ -33,7 +37,7 @@ export function OverviewCounts({ overview, firstSignal, onOpen }: Props): ReactE
     <>
       <View style={styles.signals}>
         {firstSignal}
-        {SIGNALS.map((flag) => (
+        {CURRENT_FLAGS.map((flag) => (
           <FlagCount
             key={flag}
             {...marks.flag(flag)}

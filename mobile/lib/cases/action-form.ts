@@ -80,9 +80,10 @@ export function casesPassedOver({ would_pass_over }: FullCase): number {
 export function ratingDeparture(
   version: FullCase,
   to: Severity | undefined,
-): 'lowering' | 'departing' | null {
+): 'lowering' | 'underRating' | 'departing' | null {
   const { severity, suggested_severity: suggested } = version;
   if (to === undefined) return null;
   if (isLowerSeverity(to, severity)) return 'lowering';
-  return severity === null && suggested !== null && suggested !== to ? 'departing' : null;
+  if (severity !== null || suggested === null || suggested === to) return null;
+  return isLowerSeverity(to, suggested) ? 'underRating' : 'departing';
 }

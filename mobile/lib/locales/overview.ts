@@ -4,8 +4,9 @@ export const overview = defineTexts({
   en: {
     hint: {
       overdue: 'Open and past the deadline',
-      needs_triage: 'Unrated, and overdue if critical',
-      needs_owner: 'The assignee is no longer staff',
+      needs_triage: 'Unrated for too long',
+      needs_owner: 'Handed back, or the assignee has left',
+      stalled: 'Not started in half its time, or the parts are late',
     },
     outdated: 'These numbers may be out of date',
     outdatedDetails: 'This may be out of date',
@@ -18,8 +19,9 @@ export const overview = defineTexts({
   sv: {
     hint: {
       overdue: 'Öppna och över tidsgränsen',
-      needs_triage: 'Obedömda, och försenade om kritiska',
-      needs_owner: 'Den ansvariga handlägger inte längre',
+      needs_triage: 'Obedömda för länge',
+      needs_owner: 'Återlämnade, eller den ansvariga har slutat',
+      stalled: 'Inte påbörjade efter halva tiden, eller sena delar',
     },
     outdated: 'Siffrorna kan vara inaktuella',
     outdatedDetails: 'Det här kan vara inaktuellt',

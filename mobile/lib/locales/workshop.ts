@@ -31,7 +31,9 @@ export const workshop = defineTexts({
     wait: {
       text: 'Which parts? (optional)',
       until: 'Expected on (optional)',
-      untilHint: 'The reporter sees the date. The deadline keeps running.',
+      untilHint:
+        'The reporter sees the date, and after it managers see the case as stalled. The deadline keeps running.',
+      afterDeadline: 'That is after the deadline, so managers will see the case as overdue.',
       past: 'That date has passed, so the case will show as stalled.',
       expected: 'Parts expected {{date}}',
       field: 'Parts expected',
@@ -122,7 +124,9 @@ export const workshop = defineTexts({
     wait: {
       text: 'Vilka delar? (valfritt)',
       until: 'Väntas den (valfritt)',
-      untilHint: 'Anmälaren ser datumet. Tidsgränsen fortsätter att löpa.',
+      untilHint:
+        'Anmälaren ser datumet, och därefter ser chefer ärendet som stillastående. Tidsgränsen fortsätter att löpa.',
+      afterDeadline: 'Det är efter tidsgränsen, så chefer kommer att se ärendet som försenat.',
       past: 'Datumet har passerat, så ärendet kommer att visas som stillastående.',
       expected: 'Delar väntas {{date}}',
       field: 'Delar väntas',

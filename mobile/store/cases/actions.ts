@@ -1,5 +1,5 @@
 import { ApiRefusal } from '@vehicle-cases/client';
-import { takeNextKey, type CaseAction, type FullCase } from '@vehicle-cases/domain';
+import { takeNextKey, type CaseAction, type FullCase, type TakeNextRequest } from '@vehicle-cases/domain';
 import { requestKey, type FormRequest } from '@/lib/cases/action-form';
 import { isQuietUpdate, withAllChanges, withOthersChanges } from '@/lib/cases/shown-version';
 import { api } from '../api';
@@ -51,11 +51,11 @@ export function useCaseAction(id: string, onDone?: () => void): ActionSender {
 }
 
 /** `onAnswer` is called with null when no case was waiting. */
-export function useTakeNext(onAnswer: (taken: FullCase | null) => void): Sender<string | null> {
+export function useTakeNext(onAnswer: (taken: FullCase | null) => void): Sender<TakeNextRequest> {
   const memberId = useMembership().id;
   return useSendOnce(TAKE_NEXT, {
-    contentOf: (depot_id: string | null) => takeNextKey({ depot_id }),
-    send: (depot_id, client_id) => api.cases.takeNext({ depot_id, client_id }),
+    contentOf: takeNextKey,
+    send: (request, client_id) => api.cases.takeNext({ ...request, client_id }),
     isOutdated: (taken) => taken !== null && (taken.status !== 'assigned' || taken.assignee_id !== memberId),
     onAnswer(taken) {
       if (taken) rememberCase(taken);

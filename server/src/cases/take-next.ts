@@ -2,6 +2,7 @@ import {
   decide,
   fieldRefusal,
   FULL_AT_EVENTS,
+  isSelfPromotion,
   refusal,
   takeNextKey,
   type CaseState,
@@ -38,6 +39,8 @@ export async function takeNext(
     if (request.depot_id) await requireDepot(db, caller.org_id, request.depot_id);
     return null;
   }
+  if (request.expected_self_promotion === false && isSelfPromotion(first, caller.id))
+    refuse(refusal('self_promotion'));
   const now = await timeAfterEvents(services, db, [first]);
   const action = { type: 'take', expected_updated_at: first.updated_at, text: null } as const;
   const decision = decide<'take'>(first, { action, facts: { passedOver: 0 } }, eventContext(caller, now));
