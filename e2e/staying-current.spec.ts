@@ -72,13 +72,13 @@ test('Statistics left open is renewed, and Equal treatment says when it could no
   const page = await openAs(org.manager, 'home');
   await page.clock.install();
   await button(page, 'Statistics').click();
-  await expect(button(page, 'Cases reported: 1')).toBeVisible();
+  await expect(button(page, /^Cases reported: 1,/)).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 
   await reportCase(org);
   await page.route(/\/stats\/fairness/, (route) => route.abort());
   await page.clock.fastForward(30_000);
-  await expect(button(page, 'Cases reported: 2')).toBeVisible();
+  await expect(button(page, /^Cases reported: 2,/)).toBeVisible();
   await expect(shown(page, 'These numbers may be out of date')).toBeVisible();
 });
 

@@ -42,4 +42,8 @@ export * from './messages/alerts';
 export * from './messages/language';
 export * from './messages/messages';
 export * from './messages/refusal';
+export * from './statistics/depot-figures';
+export { expectedWrong } from './statistics/exact-test';
+export * from './statistics/findings';
 export * from './statistics/statistics';
+export * from './statistics/sum';

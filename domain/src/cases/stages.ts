@@ -4,13 +4,11 @@ import type { Status } from './status';
 export const STAGES = ['queue', 'not_started', 'work', 'waiting'] as const;
 export type Stage = (typeof STAGES)[number];
 
-const STAGE_OF: Record<Status, Stage | null> = {
-  new: 'queue',
-  assigned: 'not_started',
-  in_progress: 'work',
+export const STATUS_OF_STAGE: Record<Stage, Status> = {
+  queue: 'new',
+  not_started: 'assigned',
+  work: 'in_progress',
   waiting: 'waiting',
-  resolved: null,
-  rejected: null,
 };
 
 /** Each status that a case has had, with the milliseconds from its report until it got it. */
@@ -30,7 +28,7 @@ export function withStatus(history: StatusHistory, status: Status, msSinceReport
 export function stageTimes(history: StatusHistory, allowedMs: number): StageTimes {
   const times = { queue_ms: 0, not_started_ms: 0, work_ms: 0, waiting_ms: 0 };
   for (const [place, [status, beganMs]] of history.entries()) {
-    const stage = STAGE_OF[status];
+    const stage = STAGES.find((one) => STATUS_OF_STAGE[one] === status);
     const endedMs = Math.min(history[place + 1]?.[1] ?? allowedMs, allowedMs);
     if (stage) times[`${stage}_ms`] += Math.max(endedMs - beganMs, 0);
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { OPEN_STATUSES, type CaseFilters } from '@vehicle-cases/domain';
+import { OPEN_STATUSES, sum, type CaseFilters } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,6 @@ import { Button } from '@/components/common/Button';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { Section } from '@/components/common/Section';
 import { OverviewCounts } from '@/components/overview/OverviewCounts';
-import { sum } from '@/lib/statistics/sum';
 import { space } from '@/lib/theme';
 import { useNow } from '@/store/api/clock';
 import { useDepotFilter } from '@/store/cases/filters';

@@ -4,24 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { BarList } from '@/components/statistics/BarList';
-import { DepotComparison } from '@/components/statistics/DepotComparison';
-import { FigureSection, Subheading } from '@/components/statistics/FigureSection';
+import { FigureSection } from '@/components/statistics/FigureSection';
 import { KeyFigures } from '@/components/statistics/KeyFigures';
-import { SlaShareFlags } from '@/components/statistics/SlaShareFlags';
 import { WeeklyCases } from '@/components/statistics/WeeklyCases';
 import { compareNames } from '@/lib/i18n';
-import { sum } from '@/lib/statistics/sum';
-import { useFairness } from '@/store/statistics/queries';
+import { reportedCount } from '@/lib/statistics/key-figures';
+import { useStats } from '@/store/statistics/queries';
 import { useOpenCaseList } from '../cases/use-open-case-list';
-import { Loaded } from '../frame/Loaded';
+import { EqualTreatment } from './EqualTreatment';
 import { caseFiltersFor } from './selection';
+import { StaffFigures } from './StaffFigures';
 
 export function Figures({ query, stats }: { query: StatsQuery; stats: Stats }): ReactElement {
   const { t } = useTranslation();
   const openList = useOpenCaseList();
   const open = (filters: CaseFilters = {}): void =>
     openList({ ...caseFiltersFor(query, stats), sort: 'newest', ...filters });
-  const reported = sum(stats.per_week, ({ count }) => count);
+  const previous = useStats({ level: query.level, id: query.id, ...stats.previous });
   const byCount = [...stats.by_category].sort((a, b) => b.count - a.count || compareNames(a.name, b.name));
   const categories = byCount.map(({ category_id: category, name, kind, count }) => ({
     key: category,
@@ -38,13 +37,8 @@ export function Figures({ query, stats }: { query: StatsQuery; stats: Stats }): 
   }));
   return (
     <>
-      <KeyFigures
-        stats={stats}
-        reported={reported}
-        onOpenReported={open}
-        onOpenResolved={() => open({ status: ['resolved'], date: 'closed' })}
-      />
-      {reported === 0 ? (
+      <KeyFigures stats={stats} previous={previous.data ?? null} onOpen={open} />
+      {reportedCount(stats) === 0 ? (
         <EmptyCard icon="chart-bar" title={t('statistics.empty.title')} hint={t('statistics.empty.hint')} />
       ) : (
         <>
@@ -66,35 +60,7 @@ export function Figures({ query, stats }: { query: StatsQuery; stats: Stats }): 
           )}
         </>
       )}
+      <StaffFigures query={query} />
     </>
-  );
-}
-
-interface Props {
-  query: StatsQuery;
-  slaPercent: number | null;
-  onOpen: (filters: CaseFilters) => void;
-}
-
-function EqualTreatment({ query, slaPercent, onOpen }: Props): ReactElement {
-  const fairness = useFairness(query);
-  const depotId = query.level === 'depot' ? query.id : undefined;
-  return (
-    <FigureSection figure="fairness">
-      <Loaded figures query={fairness} skeletonRows={3}>
-        {({ groups, flags }) => (
-          <>
-            <DepotComparison
-              groups={groups}
-              judged={query.level !== 'vehicle'}
-              depotId={depotId}
-              onOpen={onOpen}
-            />
-            <Subheading figure="flags" />
-            <SlaShareFlags percent={slaPercent} flags={flags} onOpen={(flag) => onOpen({ flag })} />
-          </>
-        )}
-      </Loaded>
-    </FigureSection>
   );
 }

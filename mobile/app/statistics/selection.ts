@@ -43,15 +43,10 @@ export function queryFor({ level, id, period, from, to }: Selection): StatsQuery
 }
 
 /** The filters that list the cases behind the figures. The dates are the server's, in the organisation's zone. */
-export function caseFiltersFor(
-  { level, id }: StatsQuery,
-  { from, to }: { from: string; to: string },
-): CaseFilters {
-  return {
-    depot: level === 'depot' ? id : undefined,
-    vehicle: level === 'vehicle' ? id : undefined,
-    duplicate: false,
-    from,
-    to,
-  };
+export function caseFiltersFor(query: StatsQuery, { from, to }: { from: string; to: string }): CaseFilters {
+  return { ...levelFilters(query), duplicate: false, from, to };
+}
+
+export function levelFilters({ level, id }: StatsQuery): CaseFilters {
+  return { depot: level === 'depot' ? id : undefined, vehicle: level === 'vehicle' ? id : undefined };
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
 import { KeyFigures } from '@/components/statistics/KeyFigures';
-import { sum } from '@/lib/statistics/sum';
 import { useStats } from '@/store/statistics/queries';
 import { useOpenCaseList } from '../cases/use-open-case-list';
 import { Loaded } from '../frame/Loaded';
@@ -28,16 +27,7 @@ export function VehicleFigures({ id }: { id: string }): ReactElement {
         {(stats) => (
           <KeyFigures
             stats={stats}
-            reported={sum(stats.per_week, ({ count }) => count)}
-            onOpenReported={() => openList({ ...caseFiltersFor(query, stats), sort: 'newest' })}
-            onOpenResolved={() =>
-              openList({
-                ...caseFiltersFor(query, stats),
-                sort: 'newest',
-                status: ['resolved'],
-                date: 'closed',
-              })
-            }
+            onOpen={(filters) => openList({ ...caseFiltersFor(query, stats), sort: 'newest', ...filters })}
           />
         )}
       </Loaded>

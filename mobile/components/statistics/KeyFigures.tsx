@@ -1,61 +1,72 @@
-import type { Stats } from '@vehicle-cases/domain';
+import type { CaseFilters, Stats } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { useFormat } from '@/lib/i18n/format';
+import { KEY_FIGURES, type KeyFigure } from '@/lib/statistics/key-figures';
 import { useFigureText } from '@/lib/statistics/use-figure-text';
 import { space } from '@/lib/theme';
-import { Definition, type FigureName } from './Definition';
+import { Definition } from './Definition';
 
 interface Props {
   stats: Stats;
-  reported: number;
-  onOpenReported: () => void;
-  onOpenResolved: () => void;
+  /** The figures of the period before. Null keeps their room, with dashes, until they are there. */
+  previous?: Stats | null;
+  onOpen: (filters: CaseFilters) => void;
 }
 
-export function KeyFigures({ stats, reported, onOpenReported, onOpenResolved }: Props): ReactElement {
+export function KeyFigures(props: Props): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
-  const text = useFigureText();
+  const { from, to } = props.stats.previous;
   return (
     <View style={styles.grid}>
-      <View style={styles.row}>
-        <Tile figure="sla" value={text.percent(stats.within_sla_percent)} onPress={onOpenResolved} />
-        <Tile figure="median" value={text.seconds(stats.median_resolve_seconds)} onPress={onOpenResolved} />
-      </View>
-      <View style={styles.row}>
-        <Tile figure="reported" value={format.number(reported)} onPress={onOpenReported} />
-        <Tile figure="resolved" value={format.number(stats.resolved_count)} onPress={onOpenResolved} />
-      </View>
+      {KEY_FIGURES.map((pair) => (
+        <View key={pair[0].name} style={styles.row}>
+          {pair.map((figure) => (
+            <Tile key={figure.name} figure={figure} {...props} />
+          ))}
+        </View>
+      ))}
+      {props.previous !== undefined && (
+        <AppText variant="bodySmall" muted>
+          {t('statistics.beforeIs', { from: format.date(from), to: format.date(to) })}
+        </AppText>
+      )}
     </View>
   );
 }
 
-function Tile({
-  figure,
-  value,
-  onPress,
-}: {
-  figure: FigureName;
-  value: string;
-  onPress: () => void;
-}): ReactElement {
+function Tile({ figure, stats, previous, onOpen }: Props & { figure: KeyFigure }): ReactElement {
   const { t } = useTranslation();
-  const label = t(`statistics.figure.${figure}`);
+  const write = useFigureText()[figure.unit];
+  const label = t(`statistics.figure.${figure.name}`);
+  const value = write(figure.of(stats));
+  const before =
+    previous !== undefined && t('statistics.before', { value: write(previous && figure.of(previous)) });
   return (
     <View style={styles.place}>
-      <Card onPress={onPress} spokenLabel={`${label}: ${value}`} style={styles.tile}>
+      <Card
+        onPress={() => onOpen(figure.filters)}
+        spokenLabel={[`${label}: ${value}`, before].filter(Boolean).join(', ')}
+        style={styles.tile}
+      >
         <AppText variant="headlineSmall" bold style={styles.value}>
           {value}
         </AppText>
         <AppText variant="labelMedium" bold muted>
           {label}
         </AppText>
+        {before && (
+          <AppText variant="bodySmall" muted>
+            {before}
+          </AppText>
+        )}
       </Card>
       <View style={styles.corner}>
-        <Definition figure={figure} />
+        <Definition figure={figure.name} />
       </View>
     </View>
   );

@@ -9,6 +9,7 @@ import { useFigureText } from '@/lib/statistics/use-figure-text';
 import { space } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
 import { LevelBar } from './LevelBar';
+import { ShowMoreList } from './ShowMoreList';
 
 interface Props {
   percent: number | null;
@@ -21,6 +22,8 @@ export function SlaShareFlags({ percent, flags, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const marks = useMarks();
   const text = useFigureText();
+  const raised = LASTING_FLAGS.filter((flag) => flags[flag] > 0);
+  const unraised = LASTING_FLAGS.filter((flag) => !raised.includes(flag));
   return (
     <Card style={styles.card}>
       <View style={styles.share}>
@@ -31,16 +34,19 @@ export function SlaShareFlags({ percent, flags, onOpen }: Props): ReactElement {
           {`  ${t('statistics.slaShare')}`}
         </AppText>
         <LevelBar parts={[{ count: percent ?? 0, tone: 'green' }]} whole={100} />
+        {raised.length === 0 && <AppText muted>{t('statistics.noFlags')}</AppText>}
       </View>
-      {LASTING_FLAGS.map((flag) => (
-        <FlagCount
-          key={flag}
-          {...marks.flag(flag)}
-          hint={t(`statistics.flagHint.${flag}`)}
-          count={flags[flag]}
-          onPress={() => onOpen(flag)}
-        />
-      ))}
+      <ShowMoreList key={raised.length} items={[...raised, ...unraised]} first={raised.length}>
+        {(flag) => (
+          <FlagCount
+            key={flag}
+            {...marks.flag(flag)}
+            hint={t(`statistics.flagHint.${flag}`)}
+            count={flags[flag]}
+            onPress={() => onOpen(flag)}
+          />
+        )}
+      </ShowMoreList>
     </Card>
   );
 }

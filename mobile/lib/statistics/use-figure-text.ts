@@ -7,6 +7,7 @@ const HOUR_SECONDS = 3600;
 interface FigureText {
   percent(value: number | null): string;
   seconds(value: number | null): string;
+  count(value: number | null): string;
 }
 
 export function useFigureText(): FigureText {
@@ -23,7 +24,7 @@ export function useFigureText(): FigureText {
     return t(`common.time.${unit}`, { value: format.number(amount) }).replace(' ', '\u00a0');
   }
 
-  return { percent, seconds };
+  return { percent, seconds, count: (value) => (value === null ? NO_DATA : format.number(value)) };
 }
 
 /** Rounding must not turn "nearly all" into 100 % or "a few" into 0 %. */

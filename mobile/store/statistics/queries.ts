@@ -1,5 +1,5 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
-import type { Fairness, Stats, StatsQuery } from '@vehicle-cases/domain';
+import type { Fairness, StaffFigures, Stats, StatsQuery } from '@vehicle-cases/domain';
 import { api } from '../api';
 import { useLiveQuery } from '../query/live-query';
 
@@ -9,6 +9,7 @@ const REFRESH_MS = 30_000;
 const statisticsKeys = {
   figures: (query: StatsQuery | null): QueryKey => ['statistics', 'figures', query],
   fairness: (query: StatsQuery): QueryKey => ['statistics', 'fairness', query],
+  staff: (query: StatsQuery): QueryKey => ['statistics', 'staff', query],
 };
 
 /** A null query is one that the user has not finished choosing. */
@@ -25,6 +26,14 @@ export function useFairness(query: StatsQuery): UseQueryResult<Fairness> {
   return useLiveQuery({
     queryKey: statisticsKeys.fairness(query),
     queryFn: () => fetchFairness(query),
+    refetchInterval: REFRESH_MS,
+  });
+}
+
+export function useStaffFigures(query: StatsQuery): UseQueryResult<StaffFigures> {
+  return useLiveQuery({
+    queryKey: statisticsKeys.staff(query),
+    queryFn: () => api.statistics.staff(query),
     refetchInterval: REFRESH_MS,
   });
 }

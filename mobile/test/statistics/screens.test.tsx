@@ -20,7 +20,7 @@ test('Statistics draws the weeks once it knows its width, and explains a figure'
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320, height: 184 } } });
 
   expect(chart.findByType('RNSVGPath' as never).props.d).toMatch(/^M[^M]+z$/);
-  expect(screen.getByRole('button', { name: 'Resolved within SLA: –' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Resolved within SLA: –, Before: –' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'ABC-123: 1 case' })).toBeOnTheScreen();
   expect(await screen.findByText(/^Too few cases to compare depots/)).toBeOnTheScreen();
   await press('What “Median time to resolve” means');

@@ -1,0 +1,45 @@
+import {
+  missedCount,
+  stageShares,
+  STATUS_OF_STAGE,
+  type CaseFilters,
+  type DepotGroups,
+} from '@vehicle-cases/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFigureText } from '@/lib/statistics/use-figure-text';
+import { useMarks } from '@/lib/theme/marks';
+import { DepotCard } from './DepotCard';
+import { ShowMoreList } from './ShowMoreList';
+
+interface Props {
+  depots: DepotGroups[];
+  /** Its row is outlined. */
+  depotId?: string;
+  onOpen: (filters: CaseFilters) => void;
+}
+
+/** For each depot, the four stages of its missed cases as one bar, in the colours of their statuses. */
+export function DepotStages({ depots, depotId, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const marks = useMarks();
+  const text = useFigureText();
+  return (
+    <ShowMoreList items={depots} first={3}>
+      {({ id, name, groups }) => (
+        <DepotCard
+          key={id}
+          name={name}
+          cases={t('statistics.missed', { count: missedCount(groups) })}
+          parts={stageShares(groups).map(({ stage, percent }) => ({
+            count: percent,
+            tone: marks.status(STATUS_OF_STAGE[stage]).tone,
+            words: `${t(`statistics.stage.${stage}`)} ${text.percent(percent)}`,
+          }))}
+          highlighted={id === depotId}
+          onPress={() => onOpen({ depot: id, deadline: 'missed' })}
+        />
+      )}
+    </ShowMoreList>
+  );
+}
