@@ -114,7 +114,7 @@ test('acceptance check 7: Reopen is offered after 13 days, and not after 15', as
   const recent = await resolvedDaysAgo(13);
 
   const page = await openAs(org.handler, old);
-  expect(await buttonsOffered(page)).toEqual(['Export PDF', 'Comment']);
+  expect(await buttonsOffered(page)).toEqual(['Add note', 'Add photo', 'Export PDF', 'Comment']);
   await expect(shown(page, 'Reopen until')).toHaveCount(0);
 
   await page.goto(recent);
@@ -134,18 +134,39 @@ test('each role is offered exactly its actions, in every status', async ({ org, 
   const started = await act(org.handler, await assigned(), 'start');
   const waiting = await act(org.handler, await act(org.handler, await assigned(), 'start'), 'wait');
   const rejected = await act(org.handler, await assigned(), 'reject', { text: 'Normal wear' });
-  const forStaff = (reassign: string[]): string[][] => [
-    ['Take', 'Assign', 'Start work', 'Reject', 'Comment', 'Export PDF', 'Set severity'],
-    [...reassign, 'Set severity', 'Resolve', 'Reject', 'Comment', 'Export PDF', 'Start work'],
-    [...reassign, 'Set severity', 'Wait for parts', 'Comment', 'Export PDF', 'Resolve'],
-    [...reassign, 'Set severity', 'Resolve', 'Comment', 'Export PDF', 'Resume'],
-    ['Comment', 'Export PDF', 'Reopen'],
+  const adding = ['Comment', 'Add note', 'Add photo'];
+  const [stop, duplicate, pdf] = [['Take off the road', 'Correct'], 'Mark as duplicate', 'Export PDF'];
+  const whenNew = [
+    ...adding,
+    'Take',
+    'Assign',
+    'Start work',
+    'Reject',
+    ...stop,
+    duplicate,
+    pdf,
+    'Set severity',
+  ];
+  const whenClosed = [...adding, pdf, 'Reopen'];
+  const overseeing = ['Add note', 'Add photo', 'Reassign', 'Set severity'];
+  const forManagers = [
+    whenNew,
+    [...overseeing, 'Start work', 'Resolve', 'Reject', ...stop, duplicate, pdf, 'Comment'],
+    [...overseeing, 'Wait for parts', 'Resolve', ...stop, pdf, 'Comment'],
+    [...overseeing, 'Resume', 'Resolve', ...stop, pdf, 'Comment'],
+    whenClosed,
   ];
   const expected = {
-    reporter: Array.from({ length: 5 }, () => ['Export PDF', 'Comment']),
-    handler: forStaff([]),
-    manager: forStaff(['Reassign']),
-    admin: forStaff(['Reassign']),
+    reporter: Array.from({ length: 5 }, () => [pdf, 'Comment']),
+    handler: [
+      whenNew,
+      [...adding, 'Set severity', 'Resolve', 'Reject', ...stop, duplicate, 'Hand back', pdf, 'Start work'],
+      [...adding, 'Set severity', 'Wait for parts', ...stop, 'Hand back', pdf, 'Resolve'],
+      [...adding, 'Set severity', 'Resolve', ...stop, 'Hand back', pdf, 'Resume'],
+      whenClosed,
+    ],
+    manager: forManagers,
+    admin: forManagers,
   };
   test.slow();
 

@@ -27,6 +27,7 @@ export function ActionTextField({ isInternal, minLength, phrases, sending, ...fi
   return (
     <>
       <View style={styles.text}>
+        <Audience isInternal={isInternal} />
         <TextField
           {...field}
           multiline
@@ -34,7 +35,6 @@ export function ActionTextField({ isInternal, minLength, phrases, sending, ...fi
           limit={MAX_TEXT_LENGTH}
           readOnly={sending}
         />
-        <Audience isInternal={isInternal} />
       </View>
       {phrases.length > 0 && (
         <Field label={t('handling.text.startFrom')}>
@@ -62,7 +62,7 @@ function withPhrase(text: string, phrase: string): string {
 }
 
 const styles = StyleSheet.create({
-  text: { gap: space.xs },
+  text: { gap: space.sm },
   phrases: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   phrase: { maxWidth: '100%', minHeight: 44 },
 });

@@ -89,7 +89,9 @@ export function useWorkPhotos(item: FullCase, onSent: () => void): WorkPhotos {
     error: upload.error,
     add,
     addFromGallery: () =>
-      void pickFromGallery(room).then(add, () => setProblems({ ...NO_PROBLEMS, galleryFailed: true })),
+      void pickFromGallery(room, 'work').then(add, () =>
+        setProblems({ ...NO_PROBLEMS, galleryFailed: true }),
+      ),
     remove(id) {
       if (upload.isPending) return;
       mark(id, true);

@@ -31,6 +31,16 @@ it.each<[Partial<TimelineEvent>, string, string]>([
     'reopened the case',
     'öppnade ärendet igen',
   ],
+  [
+    { type: 'status_changed', to_value: 'waiting', details: { until: '2027-03-04' } },
+    'paused work to wait for parts, expected 4 Mar 2027',
+    'pausade arbetet i väntan på delar, som väntas 4 mars 2027',
+  ],
+  [
+    { type: 'status_changed', to_value: 'rejected', details: { duplicate_of: 'main' } },
+    'marked the case as already reported',
+    'markerade ärendet som redan anmält',
+  ],
 ])('words an event in both languages (%#)', (values, english, swedish) => {
   const event = { actor_id: 'actor', from_value: null, details: {}, ...values } as TimelineEvent;
   const formatTime = (time: string): string => `<${time}>`;

@@ -93,3 +93,31 @@ test('a PDF that cannot be printed says so, and nothing is shared', async () => 
   await screen.findByText('Something went wrong. Try again.');
   expect(shareAsync).not.toHaveBeenCalled();
 });
+
+test('a PDF has the notes only if staff ask for them, and has corrections and work photos', async () => {
+  const org = await makeOrganisation();
+  const { id, updated_at } = await reportCase(org, { odometer_km: 301464 });
+  const { cases, photos } = apiFor(org.handler.token);
+  await cases.act(id, {
+    type: 'correct',
+    expected_updated_at: updated_at,
+    odometer_km: 154754,
+    text: 'Misread',
+  });
+  await cases.addNote(id, { text: 'Claim from the haulier' });
+  await photos.upload(id, newId(), new File(cachedImage()), 'work');
+  await openAs(org.handler, `cases/${id}`);
+
+  const pages = [];
+  for (const answer of ['Without notes', 'With notes']) {
+    await press('More');
+    await press('Export PDF');
+    await press(answer);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(pages.length + 1));
+    pages.push(jest.mocked(printToFileAsync).mock.lastCall![0]?.html);
+  }
+  expect(pages[0]).toMatch(/No photos.*Work photos \(1\).*301,464 km → 154,754 km.*added a work photo/s);
+  expect(pages[0]).not.toMatch(/haulier|internal note/);
+  expect(pages[1]).toMatch(/Contains internal notes.*added an internal note.*Claim from the haulier/s);
+  expect(pages[1]).not.toContain(' UTC');
+});
