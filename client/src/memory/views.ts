@@ -59,7 +59,13 @@ export function namedNote({ fleet }: MemoryCall, stored: CaseNote & { client_id?
 }
 
 function viewpoint({ actor, now, fleet }: MemoryCall): Viewpoint {
-  return { role: actor.role, now, today: localDate(now, fleet.time_zone), sla: fleet.sla };
+  return {
+    role: actor.role,
+    now,
+    today: localDate(now, fleet.time_zone),
+    dateOf: (time) => localDate(new Date(time), fleet.time_zone),
+    sla: fleet.sla,
+  };
 }
 
 function queuePosition(call: MemoryCall, state: CaseState): number | null {

@@ -42,11 +42,13 @@ export interface Viewpoint {
   now: Date;
   /** The date in the organisation's zone. */
   today: string;
+  /** The date of a time in the organisation's zone. */
+  dateOf: (time: string) => string;
   sla: SlaHours;
 }
 
 /** A stored case as one role sees it. Fields are named one by one, so that no internal column leaks. */
-export function presentCase(source: NamedCase, { role, now, today, sla }: Viewpoint): CaseRow {
+export function presentCase(source: NamedCase, { role, now, today, dateOf, sla }: Viewpoint): CaseRow {
   const assigneeIsActiveStaff = source.assignee_is_active_staff;
   return {
     id: source.id,
@@ -80,6 +82,7 @@ export function presentCase(source: NamedCase, { role, now, today, sla }: Viewpo
     updated_at: source.updated_at,
     due_at: source.due_at,
     closed_at: source.closed_at,
+    closed_on: source.closed_at && dateOf(source.closed_at),
     off_road: source.off_road_since !== null,
     off_road_since: source.off_road_since,
     duplicate_of: source.duplicate_of,

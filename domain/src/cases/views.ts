@@ -22,6 +22,10 @@ export const caseRowSchema = filedReportSchema.extend({
   updated_at: time,
   due_at: time.nullable(),
   closed_at: time.nullable(),
+  closed_on: z.iso
+    .date()
+    .nullable()
+    .meta({ description: "The date of `closed_at` in the organisation's zone" }),
   registration: z.string(),
   fleet_number: z.string().nullable(),
   depot_name: z.string(),

@@ -39,7 +39,9 @@ export function CaseCard({ row, now, onPress, checked, hidesVehicleState }: Prop
           {`#${row.number} · ${row.registration}`}
         </AppText>
         <AppText variant="bodySmall" muted style={styles.when}>
-          {row.closed_at === null ? format.ago(row.created_at, now) : format.date(row.closed_at)}
+          {row.closed_at === null
+            ? format.ago(row.created_at, now)
+            : format.date(row.closed_on ?? row.closed_at)}
         </AppText>
       </View>
       {!hidesVehicleState && <CaseStopLine row={row} />}

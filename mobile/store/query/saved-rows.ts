@@ -54,6 +54,7 @@ function caseRow(row: Saved<CaseRow, CaseRowField>): CaseRow {
     off_road,
     off_road_since: off_road ? row.created_at : null,
     duplicate_of: null,
+    closed_on: null,
     main_case_outcome: null,
     waiting_until: null,
     queue_position: null,
