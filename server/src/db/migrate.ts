@@ -10,6 +10,7 @@ import { adminReceipts } from './migrations/007-admin-receipts';
 import { holdsAndDuplicates } from './migrations/008-holds-and-duplicates';
 import { alerts } from './migrations/009-alerts';
 import { openingHours } from './migrations/011-opening-hours';
+import { ledger } from './migrations/012-ledger';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -27,6 +28,7 @@ const MIGRATIONS = [
   holdsAndDuplicates,
   alerts,
   openingHours,
+  ledger,
 ];
 const OLDEST_POSTGRES = 15;
 

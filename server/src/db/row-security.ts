@@ -17,6 +17,7 @@ grant update (last_number, last_created_at) on case_counters to ${EVERYONE};
 grant update (${MEMBER_COLUMNS.join()}) on cases to ${EVERYONE};
 grant update (${STAFF_COLUMNS.join()}) on cases to ${ALL_STAFF};
 grant select, insert on case_notes to ${ALL_STAFF};
+grant select on ledger_entries to ${ALL_STAFF};
 
 grant update (name, time_zone) on organisations to ${ADMIN};
 grant update on sla_settings to ${ADMIN};
@@ -71,6 +72,11 @@ const POLICIES: Record<keyof Tables, Record<string, string>> = {
   action_receipts: { own_receipts: `to ${EVERYONE} using (${IN_ORG} and member_id = ${ME})` },
   admin_receipts: { own_receipts: `to ${ADMIN} using (${IN_ORG} and member_id = ${ME})` },
   alerts: OWN_ALERTS,
+  ledger_entries: FOR_STAFF,
+  ledger_backfills: OWNER_ONLY,
+  ledger_queue: OWNER_ONLY,
+  checkpoint_mails: OWNER_ONLY,
+  name_history: OWNER_ONLY,
   alert_timers: OWNER_ONLY,
   mail_items: OWNER_ONLY,
   mailboxes: OWNER_ONLY,

@@ -6,6 +6,7 @@ import type {
   CaseState,
   Category,
   Depot,
+  EntryKind,
   Invite,
   Language,
   Member,
@@ -17,9 +18,10 @@ import type {
 } from '@vehicle-cases/domain';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { AlertTables } from './alert-tables';
+import type { LedgerTables, SaltColumns } from './ledger-tables';
 
 /** Times are read and written as ISO strings. Ids and times come from the server process, never from defaults. */
-export interface Tables extends AlertTables {
+export interface Tables extends AlertTables, LedgerTables {
   organisations: Organisation;
   sla_settings: SlaHours & { org_id: string; opening_hours_for: Generated<Severity[]> };
   depots: Depot;
@@ -33,7 +35,8 @@ export interface Tables extends AlertTables {
   };
   invites: Invite & { created_by: string | null; created_at: string };
   /** `seq` orders entries that share a time. */
-  admin_log: Omit<AdminLogEntry, 'actor_name'> & { org_id: string; seq: GeneratedAlways<number> };
+  admin_log: Omit<AdminLogEntry, 'actor_name'> &
+    SaltColumns & { org_id: string; seq: GeneratedAlways<number>; subject_id: string | null };
   /** `row_key` is the id, or an invite's code, of what the call with this `client_id` created. */
   admin_receipts: {
     org_id: string;
@@ -70,12 +73,13 @@ export interface Tables extends AlertTables {
   /** `folded` is the `foldCase` of the description. */
   case_texts: { org_id: string; number: number; reporter_id: string; folded: string };
   case_events: CaseEvent;
-  case_notes: CaseNote & { client_id: string | null; seq: GeneratedAlways<number> };
+  case_notes: CaseNote &
+    SaltColumns & { erases: string | null; client_id: string | null; seq: GeneratedAlways<number> };
   /** What the worker has yet to handle: an event by `case_id` and `seq`, and anything else by `entry_id`. */
   pending_entries: {
     org_id: string;
     id: GeneratedAlways<number>;
-    kind: 'event' | 'note' | 'admin_log' | 'staff_left';
+    kind: EntryKind | 'staff_left';
     case_id: string | null;
     seq: number | null;
     entry_id: string | null;
