@@ -98,7 +98,7 @@ export const SCENES: Record<Who, Scene[]> = {
     { name: 'Selection', address: 'cases', steps: [selectCases, selectAll] },
     {
       name: 'Rate many',
-      steps: [press((t) => t.handling.action.set_severity), press((t) => t.common.severity.low, 'radio')],
+      steps: [press((t) => t.bulk.action.set_severity), press((t) => t.common.severity.low, 'radio')],
     },
     {
       name: 'Assign many',

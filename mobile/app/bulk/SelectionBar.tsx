@@ -12,6 +12,7 @@ import { LiveRegion } from '@/components/common/LiveRegion';
 import { Notice } from '@/components/common/Notice';
 import { MOST_SELECTED, type BulkChoice } from '@/lib/bulk/plan';
 import { HAS_KEYS } from '@/lib/device/keys';
+import { LARGEST_PINNED_TEXT } from '@/lib/theme';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { NOTHING_SELECTED, selectMatching, type Selection } from '@/store/bulk/selection';
@@ -36,7 +37,7 @@ export function SelectionBar({ filters, selection, onChange }: Props): ReactElem
   const count = selection.cases.length;
   const selectAll = (): void => all.mutate(undefined, { onSuccess: onChange });
   const actionButton = (type: BulkChoice['type']): ButtonProps => ({
-    label: t(`handling.action.${type}`),
+    label: t(`bulk.action.${type}`),
     disabled: offline || count === 0,
     onPress: () => count > 0 && openReview(type, selection),
   });
@@ -51,12 +52,13 @@ export function SelectionBar({ filters, selection, onChange }: Props): ReactElem
       <Notice tone="blue" message={all.data?.cases.length === 0 ? t('bulk.nothingOpen') : limit} />
       <View style={styles.row}>
         <LiveRegion role="status">
-          <AppText bold>{t('bulk.selected', { count })}</AppText>
+          <AppText bold maxFontSizeMultiplier={LARGEST_PINNED_TEXT}>
+            {t('bulk.selected', { count })}
+          </AppText>
         </LiveRegion>
-        <View style={styles.row}>
-          {count > 0 && (
-            <Button mode="text" label={t('bulk.selectNone')} onPress={() => onChange(NOTHING_SELECTED)} />
-          )}
+        {all.isSuccess && count > 0 ? (
+          <Button mode="text" label={t('bulk.selectNone')} onPress={() => onChange(NOTHING_SELECTED)} />
+        ) : (
           <Button
             mode="text"
             label={t('bulk.selectAll')}
@@ -64,7 +66,7 @@ export function SelectionBar({ filters, selection, onChange }: Props): ReactElem
             disabled={offline}
             onPress={selectAll}
           />
-        </View>
+        )}
       </View>
       {HAS_KEYS && count === 0 && (
         <AppText variant="bodySmall" muted>
@@ -123,6 +125,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    maxWidth: '100%',
   },
 });
