@@ -23,8 +23,13 @@ export async function expectListOf(page: Page, name: string | RegExp, cases: Ful
   await button(page, name).click();
   await expect(page).toHaveURL(/case-list/);
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  const numbers = async (): Promise<number[]> =>
-    (await rows(page).allInnerTexts()).map((text) => Number(/#(\d+)/.exec(text)?.[1])).sort();
+  // A long list draws its later rows only as they come into view.
+  const seen = new Set<number>();
+  const numbers = async (): Promise<number[]> => {
+    for (const text of await rows(page).allInnerTexts()) seen.add(Number(/#(\d+)/.exec(text)?.[1]));
+    await rows(page).evaluateAll((all) => all.at(-1)?.scrollIntoView());
+    return [...seen].sort();
+  };
   await expect
     .poll(numbers, { message: `the list behind ${name}` })
     .toEqual(cases.map(({ number }) => number).sort());

@@ -1,8 +1,8 @@
 import {
-  LASTING_FLAGS,
   PRIORITY_ORDER,
   severityRanks,
   STAGES,
+  sum,
   type Fairness,
   type FairnessGroup,
 } from '@vehicle-cases/domain';
@@ -10,7 +10,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { deadlineCondition, openFlagCondition } from '../cases/filters';
 import type { Db, MemberDatabase } from '../db/database';
 import { runPlanned } from '../db/prepared';
-import { median, secondsUntil } from './measures';
+import { countEachFlag, median, secondsUntil } from './measures';
 import type { Scope } from './scope';
 
 /** PostgreSQL finds medians on one core, so this many connections share the depots. */
@@ -18,9 +18,6 @@ const CONNECTIONS = 3;
 
 const LEVELS = JSON.stringify(
   PRIORITY_ORDER.map((severity) => ({ severity, ranks: severityRanks(severity) })),
-);
-const FLAG_COUNTS = LASTING_FLAGS.map(
-  (flag) => sql`count(*) filter (where ${sql.lit(flag)} = any(lasting_flags)) as ${sql.id(flag)}`,
 );
 const MISSED_SECONDS = STAGES.map(
   (stage) => sql`${sql.lit(stage)}, coalesce(${sql.ref(`${stage}_ms`)}, 0)::float8 / 1000`,
@@ -107,12 +104,14 @@ function measures({ caller, now }: Scope): RawBuilder<unknown> {
 }
 
 async function countFlags(db: Db, scope: Scope): Promise<Fairness['flags']> {
-  const [counts] = await runPlanned(
+  const combinations = await runPlanned(
     db,
-    sql<Fairness['flags']>`
-      select ${sql.join(FLAG_COUNTS)} from cases c where ${scope.created} and lasting_flags <> '{}'`,
+    sql<{ lasting_flags: string[]; count: number }>`
+      select lasting_flags, count(*) from cases c where ${scope.created} and lasting_flags <> '{}' group by 1`,
   );
-  return counts!;
+  return countEachFlag((flag) =>
+    sum(combinations, ({ lasting_flags, count }) => (lasting_flags.includes(flag) ? count : 0)),
+  );
 }
 
 function bySeverityAndDepot(a: FairnessGroup, b: FairnessGroup): number {

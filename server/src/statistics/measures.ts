@@ -1,3 +1,4 @@
+import { LASTING_FLAGS, type LastingFlag } from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 /** With the default of 4 MB, a large fleet's year is sorted on disk. */
@@ -16,4 +17,8 @@ export function notNegative(seconds: RawBuilder<number>): RawBuilder<number> {
 /** Leaves out nulls. Times are whole milliseconds, so rounding to microseconds removes only floating-point noise. */
 export function median(seconds: RawBuilder<number>): RawBuilder<number | null> {
   return sql`round(percentile_cont(0.5) within group (order by ${seconds}) * 1e6) / 1e6`;
+}
+
+export function countEachFlag(count: (flag: LastingFlag) => number): Record<LastingFlag, number> {
+  return Object.fromEntries(LASTING_FLAGS.map((flag) => [flag, count(flag)])) as Record<LastingFlag, number>;
 }

@@ -1,8 +1,9 @@
-import { LASTING_FLAGS, type Language, type StaffFigures, type StaffRow } from '@vehicle-cases/domain';
+import type { Language, StaffFigures, StaffRow } from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { activeStaff } from '../cases/columns';
 import type { Db, MemberDatabase } from '../db/database';
 import { runPlanned } from '../db/prepared';
+import { countEachFlag } from './measures';
 import type { Scope } from './scope';
 
 /** One number of one member's row, named by its field or its flag. */
@@ -36,24 +37,26 @@ export async function readStaff(
         taken: of('taken'),
         resolved: of('resolved'),
         rejected: of('rejected'),
-        flags: Object.fromEntries(LASTING_FLAGS.map((flag) => [flag, of(flag)])) as StaffRow['flags'],
+        flags: countEachFlag(of),
       };
     });
   return { ...scope.period, items };
 }
 
-/** Three shares of about equal work, for a connection each. */
+/** Each is a pass over an index of its own, and gets a connection. */
 function cellQueries({ atLevel, counted, closed, inPeriod, start, end }: Scope): RawBuilder<Cell>[] {
   return [
     sql`select taken_by as member_id, 'taken' as figure, count(*) from cases c
       where ${counted} and taken_by is not null and ${inPeriod('first_assigned_at')} group by 1`,
     sql`select closed_by as member_id, status as figure, count(*) from cases c where ${closed} group by 1, 2`,
     sql`select assignee_id as member_id, 'open' as figure, count(*) from cases c
-      where ${atLevel} and closed_at is null and assignee_id is not null group by 1
-      union all
-      select member_id, flag, count(*)
-      from cases c, jsonb_to_recordset(raised_flags) raised (flag text, member_id uuid, raised_at timestamptz)
-      where ${counted} and last_flagged_at >= ${start} and created_at < ${end} and ${inPeriod('raised_at')}
+      where ${atLevel} and closed_at is null and assignee_id is not null group by 1`,
+    // The times are compared as text, and the list is opened in SELECT: both are quicker.
+    sql`select raised ->> 'member_id' as member_id, raised ->> 'flag' as figure, count(*) from (
+        select jsonb_array_elements(raised_flags) as raised from cases c
+        where ${counted} and last_flagged_at >= ${start} and created_at < ${end}
+      ) flags
+      where raised ->> 'raised_at' >= ${start} collate "C" and raised ->> 'raised_at' < ${end} collate "C"
       group by 1, 2`,
   ];
 }

@@ -1,15 +1,21 @@
 import {
+  findingFilters,
+  findingsIn,
   FLAGS,
   ROLES,
+  STAGES,
   STATUSES,
   type CaseRow,
   type Depot,
+  type Fairness,
   type Page,
   type Stats,
 } from '@vehicle-cases/domain';
 import { describe, afterAll, beforeAll, expect, test } from 'vitest';
+import { fairnessByHand } from '../statistics/by-hand';
 import { verifyAll } from '../../src/audit/verify';
 import { seedSample } from '../../src/trial/sample/seed';
+import { readCase } from '../../../test-support/cases';
 import { makePerson, type Person } from '../../../test-support/person';
 import { startServer, type TestServer } from '../../../test-support/server';
 
@@ -76,6 +82,21 @@ describe.each(['2027-01-01T00:05:00Z', '2028-07-16T21:50:00Z'])('the sample made
     );
     expect(new Set(unread.map(({ role }) => role))).toEqual(new Set(ROLES));
     expect(Math.max(...unread.map(({ count }) => count))).toBeLessThan(30);
+  });
+
+  test("names Harbour alone, with the count and the stage that its cases' timelines give", async () => {
+    const { groups, from, to } = (await manager.call<Fairness>('GET', '/stats/fairness')).body;
+    const [finding, ...others] = findingsIn(groups);
+    expect([finding.matter, finding.depot?.name, others]).toEqual(['late', 'Harbour Depot', []]);
+
+    const filters = Object.entries({ ...findingFilters(finding, 'wrong'), from, to });
+    const query = filters.flatMap(([name, value]) => (value === undefined ? [] : `${name}=${value}`));
+    const rows = await items<CaseRow>(`/cases?${query.join('&')}`);
+    expect(rows).toHaveLength(finding.counts.wrong);
+    const cases = await Promise.all(rows.map((row) => readCase(manager, row)));
+    const byHand = fairnessByHand(cases, { from: '2000-01-01', to: '2099-01-01' }, 'UTC', server.clock.now());
+    const seconds = (stage) => byHand.groups.reduce((all, group) => all + group.missed_seconds[stage], 0);
+    expect(seconds(finding.stage?.stage)).toBe(Math.max(...STAGES.map(seconds)));
   });
 
   test('has one depot that is plainly later than the others', async () => {
