@@ -18,8 +18,14 @@ interface Settings {
   time_zone: string;
 }
 
-/** From its first millisecond since 1970 up to, but not including, its last. */
+/** In milliseconds. The end is not included. */
 type Interval = [from: number, to: number];
+
+/** A `Schedule` in numbers: each weekday's spans from its midnight, Monday first, and the closed days since 1970. */
+interface Timetable {
+  week: Interval[][];
+  closedDays: Set<number>;
+}
 
 export function deadlineFor(
   createdAt: string,
@@ -32,7 +38,10 @@ export function deadlineFor(
   const start = Date.parse(createdAt);
   const allowedMs = sla[severity] * HOUR_MS;
   const amounts = [allowedMs / 2, (allowedMs * 3) / 4, allowedMs];
-  const [half_time_at, due_soon_at, due_at] = whenReached(amounts, openIntervals(start, depot, time_zone));
+  const [half_time_at, due_soon_at, due_at] = whenReached(
+    amounts,
+    openIntervals(start, timetableOf(depot), time_zone),
+  );
   return { due_at: due_at!, half_time_at, due_soon_at };
 }
 
@@ -66,7 +75,7 @@ export function exampleDeadlines(now: Date, settings: Settings, depot: Schedule)
 
 /** The first severity whose hours would take more than five years of such weeks. Settings that have one are refused. */
 export function unreachableSeverity(sla: Sla, opening_hours: OpeningHours | null): Severity | undefined {
-  const week = [...openIntervalsWithin([0, 7 * DAY_MS], 0, { opening_hours, closed_dates: [] })];
+  const week = [...openIntervalsWithin([0, 7 * DAY_MS], 0, timetableOf({ opening_hours, closed_dates: [] }))];
   const weekMs = week.reduce((sum, [from, to]) => sum + to - from, 0);
   return sla.opening_hours_for.find((severity) => sla[severity] * HOUR_MS > weekMs * MAX_DEADLINE_WEEKS);
 }
@@ -86,13 +95,13 @@ function whenReached(amounts: number[], intervals: Iterable<Interval>): string[]
 }
 
 /** The depot is open while the local clock shows an opening time, so a repeated hour counts twice and a skipped one never. */
-function* openIntervals(start: number, depot: Schedule, zone: string): Generator<Interval> {
+function* openIntervals(start: number, timetable: Timetable, zone: string): Generator<Interval> {
   let from: Temporal.ZonedDateTime | null =
     Temporal.Instant.fromEpochMilliseconds(start).toZonedDateTimeISO(zone);
   while (from) {
     const clockChange: Temporal.ZonedDateTime | null = from.getTimeZoneTransition('next');
     const untilChange: Interval = [from.epochMilliseconds, clockChange?.epochMilliseconds ?? Infinity];
-    yield* openIntervalsWithin(untilChange, from.offsetNanoseconds / 1e6, depot);
+    yield* openIntervalsWithin(untilChange, from.offsetNanoseconds / 1e6, timetable);
     from = clockChange;
   }
 }
@@ -101,12 +110,8 @@ function* openIntervals(start: number, depot: Schedule, zone: string): Generator
 function* openIntervalsWithin(
   [start, end]: Interval,
   offsetMs: number,
-  depot: Schedule,
+  { week, closedDays }: Timetable,
 ): Generator<Interval> {
-  const week = WEEKDAYS.map((day) =>
-    sinceMidnight(depot.opening_hours ? depot.opening_hours[day] : WHOLE_DAY),
-  );
-  const closedDays = new Set(depot.closed_dates.map((date) => Date.parse(date) / DAY_MS));
   let countedTo = start;
   // Days are counted from Thursday 1 January 1970. The day before the start may have a span that runs past midnight.
   for (let day = Math.floor((start + offsetMs) / DAY_MS) - 1; day * DAY_MS - offsetMs < end; day++) {
@@ -119,6 +124,13 @@ function* openIntervalsWithin(
       countedTo = to;
     }
   }
+}
+
+function timetableOf({ opening_hours, closed_dates }: Schedule): Timetable {
+  return {
+    week: WEEKDAYS.map((day) => sinceMidnight(opening_hours ? opening_hours[day] : WHOLE_DAY)),
+    closedDays: new Set(closed_dates.map((date) => Date.parse(date) / DAY_MS)),
+  };
 }
 
 function sinceMidnight(spans: Span[] = []): Interval[] {

@@ -27,7 +27,13 @@ export async function makeSample(server: BrowserServer): Promise<Sample> {
   const org = await makeOrganisation(server, { name: LONG_NAME });
   const { admin, reporter, otherReporter, depots, vehicles, categories } = org;
   const handler = await org.addPerson('handler', { display_name: LONG_PERSON, depot_id: depots[0].id });
-  succeeded(await admin.call('PATCH', `/depots/${depots[0].id}`, { name: LONG_NAME }));
+  succeeded(
+    await admin.call('PATCH', `/depots/${depots[0].id}`, {
+      name: LONG_NAME,
+      opening_hours: { mon: [['07:00', '16:00']], fri: [['22:00', '06:00']] },
+      closed_dates: ['2031-12-24', '2031-12-25'],
+    }),
+  );
   succeeded(await admin.call('PATCH', `/categories/${categories.damage.id}`, { name: LONG_NAME }));
   const invite = succeeded(await admin.call<Invite>('POST', '/invites', { role: 'reporter' }));
   const cases = await makeCases(server, org, handler);

@@ -52,7 +52,11 @@ export function SlaScreen(): ReactElement {
             <TextField
               key={severity}
               label={t('admin.sla.label', { severity: t(`common.severity.${severity}`) })}
-              hint={inDays(form.values[severity])}
+              hint={
+                form.values.opening_hours_for.includes(severity)
+                  ? t('admin.hours.whileOpen')
+                  : inDays(form.values[severity])
+              }
               inputMode="numeric"
               {...form.field(severity)}
             />
