@@ -29,10 +29,7 @@ function Review(props: Pick<BulkFormProps, 'type' | 'onCancel'>): ReactElement {
   const query = useReviewedCases(cases);
   if (query.data?.length) return <BulkForm {...props} cases={query.data} more={more} />;
   return (
-    <ScreenFrame
-      title={t(`handling.action.${props.type}`)}
-      subtitle={t('bulk.cases', { count: cases.length })}
-    >
+    <ScreenFrame title={t(`bulk.action.${props.type}`)} subtitle={t('bulk.cases', { count: cases.length })}>
       <Loaded query={query}>
         {() => (
           <EmptyCard

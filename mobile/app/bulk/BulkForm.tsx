@@ -58,7 +58,7 @@ export function BulkForm({ type, cases, more, onCancel }: BulkFormProps): ReactE
   };
   return (
     <ScreenFrame
-      title={t(`handling.action.${type}`)}
+      title={t(`bulk.action.${type}`)}
       subtitle={t('bulk.cases', { count: cases.length })}
       footer={
         <>

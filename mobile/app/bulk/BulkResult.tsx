@@ -34,7 +34,7 @@ export function BulkResult({ run }: { run: BulkRun }): ReactElement {
 
   return (
     <ScreenFrame
-      title={t(`handling.action.${run.type}`)}
+      title={t(`bulk.action.${run.type}`)}
       subtitle={t('bulk.cases', { count: steps.length + unchanged })}
       footer={<RunButtons run={run} />}
     >

@@ -15,7 +15,7 @@ export function BulkRunNotice(): ReactElement | null {
     <Notice
       tone="blue"
       icon="checkbox-multiple-marked-outline"
-      title={`${t(`handling.action.${run.type}`)}: ${progressText(run, t)}`}
+      title={`${t(`bulk.action.${run.type}`)}: ${progressText(run, t)}`}
       action={{
         label: t('bulk.show'),
         onPress: () => navigation.navigate('BulkAction', { action: run.type }),
