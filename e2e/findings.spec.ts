@@ -55,7 +55,7 @@ test('cases that are taken and never started are not blamed on the repairs', asy
   clock.reset();
 
   const page = await openAs(org.manager, 'statistics');
-  await expectFindings(page, /South is late.*7 missed.*it would be 0\..*Work was not started.*(99|100)\s%/);
+  await expectFindings(page, /South is late.*7 missed.*, 0 would be late.*Work was not started.*(99|100)\s%/);
   await expectListOf(
     page,
     /^South: 7 missed deadlines, In the queue .*, Not started (99|100)\s%, In work 0\s%/,
@@ -105,7 +105,7 @@ test('two late depots out of three are both named', async ({ org, openAs, apiOf,
   clock.reset();
 
   const page = await openAs(org.manager, 'statistics');
-  const named = /(North|South) is late.*7 missed.*do not stand out it would be 0\..*look at the repairs/;
+  const named = /(North|South) is late.*7 missed.*do not stand out, 0 would be late.*look at the repairs/;
   await expectFindings(page, named, named);
 });
 
@@ -156,6 +156,6 @@ test('each number in a finding opens exactly the cases that it counts', async ({
   await expectFindings(page, /South is late/, /South rejects more/);
   await expectListOf(page, 'High · 20 cases. South is late', [...met, ...rejected, ...missed]);
   await expectListOf(page, /^11 missed their deadline/, missed);
-  await expectListOf(page, /^4 are still open/, overdue);
+  await expectListOf(page, /^4 of those are still open/, overdue);
   await expectListOf(page, /^10 were rejected/, [...rejected, ...rejectedLate]);
 });

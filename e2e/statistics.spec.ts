@@ -80,7 +80,7 @@ test('each key figure stands beside the period before, and the staff table opens
 
   const page = await openAs(org.manager, 'statistics');
   await page.getByLabel('Period').selectOption('This month');
-  await expect(page.getByText('Before is 1 Oct 2025 – 10 Oct 2025.')).toBeVisible();
+  await expect(page.getByText('“Before” means 1 Oct 2025 – 10 Oct 2025.')).toBeVisible();
   await expect(button(page, /^Resolved within SLA: 100\s%, Before: 100\s%/)).toBeVisible();
   await expectListOf(page, /^Deadlines met: 25\s%, Before: 50\s%/, [met]);
   await expectListOf(page, 'Cases reported: 4, Before: 2', [met, ...overdue]);
@@ -120,7 +120,7 @@ test('among 50 depots, the one that leaves its cases open is named and comes fir
   const page = await openAs(org.manager, 'statistics');
   await expect(button(page, /^Resolved within SLA/)).toContainText('100 %');
   await expect(page.getByTestId('finding')).toHaveText(
-    /Depot 37 is late.*5 are still open.*Work was not started/,
+    /Depot 37 is late.*5 of those are still open.*Work was not started/,
   );
   const rows = button(page, /^Depot \d+: \d+ case/);
   await expect(rows).toHaveCount(5);

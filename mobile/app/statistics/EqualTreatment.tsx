@@ -45,7 +45,7 @@ function Comparison({ query, slaPercent, onOpen, groups, flags }: Props & Fairne
       <DepotComparison
         groups={groups}
         depotId={depotId}
-        focusId={depotId ?? verdict.findings[0]?.depot?.id}
+        lead={level === 'vehicle' ? undefined : verdict.findings[0]}
         onOpen={onOpen}
       />
       <Subheading figure="flags" />

@@ -98,25 +98,24 @@ export const statistics = defineTexts({
         unrated: '{{wrong, number}} have waited too long for a rating',
         rejected: '{{wrong, number}} were rejected',
       },
-      open_one: 'One is still open',
-      open_other: '{{count, number}} are still open',
-      besideOthers: '{{what}}: at the other depots’ rate it would be {{expected, number}}.',
-      besideOrdinary:
-        '{{what}}: at the rate of the depots that do not stand out it would be {{expected, number}}.',
-      what: { late: 'Missed deadlines', unrated: 'Waiting too long', rejected: 'Rejected' },
+      open_one: 'One of those is still open',
+      open_other: '{{count, number}} of those are still open',
+      besideOthers: 'At the other depots’ rate, {{expected, number}} would {{what}}.',
+      besideOrdinary: 'At the rate of the depots that do not stand out, {{expected, number}} would {{what}}.',
+      what: { late: 'be late', unrated: 'have waited too long', rejected: 'have been rejected' },
       alone: {
         late: 'Most deadlines were missed. The other depots have too few such cases to compare with.',
         unrated: 'No other depot has any. An unrated case has no deadline, so no share shows it.',
       },
       fleet: {
-        late: 'Most deadlines were missed, and no single depot explains it.',
-        unrated: 'No single depot explains it. An unrated case has no deadline, so no share shows it.',
+        late: 'Most deadlines were missed, also at depots that do not stand out.',
+        unrated: 'They are at more than one depot. An unrated case has no deadline, so no share shows it.',
       },
       stage: {
         queue:
           'The late cases stood in the queue for {{share}} of their time up to the deadline, so look at how cases are taken.',
         not_started:
-          'Work was not started: the late cases had an assignee but no work for {{share}} of their time up to the deadline.',
+          'Work was not started: the late cases stayed in Assigned for {{share}} of their time up to the deadline.',
         work: 'The late cases were in work for {{share}} of their time up to the deadline, so look at the repairs.',
         waiting:
           'The late cases waited for parts for {{share}} of their time up to the deadline, so look at the supply.',
@@ -155,7 +154,7 @@ export const statistics = defineTexts({
       none: 'Nobody has handled a case here in this period.',
     },
     before: 'Before: {{value}}',
-    beforeIs: 'Before is {{from}} – {{to}}.',
+    beforeIs: '“Before” means {{from}} – {{to}}.',
     noFlags: 'No case of this period carries a flag.',
     even: {
       organisation:
@@ -267,27 +266,26 @@ export const statistics = defineTexts({
         unrated: '{{wrong, number}} har väntat för länge på bedömning',
         rejected: '{{wrong, number}} avvisades',
       },
-      open_one: 'Ett är fortfarande öppet',
-      open_other: '{{count, number}} är fortfarande öppna',
-      besideOthers: '{{what}}: med de andra depåernas andel hade det varit {{expected, number}}.',
-      besideOrdinary:
-        '{{what}}: med andelen hos de depåer som inte sticker ut hade det varit {{expected, number}}.',
-      what: { late: 'Missade tidsgränser', unrated: 'För lång väntan', rejected: 'Avvisade' },
+      open_one: 'Ett av dem är fortfarande öppet',
+      open_other: '{{count, number}} av dem är fortfarande öppna',
+      besideOthers: 'Med de andra depåernas andel hade {{expected, number}} {{what}}.',
+      besideOrdinary: 'Med andelen hos de depåer som inte sticker ut hade {{expected, number}} {{what}}.',
+      what: { late: 'missat tidsgränsen', unrated: 'väntat för länge', rejected: 'avvisats' },
       alone: {
         late: 'De flesta tidsgränser missades. De andra depåerna har för få sådana ärenden att jämföra med.',
         unrated:
           'Ingen annan depå har några. Ett obedömt ärende har ingen tidsgräns, så ingen andel visar det.',
       },
       fleet: {
-        late: 'De flesta tidsgränser missades, och ingen enskild depå förklarar det.',
+        late: 'De flesta tidsgränser missades, även på depåer som inte sticker ut.',
         unrated:
-          'Ingen enskild depå förklarar det. Ett obedömt ärende har ingen tidsgräns, så ingen andel visar det.',
+          'De finns på mer än en depå. Ett obedömt ärende har ingen tidsgräns, så ingen andel visar det.',
       },
       stage: {
         queue:
           'De sena ärendena stod i kön {{share}} av tiden fram till tidsgränsen, så titta på hur ärenden tas.',
         not_started:
-          'Arbetet påbörjades inte: de sena ärendena hade en ansvarig men inget arbete {{share}} av tiden fram till tidsgränsen.',
+          'Arbetet påbörjades inte: de sena ärendena stod som tilldelade {{share}} av tiden fram till tidsgränsen.',
         work: 'De sena ärendena var i arbete {{share}} av tiden fram till tidsgränsen, så titta på reparationerna.',
         waiting:
           'De sena ärendena väntade på delar {{share}} av tiden fram till tidsgränsen, så titta på leveranserna.',
@@ -321,7 +319,7 @@ export const statistics = defineTexts({
       none: 'Ingen har hanterat något ärende här under perioden.',
     },
     before: 'Innan: {{value}}',
-    beforeIs: 'Innan avser {{from}} – {{to}}.',
+    beforeIs: '”Innan” avser {{from}} – {{to}}.',
     noFlags: 'Inget av periodens ärenden har någon flagga.',
     even: {
       organisation:

@@ -5,6 +5,8 @@ import {
   sum,
   type DepotGroups,
   type FairnessGroup,
+  type Finding,
+  type Severity,
 } from '@vehicle-cases/domain';
 import { compareNames } from '../i18n';
 
@@ -37,6 +39,15 @@ export function latestFirst(groups: FairnessGroup[], depotId?: string): Fairness
       b.needs_triage_count - a.needs_triage_count ||
       compareNames(a.depot_name, b.depot_name),
   );
+}
+
+/** The severity to show first: that of the leading finding, or the one with the most missed deadlines. */
+export function firstSeverity(groups: FairnessGroup[], depotId?: string, lead?: Finding): Severity | null {
+  if (lead?.matter === 'unrated') return null;
+  if (lead && lead.severity !== 'all') return lead.severity;
+  const own = groups.filter(({ depot_id }) => depot_id === (depotId ?? lead?.depot?.id));
+  const [worst] = [...(own.length > 0 ? own : groups)].sort((a, b) => b.missed_count - a.missed_count);
+  return worst?.severity ?? null;
 }
 
 /** The depots that have missed a deadline: the chosen one, then those that missed the most. */

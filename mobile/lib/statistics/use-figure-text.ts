@@ -21,7 +21,7 @@ export function useFigureText(): FigureText {
   function seconds(value: number | null): string {
     if (value === null) return NO_DATA;
     const { unit, amount } = inOneUnit(value);
-    return t(`common.time.${unit}`, { value: format.number(amount) }).replace(' ', '\u00a0');
+    return t(`common.time.${unit}`, { value: format.number(amount) });
   }
 
   return { percent, seconds, count: (value) => (value === null ? NO_DATA : format.number(value)) };
