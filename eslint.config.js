@@ -6,7 +6,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/test/**', 'test-support/**', 'e2e/**'];
-const FEATURES = ['auth', 'cases', 'photos', 'live', 'statistics', 'admin', 'alerts'];
+const FEATURES = ['auth', 'cases', 'photos', 'live', 'statistics', 'admin', 'alerts', 'ledger'];
 const server = (...folders) => folders.map((folder) => `server/src/${folder}`);
 const mobile = (...folders) => folders.map((folder) => `mobile/${folder}`);
 

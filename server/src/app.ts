@@ -9,6 +9,10 @@ import { authRoutes } from './auth/routes';
 import { signInSweep } from './auth/sweep';
 import { caseRoutes } from './cases/routes';
 import type { Database } from './db/database';
+import { ledgerBackfillJob } from './ledger/backfill';
+import { checkpointMailJob } from './ledger/mail';
+import { ledgerRoutes } from './ledger/routes';
+import { ledgerStep } from './ledger/step';
 import { liveRoutes } from './live/routes';
 import { checkPhotoStore } from './photos/health';
 import { photoRoutes } from './photos/routes';
@@ -64,10 +68,11 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     database,
     feed,
     logger,
-    steps: [alertStep(services)],
+    steps: [ledgerStep, alertStep(services)],
     timedJobs: [
+      ledgerBackfillJob(database, logger),
       deadlineSweep(services),
-      ...(mailing ? [alertMailJob(mailing)] : []),
+      ...(mailing ? [alertMailJob(mailing), checkpointMailJob(mailing)] : []),
       readAlertSweep(services),
       signInSweep(services),
     ],
@@ -84,6 +89,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   await app.register(photoRoutes, { ...services, photoStore });
   await app.register(liveRoutes, { ...services, liveSessions: liveSessionFinder(database, clock) });
   await app.register(alertRoutes, services);
+  await app.register(ledgerRoutes, services);
   await app.register(statisticsRoutes, services);
   return app;
 }

@@ -39,8 +39,14 @@ program
 
 program
   .command('verify-audit')
-  .description('check that no case, event or photo has been altered or removed')
+  .description('check that nothing in the record has been altered or removed')
   .option('--fingerprint <hash>', 'check only that this fingerprint is part of a sound chain')
+  .addOption(
+    new Option(
+      '--checkpoint <org:size:root>',
+      'check its organisation against it, and list the erasures since',
+    ).conflicts('fingerprint'),
+  )
   .action(async (options) => (await import('./commands/verify-audit')).verifyAudit(options));
 
 try {

@@ -5,6 +5,7 @@ import { alertCalls, type AlertCalls } from './alerts';
 import { authCalls, type AuthCalls } from './auth';
 import { caseCalls } from './cases';
 import { followCases, type Follower } from './follow';
+import { ledgerCalls, type LedgerCalls } from './ledger';
 import { photoCalls, type PhotoCalls } from './photos';
 import { readStream } from './stream';
 import { path, Transport, type HttpOptions } from './transport';
@@ -14,6 +15,7 @@ export interface CaseApi extends AdminCalls {
   alerts: AlertCalls;
   auth: AuthCalls;
   cases: CaseCalls;
+  ledger: LedgerCalls;
   photos: PhotoCalls;
   statistics: {
     figures(query?: StatsQuery): Promise<Stats>;
@@ -33,6 +35,7 @@ export function createHttpCaseApi(options: HttpOptions): CaseApi {
     alerts: alertCalls(transport),
     auth: authCalls(transport),
     cases: caseCalls(transport),
+    ledger: ledgerCalls(transport),
     photos: photoCalls(transport),
     statistics: {
       figures: (query) => transport.json('GET', '/stats', { query }),

@@ -1,9 +1,21 @@
 import { z } from 'zod';
+import { says } from '../input/check';
+import { parameter } from '../input/fields';
+import { listQuerySchema } from '../input/page';
 
 const hashField = z.string().meta({ description: 'SHA-256 in lower-case hex' });
 
 export const checkpointSchema = z.object({ org_id: z.uuid(), size: z.int(), root: hashField });
 export type Checkpoint = z.infer<typeof checkpointSchema>;
+
+const countParameter = z
+  .string(says('bad_count'))
+  .regex(/^\d{1,15}$/, says('bad_count'))
+  .transform(Number);
+
+export const consistencyQuerySchema = z
+  .object({ from: countParameter, to: countParameter })
+  .refine(({ from, to }) => from <= to, { path: ['from'], ...says('sizes_order') });
 
 export const consistencySchema = z.object({ proof: z.array(hashField) });
 export type Consistency = z.infer<typeof consistencySchema>;
@@ -21,6 +33,11 @@ export const caseProofSchema = z.object({
   notes: z.array(inclusionSchema.extend({ id: z.uuid(), salt: z.uuid().nullable() })),
 });
 export type CaseProof = z.infer<typeof caseProofSchema>;
+
+export const changesQuerySchema = listQuerySchema
+  .pick({ limit: true })
+  .extend({ after: parameter(countParameter) });
+export type ChangesQuery = z.output<typeof changesQuerySchema>;
 
 export const changesSchema = z.object({
   items: z.array(z.object({ position: z.int(), case_id: z.uuid(), seq: z.int(), type: z.string() })),

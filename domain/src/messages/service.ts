@@ -6,6 +6,12 @@ export const serviceMessages = {
     en: 'Send the body as valid JSON in UTF-8, labelled application/json.',
     sv: 'Skicka innehållet som giltig JSON i UTF-8, märkt application/json.',
   },
+  bad_count: { en: 'Give a whole number, 0 or more.', sv: 'Ange ett heltal, 0 eller mer.' },
+  sizes_order: {
+    en: 'This is larger than the later size.',
+    sv: 'Det här är större än den senare storleken.',
+  },
+  beyond_ledger: { en: 'The ledger has fewer entries than this.', sv: 'Liggaren har färre poster än så.' },
   too_large: { en: 'The request is too large.', sv: 'Anropet är för stort.' },
   rate_limited: {
     en: 'Too many attempts. Wait a while and try again.',

@@ -1,58 +1,99 @@
-import type { CaseEvent, CaseState, Photo } from '@vehicle-cases/domain';
+import { setImmediate } from 'node:timers/promises';
+import type { CaseEvent, CaseState, Photo, StoredNote } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { SALTED_TABLES } from '../db/ledger-tables';
+import { runPlanned } from '../db/prepared';
 import type { Tables } from '../db/tables';
+import type { Entry } from './entries';
+import type { StoredLeaf } from './ledger-check';
 
 const BATCH_SIZE = 500;
+const LEAF_HASH = sql`encode(substring(hashes for 32), 'hex')`;
 
 /** All that the database holds of one case. */
 export interface CaseRecord {
   row: CaseState;
   events: CaseEvent[];
+  notes: StoredNote[];
   photos: Photo[];
   searchText?: Tables['case_texts'];
+  /** What the ledger has, by an event's `seq` or a note's `id`. */
+  leaves: Map<number | string, StoredLeaf>;
 }
 
+/** The database works on each batch while the one before it is being checked. */
 export async function* caseBatches(db: Db, orgId: string): AsyncGenerator<CaseRecord[]> {
-  let after = -1;
-  for (;;) {
-    const rows = await db
-      .selectFrom('cases')
-      .selectAll()
-      .where('org_id', '=', orgId)
-      .where('number', '>', after)
-      .orderBy('number')
-      .limit(BATCH_SIZE)
-      .execute();
-    const last = rows.at(-1);
-    if (!last) return;
-    after = last.number;
-    yield await withRecords(db, orgId, rows);
+  const casesAfter = async (number: number | undefined): Promise<CaseState[]> =>
+    number === undefined
+      ? []
+      : runPlanned(
+          db,
+          sql<CaseState>`select * from cases where org_id = ${orgId} and number > ${number}
+            order by number limit ${BATCH_SIZE}`,
+        );
+  let rows = await casesAfter(-1);
+  let batch: CaseRecord[] = [];
+  while (rows.length > 0) {
+    const next = Promise.all([withRecords(db, orgId, rows), casesAfter(rows.at(-1)?.number)]);
+    // A failure is reported below. Until then it must not count as unhandled.
+    next.catch(() => null);
+    await setImmediate();
+    yield batch;
+    [batch, rows] = await next;
   }
+  yield batch;
 }
 
 export async function withRecords(db: Db, orgId: string, rows: CaseState[]): Promise<CaseRecord[]> {
-  const records = new Map<string, CaseRecord>(rows.map((row) => [row.id, { row, events: [], photos: [] }]));
-  const ofTheseCases = sql<boolean>`case_id = any(${[...records.keys()]}::uuid[])`;
-  const [events, photos, texts] = await Promise.all([
-    db
-      .selectFrom('case_events')
-      .selectAll()
-      .where(ofTheseCases)
-      .orderBy('case_id')
-      .orderBy('seq')
-      .$castTo<CaseEvent>()
-      .execute(),
-    db.selectFrom('photos').selectAll().where(ofTheseCases).execute(),
-    db
-      .selectFrom('case_texts')
-      .selectAll()
-      .where('org_id', '=', orgId)
-      .where(sql<boolean>`number = any(${rows.map(({ number }) => number)}::integer[])`)
-      .execute(),
+  const records = new Map<string, CaseRecord>(
+    rows.map((row) => [row.id, { row, events: [], notes: [], photos: [], leaves: new Map() }]),
+  );
+  const ofTheseCases = sql`case_id = any(${[...records.keys()]}::uuid[])`;
+  const [events, notes, photos, texts, ledgers] = await Promise.all([
+    runPlanned(db, sql<CaseEvent>`select * from case_events where ${ofTheseCases} order by case_id, seq`),
+    runPlanned(db, sql<StoredNote>`select * from case_notes where ${ofTheseCases} order by seq`),
+    runPlanned(db, sql<Photo>`select * from photos where ${ofTheseCases}`),
+    runPlanned(
+      db,
+      sql<Tables['case_texts']>`select * from case_texts
+        where org_id = ${orgId} and number = any(${rows.map(({ number }) => number)}::integer[])`,
+    ),
+    runPlanned(
+      db,
+      sql<{ case_id: string; leaves: [number | null, string, number, string][] }>`
+        select case_id, json_agg(json_build_array(seq, entry_id, position, ${LEAF_HASH})) as leaves
+        from ledger_entries where ${ofTheseCases} and org_id = ${orgId} group by case_id`,
+    ),
   ]);
   for (const event of events) records.get(event.case_id)?.events.push(event);
+  for (const note of notes) records.get(note.case_id)?.notes.push(note);
   for (const photo of photos) records.get(photo.case_id)?.photos.push(photo);
+  for (const { case_id, leaves } of ledgers) {
+    for (const [seq, id, position, hash] of leaves)
+      records.get(case_id)?.leaves.set(seq ?? id, { position, hash });
+  }
   const textOf = new Map(texts.map((text) => [text.number, text]));
   return [...records.values()].map((record) => ({ ...record, searchText: textOf.get(record.row.number) }));
+}
+
+/** The admin log and the history of names, each row with what the ledger has for it. */
+export async function* entriesBesideCases(
+  db: Db,
+  orgId: string,
+): AsyncGenerator<{ entry: Entry; stored: StoredLeaf | undefined }> {
+  for (const kind of ['admin_log', 'name'] as const) {
+    for (let after: string | undefined = ''; after !== undefined;) {
+      const rows: (Entry['row'] & { stored: StoredLeaf | null })[] = await runPlanned(
+        db,
+        sql`select *, (select json_build_object('position', position, 'hash', ${LEAF_HASH}) from ledger_entries
+            where entry_id = found.id and org_id = found.org_id limit 1) as stored
+          from ${sql.table(SALTED_TABLES[kind])} found
+          where org_id = ${orgId} ${after ? sql`and id > ${after}` : sql``} order by id limit ${BATCH_SIZE}`,
+      );
+      for (const { stored, ...row } of rows)
+        yield { entry: { kind, row } as Entry, stored: stored ?? undefined };
+      after = rows[BATCH_SIZE - 1]?.id;
+    }
+  }
 }

@@ -1,46 +1,109 @@
-import type { CaseState, Organisation } from '@vehicle-cases/domain';
+import {
+  eventLeaf,
+  saltedLeaf,
+  type CaseState,
+  type Checkpoint,
+  type Organisation,
+} from '@vehicle-cases/domain';
 import type { Db } from '../db/database';
 import type { PhotoStore } from '../photos/store';
+import { sha256 } from '../platform/hash';
 import { caseFaults } from './case-faults';
+import { entryName, erasureIn, type Entry } from './entries';
+import { LedgerCheck, type StoredLeaf } from './ledger-check';
 import { numberingFaults, orphanFaults } from './missing-cases';
-import { caseBatches, withRecords } from './records';
+import { caseBatches, entriesBesideCases, withRecords, type CaseRecord } from './records';
 
 export interface Tally {
   cases: number;
   events: number;
   photos: number;
+  /** In a ledger, or on their way in. */
+  entries: number;
   faults: number;
 }
 
 export interface Observer {
-  /** A sentence that names the case. */
+  /** A sentence that names the case or the entry. */
   onFault(fault: string): void;
+  /** A sentence about an erasure that the checkpoint does not cover. */
+  onErasure?(erasure: string): void;
   onProgress(checked: number, total: number): void;
 }
 
-/** Checks the whole record, a batch of cases at a time. `db` must be a snapshot, as the owner. */
-export async function verifyAll(db: Db, store: PhotoStore, observer: Observer): Promise<Tally> {
-  const tally: Tally = { cases: 0, events: 0, photos: 0, faults: 0 };
-  const total = await caseCount(db);
-  function report(faults: string[]): void {
+/**
+ * Checks the whole record, a batch of cases at a time, or with a checkpoint the record of its organisation.
+ * `db` must be a snapshot, as the owner.
+ */
+export async function verifyAll(
+  db: Db,
+  store: PhotoStore,
+  observer: Observer,
+  checkpoint?: Checkpoint,
+): Promise<Tally> {
+  const tally: Tally = { cases: 0, events: 0, photos: 0, entries: 0, faults: 0 };
+  const all = await db.selectFrom('organisations').selectAll().orderBy('name').execute();
+  const organisations = all.filter(({ id }) => !checkpoint || id === checkpoint.org_id);
+  const total = await caseCount(db, organisations);
+  function report(...faults: string[]): void {
     tally.faults += faults.length;
     for (const fault of faults) observer.onFault(fault);
   }
 
-  for (const organisation of await db.selectFrom('organisations').selectAll().orderBy('name').execute()) {
+  async function verifyOrganisation(organisation: Organisation): Promise<void> {
+    const ledger = await LedgerCheck.open(db, organisation);
+    function ledgerFault(entry: Entry, stored: StoredLeaf | undefined, row?: CaseState): string | null {
+      const isSince = checkpoint && (!stored || stored.position > checkpoint.size);
+      const erasure = isSince && erasureIn(entry);
+      if (erasure)
+        observer.onErasure?.(`${row ? caseName(row, organisation) : organisation.name}: ${erasure}.`);
+      const fault = stored ? ledger.compare(leafOf(entry), stored) : ledger.absent(entry, row?.number);
+      return fault && `${entryName(entry)} ${fault}`;
+    }
+    function ledgerFaults({ row, events, notes, leaves }: CaseRecord): string[] {
+      return [
+        ...events.map((event) => ledgerFault({ kind: 'event', row: event }, leaves.get(event.seq), row)),
+        ...notes.map((note) => ledgerFault({ kind: 'note', row: note }, leaves.get(note.id), row)),
+      ].filter((fault) => fault !== null);
+    }
+
     for await (const batch of caseBatches(db, organisation.id)) {
       for (const record of batch) {
-        report(named(await caseFaults(record, store), record.row, organisation));
+        // One changed event changes every hash after it, so the first is all that is said.
+        const faults = [...(await caseFaults(record, store)), ...ledgerFaults(record).slice(0, 1)];
+        report(...named(faults, record.row, organisation));
         tally.cases += 1;
         tally.events += record.events.length;
         tally.photos += record.photos.length;
       }
       observer.onProgress(tally.cases, total);
     }
-    report(await numberingFaults(db, organisation));
+    for await (const { entry, stored } of entriesBesideCases(db, organisation.id)) {
+      const fault = ledgerFault(entry, stored);
+      if (fault) report(`${organisation.name}: ${fault}.`);
+    }
+    report(...(await numberingFaults(db, organisation)));
+    const { holds } = await ledger.finish(report, checkpoint);
+    if (checkpoint && !holds) report(checkpointFault(checkpoint, organisation, ledger.size));
+    tally.entries += ledger.size + ledger.waiting;
   }
-  report(await orphanFaults(db));
+
+  for (const organisation of organisations) await verifyOrganisation(organisation);
+  if (!checkpoint) report(...(await orphanFaults(db)));
+  else if (organisations.length === 0) report(`No organisation has the id ${checkpoint.org_id}.`);
   return tally;
+}
+
+function leafOf(entry: Entry): string {
+  return entry.kind === 'event' ? eventLeaf(entry.row) : saltedLeaf(entry.kind, entry.row, sha256);
+}
+
+function checkpointFault({ size }: Checkpoint, { name }: Organisation, ledgerSize: number): string {
+  const cause = ledgerSize < size ? `its ledger has only ${ledgerSize}` : 'they give another root';
+  return (
+    `The record of ${name} no longer has the checkpoint's ${size} entries: ${cause}. ` +
+    'If the checkpoint was copied correctly, the record has been altered, or restored from an older backup.'
+  );
 }
 
 export interface FingerprintFinding {
@@ -74,9 +137,11 @@ export async function verifyFingerprint(
   };
 }
 
-async function caseCount(db: Db): Promise<number> {
-  const counted = db.selectFrom('cases').select(({ fn }) => fn.countAll<number>().as('count'));
-  return (await counted.executeTakeFirstOrThrow()).count;
+async function caseCount(db: Db, organisations: Organisation[]): Promise<number> {
+  const counters = await db.selectFrom('case_counters').selectAll().execute();
+  return counters
+    .filter(({ org_id }) => organisations.some(({ id }) => id === org_id))
+    .reduce((sum, { last_number }) => sum + last_number, 0);
 }
 
 function named(faults: string[], row: CaseState, organisation: Organisation): string[] {

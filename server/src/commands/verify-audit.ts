@@ -1,4 +1,5 @@
-import { verifyAll, verifyFingerprint } from '../audit/verify';
+import { readCheckpoint, readFingerprint, type Checkpoint } from '@vehicle-cases/domain';
+import { verifyAll, verifyFingerprint, type Observer } from '../audit/verify';
 import type { Db } from '../db/database';
 import { openStoreToRead } from '../photos/open-store';
 import type { PhotoStore } from '../photos/store';
@@ -7,37 +8,42 @@ import { withDatabase } from './with-database';
 
 const PROGRESS_EVERY_MS = 2000;
 
-export async function verifyAudit({ fingerprint }: { fingerprint?: string }): Promise<void> {
-  const hash = fingerprint === undefined ? null : asHash(fingerprint);
+export async function verifyAudit(options: { fingerprint?: string; checkpoint?: string }): Promise<void> {
+  const hash = options.fingerprint === undefined ? undefined : readFingerprint(options.fingerprint);
+  const checkpoint = options.checkpoint === undefined ? undefined : readCheckpoint(options.checkpoint);
+  if (hash === null) throw new Error('--fingerprint must be all 64 digits and letters of a fingerprint.');
+  if (checkpoint === null) throw new Error('--checkpoint must be a whole checkpoint, as ORG_ID:SIZE:ROOT.');
   const photoSettings = readPhotoSettings(process.env);
   const sound = await withDatabase(async (database) => {
     const store = await openStoreToRead(photoSettings, database);
-    return database.asOwner((db) => (hash ? checkFingerprint(db, store, hash) : checkAll(db, store)), {
-      snapshot: true,
-      patient: true,
-    });
+    return database.asOwner(
+      (db) => (hash ? checkFingerprint(db, store, hash) : checkAll(db, store, checkpoint)),
+      { snapshot: true, patient: true },
+    );
   });
   if (!sound) process.exitCode = 1;
 }
 
-/** A fingerprint on paper is set in groups. */
-function asHash(fingerprint: string): string {
-  const hash = fingerprint.replace(/[\s-]/g, '').toLowerCase();
-  if (!/^[\da-f]{64}$/.test(hash))
-    throw new Error('--fingerprint must be all 64 digits and letters of a fingerprint.');
-  return hash;
-}
-
-async function checkAll(db: Db, store: PhotoStore): Promise<boolean> {
+async function checkAll(db: Db, store: PhotoStore, checkpoint?: Checkpoint): Promise<boolean> {
   let shownAt = performance.now();
-  const { cases, events, photos, faults } = await verifyAll(db, store, {
+  let erasures = 0;
+  const observer: Observer = {
     onFault: console.log,
+    onErasure(erasure) {
+      erasures += 1;
+      console.log(erasure);
+    },
     onProgress(checked, total) {
       if (performance.now() - shownAt < PROGRESS_EVERY_MS) return;
       shownAt = performance.now();
       console.error(`${checked} of ${total} cases (${Math.floor((100 * checked) / total)} %)`);
     },
-  });
+  };
+  const { cases, events, photos, entries, faults } = await verifyAll(db, store, observer, checkpoint);
+  if (checkpoint) {
+    if (faults === 0) console.log(`The checkpoint holds. Entries since: ${entries - checkpoint.size}.`);
+    console.log(`Erasures since the checkpoint: ${erasures}.`);
+  }
   const verdict = faults === 0 ? 'The record is sound.' : `Found ${counted(faults, 'fault')}.`;
   console.log(
     `Checked ${counted(cases, 'case')}, ${counted(events, 'event')} and ${counted(photos, 'photo')}. ${verdict}`,

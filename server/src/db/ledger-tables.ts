@@ -15,6 +15,10 @@ export interface EntryReference {
   entry_id: string | null;
 }
 
+export function entryKey({ kind, case_id, seq, entry_id }: EntryReference): string {
+  return kind === 'event' ? `${case_id} ${seq}` : `${kind} ${entry_id}`;
+}
+
 export interface SaltColumns {
   salt: Generated<string | null>;
   hash: Generated<string | null>;

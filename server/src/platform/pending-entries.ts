@@ -57,12 +57,16 @@ export async function forEachOrganisation(
   let hasMore = false;
   for (const { org_id } of organisations) {
     const unfinished = await database
-      .asOwner(async (db) => !(await tryAdvisoryLock(db, `worker ${org_id}`)) || work(db, org_id))
+      .asOwner(async (db) => !(await tryAdvisoryLock(db, workerLock(org_id))) || work(db, org_id))
       .catch((error: unknown) => void failures.push(error));
     if (unfinished) hasMore = true;
   }
   if (failures.length > 0 && !hasMore) throw failures[0];
   return hasMore;
+}
+
+export function workerLock(orgId: string): string {
+  return `worker ${orgId}`;
 }
 
 function takeEntries(db: Db, orgId: string): Promise<PendingEntry[]> {

@@ -28,6 +28,8 @@ export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
   'POST /cases': (scene) => ({ body: sampleReport(scene) }),
   'GET /cases (by flag)': () => ({ url: '/cases?flag=downgraded' }),
   'GET /cases/:id': ({ report }) => ({ url: `/cases/${report.id}` }),
+  'GET /cases/:id/proof': ({ report }) => ({ url: `/cases/${report.id}/proof` }),
+  'GET /audit/consistency': () => ({ url: '/audit/consistency?from=0&to=0' }),
   'GET /cases/:id/export': ({ report }) => ({ url: `/cases/${report.id}/export` }),
   'POST /cases/:id/actions (comment)': ({ report }) => ({
     url: `/cases/${report.id}/actions`,

@@ -61,6 +61,7 @@ async function raw(person: Person, statement: string): Promise<unknown[]> {
   return (await server.database.asMember(person, (db) => sql.raw(statement).execute(db))).rows;
 }
 
+const { size: ledgerSize } = (await org.handler.call<{ size: number }>('GET', '/audit/checkpoint')).body;
 const DENIED = 'denied';
 
 // How many rows a query with no filter gives to a reporter, a handler and an admin.
@@ -84,7 +85,7 @@ const VISIBLE: Record<string, (number | typeof DENIED)[]> = {
   admin_receipts: [DENIED, DENIED, 1],
   deactivated_sessions: [DENIED, DENIED, DENIED],
   alerts: [0, 2, 2],
-  ledger_entries: [DENIED, 0, 0],
+  ledger_entries: [DENIED, ledgerSize, ledgerSize],
   ledger_backfills: [DENIED, DENIED, DENIED],
   ledger_queue: [DENIED, DENIED, DENIED],
   checkpoint_mails: [DENIED, DENIED, DENIED],
