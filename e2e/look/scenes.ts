@@ -127,7 +127,7 @@ export const SCENES: Record<Who, Scene[]> = {
         press((t) => before('{{', t.bulk.confirm.assign_other)),
       ],
     },
-    { name: 'Alerts', steps: [press((t) => t.alerts.title)] },
+    { name: 'Alerts', address: 'home', steps: [press((t) => t.alerts.title)] },
   ],
   admin: [
     { name: 'Home, admin', address: 'home' },
