@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { ACTION_TYPES, firstBrokenLink, offeredActions, replay, SEVERITIES } from '../src';
+import {
+  ACTION_TYPES,
+  firstBrokenLink,
+  isRoutine,
+  occasionsIn,
+  offeredActions,
+  recipientsOf,
+  replay,
+  SEVERITIES,
+} from '../src';
 import { givenCase, HOUR, people, sha256, START } from './scenario';
 
 const MAIN_CASE = givenCase().state;
@@ -103,6 +112,28 @@ it('finds the event in which any one field was changed', () => {
         [fields[fieldPick % fields.length]]: 'altered',
       });
       expect(firstBrokenLink(altered, sha256)).toBe(place + 1);
+    }),
+  );
+});
+
+it('alerts for every hold that is placed, nobody for a routine event, and never the actor or anyone twice', () => {
+  const members = Object.values(people).map((person) => ({ ...person, active: true, depot_id: null }));
+  fc.assert(
+    fc.property(history, (steps) => {
+      const { events } = play(steps);
+      for (const [place, event] of events.entries()) {
+        const [before, after] = [replay(events.slice(0, place)), replay(events.slice(0, place + 1))];
+        const heldVehicle = (state) => (state?.off_road_since ? state.vehicle_id : null);
+        const occasions = occasionsIn(events, ({ id }) => id === event.id);
+        expect(occasions.some(({ kind }) => kind === 'off_road')).toBe(
+          heldVehicle(after) !== null && heldVehicle(after) !== heldVehicle(before),
+        );
+        for (const occasion of occasions) {
+          const told = recipientsOf(occasion, members).map(({ id }) => id);
+          expect(told).toEqual(isRoutine(event) ? [] : [...new Set(told)]);
+          expect(told).not.toContain(event.actor_id);
+        }
+      }
     }),
   );
 });

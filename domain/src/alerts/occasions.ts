@@ -17,6 +17,22 @@ export interface Occasion {
 
 type Told = Pick<Occasion, 'kind' | 'outcome'> & Partial<Pick<Occasion, 'state'>>;
 
+/** Most events are of these sorts, which alert nobody whatever came before. Their cases need not be replayed. */
+export function isRoutine(event: CaseEvent): boolean {
+  switch (event.type) {
+    case 'created':
+      return event.details.report.drivable;
+    case 'assigned':
+      return event.to_value === event.actor_id;
+    case 'severity_set':
+      return event.to_value !== 'critical';
+    case 'status_changed':
+      return !isClosed(event.to_value);
+    default:
+      return event.type === 'photo_added';
+  }
+}
+
 /** The occasions among the wanted events of one case. The earlier events give the state in which each happened. */
 export function occasionsIn(history: CaseEvent[], isWanted: (event: CaseEvent) => boolean): Occasion[] {
   const [first] = history;

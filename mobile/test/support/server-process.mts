@@ -25,6 +25,7 @@ backstage.post<{ Body: Member }>('/session', ({ body }) => signIn(server, body, 
 backstage.post<{ Body: { url: string; claims: Record<string, string> } }>('/approval', ({ body }) => ({
   url: issuer.approve(body.url, body.claims).href,
 }));
+backstage.post('/worker', () => server.app.worker.runUntilIdle().then(() => ({})));
 
 process.send?.({
   serverUrl: server.url,

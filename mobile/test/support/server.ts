@@ -41,6 +41,11 @@ export function signInAgain(person: Person): Promise<SignedIn> {
   return backstage('session', person);
 }
 
+/** Has the server raise the alerts that are due. */
+export function runWorker(): Promise<object> {
+  return backstage('worker', {});
+}
+
 /** Calls from another device, which the phone's being offline does not stop. */
 export function apiOf({ token }: SignedIn): CaseApi {
   return createHttpCaseApi({ baseUrl: SERVER_URL, token: () => token, fetch: nodeFetch });

@@ -1,6 +1,7 @@
-import { occasionsIn, type CaseEvent, type CaseState, type Occasion } from '@vehicle-cases/domain';
+import { isRoutine, occasionsIn, type CaseEvent, type CaseState, type Occasion } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { runPlanned } from '../db/prepared';
 import type { PendingEntry, WorkerStep } from '../platform/pending-entries';
 import { casesById, casesWhere } from './case-states';
 import { raiseAlerts } from './raise';
@@ -28,22 +29,26 @@ export function alertStep(services: AlertServices): WorkerStep {
 
 async function ofEvents(db: Db, entries: PendingEntry[]): Promise<Occasion[]> {
   if (entries.length === 0) return [];
-  const places = entries.map(({ case_id, seq }) => `${case_id} ${seq}`);
-  const caseIds = [...new Set(entries.map(({ case_id }) => case_id!))];
+  const taken = await runPlanned(
+    db,
+    sql<CaseEvent>`select case_events.* from case_events join unnest(
+      ${entries.map(({ case_id }) => case_id)}::uuid[], ${entries.map(({ seq }) => seq)}::integer[]
+    ) with ordinality entry (case_id, seq, place) using (case_id, seq) order by place`,
+  );
+  const notable = taken.filter((event) => !isRoutine(event));
+  if (notable.length === 0) return [];
+  const caseIds = [...new Set(notable.map(({ case_id }) => case_id))];
+  const wanted = new Set(notable.map(({ id }) => id));
   // Earlier comments change nothing that an alert depends on, and a case can have hundreds.
-  const events = await db
-    .selectFrom('case_events')
-    .selectAll()
-    .where('case_id', 'in', caseIds)
-    .where(sql<boolean>`(type <> 'comment' or case_id || ' ' || seq = any(${places}))`)
-    .orderBy('seq')
-    .$castTo<CaseEvent>()
-    .execute();
-  const wanted = new Set(places);
-  const occasions = caseIds.flatMap((id) =>
+  const events = await runPlanned(
+    db,
+    sql<CaseEvent>`select * from case_events
+      where case_id = any(${caseIds}) and (type <> 'comment' or id = any(${[...wanted]})) order by seq`,
+  );
+  const occasions = caseIds.flatMap((caseId) =>
     occasionsIn(
-      events.filter(({ case_id }) => case_id === id),
-      ({ seq }) => wanted.has(`${id} ${seq}`),
+      events.filter(({ case_id }) => case_id === caseId),
+      ({ id }) => wanted.has(id),
     ),
   );
   const repeats = await Promise.all(occasions.map((occasion) => isToldElsewhere(db, occasion)));

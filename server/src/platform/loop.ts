@@ -2,7 +2,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { BaseLogger } from 'pino';
 
 // What arrives during a run or this pause is handled together in the next run.
-const SHORTEST_PAUSE_MS = 25;
+const SHORTEST_PAUSE_MS = 100;
+// Short, but it lets requests and other jobs have the locks and the connection.
+const BACKLOG_PAUSE_MS = 20;
 
 export interface TimedJob {
   /** For the log and for /health. */
@@ -36,8 +38,9 @@ export class Loop {
     stopping.addEventListener('abort', () => this.wake());
     while (!stopping.aborted) {
       this.woken = new AbortController();
-      if (await this.runOnce(stopping)) this.wake();
-      await pause(SHORTEST_PAUSE_MS);
+      const hasMore = await this.runOnce(stopping);
+      await pause(hasMore ? BACKLOG_PAUSE_MS : SHORTEST_PAUSE_MS);
+      if (hasMore) continue;
       await pause(this.job.everyMs, null, { signal: this.woken.signal, ref: false }).catch(() => null);
     }
   }

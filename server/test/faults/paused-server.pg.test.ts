@@ -19,7 +19,7 @@ test('a server that is paused while it files a report loses its lock, and the re
   // Holding the counter stops the report at the point where it gets its number.
   const holder = new pg.Client(site.databaseUrl);
   await holder.connect();
-  await holder.query('begin; lock table case_counters in exclusive mode');
+  await holder.query('begin; lock table case_counters in access exclusive mode');
   const interrupted = Promise.allSettled([admin.on(paused).cases.report(draft)]);
   await soon(async () => expect(await query(site.databaseUrl, WAITING)).toHaveLength(1));
   process.kill(paused.program.pid, 'SIGSTOP');
