@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createMemoryCaseApi } from '@vehicle-cases/client/memory';
-import { DEFAULT_SLA_HOURS, SEVERITIES, type Role } from '@vehicle-cases/domain';
+import { ALWAYS_OPEN, DEFAULT_SLA, SEVERITIES, type Role } from '@vehicle-cases/domain';
 import fc from 'fast-check';
 import { planBulk, type BulkChoice } from '@/lib/bulk/plan';
 
 const member = (role: Role) => ({ id: randomUUID(), role, display_name: role, active: true });
 const [handler, manager] = [member('handler'), member('manager')];
-const depots = ['North', 'South'].map((name) => ({ id: randomUUID(), name }));
+const depots = ['North', 'South'].map((name) => ({ id: randomUUID(), name, ...ALWAYS_OPEN }));
 const vehicles = depots.map(({ id: depot_id, name }) => ({
   id: randomUUID(),
   depot_id,
@@ -31,7 +31,7 @@ type Reports = typeof reports extends fc.Arbitrary<infer Value> ? Value : never;
 
 async function planAndRun(cases: Reports, choice: BulkChoice, actor = manager) {
   let time = Date.parse('2027-01-04T08:00:00Z');
-  const fleet = { org_id: randomUUID(), time_zone: 'UTC', sla: DEFAULT_SLA_HOURS, depots, vehicles };
+  const fleet = { org_id: randomUUID(), time_zone: 'UTC', sla: DEFAULT_SLA, depots, vehicles };
   const api = createMemoryCaseApi(
     { ...fleet, categories: [category], members: [handler, manager] },
     () => new Date((time += 1000)),
