@@ -108,7 +108,7 @@ test('closing one case leads straight to the next, until the queue is empty', as
     await button(page, 'Take next').click();
     await expect(page.getByRole('heading', { name: `Case #${number}` })).toBeVisible();
     await chooseFromMore(page, 'Reject');
-    await button(page, 'Already reported').click();
+    await button(page, 'Normal wear').click();
     await button(page, 'Reject case').click();
   }
   await button(page, 'Take next').click();

@@ -9,6 +9,7 @@ import { leastText } from '@/lib/cases/action-form';
 import { useLanguage } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { actionFailureText } from '@/store/cases/actions';
+import { useCan } from '@/store/session';
 import { CasePhotos } from '../report/CasePhotos';
 import { fieldsFor } from './action-spec';
 import { actionSpec } from './action-table';
@@ -20,6 +21,7 @@ export function ActionForm(props: ActionFormProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const offline = useOffline();
+  const readers = useCan('handle_cases') ? 'seenByReporter' : 'seenByStaff';
   const form = useActionForm(props);
   const { opened, values, text, problems, blocker, sentAs, sender } = form;
   const { version: item } = open;
@@ -91,7 +93,7 @@ export function ActionForm(props: ActionFormProps): ReactElement {
       {text !== null && (
         <ActionTextField
           label={spec.text.label(t, opened)}
-          isInternal={spec.text.isInternal}
+          readers={spec.text.isInternal ? 'onlyStaff' : readers}
           minLength={leastText(sentAs ?? type)}
           phrases={Object.values(spec.text.phrases?.(t) ?? {})}
           autoFocus={spec.text.autoFocus}

@@ -73,6 +73,7 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
             label={t('handling.section.timeline')}
             events={item.events}
             notes={notes}
+            showsFlags={can(member.role, 'see_all_cases')}
             newEvents={newEvents}
             now={now}
           />

@@ -64,7 +64,7 @@ export function WorkPhotoForm({ open, onLeave }: Pick<ActionFormProps, 'open' | 
         </>
       }
     >
-      <Audience />
+      <Audience readers="seenByReporter" />
       <PhotoSources
         disabled={isFull || sending}
         problems={work.problems}

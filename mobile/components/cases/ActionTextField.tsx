@@ -6,11 +6,11 @@ import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
 import { TextField } from '@/components/common/TextField';
 import { space } from '@/lib/theme';
-import { Audience } from './Audience';
+import { Audience, type Readers } from './Audience';
 
 interface Props {
   label: string;
-  isInternal?: boolean;
+  readers: Readers;
   minLength: number;
   phrases: string[];
   autoFocus?: boolean;
@@ -21,13 +21,13 @@ interface Props {
   onChange: (text: string) => void;
 }
 
-export function ActionTextField({ isInternal, minLength, phrases, sending, ...field }: Props): ReactElement {
+export function ActionTextField({ readers, minLength, phrases, sending, ...field }: Props): ReactElement {
   const { t } = useTranslation();
   const { value, onChange } = field;
   return (
     <>
       <View style={styles.text}>
-        <Audience isInternal={isInternal} />
+        <Audience readers={readers} />
         <TextField
           {...field}
           multiline

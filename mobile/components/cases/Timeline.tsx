@@ -15,10 +15,19 @@ interface Props {
   notes?: NamedNote[];
   /** Those of the events to mark as new to the reader. */
   newEvents?: TimelineEvent[];
+  /** A reporter is shown none. */
+  showsFlags?: boolean;
   now: Date;
 }
 
-export function Timeline({ label, events, notes = [], newEvents = [], now }: Props): ReactElement {
+export function Timeline({
+  label,
+  events,
+  notes = [],
+  newEvents = [],
+  showsFlags,
+  now,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const holds = holdLines(events, t);
@@ -37,6 +46,7 @@ export function Timeline({ label, events, notes = [], newEvents = [], now }: Pro
             entry={entry}
             hold={holds.get(entry.id)}
             now={now}
+            showsFlags={showsFlags}
             isNew={newEvents.some(({ id }) => id === entry.id)}
             continues={place < shown.length - 1}
           />

@@ -10,7 +10,6 @@ import { useLanguage } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space, useToneStyles } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
-import { useCan } from '@/store/session';
 import { Audience } from './Audience';
 
 interface Props {
@@ -18,11 +17,12 @@ interface Props {
   hold?: HoldLine;
   now: Date;
   isNew?: boolean;
+  showsFlags?: boolean;
   /** Draws the line down to the next entry. */
   continues: boolean;
 }
 
-export function TimelineEntry({ entry, hold, now, isNew, continues }: Props): ReactElement {
+export function TimelineEntry({ entry, hold, now, isNew, showsFlags, continues }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -33,7 +33,7 @@ export function TimelineEntry({ entry, hold, now, isNew, continues }: Props): Re
   const sentence = eventSentence(entry, language, (time) => format.moment(time, now));
   const author = authorOf(entry);
   const text = eventText(entry);
-  const flags = (useCan('see_all_cases') && entry.type !== 'note' && entry.details.flags) || [];
+  const flags = (showsFlags && entry.type !== 'note' && entry.details.flags) || [];
   return (
     <View role="listitem" style={styles.entry}>
       <View style={styles.rail}>
@@ -72,7 +72,7 @@ export function TimelineEntry({ entry, hold, now, isNew, continues }: Props): Re
             style={entry.type === 'comment' || entry.type === 'note' ? [styles.message, tint] : styles.reason}
           >
             <AppText selectable>{text}</AppText>
-            {entry.type === 'note' && <Audience isInternal />}
+            {entry.type === 'note' && <Audience readers="onlyStaff" />}
           </View>
         )}
       </View>
