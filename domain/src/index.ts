@@ -30,6 +30,8 @@ export * from './cases/state';
 export * from './cases/status-table';
 export * from './cases/status';
 export * from './cases/views';
+export * from './erasure/erase';
+export * from './erasure/erased';
 export * from './fleet/fleet';
 export * from './fleet/opening-hours';
 export * from './fleet/registration';

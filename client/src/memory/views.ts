@@ -6,6 +6,7 @@ import {
   presentFullCase,
   queuePlace,
   refusal,
+  withPresentNames,
   type CaseEvent,
   type CaseExtras,
   type CaseNote,
@@ -37,9 +38,14 @@ export function caseRow(call: MemoryCall, state: CaseState): CaseRow {
 export function fullCase(call: MemoryCall, state: CaseState): FullCase {
   const { fleet, actor } = call;
   const { make, model, active } = getById(fleet.vehicles, state.vehicle_id);
+  const named = namedCase(call, state);
   const source = {
     ...state,
-    ...namedCase(call, state),
+    ...named,
+    // Nothing is renamed or erased in memory.
+    registration_then: named.registration,
+    depot_name_then: named.depot_name,
+    category_name_then: named.category_name,
     make,
     model,
     vehicle_active: active,
@@ -55,7 +61,8 @@ export function fullCase(call: MemoryCall, state: CaseState): FullCase {
 
 export function namedNote({ fleet }: MemoryCall, stored: CaseNote & { client_id?: unknown }): NamedNote {
   const { client_id, ...note } = stored;
-  return { ...note, author_name: getById(fleet.members, note.author_id).display_name };
+  const author_name = getById(fleet.members, note.author_id).display_name;
+  return { ...note, author_name, author_name_then: author_name, erased: false, erases: null };
 }
 
 function viewpoint({ actor, now, fleet }: MemoryCall): Viewpoint {
@@ -93,13 +100,13 @@ function namedCase({ fleet }: MemoryCall, state: CaseState): NamedCase {
 
 function namedEvent(call: MemoryCall, event: CaseEvent): TimelineEvent {
   const nameOf = (id: string | null): string | null => findById(call.fleet.members, id)?.display_name ?? null;
-  return {
+  return withPresentNames({
     ...event,
     actor_name: getById(call.fleet.members, event.actor_id).display_name,
     from_name: nameOf(event.from_value),
     to_name: nameOf(event.to_value),
     names: event.type === 'corrected' ? fleetNames(call, [event.details.before, event.details.after]) : null,
-  };
+  });
 }
 
 function fleetNames({ fleet }: MemoryCall, holders: object[]): Record<string, string> {

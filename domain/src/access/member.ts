@@ -16,7 +16,13 @@ export const memberSchema = z.object({
 export type Member = z.infer<typeof memberSchema>;
 
 /** A row of `GET /members`. Of the optional fields, other staff than admins get only `open_cases`. */
-export const memberRowSchema = memberSchema.partial({ email: true, user_id: true }).extend({
+export const memberRowSchema = memberSchema.partial({ email: true }).extend({
+  user_id: z.string().nullable().optional(),
+  erased: z
+    .enum(['account', 'name'])
+    .nullable()
+    .optional()
+    .meta({ description: 'account: the email and the link to Google are gone. name: so is the name' }),
   open_cases: z.int().optional().meta({ description: 'Open cases assigned to this member' }),
   open_invites: z.int().optional().meta({ description: 'Invites by this member that can still be redeemed' }),
   last_admin: z.boolean().optional().meta({ description: 'Whether this is the only active admin' }),

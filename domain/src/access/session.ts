@@ -26,6 +26,7 @@ export const meSchema = z.object({
     .nullable()
     .meta({ description: "Of this membership's mail. English until it is set" }),
   email_alerts: z.boolean().meta({ description: "Whether this membership's alerts also go by mail" }),
+  erasures: z.int().meta({ description: 'When this changes, drop what is cached: some of it may be erased' }),
   sends_mail: z.boolean().meta({ description: 'Whether the server has a mail server to send through' }),
 });
 export type Me = z.infer<typeof meSchema>;

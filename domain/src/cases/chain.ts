@@ -1,5 +1,6 @@
 import canonicalize from 'canonicalize';
 import type { Actor } from '../access/permissions';
+import { isBlankEvent, recordedErasures } from '../erasure/erased';
 import type { CaseEvent, EventOf, FiledReport, NewEvent } from './event';
 import { applyEvent, initialState, type CaseState } from './state';
 
@@ -56,12 +57,17 @@ export function appendEvents(state: CaseState, newEvents: NewEvent[], context: E
   return change;
 }
 
-/** The `seq` at which a case's events stop forming one chain, or null when they are sound. */
+/**
+ * The `seq` at which a case's events stop forming one chain, or null when they are sound. An erased event cannot
+ * give its hash, and passes only if it is wholly blank and a later event records its erasure.
+ */
 export function firstBrokenLink(events: CaseEvent[], sha256: Sha256): number | null {
-  const broken = events.findIndex(
-    (event, place) =>
-      event.seq !== place + 1 || event.hash !== eventHash(events[place - 1]?.hash ?? '', event, sha256),
-  );
+  const erased = recordedErasures(events);
+  const broken = events.findIndex((event, place) => {
+    if (event.seq !== place + 1) return true;
+    if (erased.has(event.seq)) return !isBlankEvent(event);
+    return event.hash !== eventHash(events[place - 1]?.hash ?? '', event, sha256);
+  });
   return broken === -1 ? null : broken + 1;
 }
 

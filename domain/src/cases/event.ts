@@ -31,6 +31,10 @@ const correctionSchema = filedReportSchema
   .partial();
 export type Correction = z.infer<typeof correctionSchema>;
 
+/** A closing note is the text of the event that closed the case, while it also stands on the case's row. */
+const ERASED_PARTS = ['text', 'closing_note', 'report', 'photo', 'work_photo'] as const;
+export type ErasedPart = (typeof ERASED_PARTS)[number];
+
 const none = z.null();
 const status = z.enum(STATUSES);
 const severity = z.enum(SEVERITIES);
@@ -62,7 +66,7 @@ const anyEvent = z.object({
   hash: z.string(),
 });
 
-/** An event as it is stored. Stored events never change, so a field that is added to a type must be optional. */
+/** An event as it is stored. Only erasure changes a stored event, so a field that is added to a type must be optional. */
 export const caseEventSchema = z.discriminatedUnion('type', [
   anyEvent.extend({
     type: z.literal('created'),
@@ -126,6 +130,13 @@ export const caseEventSchema = z.discriminatedUnion('type', [
     type: z.literal('main_case_changed'),
     to_value: z.enum([...CLOSED_STATUSES, 'reopened']),
   }),
+  anyEvent.extend({
+    type: z.literal('erased'),
+    details: anyDetails.extend({
+      seq: z.int().meta({ description: 'The event whose content was erased' }),
+      part: z.enum(ERASED_PARTS),
+    }),
+  }),
 ]);
 export type CaseEvent = z.infer<typeof caseEventSchema>;
 export type EventType = CaseEvent['type'];
@@ -143,10 +154,10 @@ type EmptyIsOptional<Fields> = Partial<Fields> & {
 };
 type MayBeEmpty<Value> = null extends Value ? true : Record<never, never> extends Value ? true : false;
 
-/** The events of one type, in their order. */
+/** The events of these types, in their order. */
 export function eventsOfType<Event extends { type: string }, Type extends Event['type']>(
   events: Event[],
-  type: Type,
+  ...types: Type[]
 ): Extract<Event, { type: Type }>[] {
-  return events.filter((event): event is Extract<Event, { type: Type }> => event.type === type);
+  return events.filter((event): event is Extract<Event, { type: Type }> => types.includes(event.type as Type));
 }

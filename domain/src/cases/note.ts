@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../access/permissions';
+import { ERASED_TEXT } from '../erasure/erased';
 import { idField } from '../input/fields';
 import { visibleLength } from '../input/text';
 import { refusal, type Refusal } from '../messages/refusal';
@@ -21,7 +22,12 @@ export const caseNoteSchema = z.object({
 });
 export type CaseNote = z.infer<typeof caseNoteSchema>;
 
-export const namedNoteSchema = caseNoteSchema.extend({ author_name: z.string() });
+export const namedNoteSchema = caseNoteSchema.extend({
+  author_name: z.string(),
+  author_name_then: z.string(),
+  erased: z.boolean(),
+  erases: z.uuid().nullable().meta({ description: 'On the entry that records the erasure of a note: that note' }),
+});
 export type NamedNote = z.infer<typeof namedNoteSchema>;
 
 export const newNoteSchema = z.object({ text: actionTextField, client_id: idField.nullish() });
@@ -51,7 +57,7 @@ export function decideNote(
   context: EventContext,
 ): CaseNote | { refusal: Refusal } {
   if (earlier) {
-    return earlier.case_id === state.id && earlier.text === text
+    return earlier.case_id === state.id && (earlier.text === text || earlier.text === ERASED_TEXT)
       ? earlier
       : { refusal: refusal('client_id_reused') };
   }

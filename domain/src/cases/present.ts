@@ -100,6 +100,7 @@ export function presentCase(source: NamedCase, { role, now, today, dateOf, sla }
 export interface CaseExtras
   extends
     Pick<CaseState, 'hold_restorable' | 'promoted_by' | 'last_seq' | 'fingerprint'>,
+    Pick<FullCase, 'registration_then' | 'depot_name_then' | 'category_name_then'>,
     Pick<FullCase, 'make' | 'model' | 'vehicle_active' | 'events' | 'photos'> {
   category_severity: Severity | null;
   /** Of a case that has never had an assignee, with the hold that reopening would restore. */
@@ -117,6 +118,9 @@ export function presentFullCase(
     ...presentCase(source, viewpoint),
     make: source.make,
     model: source.model,
+    registration_then: source.registration_then,
+    depot_name_then: source.depot_name_then,
+    category_name_then: source.category_name_then,
     vehicle_active: source.vehicle_active,
     events: source.events,
     photos: source.photos,

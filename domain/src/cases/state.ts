@@ -1,5 +1,6 @@
+import { ERASED_REPORT, ERASED_TEXT } from '../erasure/erased';
 import { FIGURES_OF_NEW_CASE, figuresChangedBy, type CaseFigures } from '../statistics/case-figures';
-import type { CaseEvent, EventOf, FiledReport } from './event';
+import type { CaseEvent, ErasedPart, EventOf, FiledReport } from './event';
 import { flagsRaisedBy, LASTING_FLAGS, type LastingFlag } from './flags';
 import { holdAfter, NO_HOLD } from './hold';
 import { isLowerSeverity, type Severity } from './severity';
@@ -158,10 +159,28 @@ function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState>
       return { duplicate_of: event.to_value };
     case 'main_case_changed':
       return { main_case_outcome: event.to_value === 'reopened' ? null : event.to_value };
+    case 'erased':
+      return withoutErased(state, event.details.part);
     case 'off_road_set':
     case 'duplicate_added':
     case 'created':
     case 'comment':
+      return {};
+  }
+}
+
+function withoutErased(state: CaseState, part: ErasedPart): Partial<CaseState> {
+  const { resolution_note, reject_reason, photo_count, work_photo_count } = state;
+  switch (part) {
+    case 'report':
+      return ERASED_REPORT;
+    case 'closing_note':
+      return { resolution_note: resolution_note && ERASED_TEXT, reject_reason: reject_reason && ERASED_TEXT };
+    case 'photo':
+      return { photo_count: photo_count - 1 };
+    case 'work_photo':
+      return { photo_count: photo_count - 1, work_photo_count: work_photo_count - 1 };
+    case 'text':
       return {};
   }
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CATEGORY_KINDS } from '../fleet/fleet';
-import { caseEventSchema, filedReportSchema } from './event';
+import { caseEventSchema, filedReportSchema, type CaseEvent } from './event';
 import { FLAGS } from './flags';
 import { namedNoteSchema } from './note';
 import { photoSchema } from './photo';
@@ -60,9 +60,23 @@ const eventNamesSchema = z.object({
     .record(z.string(), z.string())
     .nullable()
     .meta({ description: 'On corrected: the name of each id in it' }),
+  actor_name_then: z.string().meta({ description: "Each of these is as it was at the event's time" }),
+  from_name_then: z.string().nullable(),
+  to_name_then: z.string().nullable(),
+  names_then: z.record(z.string(), z.string()).nullable(),
 });
 const timelineEventSchema = caseEventSchema.and(eventNamesSchema);
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
+
+type NamesThen = 'actor_name_then' | 'from_name_then' | 'to_name_then' | 'names_then';
+
+/** For an event whose earlier names are not known. */
+export function withPresentNames(
+  event: CaseEvent & Omit<z.infer<typeof eventNamesSchema>, NamesThen>,
+): TimelineEvent {
+  const { actor_name, from_name, to_name, names } = event;
+  return { actor_name_then: actor_name, from_name_then: from_name, to_name_then: to_name, names_then: names, ...event };
+}
 
 const duplicateSchema = caseRowSchema.pick({
   id: true,
@@ -80,6 +94,9 @@ function forStaff<Schema extends z.ZodType>(schema: Schema, meaning: string): z.
 export const fullCaseSchema = caseRowSchema.extend({
   make: z.string(),
   model: z.string(),
+  registration_then: z.string().meta({ description: 'Each of these is as it was when the case was reported' }),
+  depot_name_then: z.string(),
+  category_name_then: z.string(),
   events: z.array(timelineEventSchema),
   photos: z.array(photoSchema),
   suggested_severity: z.enum(SEVERITIES).nullable(),

@@ -1,10 +1,11 @@
 import { accessMessages } from './access';
 import { caseMessages } from './cases';
+import { erasureMessages } from './erasure';
 import { inputMessages } from './input';
 import type { Language } from './language';
 import { serviceMessages } from './service';
 
-const MESSAGES = { ...inputMessages, ...caseMessages, ...accessMessages, ...serviceMessages };
+const MESSAGES = { ...erasureMessages, ...inputMessages, ...caseMessages, ...accessMessages, ...serviceMessages };
 
 export type MessageKey = keyof typeof MESSAGES;
 

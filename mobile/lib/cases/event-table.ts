@@ -25,6 +25,8 @@ interface EventSpec<Event> {
   changes?(event: Event, t: TFunction, language: Language): string[];
 }
 
+const ERASURE_LOOK: EventLook = { icon: 'eraser', tone: 'neutral' };
+
 /** How the timeline and the PDF show each type of event. A type that has no entry does not compile. */
 const EVENTS: { [Type in EventType]: EventSpec<EventOf<Type>> } = {
   created: {
@@ -57,8 +59,8 @@ const EVENTS: { [Type in EventType]: EventSpec<EventOf<Type>> } = {
     sentence: (_, t) => t('cases.event.comment'),
   },
   note: {
-    look: () => ({ icon: 'lock', tone: 'violet' }),
-    sentence: (_, t) => t('handling.note.added'),
+    look: ({ erases }) => (erases ? { ...ERASURE_LOOK, tone: 'violet' } : { icon: 'lock', tone: 'violet' }),
+    sentence: ({ erases }, t) => t(erases ? 'erasure.event.note' : 'handling.note.added'),
   },
   photo_added: {
     look: () => ({ icon: 'camera', tone: 'neutral' }),
@@ -92,6 +94,10 @@ const EVENTS: { [Type in EventType]: EventSpec<EventOf<Type>> } = {
     look: ({ to_value }, marks) =>
       to_value === 'reopened' ? marks.flag('reopened') : marks.status(to_value),
     sentence: ({ to_value }, t) => t(`cases.event.mainCase.${to_value}`),
+  },
+  erased: {
+    look: () => ERASURE_LOOK,
+    sentence: ({ details }, t) => t(`erasure.event.${details.part}`),
   },
 };
 

@@ -4,6 +4,7 @@ import { alerts } from './alerts';
 import { bulk } from './bulk';
 import { cases } from './cases';
 import { common } from './common';
+import { erasure } from './erasure';
 import { handling } from './handling';
 import { home } from './home';
 import { overview } from './overview';
@@ -21,6 +22,7 @@ const TOPICS = {
   bulk,
   cases,
   common,
+  erasure,
   handling,
   home,
   overview,

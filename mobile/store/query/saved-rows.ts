@@ -1,4 +1,5 @@
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
+import { withPresentNames } from '@vehicle-cases/domain';
 import type {
   AdminLogEntry,
   CaseRow,
@@ -64,6 +65,9 @@ function caseRow(row: Saved<CaseRow, CaseRowField>): CaseRow {
 
 function fullCase(row: Saved<FullCase, FullCaseField>): FullCase {
   return {
+    registration_then: row.registration,
+    depot_name_then: row.depot_name,
+    category_name_then: row.category_name,
     vehicle_active: true,
     hold_restorable: !row.drivable && row.closed_at !== null,
     notes: [],
@@ -81,7 +85,7 @@ function fullCase(row: Saved<FullCase, FullCaseField>): FullCase {
 }
 
 function event(row: Saved<TimelineEvent, EventField>): TimelineEvent {
-  return { names: null, ...row };
+  return withPresentNames({ names: null, ...row });
 }
 
 function photo(
@@ -123,7 +127,7 @@ function invite(
 }
 
 function logEntry(row: Saved<AdminLogEntry, LogField>): AdminLogEntry {
-  return { ...row };
+  return { actor_name_then: row.actor_name, subject_name_now: null, depot_names_then: {}, ...row };
 }
 
 function sla(row: Saved<Sla, 'critical' | 'high' | 'medium' | 'low'>): Sla {
@@ -137,6 +141,7 @@ export function upgradeSavedMe(me: Saved<Me, 'membership' | 'memberships'>): Me 
     language: null,
     email_alerts: true,
     sends_mail: false,
+    erasures: 0,
     ...me,
     membership: me.membership && membership(me.membership),
     memberships: me.memberships.map(membership),

@@ -1,6 +1,7 @@
 import { can, refusal } from '@vehicle-cases/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/database';
+import { dateRenames } from '../db/name-history';
 import { refuse } from '../platform/errors';
 import { callerOf } from '../platform/guard';
 import { asCaller, type Services } from '../platform/routes';
@@ -22,21 +23,27 @@ export async function administer<T>(
   change: (db: Db, author: Author) => Promise<T>,
 ): Promise<T> {
   const result = await asCaller(services, request, async (db, caller) => {
-    await db
-      .selectFrom('organisations')
-      .select('id')
-      .where('id', '=', caller.org_id)
-      .forNoKeyUpdate()
-      .execute();
-    const { role, active } = await db
-      .selectFrom('members')
-      .select(['role', 'active'])
-      .where('id', '=', caller.id)
-      .executeTakeFirstOrThrow();
-    if (!active) refuse(refusal('unauthenticated'));
-    if (!can(role, 'administer')) refuse(refusal('forbidden'));
-    return change(db, { orgId: caller.org_id, actorId: caller.id, now: services.clock() });
+    await lockAsAdmin(db, caller);
+    const now = services.clock();
+    dateRenames(db, now);
+    return change(db, { orgId: caller.org_id, actorId: caller.id, now });
   });
   services.feed.publish({ type: 'admin_change', org_id: callerOf(request).org_id });
   return result;
+}
+
+/** Waits for the organisation's turn, and refuses unless the member is then still an active admin. */
+export async function lockAsAdmin(db: Db, { id, org_id }: { id: string; org_id: string }): Promise<void> {
+  await lockOrganisation(db, org_id);
+  const { role, active } = await db
+    .selectFrom('members')
+    .select(['role', 'active'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (!active) refuse(refusal('unauthenticated'));
+  if (!can(role, 'administer')) refuse(refusal('forbidden'));
+}
+
+export async function lockOrganisation(db: Db, orgId: string): Promise<void> {
+  await db.selectFrom('organisations').select('id').where('id', '=', orgId).forNoKeyUpdate().execute();
 }

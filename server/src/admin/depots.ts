@@ -39,7 +39,7 @@ export async function createDepot(db: Db, author: Author, values: NewDepot): Pro
     ...(!isAlwaysOpen(depot) && loggedSchedule(depot)),
   };
   await db.insertInto('depots').values(depot).execute();
-  await logEntry(db, author, { subject: 'depot', subject_name: depot.name, action: 'created', after });
+  await logEntry(db, author, { subject: 'depot', subject_id: depot.id, subject_name: depot.name, action: 'created', after });
   return depot;
 }
 
@@ -56,7 +56,7 @@ export async function changeDepot(
   await logChange(
     db,
     author,
-    { subject: 'depot', subject_name: depot.name },
+    { subject: 'depot', subject_id: id, subject_name: depot.name },
     { ...before, ...loggedSchedule(before) },
     { ...depot, ...loggedSchedule(depot) },
   );

@@ -8,14 +8,28 @@ import {
   type ListQuery,
   type Page,
 } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../db/database';
+import { nameAt } from '../db/name-history';
 import { pageOf, readCursor } from '../platform/cursor';
 import type { Author } from './administer';
 
-type Subject = Pick<AdminLogEntry, 'subject' | 'subject_name'>;
+type Subject = Pick<AdminLogEntry, 'subject' | 'subject_name'> & { subject_id?: string };
 type Entry = Subject & Pick<AdminLogEntry, 'action'> & Partial<Pick<AdminLogEntry, 'before' | 'after'>>;
 type Values = NonNullable<AdminLogEntry['after']>;
+
+const ENTRY_TIME = 'admin_log.created_at';
+const NAMES = [
+  sql.raw<string | null>(nameAt('admin_log.actor_id', ENTRY_TIME)).as('actor_name_then'),
+  sql.raw<string | null>(nameAt('admin_log.subject_id', "'infinity'")).as('subject_name_now'),
+  sql
+    .raw<Record<string, string>>(
+      `(select json_strip_nulls(coalesce(json_object_agg(depot, ${nameAt('depot::uuid', ENTRY_TIME)}), '{}'))
+        from unnest(array[before ->> 'depot_id', after ->> 'depot_id']) depot where depot is not null)`,
+    )
+    .as('depot_names_then'),
+];
 
 const entryKeySchema = z.tuple([idField]);
 
@@ -71,7 +85,7 @@ function readEntries(
     .selectFrom('admin_log')
     .leftJoin('members', 'members.id', 'admin_log.actor_id')
     .selectAll('admin_log')
-    .select('members.display_name as actor_name')
+    .select(['members.display_name as actor_name', ...NAMES])
     .where('admin_log.org_id', '=', orgId)
     .orderBy('seq', 'desc')
     .limit(count);
@@ -81,8 +95,9 @@ function readEntries(
     .execute();
 }
 
-function searchedText({ actor_name, action, subject, subject_name, before, after }: AdminLogEntry): string {
+function searchedText(entry: AdminLogEntry): string {
+  const { actor_name, actor_name_then, action, subject, subject_name, subject_name_now, before, after } = entry;
   const values = [before, after].flatMap((fields) => Object.entries(fields ?? {}));
-  const readable = values.filter(([field]) => !field.endsWith('_id')).map(([, value]) => value);
-  return [actor_name, action, subject, subject_name, ...readable].join(' ');
+  const readable = values.filter(([field]) => !/_ids?$/.test(field)).map(([, value]) => value);
+  return [actor_name, actor_name_then, action, subject, subject_name, subject_name_now, ...readable].join(' ');
 }

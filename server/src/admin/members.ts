@@ -64,6 +64,7 @@ export async function changeMember(
   const before = await readMember(db, author.orgId, id, author.now);
   const member = { ...before, ...values };
   const { role, depot_id, display_name, active } = member;
+  if (before.erased === 'name' || (before.erased && active)) refuse(refusal('member_erased'));
   const stepsDown = isActiveAdmin(before) && !isActiveAdmin(member);
   if (stepsDown && before.last_admin) refuse(refusal('last_admin'));
 
@@ -73,7 +74,7 @@ export async function changeMember(
     .where('id', '=', id)
     .execute()
     .catch(refuseViolation);
-  await logChange(db, author, { subject: 'member', subject_name: display_name }, before, member);
+  await logChange(db, author, { subject: 'member', subject_id: id, subject_name: display_name }, before, member);
   if (stepsDown) await revokeInvitesBy(db, author, id);
   return {
     member: await readMember(db, author.orgId, id, author.now),
@@ -98,7 +99,7 @@ function membersInFull(db: Db, orgId: string, now: Date): SelectQueryBuilder<Tab
     and (select count(*) from members where org_id = ${orgId} and ${activeAdmin}) = 1)`;
   return db
     .selectFrom('members')
-    .select([...PUBLIC_COLUMNS, 'user_id', 'email'])
+    .select([...PUBLIC_COLUMNS, 'user_id', 'email', 'erased'])
     .select([openInvites.as('open_invites'), lastAdmin.as('last_admin')])
     .where('org_id', '=', orgId);
 }

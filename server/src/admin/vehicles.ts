@@ -111,6 +111,7 @@ export async function createVehicle(db: Db, author: Author, values: NewVehicle):
   await db.insertInto('vehicles').values(searchable(vehicle)).execute().catch(refuseViolation);
   await logEntry(db, author, {
     subject: 'vehicle',
+    subject_id: vehicle.id,
     subject_name: vehicle.registration,
     action: 'created',
     after,
@@ -132,7 +133,7 @@ export async function changeVehicle(
     .where('id', '=', id)
     .execute()
     .catch(refuseViolation);
-  await logChange(db, author, { subject: 'vehicle', subject_name: vehicle.registration }, before, vehicle);
+  await logChange(db, author, { subject: 'vehicle', subject_id: id, subject_name: vehicle.registration }, before, vehicle);
   return { ...vehicle, off_road_since };
 }
 

@@ -74,6 +74,7 @@ async function ofNotes(db: Db, orgId: string, entries: PendingEntry[]): Promise<
     .selectFrom('case_notes')
     .select(['case_id', 'author_id', 'created_at'])
     .where('id', 'in', entryIds(entries))
+    .where('erases', 'is', null)
     .orderBy('created_at')
     .execute();
   const states = await casesById(

@@ -1,7 +1,7 @@
-import { meChangeSchema, meSchema, type Me } from '@vehicle-cases/domain';
+import { can, meChangeSchema, meSchema, type Me } from '@vehicle-cases/domain';
 import type { Db } from '../db/database';
 import { callerOf, sessionOf } from '../platform/guard';
-import type { Session } from '../platform/sessions';
+import type { Caller, Session } from '../platform/sessions';
 import { activeMemberships, readAccount } from './memberships';
 import type { SignInRoutes } from './services';
 
@@ -9,9 +9,10 @@ const NO_PREFERENCES = { language: null, email_alerts: true };
 
 export const meRoutes: SignInRoutes = async (app, { database, settings }) => {
   async function readMe(db: Db, { user_id, member }: Session): Promise<Me> {
-    const [memberships, account, preferences] = await Promise.all([
+    const [memberships, account, erasures, preferences] = await Promise.all([
       activeMemberships(db, user_id),
       readAccount(db, user_id),
+      member ? countErasures(db, member) : 0,
       member &&
         db
           .selectFrom('members')
@@ -24,6 +25,7 @@ export const meRoutes: SignInRoutes = async (app, { database, settings }) => {
       memberships,
       ...account,
       ...(preferences ?? NO_PREFERENCES),
+      erasures,
       sends_mail: settings.mail !== null,
     };
   }
@@ -54,3 +56,16 @@ export const meRoutes: SignInRoutes = async (app, { database, settings }) => {
       }),
   });
 };
+
+/** Those of content that this member may have seen, so that the count tells a reporter of nothing else. */
+async function countErasures(db: Db, { id, org_id, role }: Caller): Promise<number> {
+  const { count } = await db
+    .selectFrom('erasures')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('org_id', '=', org_id)
+    .$if(!can(role, 'see_all_cases'), (all) =>
+      all.where((is) => is('for_everyone', '=', true).or('reporter_id', '=', id)),
+    )
+    .executeTakeFirstOrThrow();
+  return count;
+}

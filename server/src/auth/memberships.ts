@@ -14,6 +14,7 @@ export function activeMemberships(db: Db, userId: string): Promise<Membership[]>
     .where('active', '=', true)
     .orderBy('org_name')
     .orderBy('members.id')
+    .$narrowType<{ user_id: string }>()
     .execute();
 }
 

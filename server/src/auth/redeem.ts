@@ -49,6 +49,7 @@ async function joinOrganisation(db: Db, userId: string, code: string, now: Date)
     .insertInto('members')
     .values({ id: randomUUID(), ...invite, ...user, active: true })
     .returning(memberSchema.keyof().options)
+    .$narrowType<{ user_id: string }>()
     .executeTakeFirstOrThrow();
   await logJoining(db, member, code, now);
   return member;
@@ -74,6 +75,7 @@ async function logJoining(db: Db, member: Member, code: string, now: Date): Prom
       org_id,
       actor_id: id,
       subject: 'member',
+      subject_id: id,
       subject_name: display_name,
       action: 'joined',
       after: { role, depot_id, code },

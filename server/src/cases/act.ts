@@ -28,7 +28,8 @@ export async function act(
   const facts = await readFacts({ db, caller, state, action });
   const touched = [state, facts.mainCase ?? [], facts.duplicates ?? []].flat();
   const now = await timeAfterEvents(services, db, touched);
-  const decision = decide(state, { action, facts, clientId: earlier.use }, eventContext(caller, now));
+  const clientId = earlier.use === 'retry' && earlier.caseId !== state.id ? 'reused' : earlier.use;
+  const decision = decide(state, { action, facts, clientId }, eventContext(caller, now));
   if ('refusal' in decision) refuse(decision.refusal);
 
   saveChange(db, services.feed, decision, receipt);

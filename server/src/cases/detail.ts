@@ -2,6 +2,7 @@ import {
   can,
   canSeeCase,
   eventsOfType,
+  isErased,
   presentFullCase,
   refusal,
   type CaseExtras,
@@ -12,6 +13,7 @@ import {
 import { deadlinesBySeverity } from '@vehicle-cases/domain/deadline';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { nameAt } from '../db/name-history';
 import { runPrepared } from '../db/prepared';
 import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
@@ -21,13 +23,16 @@ import { viewpointOf } from './viewpoint';
 // Inside JSON, a time would come in the database's own form.
 const CREATED_AT = `to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as created_at`;
 
-const CORRECTED_NAMES = `
-  select coalesce(json_object_agg(value, case key
-      when 'vehicle_id' then (select registration from vehicles where id = value::uuid)
-      when 'category_id' then (select name from categories where id = value::uuid)
-      else (select name from depots where id = value::uuid) end), '{}')
-  from unnest(array[details->'before', details->'after']) side, jsonb_each_text(side)
-  where key <> 'odometer_km'`;
+function correctedNames(time: string): string {
+  return `select coalesce(json_object_agg(value, ${nameAt('value::uuid', time)}), '{}')
+    from unnest(array[details->'before', details->'after']) side, jsonb_each_text(side)
+    where key <> 'odometer_km'`;
+}
+
+const EVENT_TIME = 'case_events.created_at';
+const NAMES_WHEN_REPORTED = `${nameAt('c.vehicle_id', 'c.created_at')} as registration_then,
+  ${nameAt('c.depot_id', 'c.created_at')} as depot_name_then,
+  ${nameAt('c.category_id', 'c.created_at')} as category_name_then`;
 
 const EVENTS = jsonArray(`
   select id, org_id, case_id, seq, type, actor_id, actor_role, from_value, to_value, text, details, hash,
@@ -35,7 +40,11 @@ const EVENTS = jsonArray(`
     (select display_name from members where id = actor_id) as actor_name,
     case when type = 'assigned' then (select display_name from members where id = from_value::uuid) end as from_name,
     case when type = 'assigned' then (select display_name from members where id = to_value::uuid) end as to_name,
-    case when type = 'corrected' then (${CORRECTED_NAMES}) end as names
+    case when type = 'corrected' then (${correctedNames("'infinity'")}) end as names,
+    ${nameAt('actor_id', EVENT_TIME)} as actor_name_then,
+    case when type = 'assigned' then ${nameAt('from_value::uuid', EVENT_TIME)} end as from_name_then,
+    case when type = 'assigned' then ${nameAt('to_value::uuid', EVENT_TIME)} end as to_name_then,
+    case when type = 'corrected' then (${correctedNames(EVENT_TIME)}) end as names_then
   from case_events where case_id = c.id order by seq`);
 
 const PHOTOS = jsonArray(`
@@ -43,8 +52,9 @@ const PHOTOS = jsonArray(`
   from photos where c.photo_count > 0 and case_id = c.id`);
 
 const NOTES = jsonArray(`
-  select id, org_id, case_id, author_id, author_role, text, ${CREATED_AT},
-    (select display_name from members where id = author_id) as author_name
+  select id, org_id, case_id, author_id, author_role, text, erases, salt is null as erased, ${CREATED_AT},
+    (select display_name from members where id = author_id) as author_name,
+    ${nameAt('author_id', 'case_notes.created_at')} as author_name_then
   from case_notes where case_id = c.id order by seq`);
 
 const DUPLICATES = jsonArray(`
@@ -67,7 +77,7 @@ export async function readCase(db: Db, caller: Caller, id: string, now: Date): P
       select ${NAMED_CASE}, c.last_seq, c.fingerprint, c.hold_restorable, c.promoted_by,
         vehicle.make, vehicle.model, vehicle.active as vehicle_active, category.suggested_severity as category_severity,
         case when c.status = 'new' then place.queue_position end as queue_position, place.passed_over,
-        ${DEPOT_SCHEDULE} as schedule,
+        ${DEPOT_SCHEDULE} as schedule, ${sql.raw(NAMES_WHEN_REPORTED)},
         ${sql.raw(EVENTS)} as events, ${sql.raw(PHOTOS)} as photos,
         ${sql.raw(can(caller.role, 'handle_cases') ? FOR_STAFF : 'null')} as staff
       from cases c ${NAME_JOINS}
@@ -76,8 +86,8 @@ export async function readCase(db: Db, caller: Caller, id: string, now: Date): P
       where c.id = ${id} and c.org_id = ${caller.org_id}`,
   );
   if (!stored || !canSeeCase(caller, stored)) refuse(refusal('not_found'));
-  const photos = eventsOfType(stored.events, 'photo_added').flatMap(({ to_value }) =>
-    stored.photos.filter((photo) => photo.id === to_value),
+  const photos = eventsOfType(stored.events, 'photo_added').flatMap((event) =>
+    stored.photos.filter((photo) => photo.id === event.to_value && !isErased(event)),
   );
   const staff = stored.staff && {
     ...stored.staff,

@@ -1,5 +1,6 @@
 import {
   decideNote,
+  ERASED_TEXT,
   type CaseNote,
   type CaseState,
   type NamedNote,
@@ -34,7 +35,8 @@ export async function addNote(
     lockCase(db, caller, caseId),
     runPrepared(
       db,
-      sql<Known>`select (select count(*) from case_notes where case_id = ${caseId}), display_name as author_name
+      sql<Known>`select (select count(*) from case_notes where case_id = ${caseId} and erases is null),
+          display_name as author_name
         from members where id = ${caller.id}`,
     ),
     runPrepared(
@@ -48,17 +50,18 @@ export async function addNote(
   const note = decideNote(state, request, { earlier, count }, context);
   if ('refusal' in note) refuse(note.refusal);
   if (!earlier) saveNote(db, services.feed, state, note, clientId);
-  return { note: { ...note, author_name }, isNew: !earlier };
+  const erasure = { erased: earlier?.text === ERASED_TEXT, erases: null };
+  return { note: { ...note, ...erasure, author_name, author_name_then: author_name }, isNew: !earlier };
 }
 
 export function saveNote(
   db: Db,
   feed: Services['feed'],
   { updated_at }: CaseState,
-  { id, org_id, case_id, author_id, author_role, text, created_at }: CaseNote,
+  { id, org_id, case_id, author_id, author_role, text, created_at, erases }: CaseNote & { erases?: string },
   clientId: string | null = null,
 ): void {
-  db.enqueue(sql`insert into case_notes (id, org_id, case_id, author_id, author_role, text, created_at, client_id)
-    values (${id}, ${org_id}, ${case_id}, ${author_id}, ${author_role}, ${text}, ${created_at}, ${clientId})`);
+  db.enqueue(sql`insert into case_notes (id, org_id, case_id, author_id, author_role, text, created_at, client_id, erases)
+    values (${id}, ${org_id}, ${case_id}, ${author_id}, ${author_role}, ${text}, ${created_at}, ${clientId}, ${erases ?? null})`);
   db.afterCommit(() => feed.publish({ type: 'case', id: case_id, org_id, reporter_id: null, updated_at }));
 }

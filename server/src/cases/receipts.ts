@@ -13,6 +13,9 @@ export interface Receipt {
   key_hash: string;
 }
 
+/** In place of a hash that could confirm a guess at an erased text. */
+const ERASED_KEY = '';
+
 type EarlierUse = { use: 'retry'; caseId: string } | { use: Exclude<ClientIdUse, 'retry'> };
 
 /** Null for a request without a `client_id`. */
@@ -31,10 +34,18 @@ export async function findEarlierUse(db: Db, receipt: Receipt | null): Promise<E
       select case_id, key_hash from action_receipts where member_id = ${member_id} and client_id = ${client_id}`,
   );
   if (!earlier) return { use: 'unused' };
-  return earlier.key_hash === key_hash ? { use: 'retry', caseId: earlier.case_id } : { use: 'reused' };
+  const isRetry = earlier.key_hash === key_hash || earlier.key_hash === ERASED_KEY;
+  return isRetry ? { use: 'retry', caseId: earlier.case_id } : { use: 'reused' };
 }
 
 export function insertReceipt(receipt: Receipt, { org_id, id }: CaseState): RawBuilder<unknown> {
   return sql`insert into action_receipts (org_id, member_id, client_id, case_id, key_hash)
     values (${org_id}, ${receipt.member_id}, ${receipt.client_id}, ${id}, ${receipt.key_hash})`;
+}
+
+/** A receipt does not say which event it made, so all of the member's on the case lose their hash. */
+export function blankReceipts(db: Db, memberId: string, caseId: string): void {
+  db.enqueue(
+    sql`update action_receipts set key_hash = ${ERASED_KEY} where member_id = ${memberId} and case_id = ${caseId}`,
+  );
 }

@@ -11,6 +11,7 @@ import { holdsAndDuplicates } from './migrations/008-holds-and-duplicates';
 import { alerts } from './migrations/009-alerts';
 import { openingHours } from './migrations/011-opening-hours';
 import { ledger } from './migrations/012-ledger';
+import { erasure } from './migrations/013-erasure';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -29,6 +30,7 @@ const MIGRATIONS = [
   alerts,
   openingHours,
   ledger,
+  erasure,
 ];
 const OLDEST_POSTGRES = 15;
 

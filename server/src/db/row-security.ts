@@ -11,6 +11,7 @@ grant usage on schema public to ${EVERYONE};
 grant select on organisations, sla_settings, depots, vehicles, categories to ${EVERYONE};
 grant select (id, org_id, display_name, role, depot_id, active) on members to ${EVERYONE};
 grant select, insert on cases, case_counters, case_texts, case_events, action_receipts, photos to ${EVERYONE};
+grant select (org_id, subject_id, seq, since, name) on name_history to ${EVERYONE};
 grant insert on pending_entries to ${EVERYONE};
 grant select, update (read_at) on alerts to ${EVERYONE};
 grant update (last_number, last_created_at) on case_counters to ${EVERYONE};
@@ -26,7 +27,7 @@ grant select, update (role, depot_id, display_name, active) on members to ${ADMI
 grant select, insert, update, delete on invites to ${ADMIN};
 grant select, insert on admin_log, admin_receipts to ${ADMIN};
 
-revoke execute on function cases_with_text, queue_place, off_road_vehicles, end_sessions from public;
+revoke execute on function cases_with_text, queue_place, off_road_vehicles, end_sessions, record_name from public;
 grant execute on function cases_with_text, queue_place, off_road_vehicles to ${EVERYONE};
 `;
 
@@ -76,7 +77,9 @@ const POLICIES: Record<keyof Tables, Record<string, string>> = {
   ledger_backfills: OWNER_ONLY,
   ledger_queue: OWNER_ONLY,
   checkpoint_mails: OWNER_ONLY,
-  name_history: OWNER_ONLY,
+  name_history: WHOLE_ORG,
+  erasures: OWNER_ONLY,
+  photo_removals: OWNER_ONLY,
   alert_timers: OWNER_ONLY,
   mail_items: OWNER_ONLY,
   mailboxes: OWNER_ONLY,

@@ -10,6 +10,7 @@ import type {
   Invite,
   Language,
   Member,
+  MemberRow,
   Organisation,
   Photo,
   Severity,
@@ -18,24 +19,27 @@ import type {
 } from '@vehicle-cases/domain';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { AlertTables } from './alert-tables';
+import type { ErasureTables } from './erasure-tables';
 import type { LedgerTables, SaltColumns } from './ledger-tables';
 
 /** Times are read and written as ISO strings. Ids and times come from the server process, never from defaults. */
-export interface Tables extends AlertTables, LedgerTables {
+export interface Tables extends AlertTables, ErasureTables, LedgerTables {
   organisations: Organisation;
   sla_settings: SlaHours & { org_id: string; opening_hours_for: Generated<Severity[]> };
   depots: Depot;
   /** `search_key` is the `registrationKey` of the registration. */
   vehicles: Vehicle & { search_key: string };
   categories: Category;
-  members: Member & {
+  members: Omit<Member, 'user_id'> & {
+    user_id: string | null;
+    erased: Generated<NonNullable<MemberRow['erased']> | null>;
     last_used_at: Generated<string | null>;
     language: Generated<Language | null>;
     email_alerts: Generated<boolean>;
   };
   invites: Invite & { created_by: string | null; created_at: string };
   /** `seq` orders entries that share a time. */
-  admin_log: Omit<AdminLogEntry, 'actor_name'> &
+  admin_log: Omit<AdminLogEntry, 'actor_name' | 'actor_name_then' | 'subject_name_now' | 'depot_names_then'> &
     SaltColumns & { org_id: string; seq: GeneratedAlways<number>; subject_id: string | null };
   /** `row_key` is the id, or an invite's code, of what the call with this `client_id` created. */
   admin_receipts: {

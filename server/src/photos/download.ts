@@ -27,7 +27,8 @@ export async function downloadPhoto(
       .where('cases.org_id', '=', caller.org_id)
       .executeTakeFirst(),
   );
-  if (!photo || !canSeeCase(caller, photo)) refuse(refusal('not_found'));
+  const isErased = photo?.sha256 === '';
+  if (!photo || isErased || !canSeeCase(caller, photo)) refuse(refusal('not_found'));
 
   const bytes = await photoStore.get(photo.storage_path);
   if (!bytes) throw new PhotoStoreError(`The photo store has lost ${photo.storage_path}`);

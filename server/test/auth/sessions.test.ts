@@ -31,6 +31,7 @@ describe('a session', () => {
     expect((await call('GET', '/me')).body).toEqual({
       language: null,
       email_alerts: true,
+      erasures: 0,
       sends_mail: false,
       membership: null,
       memberships: [],

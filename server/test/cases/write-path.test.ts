@@ -83,8 +83,9 @@ test('every event and admin change leaves a pending entry in its own transaction
   const pending = await server.database.asOwner((db) =>
     db.selectFrom('pending_entries').selectAll().where('org_id', '=', own.id).orderBy('id').execute(),
   );
-  expect(pending.slice(-4)).toMatchObject([
+  expect(pending.slice(-5)).toMatchObject([
     ...[1, 2, 3].map((seq) => ({ kind: 'event', case_id: taken.id, seq })),
+    { kind: 'name', entry_id: expect.any(String) },
     { kind: 'admin_log', entry_id: expect.any(String) },
   ]);
 });

@@ -24,6 +24,7 @@ const pendingIn = (org) =>
 
 test('two workers hand each entry to the steps once, in the order of its case, over several batches', async () => {
   const org = await makeOrganisation(server);
+  await server.app.worker.runUntilIdle();
   const { id } = await act(org.handler, await reportCase(org), 'take');
   await server.database.asOwner((db) =>
     sql`insert into pending_entries (org_id, kind, case_id, seq)
@@ -42,6 +43,7 @@ test("a step that fails keeps its organisation's entries, and other organisation
     await makeOrganisation(server),
     await makeOrganisation(server),
   ];
+  await server.app.worker.runUntilIdle();
   for (const org of orgs) await reportCase(org);
   async function step(_db, orgId) {
     if (orgId === orgs[1].id) throw new Error('no luck');
