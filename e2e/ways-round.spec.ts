@@ -56,7 +56,7 @@ test('rating a trivial case Critical and taking it, by Take, Assign or Take next
 
 test('taking six cases and working only on the last', async ({ org, openAs, clock }) => {
   clock.advance(-13 * HOUR);
-  for (const _ of [1, 2, 3, 4, 5]) await handled(org, 'high');
+  for (let taken = 0; taken < 5; taken++) await handled(org, 'high');
   await act(org.handler, await handled(org, 'high'), 'start');
   clock.reset();
   await expect(
