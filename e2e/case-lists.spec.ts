@@ -225,3 +225,22 @@ async function restingPlace(row: ReturnType<typeof rows>): Promise<number> {
     .toBe(true);
   return place;
 }
+
+test('a search shows an exact number first, and says when the matches are among the closed cases', async ({
+  org,
+  openAs,
+}) => {
+  await act(org.handler, await reportCase(org, { description: 'Left wing mirror is cracked' }), 'reject', {
+    text: 'No fault',
+  });
+  await reportCase(org, { description: 'Rattles in gear 1 only' });
+  const page = await openAs(org.handler, 'cases');
+  const field = page.getByRole('searchbox', { name: 'Search cases' });
+  await field.fill('1');
+  await expect(rows(page)).toHaveText(numbered(1, 2));
+
+  await field.fill('mirror left');
+  await expect(shown(page, 'Closed cases match this search.')).toBeVisible();
+  await button(page, 'Show the closed cases').click();
+  await expect(rows(page)).toHaveText(numbered(1));
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   ALWAYS_OPEN,
   DEFAULT_SLA_HOURS,
-  registrationKey,
+  vehicleSearchKey,
   type Category,
   type CategoryKind,
   type Depot,
@@ -40,7 +40,7 @@ export async function makeOrganisation(
   };
   const fleet = sampleFleet(org_id);
   await server.database.asOwner(async (db) => {
-    const vehicles = fleet.vehicles.map((row) => ({ ...row, search_key: registrationKey(row.registration) }));
+    const vehicles = fleet.vehicles.map((row) => ({ ...row, search_key: vehicleSearchKey(row) }));
     await db.insertInto('organisations').values(organisation).execute();
     await db
       .insertInto('sla_settings')

@@ -1,5 +1,5 @@
 // What the database's owner can do to the record, and no member can.
-import { foldCase, replay, type CaseEvent } from '@vehicle-cases/domain';
+import { foldText, replay, type CaseEvent } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../server/src/db/database';
 import { appendEntries } from '../server/src/ledger/append';
@@ -49,7 +49,7 @@ export function rewriteCase(
       (select ${columns} from json_populate_record(null::cases, ${JSON.stringify(state)})) where id = ${id}`.execute(
       db,
     );
-    await sql`update case_texts set folded = ${foldCase(state.description)}
+    await sql`update case_texts set folded = ${foldText(state.description)}
       where org_id = ${state.org_id} and number = ${state.number}`.execute(db);
   });
 }

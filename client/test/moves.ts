@@ -70,7 +70,9 @@ const kinds = {
         duplicate: sometimes(fc.boolean()),
         deadline: sometimes(one('met', 'missed')),
         date: sometimes(fc.constant('closed')),
-        q: sometimes(one('2', '#1', 'abc 1', 'VÄX', '0%', 'a_b', 'åä')),
+        q: sometimes(
+          one('2', '#1', 'abc 1', 'VÄX', '0%', 'a_b', 'åä', 'cold brakes', 'door abc', 'Case #2', '12 near'),
+        ),
         sort: one(...SORTS),
       }),
     },

@@ -23,6 +23,7 @@ export * from './cases/query';
 export * from './cases/queue';
 export * from './cases/report';
 export { DUPLICATE_REASON, holdsAfterReopening } from './cases/rules/closing';
+export * from './cases/search';
 export * from './cases/severity';
 export * from './cases/sla';
 export * from './cases/stages';

@@ -5,7 +5,8 @@ import {
   descriptionField,
   inviteCodeField,
   registrationField,
-  searchTerms,
+  exactCaseNumber,
+  matchesSearch,
   typedOdometerField,
   typedRegistration,
 } from '../src';
@@ -95,8 +96,23 @@ it('takes an invite code in any case, with spaces and dashes', () => {
 });
 
 it.each([
-  ['#12', { number: 12, registration: '#12', description: '#12' }],
-  ['12', { number: 12, registration: '12', description: null }],
-  ['ab-1 2', { number: null, registration: 'AB12', description: 'ab-1 2' }],
-  ['-', { number: null, registration: null, description: null }],
-])('searches for %j as %j', (q, terms) => expect(searchTerms(q)).toMatchObject(terms));
+  ['#12', 12],
+  ['12', 12],
+  ['# 12', 12],
+  ['Ärende #12', 12],
+  ['#12 · AB-123', 12],
+  ['bus 12', null],
+  ['ab-12', null],
+])('takes the search %j to name case %j', (q, number) => expect(exactCaseNumber(q)).toBe(number));
+
+it('finds a description by any of its parts, as typed', () => {
+  const text = fc.string({
+    unit: fc.constantFrom(...'aÅß #2·-’%\u00a0Σİ', 'case ', 'o\u0308'),
+    minLength: 3,
+  });
+  fc.assert(
+    fc.property(text, text, text, (before, part, after) =>
+      matchesSearch({ number: 1, registration: 'XYZ-999', description: before + part + after }, part),
+    ),
+  );
+});

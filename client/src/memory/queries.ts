@@ -5,15 +5,13 @@ import {
   caseRowSchema,
   deadlineOutcome,
   fieldRefusal,
-  foldCase,
   isClosed,
   NO_DEADLINE,
   OLDEST_OPEN_COUNT,
   OPEN_STATUSES,
   PAGE_SIZE,
   refusal,
-  registrationKey,
-  searchTerms,
+  matchesSearch,
   STATUSES,
   type CaseQuery,
   type CaseRow,
@@ -64,7 +62,7 @@ function matchingRows(call: MemoryCall, query: CaseQuery): CaseRow[] {
   return [...call.cases.values()]
     .filter((state) => canSeeCase(call.actor, state))
     .map((state) => caseRow(call, state))
-    .filter((row) => matchesFilters(call, row, query) && matchesSearch(row, query))
+    .filter((row) => matchesFilters(call, row, query) && matchesSearch(row, query.q ?? ''))
     .sort(order(query));
 }
 
@@ -89,16 +87,6 @@ function matchesFilters({ actor, fleet, now }: MemoryCall, row: CaseRow, query: 
     to: () => date() <= query.to!,
   };
   return Object.entries(matches).every(([name, test]) => query[name as FilterName] === undefined || test());
-}
-
-function matchesSearch(row: CaseRow, { q }: CaseQuery): boolean {
-  if (q === undefined) return true;
-  const { number, registration, description } = searchTerms(q);
-  return (
-    number === row.number ||
-    (registration !== null && registrationKey(row.registration).includes(registration)) ||
-    (description !== null && foldCase(row.description).includes(description))
-  );
 }
 
 function order(query: CaseQuery): (a: Place, b: Place) => number {

@@ -1,16 +1,6 @@
 import { z } from 'zod';
-import { registrationKey } from '../fleet/registration';
 import { says } from '../input/check';
-import {
-  booleanParameter,
-  cursorField,
-  dateField,
-  foldCase,
-  idField,
-  parameter,
-  searchField,
-} from '../input/fields';
-import { textLength } from '../input/text';
+import { booleanParameter, cursorField, dateField, idField, parameter, searchField } from '../input/fields';
 import { FLAGS, type Flag } from './flags';
 import { SEVERITIES, type Severity } from './severity';
 import { CLOSED_STATUSES, OPEN_STATUSES, STATUSES, type Status } from './status';
@@ -86,23 +76,3 @@ export const caseQuerySchema = z
 export type CaseQuery = z.output<typeof caseQuerySchema>;
 
 export const overviewQuerySchema = z.object({ depot: parameter(idField) });
-
-const MIN_DESCRIPTION_SEARCH = 3;
-
-/** The three things that a search text can match. Each is literal; null means that it matches nothing. */
-export interface SearchTerms {
-  number: number | null;
-  /** Part of a `registrationKey`. */
-  registration: string | null;
-  /** Part of the `foldCase` of a description. */
-  description: string | null;
-}
-
-export function searchTerms(q: string): SearchTerms {
-  const digits = /^#?\s*(\d{1,9})$/.exec(q)?.[1];
-  return {
-    number: digits === undefined ? null : Number(digits),
-    registration: registrationKey(q) || null,
-    description: textLength(q) >= MIN_DESCRIPTION_SEARCH ? foldCase(q) : null,
-  };
-}

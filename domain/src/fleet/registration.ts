@@ -15,7 +15,7 @@ export function typedRegistration(typed: string): string {
   return normaliseRegistration(typed).replace(/[\s-]+/g, '-');
 }
 
-/** What a search compares: the registration without spaces and hyphens. */
+/** The registration without spaces and hyphens. */
 export function registrationKey(text: string): string {
   return normaliseRegistration(text).replace(/[\s-]/g, '');
 }

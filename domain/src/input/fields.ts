@@ -7,11 +7,6 @@ import { textLength, trimToVisible, visibleLength } from './text';
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const PLAUSIBLE_YEAR = /^(19|2\d)\d\d-/;
 
-/** A text as a search compares it. Lower-casing gives a Greek sigma two forms, by its place in the word. */
-export function foldCase(text: string): string {
-  return text.toLowerCase().normalize('NFC').replace(/ς/g, 'σ');
-}
-
 /** A text in which nothing can be seen becomes empty. */
 export function textField(min: number, max: number, problem: MessageKey): z.ZodString {
   return z

@@ -6,7 +6,7 @@ import {
   STATUSES,
   type CaseFilters,
 } from '@vehicle-cases/domain';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActiveFilters } from '@/components/cases/ActiveFilters';
 import { FilterFields, type FilterOptions } from '@/components/cases/FilterFields';
@@ -18,14 +18,13 @@ import { Sheet } from '@/components/common/Sheet';
 import { toParams } from '@/lib/cases/filter-params';
 import { cleared } from '@/lib/cases/filters';
 import { NOTHING_SELECTED } from '@/store/bulk/selection';
-import { useCaseList } from '@/store/cases/list';
 import { useAssignees, useCategories, useDepots, useVehicles } from '@/store/common/pickers';
 import { useCan, useMembership } from '@/store/session';
 import { BulkRunNotice } from '../bulk/BulkRunNotice';
 import { SelectionBar } from '../bulk/SelectionBar';
-import { useSelecting, type Selecting } from '../bulk/use-selecting';
+import { useSelecting } from '../bulk/use-selecting';
 import { ScreenFrame } from '../frame/ScreenFrame';
-import { CaseRows } from './CaseRows';
+import { CaseResults } from './CaseResults';
 import { CaseSearch } from './CaseSearch';
 
 interface Props {
@@ -90,7 +89,7 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
         />
       }
     >
-      <Results
+      <CaseResults
         key={filtersKey(filters)}
         filters={closedOnly ? { ...filters, status: filters.status ?? ['closed'] } : filters}
         empty={empty && sameFilters(filters, starting) ? empty : noMatch}
@@ -126,19 +125,6 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
       </Sheet>
     </ScreenFrame>
   );
-}
-
-/** Mounted afresh for each set of filters, so that a new list starts at its top. */
-function Results({
-  filters,
-  ...parts
-}: {
-  filters: CaseFilters;
-  empty: EmptyCardProps;
-  header: ReactNode;
-  selecting: Selecting;
-}): ReactElement {
-  return <CaseRows {...parts} list={useCaseList(filters)} />;
 }
 
 function sameFilters(a: CaseFilters, b: CaseFilters): boolean {

@@ -25,7 +25,12 @@ export function CaseSearch({ current, onSearch, onOpenFilters }: Props): ReactEl
   return (
     <View style={styles.bar}>
       <View style={styles.field}>
-        <SearchField label={t('cases.list.search')} value={text} onChange={setText} />
+        <SearchField
+          label={t('cases.list.search')}
+          hint={t('cases.list.searchHint')}
+          value={text}
+          onChange={setText}
+        />
       </View>
       <IconButton icon="tune-variant" tone="blue" label={t('cases.filter.title')} onPress={onOpenFilters} />
     </View>

@@ -7,13 +7,14 @@ import { AppIcon } from './AppIcon';
 import { THUMB_SIZED } from './IconButton';
 
 interface Props {
-  /** Also the placeholder. */
   label: string;
+  /** What it searches. Without this, the label is the placeholder. */
+  hint?: string;
   value: string;
   onChange: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChange }: Props): ReactElement {
+export function SearchField({ label, hint, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { card } = useColors();
@@ -32,7 +33,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         dense
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={hint ?? label}
         value={value}
         onChangeText={onChange}
         autoCapitalize="none"

@@ -6,6 +6,7 @@ export const caseKeys = {
   all: ['cases'],
   detail: (id: string): QueryKey => ['cases', 'detail', id],
   list: (screen: string, filters: CaseFilters): QueryKey => ['cases', 'list', screen, filters],
+  search: (filters: CaseFilters): QueryKey => ['cases', 'search', filters],
   overview: (depotId: string | null): QueryKey => ['cases', 'overview', depotId],
   openOnVehicle: (vehicleId: string): QueryKey => ['cases', 'vehicle', vehicleId],
   groupsOnVehicle: (vehicleId: string): QueryKey => ['cases', 'vehicle-groups', vehicleId],

@@ -3,7 +3,7 @@ import {
   fleetVehicleSchema,
   idField,
   PAGE_SIZE,
-  registrationKey,
+  vehicleSearchKey,
   searchMatcher,
   timeField,
   type NewVehicle,
@@ -133,7 +133,13 @@ export async function changeVehicle(
     .where('id', '=', id)
     .execute()
     .catch(refuseViolation);
-  await logChange(db, author, { subject: 'vehicle', subject_id: id, subject_name: vehicle.registration }, before, vehicle);
+  await logChange(
+    db,
+    author,
+    { subject: 'vehicle', subject_id: id, subject_name: vehicle.registration },
+    before,
+    vehicle,
+  );
   return { ...vehicle, off_road_since };
 }
 
@@ -143,5 +149,5 @@ function plateOrder(registration: RawBuilder<unknown> | string): RawBuilder<stri
 }
 
 function searchable(vehicle: Vehicle): Tables['vehicles'] {
-  return { ...vehicle, search_key: registrationKey(vehicle.registration) };
+  return { ...vehicle, search_key: vehicleSearchKey(vehicle) };
 }

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   eventsOfType,
   firstBrokenLink,
-  foldCase,
+  foldText,
   replay,
   type CaseState,
   type Photo,
@@ -37,7 +37,7 @@ function rowFaults(row: CaseState, replayed: CaseState): string[] {
 
 /** A changed copy would hide the case from search. */
 function searchFaults({ searchText }: CaseRecord, { description, reporter_id }: CaseState): string[] {
-  const same = searchText?.folded === foldCase(description) && searchText.reporter_id === reporter_id;
+  const same = searchText?.folded === foldText(description) && searchText.reporter_id === reporter_id;
   return same ? [] : ['its text for search has been changed or removed'];
 }
 

@@ -1,14 +1,21 @@
-import { searchTerms, type SearchTerms } from '@vehicle-cases/domain';
+import { searchWords, type SearchWord } from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
-import { runPlanned } from '../db/prepared';
-import type { Condition } from './filters';
+import { runPlanned, runPrepared } from '../db/prepared';
+import { allOf, type Condition } from './filters';
 import { firstCases, type Selection } from './selection';
 
 // How many rows from the top of the list are read, at first and when those hold a few matches.
 export const FIRST_LOOK = 500;
 const LONGER_LOOK = 10_000;
 const PROMISING_MATCHES = 2;
+// The cases of this many vehicles can be checked one by one.
+const FEW_VEHICLES = 50;
+
+interface Word extends SearchWord {
+  /** The vehicles that it matches, or some more than `FEW_VEHICLES` of them. */
+  vehicleIds: string[];
+}
 
 /**
  * A condition that holds for the first matches of a selection, and for no case that does not match.
@@ -21,30 +28,46 @@ export async function searchCondition(
   selection: Selection,
   limit: number,
 ): Promise<Condition> {
-  const terms = searchTerms(q);
-  let top = await matchesAtTop(db, terms, selection, limit, FIRST_LOOK);
+  const words = await Promise.all(searchWords(q).map((word) => withVehicles(db, word)));
+  const narrowest = words
+    .filter(namesCaseOrVehicle)
+    .sort((a, b) => a.vehicleIds.length - b.vehicleIds.length)[0];
+  // A whole registration or "#12" is too rare in descriptions for the top of the list to be worth reading.
+  if (narrowest && /\d/.test(narrowest.text) && isRare(narrowest)) return indexedMatches(words, narrowest);
+
+  let top = await matchesAtTop(db, words, selection, limit, FIRST_LOOK);
   if (!top.suffices && top.numbers.length >= PROMISING_MATCHES) {
-    top = await matchesAtTop(db, terms, selection, limit, LONGER_LOOK);
+    top = await matchesAtTop(db, words, selection, limit, LONGER_LOOK);
   }
-  return top.suffices
-    ? sql`c.number = any(${top.numbers})`
-    : sql`c.number = any(array(${allMatches(terms)}))`;
+  return top.suffices ? sql`c.number = any(${top.numbers})` : indexedMatches(words, narrowest);
+}
+
+async function withVehicles(db: Db, word: SearchWord): Promise<Word> {
+  if (word.vehicle === '') return { ...word, vehicleIds: [] };
+  const found = await runPrepared(
+    db,
+    sql<{ id: string }>`${matchingVehicles(word)} limit ${sql.lit(FEW_VEHICLES + 1)}`,
+  );
+  return { ...word, vehicleIds: found.map(({ id }) => id) };
+}
+
+function namesCaseOrVehicle({ number, vehicleIds }: Word): boolean {
+  return number !== null || vehicleIds.length > 0;
+}
+
+function isRare({ text, vehicleIds }: Word): boolean {
+  return text.length >= 5 && vehicleIds.length <= 1;
 }
 
 /** They suffice when they fill the page, or when the list ends above `depth`. The row at `depth` shows that it did not. */
 async function matchesAtTop(
   db: Db,
-  terms: SearchTerms,
+  words: Word[],
   selection: Selection,
   limit: number,
   depth: number,
 ): Promise<{ numbers: number[]; suffices: boolean }> {
   const { order } = selection;
-  const matches = sql`(
-    c.number = ${terms.number}
-    or c.vehicle_id in (${matchingVehicles(terms)})
-    or (select folded like ${likePattern(terms)} from case_texts t where t.org_id = c.org_id and t.number = c.number)
-  ) is true`;
   const rows = await runPlanned(
     db,
     sql<{ number: number; place: number }>`
@@ -52,24 +75,46 @@ async function matchesAtTop(
         select ${order.columns}, c.org_id, c.vehicle_id, row_number() over (${order.clause} rows current row) as place
         from ${firstCases(selection, depth)} c
       ) c
-      where c.place = ${depth} or ${matches}
+      where c.place = ${depth} or ${matchesEvery(words)}
       ${order.clause} limit ${limit}`,
   );
   const numbers = rows.filter(({ place }) => place < depth).map(({ number }) => number);
   return { numbers, suffices: numbers.length === rows.length };
 }
 
-function allMatches(terms: SearchTerms): RawBuilder<number> {
-  return sql`
-    select ${terms.number}::integer
-    union all select number from cases where vehicle_id = any(array(${matchingVehicles(terms)}))
-    union all select * from cases_with_text(${likePattern(terms)})`;
+/**
+ * The indexes give the cases that match the words which only a description can hold, and the narrowest of the
+ * others. Those cases are then checked for the rest.
+ */
+function indexedMatches(words: Word[], narrowest: Word | undefined): Condition {
+  const inText = words.filter((word) => !namesCaseOrVehicle(word));
+  const textIsNarrower =
+    inText.some(({ text }) => text.length >= 3) && (narrowest?.vehicleIds.length ?? 0) > FEW_VEHICLES;
+  const other = textIsNarrower ? undefined : narrowest;
+  const texts = [...inText, ...(other ? [other] : [])].map(({ text }) => text);
+  const candidates = sql`select * from cases_with_text(variadic ${texts}::text[])
+    ${other ? sql`union all select ${other.number}::integer union all select number from cases c where ${onVehicle(other)}` : sql``}`;
+  const areAllMatches = other ? words.length === 1 : inText.length === words.length;
+  return allOf([sql`c.number = any(array(${candidates}))`, !areAllMatches && matchesEvery(words)]);
 }
 
-function matchingVehicles({ registration }: SearchTerms): RawBuilder<string> {
-  return sql`select id from vehicles where strpos(search_key, ${registration}) > 0`;
+/** The domain's `matchesSearch` in SQL. */
+function matchesEvery(words: Word[]): Condition {
+  const each = words.map((word) => {
+    const inText = sql`strpos(t.folded, ${word.text}) > 0`;
+    return namesCaseOrVehicle(word)
+      ? sql`(c.number = ${word.number} or ${onVehicle(word)} or ${inText})`
+      : inText;
+  });
+  return sql`(select ${allOf(each)} from case_texts t where t.org_id = c.org_id and t.number = c.number) is true`;
 }
 
-function likePattern({ description }: SearchTerms): string | null {
-  return description && `%${description.replace(/[\\%_]/g, '\\$&')}%`;
+function onVehicle(word: Word): Condition {
+  return word.vehicleIds.length > FEW_VEHICLES
+    ? sql`c.vehicle_id in (${matchingVehicles(word)})`
+    : sql`c.vehicle_id = any(${word.vehicleIds}::uuid[])`;
+}
+
+function matchingVehicles({ vehicle }: SearchWord): RawBuilder<string> {
+  return sql`select id from vehicles where strpos(search_key, ${vehicle}) > 0`;
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   canSeeCase,
-  foldCase,
+  foldText,
   refusal,
   type Actor,
   type CaseEvent,
@@ -22,7 +22,11 @@ import { columnList, STATE } from './columns';
 import { insertReceipt, type Receipt } from './receipts';
 
 /** The case as it now is, locked until the transaction ends. One that the caller may not see is not found. */
-export async function lockCase(db: Db, caller: Pick<Caller, 'id' | 'org_id' | 'role'>, id: string): Promise<CaseState> {
+export async function lockCase(
+  db: Db,
+  caller: Pick<Caller, 'id' | 'org_id' | 'role'>,
+  id: string,
+): Promise<CaseState> {
   const [state] = await runPrepared(
     db,
     sql<CaseState>`select ${STATE} from cases where id = ${id} and org_id = ${caller.org_id} for no key update`,
@@ -50,7 +54,9 @@ export function saveChange(
   if (!before) db.enqueue(insertCase(state));
   const writes = [
     ...(before ? [sql`changed as (${updateCase(before, state)})`] : []),
-    ...(before && before.description !== state.description ? [sql`searchable as (${updateText(state)})`] : []),
+    ...(before && before.description !== state.description
+      ? [sql`searchable as (${updateText(state)})`]
+      : []),
     ...(receipt ? [sql`receipt as (${insertReceipt(receipt, state)})`] : []),
     sql`pending as (${insertPending(state, events)})`,
   ];
@@ -72,13 +78,13 @@ function vehiclesAffected(before: CaseState | null, state: CaseState): Set<strin
 function insertCase(state: CaseState): RawBuilder<unknown> {
   return sql`with searchable as (
       insert into case_texts (org_id, reporter_id, number, folded)
-      values (${state.org_id}, ${state.reporter_id}, ${state.number}, ${foldCase(state.description)})
+      values (${state.org_id}, ${state.reporter_id}, ${state.number}, ${foldText(state.description)})
     )
     ${insertCases([state])}`;
 }
 
 function updateText({ org_id, number, description }: CaseState): RawBuilder<unknown> {
-  return sql`update case_texts set folded = ${foldCase(description)} where org_id = ${org_id} and number = ${number}`;
+  return sql`update case_texts set folded = ${foldText(description)} where org_id = ${org_id} and number = ${number}`;
 }
 
 /** The rows alone. Outside this file it is only for seeding. */

@@ -12,13 +12,14 @@ import { alerts } from './migrations/009-alerts';
 import { openingHours } from './migrations/011-opening-hours';
 import { ledger } from './migrations/012-ledger';
 import { erasure } from './migrations/013-erasure';
+import { searchByWords } from './migrations/014-search-words';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
 import { FIND_TRIGRAMS, LINK_TRIGRAMS } from './trigram-schema';
 
 /** In order. A released migration is never edited. */
-const MIGRATIONS = [
+const MIGRATIONS: (string | Work<void>)[] = [
   organisations,
   signIn,
   cases,
@@ -31,6 +32,7 @@ const MIGRATIONS = [
   openingHours,
   ledger,
   erasure,
+  searchByWords,
 ];
 const OLDEST_POSTGRES = 15;
 
@@ -62,7 +64,7 @@ async function upgrade(db: Db): Promise<void> {
   }
   await sql.raw(FIND_TRIGRAMS).execute(db);
   for (const [place, script] of MIGRATIONS.slice(applied).entries()) {
-    await sql.raw(script).execute(db);
+    await (typeof script === 'string' ? sql.raw(script).execute(db) : script(db));
     await sql`insert into migrations values (${applied + place + 1})`.execute(db);
   }
   for (const script of [LINK_TRIGRAMS, ROW_SECURITY, CLOSE_TO_OTHER_USERS]) await sql.raw(script).execute(db);

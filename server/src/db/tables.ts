@@ -27,7 +27,7 @@ export interface Tables extends AlertTables, ErasureTables, LedgerTables {
   organisations: Organisation;
   sla_settings: SlaHours & { org_id: string; opening_hours_for: Generated<Severity[]> };
   depots: Depot;
-  /** `search_key` is the `registrationKey` of the registration. */
+  /** `search_key` is its `vehicleSearchKey`. */
   vehicles: Vehicle & { search_key: string };
   categories: Category;
   members: Omit<Member, 'user_id'> & {
@@ -74,7 +74,7 @@ export interface Tables extends AlertTables, ErasureTables, LedgerTables {
   /** `priority` is the `priorityRank` of the case, and `due_order` its deadline or `NO_DEADLINE`. */
   cases: CaseState & { priority: GeneratedAlways<number>; due_order: GeneratedAlways<string> };
   case_counters: { org_id: string; last_number: number; last_created_at: string | null };
-  /** `folded` is the `foldCase` of the description. */
+  /** `folded` is the `foldText` of the description. */
   case_texts: { org_id: string; number: number; reporter_id: string; folded: string };
   case_events: CaseEvent;
   case_notes: CaseNote &

@@ -1,3 +1,4 @@
+import { vehicleSearchKey } from '@vehicle-cases/domain';
 import { afterAll, describe, expect, test } from 'vitest';
 import { FIRST_LOOK } from '../../src/cases/search';
 import { reportCase } from '../../../test-support/cases';
@@ -16,6 +17,8 @@ const DESCRIPTIONS = [
   'HÖGER DÖRR går inte att låsa',
   'Vänster do\u0308rr, typed with a combining mark',
   'Path C:\\logs is full',
+  'Left wing mirror is cracked',
+  'Won’t start, and the brake  pedal is soft',
 ];
 
 // The same searches are answered by reading the top of the list, and by the indexes when the list is long.
@@ -34,6 +37,13 @@ describe.each([
   await server.database.asOwner((db) =>
     db.insertInto('case_counters').values({ org_id: org.id, last_number: descriptions.length }).execute(),
   );
+  await server.database.asOwner((db) =>
+    db
+      .updateTable('vehicles')
+      .set({ search_key: vehicleSearchKey({ ...org.vehicles[2], fleet_number: '007123' }) })
+      .where('id', '=', org.vehicles[2].id)
+      .execute(),
+  );
   await reportCase(
     org,
     { vehicle_id: org.vehicles[2].id, description: 'Dörren skramlar' },
@@ -51,12 +61,24 @@ describe.each([
     [':\\l', [7]],
     ['%%%', []],
     ['BATTERY SHOWS', [1, 2]],
-    ['dörr', [5, 6, 8]],
+    ['dörr', [5, 6, 10]],
     ['LÅSA', [5]],
-    ['dorr', []],
-    ['ba', []],
-    ['äö 7', [8]],
-    ['åäö-789', [8]],
+    ['dorr', [5, 6, 10]],
+    ['ba', [1, 2]],
+    ['äö 7', [10]],
+    ['åäö-789', [10]],
+    ['aao789', [10]],
+    ['mirror left', [8]],
+    ["won't start", [9]],
+    ['brake pedal', [9]],
+    ['mirror battery', []],
+    ['cracked ABC-123', [8]],
+    ['cracked ÅÄÖ-789', []],
+    ['0071 skramlar', [10]],
+    ["'); --", []],
+    [`Case #${others + 2}`, [2]],
+    [`#${others + 2} · ABC-123`, [2]],
+    [`#${others + 2} · DEF-456`, []],
     [`#${others + 4}`, [4]],
     [`${others + 5}`, [5]],
   ])('%s finds %j', async (q, expected) => {
@@ -65,8 +87,8 @@ describe.each([
 
   test('a reporter finds only their own cases', async () => {
     expect(await found('dörr', org.reporter)).toEqual([5, 6]);
-    expect(await found(`#${others + 8}`, org.reporter)).toEqual([]);
-    expect(await found('789', org.reporter)).not.toContain(8);
+    expect(await found(`#${others + 10}`, org.reporter)).toEqual([]);
+    expect(await found('789', org.reporter)).not.toContain(10);
   });
 
   test('no match is cut off, however many pages they fill', async () => {

@@ -84,7 +84,7 @@ test('search ignores the case of å, ä and ö in a database whose locale knows 
   for (const q of ['dörr', 'Går', 'stänga'])
     expect(await numbers(org.handler, `q=${encodeURIComponent(q)}`)).toEqual([1]);
   const byIndex = await server.database.asMember(org.handler, (db) =>
-    sql`select set_config('enable_seqscan', 'off', true), cases_with_text('%dörr%')`.execute(db),
+    sql`select set_config('enable_seqscan', 'off', true), cases_with_text('dorr')`.execute(db),
   );
   expect(byIndex.rows).toMatchObject([{ cases_with_text: 1 }]);
 });

@@ -129,7 +129,7 @@ test('only admins read emails', async () => {
 });
 
 test('the functions that run as the owner keep the same limits', async () => {
-  const search = `select * from cases_with_text('%brakes%') number order by 1`;
+  const search = `select * from cases_with_text('brakes') number order by 1`;
   const place = async (person: Person, id?: string): Promise<unknown> =>
     (await raw(person, `select queue_position from queue_place('${id}', false)`))[0];
 

@@ -40,7 +40,7 @@ test("a second installation on a cluster is told what it lacks, and cannot read 
     where relnamespace = 'public'::regnamespace and relkind = 'r' and has_any_column_privilege(oid, 'select')`,
   );
   expect(await query(cluster.url + asAdmin, 'select from cases')).toHaveLength(1);
-  for (const source of [...readable.map(({ relname }) => relname), `cases_with_text('%brakes%')`]) {
+  for (const source of [...readable.map(({ relname }) => relname), `cases_with_text('brakes')`]) {
     expect([source, await query(ours + asAdmin, `select from ${source}`)]).toEqual([source, []]);
   }
   expect(await numbers(org.handler)).toEqual([1]);

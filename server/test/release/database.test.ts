@@ -79,6 +79,11 @@ describe("0.1.0's database, as it was left", () => {
     ]);
   });
 
+  test('descriptions and registrations are found without their accents', async () => {
+    const { body } = await server.people.manager.call('GET', '/cases?q=lacker+aao789+kylarvatska');
+    expect(body.items.map(({ id }) => id)).toEqual([server.cases.newNotDrivable.id]);
+  });
+
   test('verify-audit finds every case, event and photo, and no fault', () => expectSound(release.tally));
 
   test('the published form gives every hash, and each photo has the bytes that its event recorded', async () => {

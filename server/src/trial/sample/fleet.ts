@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ALWAYS_OPEN, registrationKey, type Vehicle } from '@vehicle-cases/domain';
+import { ALWAYS_OPEN, vehicleSearchKey, type Vehicle } from '@vehicle-cases/domain';
 import { createOrganisation } from '../../admin/new-organisation';
 import { rememberUser } from '../../auth/users';
 import type { Db } from '../../db/database';
@@ -47,7 +47,7 @@ export async function createFleet(
   );
   const searchable = vehicles.map((vehicle) => ({
     ...vehicle,
-    search_key: registrationKey(vehicle.registration),
+    search_key: vehicleSearchKey(vehicle),
   }));
   await db.insertInto('vehicles').values(searchable).execute();
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { foldCase } from '@vehicle-cases/domain';
+import { foldText } from '@vehicle-cases/domain';
 import { insertCases } from '../../cases/store';
 import type { Db } from '../../db/database';
 import { photoKey, type PhotoStore } from '../../photos/store';
@@ -36,7 +36,7 @@ export async function seedSample(db: Db, store: PhotoStore, issuer: string, now:
 async function storeCases(db: Db, org_id: string, simulator: CaseSimulator): Promise<void> {
   const cases = [...simulator.cases.values()];
   const texts = cases.map(({ number, reporter_id, description }) => {
-    return { org_id, number, reporter_id, folded: foldCase(description) };
+    return { org_id, number, reporter_id, folded: foldText(description) };
   });
   await insertCases(cases).execute(db);
   await db.insertInto('case_texts').values(texts).execute();
