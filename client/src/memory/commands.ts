@@ -1,5 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import {
   actionKey,
   byPriority,
@@ -20,6 +18,7 @@ import {
   type TakeNextRequest,
 } from '@vehicle-cases/domain';
 import { v4 as uuid } from 'uuid';
+import { sha256 } from '../record/hash';
 import { factsFor } from './facts';
 import { findById } from './fleet';
 import { refuse } from './refuse';
@@ -103,5 +102,5 @@ function unknownId(field: string): never {
 }
 
 function eventContext({ actor, now }: MemoryCall): EventContext {
-  return { actor, now, newId: () => uuid(), sha256: (text) => bytesToHex(sha256(utf8ToBytes(text))) };
+  return { actor, now, newId: () => uuid(), sha256 };
 }

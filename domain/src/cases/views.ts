@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CATEGORY_KINDS } from '../fleet/fleet';
+import { checkpointSchema } from '../ledger/checkpoint';
 import { caseEventSchema, filedReportSchema, type CaseEvent } from './event';
 import { FLAGS } from './flags';
 import { namedNoteSchema } from './note';
@@ -75,7 +76,13 @@ export function withPresentNames(
   event: CaseEvent & Omit<z.infer<typeof eventNamesSchema>, NamesThen>,
 ): TimelineEvent {
   const { actor_name, from_name, to_name, names } = event;
-  return { actor_name_then: actor_name, from_name_then: from_name, to_name_then: to_name, names_then: names, ...event };
+  return {
+    actor_name_then: actor_name,
+    from_name_then: from_name,
+    to_name_then: to_name,
+    names_then: names,
+    ...event,
+  };
 }
 
 const duplicateSchema = caseRowSchema.pick({
@@ -94,7 +101,9 @@ function forStaff<Schema extends z.ZodType>(schema: Schema, meaning: string): z.
 export const fullCaseSchema = caseRowSchema.extend({
   make: z.string(),
   model: z.string(),
-  registration_then: z.string().meta({ description: 'Each of these is as it was when the case was reported' }),
+  registration_then: z
+    .string()
+    .meta({ description: 'Each of these is as it was when the case was reported' }),
   depot_name_then: z.string(),
   category_name_then: z.string(),
   events: z.array(timelineEventSchema),
@@ -118,6 +127,7 @@ export type FullCase = z.infer<typeof fullCaseSchema>;
 /** A case for its PDF. Phones cannot be trusted with named time zones, so the server gives the offsets. */
 export const caseExportSchema = z.object({
   case: fullCaseSchema,
+  checkpoint: forStaff(checkpointSchema, "the ledger's newest"),
   org_name: z.string(),
   time_zone: z.string(),
   exported_at: time,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { can, offeredActions } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { HandlingFacts } from '@/components/cases/HandlingFacts';
 import { LatestMessage } from '@/components/cases/LatestMessage';
 import { ReportFacts } from '@/components/cases/ReportFacts';
 import { Timeline } from '@/components/cases/Timeline';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
@@ -37,6 +39,7 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactEle
 
 function CaseDetail({ open }: { open: OpenCase }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const member = useMembership();
   const now = useNow();
   const { version: item, newEvents } = open;
@@ -78,7 +81,16 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
             now={now}
           />
         </Card>
-        <Fingerprint item={item} />
+        <Fingerprint
+          label={t('handling.timeline.fingerprint', { seq: item.last_seq })}
+          hash={item.fingerprint}
+        />
+        <Button
+          mode="text"
+          icon="shield-search"
+          label={t('record.check')}
+          onPress={() => navigation.navigate('CheckRecord', { id: item.id })}
+        />
       </Section>
     </CaseFrame>
   );

@@ -7,6 +7,7 @@ import type { AdminParams } from '../admin/topic';
 import type { AlertsParams } from '../alerts/topic';
 import type { BulkParams } from '../bulk/topic';
 import type { CasesParams } from '../cases/topic';
+import type { RecordParams } from '../record/topic';
 import type { ReportParams } from '../report/topic';
 import type { StatisticsParams } from '../statistics/topic';
 import type { TriageParams } from '../triage/topic';
@@ -20,6 +21,7 @@ type TopicParams = AdminParams &
   BulkParams &
   CasesParams &
   TriageParams &
+  RecordParams &
   ReportParams &
   StatisticsParams &
   VehiclesParams & { Join: undefined };

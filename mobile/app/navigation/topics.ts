@@ -6,6 +6,7 @@ import { casesTopic } from '../cases/topic';
 import { homeTopic } from '../home/topic';
 import { overviewTopic } from '../overview/topic';
 import { profileTopic } from '../profile/topic';
+import { recordTopic } from '../record/topic';
 import { reportTopic } from '../report/topic';
 import { statisticsTopic } from '../statistics/topic';
 import { triageTopic } from '../triage/topic';
@@ -25,6 +26,7 @@ const TOPICS = [
   alertsTopic,
   triageTopic,
   bulkTopic,
+  recordTopic,
 ];
 
 export const SERVICES = TOPICS.flatMap((topic) => topic.Service ?? []);

@@ -18,6 +18,7 @@ import { useOpenCaseList } from '../cases/use-open-case-list';
 import { FleetRequired } from '../frame/FleetRequired';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
+import { CheckpointWarning } from '../record/CheckpointWarning';
 import { OffRoadSignal } from '../vehicles/OffRoadCount';
 
 // Cases become overdue or need triage by the clock alone, and no stream tells of that.
@@ -55,6 +56,7 @@ function Overview(): ReactElement {
   );
   return (
     <ScreenFrame title={t('common.tabs.Overview')} subtitle={org_name} pinned={controls}>
+      <CheckpointWarning />
       <Loaded figures query={overview}>
         {(data) => (
           <>

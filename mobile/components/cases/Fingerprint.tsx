@@ -1,18 +1,15 @@
-import type { FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 
-export function Fingerprint({ item }: { item: FullCase }): ReactElement {
-  const { t } = useTranslation();
+export function Fingerprint({ label, hash }: { label: string; hash: string }): ReactElement {
   return (
     <View>
       <AppText variant="labelMedium" muted bold>
-        {t('handling.timeline.fingerprint', { seq: item.last_seq })}
+        {label}
       </AppText>
       <AppText variant="bodySmall" muted selectable style={styles.hash}>
-        {item.fingerprint}
+        {hash}
       </AppText>
     </View>
   );

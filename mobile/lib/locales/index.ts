@@ -10,6 +10,7 @@ import { home } from './home';
 import { overview } from './overview';
 import { pdf } from './pdf';
 import { rating } from './rating';
+import { record } from './record';
 import { report } from './report';
 import { session } from './session';
 import { statistics } from './statistics';
@@ -28,6 +29,7 @@ const TOPICS = {
   overview,
   pdf,
   rating,
+  record,
   report,
   session,
   statistics,

@@ -1,4 +1,10 @@
-import { notableReportTime, type CaseExport, type FullCase, type Language } from '@vehicle-cases/domain';
+import {
+  checkpointText,
+  notableReportTime,
+  type CaseExport,
+  type FullCase,
+  type Language,
+} from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import { duplicateStatus, rejectReason } from '../cases/duplicates';
 import { eventChanges, eventSentence, eventText } from '../cases/event-table';
@@ -49,6 +55,7 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
   ${timeline(item, wording)}
   <footer>
     ${t('handling.timeline.fingerprint', { seq: item.last_seq })}<code>${item.fingerprint}</code>
+    ${exported.checkpoint ? markup`${t('record.pdf')}<code>${checkpointText(exported.checkpoint)}</code>` : null}
     <p class="muted">${t('pdf.fingerprintHint')}</p>
   </footer>
 </body>

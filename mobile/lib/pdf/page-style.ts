@@ -19,7 +19,7 @@ th { width: 30%; color: #2c3e50; }
 .photos { orphans: 1; widows: 1; }
 img { display: inline-block; max-width: 48%; max-height: 190pt; margin: 0 2% 6pt 0; vertical-align: top; }
 footer { margin-top: 16pt; padding-top: 8pt; border-top: 1px solid #ccd3dc; font-size: 8.5pt; text-align: center; }
-code { display: block; margin: 2pt 0; font: 9pt Menlo, 'DejaVu Sans Mono', monospace; }
+code { display: block; overflow-wrap: anywhere; margin: 2pt 0; font: 9pt Menlo, 'DejaVu Sans Mono', monospace; }
 .muted { color: #566270; font-size: 9pt; font-weight: normal; }
 .typed { white-space: pre-wrap; }
 .boxed { padding: 8pt; border: 1px solid #ccd3dc; border-radius: 3pt; }

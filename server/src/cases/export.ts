@@ -1,6 +1,7 @@
-import { eventsOfType, type CaseExport, type FullCase } from '@vehicle-cases/domain';
+import { can, eventsOfType, type CaseExport, type FullCase } from '@vehicle-cases/domain';
 import { utcOffsetMinutes } from '@vehicle-cases/domain/calendar';
 import type { Db } from '../db/database';
+import { readCheckpoint } from '../platform/ledger-tree';
 import type { Caller } from '../platform/sessions';
 import { readCase } from './detail';
 
@@ -11,12 +12,20 @@ export async function exportCase(db: Db, caller: Caller, id: string, now: Date):
     .where('id', '=', caller.org_id)
     .executeTakeFirstOrThrow();
   const shown = await readCase(db, caller, id, now);
+  const checkpoint = can(caller.role, 'see_all_cases') ? await readCheckpoint(db, caller.org_id) : null;
   const exported_at = now.toISOString();
   const offsets = [exported_at, ...timesIn(shown)].map((time) => [
     time,
     utcOffsetMinutes(new Date(time), time_zone),
   ]);
-  return { case: shown, org_name: name, time_zone, exported_at, utc_offsets: Object.fromEntries(offsets) };
+  return {
+    case: shown,
+    checkpoint,
+    org_name: name,
+    time_zone,
+    exported_at,
+    utc_offsets: Object.fromEntries(offsets),
+  };
 }
 
 function timesIn(shown: FullCase): string[] {

@@ -40,7 +40,11 @@ export async function proveCase(db: Db, orgId: string, caseId: string): Promise<
   ]);
   if (!known) refuse(refusal('not_found'));
   const entries = sql`(select * from ledger_entries where case_id = ${caseId} offset 0) entry`;
-  const [events, notes] = await Promise.all([
+  const [[counted], events, notes] = await Promise.all([
+    runPrepared(
+      db,
+      sql<{ count: number }>`select count(*) from ${entries} where position <= ${checkpoint.size}`,
+    ),
     runPrepared(
       db,
       sql<
@@ -64,6 +68,7 @@ export async function proveCase(db: Db, orgId: string, caseId: string): Promise<
   }
   return {
     checkpoint,
+    entries: counted!.count,
     events: events.map((event) => ({ seq: event.seq, ...inclusion(event, eventLeaf(event)) })),
     notes: notes.map((note) => ({
       id: note.id,
