@@ -21,6 +21,7 @@ const MAY_IMPORT = {
   ),
   'server/src/photos': [...server('cases', 'db', 'platform'), 'domain'],
   'server/src/statistics': [...server('cases', 'db', 'platform'), 'domain'],
+  'server/src/erasure': [...server('admin', 'cases', 'photos', 'db', 'platform'), 'domain'],
   'server/src/audit': [...server('cases', 'photos', 'db', 'platform'), 'domain'],
   'server/src': ['domain'],
   'mobile/lib': ['domain'],

@@ -9,12 +9,14 @@ import { authRoutes } from './auth/routes';
 import { signInSweep } from './auth/sweep';
 import { caseRoutes } from './cases/routes';
 import type { Database } from './db/database';
+import { erasureRoutes } from './erasure/routes';
 import { ledgerBackfillJob } from './ledger/backfill';
 import { checkpointMailJob } from './ledger/mail';
 import { ledgerRoutes } from './ledger/routes';
 import { ledgerStep } from './ledger/step';
 import { liveRoutes } from './live/routes';
 import { checkPhotoStore } from './photos/health';
+import { photoRemovalJob } from './photos/removals';
 import { photoRoutes } from './photos/routes';
 import type { PhotoStore } from './photos/store';
 import type { Clock } from './platform/clock';
@@ -75,6 +77,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
       ...(mailing ? [alertMailJob(mailing), checkpointMailJob(mailing)] : []),
       readAlertSweep(services),
       signInSweep(services),
+      photoRemovalJob({ ...services, photoStore }),
     ],
   });
   app.decorate('worker', worker);
@@ -87,6 +90,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   await app.register(adminRoutes, services);
   await app.register(caseRoutes, services);
   await app.register(photoRoutes, { ...services, photoStore });
+  await app.register(erasureRoutes, { ...services, photoStore });
   await app.register(liveRoutes, { ...services, liveSessions: liveSessionFinder(database, clock) });
   await app.register(alertRoutes, services);
   await app.register(ledgerRoutes, services);

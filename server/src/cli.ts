@@ -49,6 +49,12 @@ program
   )
   .action(async (options) => (await import('./commands/verify-audit')).verifyAudit(options));
 
+program
+  .command('erase-again')
+  .description('after a restore, repeat the erasures that were made since the backup')
+  .argument('<file>', "the servers' log, or any file with its lines about erasures")
+  .action(async (file) => (await import('./commands/erase-again')).eraseAgainFrom(file));
+
 try {
   await program.parseAsync();
 } catch (error) {

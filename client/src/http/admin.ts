@@ -42,6 +42,7 @@ export interface AdminCalls {
     list(query?: MemberQuery): Promise<Page<MemberRow>>;
     get(id: string): Promise<MemberRow>;
     change(id: string, values: MemberChange): Promise<MemberRow>;
+    anonymise(id: string): Promise<MemberRow>;
   };
   invites: {
     list: Listing<Invite>;
@@ -70,7 +71,10 @@ export function adminCalls(transport: Transport): AdminCalls {
     depots: calls('/depots'),
     vehicles: calls('/vehicles'),
     categories: calls('/categories'),
-    members: calls<MemberRow, MemberChange>('/members'),
+    members: {
+      ...calls<MemberRow, MemberChange>('/members'),
+      anonymise: (id) => transport.json('POST', path`/members/${id}/anonymise`),
+    },
     invites: {
       ...calls<Invite, NewInvite>('/invites'),
       revoke: (code) => transport.json('DELETE', path`/invites/${code}`),

@@ -10,6 +10,7 @@ export interface AuthCalls {
   signOut(): Promise<null>;
   me(): Promise<Me>;
   changeMe(change: MeChange): Promise<Me>;
+  deleteAccount(): Promise<null>;
   redeem(code: string): Promise<Member>;
 }
 
@@ -22,6 +23,7 @@ export function authCalls(transport: Transport): AuthCalls {
     signOut: () => transport.json('POST', '/auth/sign-out'),
     me: () => transport.json('GET', '/me'),
     changeMe: (change) => transport.json('PATCH', '/me', { json: change }),
+    deleteAccount: () => transport.json('DELETE', '/me'),
     redeem: (code) => transport.json('POST', '/invites/redeem', { json: { code } }),
   };
 }

@@ -1,4 +1,13 @@
-import type { CaseExport, Fairness, Health, StaffFigures, Stats, StatsQuery } from '@vehicle-cases/domain';
+import type {
+  CaseExport,
+  ErasureRequest,
+  FullCase,
+  Fairness,
+  Health,
+  StaffFigures,
+  Stats,
+  StatsQuery,
+} from '@vehicle-cases/domain';
 import type { CaseCalls } from '../api/cases';
 import { adminCalls, type AdminCalls } from './admin';
 import { alertCalls, type AlertCalls } from './alerts';
@@ -23,6 +32,7 @@ export interface CaseApi extends AdminCalls {
     staff(query?: StatsQuery): Promise<StaffFigures>;
   };
   exportCase(id: string): Promise<CaseExport>;
+  erase(caseId: string, request: ErasureRequest): Promise<FullCase>;
   health(): Promise<Health>;
   /** Follows changes until the function that it gives is called. */
   follow(follower: Follower): () => void;
@@ -43,6 +53,7 @@ export function createHttpCaseApi(options: HttpOptions): CaseApi {
       staff: (query) => transport.json('GET', '/stats/staff', { query }),
     },
     exportCase: (id) => transport.json('GET', path`/cases/${id}/export`),
+    erase: (id, json) => transport.json('POST', path`/cases/${id}/erase`, { json }),
     health: () => transport.json('GET', '/health'),
     follow: (follower) => followCases((listener, stop) => readStream(transport, listener, stop), follower),
   };

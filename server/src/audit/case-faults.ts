@@ -2,6 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   eventsOfType,
   firstBrokenLink,
+  firstForgedNoteErasure,
+  isErased,
   foldText,
   replay,
   type CaseState,
@@ -10,7 +12,7 @@ import {
 } from '@vehicle-cases/domain';
 import type { PhotoStore } from '../photos/store';
 import { sha256 } from '../platform/hash';
-import type { CaseRecord } from './records';
+import type { CaseRecord, StoredPhoto } from './records';
 
 /** What is wrong with one case. Broken events are no measure for its row or photos, so they are all that is said. */
 export async function caseFaults(record: CaseRecord, store: PhotoStore): Promise<string[]> {
@@ -23,6 +25,7 @@ export async function caseFaults(record: CaseRecord, store: PhotoStore): Promise
   return [
     ...rowFaults(row, replayed),
     ...searchFaults(record, replayed),
+    ...noteFaults(record),
     ...(await photoFaults(record, store)),
   ];
 }
@@ -41,10 +44,16 @@ function searchFaults({ searchText }: CaseRecord, { description, reporter_id }: 
   return same ? [] : ['its text for search has been changed or removed'];
 }
 
+function noteFaults({ notes }: CaseRecord): string[] {
+  const forged = firstForgedNoteErasure(notes.map((note) => ({ ...note, erased: note.salt === null })));
+  return forged ? [`note ${forged.id} is not as the recorded erasures leave it`] : [];
+}
+
 async function photoFaults({ events, photos }: CaseRecord, store: PhotoStore): Promise<string[]> {
-  const recorded = eventsOfType(events, 'photo_added').map(({ details, created_at }) => ({
-    ...details.photo,
-    created_at,
+  const recorded = eventsOfType(events, 'photo_added').map((event) => ({
+    ...event.details.photo,
+    created_at: event.created_at,
+    erased: isErased(event),
   }));
   const unrecorded = photos.filter((photo) => !recorded.some(({ id }) => id === photo.id));
   const faults = await Promise.all(
@@ -63,12 +72,15 @@ async function photoFaults({ events, photos }: CaseRecord, store: PhotoStore): P
 }
 
 async function photoFault(
-  recorded: PhotoRecord & Pick<Photo, 'created_at'>,
-  row: Photo | undefined,
+  recorded: PhotoRecord & Pick<Photo, 'created_at'> & { erased: boolean },
+  row: StoredPhoto | undefined,
   store: PhotoStore,
 ): Promise<string | null> {
   if (!row) return `photo ${recorded.id} is missing from the database`;
   const bytes = await store.get(row.storage_path);
+  if (recorded.erased) {
+    return bytes && !row.is_due ? `photo ${row.storage_path} was erased, but is in the photo store` : null;
+  }
   if (!bytes) return `photo ${row.storage_path} is missing from the photo store`;
   const same =
     sha256(bytes) === recorded.sha256 &&

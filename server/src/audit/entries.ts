@@ -19,5 +19,13 @@ export function erasureIn({ kind, row }: Entry): string | null {
   if (kind === 'note' && row.erases) {
     return `note ${row.erases} was erased at ${row.created_at} by member ${row.author_id}`;
   }
+  if (kind === 'event' && row.type === 'erased') {
+    const { part, seq } = row.details;
+    return `the ${part.replace('_', ' ')} of event ${seq} was erased at ${row.created_at} by member ${row.actor_id}`;
+  }
+  if (kind === 'admin_log' && row.after?.erased) {
+    const actor = row.actor_id ? `member ${row.actor_id}` : 'the operator';
+    return `the ${row.after.erased} of member ${row.subject_id} was erased at ${row.created_at} by ${actor}`;
+  }
   return null;
 }

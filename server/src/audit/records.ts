@@ -11,12 +11,15 @@ import type { StoredLeaf } from './ledger-check';
 const BATCH_SIZE = 500;
 const LEAF_HASH = sql`encode(substring(hashes for 32), 'hex')`;
 
+export type StoredPhoto = Photo & { is_due: boolean };
+
 /** All that the database holds of one case. */
 export interface CaseRecord {
   row: CaseState;
   events: CaseEvent[];
   notes: StoredNote[];
-  photos: Photo[];
+  /** `is_due` while an erased photo waits to leave the store. */
+  photos: StoredPhoto[];
   searchText?: Tables['case_texts'];
   /** What the ledger has, by an event's `seq` or a note's `id`. */
   leaves: Map<number | string, StoredLeaf>;
@@ -53,7 +56,10 @@ export async function withRecords(db: Db, orgId: string, rows: CaseState[]): Pro
   const [events, notes, photos, texts, ledgers] = await Promise.all([
     runPlanned(db, sql<CaseEvent>`select * from case_events where ${ofTheseCases} order by case_id, seq`),
     runPlanned(db, sql<StoredNote>`select * from case_notes where ${ofTheseCases} order by seq`),
-    runPlanned(db, sql<Photo>`select * from photos where ${ofTheseCases}`),
+    runPlanned(
+      db,
+      sql<StoredPhoto>`select *, id in (select photo_id from photo_removals) as is_due from photos where ${ofTheseCases}`,
+    ),
     runPlanned(
       db,
       sql<Tables['case_texts']>`select * from case_texts

@@ -10,6 +10,7 @@ import type { PhotoStore } from '../photos/store';
 import { sha256 } from '../platform/hash';
 import { caseFaults } from './case-faults';
 import { entryName, erasureIn, type Entry } from './entries';
+import { blankingFaults, presentNameFaults } from './erasures';
 import { LedgerCheck, type StoredLeaf } from './ledger-check';
 import { numberingFaults, orphanFaults } from './missing-cases';
 import { caseBatches, entriesBesideCases, withRecords, type CaseRecord } from './records';
@@ -82,7 +83,9 @@ export async function verifyAll(
       const fault = ledgerFault(entry, stored);
       if (fault) report(`${organisation.name}: ${fault}.`);
     }
-    report(...(await numberingFaults(db, organisation)));
+    for (const faults of [numberingFaults, blankingFaults, presentNameFaults]) {
+      report(...(await faults(db, organisation)));
+    }
     const { holds } = await ledger.finish(report, checkpoint);
     if (checkpoint && !holds) report(checkpointFault(checkpoint, organisation, ledger.size));
     tally.entries += ledger.size + ledger.waiting;

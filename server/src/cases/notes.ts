@@ -56,7 +56,7 @@ export async function addNote(
 
 export function saveNote(
   db: Db,
-  feed: Services['feed'],
+  feed: Pick<Services['feed'], 'publish'>,
   { updated_at }: CaseState,
   { id, org_id, case_id, author_id, author_role, text, created_at, erases }: CaseNote & { erases?: string },
   clientId: string | null = null,

@@ -7,7 +7,7 @@ const byAdmin = z.object({ org_id: z.uuid(), actor_id: z.uuid() });
 export const erasureRecordSchema = z.discriminatedUnion('kind', [
   byAdmin.extend({ kind: z.literal('event'), case_id: z.uuid(), hash: z.string() }),
   byAdmin.extend({ kind: z.literal('note'), case_id: z.uuid(), note_id: z.uuid() }),
-  byAdmin.extend({ kind: z.enum(['name', 'account']), member_id: z.uuid() }),
+  z.object({ kind: z.enum(['name', 'account']), org_id: z.uuid(), member_id: z.uuid() }),
 ]);
 export type ErasureRecord = z.infer<typeof erasureRecordSchema>;
 
@@ -20,5 +20,5 @@ export interface ErasureTables {
     for_everyone: boolean;
     record: ErasureRecord;
   };
-  photo_removals: { storage_path: string; org_id: string; due_at: string };
+  photo_removals: { org_id: string; photo_id: string; storage_path: string; due_at: string };
 }

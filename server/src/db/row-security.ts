@@ -12,7 +12,7 @@ grant select on organisations, sla_settings, depots, vehicles, categories to ${E
 grant select (id, org_id, display_name, role, depot_id, active) on members to ${EVERYONE};
 grant select, insert on cases, case_counters, case_texts, case_events, action_receipts, photos to ${EVERYONE};
 grant select (org_id, subject_id, seq, since, name) on name_history to ${EVERYONE};
-grant insert on pending_entries to ${EVERYONE};
+grant insert on pending_entries, photo_removals to ${EVERYONE};
 grant select, update (read_at) on alerts to ${EVERYONE};
 grant update (last_number, last_created_at) on case_counters to ${EVERYONE};
 grant update (${MEMBER_COLUMNS.join()}) on cases to ${EVERYONE};
@@ -79,7 +79,7 @@ const POLICIES: Record<keyof Tables, Record<string, string>> = {
   checkpoint_mails: OWNER_ONLY,
   name_history: WHOLE_ORG,
   erasures: OWNER_ONLY,
-  photo_removals: OWNER_ONLY,
+  photo_removals: WHOLE_ORG,
   alert_timers: OWNER_ONLY,
   mail_items: OWNER_ONLY,
   mailboxes: OWNER_ONLY,

@@ -1,4 +1,4 @@
-import { can } from '@vehicle-cases/domain';
+import { can, canSeeCase } from '@vehicle-cases/domain';
 import type { BaseLogger } from 'pino';
 import type { Notice } from '../platform/feed';
 import type { LiveSessions } from '../platform/sessions';
@@ -49,6 +49,8 @@ export class OpenStreams {
         return this.end(this.where((stream) => stream.member.id === notice.member_id));
       case 'admin_change':
         return this.tellStaff(notice.org_id, GAP);
+      case 'erasure':
+        return this.tellOfErasure(notice);
       case 'alert':
       case 'alerts_read':
         return this.gatherForMember(notice);
@@ -68,6 +70,14 @@ export class OpenStreams {
   private tellStaff(orgId: string, text: string): void {
     const staff = this.where(({ member }) => member.org_id === orgId && can(member.role, 'see_all_cases'));
     for (const stream of staff) stream.send(text);
+  }
+
+  private tellOfErasure({ org_id, reporter_id, for_everyone }: Extract<Notice, { type: 'erasure' }>): void {
+    const told = this.where(
+      ({ member }) =>
+        member.org_id === org_id && (for_everyone || canSeeCase(member, { reporter_id: reporter_id ?? '' })),
+    );
+    for (const stream of told) stream.send(GAP);
   }
 
   private tellAll(text: string): void {

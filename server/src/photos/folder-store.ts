@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import { storeFailure, type PhotoStore } from './store';
 
 /** Keeps photos under a folder that exists. If it vanishes, writes fail: a new one would split the photos. */
@@ -11,7 +11,7 @@ export function folderStore(root: string): PhotoStore {
   return {
     put: (key, bytes) => writeDurably(root, key, bytes).catch(fail),
     get: (key) => readFile(join(root, key)).catch(ignoring('ENOENT')).catch(fail),
-    remove: (key) => rm(join(root, key), { force: true }).catch(fail),
+    remove: (key) => removeDurably(join(root, key)).catch(fail),
   };
 }
 
@@ -28,6 +28,16 @@ async function writeDurably(root: string, key: string, bytes: Buffer): Promise<v
   }
   // A name survives a power cut only once the folder that holds it is synced.
   await Promise.all([syncFolder(dirname(path)), syncFolder(root)]);
+}
+
+/** With any part of it that a crash left half written. */
+async function removeDurably(path: string): Promise<void> {
+  const folder = dirname(path);
+  const names = await readdir(folder).catch(ignoring('ENOENT'));
+  if (!names) return;
+  const copies = names.filter((name) => name.startsWith(basename(path)));
+  await Promise.all(copies.map((name) => rm(join(folder, name), { force: true })));
+  await syncFolder(folder);
 }
 
 async function syncFolder(path: string): Promise<void> {

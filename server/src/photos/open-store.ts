@@ -17,12 +17,14 @@ const MARKER_TEXT =
 export async function openPhotoStore(location: PhotoSettings, database: Database): Promise<PhotoStore> {
   const marker = (await claimedMarker(database)) ?? (await claim(location, database));
   const store = await storeMarked(marker, location, database);
+  async function checkMarker(): Promise<void> {
+    if (!(await store.get(marker))) throw storeFailure(placeOf(location), `its marker ${marker} is gone`);
+  }
   return {
     ...store,
-    async put(key, bytes) {
-      if (!(await store.get(marker))) throw storeFailure(placeOf(location), `its marker ${marker} is gone`);
-      await store.put(key, bytes);
-    },
+    put: (key, bytes) => checkMarker().then(() => store.put(key, bytes)),
+    // Removing from a disk that is not mounted would seem to succeed.
+    remove: (key) => checkMarker().then(() => store.remove(key)),
   };
 }
 

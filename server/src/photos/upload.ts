@@ -16,7 +16,10 @@ import { sha256 } from '../platform/hash';
 import type { Services } from '../platform/routes';
 import type { Caller } from '../platform/sessions';
 import { prepareImage } from './image';
+import { scheduleRemoval } from './removals';
 import { photoKey, type PhotoStore } from './store';
+
+const ATTACHED_WITHIN_MS = 3_600_000;
 
 type PhotoServices = Services & { photoStore: PhotoStore };
 
@@ -44,8 +47,8 @@ export async function uploadPhoto(services: PhotoServices, upload: Upload): Prom
   const { earlier } = await database.asMember(upload.caller, (db) => admit(db, upload));
   if (earlier) return { photo: earlier, isNew: false };
 
-  const file = await storeFile(photoStore, upload);
-  // A file that no row names does no harm, so failing to remove it changes no answer.
+  const file = await storeFile(services, upload);
+  // The worker removes a file that no row names, so failing to remove it changes no answer.
   const discard = (): Promise<unknown> => photoStore.remove(file.storage_path).catch(() => null);
   try {
     await upload.confirmAccess();
@@ -77,12 +80,20 @@ async function admit(
   return earlier && earlier.kind !== kind ? refuse(refusal('client_id_reused')) : { state, earlier };
 }
 
-async function storeFile(store: PhotoStore, { file, isAbandoned }: Upload): Promise<StoredFile> {
+async function storeFile(
+  services: PhotoServices,
+  { caller, file, isAbandoned }: Upload,
+): Promise<StoredFile> {
   const image = await prepareImage(file, isAbandoned);
   if ('refusal' in image) refuse(image.refusal);
   const id = randomUUID();
   const storage_path = photoKey(id, image.extension);
-  await store.put(storage_path, image.bytes);
+  // Else a crash from here on would leave a copy that no erasure could find.
+  const dueAt = new Date(services.clock().getTime() + ATTACHED_WITHIN_MS);
+  await services.database.asMember(caller, async (db) =>
+    scheduleRemoval(db, { id, org_id: caller.org_id, storage_path }, dueAt),
+  );
+  await services.photoStore.put(storage_path, image.bytes);
   return { id, storage_path, width: image.width, height: image.height, sha256: sha256(image.bytes) };
 }
 

@@ -20,6 +20,8 @@ export type Notice =
   | { type: 'session_ended'; token_hash: string }
   | { type: 'member_changed'; member_id: string }
   | { type: 'admin_change'; org_id: string }
+  /** For the staff, and for the reporters who may have seen what was erased. */
+  | { type: 'erasure'; org_id: string; reporter_id: string | null; for_everyone: boolean }
   | ({ type: 'alert'; member_id: string } & AlertNotice)
   | { type: 'alerts_read'; member_id: string }
   /** Notices may have been missed. */

@@ -14,10 +14,22 @@ export function idsOf(scene: Scene): Record<Kind, string> {
     case: scene.report.id,
     photo: scene.photo.id,
     invite: scene.invite.code,
+    note: scene.report.notes[0]!.id,
+    'former member': scene.former.id,
   };
 }
 
-type Kind = 'organisation' | 'depot' | 'vehicle' | 'category' | 'member' | 'case' | 'photo' | 'invite';
+type Kind =
+  | 'organisation'
+  | 'depot'
+  | 'vehicle'
+  | 'category'
+  | 'member'
+  | 'case'
+  | 'photo'
+  | 'invite'
+  | 'note'
+  | 'former member';
 
 export interface Probe {
   /** The route and the field, as the OpenAPI document names them. */
@@ -67,6 +79,12 @@ export const PROBES = [
     ]),
   ),
   probe('POST /cases/{id}/notes id', 'case', (id) => [`/cases/${id}/notes`, { text: 'For staff' }]),
+  probe('POST /cases/{id}/erase id', 'case', (id) => [`/cases/${id}/erase`, { seq: 1, text: 'A name' }]),
+  probe('POST /cases/{id}/erase note_id', 'note', (note_id, own) => [
+    `/cases/${own.report.id}/erase`,
+    { note_id, text: 'A name' },
+  ]),
+  probe('POST /members/{id}/anonymise id', 'former member', (id) => [`/members/${id}/anonymise`]),
   probe('POST /cases/take-next depot_id', 'depot', (depot_id) => ['/cases/take-next', { depot_id }]),
   probe('POST /cases/{id}/photos id', 'case', (id) => [`/cases/${id}/photos`, photoForm()]),
   probe('GET /cases/{id}/photos/{photo_id} id', 'case', (id, own) => [`/cases/${id}/photos/${own.photo.id}`]),

@@ -58,6 +58,10 @@ export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
     body.append('kind', 'work');
     return { url: `/cases/${report.id}/photos`, body };
   },
+  'POST /cases/:id/erase': ({ report }) => ({
+    url: `/cases/${report.id}/erase`,
+    body: { seq: 1, text: 'A name' },
+  }),
   'POST /cases/take-next': (scene) => reportCase(scene).then(() => ({})),
   'POST /cases/:id/photos': ({ report }) => ({ url: `/cases/${report.id}/photos`, body: photoForm() }),
   'GET /cases/:id/photos/:photo_id': ({ photo }) => ({ url: `/cases/${photo.case_id}/photos/${photo.id}` }),
@@ -78,6 +82,9 @@ export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
     body: { active: false },
   }),
   'PATCH /members/:id': ({ handler }) => ({ url: `/members/${handler.id}`, body: { role: 'admin' } }),
+  'POST /members/:id/anonymise': async (scene) => ({
+    url: `/members/${(await scene.addPerson('reporter', { active: false })).id}/anonymise`,
+  }),
   'POST /invites': () => ({ body: { role: 'admin' } }),
   'DELETE /invites/:code': async (scene) => ({ url: `/invites/${(await invite(scene)).code}` }),
   'POST /sla/example': ({ depots }) => ({ body: { ...DEFAULT_SLA, depot_id: depots[0].id } }),

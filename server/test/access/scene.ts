@@ -1,4 +1,4 @@
-import type { FullCase, Invite, Photo } from '@vehicle-cases/domain';
+import type { FullCase, Invite, Member, Photo } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { upload } from '../../../test-support/upload';
 import { succeeded } from '../../../test-support/call';
@@ -11,6 +11,7 @@ export interface Scene extends TestOrganisation {
   report: FullCase;
   photo: Photo;
   invite: Invite;
+  former: Member;
 }
 
 export async function makeScene(server: TestServer): Promise<Scene> {
@@ -18,7 +19,9 @@ export async function makeScene(server: TestServer): Promise<Scene> {
   const report = await reportCase(org);
   const photo = succeeded(await upload(org.reporter, report));
   const invite = succeeded(await org.admin.call<Invite>('POST', '/invites', { role: 'reporter' }));
-  return { ...org, report: await readCase(org.admin, report), photo, invite };
+  succeeded(await org.handler.call('POST', `/cases/${report.id}/notes`, { text: 'For staff' }));
+  const former = await org.addPerson('reporter', { active: false });
+  return { ...org, report: await readCase(org.admin, report), photo, invite, former };
 }
 
 /** Every row that an organisation has in any table, for showing that nothing changed. */

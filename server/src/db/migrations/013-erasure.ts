@@ -51,10 +51,13 @@ create table erasures (
   primary key (org_id, id)
 );
 
--- Files that are to leave the photo store.
+-- Files that are to leave the photo store, unless a case shows them when they fall due.
 create table photo_removals (
-  storage_path text primary key,
   org_id uuid not null,
-  due_at timestamptz(3) not null
+  photo_id uuid not null,
+  due_at timestamptz(3) not null,
+  storage_path text not null,
+  constraint path_is_of_photo check (storage_path ~ ('^[0-9a-f]{2}/' || photo_id || '[.][a-z]+$'))
 );
+create index photo_removals_by_time on photo_removals (due_at);
 `;
