@@ -137,6 +137,7 @@ export const SCENES: Record<Who, Scene[]> = {
     { name: 'Definition', steps: [press((t) => before('{{', t.statistics.explain))] },
     { name: 'Statistics, custom', address: 'statistics?level=depot&id=:depot&period=custom' },
     { name: 'Off the road', address: 'off-road' },
+    { name: 'Check record', address: 'check-record/:working' },
     { name: 'Vehicle, stopped', address: 'vehicles/:vehicle' },
     { name: 'Admin', address: 'admin' },
     { name: 'Depots', address: 'admin/depots' },

@@ -41,6 +41,10 @@ async function storeCases(db: Db, org_id: string, simulator: CaseSimulator): Pro
   await insertCases(cases).execute(db);
   await db.insertInto('case_texts').values(texts).execute();
   await db.insertInto('case_counters').values({ org_id, last_number: cases.length }).execute();
+  await db
+    .insertInto('ledger_backfills')
+    .values({ org_id, done_number: 0, last_number: cases.length })
+    .execute();
   for (let start = 0; start < simulator.events.length; start += ROWS_IN_AN_INSERT) {
     await db
       .insertInto('case_events')
