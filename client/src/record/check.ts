@@ -72,6 +72,7 @@ export async function extendsCheckpoint(
   earlier: Checkpoint,
   later: Checkpoint,
 ): Promise<boolean> {
+  if (earlier.size === 0) return earlier.root === sha256('');
   if (earlier.size >= later.size) return earlier.size === later.size && earlier.root === later.root;
   const { proof } = await ledger.consistency(earlier.size, later.size);
   return provesConsistency(proof, earlier, later, sha256OfHex);

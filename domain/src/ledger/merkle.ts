@@ -91,10 +91,10 @@ export function provesConsistency(
   later: TreeHead,
   hash: Sha256OfHex,
 ): boolean {
-  if (earlier.size > later.size) return false;
+  // An empty tree has nothing to prove.
+  if (earlier.size > later.size || (earlier.size === 0 && later.size > 0)) return false;
   const path = consistencyPath(earlier.size, [0, later.size]);
   if (!fits(proof, path.length)) return false;
-  if (earlier.size === 0) return earlier.root === EMPTY_ROOT;
   // A proof leaves out the earlier root when that is itself a node of the later tree.
   let [before, after] = [earlier.root, earlier.root];
   for (const [place, [, end]] of path.entries()) {

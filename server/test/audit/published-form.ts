@@ -24,9 +24,9 @@ export function chain(events: Record<string, unknown>[]): string[] {
   });
 }
 
-export function eventLeaf({ id: _id, text: _text, ...event }): string {
+export function eventLeaf(event: Record<string, unknown>): string {
   const pinned = 'org_id case_id seq type actor_id actor_role from_value to_value created_at hash'.split(' ');
-  const details = structuredClone(event.details);
+  const details = structuredClone(event.details) as Record<string, Record<string, unknown> | undefined>;
   for (const field of ['description', 'location_text', 'lat', 'lng']) delete details.report?.[field];
   delete details.photo?.sha256;
   return canonical({
@@ -35,6 +35,8 @@ export function eventLeaf({ id: _id, text: _text, ...event }): string {
     kind: 'event',
   });
 }
+
+type Head = { size: number; root: string };
 
 export const hashOfLeaf = (leaf: string): string => sha256(`\0${leaf}`);
 export const node = (left: string, right: string): string => sha256(Buffer.from(`01${left}${right}`, 'hex'));
@@ -51,16 +53,16 @@ function climb(proof: string[], start: string, i: number, last: number) {
   return last === 0 ? { h, old } : null;
 }
 
-export function isIncluded(proof: string[], hash: string, position: number, { size, root }): boolean {
+export function isIncluded(proof: string[], hash: string, position: number, { size, root }: Head): boolean {
   return climb(proof, hash, position - 1, size - 1)?.h === root;
 }
 
-export function isConsistent(proof: string[], earlier, later): boolean {
+export function isConsistent(proof: string[], earlier: Head, later: Head): boolean {
   if (earlier.size === later.size) return earlier.root === later.root;
   if (earlier.size === 0) return true;
   const [first, ...rest] = Number.isInteger(Math.log2(earlier.size)) ? [earlier.root, ...proof] : proof;
   let [i, last] = [earlier.size - 1, later.size - 1];
   while (i % 2 === 1) [i, last] = [i >> 1, last >> 1];
-  const roots = climb(rest, first, i, last);
+  const roots = climb(rest, first!, i, last);
   return roots?.old === earlier.root && roots?.h === later.root;
 }
