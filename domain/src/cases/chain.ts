@@ -1,7 +1,7 @@
-import canonicalize from 'canonicalize';
 import type { Actor } from '../access/permissions';
 import { isBlankEvent, recordedErasures } from '../erasure/erased';
 import type { CaseEvent, EventOf, FiledReport, NewEvent } from './event';
+import { withSortedKeys } from './sorted-keys';
 import { applyEvent, initialState, type CaseState } from './state';
 
 /** SHA-256 of a text's UTF-8 bytes, in lower-case hex. */
@@ -22,22 +22,6 @@ export interface Change {
   state: CaseState;
   events: CaseEvent[];
 }
-
-/** The hashed form is published, and stored chains depend on it: this list never changes. */
-const HASHED_FIELDS = [
-  'id',
-  'org_id',
-  'case_id',
-  'seq',
-  'type',
-  'actor_id',
-  'actor_role',
-  'from_value',
-  'to_value',
-  'text',
-  'details',
-  'created_at',
-] as const;
 
 type ChainEnd = Pick<CaseState, 'id' | 'org_id' | 'last_seq' | 'fingerprint'>;
 
@@ -89,7 +73,21 @@ function chainEvent(end: ChainEnd, newEvent: NewEvent, context: EventContext): C
   return { ...content, hash: eventHash(end.fingerprint, content, context.sha256) } as CaseEvent;
 }
 
+/** The hashed form is published, and stored chains depend on it: these fields and their order never change. */
 function eventHash(previousHash: string, event: Omit<CaseEvent, 'hash'>, sha256: Sha256): string {
-  const content = Object.fromEntries(HASHED_FIELDS.map((field) => [field, event[field]]));
-  return sha256(previousHash + canonicalize(content));
+  const content = {
+    actor_id: event.actor_id,
+    actor_role: event.actor_role,
+    case_id: event.case_id,
+    created_at: event.created_at,
+    details: withSortedKeys(event.details),
+    from_value: event.from_value,
+    id: event.id,
+    org_id: event.org_id,
+    seq: event.seq,
+    text: event.text,
+    to_value: event.to_value,
+    type: event.type,
+  };
+  return sha256(previousHash + JSON.stringify(content));
 }

@@ -54,9 +54,8 @@ export function replay([first, ...rest]: CaseEvent[]): CaseState | null {
 }
 
 export function initialState(created: EventOf<'created'>): CaseState {
+  // Fields that follow a spread are added one by one, which would take most of a replay's time.
   return {
-    ...created.details.report,
-    ...FIGURES_OF_NEW_CASE,
     id: created.case_id,
     org_id: created.org_id,
     reporter_id: created.actor_id,
@@ -75,7 +74,6 @@ export function initialState(created: EventOf<'created'>): CaseState {
     first_assigned_at: null,
     closed_ms: 0,
     lasting_flags: [],
-    ...holdAfter(NO_HOLD, created),
     duplicate_of: null,
     main_case_outcome: null,
     waiting_until: null,
@@ -85,6 +83,9 @@ export function initialState(created: EventOf<'created'>): CaseState {
     work_photo_count: 0,
     last_seq: created.seq,
     fingerprint: created.hash,
+    ...created.details.report,
+    ...FIGURES_OF_NEW_CASE,
+    ...holdAfter(NO_HOLD, created),
   };
 }
 

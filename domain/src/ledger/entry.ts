@@ -4,6 +4,7 @@ import type { AdminLogEntry } from '../access/admin-log';
 import type { Sha256 } from '../cases/chain';
 import type { CaseEvent } from '../cases/event';
 import type { CaseNote } from '../cases/note';
+import { withSortedKeys } from '../cases/sorted-keys';
 
 /** What an erasure may take from an event, besides its `id` and `text`. */
 export const ERASABLE_DETAILS = {
@@ -111,11 +112,22 @@ export function saltedLeaf<Kind extends SaltedKind>(
   return canonicalize({ ...pinned, kind, hash: saltedHash(kind, row, sha256) })!;
 }
 
-/** As `saltedLeaf`, for an event. */
+/** As `saltedLeaf`, for an event. The keys are in RFC 8785's order. */
 export function eventLeaf(event: CaseEvent): string {
-  const { org_id, case_id, seq, type, actor_id, actor_role, from_value, to_value, created_at, hash } = event;
-  const pinned = { org_id, case_id, seq, type, actor_id, actor_role, from_value, to_value, created_at };
-  return canonicalize({ ...pinned, details: pinnedDetails(event), kind: 'event', hash })!;
+  return JSON.stringify({
+    actor_id: event.actor_id,
+    actor_role: event.actor_role,
+    case_id: event.case_id,
+    created_at: event.created_at,
+    details: withSortedKeys(pinnedDetails(event)),
+    from_value: event.from_value,
+    hash: event.hash,
+    kind: 'event',
+    org_id: event.org_id,
+    seq: event.seq,
+    to_value: event.to_value,
+    type: event.type,
+  });
 }
 
 function pinnedDetails({ details }: CaseEvent): object {

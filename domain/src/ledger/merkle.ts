@@ -92,7 +92,7 @@ export function provesConsistency(
   hash: Sha256OfHex,
 ): boolean {
   // An empty tree has nothing to prove.
-  if (earlier.size > later.size || (earlier.size === 0 && later.size > 0)) return false;
+  if (earlier.size > later.size || earlier.size === 0) return false;
   const path = consistencyPath(earlier.size, [0, later.size]);
   if (!fits(proof, path.length)) return false;
   // A proof leaves out the earlier root when that is itself a node of the later tree.

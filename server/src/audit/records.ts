@@ -8,7 +8,7 @@ import type { Tables } from '../db/tables';
 import type { Entry } from './entries';
 import type { StoredLeaf } from './ledger-check';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 100;
 const LEAF_HASH = sql`encode(substring(hashes for 32), 'hex')`;
 
 export type StoredPhoto = Photo & { is_due: boolean };
