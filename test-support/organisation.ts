@@ -35,6 +35,7 @@ export async function makeOrganisation(
     id: org_id,
     name: 'Sample Haulage',
     time_zone: 'Europe/Stockholm',
+    email_domains: [],
     created_at,
     ...values,
   };

@@ -1,4 +1,6 @@
 export * from './access/admin-log';
+export * from './access/api-key';
+export * from './access/email';
 export * from './access/invite';
 export * from './access/member';
 export * from './access/permissions';

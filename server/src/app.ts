@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import { inviteMailJob } from './admin/invite-mail';
 import { adminRoutes } from './admin/routes';
 import { alertMailJob } from './alerts/mail/job';
 import { alertRoutes } from './alerts/routes';
@@ -52,7 +53,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const app = await createHttpServer(settings, clock, logger);
   const lookups = {
     findSession: sessionFinder(database, clock),
-    isStoredToken: tokenChecker(database),
+    isStoredToken: tokenChecker(database, clock),
     isDeactivated: deactivationChecker(database),
   };
   await guardRoutes(app, lookups, settings.rateLimitPerMinute);
@@ -74,7 +75,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     timedJobs: [
       ledgerBackfillJob(database, logger),
       deadlineSweep(services),
-      ...(mailing ? [alertMailJob(mailing), checkpointMailJob(mailing)] : []),
+      ...(mailing ? [alertMailJob(mailing), checkpointMailJob(mailing), inviteMailJob(mailing)] : []),
       readAlertSweep(services),
       signInSweep(services),
       photoRemovalJob({ ...services, photoStore }),

@@ -35,6 +35,7 @@ program
   .description('print a single-use invite code')
   .requiredOption('--org <id>', "the organisation's id")
   .addOption(new Option('--role <role>', 'the role that it gives').choices(ROLES).makeOptionMandatory())
+  .option('--email <address>', 'the only address that can redeem it, whatever its domain')
   .action(async (options) => (await import('./commands/invite')).invite(options));
 
 program

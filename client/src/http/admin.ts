@@ -1,12 +1,15 @@
 import type {
   AdminLogEntry,
+  ApiKey,
   Category,
+  CreatedApiKey,
   Depot,
   Invite,
   ListQuery,
   MemberChange,
   MemberQuery,
   MemberRow,
+  NewApiKey,
   NewCategory,
   NewDepot,
   NewInvite,
@@ -42,12 +45,18 @@ export interface AdminCalls {
     list(query?: MemberQuery): Promise<Page<MemberRow>>;
     get(id: string): Promise<MemberRow>;
     change(id: string, values: MemberChange): Promise<MemberRow>;
+    signOut(id: string): Promise<null>;
     anonymise(id: string): Promise<MemberRow>;
   };
   invites: {
     list: Listing<Invite>;
     create(values: WithClientId<NewInvite>): Promise<Invite>;
     revoke(code: string): Promise<null>;
+  };
+  apiKeys: {
+    list: Listing<ApiKey>;
+    create(values: WithClientId<NewApiKey>): Promise<CreatedApiKey>;
+    revoke(id: string): Promise<null>;
   };
   sla: {
     get(): Promise<Sla>;
@@ -74,10 +83,15 @@ export function adminCalls(transport: Transport): AdminCalls {
     members: {
       ...calls<MemberRow, MemberChange>('/members'),
       anonymise: (id) => transport.json('POST', path`/members/${id}/anonymise`),
+      signOut: (id) => transport.json('POST', path`/members/${id}/sign-out`),
     },
     invites: {
       ...calls<Invite, NewInvite>('/invites'),
       revoke: (code) => transport.json('DELETE', path`/invites/${code}`),
+    },
+    apiKeys: {
+      ...calls<CreatedApiKey, NewApiKey>('/api-keys'),
+      revoke: (id) => transport.json('DELETE', path`/api-keys/${id}`),
     },
     sla: {
       get: () => transport.json('GET', '/sla'),

@@ -1,5 +1,5 @@
-import type { CodeExchange, Me, MeChange, Member, SignedIn } from '@vehicle-cases/domain';
-import type { Transport } from './transport';
+import type { CodeExchange, Me, MeChange, Member, Page, SessionRow, SignedIn } from '@vehicle-cases/domain';
+import { path, type Transport } from './transport';
 
 export interface AuthCalls {
   /** Where a browser begins signing in. */
@@ -8,6 +8,8 @@ export interface AuthCalls {
   signIn(idToken: string): Promise<SignedIn>;
   switchTo(orgId: string): Promise<{ token: string }>;
   signOut(): Promise<null>;
+  sessions(): Promise<Page<SessionRow>>;
+  endSession(id: string): Promise<null>;
   me(): Promise<Me>;
   changeMe(change: MeChange): Promise<Me>;
   deleteAccount(): Promise<null>;
@@ -21,6 +23,8 @@ export function authCalls(transport: Transport): AuthCalls {
     signIn: (id_token) => transport.json('POST', '/auth/google', { json: { id_token } }),
     switchTo: (org_id) => transport.json('POST', '/auth/switch', { json: { org_id } }),
     signOut: () => transport.json('POST', '/auth/sign-out'),
+    sessions: () => transport.json('GET', '/sessions'),
+    endSession: (id) => transport.json('DELETE', path`/sessions/${id}`),
     me: () => transport.json('GET', '/me'),
     changeMe: (change) => transport.json('PATCH', '/me', { json: change }),
     deleteAccount: () => transport.json('DELETE', '/me'),

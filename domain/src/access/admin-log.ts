@@ -6,6 +6,7 @@ export const ADMIN_SUBJECTS = [
   'category',
   'member',
   'invite',
+  'api_key',
   'sla',
   'organisation',
 ] as const;
@@ -21,8 +22,10 @@ export const adminLogEntrySchema = z.object({
   subject: z.enum(ADMIN_SUBJECTS),
   subject_name: z.string().meta({ description: 'Its name, registration or code at the time' }),
   subject_name_now: z.string().nullable().meta({ description: 'Of a member, vehicle, depot or category' }),
-  depot_names_then: z.record(z.string(), z.string()).meta({ description: 'Of each depot_id in before and after' }),
-  action: z.enum(['created', 'changed', 'revoked', 'joined', 'anonymised', 'deleted_account']),
+  depot_names_then: z
+    .record(z.string(), z.string())
+    .meta({ description: 'Of each depot_id in before and after' }),
+  action: z.enum(['created', 'changed', 'revoked', 'joined', 'signed_out', 'anonymised', 'deleted_account']),
   before: valuesSchema.nullable(),
   after: valuesSchema.nullable(),
   created_at: z.iso.datetime(),

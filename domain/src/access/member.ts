@@ -25,6 +25,7 @@ export const memberRowSchema = memberSchema.partial({ email: true }).extend({
     .meta({ description: 'account: the email and the link to Google are gone. name: so is the name' }),
   open_cases: z.int().optional().meta({ description: 'Open cases assigned to this member' }),
   open_invites: z.int().optional().meta({ description: 'Invites by this member that can still be redeemed' }),
+  last_active_at: z.iso.datetime().nullable().optional().meta({ description: 'To within a minute' }),
   last_admin: z.boolean().optional().meta({ description: 'Whether this is the only active admin' }),
 });
 export type MemberRow = z.infer<typeof memberRowSchema>;

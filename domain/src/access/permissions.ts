@@ -23,6 +23,8 @@ export type Permission = keyof typeof GRANTS;
 export interface Actor {
   id: string;
   role: Role;
+  /** An API key, which is never an assignee. */
+  is_key?: boolean;
 }
 
 export function rolesWith(permission: Permission): readonly Role[] {

@@ -2,6 +2,33 @@ import { z } from 'zod';
 import { idField, textField } from '../input/fields';
 import { LANGUAGES } from '../messages/language';
 import { membershipSchema } from './member';
+import { can, type Role } from './permissions';
+
+export const STAFF_SESSION_DAYS = 30;
+export const REPORTER_SESSION_DAYS = 90;
+
+/** When a session ends however much it is used. One without a membership counts as a reporter's. */
+export function sessionExpiry(signedInAt: string, role: Role | null): string {
+  const days = role !== null && can(role, 'handle_cases') ? STAFF_SESSION_DAYS : REPORTER_SESSION_DAYS;
+  return new Date(Date.parse(signedInAt) + days * 24 * 3_600_000).toISOString();
+}
+
+// prettier-ignore
+export const DEVICES = [
+  'ios_app', 'android_app', 'ios_browser', 'android_browser', 'windows_browser', 'mac_browser', 'other_browser', 'unknown',
+] as const;
+export type Device = (typeof DEVICES)[number];
+
+export const sessionRowSchema = z.object({
+  id: z.uuid(),
+  current: z.boolean().meta({ description: 'Whether this call was made with it' }),
+  device: z.enum(DEVICES),
+  org_name: z.string().nullable(),
+  signed_in_at: z.iso.datetime(),
+  last_used_at: z.iso.datetime(),
+  expires_at: z.iso.datetime(),
+});
+export type SessionRow = z.infer<typeof sessionRowSchema>;
 
 export const googleSignInSchema = z.object({ id_token: z.string() });
 export const codeExchangeSchema = z.object({

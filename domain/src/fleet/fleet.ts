@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { emailDomainsField } from '../access/email';
 import { SEVERITIES } from '../cases/severity';
 import {
   booleanParameter,
@@ -21,12 +22,19 @@ export const organisationSchema = z.object({
   id: z.uuid(),
   name: z.string(),
   time_zone: z.string(),
+  email_domains: z
+    .array(z.string())
+    .meta({ description: 'Google Workspace domains that may join. Empty for anyone' }),
   created_at: z.iso.datetime(),
 });
 export type Organisation = z.infer<typeof organisationSchema>;
 /** Whether the zone exists is checked by `canonicalTimeZone`, which needs zone data that phones lack. */
 export const organisationChangeSchema = z
-  .object({ name: nameField, time_zone: textField(1, 100, 'bad_time_zone') })
+  .object({
+    name: nameField,
+    time_zone: textField(1, 100, 'bad_time_zone'),
+    email_domains: emailDomainsField,
+  })
   .partial();
 export type OrganisationChange = z.input<typeof organisationChangeSchema>;
 

@@ -123,7 +123,7 @@ function membership(row: Saved<Membership, MemberField | 'org_name' | 'time_zone
 function invite(
   row: Saved<Invite, 'code' | 'org_id' | 'role' | 'depot_id' | 'expires_at' | 'uses_left'>,
 ): Invite {
-  return { ...row };
+  return { email: null, mail: null, ...row };
 }
 
 function logEntry(row: Saved<AdminLogEntry, LogField>): AdminLogEntry {

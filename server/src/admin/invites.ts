@@ -5,12 +5,14 @@ import {
   INVITE_ALPHABET,
   INVITE_CODE_LENGTH,
   inviteSchema,
+  isSameAddress,
   MAX_INVITE_DAYS,
   PAGE_SIZE,
   searchMatcher,
   inviteCodeField,
   timeField,
   type Invite,
+  type Language,
   type ListQuery,
   type NewInvite,
   type Page,
@@ -40,7 +42,7 @@ export async function listInvites(db: Db, orgId: string, query: ListQuery, now: 
     .orderBy('code', 'desc');
   const rest = after ? invites.where(sql<boolean>`(created_at, code) < (${after[0]}, ${after[1]})`) : invites;
   const matches = searchMatcher(q);
-  const wanted = (await rest.execute()).filter(({ code }) => matches(code));
+  const wanted = (await rest.execute()).filter(({ code, email }) => matches(`${code} ${email ?? ''}`));
   return pageOf(wanted, limit, ({ created_at, code }) => [created_at, code]);
 }
 
@@ -53,7 +55,13 @@ export function findInvite(db: Db, org_id: string, code: string): Promise<Invite
     .executeTakeFirst();
 }
 
-export async function issueInvite(db: Db, author: Author, values: NewInvite): Promise<Invite> {
+/** With a `mailLanguage`, one that names an address is mailed there. */
+export async function issueInvite(
+  db: Db,
+  author: Author,
+  values: NewInvite,
+  mailLanguage?: Language,
+): Promise<Invite> {
   const { orgId: org_id, actorId: created_by, now } = author;
   const terms = {
     role: values.role,
@@ -61,12 +69,25 @@ export async function issueInvite(db: Db, author: Author, values: NewInvite): Pr
     uses_left: values.uses_left ?? 1,
     expires_at: expiry(values.expires_at, now),
   };
+  const email = values.email ?? null;
+  const mailing =
+    email &&
+    mailLanguage &&
+    ({ mail: 'waiting', mail_language: mailLanguage, mail_due_at: now.toISOString() } as const);
   let invite: Invite | undefined;
   // Codes are unique across organisations, so a code that is taken is drawn again.
   while (!invite) {
     invite = await db
       .insertInto('invites')
-      .values({ code: randomCode(), org_id, ...terms, created_by, created_at: now.toISOString() })
+      .values({
+        code: randomCode(),
+        org_id,
+        ...terms,
+        email,
+        ...mailing,
+        created_by,
+        created_at: now.toISOString(),
+      })
       .onConflict((conflict) => conflict.doNothing())
       .returning(COLUMNS)
       .executeTakeFirst()
@@ -76,7 +97,8 @@ export async function issueInvite(db: Db, author: Author, values: NewInvite): Pr
     subject: 'invite',
     subject_name: invite.code,
     action: 'created',
-    after: terms,
+    // The log is kept for good, and someone who never joins could not have their address erased from it.
+    after: email ? { ...terms, for_one_address: true } : terms,
   });
   return invite;
 }
@@ -87,6 +109,19 @@ export async function revokeInvite(db: Db, author: Author, code: string): Promis
 
 export async function revokeInvitesBy(db: Db, author: Author, memberId: string): Promise<void> {
   await revokeWhere(db, author, 'created_by', memberId);
+}
+
+/** Also those that are used up or expired, which would hold the address until they are swept away. */
+export async function removeInvitesTo(db: Db, author: Author, address: string): Promise<void> {
+  const invites = await db
+    .selectFrom('invites')
+    .select(['code', 'email'])
+    .where('org_id', '=', author.orgId)
+    .execute();
+  for (const { code } of invites.filter(({ email }) => email !== null && isSameAddress(email, address))) {
+    await revokeWhere(db, author, 'code', code);
+    await db.deleteFrom('invites').where('code', '=', code).execute();
+  }
 }
 
 async function revokeWhere(

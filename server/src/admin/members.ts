@@ -14,7 +14,7 @@ import { refuse } from '../platform/errors';
 import type { Author } from './administer';
 import { redeemable, revokeInvitesBy } from './invites';
 import { pageByName, type ListRequest } from './listing';
-import { logChange } from './log';
+import { logChange, logEntry } from './log';
 import { found, refuseViolation } from './refusals';
 
 const PUBLIC_COLUMNS = ['id', 'org_id', 'display_name', 'role', 'depot_id', 'active'] as const;
@@ -33,6 +33,7 @@ export async function listStaff(
     .selectFrom('members')
     .select(PUBLIC_COLUMNS)
     .where('org_id', '=', orgId)
+    .where('is_key', '=', false)
     .where(query.assignees ? IS_STAFF_OR_ASSIGNEE : IS_STAFF);
   const page = await pageByName(staff, 'display_name', query);
   return { ...page, items: await withOpenCases(db, orgId, page.items) };
@@ -74,12 +75,30 @@ export async function changeMember(
     .where('id', '=', id)
     .execute()
     .catch(refuseViolation);
-  await logChange(db, author, { subject: 'member', subject_id: id, subject_name: display_name }, before, member);
+  await logChange(
+    db,
+    author,
+    { subject: 'member', subject_id: id, subject_name: display_name },
+    before,
+    member,
+  );
   if (stepsDown) await revokeInvitesBy(db, author, id);
   return {
     member: await readMember(db, author.orgId, id, author.now),
     accessChanged: role !== before.role || active !== before.active,
   };
+}
+
+/** The member's sessions in other organisations stay, but cannot switch to this one. */
+export async function signOutMember(db: Db, author: Author, id: string): Promise<void> {
+  const { display_name } = await readMember(db, author.orgId, id, author.now);
+  db.enqueue(sql`select sign_out_member(${id})`);
+  await logEntry(db, author, {
+    subject: 'member',
+    subject_id: id,
+    subject_name: display_name,
+    action: 'signed_out',
+  });
 }
 
 async function withOpenCases(db: Db, orgId: string, members: MemberRow[]): Promise<MemberRow[]> {
@@ -99,8 +118,9 @@ function membersInFull(db: Db, orgId: string, now: Date): SelectQueryBuilder<Tab
     and (select count(*) from members where org_id = ${orgId} and ${activeAdmin}) = 1)`;
   return db
     .selectFrom('members')
-    .select([...PUBLIC_COLUMNS, 'user_id', 'email', 'erased'])
+    .select([...PUBLIC_COLUMNS, 'user_id', 'email', 'erased', 'last_used_at as last_active_at'])
     .select([openInvites.as('open_invites'), lastAdmin.as('last_admin')])
+    .where('is_key', '=', false)
     .where('org_id', '=', orgId);
 }
 

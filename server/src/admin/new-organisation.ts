@@ -34,11 +34,11 @@ export async function createOrganisation(
   values: Pick<Organisation, 'name' | 'time_zone'>,
   now: Date,
 ): Promise<{ organisation: Organisation; invite: Invite }> {
-  const checked = checkInput(organisationChangeSchema.required(), values);
+  const checked = checkInput(organisationChangeSchema.required({ name: true, time_zone: true }), values);
   if (!checked.ok) refuse(fieldRefusal(checked.fields));
   const after = { name: checked.value.name, time_zone: knownTimeZone(checked.value.time_zone) };
   const org_id = randomUUID();
-  const organisation = { id: org_id, ...after, created_at: now.toISOString() };
+  const organisation = { id: org_id, ...after, email_domains: [], created_at: now.toISOString() };
   const categories = CATEGORY_KINDS.flatMap((kind) =>
     STARTER_CATEGORIES[kind].map((name) => ({
       id: randomUUID(),

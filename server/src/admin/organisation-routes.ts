@@ -30,7 +30,7 @@ export const organisationRoutes: Routes = async (app, services) => {
     url: '/organisation',
     config: { access: 'administer' },
     schema: {
-      summary: "Change the organisation's name or time zone",
+      summary: "Change the organisation's name, time zone or domains",
       body: organisationChangeSchema,
       response: { 200: organisationSchema },
     },

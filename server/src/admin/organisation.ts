@@ -17,10 +17,25 @@ export async function changeOrganisation(
   const before = await findOrganisation(db, author.orgId);
   const name = values.name ?? before.name;
   const time_zone = values.time_zone === undefined ? before.time_zone : knownTimeZone(values.time_zone);
-  await db.updateTable('organisations').set({ name, time_zone }).where('id', '=', author.orgId).execute();
-  const organisation = { ...before, name, time_zone };
-  await logChange(db, author, { subject: 'organisation', subject_name: name }, before, organisation);
+  const email_domains = values.email_domains ?? before.email_domains;
+  await db
+    .updateTable('organisations')
+    .set({ name, time_zone, email_domains })
+    .where('id', '=', author.orgId)
+    .execute();
+  const organisation = { ...before, name, time_zone, email_domains };
+  await logChange(
+    db,
+    author,
+    { subject: 'organisation', subject_name: name },
+    asLogged(before),
+    asLogged(organisation),
+  );
   return organisation;
+}
+
+function asLogged(organisation: Organisation): object {
+  return { ...organisation, email_domains: organisation.email_domains.join(', ') || null };
 }
 
 export function knownTimeZone(name: string): string {

@@ -8,15 +8,17 @@ import {
   memberRowSchema,
   newInviteSchema,
   pageSchema,
+  type NewInvite,
 } from '@vehicle-cases/domain';
 import { z } from 'zod';
+import { languageOf } from '../platform/errors';
 import { callerOf } from '../platform/guard';
 import { asCaller, idParams, type Routes } from '../platform/routes';
 import { administer } from './administer';
 import { createOnce, withClientId } from './create-once';
 import { findInvite, issueInvite, listInvites, revokeInvite } from './invites';
 import { listRequest } from './listing';
-import { changeMember, listMembers, listStaff, readMember } from './members';
+import { changeMember, listMembers, listStaff, readMember, signOutMember } from './members';
 
 export const peopleRoutes: Routes = async (app, services) => {
   app.route({
@@ -68,6 +70,22 @@ export const peopleRoutes: Routes = async (app, services) => {
   });
 
   app.route({
+    method: 'POST',
+    url: '/members/:id/sign-out',
+    config: { access: 'administer' },
+    schema: {
+      summary: "End all of a member's sessions in this organisation",
+      params: idParams,
+      response: { 204: z.undefined() },
+    },
+    async handler(request, reply) {
+      await administer(services, request, (db, author) => signOutMember(db, author, request.params.id));
+      services.feed.publish({ type: 'member_changed', member_id: request.params.id });
+      return reply.code(204).send();
+    },
+  });
+
+  app.route({
     method: 'GET',
     url: '/invites',
     config: { access: 'administer' },
@@ -94,7 +112,8 @@ export const peopleRoutes: Routes = async (app, services) => {
     handler: (request, reply) =>
       createOnce(services, request, reply, {
         subject: 'invite',
-        create: issueInvite,
+        create: (db, author, values: NewInvite) =>
+          issueInvite(db, author, values, services.settings.mail ? languageOf(request) : undefined),
         find: findInvite,
         keyOf: ({ code }) => code,
       }),

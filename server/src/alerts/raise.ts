@@ -67,6 +67,7 @@ function membersConcerned(db: Db, orgId: string, occasions: Occasion[]): Promise
     .select(['id', 'role', 'depot_id', 'active', 'email_alerts'])
     .where('org_id', '=', orgId)
     .where('active', '=', true)
+    .where('is_key', '=', false)
     .where((is) => is.or([is('role', 'in', rolesWith('handle_cases')), is('id', 'in', reporters)]))
     .execute();
 }

@@ -16,6 +16,7 @@ const claimsSchema = z.object({
   exp: z.number().max(LAST_STORABLE_EXP),
   email: textField(1, 320, 'not_allowed_value'),
   email_verified: z.literal([true, 'true']),
+  hd: textField(1, 253, 'not_allowed_value').optional().catch(undefined),
   name: textField(1, 1000, 'name_length').optional().catch(undefined),
 });
 
@@ -32,10 +33,16 @@ export function refuseSignIn(): never {
 /** Refuses any fault in the token with 401, and with 503 when there are no keys to judge it by. */
 export async function checkIdToken(issuer: Issuer, token: string, now: Date): Promise<CheckedIdToken> {
   const claims = await verifiedClaims(issuer, token, now);
-  const { sub, exp, email, name = email } = claimsSchema.safeParse(claims).data ?? refuseSignIn();
+  const { sub, exp, email, hd, name = email } = claimsSchema.safeParse(claims).data ?? refuseSignIn();
   const shortName = Array.from(name).slice(0, MAX_NAME_LENGTH).join('');
   return {
-    identity: { issuer: issuer.client.issuer, subject: sub, email, name: shortName },
+    identity: {
+      issuer: issuer.client.issuer,
+      subject: sub,
+      email,
+      name: shortName,
+      hosted_domain: hd?.toLowerCase(),
+    },
     claims,
     expiresAt: new Date(exp * 1000),
   };

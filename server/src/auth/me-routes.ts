@@ -1,17 +1,17 @@
 import { can, meChangeSchema, meSchema, type Me } from '@vehicle-cases/domain';
 import type { Db } from '../db/database';
-import { callerOf, sessionOf } from '../platform/guard';
-import type { Caller, Session } from '../platform/sessions';
-import { activeMemberships, readAccount } from './memberships';
+import { bearerOf, callerOf, sessionOf } from '../platform/guard';
+import type { Bearer, Caller } from '../platform/sessions';
+import { activeMemberships, keyMemberships, readAccount } from './memberships';
 import type { SignInRoutes } from './services';
 
 const NO_PREFERENCES = { language: null, email_alerts: true };
 
 export const meRoutes: SignInRoutes = async (app, { database, settings }) => {
-  async function readMe(db: Db, { user_id, member }: Session): Promise<Me> {
+  async function readMe(db: Db, { user_id, member }: Bearer): Promise<Me> {
     const [memberships, account, erasures, preferences] = await Promise.all([
-      activeMemberships(db, user_id),
-      readAccount(db, user_id),
+      user_id === null ? keyMemberships(db, member.id) : activeMemberships(db, user_id),
+      user_id === null ? { email: '', deactivated_in: [] } : readAccount(db, user_id),
       member ? countErasures(db, member) : 0,
       member &&
         db
@@ -33,9 +33,9 @@ export const meRoutes: SignInRoutes = async (app, { database, settings }) => {
   app.route({
     method: 'GET',
     url: '/me',
-    config: { access: 'session' },
+    config: { access: 'token' },
     schema: { summary: "This session's membership, and all of its user's", response: { 200: meSchema } },
-    handler: (request) => database.withoutTransaction((db) => readMe(db, sessionOf(request))),
+    handler: (request) => database.withoutTransaction((db) => readMe(db, bearerOf(request))),
   });
 
   app.route({
@@ -49,10 +49,11 @@ export const meRoutes: SignInRoutes = async (app, { database, settings }) => {
     },
     handler: (request) =>
       database.withoutTransaction(async (db) => {
+        const session = sessionOf(request);
         if (Object.keys(request.body).length > 0) {
           await db.updateTable('members').set(request.body).where('id', '=', callerOf(request).id).execute();
         }
-        return readMe(db, sessionOf(request));
+        return readMe(db, session);
       }),
   });
 };

@@ -1,4 +1,4 @@
-import { memberSchema, type Me, type Membership } from '@vehicle-cases/domain';
+import { memberSchema, type Me, type Member, type Membership } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 
@@ -6,11 +6,20 @@ const MEMBER_COLUMNS = memberSchema.keyof().options.map((column) => `members.${c
 
 /** By organisation name. */
 export function activeMemberships(db: Db, userId: string): Promise<Membership[]> {
+  return membershipsWhere(db, 'user_id', userId);
+}
+
+/** A key has no account: its own id stands for one, and its address is empty. */
+export async function keyMemberships(db: Db, keyId: string): Promise<Membership[]> {
+  return (await membershipsWhere(db, 'members.id', keyId)).map((key) => ({ ...key, user_id: keyId }));
+}
+
+function membershipsWhere(db: Db, column: 'user_id' | 'members.id', id: string): Promise<Membership[]> {
   return db
     .selectFrom('members')
     .innerJoin('organisations', 'organisations.id', 'members.org_id')
     .select([...MEMBER_COLUMNS, 'organisations.name as org_name', 'organisations.time_zone'])
-    .where('user_id', '=', userId)
+    .where(column, '=', id)
     .where('active', '=', true)
     .orderBy('org_name')
     .orderBy('members.id')
@@ -31,17 +40,17 @@ export function readAccount(db: Db, userId: string): Promise<Pick<Me, 'email' | 
 
 /**
  * Marks the user's active membership of an organisation as used; with none named, the one used last.
- * The row stays locked, so a deactivation either comes first, or waits and then ends the new session too.
+ * The row stays locked, so a deactivation or sign-out comes first, or waits and then ends the new session too.
  */
 export async function enterMembership(
   db: Db,
   userId: string,
   orgId: string | null,
   now: Date,
-): Promise<{ id: string; org_id: string } | null> {
+): Promise<(Pick<Member, 'id' | 'org_id' | 'role'> & { signed_out_at_number: number }) | null> {
   const member = await db
     .selectFrom('members')
-    .select(['id', 'org_id'])
+    .select(['id', 'org_id', 'role', 'signed_out_at_number'])
     .where('user_id', '=', userId)
     .where('active', '=', true)
     .$if(orgId !== null, (query) => query.where('org_id', '=', orgId))

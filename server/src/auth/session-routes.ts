@@ -1,5 +1,4 @@
 import {
-  fieldRefusal,
   googleSignInSchema,
   memberSchema,
   organisationSwitchSchema,
@@ -7,13 +6,14 @@ import {
   signedInSchema,
 } from '@vehicle-cases/domain';
 import { z } from 'zod';
-import { refuse } from '../platform/errors';
 import { sessionOf } from '../platform/guard';
 import { createSession } from '../platform/sessions';
+import { deviceOf } from './device';
 import { checkIdToken, spendIdToken } from './id-token';
 import { activeMemberships, enterMembership } from './memberships';
 import { redeemInvite } from './redeem';
 import type { SignInRoutes } from './services';
+import { switchOrganisation } from './switch';
 import { rememberUser } from './users';
 
 export const sessionRoutes: SignInRoutes = async (app, { database, clock, feed, issuer }) => {
@@ -26,13 +26,15 @@ export const sessionRoutes: SignInRoutes = async (app, { database, clock, feed, 
       body: googleSignInSchema,
       response: { 200: signedInSchema },
     },
-    async handler({ body }) {
+    async handler({ body, headers }) {
       const now = clock();
       const idToken = await checkIdToken(issuer, body.id_token, now);
       return database.asOwner(async (db) => {
         await spendIdToken(db, idToken);
         const userId = await rememberUser(db, idToken.identity, now);
-        const token = await createSession(db, userId, await enterMembership(db, userId, null, now), now);
+        const member = await enterMembership(db, userId, null, now);
+        const signIn = { signed_in_at: now.toISOString(), device: deviceOf(headers['user-agent']) };
+        const token = await createSession(db, userId, member, now, signIn);
         return { token, memberships: await activeMemberships(db, userId) };
       });
     },
@@ -56,12 +58,9 @@ export const sessionRoutes: SignInRoutes = async (app, { database, clock, feed, 
       response: { 200: signedInSchema.pick({ token: true }) },
     },
     handler: (request) =>
-      database.asOwner(async (db) => {
-        const { user_id } = sessionOf(request);
-        const member = await enterMembership(db, user_id, request.body.org_id, clock());
-        if (!member) refuse(fieldRefusal({ org_id: 'not_your_organisation' }));
-        return { token: await createSession(db, user_id, member, clock()) };
-      }),
+      database.asOwner(async (db) => ({
+        token: await switchOrganisation(db, sessionOf(request), request.body.org_id, clock()),
+      })),
   });
 
   app.route({

@@ -2,7 +2,7 @@ import type { Database, Db } from '../db/database';
 import type { Clock } from '../platform/clock';
 import type { TimedJob } from '../platform/loop';
 import { SESSION_IDLE_MS } from '../platform/sessions';
-import { FAILURE_WINDOW_MS } from './throttle';
+import { SERVER_LIMIT } from './throttle';
 
 // A spent ID token must stay on record until no server's clock would still accept it.
 const GRACE_MS = 3_600_000;
@@ -21,7 +21,8 @@ async function sweepExpired(db: Db, now: Date): Promise<void> {
   await db.deleteFrom('sign_in_attempts').where('expires_at', '<', ago(0)).execute();
   await db.deleteFrom('used_id_tokens').where('expires_at', '<', ago(0)).execute();
   await db.deleteFrom('invites').where('expires_at', '<', ago(0)).execute();
-  await db.deleteFrom('invite_failures').where('failed_at', '<', ago(FAILURE_WINDOW_MS)).execute();
+  await db.deleteFrom('invite_failures').where('failed_at', '<', ago(SERVER_LIMIT.windowMs)).execute();
   await db.deleteFrom('deactivated_sessions').where('last_used_at', '<', ago(SESSION_IDLE_MS)).execute();
+  await db.deleteFrom('sessions').where('expires_at', '<', ago(0)).execute();
   await db.deleteFrom('sessions').where('last_used_at', '<', ago(SESSION_IDLE_MS)).execute();
 }

@@ -10,10 +10,10 @@ export function columnList(names: readonly string[], prefix = ''): RawBuilder<un
   return sql.raw(names.map((name) => prefix + name).join(', '));
 }
 
-/** The domain's `isActiveStaff` in SQL, for the members row of this alias. */
+/** The domain's `isActiveStaff` in SQL, for the members row of this alias. An API key is not staff. */
 export function activeStaff(alias: string): RawBuilder<boolean> {
   const roles = rolesWith('handle_cases').map((role) => `'${role}'`);
-  return sql.raw(`(${alias}.active and ${alias}.role in (${roles.join(', ')}))`);
+  return sql.raw(`(${alias}.active and not ${alias}.is_key and ${alias}.role in (${roles.join(', ')}))`);
 }
 
 /** The columns of a `NamedCase`, from a case called `c` followed by `NAME_JOINS`. */

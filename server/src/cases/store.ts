@@ -35,8 +35,8 @@ export async function lockCase(
 }
 
 /** Take the time from `timeAfterEvents`, so that a case's events are in the order of their times. */
-export function eventContext({ id, role }: Actor, now: Date): EventContext {
-  return { actor: { id, role }, now, newId: randomUUID, sha256 };
+export function eventContext({ id, role, is_key }: Actor, now: Date): EventContext {
+  return { actor: { id, role, is_key }, now, newId: randomUUID, sha256 };
 }
 
 /**

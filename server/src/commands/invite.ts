@@ -1,17 +1,26 @@
-import { idField, type Organisation, type Role } from '@vehicle-cases/domain';
+import { emailField, idField, type Organisation, type Role } from '@vehicle-cases/domain';
 import { issueInvite } from '../admin/invites';
 import type { Db } from '../db/database';
 import { systemClock } from '../platform/clock';
 import { withDatabase } from './with-database';
 
-export async function invite({ org, role }: { org: string; role: Role }): Promise<void> {
-  const { name, code, expires_at } = await withDatabase((database) =>
+export async function invite(options: { org: string; role: Role; email?: string }): Promise<void> {
+  const { org, role } = options;
+  const { data: email, error } = emailField.optional().safeParse(options.email);
+  if (error) throw new Error('--email: give one address, such as name@example.com');
+  const { name, email_domains, code, expires_at } = await withDatabase((database) =>
     database.asOwner(async (db) => {
-      const { id, name } = await findOrganisation(db, org);
-      return { name, ...(await issueInvite(db, { orgId: id, actorId: null, now: systemClock() }, { role })) };
+      const { id, name, email_domains } = await findOrganisation(db, org);
+      return {
+        name,
+        email_domains,
+        ...(await issueInvite(db, { orgId: id, actorId: null, now: systemClock() }, { role, email })),
+      };
     }),
   );
-  console.log(`This code lets one person join ${name} as ${role}, until ${expires_at}:`);
+  const who =
+    email ?? (email_domains.length > 0 ? `one person at ${email_domains.join(' or ')}` : 'one person');
+  console.log(`This code lets ${who} join ${name} as ${role}, until ${expires_at}:`);
   console.log(code);
 }
 

@@ -13,6 +13,7 @@ import { openingHours } from './migrations/011-opening-hours';
 import { ledger } from './migrations/012-ledger';
 import { erasure } from './migrations/013-erasure';
 import { searchByWords } from './migrations/014-search-words';
+import { access } from './migrations/015-access';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -33,6 +34,7 @@ const MIGRATIONS: (string | Work<void>)[] = [
   ledger,
   erasure,
   searchByWords,
+  access,
 ];
 const OLDEST_POSTGRES = 15;
 

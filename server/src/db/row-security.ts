@@ -9,7 +9,7 @@ const EVERYONE = `${REPORTER}, ${ALL_STAFF}`;
 const GRANTS = `
 grant usage on schema public to ${EVERYONE};
 grant select on organisations, sla_settings, depots, vehicles, categories to ${EVERYONE};
-grant select (id, org_id, display_name, role, depot_id, active) on members to ${EVERYONE};
+grant select (id, org_id, display_name, role, depot_id, active, is_key) on members to ${EVERYONE};
 grant select, insert on cases, case_counters, case_texts, case_events, action_receipts, photos to ${EVERYONE};
 grant select (org_id, subject_id, seq, since, name) on name_history to ${EVERYONE};
 grant insert on pending_entries, photo_removals to ${EVERYONE};
@@ -20,15 +20,19 @@ grant update (${STAFF_COLUMNS.join()}) on cases to ${ALL_STAFF};
 grant select, insert on case_notes to ${ALL_STAFF};
 grant select on ledger_entries to ${ALL_STAFF};
 
-grant update (name, time_zone) on organisations to ${ADMIN};
+grant update (name, time_zone, email_domains) on organisations to ${ADMIN};
 grant update on sla_settings to ${ADMIN};
 grant insert, update on depots, vehicles, categories to ${ADMIN};
 grant select, update (role, depot_id, display_name, active) on members to ${ADMIN};
+grant insert on members to ${ADMIN};
+grant select (member_id, org_id, created_by, created_at), insert, delete on api_keys to ${ADMIN};
 grant select, insert, update, delete on invites to ${ADMIN};
 grant select, insert on admin_log, admin_receipts to ${ADMIN};
 
 revoke execute on function cases_with_text, queue_place, off_road_vehicles, end_sessions, record_name from public;
 grant execute on function cases_with_text, queue_place, off_road_vehicles to ${EVERYONE};
+revoke execute on function shorten_sessions, sign_out_member from public;
+grant execute on function sign_out_member to ${ADMIN};
 `;
 
 // As subqueries, these are worked out once for a statement and not once for each row.
@@ -60,7 +64,8 @@ const POLICIES: Record<keyof Tables, Record<string, string>> = {
   depots: WHOLE_ORG,
   vehicles: WHOLE_ORG,
   categories: WHOLE_ORG,
-  members: WHOLE_ORG,
+  members: { ...WHOLE_ORG, only_keys: `as restrictive for insert to ${ADMIN} with check (is_key)` },
+  api_keys: { ...FOR_ADMINS, ...writtenAs('created_by') },
   case_counters: WHOLE_ORG,
   pending_entries: WHOLE_ORG,
   invites: FOR_ADMINS,

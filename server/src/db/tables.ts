@@ -6,6 +6,7 @@ import type {
   CaseState,
   Category,
   Depot,
+  Device,
   EntryKind,
   Invite,
   Language,
@@ -24,7 +25,7 @@ import type { LedgerTables, SaltColumns } from './ledger-tables';
 
 /** Times are read and written as ISO strings. Ids and times come from the server process, never from defaults. */
 export interface Tables extends AlertTables, ErasureTables, LedgerTables {
-  organisations: Organisation;
+  organisations: Omit<Organisation, 'email_domains'> & { email_domains: Generated<string[]> };
   sla_settings: SlaHours & { org_id: string; opening_hours_for: Generated<Severity[]> };
   depots: Depot;
   /** `search_key` is its `vehicleSearchKey`. */
@@ -36,8 +37,17 @@ export interface Tables extends AlertTables, ErasureTables, LedgerTables {
     last_used_at: Generated<string | null>;
     language: Generated<Language | null>;
     email_alerts: Generated<boolean>;
+    is_key: Generated<boolean>;
+    /** Sign-ins with a lower `sign_in_number` cannot switch to this membership. */
+    signed_out_at_number: Generated<number>;
   };
-  invites: Invite & { created_by: string | null; created_at: string };
+  api_keys: { member_id: string; org_id: string; token_hash: string; created_by: string; created_at: string };
+  invites: Invite & {
+    created_by: string | null;
+    created_at: string;
+    mail_language: Language | null;
+    mail_due_at: string | null;
+  };
   /** `seq` orders entries that share a time. */
   admin_log: Omit<AdminLogEntry, 'actor_name' | 'actor_name_then' | 'subject_name_now' | 'depot_names_then'> &
     SaltColumns & { org_id: string; seq: GeneratedAlways<number>; subject_id: string | null };
@@ -50,14 +60,28 @@ export interface Tables extends AlertTables, ErasureTables, LedgerTables {
     row_key: string;
   };
 
-  users: { id: string; issuer: string; subject: string; email: string; name: string; created_at: string };
+  users: {
+    id: string;
+    issuer: string;
+    subject: string;
+    email: string;
+    name: string;
+    hosted_domain: string | null;
+    created_at: string;
+  };
   sessions: {
+    id: string;
     token_hash: string;
     user_id: string;
     org_id: string | null;
     member_id: string | null;
     created_at: string;
     last_used_at: string;
+    expires_at: string;
+    /** These three are the sign-in's, and pass to a session that is switched to. */
+    device: Device;
+    sign_in_number: Generated<number>;
+    signed_in_at: string;
   };
   deactivated_sessions: { token_hash: string; member_id: string; last_used_at: string };
   sign_in_attempts: {
@@ -69,7 +93,7 @@ export interface Tables extends AlertTables, ErasureTables, LedgerTables {
     expires_at: string;
   };
   used_id_tokens: { token_hash: string; expires_at: string };
-  invite_failures: { user_id: string; failed_at: string };
+  invite_failures: { account_hash: string; failed_at: string; counts_for_server: boolean };
 
   /** `priority` is the `priorityRank` of the case, and `due_order` its deadline or `NO_DEADLINE`. */
   cases: CaseState & { priority: GeneratedAlways<number>; due_order: GeneratedAlways<string> };

@@ -1,7 +1,7 @@
 import { FORMER_MEMBER } from '@vehicle-cases/domain';
 import type { Selectable } from 'kysely';
 import type { Author } from '../admin/administer';
-import { revokeInvitesBy } from '../admin/invites';
+import { removeInvitesTo, revokeInvitesBy } from '../admin/invites';
 import { logEntry } from '../admin/log';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -28,6 +28,7 @@ export async function eraseMember(
   if (member.erased === kind || member.erased === 'name') return;
   if (user_id) await lockUser(db, user_id);
   await revokeInvitesBy(db, author, id);
+  await removeInvitesTo(db, author, email);
   beginErasing(db);
   const blanked = await blankEntries(db, [
     ...(kind === 'name' ? await entriesAbout(db, member) : []),
@@ -71,7 +72,6 @@ export async function lockUser(db: Db, id: string): Promise<void> {
 export async function removeUserWithoutMembership(db: Db, userId: string): Promise<void> {
   if (await db.selectFrom('members').select('id').where('user_id', '=', userId).executeTakeFirst()) return;
   await db.deleteFrom('sessions').where('user_id', '=', userId).execute();
-  await db.deleteFrom('invite_failures').where('user_id', '=', userId).execute();
   await db.deleteFrom('users').where('id', '=', userId).execute();
 }
 

@@ -1,7 +1,7 @@
 import { refusal } from '@vehicle-cases/domain';
 import { z } from 'zod';
 import { refuse } from '../platform/errors';
-import { callerOf, sessionOf } from '../platform/guard';
+import { bearerOf, callerOf } from '../platform/guard';
 import type { Routes } from '../platform/routes';
 import type { LiveSessions } from '../platform/sessions';
 import { OpenStreams } from './open-streams';
@@ -41,7 +41,7 @@ export const liveRoutes: Routes<{ liveSessions: LiveSessions }> = async (app, { 
       },
     },
     (request, reply) => {
-      const { token_hash } = sessionOf(request);
+      const { token_hash } = bearerOf(request);
       if (streams.countFor(token_hash) >= MAX_STREAMS_IN_A_SESSION) {
         refuse(refusal('rate_limited', 'too_many_streams'), { retryAfterSeconds: RETRY_SECONDS });
       }

@@ -3,11 +3,11 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { refuse } from './errors';
 import { sha256 } from './hash';
 import { createRateLimits } from './rate-limits';
-import type { Caller, FindSession, Session } from './sessions';
+import type { Bearer, Caller, FindSession, Session } from './sessions';
 import type { IsStoredToken } from './stored-tokens';
 
-/** Who may call a route: anyone, any signed-in user, or a member whose role has this permission. */
-type Access = 'public' | 'session' | Permission;
+/** Who may call a route: anyone, any session or key, a signed-in user, or a member whose role has this permission. */
+type Access = 'public' | 'token' | 'session' | Permission;
 
 interface GuardedRoute {
   method: string;
@@ -26,7 +26,7 @@ declare module 'fastify' {
     access?: Access;
   }
   interface FastifyRequest {
-    session: Session | null;
+    session: Bearer | null;
     /** Of the bearer token as it was sent, whether or not it has a session. */
     tokenHash: string | null;
     waitedForBody: boolean;
@@ -41,12 +41,18 @@ const BEARER = /^Bearer +(\S+)$/i;
 
 /** The member behind a route that declares a permission. */
 export function callerOf(request: FastifyRequest): Caller {
-  return sessionOf(request).member ?? refuse(refusal('no_membership'));
+  return bearerOf(request).member ?? refuse(refusal('no_membership'));
 }
 
-/** The session behind a route that is not public. */
-export function sessionOf(request: FastifyRequest): Session {
+/** The session or key behind a route that is not public. */
+export function bearerOf(request: FastifyRequest): Bearer {
   return request.session ?? refuse(refusal('unauthenticated'));
+}
+
+/** The session behind a route that is only for people. */
+export function sessionOf(request: FastifyRequest): Session {
+  const bearer = bearerOf(request);
+  return bearer.user_id === null ? refuse(refusal('forbidden', 'not_for_keys')) : bearer;
 }
 
 /**
@@ -54,7 +60,7 @@ export function sessionOf(request: FastifyRequest): Session {
  * waited, for its body or in a queue, since access may have ended meanwhile.
  */
 export async function confirmAccess(request: FastifyRequest): Promise<void> {
-  request.session = await request.server.findSession(sessionOf(request).token_hash);
+  request.session = await request.server.findSession(bearerOf(request).token_hash);
   requireAccess(request);
 }
 
@@ -71,7 +77,7 @@ export async function guardRoutes(
     request: FastifyRequest,
     reply: FastifyReply,
     hash: string,
-  ): Promise<Session | null> {
+  ): Promise<Bearer | null> {
     await limits.token.count(request);
     const isFlood = await limits.unknownTokens.isUsedUp(request);
     const session = isFlood && !(await isStoredToken(hash)) ? null : await findSession(hash);
@@ -107,7 +113,8 @@ export async function guardRoutes(
 function requireAccess(request: FastifyRequest): void {
   const { access = 'public' } = request.routeOptions.config;
   if (access === 'public') return;
-  if (access === 'session') sessionOf(request);
+  if (access === 'token') bearerOf(request);
+  else if (access === 'session') sessionOf(request);
   else if (!can(callerOf(request).role, access)) refuse(refusal('forbidden'));
 }
 

@@ -74,7 +74,7 @@ function listMembers(
   return runPlanned(
     db,
     sql`select id as member_id, display_name as name from members m
-      where org_id = ${caller.org_id} and (id = any(${counted}::uuid[]) or ${activeStaff('m')} and ${servesLevel})
+      where org_id = ${caller.org_id} and not is_key and (id = any(${counted}::uuid[]) or ${activeStaff('m')} and ${servesLevel})
       order by id`,
   );
 }

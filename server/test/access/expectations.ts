@@ -33,6 +33,8 @@ export const EXPECTED = {
   'DELETE /me':                          [401, 204, 204, 204, 204, 422, 204, 422, 401],
   'POST /auth/sign-out':                 [401, 204, 204, 204, 204, 204, 204, 204, 401],
   'POST /auth/switch':                   [401, 422, 200, 200, 200, 200, 200, 422, 401],
+  'GET /sessions':                       [401, 200, 200, 200, 200, 200, 200, 200, 401],
+  'DELETE /sessions/:id':                [401, 404, 204, 404, 404, 404, 404, 404, 401],
   'POST /invites/redeem':                [401, 200, 422, 422, 422, 422, 422, 200, 401],
 
   'POST /cases':                         [401, 403, 201, 201, 201, 201, 201, 422, 401],
@@ -78,6 +80,10 @@ export const EXPECTED = {
   'GET /members/:id':                    [401, 403, 403, 403, 403, 200, 403, 404, 401],
   'PATCH /members/:id':                  [401, 403, 403, 403, 403, 200, 403, 404, 401],
   'POST /members/:id/anonymise':         [401, 403, 403, 403, 403, 200, 403, 404, 401],
+  'POST /members/:id/sign-out':          [401, 403, 403, 403, 403, 204, 403, 404, 401],
+  'GET /api-keys':                       [401, 403, 403, 403, 403, 200, 403, 200, 401],
+  'POST /api-keys':                      [401, 403, 403, 403, 403, 201, 403, 201, 401],
+  'DELETE /api-keys/:id':                [401, 403, 403, 403, 403, 204, 403, 404, 401],
   'GET /invites':                        [401, 403, 403, 403, 403, 200, 403, 200, 401],
   'POST /invites':                       [401, 403, 403, 403, 403, 201, 403, 201, 401],
   'DELETE /invites/:code':               [401, 403, 403, 403, 403, 204, 403, 404, 401],
@@ -90,3 +96,25 @@ export const EXPECTED = {
 };
 
 export type RequestName = keyof typeof EXPECTED;
+
+/** A key answers as the person in this column does, except where `EXPECTED_OF_KEYS` says otherwise. */
+export const KEY_CALLERS = {
+  'reporter key': 'another reporter',
+  'handler key': 'handler',
+  'manager key': 'manager',
+  'revoked key': 'deactivated admin',
+} as const satisfies Record<string, (typeof CALLERS)[number]>;
+
+// prettier-ignore
+export const EXPECTED_OF_KEYS: Partial<Record<RequestName, number[]>> = {
+  //                                     rep  han  man  revoked
+  'DELETE /me':                          [403, 403, 403, 401],
+  'PATCH /me':                           [403, 403, 403, 401],
+  'POST /auth/sign-out':                 [403, 403, 403, 401],
+  'POST /auth/switch':                   [403, 403, 403, 401],
+  'GET /sessions':                       [403, 403, 403, 401],
+  'DELETE /sessions/:id':                [403, 403, 403, 401],
+  'POST /invites/redeem':                [403, 403, 403, 401],
+  'POST /cases/:id/actions (take)':      [404, 422, 422, 401],
+  'POST /cases/take-next':               [403, 422, 422, 401],
+};

@@ -15,6 +15,7 @@ const PAGED = [
   '/categories',
   '/members',
   '/invites',
+  '/api-keys',
   '/admin-log',
   '/alerts',
 ];
@@ -35,6 +36,7 @@ beforeAll(async () => {
     await act(theirs.handler, await reportCase(theirs, { drivable: false }), 'take');
   await server.app.worker.runUntilIdle();
   succeeded(await theirs.admin.call('POST', '/invites', { role: 'handler' }));
+  succeeded(await theirs.admin.call('POST', '/api-keys', { name: 'Workshop', role: 'handler' }));
 });
 afterAll(() => server.close());
 

@@ -1,6 +1,8 @@
 import { DEFAULT_SLA } from '@vehicle-cases/domain';
 import { begin, obtainCode, startAddress } from '../auth/browser';
 import { invite, type SignInRig } from '../auth/sign-in-rig';
+import { makeApiKey } from '../../../test-support/api-key';
+import { signIn } from '../../../test-support/person';
 import { photoForm } from '../../../test-support/upload';
 import { act, reportCase, sampleReport } from '../../../test-support/cases';
 import type { RequestName } from './expectations';
@@ -23,6 +25,11 @@ export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
   'POST /auth/exchange': async (_, rig) => ({ body: await obtainCode(rig) }),
   'POST /auth/google': async (_, { issuer }) => ({ body: { id_token: await issuer.idToken() } }),
   'POST /auth/switch': (scene) => ({ body: { org_id: scene.id } }),
+  'DELETE /sessions/:id': async ({ reporter }, { server }) => {
+    const elsewhere = await signIn(server, reporter, reporter);
+    const { body } = await elsewhere.call<{ items: { id: string }[] }>('GET', '/sessions');
+    return { url: `/sessions/${body.items[0]!.id}` };
+  },
   'POST /invites/redeem': async (scene) => ({ body: { code: (await invite(scene)).code } }),
 
   'POST /cases': (scene) => ({ body: sampleReport(scene) }),
@@ -84,6 +91,13 @@ export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
   'PATCH /members/:id': ({ handler }) => ({ url: `/members/${handler.id}`, body: { role: 'admin' } }),
   'POST /members/:id/anonymise': async (scene) => ({
     url: `/members/${(await scene.addPerson('reporter', { active: false })).id}/anonymise`,
+  }),
+  'POST /members/:id/sign-out': async (scene) => ({
+    url: `/members/${(await scene.addPerson('handler')).id}/sign-out`,
+  }),
+  'POST /api-keys': () => ({ body: { name: 'Telematics', role: 'manager' } }),
+  'DELETE /api-keys/:id': async (scene, { server }) => ({
+    url: `/api-keys/${(await makeApiKey(server, scene, 'reporter')).id}`,
   }),
   'POST /invites': () => ({ body: { role: 'admin' } }),
   'DELETE /invites/:code': async (scene) => ({ url: `/invites/${(await invite(scene)).code}` }),

@@ -1,6 +1,7 @@
 import type { FullCase, Invite, Member, Photo } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { upload } from '../../../test-support/upload';
+import { makeApiKey } from '../../../test-support/api-key';
 import { succeeded } from '../../../test-support/call';
 import { readCase, reportCase } from '../../../test-support/cases';
 import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
@@ -11,6 +12,9 @@ export interface Scene extends TestOrganisation {
   report: FullCase;
   photo: Photo;
   invite: Invite;
+  keyId: string;
+  /** The admin's. */
+  sessionId: string;
   former: Member;
 }
 
@@ -21,7 +25,17 @@ export async function makeScene(server: TestServer): Promise<Scene> {
   const invite = succeeded(await org.admin.call<Invite>('POST', '/invites', { role: 'reporter' }));
   succeeded(await org.handler.call('POST', `/cases/${report.id}/notes`, { text: 'For staff' }));
   const former = await org.addPerson('reporter', { active: false });
-  return { ...org, report: await readCase(org.admin, report), photo, invite, former };
+  const { id: keyId } = await makeApiKey(server, org, 'handler');
+  const { items } = succeeded(await org.admin.call<{ items: { id: string }[] }>('GET', '/sessions'));
+  return {
+    ...org,
+    keyId,
+    sessionId: items[0]!.id,
+    report: await readCase(org.admin, report),
+    photo,
+    invite,
+    former,
+  };
 }
 
 /** Every row that an organisation has in any table, for showing that nothing changed. */

@@ -31,6 +31,8 @@ it('is for one use and seven days, with a code that cannot be misread', async ()
     role: 'reporter',
     depot_id: null,
     uses_left: 1,
+    email: null,
+    mail: null,
     expires_at: inDays(7),
   });
 });

@@ -49,6 +49,12 @@ async function busyOrganisation(): Promise<TestOrganisation & { caseIds: string[
       .values([org.admin, org.manager].map(({ id }) => ({ ...receipt, member_id: id })))
       .execute();
   });
+  await server.database.asOwner((db) =>
+    db
+      .insertInto('api_keys')
+      .values({ ...stored, member_id: org.manager.id, token_hash: randomUUID(), created_by: org.admin.id })
+      .execute(),
+  );
   return { ...org, caseIds };
 }
 
@@ -81,6 +87,7 @@ const VISIBLE: Record<string, (number | typeof DENIED)[]> = {
   action_receipts: [1, 0, 0],
   pending_entries: [DENIED, DENIED, DENIED],
   invites: [DENIED, DENIED, 1],
+  api_keys: [DENIED, DENIED, 1],
   admin_log: [DENIED, DENIED, 1],
   admin_receipts: [DENIED, DENIED, 1],
   deactivated_sessions: [DENIED, DENIED, DENIED],

@@ -44,11 +44,12 @@ describe('a session', () => {
   });
 
   test('lasts while it is used, and ends after 30 days unused', async () => {
-    const { handler, manager } = await makeOrganisation(server);
+    const { reporter, otherReporter } = await makeOrganisation(server);
     server.clock.advance(30 * DAY - 1);
-    expect(await statusOf(handler)).toBe(200);
+    expect((await reporter.call('GET', '/me')).status).toBe(200);
     server.clock.advance(1);
-    expect([await statusOf(handler), await statusOf(manager)]).toEqual([200, 401]);
+    const answers = await Promise.all([reporter, otherReporter].map(({ call }) => call('GET', '/me')));
+    expect(answers.map(({ status }) => status)).toEqual([200, 401]);
   });
 
   test('follows a change of role at once, and stays ended after a deactivation', async () => {

@@ -4,7 +4,10 @@ import { isSelfPromotion } from '../flags';
 import type { CaseState } from '../state';
 import { onlyComment, statusChange, type Effects, type Rule, type RuleInput } from './rule';
 
-export const take: Rule<'take'> = (input) => assignTo(input.actor.id, input);
+export const KEY_AS_ASSIGNEE = refusal('invalid_assignee', 'key_as_assignee');
+
+export const take: Rule<'take'> = (input) =>
+  input.actor.is_key ? KEY_AS_ASSIGNEE : assignTo(input.actor.id, input);
 
 export const assign: Rule<'assign'> = (input) =>
   input.facts.targetIsActiveStaff ? assignTo(input.action.to, input) : refusal('invalid_assignee');

@@ -3,7 +3,7 @@ import type { EventDetails, EventOf, NewEvent } from '../event';
 import { earliestHold } from '../hold';
 import type { CaseState } from '../state';
 import { isClosed } from '../status';
-import { assignedEvent } from './assignment';
+import { assignedEvent, KEY_AS_ASSIGNEE } from './assignment';
 import { statusChange, type Effects, type Rule } from './rule';
 
 /** The reason on a duplicate for which none was typed. */
@@ -29,6 +29,7 @@ export const reopen: Rule<'reopen'> = ({ state, action, facts, actor }) => {
   else if (state.hold_restorable) details.hold = 'not_restored';
   const events: NewEvent[] = [{ ...statusChange(state, 'assigned', action.text), type: 'reopened', details }];
   if (!facts.assigneeIsActiveStaff) {
+    if (actor.is_key) return KEY_AS_ASSIGNEE;
     const promoted_by = holds ? null : state.promoted_by;
     events.push(assignedEvent({ ...state, promoted_by }, actor.id, actor.id, facts.passedOver));
   }
