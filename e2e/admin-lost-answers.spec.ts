@@ -58,6 +58,31 @@ test('an invite is made once, with the role last chosen, and is revoked', async 
   await expect(shown(page, 'No open invites')).toBeVisible();
 });
 
+test('a reload after a lost answer leads to no second invite or depot', async ({ org, openAs, apiOf }) => {
+  const live = async () => (await apiOf(org.admin).invites.list()).items;
+  const page = await openAs(org.admin, 'admin/members');
+  await button(page, 'Add member').click();
+  await pressAndLose(page, 'Create code', '/invites');
+  await page.reload();
+  await button(page, 'Create code').click();
+  const code = await page.getByTestId('invite-code').innerText();
+  expect(await live()).toMatchObject([{ code }]);
+
+  await page.goto('admin/members');
+  await button(page, 'Add member').click();
+  await button(page, 'Create code').click();
+  await expect(page.getByTestId('invite-code')).not.toHaveText(code);
+
+  await page.goto('admin/depots');
+  await button(page, 'Add depot').click();
+  await field(page, 'Name').fill('Harbour');
+  await pressAndLose(page, 'Save', '/depots');
+  await page.reload();
+  await field(page, 'Name').fill('Harbour');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Harbour already exists')).toBeVisible();
+});
+
 test('Deactivate shows that it worked', async ({ org, openAs }) => {
   const page = await openAs(org.admin, `admin/depots/${org.depots[1].id}`);
   await loseAnswer(page, 'PATCH', '/depots');

@@ -1,4 +1,4 @@
-import { chooseFromMore, news, summary, timeline } from './steps/handling';
+import { chooseFromMore, newEvents, summary, timeline } from './steps/handling';
 import { act, expect, expectAccessible, readCase, reportCase, test } from './support';
 import { button, rows, shown } from './support/locators';
 
@@ -34,7 +34,7 @@ for (const link of ['live', 'blocked'] as const) {
     await expect(shown(b, 'There is a newer version of this case.')).toBeVisible();
     await button(b, 'Save severity').click();
     await expect(b.getByRole('alert')).toContainText('Case changed by someone else');
-    await expect(news(b)).toHaveText([/Mats Manager assigned the case to Ada Admin/, /Assigned/]);
+    await expect(newEvents(b)).toHaveText([/Mats Manager assigned the case to Ada Admin/, /Assigned/]);
     await expectAccessible(b);
     expect((await readCase(org.handler, reported)).severity).toBeNull();
 
@@ -57,7 +57,7 @@ test('the detail keeps the version being read until the reader asks for the newe
 
   await button(page, 'Show').click();
   await expect(summary(page)).toContainText('Critical');
-  await expect(news(page)).toHaveText([/Mats Manager set severity to critical/]);
+  await expect(newEvents(page)).toHaveText([/Mats Manager set severity to critical/]);
   await expect(timeline(page).filter({ hasText: 'New to you' })).toHaveCount(1);
   await expectAccessible(page);
 });
@@ -82,7 +82,7 @@ test('a note outlives Back, a reload and a conflict, and can still be sent as a 
 
   await act(org.manager, taken, 'reject', { text: 'Wrong vehicle' });
   await button(page, 'Resolve case').click();
-  await expect(news(page)).toHaveText([/Mats Manager rejected the case.*Wrong vehicle/]);
+  await expect(newEvents(page)).toHaveText([/Mats Manager rejected the case.*Wrong vehicle/]);
   await expect(note).toHaveValue('Bled the brakes');
   await button(page, 'Send as comment').click();
   await expect(timeline(page).last()).toHaveText(/Hanna Handler commented.*Bled the brakes/);
@@ -98,8 +98,8 @@ test("the answer to a comment points out other people's changes", async ({ org, 
   await act(org.reporter, reported, 'comment', { text: 'Now there is smoke too' });
   await button(page, 'Send comment').click();
   await expect(summary(page)).toBeVisible();
-  await expect(news(page)).toHaveText([/Rita Reporter commented.*Now there is smoke too/]);
-  await expect(news(page)).toBeInViewport();
+  await expect(newEvents(page)).toHaveText([/Rita Reporter commented.*Now there is smoke too/]);
+  await expect(newEvents(page)).toBeInViewport();
 });
 
 test('a case that cannot be checked for changes says so, and offers Retry', async ({ org, openAs }) => {
@@ -128,7 +128,7 @@ test("whoever loses a Take is offered the next case, and not work on their colle
 
   await act(org.manager, first, 'take');
   await button(page, 'Take').click();
-  await expect(news(page).first()).toHaveText(/Mats Manager took the case/);
+  await expect(newEvents(page).first()).toHaveText(/Mats Manager took the case/);
   await button(page, 'Take next').click();
   await expect(page.getByRole('heading', { name: 'Case #2' })).toBeVisible();
 });

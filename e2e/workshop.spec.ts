@@ -1,5 +1,5 @@
 import { picture } from '../test-support/pictures';
-import { chooseFromMore, news, summary, timeline } from './steps/handling';
+import { chooseFromMore, newEvents, summary, timeline } from './steps/handling';
 import { act, expect, expectAccessible, readCase, reportCase, test } from './support';
 import { button, field, radio, rows, shown } from './support/locators';
 
@@ -151,7 +151,7 @@ test('after a conflict on a small phone, both the change and the warning are in 
   await radio(page, /^High/).click();
   await act(org.manager, rated, 'set_severity', { to: 'critical' });
   await button(page, 'Save severity').click();
-  await expect(news(page)).toBeInViewport({ ratio: 0.5 });
+  await expect(newEvents(page)).toBeInViewport({ ratio: 0.5 });
   await expect(shown(page, /^Lowering the severity is recorded/)).toBeInViewport({ ratio: 1 });
 });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startServer } from '../../test-support/server';
-import { allPages, sampleReport, twinWorlds } from './worlds';
+import { allPages, sampleReport, matchingWorlds } from './worlds';
 
 const HOUR = 3_600_000;
 let server;
@@ -15,7 +15,7 @@ describe.each(['http', 'memory'])('CaseApi (%s)', (version) => {
   let org, reporter, otherReporter, handler, manager;
 
   beforeEach(async () => {
-    const worlds = await twinWorlds(server);
+    const worlds = await matchingWorlds(server);
     org = worlds.org;
     ({ reporter, otherReporter, handler, manager } = worlds[version]);
   });
@@ -147,14 +147,14 @@ describe("the in-memory version's link", () => {
     ['server', { status: 500 }, 0],
     ['reply', { name: 'ApiUnreachable' }, 1],
   ])('can fail at the %s, once', async (failure, error, stored) => {
-    const { org, memory, link } = await twinWorlds(server);
+    const { org, memory, link } = await matchingWorlds(server);
     link.failNext(failure);
     await expect(memory.reporter.report(sampleReport(org))).rejects.toMatchObject(error);
     expect((await memory.reporter.list()).items).toHaveLength(stored);
   });
 
   it('can go offline, and delay', async () => {
-    const { memory, link } = await twinWorlds(server);
+    const { memory, link } = await matchingWorlds(server);
     link.offline = true;
     await expect(memory.reporter.list()).rejects.toMatchObject({ reason: 'network' });
     link.offline = false;

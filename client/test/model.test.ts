@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startServer } from '../../test-support/server';
 import { moves } from './moves';
-import { allPages, PEOPLE, sampleReport, twinWorlds } from './worlds';
+import { allPages, PEOPLE, sampleReport, matchingWorlds } from './worlds';
 
 const LONG_AGO = '2000-01-01T00:00:00.000Z';
 // Each version makes its own ids, and hashes follow from ids.
@@ -19,7 +19,7 @@ it('the server and the in-memory version agree on any history', async () => {
   const outcomes = new Set();
   await fc.assert(
     fc.asyncProperty(moves, async (history) => {
-      const worlds = await twinWorlds(server);
+      const worlds = await matchingWorlds(server);
       for (const move of history) outcomes.add(await play(worlds, move));
       await expectRowsToFollowFromEvents(worlds);
     }),

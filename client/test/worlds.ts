@@ -6,7 +6,7 @@ import { createMemoryCaseApi } from '../src/memory';
 export const PEOPLE = ['reporter', 'otherReporter', 'handler', 'manager', 'admin'];
 
 /** One new organisation twice over: on the real server, and in memory with the same ids and clock. */
-export async function twinWorlds(server) {
+export async function matchingWorlds(server) {
   const org = await makeOrganisation(server);
   const members = PEOPLE.map((name) => {
     const { id, role, display_name, active } = org[name];

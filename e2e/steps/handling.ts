@@ -9,7 +9,7 @@ export function timeline(page: Page): Locator {
   return page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
 }
 
-export function news(page: Page): Locator {
+export function newEvents(page: Page): Locator {
   return page.getByRole('list', { name: 'What changed' }).getByRole('listitem');
 }
 

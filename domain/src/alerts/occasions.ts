@@ -47,7 +47,7 @@ export function occasionsIn(history: CaseEvent[], isWanted: (event: CaseEvent) =
   });
 }
 
-/** A hold that passes to a main case keeps the same vehicle off the road, so that is no news. */
+/** A hold that passes to a main case keeps the same vehicle off the road, so nobody is alerted. */
 function ofHold(before: CaseState, event: CaseEvent): Told[] {
   const hold = holdChange(before, event);
   const isResolve = event.type === 'status_changed' && event.to_value === 'resolved';

@@ -2,7 +2,7 @@ const CLOCK_TOLERANCE_MS = 10 * 60_000;
 
 /**
  * The time for what follows something stamped `previous`, perhaps by another server. It never runs backwards
- * while the clocks roughly agree. When they do not, it is this server's own, so that one wild stamp dates nothing else.
+ * while the clocks roughly agree. When they do not, it is this server's own, so that one wrong time spreads to no other event.
  */
 export function timeAfter(previous: string | null, now: Date): { time: Date; clocksDisagree: boolean } {
   const aheadMs = previous === null ? 0 : Date.parse(previous) - now.getTime();

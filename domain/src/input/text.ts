@@ -69,10 +69,18 @@ export function foldText(text: string): string {
  */
 export function searchMatcher(search = ''): (text: string) => boolean {
   if (foldText(search) === '') return () => true;
-  const comparable = (text: string): string => foldText(text).replace(/-/g, '');
-  const words = comparable(search).split(' ').filter(Boolean);
+  const words = searchedWords(search);
   return (text) => {
-    const held = comparable(text);
+    const held = searchedForm(text);
     return words.length > 0 && words.every((word) => held.includes(word));
   };
+}
+
+/** The words that `searchMatcher` looks for, each of them anywhere in a text's `searchedForm`. */
+export function searchedWords(search: string): string[] {
+  return searchedForm(search).split(' ').filter(Boolean);
+}
+
+export function searchedForm(text: string): string {
+  return foldText(text).replace(/-/g, '');
 }

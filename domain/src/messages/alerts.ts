@@ -1,10 +1,10 @@
 import type { Alert, AlertKind, Outcome } from '../alerts/alert';
 import type { Catalogue, Language } from './language';
 
-type Happening = Exclude<AlertKind, 'closed'> | Outcome | 'comments' | 'notes';
+type TextKey = Exclude<AlertKind, 'closed'> | Outcome | 'comments' | 'notes';
 
 // Each tells of one moment, so that it stays true whatever happens later, or on the vehicle's other cases.
-const HAPPENINGS = {
+const ALERT_TEXTS = {
   off_road: { en: 'Taken off the road', sv: 'Togs ur trafik' },
   released: { en: 'Stop lifted without a repair', sv: 'Stoppet hävdes utan reparation' },
   critical: { en: 'Rated critical', sv: 'Bedömdes som kritiskt' },
@@ -20,12 +20,12 @@ const HAPPENINGS = {
   due_soon: { en: 'Deadline is near', sv: 'Tidsgränsen närmar sig' },
   overdue: { en: 'Past its deadline', sv: 'Över tidsgränsen' },
   needs_owner: { en: 'Needs a new assignee', sv: 'Behöver en ny ansvarig' },
-} satisfies Record<Happening, Catalogue[string]>;
+} satisfies Record<TextKey, Catalogue[string]>;
 
 /** What happened, in the same words for the app and for mail. A kind from a newer server is shown by its name. */
 export function alertText(alert: Pick<Alert, 'kind' | 'outcome' | 'count'>, language: Language): string {
   const { kind, outcome, count } = alert;
-  const texts: Catalogue = HAPPENINGS;
+  const texts: Catalogue = ALERT_TEXTS;
   const key = outcome ?? (count > 1 ? `${kind}s` : kind);
   return texts[key]?.[language].replace('{count}', String(count)) ?? kind;
 }

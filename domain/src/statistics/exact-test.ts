@@ -2,15 +2,15 @@ import { gammaln } from 'simple-statistics';
 import { sum } from './sum';
 
 /** How many cases went wrong, out of how many could have. */
-export interface Tally {
+export interface Proportion {
   wrong: number;
   of: number;
 }
 
 /** One depot's cases of one kind, and the same kind at the depots that it is set against. */
 export interface Stratum {
-  own: Tally;
-  others: Tally;
+  own: Proportion;
+  others: Proportion;
 }
 
 /** The chance of each count, from `least` upwards. */
@@ -22,8 +22,8 @@ interface Distribution {
 /** Leaving out counts this unlikely keeps the work small in a large fleet. */
 const NEGLIGIBLE = 1e-15;
 
-export function total(tallies: Tally[]): Tally {
-  return { wrong: sum(tallies, ({ wrong }) => wrong), of: sum(tallies, ({ of }) => of) };
+export function total(proportions: Proportion[]): Proportion {
+  return { wrong: sum(proportions, ({ wrong }) => wrong), of: sum(proportions, ({ of }) => of) };
 }
 
 /** How many of the depot's cases would have gone wrong at the others' rate. Where they have none, its own count. */

@@ -2,7 +2,7 @@ import type { CaseFilters } from '../cases/query';
 import { PRIORITY_ORDER } from '../cases/queue';
 import { SEVERITIES, type Severity } from '../cases/severity';
 import { groupsByDepot, stageShares, type DepotGroups, type StageShare } from './depot-figures';
-import { total, type Tally } from './exact-test';
+import { total, type Proportion } from './exact-test';
 import {
   against,
   canCompare,
@@ -36,28 +36,28 @@ export interface Finding {
 
 interface Rule {
   /** A depot's cases of one severity, given with all its groups. */
-  tally(group: FairnessGroup | undefined, severity: Severity | null, all: FairnessGroup[]): Tally;
+  proportion(group: FairnessGroup | undefined, severity: Severity | null, all: FairnessGroup[]): Proportion;
   /** Each scope's part of the chance of naming a depot in an equal fleet. All parts come to less than 1 in 10. */
   risks: [SeverityScope, number][];
   minShareApart: number;
   /** Whether these cases have gone wrong so often that no comparison is needed. */
-  isAlarming(tally: Tally): boolean;
+  exceedsLimit(proportion: Proportion): boolean;
   filters: CaseFilters;
 }
 
-const NONE: Tally = { wrong: 0, of: 0 };
+const NONE: Proportion = { wrong: 0, of: 0 };
 
 const RULES: Record<Matter, Rule> = {
   late: {
-    tally: (group) =>
+    proportion: (group) =>
       group ? { wrong: group.missed_count, of: group.missed_count + group.met_count } : NONE,
     risks: [...SEVERITIES.map((severity): [Severity, number] => [severity, 0.005]), ['all', 0.055]],
     minShareApart: 0.1,
-    isAlarming: ({ wrong, of }) => wrong >= MIN_CASES_TO_COMPARE && wrong > of / 2,
+    exceedsLimit: ({ wrong, of }) => wrong >= MIN_CASES_TO_COMPARE && wrong > of / 2,
     filters: { deadline: 'missed' },
   },
   unrated: {
-    tally(group, severity, all) {
+    proportion(group, severity, all) {
       if (severity !== null) return NONE;
       const open = group ? group.count - group.resolved_count - group.rejected_count : 0;
       const wrong = group?.needs_triage_count ?? 0;
@@ -65,12 +65,12 @@ const RULES: Record<Matter, Rule> = {
     },
     risks: [['all', 0.005]],
     minShareApart: 0,
-    isAlarming: ({ wrong }) => wrong >= MIN_CASES_TO_COMPARE,
+    exceedsLimit: ({ wrong }) => wrong >= MIN_CASES_TO_COMPARE,
     filters: { flag: 'needs_triage' },
   },
   rejected: {
     // Any case could have been rejected before it was rated, so those are set against all of the depot's.
-    tally: (group, severity, all) => ({
+    proportion: (group, severity, all) => ({
       wrong: group?.rejected_count ?? 0,
       of: severity === null ? caseCount(all) : (group?.count ?? 0),
     }),
@@ -79,7 +79,7 @@ const RULES: Record<Matter, Rule> = {
       ['all', 0.0075],
     ],
     minShareApart: 0.1,
-    isAlarming: () => false,
+    exceedsLimit: () => false,
     filters: { status: ['rejected'] },
   },
 };
@@ -149,9 +149,9 @@ function comparedDepots(matter: Matter, depots: DepotGroups[]): Finding[] {
     }));
 }
 
-/** A depot in plain trouble is named although the others have too few such cases to prove a gap. The worst first. */
+/** A depot over the limit is named although the others have too few such cases to prove a gap. The worst first. */
 function uncomparedDepots(matter: Matter, depots: DepotGroups[]): Finding[] {
-  const { risks, isAlarming } = RULES[matter];
+  const { risks, exceedsLimit } = RULES[matter];
   return risks
     .flatMap(([scope]) => {
       const samples = samplesOf(matter, scope, depots);
@@ -161,20 +161,20 @@ function uncomparedDepots(matter: Matter, depots: DepotGroups[]): Finding[] {
           ? total(without(everyone, sample)).wrong === 0
           : opposedCases(against(sample, without(everyone, sample))).others < MIN_CASES_TO_COMPARE;
       return samples
-        .filter((sample) => isAlarming(total(sample.tallies)) && isAlone(sample))
+        .filter((sample) => exceedsLimit(total(sample.proportions)) && isAlone(sample))
         .map(({ depot }) => describe(matter, scope, depot.groups, depot));
     })
     .sort((a, b) => b.counts.wrong - a.counts.wrong);
 }
 
-/** Trouble that the named depots do not explain. */
+/** Figures over the limit that the named depots do not explain. */
 function fleetFindings(matter: Matter, depots: DepotGroups[], named: Finding[]): Finding[] {
-  const { risks, isAlarming } = RULES[matter];
+  const { risks, exceedsLimit } = RULES[matter];
   const unnamed = depots.filter(({ id }) => !named.some(({ depot }) => depot?.id === id));
   const scopes = risks
     .map(([scope]) => scope)
     .filter((scope) =>
-      [depots, unnamed].every((some) => isAlarming(total(pool(samplesOf(matter, scope, some))))),
+      [depots, unnamed].every((some) => exceedsLimit(total(pool(samplesOf(matter, scope, some))))),
     );
   const groups = depots.flatMap((depot) => depot.groups);
   return (scopes.includes('all') ? ['all' as const] : scopes).map((scope) =>
@@ -197,7 +197,7 @@ function describe(
     severity: others.length === 0 && first !== undefined ? first : scope,
     counts: {
       cases: caseCount(groups),
-      wrong: sum(groups, (group) => RULES[matter].tally(group, group.severity, []).wrong),
+      wrong: sum(groups, (group) => RULES[matter].proportion(group, group.severity, []).wrong),
       open: sum(late, ({ overdue_count }) => overdue_count),
     },
     comparison: null,
@@ -210,16 +210,20 @@ function samplesOf(
   scope: SeverityScope,
   depots: DepotGroups[],
 ): (Sample & { depot: DepotGroups })[] {
-  const { tally, minShareApart } = RULES[matter];
+  const { proportion, minShareApart } = RULES[matter];
   return depots.map((depot) => {
-    const tallies = (scope === 'all' ? PRIORITY_ORDER : [scope]).map((severity) =>
-      tally(
+    const proportions = (scope === 'all' ? PRIORITY_ORDER : [scope]).map((severity) =>
+      proportion(
         depot.groups.find((group) => group.severity === severity),
         severity,
         depot.groups,
       ),
     );
-    return { depot, tallies, minGap: minShareApart * Math.min(total(tallies).of, caseCount(depot.groups)) };
+    return {
+      depot,
+      proportions,
+      minGap: minShareApart * Math.min(total(proportions).of, caseCount(depot.groups)),
+    };
   });
 }
 

@@ -1,4 +1,4 @@
-import { expectedWrong, pValue, total, type Stratum, type Tally } from './exact-test';
+import { expectedWrong, pValue, total, type Stratum, type Proportion } from './exact-test';
 import { sum } from './sum';
 
 export const MIN_CASES_TO_COMPARE = 5;
@@ -6,9 +6,9 @@ const MIN_CASES_APART = 3;
 /** Any more, and they are the rule and not the exception. */
 const MAX_SHARE_OF_DEPOTS = 2 / 3;
 
-/** One depot's tallies. Every sample has the same strata, in the same order. */
+/** One depot's proportions. Every sample has the same strata, in the same order. */
 export interface Sample {
-  tallies: Tally[];
+  proportions: Proportion[];
   /** The least gap that matters at this depot, in cases. */
   minGap: number;
 }
@@ -27,8 +27,8 @@ export interface Outlier<Of extends Sample> {
  * test for several outliers, they are taken out worst first, and the last one to stand out from the rest decides.
  */
 export function findOutliers<Of extends Sample>(all: Of[], risk: number): Outlier<Of>[] {
-  const samples = all.filter(({ tallies }) => total(tallies).of > 0);
-  const standsOut = (sample: Sample, others: Tally[]): boolean =>
+  const samples = all.filter(({ proportions }) => total(proportions).of > 0);
+  const standsOut = (sample: Sample, others: Proportion[]): boolean =>
     isClearGap(against(sample, others), sample.minGap, risk / samples.length);
   const everyone = pool(samples);
   const suspects = samples
@@ -51,19 +51,21 @@ export function findOutliers<Of extends Sample>(all: Of[], risk: number): Outlie
   });
 }
 
-export function pool(samples: Sample[]): Tally[] {
-  return (samples[0]?.tallies ?? []).map((_, place) => total(samples.map(({ tallies }) => tallies[place]!)));
+export function pool(samples: Sample[]): Proportion[] {
+  return (samples[0]?.proportions ?? []).map((_, place) =>
+    total(samples.map(({ proportions }) => proportions[place]!)),
+  );
 }
 
-export function without(pooled: Tally[], sample: Sample): Tally[] {
+export function without(pooled: Proportion[], sample: Sample): Proportion[] {
   return against(sample, pooled).map(({ own, others }) => ({
     wrong: others.wrong - own.wrong,
     of: others.of - own.of,
   }));
 }
 
-export function against({ tallies }: Sample, others: Tally[]): Stratum[] {
-  return tallies.map((own, place) => ({ own, others: others[place]! }));
+export function against({ proportions }: Sample, others: Proportion[]): Stratum[] {
+  return proportions.map((own, place) => ({ own, others: others[place]! }));
 }
 
 /** How many cases each side has in the strata where both have some. */

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { ApiUnreachable } from '@vehicle-cases/client';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { useQuestion, type Question } from '@/components/common/use-question';
 import { useOffline } from '@/store/api/connection';
-import { newCreateAttempt, type CreateAttempt } from '@/store/api/lost-answer';
+import { useCreateAttempt, type CreateAttempt } from '@/store/api/lost-answer';
 import { useForm, type Form } from '@/store/common/form';
 import { LeaveGuard } from '../frame/LeaveGuard';
 import { ScreenFrame } from '../frame/ScreenFrame';
@@ -42,7 +42,7 @@ export function FormScreen<Values extends Record<string, unknown>, Checked exten
   const navigation = useNavigation();
   const offline = useOffline();
   const { ask, dialog } = useQuestion();
-  const [attempt] = useState(newCreateAttempt);
+  const attempt = useCreateAttempt();
   const unanswered = useRef<string | null>(null);
 
   const form: Form<Values> = useForm({

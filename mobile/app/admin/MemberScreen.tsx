@@ -93,7 +93,7 @@ function MemberForm({ member }: { member: MemberRow }): ReactElement {
 function deactivationWarning(member: MemberRow, isSelf: boolean, t: TFunction): string {
   return paragraphs([
     t(isSelf ? 'admin.members.ownDeactivation' : 'admin.members.deactivation'),
-    isActiveStaff(member) && orphanedCases(member, t),
+    isActiveStaff(member) && openCasesWarning(member, t),
     revokedInvites(member, t),
   ]);
 }
@@ -107,15 +107,15 @@ function demotionQuestion(member: MemberRow, role: Role, isSelf: boolean, t: TFu
     title: t('admin.members.roleQuestion', { name: member.display_name, role: t(`common.role.${role}`) }),
     message: paragraphs([
       stepsDown && t(isSelf ? 'admin.members.ownDemotion' : 'admin.members.demotion'),
-      leavesStaff && orphanedCases(member, t),
+      leavesStaff && openCasesWarning(member, t),
       stepsDown && revokedInvites(member, t),
     ]),
     confirmLabel: t('admin.members.changeRole'),
   };
 }
 
-function orphanedCases({ open_cases: count }: MemberRow, t: TFunction): string {
-  return count ? t('admin.members.orphans', { count }) : t('admin.members.noOrphans');
+function openCasesWarning({ open_cases: count }: MemberRow, t: TFunction): string {
+  return count ? t('admin.members.casesToReassign', { count }) : t('admin.members.noCasesToReassign');
 }
 
 function revokedInvites({ open_invites: count }: MemberRow, t: TFunction): string | false {

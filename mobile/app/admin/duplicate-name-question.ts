@@ -19,8 +19,8 @@ export function duplicateNameQuestion(
   const [duplicate] = alike;
   if (!duplicate || alike.some((row) => row.id === id)) return null;
   return {
-    title: t('admin.twin.question', { name: duplicate.name }),
-    message: t(duplicate.active ? 'admin.twin.active' : 'admin.twin.deactivated'),
+    title: t('admin.duplicateName.question', { name: duplicate.name }),
+    message: t(duplicate.active ? 'admin.duplicateName.active' : 'admin.duplicateName.deactivated'),
     confirmLabel: t('admin.saveAnyway'),
   };
 }

@@ -12,7 +12,7 @@ const ANYWHERE_MS = 5 * 60_000;
 const ON_OVERVIEW_MS = 30_000;
 
 /** Keeps the device's checkpoint up to date, whichever screen is showing. */
-export function CheckpointKeeper(): null {
+export function CheckpointSaver(): null {
   useKeptCheckpoint(ANYWHERE_MS);
   return null;
 }

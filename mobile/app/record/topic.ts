@@ -1,10 +1,10 @@
 import type { Topic } from '../navigation/routes';
-import { CheckpointKeeper } from './CheckpointWarning';
+import { CheckpointSaver } from './CheckpointWarning';
 import { CheckRecordScreen } from './CheckRecordScreen';
 
 export type RecordParams = { CheckRecord: { id: string } };
 
 export const recordTopic: Topic = {
   screens: [{ name: 'CheckRecord', path: 'check-record/:id', component: CheckRecordScreen }],
-  Service: CheckpointKeeper,
+  Service: CheckpointSaver,
 };

@@ -61,7 +61,7 @@ export function OffRoadSignal(): ReactElement | null {
       label={t('vehicles.offRoad.title')}
       hint={closed ?? t('vehicles.offRoad.hint')}
       count={count}
-      alarming={count > 0}
+      highlighted={count > 0}
       onPress={open}
     />
   );

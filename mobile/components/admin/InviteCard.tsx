@@ -22,7 +22,7 @@ export function InviteCard({
   const marks = useMarks();
   return (
     <>
-      <Card tone="blue" style={styles.ticket}>
+      <Card tone="blue" style={styles.codeCard}>
         <AppText variant="labelLarge" bold tone="blue">
           {t('admin.invites.code')}
         </AppText>
@@ -51,6 +51,6 @@ export function InviteCard({
 }
 
 const styles = StyleSheet.create({
-  ticket: { alignItems: 'center', paddingVertical: space.xl },
+  codeCard: { alignItems: 'center', paddingVertical: space.xl },
   code: { letterSpacing: 4 },
 });

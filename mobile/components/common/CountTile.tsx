@@ -15,26 +15,26 @@ interface Props extends Mark {
   count: number | null;
   onPress?: () => void;
   /** Tints the whole tile, for a number that needs attention. */
-  alarming?: boolean;
+  highlighted?: boolean;
 }
 
-export function CountTile({ tone, icon, label, count, onPress, alarming }: Props): ReactElement {
+export function CountTile({ tone, icon, label, count, onPress, highlighted }: Props): ReactElement {
   const format = useFormat();
   const shown = count === null ? '–' : format.number(count);
   return (
     <Card
-      tone={alarming ? tone : undefined}
+      tone={highlighted ? tone : undefined}
       onPress={onPress}
       spokenLabel={`${label}: ${shown}`}
       style={styles.tile}
     >
       <View style={styles.top}>
-        <AppText variant="headlineSmall" bold tone={alarming ? tone : undefined}>
+        <AppText variant="headlineSmall" bold tone={highlighted ? tone : undefined}>
           {shown}
         </AppText>
         <AppIcon name={icon} tone={tone} />
       </View>
-      <AppText variant="labelMedium" bold tone={alarming ? tone : 'neutral'}>
+      <AppText variant="labelMedium" bold tone={highlighted ? tone : 'neutral'}>
         {label}
       </AppText>
     </Card>

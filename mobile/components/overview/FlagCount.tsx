@@ -11,14 +11,14 @@ interface Props extends Mark {
   hint: string;
   count: number;
   /** Tints the whole row, for a number that needs attention. */
-  alarming?: boolean;
+  highlighted?: boolean;
   onPress: () => void;
 }
 
 /** How many cases carry a flag, with what the flag means. */
-export function FlagCount({ tone, icon, label, hint, count, alarming, onPress }: Props): ReactElement {
+export function FlagCount({ tone, icon, label, hint, count, highlighted, onPress }: Props): ReactElement {
   const shown = useFormat().number(count);
-  const tint = alarming ? tone : undefined;
+  const tint = highlighted ? tone : undefined;
   return (
     <Card tone={tint} spokenLabel={`${label}: ${shown}`} onPress={onPress} style={styles.row}>
       <AppIcon name={icon} size={24} tone={count > 0 ? tone : 'neutral'} />

@@ -43,7 +43,7 @@ export function OverviewCounts({ overview, firstSignal, onOpen }: Props): ReactE
             {...marks.flag(flag)}
             hint={t(`overview.hint.${flag}`)}
             count={overview[flag]}
-            alarming={overview[flag] > 0}
+            highlighted={overview[flag] > 0}
             onPress={() => onOpen({ flag })}
           />
         ))}

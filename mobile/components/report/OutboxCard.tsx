@@ -17,7 +17,7 @@ const LOOKS: Record<DraftState, Omit<Mark, 'label'>> = {
   photo_problem: { tone: 'red', icon: 'image-off' },
 };
 
-const GOES_BY_ITSELF: DraftState[] = ['sending', 'offline', 'retrying'];
+const SENT_AUTOMATICALLY: DraftState[] = ['sending', 'offline', 'retrying'];
 
 interface Props {
   draft: Draft;
@@ -35,7 +35,7 @@ export function OutboxCard({ draft, state, onSend, onEdit, onDiscard, onDropPhot
   const count = photos.length;
   const progress = filed && t('report.drafts.filed', { number: filed.number, count });
   const photoCount = !filed && count > 0 && t('report.photos.pill', { count });
-  const keepOpen = GOES_BY_ITSELF.includes(state) && t('report.drafts.keepOpen');
+  const keepOpen = SENT_AUTOMATICALLY.includes(state) && t('report.drafts.keepOpen');
   // "Could not be sent" above a received case would invite the same report again.
   const resting = state === 'retrying' || state === 'stopped';
   const wording = filed && resting ? (`${state}_photos` as const) : state;

@@ -33,7 +33,7 @@ export const admin = defineTexts({
     deactivateQuestion: 'Deactivate {{name}}?',
     missing: { title: 'This is no longer here', hint: 'Go back and choose from the list.' },
     saveAnyway: 'Save anyway',
-    twin: {
+    duplicateName: {
       question: '{{name}} already exists',
       active: 'Two with one name cannot be told apart, and their cases are counted separately.',
       deactivated: 'It is deactivated. Reactivate it instead, so that its cases are counted together.',
@@ -104,7 +104,7 @@ export const admin = defineTexts({
     deactivateQuestion: 'Inaktivera {{name}}?',
     missing: { title: 'Det här finns inte längre', hint: 'Gå tillbaka och välj i listan.' },
     saveAnyway: 'Spara ändå',
-    twin: {
+    duplicateName: {
       question: '{{name}} finns redan',
       active: 'Två med samma namn går inte att skilja åt, och deras ärenden räknas var för sig.',
       deactivated: 'Den är inaktiverad. Aktivera den igen i stället, så räknas ärendena ihop.',

@@ -25,12 +25,12 @@ async function draw(uri: string, { longSide }: JpegFit): Promise<HTMLCanvasEleme
   const canvas = document.createElement('canvas');
   canvas.width = Math.ceil(image.naturalWidth * scale);
   canvas.height = Math.ceil(image.naturalHeight * scale);
-  const pen = canvas.getContext('2d');
-  if (!pen) throw new Error('The browser gave no canvas to draw on');
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The browser gave no canvas to draw on');
   // JPEG has no transparency, and would turn it black.
-  pen.fillStyle = 'white';
-  pen.fillRect(0, 0, canvas.width, canvas.height);
-  pen.imageSmoothingQuality = 'high';
-  pen.drawImage(image, 0, 0, canvas.width, canvas.height);
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, canvas.width, canvas.height);
   return canvas;
 }

@@ -80,10 +80,12 @@ export async function createInvite(values: NewInvite, attempt: CreateAttempt): P
       attempt.send((client_id) => api.invites.create({ ...values, client_id })),
       refreshInvites,
     );
+  const isFromBeforeReload = attempt.keepAcrossReload();
   let invite = await send();
   // An invite cannot be changed, so one that was made before the form was mended is replaced.
   if (!hasTerms(invite, values)) {
-    await revokeInvite(invite.code);
+    // One from before a reload may have been handed out since.
+    if (!isFromBeforeReload) await revokeInvite(invite.code);
     attempt.restart();
     invite = await send();
   }

@@ -1,5 +1,9 @@
 import { ApiRefusal, ApiUnreachable } from '@vehicle-cases/client';
+import { useEffect, useState } from 'react';
 import { newId } from '@/lib/common/ids';
+import { cacheStorage } from '@/lib/storage/stores';
+
+const UNANSWERED_ID = 'unanswered-create';
 
 /** All that one form does to create one thing, however often it is sent and whatever is mended in between. */
 export interface CreateAttempt {
@@ -7,13 +11,38 @@ export interface CreateAttempt {
   send<Row>(create: (clientId: string) => Promise<Row>): Promise<Row>;
   /** What is sent next is a new thing. */
   restart(): void;
+  /**
+   * Makes the `client_id` outlast a reload, for a thing with no name that would show it to exist already.
+   * True while the id is one from before a reload.
+   */
+  keepAcrossReload(): boolean;
 }
 
-export function newCreateAttempt(): CreateAttempt {
+/** Leaving the form ends the attempt. */
+export function useCreateAttempt(): CreateAttempt {
+  const [attempt] = useState(newCreateAttempt);
+  useEffect(() => () => cacheStorage.removeItem(UNANSWERED_ID), []);
+  return attempt;
+}
+
+function newCreateAttempt(): CreateAttempt {
+  const idBeforeReload = cacheStorage.getItem(UNANSWERED_ID);
   let clientId = newId();
-  const restart = (): void => void (clientId = newId());
+  let isKept = false;
+
+  function restart(): void {
+    clientId = newId();
+    if (isKept) cacheStorage.setItem(UNANSWERED_ID, clientId);
+  }
+
   return {
     restart,
+    keepAcrossReload() {
+      if (!isKept) clientId = idBeforeReload ?? clientId;
+      isKept = true;
+      cacheStorage.setItem(UNANSWERED_ID, clientId);
+      return clientId === idBeforeReload;
+    },
     send: (create) =>
       create(clientId).catch((error: unknown) => {
         // What the lost answer held has been revoked since.

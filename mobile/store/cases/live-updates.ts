@@ -24,7 +24,7 @@ export function useLiveUpdates(): void {
 function followChanges(): () => void {
   const refresh = throttle(refreshCases, SHORTEST_GAP_MS);
   const refreshAdminChanges = throttle(
-    () => Promise.all([refreshPicker('depots'), refreshOpenedRows()]),
+    () => Promise.all([refreshPicker('depots'), refreshPicker('sla'), refreshOpenedRows()]),
     SHORTEST_GAP_MS,
   );
   const alerts = throttle(refreshAlerts, SHORTEST_ALERT_GAP_MS);

@@ -1,9 +1,10 @@
 import '../report/devices';
 import { screen, waitFor } from '@testing-library/react-native';
+import { FULL_AT_EVENTS } from '@vehicle-cases/domain';
 import { File } from 'expo-file-system';
 import { actionBlocker } from '@/lib/cases/action-form';
 import { newId } from '@/lib/common/ids';
-import { apiFor } from '@/store/api';
+import { api, apiFor } from '@/store/api';
 import { cachedImage } from '../report/manipulator';
 import { apiOf, makeOrganisation, openAs, press, reportCase, type } from '../support';
 import { actOn, textsOf, withoutStream } from './steps';
@@ -107,4 +108,29 @@ it('says what a full case no longer takes, before anything is typed', async () =
     ['comments_full', null, null, null],
     ['case_full', 'case_full', null, null],
   ]);
+});
+
+it('offers no Save on a full case, says why, and still closes it', async () => {
+  const { org, rated } = await ratedCase();
+  const { get } = api.cases;
+  jest
+    .spyOn(api.cases, 'get')
+    .mockImplementation(async (id) => ({ ...(await get(id)), last_seq: FULL_AT_EVENTS }));
+  await openAs(org.handler, `cases/${rated.id}/set_severity`);
+  await screen.findByText(/^The case has 1,000 events, so it can only be closed/);
+  expect(screen.queryByRole('button', { name: 'Save severity' })).toBeNull();
+
+  await openAs(org.handler, `cases/${rated.id}/reject`);
+  await type('Reason for rejecting', 'Reported anew');
+  await press('Reject case');
+  await waitFor(async () => expect(await textsOf(org.handler, rated)).toEqual(['Reported anew']));
+});
+
+it('shows the hours that an admin sets while Set severity is open', async () => {
+  const org = await makeOrganisation();
+  await openAs(org.handler, `cases/${(await reportCase(org)).id}/set_severity`);
+  expect(await screen.findByRole('radio', { name: /^High/ })).toHaveTextContent(/24\sh · due/);
+  const { sla } = apiOf(org.admin);
+  await sla.set({ ...(await sla.get()), high: 10 });
+  await waitFor(() => expect(screen.getByRole('radio', { name: /^High/ })).toHaveTextContent(/10\sh · due/));
 });

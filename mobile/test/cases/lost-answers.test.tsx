@@ -77,6 +77,27 @@ it.each([
   },
 );
 
+it.each([
+  ['comment', 'act', 'Your comment', 'Send comment'],
+  ['note', 'addNote', 'Your note', 'Save note'],
+] as const)(
+  'sends a %s again under its id, and new text under a new one',
+  async (form, call, label, send) => {
+    const org = await makeOrganisation();
+    await openAs(org.handler, `cases/${(await reportCase(org)).id}/${form}`);
+    const sending = jest.spyOn(api.cases, call).mockRejectedValue(new ApiUnreachable('network'));
+    for (const [earlier, text] of ['First wording', 'Second wording', 'Second wording'].entries()) {
+      await type(label, text);
+      await press(send);
+      await waitFor(() => expect(sending).toHaveBeenCalledTimes(earlier + 1));
+      await screen.findByText(/It is safe to try again/);
+    }
+    const [first, second, third] = sending.mock.calls.map(([, request]) => request.client_id);
+    expect(second).not.toBe(first);
+    expect(third).toBe(second);
+  },
+);
+
 it('does not take a request that never arrived for one that did', async () => {
   const org = await makeOrganisation();
   const reported = await reportCase(org);

@@ -1,4 +1,4 @@
-// The real server, a stand-in for Google, and a backstage door through which tests ask for sample data.
+// The real server, a stand-in for Google, and a control server through which tests ask for sample data.
 import type { Member } from '@vehicle-cases/domain';
 import Fastify from 'fastify';
 import { TestIssuer } from '../../../test-support/test-issuer';
@@ -18,20 +18,20 @@ const ticking = setInterval(() => server.clock.set(new Date()), 20);
 
 type Body<Make extends (...values: never[]) => unknown> = { Body: Parameters<Make>[1] };
 
-const backstage = Fastify({ forceCloseConnections: true });
-backstage.post<Body<typeof makeOrganisation>>('/organisation', ({ body }) => makeOrganisation(server, body));
-backstage.post<Body<typeof makePerson>>('/person', ({ body }) => makePerson(server, body));
-backstage.post<{ Body: Member }>('/session', ({ body }) => signIn(server, body, body));
-backstage.post<{ Body: { url: string; claims: Record<string, string> } }>('/approval', ({ body }) => ({
+const control = Fastify({ forceCloseConnections: true });
+control.post<Body<typeof makeOrganisation>>('/organisation', ({ body }) => makeOrganisation(server, body));
+control.post<Body<typeof makePerson>>('/person', ({ body }) => makePerson(server, body));
+control.post<{ Body: Member }>('/session', ({ body }) => signIn(server, body, body));
+control.post<{ Body: { url: string; claims: Record<string, string> } }>('/approval', ({ body }) => ({
   url: issuer.approve(body.url, body.claims).href,
 }));
-backstage.post('/worker', () => server.app.worker.runUntilIdle().then(() => ({})));
+control.post('/worker', () => server.app.worker.runUntilIdle().then(() => ({})));
 
 process.send?.({
   serverUrl: server.url,
-  backstageUrl: await backstage.listen({ host: '127.0.0.1', port: 0 }),
+  controlUrl: await control.listen({ host: '127.0.0.1', port: 0 }),
 });
 process.once('disconnect', async () => {
   clearInterval(ticking);
-  await Promise.all([backstage.close(), server.close(), issuer.stop()]);
+  await Promise.all([control.close(), server.close(), issuer.stop()]);
 });

@@ -29,21 +29,21 @@ export interface TestOrganisation extends Organisation, Record<Role | 'otherRepo
 }
 
 export function makeOrganisation(values: { name?: string } = {}): Promise<TestOrganisation> {
-  return backstage('organisation', values);
+  return control('organisation', values);
 }
 
 /** With a `user_id`, it is a further membership of that user. */
 export function makePerson(values: Pick<Member, 'org_id' | 'role'> & Partial<Member>): Promise<Person> {
-  return backstage('person', values);
+  return control('person', values);
 }
 
 export function signInAgain(person: Person): Promise<SignedIn> {
-  return backstage('session', person);
+  return control('session', person);
 }
 
 /** Has the server raise the alerts that are due. */
 export function runWorker(): Promise<object> {
-  return backstage('worker', {});
+  return control('worker', {});
 }
 
 /** Calls from another device, which the phone's being offline does not stop. */
@@ -71,7 +71,7 @@ export async function passThroughGoogle(
   startUrl: string,
   claims: Record<string, string> = {},
 ): Promise<string> {
-  const { url } = await backstage<{ url: string }>('approval', { url: await redirectFrom(startUrl), claims });
+  const { url } = await control<{ url: string }>('approval', { url: await redirectFrom(startUrl), claims });
   return redirectFrom(url);
 }
 
@@ -82,8 +82,8 @@ async function redirectFrom(url: string): Promise<string> {
   return location;
 }
 
-async function backstage<Answer>(path: string, values: object): Promise<Answer> {
-  const response = await nodeFetch(`${process.env.BACKSTAGE_URL}/${path}`, {
+async function control<Answer>(path: string, values: object): Promise<Answer> {
+  const response = await nodeFetch(`${process.env.CONTROL_URL}/${path}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(values),

@@ -4,10 +4,10 @@ const { fork } = require('node:child_process');
 module.exports = async () => {
   const child = fork(require.resolve('./server-process.mts'), { execArgv: ['--import', 'tsx'] });
   globalThis.serverProcess = child;
-  const { serverUrl, backstageUrl } = await new Promise((resolve, reject) => {
+  const { serverUrl, controlUrl } = await new Promise((resolve, reject) => {
     child.once('message', resolve);
     child.once('exit', (code) => reject(new Error(`The test server ended with code ${code}`)));
   });
   process.env.EXPO_PUBLIC_SERVER_URL = serverUrl;
-  process.env.BACKSTAGE_URL = backstageUrl;
+  process.env.CONTROL_URL = controlUrl;
 };

@@ -15,7 +15,7 @@ import { LedgerCheck, type StoredLeaf } from './ledger-check';
 import { numberingFaults, orphanFaults } from './missing-cases';
 import { caseBatches, entriesBesideCases, withRecords, type CaseRecord } from './records';
 
-export interface Tally {
+export interface AuditCounts {
   cases: number;
   events: number;
   photos: number;
@@ -41,13 +41,13 @@ export async function verifyAll(
   store: PhotoStore,
   observer: Observer,
   checkpoint?: Checkpoint,
-): Promise<Tally> {
-  const tally: Tally = { cases: 0, events: 0, photos: 0, entries: 0, faults: 0 };
+): Promise<AuditCounts> {
+  const counts: AuditCounts = { cases: 0, events: 0, photos: 0, entries: 0, faults: 0 };
   const all = await db.selectFrom('organisations').selectAll().orderBy('name').execute();
   const organisations = all.filter(({ id }) => !checkpoint || id === checkpoint.org_id);
   const total = await caseCount(db, organisations);
   function report(...faults: string[]): void {
-    tally.faults += faults.length;
+    counts.faults += faults.length;
     for (const fault of faults) observer.onFault(fault);
   }
 
@@ -73,11 +73,11 @@ export async function verifyAll(
         // One changed event changes every hash after it, so the first is all that is said.
         const faults = [...(await caseFaults(record, store)), ...ledgerFaults(record).slice(0, 1)];
         report(...named(faults, record.row, organisation));
-        tally.cases += 1;
-        tally.events += record.events.length;
-        tally.photos += record.photos.length;
+        counts.cases += 1;
+        counts.events += record.events.length;
+        counts.photos += record.photos.length;
       }
-      observer.onProgress(tally.cases, total);
+      observer.onProgress(counts.cases, total);
     }
     for await (const { entry, stored } of entriesBesideCases(db, organisation.id)) {
       const fault = ledgerFault(entry, stored);
@@ -88,13 +88,13 @@ export async function verifyAll(
     }
     const { holds } = await ledger.finish(report, checkpoint);
     if (checkpoint && !holds) report(checkpointFault(checkpoint, organisation, ledger.size));
-    tally.entries += ledger.size + ledger.waiting;
+    counts.entries += ledger.size + ledger.waiting;
   }
 
   for (const organisation of organisations) await verifyOrganisation(organisation);
   if (!checkpoint) report(...(await orphanFaults(db)));
   else if (organisations.length === 0) report(`No organisation has the id ${checkpoint.org_id}.`);
-  return tally;
+  return counts;
 }
 
 function leafOf(entry: Entry): string {

@@ -56,7 +56,7 @@ async function takeNumber(
   db: Db,
   orgId: string,
 ): Promise<{ number: number; time: Date }> {
-  // Left to wait for the row itself, every report in line would wake and try again at each commit.
+  // Left to wait for the row itself, every waiting report would try again at each commit.
   advisoryLock(db, `number ${orgId}`);
   const [last] = await runPrepared(
     db,

@@ -57,6 +57,15 @@ export class Db extends Kysely<Tables> {
   afterCommit(callback: () => void): void {
     this.scope.afterCommit.push(callback);
   }
+
+  /** Kysely's own would commit the open transaction, and the rest of the work would then run as the owner. */
+  override transaction(): never {
+    throw new Error('Transactions are opened by asMember and asOwner, and cannot be nested');
+  }
+
+  override startTransaction(): never {
+    return this.transaction();
+  }
 }
 
 /** Runs the work after `begin`, and commits all of it or none. `role` names the connection's prepared statements. */

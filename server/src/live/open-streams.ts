@@ -118,7 +118,7 @@ export class OpenStreams {
   }
 
   private sendGathered(): void {
-    const news = new Map(
+    const byOrganisation = new Map(
       [...this.gathered].map(([orgId, all]) => [orgId, { all, whole: Buffer.from(streamEvents(all)) }]),
     );
     this.gathered.clear();
@@ -126,7 +126,7 @@ export class OpenStreams {
       const { member } = stream;
       const own = this.gatheredForMembers.get(member.id);
       if (own) stream.send(own);
-      const ours = news.get(member.org_id);
+      const ours = byOrganisation.get(member.org_id);
       if (!ours) continue;
       const text = can(member.role, 'see_all_cases')
         ? ours.whole

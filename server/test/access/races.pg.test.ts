@@ -25,7 +25,7 @@ function via(turn: number, { token }: { token: string }): Call {
   return callWith((turn % 2 ? second : rig.server).app, () => token);
 }
 
-function tally(answers: { status: number }[]): Record<number, number> {
+function countByStatus(answers: { status: number }[]): Record<number, number> {
   const counts: Record<number, number> = {};
   for (const { status } of answers) counts[status] = (counts[status] ?? 0) + 1;
   return counts;
@@ -121,7 +121,7 @@ it.each([1, 5])('makes exactly %i of 20 users members with a code of that many u
     users.map((user, turn) => via(turn, user)('POST', '/invites/redeem', { code })),
   );
 
-  expect(tally(answers)).toEqual({ 200: uses_left, 422: 20 - uses_left });
+  expect(countByStatus(answers)).toEqual({ 200: uses_left, 422: 20 - uses_left });
   expect(await members()).toHaveLength(before + uses_left);
 });
 
@@ -130,7 +130,7 @@ it('spends one use on a user who sends the same code ten times at once', async (
   const user = await makeNewcomer(rig.server);
   const tries = Array.from({ length: 10 }, (_, turn) => via(turn, user)('POST', '/invites/redeem', { code }));
 
-  expect(tally(await Promise.all(tries))).toEqual({ 200: 1, 422: 9 });
+  expect(countByStatus(await Promise.all(tries))).toEqual({ 200: 1, 422: 9 });
   expect((await org.admin.call('GET', '/invites')).body.items).toMatchObject([{ uses_left: 9 }]);
 });
 
@@ -140,7 +140,7 @@ it('judges only ten of 40 guesses sent at once to two servers', async () => {
     via(turn, user)('POST', '/invites/redeem', { code: 'wrong' }),
   );
 
-  expect(tally(await Promise.all(guesses))).toEqual({ 422: 10, 429: 30 });
+  expect(countByStatus(await Promise.all(guesses))).toEqual({ 422: 10, 429: 30 });
 });
 
 it('signs in once with an ID token that is sent 20 times at once', async () => {
@@ -149,7 +149,7 @@ it('signs in once with an ID token that is sent 20 times at once', async () => {
     via(turn, { token: 'none' })('POST', '/auth/google', { id_token }),
   );
 
-  expect(tally(await Promise.all(tries))).toEqual({ 200: 1, 401: 19 });
+  expect(countByStatus(await Promise.all(tries))).toEqual({ 200: 1, 401: 19 });
 });
 
 it('adds a registration once when two admins send it together', async () => {
@@ -159,5 +159,5 @@ it('adds a registration once when two admins send it together', async () => {
     admins.map((admin, turn) => via(turn, admin)('POST', '/vehicles', vehicle)),
   );
 
-  expect(tally(answers)).toEqual({ 201: 1, 422: 1 });
+  expect(countByStatus(answers)).toEqual({ 201: 1, 422: 1 });
 });

@@ -41,6 +41,15 @@ test('work that hides a failed statement is not taken for committed', async () =
   await expect(work).rejects.toThrow('rolled back');
 });
 
+test.each(['transaction', 'startTransaction'])('work cannot commit through Kysely’s %s()', async (open) => {
+  const work = database.asMember(org.admin, async (db) => {
+    await addDepot(db, 'Committed early');
+    await db[open]().execute(async () => null);
+  });
+  await expect(work).rejects.toThrow('cannot be nested');
+  expect(await depotsNamed('Committed early')).toEqual([]);
+});
+
 test('a query builder cannot be used after its transaction', async () => {
   const leaked = await database.asMember(org.admin, async (db) => ({ db }));
   await expect(addDepot(leaked.db, 'Late')).rejects.toThrow('has ended');

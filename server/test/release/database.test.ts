@@ -9,7 +9,7 @@ import {
   type UpgradedServer,
 } from '../../../test-support/release-0.1.0/server';
 import { download, photoForm, upload } from '../../../test-support/upload';
-import { verifyAll, type Tally } from '../../src/audit/verify';
+import { verifyAll, type AuditCounts } from '../../src/audit/verify';
 import { openPhotoStore } from '../../src/photos/open-store';
 import { chain, sha256 } from '../audit/published-form';
 
@@ -22,7 +22,7 @@ function onFreshCopy(): void {
   afterAll(() => server.close());
 }
 
-async function expectSound(tally: Partial<Tally>): Promise<void> {
+async function expectSound(counts: Partial<AuditCounts>): Promise<void> {
   const faults: string[] = [];
   const store = await openPhotoStore({ folder: server.photoFolder }, server.database);
   const found = await server.database.asOwner(
@@ -30,7 +30,7 @@ async function expectSound(tally: Partial<Tally>): Promise<void> {
     { snapshot: true },
   );
   expect(faults).toEqual([]);
-  expect(found).toMatchObject(tally);
+  expect(found).toMatchObject(counts);
 }
 
 /** What today's rules work out differently. None of it was stored. */

@@ -29,8 +29,8 @@ test("0.1.0's trial folder opens with its accounts, its sample and what was adde
 
   const database = await openEmbedded({ dataDir: join(folder, 'database') });
   const observer = { onFault: expect.unreachable, onProgress: () => undefined };
-  const tally = await database
+  const counts = await database
     .asOwner((db) => verifyAll(db, folderStore(join(folder, 'photos')), observer))
     .finally(database.close);
-  expect(tally).toMatchObject(saved.tally);
+  expect(counts).toMatchObject(saved.tally);
 });

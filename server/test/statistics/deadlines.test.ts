@@ -123,7 +123,7 @@ describe('the staff table', () => {
     expect(items.map(({ member_id }) => member_id)).not.toContain(org.reporter.id);
   });
 
-  test('gives each deed to the one who did it, in the period when they did, also after they have left', async () => {
+  test('gives each action to the one who did it, in the period when they did, also after they have left', async () => {
     const taken = await handle([0, 'high'], [0, 'take']);
     server.clock.advance(DAY);
     const lowered = await act(org.manager, taken, 'set_severity', { to: 'low' });

@@ -40,9 +40,9 @@ describe.each(['2027-01-01T00:05:00Z', '2028-07-16T21:50:00Z'])('the sample made
 
   test('has 300 cases with a sound record', async () => {
     const observer = { onFault: expect.fail, onProgress() {} };
-    const tally = await server.database.asOwner((db) => verifyAll(db, server.photoStore, observer));
-    expect(tally).toMatchObject({ cases: 300, faults: 0 });
-    expect(tally.photos).toBeGreaterThan(50);
+    const counts = await server.database.asOwner((db) => verifyAll(db, server.photoStore, observer));
+    expect(counts).toMatchObject({ cases: 300, faults: 0 });
+    expect(counts.photos).toBeGreaterThan(50);
   });
 
   test('has nothing that happens in the future', async () => {
