@@ -62,6 +62,7 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
       title={title}
       subtitle={t(`cases.sort.${filters.date ?? 'created'}.${filters.sort ?? 'priority'}`)}
       scroll={false}
+      layout="list"
       actions={
         (canSelect || selection) && (
           <IconButton

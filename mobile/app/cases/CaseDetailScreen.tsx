@@ -10,9 +10,11 @@ import { ReportFacts } from '@/components/cases/ReportFacts';
 import { Timeline } from '@/components/cases/Timeline';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { Columns } from '@/components/common/Columns';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { latestMessage } from '@/lib/cases/timeline';
+import { useHasTwoColumns, usePane } from '@/lib/layout/panes';
 import { useReadWhileOpen } from '@/store/alerts/queries';
 import { useNow } from '@/store/api/clock';
 import { useCaseAction } from '@/store/cases/actions';
@@ -39,59 +41,80 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactEle
 
 function CaseDetail({ open }: { open: OpenCase }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const member = useMembership();
   const now = useNow();
-  const { version: item, newEvents } = open;
+  const { version: item } = open;
   // Notes are no part of the version that an action is checked against.
   const { notes } = open.latest;
   const message = latestMessage(item.events, notes);
   const sender = useCaseAction(item.id);
+  const hasTwoColumns = useHasTwoColumns();
+  // Beside a list the timeline is kept in view: in a column of its own, or else right after the summary.
+  const timelineComesEarly = usePane() !== null && !hasTwoColumns;
+  const timeline = <TimelineSection open={open} now={now} />;
   return (
     <CaseFrame
       title={t('handling.title', { number: item.number })}
       subtitle={`${item.registration} · ${item.make} ${item.model}`}
+      layout="columns"
       open={open}
       sender={sender}
       footer={<CaseButtons item={{ ...item, notes }} sender={sender} />}
     >
-      <CaseVehicleState shown={item} />
-      <CaseSummary item={item} now={now} folds={message !== undefined} />
-      {message && <LatestMessage message={message} now={now} />}
-      <MainCase item={item} />
-      {!item.vehicle_active && can(member.role, 'handle_cases') && (
-        <Notice tone="amber" message={t('handling.retired', { registration: item.registration })} />
-      )}
-      <HandlingFacts item={item} canReopen={offeredActions(item, member, now).includes('reopen')} />
-      <CasePhotoSections item={item} />
-      <Duplicates item={item} />
-      <OtherOpenCases item={item} />
-      <Section title={t('handling.section.report')}>
-        <ReportFacts item={item} />
-        <VehicleLink item={item} />
-      </Section>
-      <Section title={t('handling.section.timeline')}>
-        <Card>
-          <Timeline
-            label={t('handling.section.timeline')}
-            events={item.events}
-            notes={notes}
-            showsFlags={can(member.role, 'see_all_cases')}
-            newEvents={newEvents}
-            now={now}
-          />
-        </Card>
-        <Fingerprint
-          label={t('handling.timeline.fingerprint', { seq: item.last_seq })}
-          hash={item.fingerprint}
-        />
-        <Button
-          mode="text"
-          icon="shield-search"
-          label={t('record.check')}
-          onPress={() => navigation.navigate('CheckRecord', { id: item.id })}
-        />
-      </Section>
+      <Columns
+        first={
+          <>
+            <CaseVehicleState shown={item} />
+            <CaseSummary item={item} now={now} folds={message !== undefined} />
+            {message && <LatestMessage message={message} now={now} />}
+            <MainCase item={item} />
+            {!item.vehicle_active && can(member.role, 'handle_cases') && (
+              <Notice tone="amber" message={t('handling.retired', { registration: item.registration })} />
+            )}
+            {timelineComesEarly && timeline}
+            <HandlingFacts item={item} canReopen={offeredActions(item, member, now).includes('reopen')} />
+            <CasePhotoSections item={item} />
+            <Duplicates item={item} />
+            <OtherOpenCases item={item} />
+            <Section title={t('handling.section.report')}>
+              <ReportFacts item={item} />
+              <VehicleLink item={item} />
+            </Section>
+          </>
+        }
+        second={!timelineComesEarly && timeline}
+      />
     </CaseFrame>
+  );
+}
+
+function TimelineSection({ open, now }: { open: OpenCase; now: Date }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const member = useMembership();
+  const { version: item, newEvents } = open;
+  return (
+    <Section title={t('handling.section.timeline')}>
+      <Card>
+        <Timeline
+          label={t('handling.section.timeline')}
+          events={item.events}
+          notes={open.latest.notes}
+          showsFlags={can(member.role, 'see_all_cases')}
+          newEvents={newEvents}
+          now={now}
+        />
+      </Card>
+      <Fingerprint
+        label={t('handling.timeline.fingerprint', { seq: item.last_seq })}
+        hash={item.fingerprint}
+      />
+      <Button
+        mode="text"
+        icon="shield-search"
+        label={t('record.check')}
+        onPress={() => navigation.navigate('CheckRecord', { id: item.id })}
+      />
+    </Section>
   );
 }

@@ -24,6 +24,7 @@ interface Props {
   showsEnd?: boolean;
   /** A request whose answer was lost turns out to have been carried out. */
   onArrived?: (request: FormRequest) => void;
+  layout?: 'columns';
   footer: ReactNode;
   children: ReactNode;
 }

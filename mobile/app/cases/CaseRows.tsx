@@ -6,6 +6,7 @@ import type { AddButtonProps } from '@/components/common/AddButton';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { PagedList } from '@/components/common/PagedList';
 import { keepScrollPosition } from '@/lib/cases/keep-scroll-position';
+import { usePane } from '@/lib/layout/panes';
 import { useNow } from '@/store/api/clock';
 import type { CaseList } from '@/store/cases/list';
 import type { Selecting } from '../bulk/use-selecting';
@@ -20,14 +21,18 @@ interface Props {
   header?: ReactNode;
   add?: AddButtonProps;
   selecting?: Selecting;
+  /** For a list that shares a phone's screen with much else. */
+  short?: boolean;
 }
 
-export function CaseRows({ list, selecting, ...parts }: Props): ReactElement {
+export function CaseRows({ list, selecting, short, ...parts }: Props): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const { onRowsShown } = list;
   const selected = selecting?.selection && new Set(selecting.selection.cases.map(({ id }) => id));
-  const open = (id: string): void => navigation.navigate('CaseDetail', { id });
+  const pane = usePane();
+  const size = pane ? 'dense' : short ? 'short' : 'full';
+  const open = pane?.beside?.replace ?? ((id: string): void => navigation.navigate('CaseDetail', { id }));
 
   // The list throws if this callback ever changes.
   const onViewableItemsChanged = useCallback(
@@ -45,18 +50,17 @@ export function CaseRows({ list, selecting, ...parts }: Props): ReactElement {
       testID="case-rows"
       list={list}
       keyOf={({ id }) => id}
-      renderRow={(row) =>
-        selected ? (
-          <CaseCard
-            row={row}
-            now={now}
-            checked={selected.has(row.id)}
-            onPress={() => selecting.toggle(row)}
-          />
-        ) : (
-          <CaseCard row={row} now={now} onPress={open} />
-        )
-      }
+      dense={size !== 'full'}
+      renderRow={(row) => (
+        <CaseCard
+          row={row}
+          now={now}
+          size={size}
+          current={row.id === pane?.beside?.caseId || undefined}
+          checked={selected?.has(row.id)}
+          onPress={selected ? () => selecting.toggle(row) : open}
+        />
+      )}
       maintainVisibleContentPosition={KEEP_PLACE}
       viewabilityConfig={ANY_PART_VISIBLE}
       onViewableItemsChanged={onViewableItemsChanged}

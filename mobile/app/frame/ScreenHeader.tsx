@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { usePane } from '@/lib/layout/panes';
 import { LARGEST_PINNED_TEXT, space, useScheme } from '@/lib/theme';
 import { chooseScheme } from '@/store/common/preferences';
 import { AlertBell } from '../alerts/AlertBell';
@@ -23,12 +24,12 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
   const { key } = useRoute();
   const stacked = useNavigationState((state) => state.type === 'stack' && state.routes[0]?.key !== key);
   const isTab = useNavigationState((state) => state.type === 'tab');
+  const pane = usePane();
+  const back = onBack ?? pane?.beside?.leaveList ?? navigation.goBack;
   const dark = useScheme() === 'dark';
   return (
     <View style={[styles.header, stacked && styles.withArrow]}>
-      {stacked && (
-        <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? navigation.goBack} />
-      )}
+      {stacked && <IconButton icon="arrow-left" label={t('common.back')} onPress={back} />}
       <View style={styles.words}>
         <AppText role="heading" aria-level={1} variant="headlineMedium" bold>
           {title}
@@ -41,11 +42,13 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
       </View>
       {actions}
       {isTab && <AlertBell />}
-      <IconButton
-        icon={dark ? 'white-balance-sunny' : 'moon-waning-crescent'}
-        label={t(dark ? 'common.frame.toLight' : 'common.frame.toDark')}
-        onPress={() => chooseScheme(dark ? 'light' : 'dark')}
-      />
+      {!pane?.isBesideList && (
+        <IconButton
+          icon={dark ? 'white-balance-sunny' : 'moon-waning-crescent'}
+          label={t(dark ? 'common.frame.toLight' : 'common.frame.toDark')}
+          onPress={() => chooseScheme(dark ? 'light' : 'dark')}
+        />
+      )}
     </View>
   );
 }

@@ -1,16 +1,17 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ProblemsInView, trackProblems } from '@/components/common/problems-in-view';
-import { COLUMN, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
 interface Props {
   scrollRef?: Ref<ScrollView | null>;
+  column: ViewStyle;
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** A screen's content above its pinned footer. It scrolls by itself to a field that was refused. */
-export function ScrollingBody({ scrollRef, footer, children }: Props): ReactElement {
+export function ScrollingBody({ scrollRef, column, footer, children }: Props): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const [problems] = useState(trackProblems);
@@ -26,7 +27,7 @@ export function ScrollingBody({ scrollRef, footer, children }: Props): ReactElem
           problems.watch({ scroll: scroll.current, content: content.current, height: layout.height })
         }
       >
-        <View ref={content} collapsable={false} style={styles.content}>
+        <View ref={content} collapsable={false} style={[column, styles.content]}>
           {children}
         </View>
       </ScrollView>
@@ -38,5 +39,5 @@ export function ScrollingBody({ scrollRef, footer, children }: Props): ReactElem
 const styles = StyleSheet.create({
   // As wide as the screen, so that a mouse wheel works beside the content too.
   grown: { flexGrow: 1 },
-  content: { ...COLUMN, flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.xs },
 });

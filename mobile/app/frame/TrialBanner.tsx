@@ -8,7 +8,7 @@ import { useConnection } from '@/store/api/connection';
 import { useSession } from '@/store/session';
 import { switchAccount } from '@/store/session/sign-in';
 
-export function TrialBanner(): ReactElement | null {
+export function TrialBanner({ inRail }: { inRail?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const trial = useConnection((connection) => connection.trial);
@@ -16,11 +16,23 @@ export function TrialBanner(): ReactElement | null {
   if (!trial) return null;
   return (
     <View style={styles.banner}>
-      <View style={styles.row}>
-        <AppText variant="labelMedium" muted maxFontSizeMultiplier={LARGEST_PINNED_TEXT}>
+      <View style={inRail ? styles.stack : styles.row}>
+        <AppText
+          variant={inRail ? 'labelSmall' : 'labelMedium'}
+          muted
+          centred={inRail}
+          maxFontSizeMultiplier={LARGEST_PINNED_TEXT}
+        >
           {t('common.frame.trial')}
         </AppText>
-        {signedIn && <Button mode="text" label={t('common.frame.switchAccount')} onPress={switchAccount} />}
+        {signedIn && (
+          <Button
+            mode="text"
+            label={t('common.frame.switchAccount')}
+            onPress={switchAccount}
+            style={inRail && styles.narrow}
+          />
+        )}
       </View>
     </View>
   );
@@ -28,6 +40,8 @@ export function TrialBanner(): ReactElement | null {
 
 const useStyles = makeStyles((colors) => ({
   banner: { backgroundColor: colors.card },
+  stack: { paddingTop: space.sm },
+  narrow: { paddingHorizontal: 0 },
   row: {
     ...COLUMN,
     flexDirection: 'row',

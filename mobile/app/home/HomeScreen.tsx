@@ -30,7 +30,7 @@ function ReporterHome(): ReactElement {
   const check = useVehicleCheck(list.rows?.[0]?.vehicle_id);
   const nothing = useHasDrafts() ? 'noneSent' : 'noCases';
   return (
-    <ScreenFrame title={t('home.myCases')} subtitle={org_name} scroll={false}>
+    <ScreenFrame title={t('home.myCases')} subtitle={org_name} scroll={false} layout="list">
       <CaseRows
         key={listKey}
         list={list}

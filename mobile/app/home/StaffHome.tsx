@@ -9,6 +9,7 @@ import { CountTile, TileRow } from '@/components/common/CountTile';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { Notice } from '@/components/common/Notice';
 import { Tabs } from '@/components/common/Tabs';
+import { usePane } from '@/lib/layout/panes';
 import { space, TOUCH_TARGET } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
 import { useDepotFilter } from '@/store/cases/filters';
@@ -44,11 +45,20 @@ export function StaffHome(): ReactElement {
   const empty = useEmptyCard(tab);
   const report = useStartReport();
   const listKey = useDraftListKey();
+  const isWide = usePane() !== null;
+  const counts = (
+    <>
+      <QueueCounts />
+      <OffRoadBar />
+    </>
+  );
   return (
     <ScreenFrame
       title={t('common.tabs.Home')}
       subtitle={org_name}
       scroll={false}
+      layout="list"
+      aside={counts}
       pinned={<HomeLinks />}
       footer={
         <>
@@ -60,13 +70,13 @@ export function StaffHome(): ReactElement {
     >
       <CaseRows
         key={listKey}
+        short
         list={list}
         empty={empty}
         header={
           <>
             <BulkRunNotice />
-            <QueueCounts />
-            <OffRoadBar />
+            {!isWide && counts}
             <DraftList />
             <ListTabs
               tab={tab}

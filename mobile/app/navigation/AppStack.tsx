@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { entryAddress } from '@/lib/device/addresses';
 import { useColors, useScheme } from '@/lib/theme';
@@ -14,11 +14,13 @@ export const Stack = createNativeStackNavigator<StackParams>();
 interface Props {
   linking: Linking;
   onReady?: () => void;
+  /** In place of the platform's own view of the stack. */
+  layout?: ComponentProps<typeof Stack.Navigator>['layout'];
   children: ReactNode;
 }
 
 /** Starts at the address that the app was opened at, never at one that the last member left behind. */
-export function AppStack({ linking, onReady, children }: Props): ReactElement {
+export function AppStack({ linking, onReady, layout, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { background, primary, text, divider } = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -39,7 +41,7 @@ export function AppStack({ linking, onReady, children }: Props): ReactElement {
         formatter: (options) => count + [...new Set([options?.title ?? appName, appName])].join(' · '),
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} layout={layout} screenLayout={guardScreen}>
         {children}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,23 +1,29 @@
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { forgetEntryAddress } from '@/lib/device/addresses';
 import { usePickersKeptReady } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import { StopsProvider } from '../vehicles/StopsProvider';
 import { AppStack, Stack } from './AppStack';
 import { memberLinking } from './linking';
+import { canBeWide, PaneLayout } from './PaneLayout';
 import { RoleTabs } from './RoleTabs';
 import { screensFor, SERVICES } from './topics';
 import { UnavailableScreen } from './UnavailableScreen';
 
 export function MemberNavigator(): ReactElement {
   const { role } = useMembership();
+  const [hasPanes] = useState(canBeWide);
   usePickersKeptReady();
   return (
     <StopsProvider>
       {SERVICES.map((Service, place) => (
         <Service key={place} />
       ))}
-      <AppStack linking={memberLinking(role)} onReady={forgetEntryAddress}>
+      <AppStack
+        linking={memberLinking(role)}
+        onReady={forgetEntryAddress}
+        layout={hasPanes ? (stack) => <PaneLayout {...stack} /> : undefined}
+      >
         <Stack.Screen name="Tabs" component={RoleTabs} />
         {screensFor(role).map(({ name, component }) => (
           // `ScreenEntry` has already matched each component with its name.

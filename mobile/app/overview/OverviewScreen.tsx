@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CaseCard } from '@/components/cases/CaseCard';
 import { Button } from '@/components/common/Button';
+import { Columns } from '@/components/common/Columns';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { Section } from '@/components/common/Section';
 import { OverviewCounts } from '@/components/overview/OverviewCounts';
@@ -55,38 +56,40 @@ function Overview(): ReactElement {
     </View>
   );
   return (
-    <ScreenFrame title={t('common.tabs.Overview')} subtitle={org_name} pinned={controls}>
+    <ScreenFrame title={t('common.tabs.Overview')} subtitle={org_name} layout="columns" pinned={controls}>
       <CheckpointWarning />
       <Loaded figures query={overview}>
         {(data) => (
-          <>
-            <OverviewCounts overview={data} onOpen={open} firstSignal={<OffRoadSignal />} />
-            <Section title={t('overview.oldest')}>
-              {openCount === 0 && (
-                <EmptyCard
-                  icon="check-circle-outline"
-                  tone="green"
-                  title={t('overview.empty.title')}
-                  hint={t('overview.empty.hint')}
-                />
-              )}
-              {data.oldest_open.map((row) => (
-                <CaseCard
-                  key={row.id}
-                  row={row}
-                  now={now}
-                  onPress={(id) => navigation.navigate('CaseDetail', { id })}
-                />
-              ))}
-              {openCount > data.oldest_open.length && (
-                <Button
-                  mode="text"
-                  label={t('overview.allOpen', { count: openCount })}
-                  onPress={() => open({ status: ['open'], sort: 'age' })}
-                />
-              )}
-            </Section>
-          </>
+          <Columns
+            first={<OverviewCounts overview={data} onOpen={open} firstSignal={<OffRoadSignal />} />}
+            second={
+              <Section title={t('overview.oldest')}>
+                {openCount === 0 && (
+                  <EmptyCard
+                    icon="check-circle-outline"
+                    tone="green"
+                    title={t('overview.empty.title')}
+                    hint={t('overview.empty.hint')}
+                  />
+                )}
+                {data.oldest_open.map((row) => (
+                  <CaseCard
+                    key={row.id}
+                    row={row}
+                    now={now}
+                    onPress={(id) => navigation.navigate('CaseDetail', { id })}
+                  />
+                ))}
+                {openCount > data.oldest_open.length && (
+                  <Button
+                    mode="text"
+                    label={t('overview.allOpen', { count: openCount })}
+                    onPress={() => open({ status: ['open'], sort: 'age' })}
+                  />
+                )}
+              </Section>
+            }
+          />
         )}
       </Loaded>
     </ScreenFrame>

@@ -7,7 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { CaseStopLine, ClosedHoldLine } from '@/components/vehicles/StopLine';
 import { useFormat } from '@/lib/i18n/format';
-import { makeStyles, space } from '@/lib/theme';
+import { makeStyles, radius, space } from '@/lib/theme';
 import { CasePills } from './CasePills';
 
 interface Props {
@@ -18,41 +18,76 @@ interface Props {
   checked?: boolean;
   /** Where the screen already says it. */
   hidesVehicleState?: boolean;
+  /** Short is for a phone's list that shares its screen, and dense for a list with room for a case beside it. */
+  size?: 'full' | 'short' | 'dense';
+  /** Whether the case is open beside the list. */
+  current?: boolean;
 }
 
-export function CaseCard({ row, now, onPress, checked, hidesVehicleState }: Props): ReactElement {
+export function CaseCard(props: Props): ReactElement {
+  const { row, now, onPress, checked, hidesVehicleState, size = 'full', current } = props;
   const styles = useStyles();
   const format = useFormat();
+  const full = size === 'full';
+  const stop = !hidesVehicleState && <CaseStopLine row={row} brief={size === 'dense'} />;
+  const pills = (
+    <CasePills row={row} now={now} flags={CURRENT_FLAGS} queuePlace={row.queue_position ?? undefined} />
+  );
+  const names = [row.category_name, row.depot_name, row.assignee_name].filter(Boolean);
+  const facts = (
+    <AppText variant="bodySmall" muted numberOfLines={1} style={!full && styles.rest}>
+      {/* A dense row often cuts the end, and who has the case matters most. */}
+      {(size === 'dense' ? [...names].reverse() : names).join(' · ')}
+    </AppText>
+  );
+  const excerpt = (
+    <AppText numberOfLines={full ? 2 : 1} style={[full && styles.excerpt, size === 'dense' && styles.rest]}>
+      {row.description}
+    </AppText>
+  );
   return (
     <Card
       testID="case-row"
       onPress={() => onPress(row.id)}
       checked={checked}
-      style={[styles.card, row.off_road && styles.holding]}
+      current={current}
+      style={[styles[size], row.off_road && styles.holding, current && styles.current]}
     >
-      <View style={styles.heading}>
+      <View style={styles.line}>
         {checked !== undefined && (
-          <AppIcon name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} tone="blue" />
+          <AppIcon
+            name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={full ? 24 : 20}
+            tone="blue"
+          />
         )}
         {row.unread && <UnreadDot />}
-        <AppText variant="titleMedium" bold>
+        <AppText variant={full ? 'titleMedium' : 'titleSmall'} bold>
           {`#${row.number} · ${row.registration}`}
         </AppText>
+        {size === 'short' && facts}
+        {size === 'dense' && excerpt}
         <AppText variant="bodySmall" muted style={styles.when}>
           {row.closed_at === null
             ? format.ago(row.created_at, now)
             : format.date(row.closed_on ?? row.closed_at)}
         </AppText>
       </View>
-      {!hidesVehicleState && <CaseStopLine row={row} />}
+      {size !== 'dense' && stop}
       <ClosedHoldLine row={row} />
-      <AppText variant="bodySmall" muted numberOfLines={1}>
-        {[row.category_name, row.depot_name, row.assignee_name].filter(Boolean).join(' · ')}
-      </AppText>
-      <AppText numberOfLines={2} style={styles.excerpt}>
-        {row.description}
-      </AppText>
-      <CasePills row={row} now={now} flags={CURRENT_FLAGS} queuePlace={row.queue_position ?? undefined} />
+      {full && facts}
+      {size === 'dense' ? (
+        <View style={styles.line}>
+          {pills}
+          {stop}
+          {facts}
+        </View>
+      ) : (
+        <>
+          {excerpt}
+          {pills}
+        </>
+      )}
     </Card>
   );
 }
@@ -60,13 +95,17 @@ export function CaseCard({ row, now, onPress, checked, hidesVehicleState }: Prop
 const EDGE = 4;
 
 const useStyles = makeStyles((colors) => ({
-  card: { gap: 0, paddingVertical: space.sm },
+  full: { gap: 0, paddingVertical: space.sm },
+  short: { gap: 0, paddingVertical: 5 },
+  dense: { gap: 0, paddingVertical: 3, borderRadius: radius.field },
+  current: { backgroundColor: colors.tones.blue.tint },
   holding: {
     borderLeftWidth: EDGE,
     borderColor: colors.tones.red.foreground,
     paddingLeft: space.md - EDGE,
   },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  rest: { flexGrow: 1, flexBasis: 64 },
   when: { marginLeft: 'auto' },
   excerpt: { marginTop: 2, marginBottom: space.xs },
 }));

@@ -11,6 +11,8 @@ interface Props {
   onPress?: () => void;
   /** Makes it a checkbox instead of a button. */
   checked?: boolean;
+  /** Whether what it opens is open beside it. */
+  current?: boolean;
   disabled?: boolean;
   spokenLabel?: string;
   testID?: string;
@@ -18,7 +20,7 @@ interface Props {
 }
 
 export function Card(props: Props): ReactElement {
-  const { children, tone, onPress, checked, disabled, spokenLabel, testID, style } = props;
+  const { children, tone, onPress, checked, current, disabled, spokenLabel, testID, style } = props;
   const styles = useStyles();
   const { tint } = useToneStyles(tone ?? 'neutral');
   const shared = { children, testID, style: [styles.card, tone && tint, style] };
@@ -27,6 +29,7 @@ export function Card(props: Props): ReactElement {
       {...shared}
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
+      aria-current={current}
       aria-label={spokenLabel}
       disabled={disabled}
       onPress={onPress}

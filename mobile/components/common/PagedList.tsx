@@ -2,6 +2,7 @@ import { memo, useState, type ReactElement, type ReactNode, type Ref } from 'rea
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import type { Paged } from '@/lib/common/paged';
+import { LIST_ROW } from '@/lib/device/list-keys';
 import { COLUMN, space } from '@/lib/theme';
 import { ADD_BUTTON_ROOM, AddButton, type AddButtonProps } from './AddButton';
 import { EmptyCard, type EmptyCardProps } from './EmptyCard';
@@ -23,6 +24,8 @@ interface Props<Row> extends Tuning<Row> {
   /** Scrolls with the rows. */
   header?: ReactNode;
   add?: AddButtonProps;
+  /** Sets the rows closer together. */
+  dense?: boolean;
 }
 
 /** A list in all its states. It fills a `ScreenFrame` that has `scroll={false}`. */
@@ -33,6 +36,7 @@ export function PagedList<Row>({
   empty,
   header,
   add,
+  dense,
   ...tuning
 }: Props<Row>): ReactElement {
   const { t } = useTranslation();
@@ -52,8 +56,10 @@ export function PagedList<Row>({
         tabIndex={0}
         data={rows}
         keyExtractor={keyOf}
-        renderItem={({ item }) => <StillCell row={item} renderRow={renderRow} />}
-        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        renderItem={({ item }) => <StillCell row={item} renderRow={renderRow} dense={dense} />}
+        ListHeaderComponent={
+          header ? <View style={[styles.header, dense && styles.denseHeader]}>{header}</View> : null
+        }
         ListEmptyComponent={rows ? <EmptyCard {...empty} /> : waiting}
         ListFooterComponent={list.loadingMore ? <Skeleton rows={1} /> : null}
         onEndReached={list.loadMore}
@@ -74,8 +80,16 @@ export function PagedList<Row>({
   );
 }
 
-function Cell<Row>({ row, renderRow }: Pick<Props<Row>, 'renderRow'> & { row: Row }): ReactElement {
-  return <View style={styles.cell}>{renderRow(row)}</View>;
+function Cell<Row>({
+  row,
+  renderRow,
+  dense,
+}: Pick<Props<Row>, 'renderRow' | 'dense'> & { row: Row }): ReactElement {
+  return (
+    <View {...LIST_ROW} style={dense ? styles.denseCell : styles.cell}>
+      {renderRow(row)}
+    </View>
+  );
 }
 
 // The list asks for every row again at each step of a scroll, from where React Compiler cannot memoise.
@@ -86,6 +100,8 @@ const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },
   // Not a gap: the list finds no row at an offset inside one, and then mounts hundreds.
   cell: { paddingBottom: space.sm },
+  denseHeader: { gap: space.xs, paddingBottom: space.xs },
+  denseCell: { paddingBottom: space.xs },
   rows: { ...COLUMN, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   aboveButton: { paddingBottom: ADD_BUTTON_ROOM },
   failure: { ...COLUMN, paddingHorizontal: space.lg, paddingVertical: space.sm },

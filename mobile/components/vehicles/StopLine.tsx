@@ -13,15 +13,19 @@ interface Props {
   id: string;
   /** On a case's row: since when that case holds the vehicle, or null if it does not. */
   heldSince?: string | null;
+  /** Leaves out since when. */
+  brief?: boolean;
 }
 
 /** "Do not drive", and since when, under a vehicle's name. Nothing for one that is not stopped. */
-export function StopLine({ id, heldSince }: Props): ReactElement | null {
+export function StopLine({ id, heldSince, brief }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { now } = use(StopsContext);
   const state = useVehicleState(id, heldSince);
   if (state.kind !== 'stopped' && state.kind !== 'unsent') return null;
+  if (brief && state.kind === 'stopped')
+    return <MarkLine tone="red" icon="car-off" label={t('vehicles.state.stopped')} />;
   const label =
     state.kind === 'stopped'
       ? t(heldSince === null ? 'vehicles.stoppedByOther' : 'vehicles.stoppedSince', {
@@ -32,13 +36,13 @@ export function StopLine({ id, heldSince }: Props): ReactElement | null {
 }
 
 /** The state of a case's vehicle, on the case's row. */
-export function CaseStopLine({ row }: { row: CaseRow }): ReactElement {
+export function CaseStopLine({ row, brief }: { row: CaseRow; brief?: boolean }): ReactElement {
   const { t } = useTranslation();
   const state = useVehicleState(row.vehicle_id, row.off_road_since);
   return !row.drivable && hasNoStopNow(state) ? (
     <MarkLine tone="neutral" icon="car-side" label={t('vehicles.backInService')} />
   ) : (
-    <StopLine id={row.vehicle_id} heldSince={row.off_road_since} />
+    <StopLine id={row.vehicle_id} heldSince={row.off_road_since} brief={brief} />
   );
 }
 

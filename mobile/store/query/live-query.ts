@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type QueryKey, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useInForeground } from '@/lib/device/app-state';
+import { useIsShowing } from '@/lib/layout/panes';
 
 /**
  * A query that follows changes to cases, like all whose key starts with "cases", but only while its
@@ -9,8 +9,8 @@ import { useInForeground } from '@/lib/device/app-state';
 export function useLiveQuery<Data, Key extends QueryKey>(
   options: Omit<UseQueryOptions<Data, Error, Data, Key>, 'enabled'> & { enabled?: boolean },
 ): UseQueryResult<Data> {
-  const focused = useIsFocused();
+  const showing = useIsShowing();
   // The library knows only of a browser's hidden tab, and would go on asking from a phone's background.
   const paused = !useInForeground() && options.refetchInterval !== undefined;
-  return useQuery({ ...options, enabled: focused && !paused && options.enabled !== false });
+  return useQuery({ ...options, enabled: showing && !paused && options.enabled !== false });
 }

@@ -1,5 +1,5 @@
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { links } from './device/linking';
 import { stores } from './device/mmkv';
 import { network, phoneFetch } from './device/network';
@@ -24,8 +24,11 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 AppState.currentState = 'active';
+const PRESET_WINDOW = Dimensions.get('window');
 
 beforeEach(() => {
+  // The preset's screen is the size of a tablet.
+  Dimensions.set({ window: PRESET_WINDOW, screen: { ...PRESET_WINDOW, width: 390, height: 844 } });
   // Answers from a real server arrive when they will, not inside `act`.
   Object.assign(globalThis, { fetch: phoneFetch, IS_REACT_ACT_ENVIRONMENT: false });
   network.goOnline();
