@@ -73,6 +73,7 @@ function sampleFleet(org_id: string): Pick<TestOrganisation, 'depots' | 'vehicle
     ...stored(),
     depot_id: depot.id,
     registration,
+    fleet_number: null,
     make: 'Volvo',
     model: 'FH16',
     year: 2022,

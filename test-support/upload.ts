@@ -14,6 +14,12 @@ export function photoForm(file: Buffer = JPEG, clientId: string = randomUUID()):
   return form;
 }
 
+export function fileForm(file: string | Buffer): FormData {
+  const form = new FormData();
+  form.append('file', new Blob([new Uint8Array(Buffer.from(file))]), 'list');
+  return form;
+}
+
 export function upload(by: Person, to: { id: string }, form = photoForm()): Promise<Answer<Photo>> {
   return by.call('POST', `/cases/${to.id}/photos`, form);
 }

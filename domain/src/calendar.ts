@@ -4,6 +4,7 @@ import { fieldRefusal, type Refusal } from './messages/refusal';
 import type { StatsPeriod, StatsQuery } from './statistics/statistics';
 
 const MAX_PERIOD_YEARS = 10;
+const DAY_MS = 86_400_000;
 
 const ROLLING_LENGTH = { '30d': { days: 30 }, '90d': { days: 90 }, '12m': { months: 12 } };
 
@@ -29,6 +30,21 @@ export function localDate(time: Date, zone: string): string {
 
 export function utcOffsetMinutes(time: Date, zone: string): number {
   return Math.round(inZone(time, zone).offsetNanoseconds / 60e9);
+}
+
+/** Gives what the zone's clocks show at a time, as a UTC time. It asks the zone once a day where that is enough. */
+export function wallClock(zone: string): (time: Date) => Date {
+  const offsets = new Map<number, number>();
+  function offsetAtStartOf(day: number): number {
+    if (!offsets.has(day)) offsets.set(day, utcOffsetMinutes(new Date(day * DAY_MS), zone));
+    return offsets.get(day)!;
+  }
+  return (time) => {
+    const day = Math.floor(time.getTime() / DAY_MS);
+    const offset = offsetAtStartOf(day);
+    const minutes = offset === offsetAtStartOf(day + 1) ? offset : utcOffsetMinutes(time, zone);
+    return new Date(time.getTime() + minutes * 60_000);
+  };
 }
 
 /** The first instant of a local date. */

@@ -36,6 +36,7 @@ export * from './cases/views';
 export * from './erasure/erase';
 export * from './erasure/erased';
 export * from './fleet/fleet';
+export * from './fleet/import';
 export * from './fleet/opening-hours';
 export * from './fleet/registration';
 export * from './input/check';

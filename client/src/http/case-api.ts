@@ -16,6 +16,7 @@ import { caseCalls } from './cases';
 import { followCases, type Follower } from './follow';
 import { ledgerCalls, type LedgerCalls } from './ledger';
 import { photoCalls, type PhotoCalls } from './photos';
+import { spreadsheetCalls, type SpreadsheetCalls } from './spreadsheets';
 import { readStream } from './stream';
 import { path, Transport, type HttpOptions } from './transport';
 
@@ -26,6 +27,7 @@ export interface CaseApi extends AdminCalls {
   cases: CaseCalls;
   ledger: LedgerCalls;
   photos: PhotoCalls;
+  spreadsheets: SpreadsheetCalls;
   statistics: {
     figures(query?: StatsQuery): Promise<Stats>;
     fairness(query?: StatsQuery): Promise<Fairness>;
@@ -47,6 +49,7 @@ export function createHttpCaseApi(options: HttpOptions): CaseApi {
     cases: caseCalls(transport),
     ledger: ledgerCalls(transport),
     photos: photoCalls(transport),
+    spreadsheets: spreadsheetCalls(transport),
     statistics: {
       figures: (query) => transport.json('GET', '/stats', { query }),
       fairness: (query) => transport.json('GET', '/stats/fairness', { query }),

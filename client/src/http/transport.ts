@@ -38,9 +38,9 @@ export class Transport {
     });
   }
 
-  bytes(path: string, timeoutMs: number): Promise<ArrayBuffer> {
+  bytes(path: string, timeoutMs: number, query?: object): Promise<ArrayBuffer> {
     return this.withDeadline(timeoutMs, async (signal) =>
-      (await this.open('GET', path, {}, signal)).arrayBuffer(),
+      (await this.open('GET', path, { query }, signal)).arrayBuffer(),
     );
   }
 

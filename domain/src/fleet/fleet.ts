@@ -51,6 +51,7 @@ export const fleetVehicleSchema = z.object({
   ...stored,
   depot_id: z.uuid(),
   registration: z.string(),
+  fleet_number: z.string().nullable(),
   make: z.string(),
   model: z.string(),
   year: z.int().nullable(),
@@ -72,8 +73,11 @@ export type VehicleQuery = z.output<typeof vehicleQuerySchema>;
 export const newVehicleSchema = z.object({
   depot_id: idField,
   registration: registrationField,
-  make: nameField,
-  model: nameField,
+  fleet_number: textField(0, 30, 'fleet_number_length')
+    .transform((text) => text || null)
+    .nullish(),
+  make: textField(0, 100, 'optional_name_length').optional(),
+  model: textField(0, 100, 'optional_name_length').optional(),
   year: wholeNumberField(1900, 2100, 'year_range').nullish(),
   active: z.boolean().optional(),
 });

@@ -4,8 +4,16 @@ import { erasureMessages } from './erasure';
 import { inputMessages } from './input';
 import type { Language } from './language';
 import { serviceMessages } from './service';
+import { spreadsheetMessages } from './spreadsheets';
 
-const MESSAGES = { ...erasureMessages, ...inputMessages, ...caseMessages, ...accessMessages, ...serviceMessages };
+const MESSAGES = {
+  ...erasureMessages,
+  ...inputMessages,
+  ...caseMessages,
+  ...accessMessages,
+  ...serviceMessages,
+  ...spreadsheetMessages,
+};
 
 export type MessageKey = keyof typeof MESSAGES;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ADMIN_ICONS } from '@/components/admin/icons';
+import { Button } from '@/components/common/Button';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
@@ -63,6 +64,14 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactElement 
               onPress: begin[step],
             }}
           />
+          {step !== 'invite' && (
+            <Button
+              mode="tonal"
+              icon="file-table-outline"
+              label={t('spreadsheets.title')}
+              onPress={() => navigation.navigate('ImportVehicles')}
+            />
+          )}
         </Section>
       )}
       {GROUPS.map(({ name, links }) => (

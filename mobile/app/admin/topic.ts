@@ -3,6 +3,7 @@ import { AdminLogScreen } from './AdminLogScreen';
 import { AdminScreen } from './AdminScreen';
 import { CategoriesScreen, CategoryScreen } from './CategoryScreens';
 import { DepotScreen, DepotsScreen } from './DepotScreens';
+import { ImportScreen } from './ImportScreen';
 import { InviteScreen } from './InviteScreen';
 import { InvitesScreen } from './InvitesScreen';
 import { MemberScreen } from './MemberScreen';
@@ -17,6 +18,7 @@ export type AdminParams = {
   Depots: undefined;
   Depot: { id: string };
   Vehicles: undefined;
+  ImportVehicles: undefined;
   Vehicle: { id: string };
   Categories: undefined;
   Category: { id: string };
@@ -36,6 +38,7 @@ const SCREENS: ScreenEntry[] = [
   { name: 'Depots', path: 'admin/depots', component: DepotsScreen },
   { name: 'Depot', path: 'admin/depots/:id', component: DepotScreen },
   { name: 'Vehicles', path: 'admin/vehicles', component: VehiclesScreen },
+  { name: 'ImportVehicles', path: 'admin/vehicles/import', component: ImportScreen },
   { name: 'Vehicle', path: 'admin/vehicles/:id', component: VehicleScreen },
   { name: 'Categories', path: 'admin/categories', component: CategoriesScreen },
   { name: 'Category', path: 'admin/categories/:id', component: CategoryScreen },

@@ -7,6 +7,7 @@ import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
 import { leastText } from '@/lib/cases/action-form';
 import { useLanguage } from '@/lib/i18n';
+import { caseTitle } from '@/lib/vehicles/name';
 import { useOffline } from '@/store/api/connection';
 import { actionFailureText } from '@/store/cases/actions';
 import { useCan } from '@/store/session';
@@ -50,7 +51,7 @@ export function ActionForm(props: ActionFormProps): ReactElement {
   return (
     <CaseFrame
       title={spec.label(t, opened)}
-      subtitle={`#${item.number} · ${item.registration} · ${item.category_name}`}
+      subtitle={`${caseTitle(item)} · ${item.category_name}`}
       open={open}
       sender={sender}
       showsEnd={form.hasChosen && text !== null && spec.text.isAsked !== undefined}

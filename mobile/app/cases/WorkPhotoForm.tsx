@@ -7,6 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { useQuestion } from '@/components/common/use-question';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { PhotoSources } from '@/components/photos/PhotoSources';
+import { caseTitle } from '@/lib/vehicles/name';
 import { useOffline } from '@/store/api/connection';
 import { actionFailureText } from '@/store/cases/actions';
 import { useWorkPhotos } from '@/store/cases/work-photos';
@@ -44,7 +45,7 @@ export function WorkPhotoForm({ open, onLeave }: Pick<ActionFormProps, 'open' | 
   return (
     <ScreenFrame
       title={t('handling.photo.action')}
-      subtitle={`#${item.number} · ${item.registration} · ${item.category_name}`}
+      subtitle={`${caseTitle(item)} · ${item.category_name}`}
       footer={
         <>
           <Notice message={problem} />

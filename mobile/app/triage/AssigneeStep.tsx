@@ -11,6 +11,7 @@ import { Section } from '@/components/common/Section';
 import { AssignmentNote } from '@/components/triage/TriageNotes';
 import { HAS_KEYS } from '@/lib/device/keys';
 import type { IconName } from '@/lib/theme/marks';
+import { caseTitle } from '@/lib/vehicles/name';
 import { useDepotName, useStaff } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import { Loaded } from '../frame/Loaded';
@@ -41,10 +42,7 @@ export function AssigneeStep({ item, disabled, onAssign }: Props): ReactElement 
 
   return (
     <Section title={t('triage.whoGetsIt')}>
-      <AppText
-        muted
-        numberOfLines={2}
-      >{`#${item.number} · ${item.registration} · ${item.description}`}</AppText>
+      <AppText muted numberOfLines={2}>{`${caseTitle(item)} · ${item.description}`}</AppText>
       <AssignmentNote item={item} />
       <Loaded query={staff}>
         {() =>

@@ -10,6 +10,7 @@ import { SeverityButtons } from '@/components/triage/SeverityButtons';
 import { TriageBar } from '@/components/triage/TriageBar';
 import { LowRatingNote, SeverityScale } from '@/components/triage/TriageNotes';
 import { useFormat } from '@/lib/i18n/format';
+import { caseTitle } from '@/lib/vehicles/name';
 import { useReadWhileOpen } from '@/store/alerts/queries';
 import { useNow } from '@/store/api/clock';
 import { useOffline } from '@/store/api/connection';
@@ -75,7 +76,7 @@ function Report({ item }: { item: FullCase }): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
-  const title = `#${item.number} · ${item.registration}`;
+  const title = caseTitle(item);
   return (
     <>
       <ListRow

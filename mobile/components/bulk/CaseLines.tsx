@@ -5,8 +5,9 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
 import type { Tone } from '@/lib/theme';
+import { caseTitle, type NamedVehicle } from '@/lib/vehicles/name';
 
-export interface CaseLine extends Pick<CaseRow, 'id' | 'number' | 'registration'> {
+export interface CaseLine extends Pick<CaseRow, 'id' | 'number'>, NamedVehicle {
   detail?: string;
   note?: { text: string; tone: Tone };
 }
@@ -18,9 +19,9 @@ export function CaseLines({ title, lines }: { title: string; lines: CaseLine[] }
     <Section title={title}>
       <View role="list" aria-label={title}>
         <Card>
-          {lines.map(({ id, number, registration, detail, note }) => (
+          {lines.map(({ id, detail, note, ...named }) => (
             <View key={id} role="listitem">
-              <AppText bold>{`#${number} · ${registration}`}</AppText>
+              <AppText bold>{caseTitle(named)}</AppText>
               {detail !== undefined && (
                 <AppText variant="bodySmall" muted numberOfLines={1}>
                   {detail}

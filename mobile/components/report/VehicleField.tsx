@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChosenVehicle } from '@/lib/report/draft';
-import { vehicleName } from '@/lib/report/format';
+import { vehicleName } from '@/lib/vehicles/name';
 import { Chooser } from '../common/Chooser';
 import { vehicleOption } from '../common/options';
 

@@ -24,7 +24,9 @@ export const fleet = defineTexts({
       emptyTitle: 'Add vehicles first',
       emptyHint: 'Nobody can report a case until there is a vehicle to choose.',
       deactivation: 'The vehicle is hidden when reporting. Its past cases still show it.',
+      fleetNumber: 'Fleet number (optional)',
       year: 'Year (optional)',
+      similar: '{{registration}} differs only in its hyphens. Save it only if it is another vehicle.',
       savedAs: 'Saved as {{registration}}',
     },
     categories: {
@@ -64,7 +66,9 @@ export const fleet = defineTexts({
       emptyTitle: 'Lägg först till fordon',
       emptyHint: 'Ingen kan anmäla ett ärende förrän det finns ett fordon att välja.',
       deactivation: 'Fordonet döljs vid anmälan. Tidigare ärenden visar det fortfarande.',
+      fleetNumber: 'Internnummer (valfritt)',
       year: 'Årsmodell (valfritt)',
+      similar: '{{registration}} skiljer sig bara i bindestrecken. Spara bara om det är ett annat fordon.',
       savedAs: 'Sparas som {{registration}}',
     },
     categories: {

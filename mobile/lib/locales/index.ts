@@ -13,6 +13,7 @@ import { rating } from './rating';
 import { record } from './record';
 import { report } from './report';
 import { session } from './session';
+import { spreadsheets } from './spreadsheets';
 import { statistics } from './statistics';
 import { triage } from './triage';
 import { vehicles } from './vehicles';
@@ -32,6 +33,7 @@ const TOPICS = {
   record,
   report,
   session,
+  spreadsheets,
   statistics,
   triage,
   vehicles,

@@ -12,7 +12,8 @@ import { holdLines } from '../cases/hold-sentences';
 import { authorOf, timelineOf } from '../cases/timeline';
 import { i18n } from '../i18n';
 import { formatsFor } from '../i18n/format';
-import { formatOdometer, formatPosition, vehicleName } from '../report/format';
+import { formatOdometer, formatPosition } from '../report/format';
+import { vehicleLabel, vehicleName } from '../vehicles/name';
 import { markup, type Markup } from './markup';
 import { PAGE_STYLE } from './page-style';
 
@@ -37,7 +38,7 @@ export function casePage(exported: CaseExport, photos: string[], language: Langu
 <body>
   <header>
     <h1>${title}</h1>
-    <p>${item.registration} · ${item.category_name} · ${org_name}</p>
+    <p>${vehicleLabel(item)} · ${item.category_name} · ${org_name}</p>
     <p class="muted">${t('pdf.exported', { time: time(exported_at), zone: time_zone })}</p>
     ${item.notes.length > 0 ? markup`<p><b>${t('handling.pdf.contains')}</b></p>` : null}
   </header>

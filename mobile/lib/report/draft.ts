@@ -5,12 +5,15 @@ import { z } from 'zod';
 export const DRAFT_VERSION = 1;
 
 // Copies, so that a draft can be shown after sign-out has wiped the fleet's lists.
-export const chosenVehicleSchema = fleetVehicleSchema.pick({
-  id: true,
-  registration: true,
-  make: true,
-  model: true,
-});
+export const chosenVehicleSchema = fleetVehicleSchema
+  .pick({
+    id: true,
+    registration: true,
+    fleet_number: true,
+    make: true,
+    model: true,
+  })
+  .partial({ fleet_number: true });
 export type ChosenVehicle = z.infer<typeof chosenVehicleSchema>;
 export const chosenCategorySchema = categorySchema.pick({ id: true, kind: true, name: true });
 export type ChosenCategory = z.infer<typeof chosenCategorySchema>;

@@ -1,9 +1,11 @@
-import type { Language, Vehicle } from '@vehicle-cases/domain';
+import type { Language } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import { formatsFor } from '../i18n/format';
-import { makeAndModel, vehicleLabel } from '../vehicles/name';
+import { vehicleLabel } from '../vehicles/name';
 import type { ReportForm } from './form';
 import type { Position } from './position';
+
+export { vehicleName } from '../vehicles/name';
 
 export function formatOdometer(km: number, language: Language): string {
   return `${formatsFor(language).number(km)} km`;
@@ -14,12 +16,8 @@ export function formatPosition({ lat, lng }: Position): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-export function vehicleName(vehicle: Pick<Vehicle, 'registration' | 'make' | 'model'>): string {
-  return `${vehicleLabel(vehicle)} · ${makeAndModel(vehicle)}`;
-}
-
 /** What a half-filled report is about, as far as that has been chosen. */
 export function formTitle({ vehicle, kind, category }: ReportForm, t: TFunction): string {
   const about = category?.name ?? t(`common.kind.${kind ?? 'other'}`);
-  return vehicle ? `${vehicle.registration} · ${about}` : about;
+  return vehicle ? `${vehicleLabel(vehicle)} · ${about}` : about;
 }

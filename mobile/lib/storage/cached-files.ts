@@ -3,9 +3,9 @@ import { Image } from 'expo-image';
 
 const EXPORTS = 'exports';
 /** Where Expo's libraries write, on both phones. Originals keep their EXIF tags, the position among them. */
-const LIBRARY_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', 'Print'];
+const LIBRARY_FOLDERS = ['Camera', 'DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
 
-/** Where a shared PDF waits, since the app that receives it may read it much later. */
+/** Where a shared PDF or workbook waits, since the app that receives it may read it much later. */
 export function exportFolder(): Directory {
   return new Directory(Paths.cache, EXPORTS);
 }
@@ -15,7 +15,7 @@ export async function removeOriginal(uri: string): Promise<void> {
   await Promise.allSettled([remove(new File(uri))]);
 }
 
-/** Removes the photos and PDFs that the last member left, which are not encrypted. */
+/** Removes the photos, PDFs and spreadsheets that the last member left, which are not encrypted. */
 export function clearCachedFiles(): void {
   const folders = [EXPORTS, ...LIBRARY_FOLDERS].map((name) => new Directory(Paths.cache, name));
   void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache(), ...folders.map(remove)]);

@@ -15,7 +15,7 @@ import { withinRateLimit } from './rate-limit';
 
 const STORAGE_KEY = 'bulk-run';
 
-type StepCase = Pick<FullCase, 'id' | 'number' | 'registration' | 'last_seq'>;
+type StepCase = Pick<FullCase, 'id' | 'number' | 'registration' | 'fleet_number' | 'last_seq'>;
 
 export type RunStep = StepCase &
   (
@@ -50,10 +50,11 @@ onCacheWipe(() => useBulkRun.setState(NO_RUN));
 /** The reason goes only on the cases where something is recorded. */
 export function startRun(plan: BulkPlan, options: Pick<BulkRun, 'type' | 'more'>, reason: string): void {
   if (useBulkRun.getState().run) return;
-  const named = ({ id, number, registration, last_seq }: FullCase): StepCase => ({
+  const named = ({ id, number, registration, fleet_number, last_seq }: FullCase): StepCase => ({
     id,
     number,
     registration,
+    fleet_number,
     last_seq,
   });
   const leftOut = plan.leftOut.map(({ item, reason }): RunStep => ({

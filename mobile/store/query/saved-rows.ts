@@ -105,7 +105,7 @@ function depot(row: Saved<Depot, FleetField | 'name'>): Depot {
 function vehicle(
   row: Saved<Vehicle, FleetField | 'depot_id' | 'registration' | 'make' | 'model' | 'year'>,
 ): Vehicle {
-  return { ...row };
+  return { fleet_number: null, ...row };
 }
 
 function category(row: Saved<Category, FleetField | 'kind' | 'name'>): Category {

@@ -42,6 +42,7 @@ export function rememberHold(item: FullCase): void {
       org_id,
       depot_id,
       registration,
+      fleet_number: item.fleet_number,
       make,
       model,
       year: null,

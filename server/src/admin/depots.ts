@@ -30,8 +30,13 @@ export function findDepot(db: Db, org_id: string, id: string): Promise<Depot | u
     .executeTakeFirst();
 }
 
-export async function createDepot(db: Db, author: Author, values: NewDepot): Promise<Depot> {
-  const depot = { id: randomUUID(), org_id: author.orgId, active: true, ...ALWAYS_OPEN, ...values };
+export async function createDepot(
+  db: Db,
+  author: Author,
+  values: NewDepot,
+  id: string = randomUUID(),
+): Promise<Depot> {
+  const depot = { id, org_id: author.orgId, active: true, ...ALWAYS_OPEN, ...values };
   await checkWeek(db, depot);
   const after = {
     active: depot.active,
@@ -39,7 +44,13 @@ export async function createDepot(db: Db, author: Author, values: NewDepot): Pro
     ...(!isAlwaysOpen(depot) && loggedSchedule(depot)),
   };
   await db.insertInto('depots').values(depot).execute();
-  await logEntry(db, author, { subject: 'depot', subject_id: depot.id, subject_name: depot.name, action: 'created', after });
+  await logEntry(db, author, {
+    subject: 'depot',
+    subject_id: depot.id,
+    subject_name: depot.name,
+    action: 'created',
+    after,
+  });
   return depot;
 }
 

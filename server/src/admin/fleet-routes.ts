@@ -18,8 +18,10 @@ import { administer, type Author } from './administer';
 import { changeCategory, createCategory, findCategory, listCategories } from './categories';
 import { createOnce, withClientId, type Creator } from './create-once';
 import { changeDepot, createDepot, findDepot, listDepots } from './depots';
+import { importRoutes } from './import/routes';
 import { listRequest, type ListRequest } from './listing';
 import { found } from './refusals';
+import { vehicleWorkbookRoutes } from './vehicle-workbook';
 import { changeVehicle, createVehicle, findVehicle, listVehicles } from './vehicles';
 
 interface Register<Row, New> extends Omit<Creator<Row, New>, 'keyOf'> {
@@ -63,7 +65,9 @@ export const fleetRoutes: Routes = async (app, services) => {
     create: createCategory,
     change: changeCategory,
   });
-  for (const routes of [depots, vehicles, categories]) await app.register(routes, services);
+  for (const routes of [depots, vehicles, categories, importRoutes, vehicleWorkbookRoutes]) {
+    await app.register(routes, services);
+  }
 };
 
 // Fastify cannot work out a body's type from a generic schema, hence the cast.

@@ -41,16 +41,16 @@ export async function logChange<Row extends object>(
   before: Row,
   after: Row,
 ): Promise<void> {
+  const changed = differences(before, after);
+  if (Object.keys(changed.after).length > 0)
+    await logEntry(db, author, { ...subject, action: 'changed', ...changed });
+}
+
+export function differences<Row extends object>(before: Row, after: Row): Record<'before' | 'after', Values> {
   const differs = ([field]: [string, unknown]): boolean =>
     before[field as keyof Row] !== after[field as keyof Row];
   const changed = (row: Row): Values => Object.fromEntries(Object.entries(row).filter(differs));
-  if (!Object.entries(after).some(differs)) return;
-  await logEntry(db, author, {
-    ...subject,
-    action: 'changed',
-    before: changed(before),
-    after: changed(after),
-  });
+  return { before: changed(before), after: changed(after) };
 }
 
 export async function logEntry(db: Db, { orgId, actorId, now }: Author, entry: Entry): Promise<void> {
@@ -96,8 +96,11 @@ function readEntries(
 }
 
 function searchedText(entry: AdminLogEntry): string {
-  const { actor_name, actor_name_then, action, subject, subject_name, subject_name_now, before, after } = entry;
+  const { actor_name, actor_name_then, action, subject, subject_name, subject_name_now, before, after } =
+    entry;
   const values = [before, after].flatMap((fields) => Object.entries(fields ?? {}));
   const readable = values.filter(([field]) => !/_ids?$/.test(field)).map(([, value]) => value);
-  return [actor_name, actor_name_then, action, subject, subject_name, subject_name_now, ...readable].join(' ');
+  return [actor_name, actor_name_then, action, subject, subject_name, subject_name_now, ...readable].join(
+    ' ',
+  );
 }

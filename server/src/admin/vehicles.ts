@@ -23,7 +23,7 @@ import { logChange, logEntry } from './log';
 import { found, refuseViolation } from './refusals';
 
 const COLUMNS = fleetVehicleSchema.keyof().options;
-const SEARCHED = ['make', 'model'] as const;
+const SEARCHED = ['fleet_number', 'make', 'model'] as const;
 
 // Any member may call the function, whoever's cases hold the vehicles.
 const HOLDS = sql<{ vehicle_id: string; off_road_since: string }>`off_road_vehicles()`.as('hold');
@@ -31,12 +31,16 @@ const holdKeySchema = z.tuple([timeField, idField]);
 
 type Vehicles = SelectQueryBuilder<Tables, 'vehicles', Vehicle>;
 
+export function selectVehicles(db: Db, orgId: string): Vehicles {
+  return db.selectFrom('vehicles').select(COLUMNS).where('org_id', '=', orgId);
+}
+
 export async function listVehicles(
   db: Db,
   orgId: string,
   query: ListRequest<VehicleQuery>,
 ): Promise<Page<VehicleRow>> {
-  let vehicles = db.selectFrom('vehicles').select(COLUMNS).where('org_id', '=', orgId);
+  let vehicles = selectVehicles(db, orgId);
   if (query.depot) vehicles = vehicles.where('depot_id', '=', query.depot);
   if (query.off_road) return pageByTimeOffRoad(vehicles, query);
   if (query.off_road === false) {
@@ -97,17 +101,13 @@ async function withHolds(db: Db, vehicles: Vehicle[]): Promise<VehicleRow[]> {
 }
 
 export async function findVehicle(db: Db, org_id: string, id: string): Promise<VehicleRow | undefined> {
-  const vehicles = await db
-    .selectFrom('vehicles')
-    .select(COLUMNS)
-    .where((is) => is.and({ id, org_id }))
-    .execute();
+  const vehicles = await selectVehicles(db, org_id).where('id', '=', id).execute();
   return (await withHolds(db, vehicles))[0];
 }
 
 export async function createVehicle(db: Db, author: Author, values: NewVehicle): Promise<VehicleRow> {
-  const after = { year: null, active: true, ...values };
-  const vehicle = { id: randomUUID(), org_id: author.orgId, ...after };
+  const after = { make: '', model: '', year: null, active: true, ...values };
+  const vehicle = { id: randomUUID(), org_id: author.orgId, fleet_number: null, ...after };
   await db.insertInto('vehicles').values(searchable(vehicle)).execute().catch(refuseViolation);
   await logEntry(db, author, {
     subject: 'vehicle',
@@ -144,10 +144,10 @@ export async function changeVehicle(
 }
 
 /** By code point, except that Unicode has Ä before Å. */
-function plateOrder(registration: RawBuilder<unknown> | string): RawBuilder<string> {
+export function plateOrder(registration: RawBuilder<unknown> | string): RawBuilder<string> {
   return sql`translate(${registration}, 'ÄÅ', 'ÅÄ') collate "C"`;
 }
 
-function searchable(vehicle: Vehicle): Tables['vehicles'] {
+export function searchable(vehicle: Vehicle): Tables['vehicles'] {
   return { ...vehicle, search_key: vehicleSearchKey(vehicle) };
 }

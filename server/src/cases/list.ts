@@ -16,6 +16,7 @@ import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
 import { NAME_JOINS, NAMED_CASE } from './columns';
 import { allOf } from './filters';
+import type { Order } from './order';
 import { searchCondition } from './search';
 import { firstCases, selectionOf } from './selection';
 import { viewpointOf } from './viewpoint';
@@ -31,12 +32,8 @@ export async function listCases(
   now: Date,
   size = PAGE_SIZE,
 ): Promise<Page<CaseRow>> {
-  if (query.flag && !can(caller.role, 'see_all_cases')) refuse(refusal('forbidden'));
-  const selection = selectionOf(caller, query, now);
-  const { where, order } = selection;
   const limit = size + 1;
-  const found = query.q && (await searchCondition(db, query.q, selection, limit));
-  const first = firstCases({ ...selection, where: allOf([where, found]) }, limit);
+  const { first, order } = await listedCases(db, caller, query, now, limit);
 
   const named = (cases: RawBuilder<unknown>): RawBuilder<NamedCase> =>
     sql`select ${NAMED_CASE} ${can(caller.role, 'see_all_cases') ? sql`` : QUEUE_POSITION} from ${cases} c ${NAME_JOINS} ${order.clause}`;
@@ -54,6 +51,23 @@ export async function listCases(
     size,
     order.keyOf,
   );
+}
+
+/** A subquery for the first cases that the filters and the search give, and the order that they are in. */
+export async function listedCases(
+  db: Db,
+  caller: Caller,
+  query: CaseQuery,
+  now: Date,
+  limit: number,
+): Promise<{ first: RawBuilder<unknown>; order: Order }> {
+  if (query.flag && !can(caller.role, 'see_all_cases')) refuse(refusal('forbidden'));
+  const selection = selectionOf(caller, query, now);
+  const found = query.q && (await searchCondition(db, query.q, selection, limit));
+  return {
+    first: firstCases({ ...selection, where: allOf([selection.where, found]) }, limit),
+    order: selection.order,
+  };
 }
 
 /** The queue, Mine, Home and History. Other filters come in too many shapes, and their best plan varies by value. */

@@ -23,11 +23,13 @@ import { addNote } from './notes';
 import { readOverview } from './overview';
 import { fileReport } from './report';
 import { takeNext } from './take-next';
+import { caseWorkbookRoutes } from './workbook';
 
 export const caseRoutes: Routes = async (app, services) => {
   const { database, clock } = services;
   // These answers are built field by field, and checking a page against its schema costs more than its query.
   app.setSerializerCompiler(() => JSON.stringify);
+  await app.register(caseWorkbookRoutes, services);
 
   app.post(
     '/cases',

@@ -1,5 +1,5 @@
 import { DEFAULT_SLA } from '@vehicle-cases/domain';
-import { photoForm } from '../../../test-support/upload';
+import { fileForm, photoForm } from '../../../test-support/upload';
 import type { Call } from '../../../test-support/call';
 import { sampleReport } from '../../../test-support/cases';
 import type { Scene } from './scene';
@@ -62,6 +62,14 @@ export const PROBES = [
   probe('GET /cases vehicle', 'vehicle', (id) => [`/cases?vehicle=${id}`]),
   probe('GET /cases depot', 'depot', (id) => [`/cases?depot=${id}`]),
   probe('GET /cases assignee', 'member', (id) => [`/cases?assignee=${id}`]),
+  probe('GET /exports/cases.xlsx category', 'category', (id) => [`/exports/cases.xlsx?category=${id}`]),
+  probe('GET /exports/cases.xlsx vehicle', 'vehicle', (id) => [`/exports/cases.xlsx?vehicle=${id}`]),
+  probe('GET /exports/cases.xlsx depot', 'depot', (id) => [`/exports/cases.xlsx?depot=${id}`]),
+  probe('GET /exports/cases.xlsx assignee', 'member', (id) => [`/exports/cases.xlsx?assignee=${id}`]),
+  probe('POST /vehicles/import depot', 'depot', (id) => [
+    `/vehicles/import?depot=${id}`,
+    fileForm('Reg\nNEW-2'),
+  ]),
   probe('GET /cases/{id} id', 'case', (id) => [`/cases/${id}`]),
   probe('GET /cases/{id}/export id', 'case', (id) => [`/cases/${id}/export`]),
   probe('POST /cases/{id}/actions id', 'case', (id) => [

@@ -3,7 +3,7 @@ import { begin, obtainCode, startAddress } from '../auth/browser';
 import { invite, type SignInRig } from '../auth/sign-in-rig';
 import { makeApiKey } from '../../../test-support/api-key';
 import { signIn } from '../../../test-support/person';
-import { photoForm } from '../../../test-support/upload';
+import { fileForm, photoForm } from '../../../test-support/upload';
 import { act, reportCase, sampleReport } from '../../../test-support/cases';
 import type { RequestName } from './expectations';
 import type { Scene } from './scene';
@@ -83,6 +83,11 @@ export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
     body: { depot_id: depots[0].id, registration: 'NEW-1', make: 'Scania', model: 'R450' },
   }),
   'PATCH /vehicles/:id': ({ vehicles }) => ({ url: `/vehicles/${vehicles[0].id}`, body: { active: false } }),
+  'POST /vehicles/import': ({ depots }) => ({
+    url: `/vehicles/import?depot=${depots[0].id}`,
+    body: fileForm('Registration\nNEW-2'),
+  }),
+  'GET /exports/cases.xlsx (by flag)': () => ({ url: '/exports/cases.xlsx?flag=downgraded' }),
   'POST /categories': () => ({ body: { kind: 'fault', name: 'Tail lift' } }),
   'PATCH /categories/:id': ({ categories }) => ({
     url: `/categories/${categories.fault.id}`,

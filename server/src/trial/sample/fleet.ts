@@ -88,6 +88,7 @@ function depotVehicles(
     ...random.pick(VEHICLE_MODELS),
     id: randomUUID(),
     registration: `${depot.letters}-${100 + place * 60 + Math.floor(random.between(0, 60))}`,
+    fleet_number: null,
     year: at.getUTCFullYear() - random.pick([1, 2, 3, 4, 5, 6]),
     active: true,
   }));

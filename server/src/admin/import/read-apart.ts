@@ -1,0 +1,50 @@
+import { execFile, type ExecFileException } from 'node:child_process';
+import { extname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { MAX_IMPORT_ROWS, refusal, type MessageKey } from '@vehicle-cases/domain';
+import { refuse } from '../../platform/errors';
+import type { Table, TableOrRefusal } from './table';
+
+const MAX_HEAP_MB = 192;
+const LIMITS = { timeout: 20_000, maxBuffer: 16 * 1024 * 1024, killSignal: 'SIGKILL' } as const;
+const TOO_LARGE: MessageKey[] = ['import_rows', 'import_unpacked'];
+
+// The package runs as JavaScript, and a checkout as TypeScript.
+const EXTENSION = extname(import.meta.url);
+const PROGRAM = [
+  ...(EXTENSION === '.ts' ? ['--import', 'tsx'] : []),
+  `--max-old-space-size=${MAX_HEAP_MB}`,
+  fileURLToPath(new URL(`table-process${EXTENSION}`, import.meta.url)),
+  String(MAX_IMPORT_ROWS),
+];
+
+let lastRead: Promise<unknown> = Promise.resolve();
+
+/**
+ * Reads a file in a process of its own, one file at a time. A small workbook can describe billions of cells, and
+ * the libraries work without a pause, so neither the server's memory nor its other requests are put at stake.
+ */
+export async function readTableApart(bytes: Buffer): Promise<Table> {
+  const reading = lastRead.then(() => runReader(bytes));
+  lastRead = reading.then(
+    () => null,
+    () => null,
+  );
+  const table = await reading;
+  if ('rows' in table) return table;
+  refuse(refusal(TOO_LARGE.includes(table.refused) ? 'too_large' : 'invalid_input', table.refused));
+}
+
+async function runReader(bytes: Buffer): Promise<TableOrRefusal> {
+  const running = promisify(execFile)(process.execPath, PROGRAM, { ...LIMITS, env: {} });
+  // A reader that ends early closes the pipe, and its exit tells why.
+  running.child.stdin!.on('error', () => null).end(bytes);
+  try {
+    return JSON.parse((await running).stdout) as TableOrRefusal;
+  } catch (error) {
+    const { signal, code } = error as ExecFileException;
+    if (signal || code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') return { refused: 'import_unpacked' };
+    throw error;
+  }
+}

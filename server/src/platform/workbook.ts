@@ -1,0 +1,51 @@
+import { Readable } from 'node:stream';
+import { WORKBOOK_TYPE, type Language } from '@vehicle-cases/domain';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { languageOf } from './errors';
+import { xlsxChunks, type Cell } from './xlsx';
+
+export type Words = Record<Language, string>;
+
+export interface Column<Row> extends Words {
+  width: number;
+  /** A truth value is written as Yes or No, and `Words` in the reader's language. */
+  of: (row: Row) => Cell | boolean | Words;
+}
+
+interface Workbook<Row> {
+  fileName: string;
+  title: Words;
+  columns: Column<Row>[];
+  batches: AsyncIterable<Row[]>;
+}
+
+const YES = { en: 'Yes', sv: 'Ja' };
+const NO = { en: 'No', sv: 'Nej' };
+
+export const workbookResponse = {
+  content: { [WORKBOOK_TYPE]: { schema: z.custom<Readable>().meta({ type: 'string', format: 'binary' }) } },
+};
+
+/** The body of an answer that is a workbook. If a batch fails, the connection is cut, so no part passes for the whole. */
+export function workbookBody<Row>(
+  reply: FastifyReply,
+  { fileName, title, columns, batches }: Workbook<Row>,
+): Readable {
+  const language = languageOf(reply.request);
+
+  function cellOf(value: ReturnType<Column<Row>['of']>): Cell {
+    if (typeof value === 'boolean') return (value ? YES : NO)[language];
+    return value === null || typeof value !== 'object' || value instanceof Date ? value : value[language];
+  }
+
+  async function* cells(): AsyncGenerator<Cell[][]> {
+    for await (const rows of batches) yield rows.map((row) => columns.map(({ of }) => cellOf(of(row))));
+  }
+
+  reply.type(WORKBOOK_TYPE).header('Content-Disposition', `attachment; filename="${fileName}"`);
+  const headings = columns.map((column) => ({ heading: column[language], width: column.width }));
+  return Readable.from(xlsxChunks({ name: title[language], columns: headings, batches: cells() }), {
+    objectMode: false,
+  });
+}
