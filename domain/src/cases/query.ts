@@ -49,7 +49,7 @@ function expandStatuses(names: NonNullable<CaseFilters['status']>): Status[] {
   return STATUSES.filter((status) => wanted.includes(status));
 }
 
-export const caseQuerySchema = z
+export const caseFiltersSchema = z
   .object({
     status: parameter(commaSeparated([...STATUSES, 'open', 'closed']).transform(expandStatuses)),
     severity: parameter(
@@ -70,9 +70,9 @@ export const caseQuerySchema = z
     date: parameter(z.enum(['created', 'closed'])),
     q: parameter(searchField),
     sort: parameter(z.enum(SORTS)),
-    cursor: parameter(cursorField),
   })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], ...says('period_order') });
+export const caseQuerySchema = caseFiltersSchema.safeExtend({ cursor: parameter(cursorField) });
 export type CaseQuery = z.output<typeof caseQuerySchema>;
 
 export const overviewQuerySchema = z.object({ depot: parameter(idField) });

@@ -1,5 +1,5 @@
 import {
-  caseQuerySchema,
+  caseFiltersSchema,
   MAX_EXPORTED_CASES,
   refusal,
   type CaseQuery,
@@ -26,7 +26,7 @@ export const caseWorkbookRoutes: Routes = async (app, services) => {
       config: { access: 'read_cases' },
       schema: {
         summary: 'What GET /cases lists for these filters, as a workbook of up to 50,000 cases',
-        querystring: caseQuerySchema,
+        querystring: caseFiltersSchema,
         response: { 200: workbookResponse },
       },
     },
