@@ -14,7 +14,7 @@ export function similarVehicleQuestion(
   const similar = alike.find((vehicle) => vehicle.id !== id);
   if (!similar || alike.some((vehicle) => vehicle.registration === registration)) return null;
   return {
-    title: t('admin.twin.question', { name: similar.registration }),
+    title: t('admin.duplicateName.question', { name: similar.registration }),
     message: t('admin.vehicles.similar', { registration }),
     confirmLabel: t('admin.saveAnyway'),
   };
