@@ -4,6 +4,7 @@ import type { Db } from '../db/database';
 import { runPlanned } from '../db/prepared';
 import type { PendingEntry, WorkerStep } from '../platform/pending-entries';
 import { casesById, casesWhere } from './case-states';
+import { ofLostAssignees } from './lost-assignees';
 import { raiseAlerts } from './raise';
 import type { AlertServices } from './services';
 import { setTimers } from './timers';
@@ -14,12 +15,15 @@ export function alertStep(services: AlertServices): WorkerStep {
     const ofKind = (kind: PendingEntry['kind']): PendingEntry[] =>
       entries.filter((entry) => entry.kind === kind);
     const changedIds = ofKind('event').map(({ case_id }) => case_id!);
-    const [changed, unrated, ...occasions] = await Promise.all([
+    const [events, changed, unrated] = await Promise.all([
+      eventsOf(db, ofKind('event')),
       casesById(db, orgId, changedIds),
       unratedAfterSlaChange(db, orgId, ofKind('admin_log')),
-      ofEvents(db, ofKind('event')),
+    ]);
+    const occasions = await Promise.all([
+      ofEvents(db, events),
       ofNotes(db, orgId, ofKind('note')),
-      ...ofKind('staff_left').map((entry) => ofStaffLeaving(db, entry, services.clock())),
+      ofLostAssignees(db, orgId, ofKind('staff_left'), events, services.clock()),
     ]);
     const states = new Map([...changed, ...unrated].map((state) => [state.id, state]));
     await setTimers(db, orgId, [...states.values()], services.clock());
@@ -27,30 +31,35 @@ export function alertStep(services: AlertServices): WorkerStep {
   };
 }
 
-async function ofEvents(db: Db, entries: PendingEntry[]): Promise<Occasion[]> {
+async function eventsOf(db: Db, entries: PendingEntry[]): Promise<CaseEvent[]> {
   if (entries.length === 0) return [];
-  const taken = await runPlanned(
+  return runPlanned(
     db,
     sql<CaseEvent>`select case_events.* from case_events join unnest(
       ${entries.map(({ case_id }) => case_id)}::uuid[], ${entries.map(({ seq }) => seq)}::integer[]
     ) with ordinality entry (case_id, seq, place) using (case_id, seq) order by place`,
   );
+}
+
+async function ofEvents(db: Db, taken: CaseEvent[]): Promise<Occasion[]> {
   const notable = taken.filter((event) => !isRoutine(event));
   if (notable.length === 0) return [];
   const caseIds = [...new Set(notable.map(({ case_id }) => case_id))];
-  const wanted = new Set(notable.map(({ id }) => id));
   // Earlier comments change nothing that an alert depends on, and a case can have hundreds.
-  const events = await runPlanned(
+  const others = await runPlanned(
     db,
-    sql<CaseEvent>`select * from case_events
-      where case_id = any(${caseIds}) and (type <> 'comment' or id = any(${[...wanted]})) order by seq`,
+    sql<CaseEvent>`select * from case_events where case_id = any(${caseIds}) and type <> 'comment'`,
   );
-  const occasions = caseIds.flatMap((caseId) =>
-    occasionsIn(
-      events.filter(({ case_id }) => case_id === caseId),
-      ({ id }) => wanted.has(id),
-    ),
-  );
+  const occasions = caseIds.flatMap((caseId) => {
+    const ofCase = (events: CaseEvent[]): CaseEvent[] => events.filter(({ case_id }) => case_id === caseId);
+    // By seq, since every erased event has the same id.
+    const wanted = new Set(ofCase(notable).map(({ seq }) => seq));
+    const history = [...ofCase(others).filter(({ seq }) => !wanted.has(seq)), ...ofCase(notable)];
+    return occasionsIn(
+      history.sort((one, other) => one.seq - other.seq),
+      ({ seq }) => wanted.has(seq),
+    );
+  });
   const repeats = await Promise.all(occasions.map((occasion) => isToldElsewhere(db, occasion)));
   return occasions.filter((_, place) => !repeats[place]);
 }
@@ -87,19 +96,6 @@ async function ofNotes(db: Db, orgId: string, entries: PendingEntry[]): Promise<
       .filter(({ id }) => id === case_id)
       .map((state) => ({ kind: 'note', state, actorId: author_id, at: created_at })),
   );
-}
-
-/** A case that was handed back has had the flag since then. */
-async function ofStaffLeaving(db: Db, entry: PendingEntry, now: Date): Promise<Occasion[]> {
-  const left = await casesWhere(db, entry.org_id, (is) =>
-    is('assignee_id', '=', entry.entry_id).and('closed_at', 'is', null).and('handed_back', '=', false),
-  );
-  return left.map((state) => ({
-    kind: 'needs_owner',
-    state,
-    actorId: entry.actor_id,
-    at: now.toISOString(),
-  }));
 }
 
 /** A deadline stays as it was set, but the time for triage follows today's hours. */

@@ -62,7 +62,7 @@ export function deadlineSweep(services: AlertServices): TimedJob {
       if (!pastIsSkipped) await database.asOwner((db) => skipPast(db, clock()), { patient: true });
       pastIsSkipped = true;
       const due = await organisationsDueBy(clock());
-      return forEachOrganisation(database, due, (db, orgId) => raiseDue(services, db, orgId));
+      return forEachOrganisation(database, due, (db, { org_id }) => raiseDue(services, db, org_id));
     },
     isBehind: async () =>
       (await organisationsDueBy(new Date(clock().getTime() - BEHIND_AFTER_MS))).length > 0,

@@ -141,3 +141,12 @@ test('a case needs an owner once, whether it is handed back or its assignee leav
   await act(org.reporter, item, 'comment', { text });
   expect(await org.told()).toEqual({ comment: 'handler manager admin northManager' });
 });
+
+test('an event that is erased before the worker comes to it does not repeat those erased earlier', async () => {
+  const erase = (item) => org.admin.call('POST', `/cases/${item.id}/erase`, { seq: item.last_seq, text });
+  let item = await act(org.handler, await reported(), 'set_off_road', { off_road: true, text });
+  item = (await erase(item)).body;
+  await org.told();
+  expect((await erase(await act(org.manager, item, 'comment', { text }))).status).toBe(200);
+  expect(await org.told()).toEqual({ comment: 'reporter' });
+});

@@ -52,6 +52,32 @@ test("a step that fails keeps its organisation's entries, and other organisation
   expect((await Promise.all(orgs.map(pendingIn))).map(({ length }) => length)).toEqual([0, 1, 0]);
 });
 
+test.each([
+  ['throws', () => Promise.reject(new Error('no luck'))],
+  ['fails at the commit', (db) => db.enqueue(sql`select 'no luck'::integer`)],
+])('a case on which a step %s holds up no other, and is handled in order once it can be', async (_, fail) => {
+  const org = await makeOrganisation(server);
+  await server.app.worker.runUntilIdle();
+  const [, bad] = [await reportCase(org), await reportCase(org), await reportCase(org)];
+  let isMended = false;
+  const handled = [];
+  async function step(db, _orgId, entries) {
+    db.afterCommit(() => handled.push(...entries));
+    if (!isMended && entries.some(({ case_id, seq }) => case_id === bad.id && seq === 1)) await fail(db);
+  }
+  const worker = workerWith({ steps: [step] });
+  await expect(worker.runUntilIdle()).rejects.toThrow('no luck');
+  await act(org.reporter, bad, 'comment', { text: 'Any news?' });
+  await reportCase(org);
+  await expect(worker.runUntilIdle()).rejects.toThrow(new RegExp(`${bad.id}.*no luck`));
+  expect(handled).toHaveLength(3);
+  expect(await pendingIn(org)).toMatchObject([{ case_id: bad.id }, { case_id: bad.id }]);
+
+  isMended = true;
+  await vi.waitFor(() => worker.runUntilIdle().then(() => expect(handled).toHaveLength(5)), 30_000);
+  expect(handled.slice(3)).toMatchObject([1, 2].map((seq) => ({ case_id: bad.id, seq })));
+});
+
 test('a job that hangs or fails holds up no other, logs once, and is told to stop', async () => {
   const warn = vi.fn();
   const failing = vi.fn().mockRejectedValue(new Error('down'));
