@@ -37,6 +37,9 @@ test('soft brakes at 05:30 stop the bus, reach everyone who must act, and end wi
     await expect(vehicleState(driver)).toContainText('No stop reported');
     await driver.context().setOffline(true);
     await button(driver, 'Report case').click();
+    await button(driver, /^Vehicle:/).click();
+    await expect(driver.getByRole('dialog')).toContainText('Stops as of');
+    await button(driver.getByRole('dialog'), /^ABC-123/).click();
     await radio(driver, 'Fault').click();
     await button(driver, 'Next').click();
     await radio(driver, 'No').click();

@@ -8,7 +8,7 @@ import type { ReportForm } from '@/lib/report/form';
 import { likelyVehicle, vehiclesToOffer } from '@/lib/report/vehicle-order';
 import { useCategories, useVehicles } from '@/store/common/pickers';
 import { changeForm } from '@/store/report/form';
-import { recentVehicles } from '@/store/report/recent-vehicles';
+import { recentVehicles, reportedVehicles } from '@/store/report/recent-vehicles';
 import { useCan, useMembership } from '@/store/session';
 import { Loaded } from '../frame/Loaded';
 import { StepFrame } from './StepFrame';
@@ -22,10 +22,11 @@ export function SubjectStep({ form, onNext }: { form: ReportForm; onNext: () => 
   const { depot_id } = useMembership();
   const hint = t(useCan('administer') ? 'report.addInAdmin' : 'report.askAdmin');
   const [recentIds] = useState(recentVehicles);
+  const [reportedIds] = useState(reportedVehicles);
   const vehicles = vehiclesToOffer(fleet.data ?? [], recentIds, depot_id);
   const categories = allCategories.data?.filter(({ active }) => active) ?? [];
   const retired = useRetiredChoices(form);
-  const vehicle = form.vehicle ?? likelyVehicle(vehicles, recentIds);
+  const vehicle = form.vehicle ?? likelyVehicle(vehicles, reportedIds);
   const offered = {
     vehicle: retired.vehicle ? null : vehicle,
     kind: categories.some(({ kind }) => kind === form.kind) ? form.kind : null,
@@ -63,7 +64,7 @@ export function SubjectStep({ form, onNext }: { form: ReportForm; onNext: () => 
       />
       <VehicleField
         vehicles={vehicles}
-        recentIds={recentIds}
+        recentIds={reportedIds}
         value={offered.vehicle}
         onChange={(chosen) => changeForm({ vehicle: chosen })}
         error={errors.vehicle}

@@ -36,6 +36,7 @@ export function Chooser(props: Props): ReactElement {
         onClear={clearable ? () => onChange(null) : undefined}
       />
       {current?.Warning && <current.Warning id={current.value} />}
+      {current?.Caveat && <current.Caveat />}
       {open && (
         <ChooserList
           title={field.label}

@@ -24,6 +24,7 @@ export function ChooserList({ title, searchLabel, options, value, onChoose, onCl
   const { t } = useTranslation();
   const styles = useStyles();
   const [search, setSearch] = useState('');
+  const Caveat = options.find((option) => option.Caveat)?.Caveat;
   return (
     <Overlay label={title} onClose={onClose}>
       <SafeAreaProvider>
@@ -32,6 +33,7 @@ export function ChooserList({ title, searchLabel, options, value, onChoose, onCl
             <PanelHeading title={title} onClose={onClose} />
             <View style={styles.search}>
               <SearchField label={searchLabel ?? t('common.search')} value={search} onChange={setSearch} />
+              {Caveat && <Caveat />}
             </View>
             <FlatList
               testID="options"
@@ -75,7 +77,7 @@ function matching(options: readonly Option[], search: string): readonly Option[]
 const useStyles = makeStyles((colors) => ({
   background: { flex: 1, backgroundColor: colors.background },
   column: { ...COLUMN, flex: 1 },
-  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  search: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   cell: { paddingBottom: space.sm },
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

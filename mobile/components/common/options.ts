@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/lib/theme/marks';
 import { makeAndModel, vehicleLabel } from '@/lib/vehicles/name';
 import { StopLine } from '../vehicles/StopLine';
+import { StopsAge } from '../vehicles/StopsAge';
 
 export interface Option<Value extends string = string> {
   value: Value;
@@ -13,6 +14,8 @@ export interface Option<Value extends string = string> {
   icon?: IconName;
   /** Drawn beneath the option in a `Chooser`, and beneath the field once it is chosen. */
   Warning?: ComponentType<{ id: string }>;
+  /** Says how far the warnings can be trusted. Drawn once above the list, and beneath the field once it is chosen. */
+  Caveat?: ComponentType;
 }
 
 export function namedOption({ id, name }: { id: string; name: string }): Option {
@@ -29,5 +32,6 @@ export function vehicleOption(vehicle: Pick<Vehicle, 'id' | 'registration' | 'ma
     label: vehicleLabel(vehicle),
     detail: makeAndModel(vehicle),
     Warning: StopLine,
+    Caveat: StopsAge,
   };
 }

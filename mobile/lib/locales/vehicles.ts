@@ -15,6 +15,7 @@ export const vehicles = defineTexts({
     unsentHint: 'You reported it as not drivable. That report has not been sent.',
     unknownHint: 'The list of stops has not reached this device. Ask the depot.',
     asOf: 'As of {{time}} ({{age}}). It may have changed since.',
+    stopsAsOf: 'Stops as of {{time}} ({{age}}). They may have changed since.',
     backInService: 'Back in service',
     check: {
       open: 'Check a vehicle',
@@ -111,6 +112,7 @@ export const vehicles = defineTexts({
     unsentHint: 'Du har anmält det som inte körbart. Anmälan har inte skickats.',
     unknownHint: 'Listan över stopp har inte nått den här enheten. Fråga depån.',
     asOf: 'Uppgift från {{time}} ({{age}}). Den kan ha ändrats.',
+    stopsAsOf: 'Uppgifter om stopp från {{time}} ({{age}}). De kan ha ändrats.',
     backInService: 'Åter i trafik',
     check: {
       open: 'Kolla ett fordon',

@@ -7,7 +7,10 @@ export function vehiclesToOffer(fleet: Vehicle[], recentIds: string[], ownDepotI
   return [...new Set([...recent, ...active.filter(({ depot_id }) => depot_id === ownDepotId), ...active])];
 }
 
-/** The vehicle that a new report starts with: the last used, or the only one. */
-export function likelyVehicle([first, ...others]: Vehicle[], recentIds: string[]): Vehicle | null {
-  return first && (first.id === recentIds[0] || others.length === 0) ? first : null;
+/**
+ * The vehicle that a new report starts with: the last reported, or the only one. If another has been checked since,
+ * it stands first, and the driver could mean either, so they must choose.
+ */
+export function likelyVehicle([first, ...others]: Vehicle[], reportedIds: string[]): Vehicle | null {
+  return first && (first.id === reportedIds[0] || others.length === 0) ? first : null;
 }

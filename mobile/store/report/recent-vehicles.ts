@@ -9,25 +9,44 @@ const REMEMBERED = 5;
 /** What was noted since the app started, by storage key. It stands even if the storage is full. */
 const useNoted = create<Record<string, string[] | undefined>>(() => ({}));
 
-/** The ids of the vehicles that this member has reported or checked on this device, the latest first. */
+type Use = 'recent' | 'checked';
+
+/** The ids of the vehicles that this member has reported on this device, the latest first. */
+export function reportedVehicles(): string[] {
+  return read('recent');
+}
+
+/** The same, after the vehicle that they have checked since their last report, if any. */
 export function recentVehicles(): string[] {
-  return useNoted.getState()[key()] ?? readJson<string[]>(draftStorage, key()) ?? [];
+  return [...new Set([...read('checked'), ...reportedVehicles()])];
 }
 
 export function useRecentVehicles(): string[] {
   return useNoted(useShallow(recentVehicles));
 }
 
+export function noteVehicleChecked(id: string): void {
+  write('checked', [id]);
+}
+
 export function noteVehicleUsed(id: string): void {
-  const ids = [...new Set([id, ...recentVehicles()])].slice(0, REMEMBERED);
-  useNoted.setState({ [key()]: ids });
+  write('recent', [...new Set([id, ...reportedVehicles()])].slice(0, REMEMBERED));
+  write('checked', []);
+}
+
+function read(use: Use): string[] {
+  return useNoted.getState()[key(use)] ?? readJson<string[]>(draftStorage, key(use)) ?? [];
+}
+
+function write(use: Use, ids: string[]): void {
+  useNoted.setState({ [key(use)]: ids });
   try {
-    writeJson(draftStorage, key(), ids);
+    writeJson(draftStorage, key(use), ids);
   } catch {
-    // The report itself is stored by now, and must not seem to have failed.
+    // A report is stored by now, and must not seem to have failed.
   }
 }
 
-function key(): string {
-  return `recent-vehicles.${currentMembership()?.id}`;
+function key(use: Use): string {
+  return `${use}-vehicles.${currentMembership()?.id}`;
 }

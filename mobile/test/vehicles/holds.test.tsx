@@ -1,7 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ApiUnreachable } from '@vehicle-cases/client';
 import { holdLines } from '@/lib/cases/hold-sentences';
 import { i18n } from '@/lib/i18n';
 import { casePage } from '@/lib/pdf/case-page';
+import { api } from '@/store/api';
+import { noteVehicleUsed } from '@/store/report/recent-vehicles';
 import { apiOf, makeOrganisation, network, openAs, press, reportCase, restartApp, type } from '../support';
 
 const text = 'As agreed with the dealer';
@@ -9,6 +12,8 @@ let org;
 beforeEach(async () => {
   org = await makeOrganisation();
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const stopped = (values = {}) => reportCase(org, { drivable: false, ...values });
 const act = (item, action, values = {}) =>
@@ -64,6 +69,69 @@ test('when two people stop a vehicle at once, the second press does not release 
   await press('Send as comment');
   await waitFor(async () => expect((await read(item)).events.at(-1).text).toBe('The steering locks'));
   expect((await read(item)).off_road).toBe(true);
+});
+
+describe.each([
+  ['Take off the road', 'set_off_road', 'Why it must not be driven', null, true],
+  ['Lift the stop', 'set_off_road', 'Why the stop is lifted', null, false],
+  ['Reject case', 'reject', 'Reason for rejecting', /^Lift the stop/, false],
+])('%s', (send, action, label, answer, off_road) => {
+  async function fillIn() {
+    const item = await reportCase(org, { drivable: off_road });
+    await openAs(org.handler, `cases/${item.id}/${action}`);
+    await type(label, text);
+    if (answer) await press(answer, 'radio');
+    return async () => {
+      await screen.findByTestId('case-summary');
+      expect(await read(item)).toMatchObject({ off_road, last_seq: 2 });
+    };
+  }
+
+  test('changes the stop once on a double tap', async () => {
+    const expectDoneOnce = await fillIn();
+    const control = await screen.findByRole('button', { name: send });
+    await press(send);
+    fireEvent.press(control);
+    await expectDoneOnce();
+  });
+
+  test('is not undone by pressing again after a lost answer', async () => {
+    const lost = new ApiUnreachable('network');
+    const expectDoneOnce = await fillIn();
+    const { act: reachServer } = api.cases;
+    const reading = jest.spyOn(api.cases, 'get').mockRejectedValue(lost);
+    jest.spyOn(api.cases, 'act').mockImplementationOnce(async (...request) => {
+      await reachServer(...request);
+      throw lost;
+    });
+    await press(send);
+    await screen.findByText(/It is safe to try again/);
+    await press(send);
+    reading.mockRestore();
+    await expectDoneOnce();
+  });
+});
+
+test('staff reach the state of any vehicle in two taps', async () => {
+  await openAs(org.handler);
+  await press('Check a vehicle');
+  await press(/^DEF-456/);
+  await expectState(/No stop reported/);
+});
+
+test('after checking another vehicle than the last reported, a report starts with neither', async () => {
+  async function checkAndReport(registration) {
+    await restartApp();
+    await press(/^Check a/);
+    await press(registration);
+    await press('Report case');
+    return screen.findByRole('button', { name: /^Vehicle:/ });
+  }
+  await openAs(org.reporter);
+  await screen.findByText('Check a vehicle');
+  noteVehicleUsed(org.vehicles[0].id);
+  expect(await checkAndReport(/^DEF-456/)).not.toHaveTextContent(/ABC-123|DEF-456/);
+  expect(await checkAndReport(/^ABC-123/)).toHaveTextContent(/ABC-123/);
 });
 
 test('a reporter is not told that the vehicle is back while another case holds it, or from a saved list', async () => {

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/common/IconButton';
+import { VehicleChooser } from './VehicleChooser';
+
+/** For staff, the way to any vehicle's screen. */
+export function CheckVehicleButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <IconButton icon="car-search" label={t('vehicles.check.open')} onPress={() => setChoosing(true)} />
+      {choosing && (
+        <VehicleChooser
+          onChoose={(id) => navigation.navigate('VehicleDetail', { id })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
