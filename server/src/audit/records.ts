@@ -38,12 +38,13 @@ export async function* caseBatches(db: Db, orgId: string): AsyncGenerator<CaseRe
   let rows = await casesAfter(-1);
   let batch: CaseRecord[] = [];
   while (rows.length > 0) {
-    const next = Promise.all([withRecords(db, orgId, rows), casesAfter(rows.at(-1)?.number)]);
-    // A failure is reported below. Until then it must not count as unhandled.
-    next.catch(() => null);
+    const [records, nextRows] = [withRecords(db, orgId, rows), casesAfter(rows.at(-1)?.number)];
+    // The first failure is reported below. Until then none must count as unhandled.
+    void Promise.allSettled([records, nextRows]);
     await setImmediate();
     yield batch;
-    [batch, rows] = await next;
+    batch = await records;
+    rows = await nextRows;
   }
   yield batch;
 }

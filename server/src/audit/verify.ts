@@ -1,5 +1,6 @@
 import {
   eventLeaf,
+  lastErasedSeq,
   saltedLeaf,
   type CaseState,
   type Checkpoint,
@@ -113,6 +114,8 @@ export interface FingerprintFinding {
   caseName: string;
   seq: number;
   lastSeq: number;
+  /** The last event that was erased. */
+  erasedSeq: number | null;
   faults: string[];
 }
 
@@ -136,6 +139,7 @@ export async function verifyFingerprint(
     caseName: caseName(record.row, organisation),
     seq: event.seq,
     lastSeq: record.row.last_seq,
+    erasedSeq: lastErasedSeq(record.events),
     faults: named(await caseFaults(record, store), record.row, organisation),
   };
 }

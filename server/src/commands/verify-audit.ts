@@ -57,10 +57,12 @@ async function checkFingerprint(db: Db, store: PhotoStore, hash: string): Promis
     console.log('No case has this fingerprint. If it was copied correctly, the record has been altered.');
     return false;
   }
-  const { caseName, seq, lastSeq, faults } = finding;
+  const { caseName, seq, lastSeq, erasedSeq, faults } = finding;
   for (const fault of faults) console.log(fault);
   const verdict = faults.length === 0 ? 'Its chain is sound' : 'Its record has been altered';
   console.log(`${caseName}: this is the fingerprint at event ${seq} of ${lastSeq}. ${verdict}.`);
+  if (erasedSeq)
+    console.log(`Event ${erasedSeq} was erased, so only a checkpoint vouches for the events up to it.`);
   return faults.length === 0;
 }
 

@@ -108,6 +108,14 @@ const ALTERATIONS: [string, () => Promise<unknown>, RegExp][] = [
     /admin-log entry .* differs/,
   ],
   [
+    'change a past name',
+    () =>
+      inOrg(
+        `update name_history set name = 'Somebody Else' where subject_id = '${org.handler.id}' and since is null and`,
+      ),
+    /name .* differs/,
+  ],
+  [
     'change a past name in the admin log',
     () =>
       inOrg(`update admin_log set before = '{"display_name": "Somebody Else"}' where subject = 'member' and`),
