@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActiveFilters } from '@/components/cases/ActiveFilters';
 import { FilterFields, type FilterOptions } from '@/components/cases/FilterFields';
+import { Button } from '@/components/common/Button';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { IconButton } from '@/components/common/IconButton';
@@ -17,9 +18,11 @@ import { depotOption, vehicleOption } from '@/components/common/options';
 import { Sheet } from '@/components/common/Sheet';
 import { toParams } from '@/lib/cases/filter-params';
 import { cleared } from '@/lib/cases/filters';
+import { useOffline } from '@/store/api/connection';
 import { NOTHING_SELECTED } from '@/store/bulk/selection';
 import { useAssignees, useCategories, useDepots, useVehicles } from '@/store/common/pickers';
 import { useCan, useMembership } from '@/store/session';
+import { useCaseExport } from '@/store/spreadsheets/export';
 import { BulkRunNotice } from '../bulk/BulkRunNotice';
 import { SelectionBar } from '../bulk/SelectionBar';
 import { useSelecting } from '../bulk/use-selecting';
@@ -48,6 +51,9 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
   const selecting = useSelecting(filtersKey(filters));
   const { selection, setSelection } = selecting;
   const canSelect = useCan('handle_cases') && !closedOnly && filters.date !== 'closed';
+  const listed: CaseFilters = closedOnly ? { ...filters, status: filters.status ?? ['closed'] } : filters;
+  const workbook = useCaseExport(listed);
+  const offline = useOffline();
   const close = (): void => setChoosing(false);
   const noMatch: EmptyCardProps = {
     icon: 'magnify',
@@ -92,7 +98,7 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
     >
       <CaseResults
         key={filtersKey(filters)}
-        filters={closedOnly ? { ...filters, status: filters.status ?? ['closed'] } : filters}
+        filters={listed}
         empty={empty && sameFilters(filters, starting) ? empty : noMatch}
         selecting={selecting}
         header={
@@ -107,13 +113,26 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
         title={t('cases.filter.title')}
         onClose={close}
         footer={
-          <ButtonPair
-            secondary={{
-              label: t('cases.filter.reset'),
-              onPress: () => onChange({ ...starting, q: filters.q }),
-            }}
-            primary={{ label: t('cases.filter.show'), onPress: close }}
-          />
+          <>
+            <Button
+              mode="text"
+              icon="tray-arrow-down"
+              label={t('spreadsheets.export')}
+              busy={workbook.busy}
+              disabled={offline}
+              onPress={() => {
+                close();
+                workbook.start();
+              }}
+            />
+            <ButtonPair
+              secondary={{
+                label: t('cases.filter.reset'),
+                onPress: () => onChange({ ...starting, q: filters.q }),
+              }}
+              primary={{ label: t('cases.filter.show'), onPress: close }}
+            />
+          </>
         }
       >
         <FilterFields

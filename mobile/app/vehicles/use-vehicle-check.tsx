@@ -2,7 +2,7 @@ import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { StateCard } from '@/components/vehicles/StateCard';
-import { vehicleName } from '@/lib/report/format';
+import { vehicleName } from '@/lib/vehicles/name';
 import { StopsContext, vehicleState } from '@/lib/vehicles/state';
 import { useVehicles } from '@/store/common/pickers';
 import { noteVehicleChecked, useRecentVehicles } from '@/store/report/recent-vehicles';

@@ -2,7 +2,7 @@ import type { Depot, Vehicle } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import type { ComponentType } from 'react';
 import type { IconName } from '@/lib/theme/marks';
-import { makeAndModel, vehicleLabel } from '@/lib/vehicles/name';
+import { makeAndModel, vehicleLabel, type NamedVehicle } from '@/lib/vehicles/name';
 import { StopLine } from '../vehicles/StopLine';
 import { StopsAge } from '../vehicles/StopsAge';
 
@@ -26,11 +26,11 @@ export function depotOption({ id, name, active }: Depot, t: TFunction): Option {
   return { value: id, label: active ? name : t('admin.deactivatedDepot', { name }) };
 }
 
-export function vehicleOption(vehicle: Pick<Vehicle, 'id' | 'registration' | 'make' | 'model'>): Option {
+export function vehicleOption(vehicle: NamedVehicle & Pick<Vehicle, 'id' | 'make' | 'model'>): Option {
   return {
     value: vehicle.id,
     label: vehicleLabel(vehicle),
-    detail: makeAndModel(vehicle),
+    detail: makeAndModel(vehicle) || undefined,
     Warning: StopLine,
     Caveat: StopsAge,
   };

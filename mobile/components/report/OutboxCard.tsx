@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/lib/i18n/format';
 import { canWithdraw, type Draft, type DraftState } from '@/lib/report/draft';
 import type { Mark } from '@/lib/theme/marks';
+import { vehicleLabel } from '@/lib/vehicles/name';
 import type { ButtonProps } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { UntoldNotice } from '../vehicles/UntoldNotice';
@@ -46,7 +47,7 @@ export function OutboxCard({ draft, state, onSend, onEdit, onDiscard, onDropPhot
   ];
   return (
     <DraftCard
-      title={`${vehicle.registration} · ${category.name}`}
+      title={`${vehicleLabel(vehicle)} · ${category.name}`}
       note={[format.dateTime(payload.reported_at), photoCount].filter(Boolean).join(' · ')}
       excerpt={payload.description}
       state={{ ...LOOKS[state], label: t(`report.drafts.state.${wording}`) }}

@@ -5,8 +5,6 @@ import { vehicleLabel } from '../vehicles/name';
 import type { ReportForm } from './form';
 import type { Position } from './position';
 
-export { vehicleName } from '../vehicles/name';
-
 export function formatOdometer(km: number, language: Language): string {
   return `${formatsFor(language).number(km)} km`;
 }
