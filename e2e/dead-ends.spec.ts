@@ -88,7 +88,12 @@ test('a deactivated member is told so at Sign-in, in the language chosen there, 
   await expectAccessible(page);
 });
 
-test('the admin log finds the words on its cards, also far back', async ({ server, org, openAs, apiOf }) => {
+test('the admin log finds the words on its cards, and far back when asked', async ({
+  server,
+  org,
+  openAs,
+  apiOf,
+}) => {
   await apiOf(org.admin).vehicles.change(org.vehicles[0].id, { depot_id: org.depots[1].id });
   await server.database.asOwner(async (db) => {
     const author = { orgId: org.id, actorId: org.admin.id, now: server.clock.now() };
@@ -98,6 +103,9 @@ test('the admin log finds the words on its cards, also far back', async ({ serve
   });
   const page = await openAs(org.admin, 'admin/log');
   await page.getByRole('searchbox').fill('south changed vehicle');
+  await expect(shown(page, /^Searched back to/)).toBeVisible();
+  await expect(shown(page, 'No matches')).toBeVisible();
+  await button(page, 'Search older entries').click();
   await expect(page.getByText(/^Ada Admin /)).toHaveText(['Ada Admin changed the vehicle ABC-123']);
   await page.getByRole('searchbox').fill('revoked');
   await expect(shown(page, 'No matches')).toBeVisible();

@@ -54,6 +54,8 @@ export function fullCase(call: MemoryCall, state: CaseState): FullCase {
     photos: [],
     queue_position: queuePosition(call, state),
     passed_over: state.assignee_id === null ? passedOver(call, state) : null,
+    passed_over_without_hold:
+      state.assignee_id === null && state.hold_restorable ? passedOver(call, state, false) : null,
     staff: can(actor.role, 'handle_cases') ? staffExtras(call, state) : undefined,
   };
   return presentFullCase(source, actor, viewpoint(call));

@@ -37,7 +37,7 @@ export const caseActionSchema = z.discriminatedUnion(
     z.object({ ...common, type: z.literal('wait'), until: optional(dateField) }),
     z.object({ ...withHold, type: z.literal('resolve') }),
     z.object({ ...withHold, type: z.literal('reject') }),
-    z.object({ ...withHold, type: z.literal('reopen') }),
+    z.object({ ...withHold, ...leavingQueue, type: z.literal('reopen') }),
     z.object({ ...common, type: z.literal('comment'), expected_updated_at: timeField.nullish() }),
     z.object({ ...common, type: z.literal('set_off_road'), off_road: z.boolean() }),
     z

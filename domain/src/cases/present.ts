@@ -105,6 +105,8 @@ export interface CaseExtras
   category_severity: Severity | null;
   /** Of a case that has never had an assignee, with the hold that reopening would restore. */
   passed_over: number | null;
+  /** The same if that hold is declined. Null when there is none to decline. */
+  passed_over_without_hold: number | null;
   staff?: Pick<FullCase, 'notes' | 'duplicates' | 'main_case' | 'held_by_other_case' | 'deadlines'>;
 }
 
@@ -134,6 +136,7 @@ export function presentFullCase(
     held_by_other_case: staff?.held_by_other_case ?? null,
     assignee_is_active_staff: staff ? source.assignee_is_active_staff : null,
     would_pass_over: staff ? source.passed_over : null,
+    would_pass_over_without_hold: staff ? source.passed_over_without_hold : null,
     would_self_promote: staff ? source.assignee_id === null && isSelfPromotion(source, actor.id) : null,
     deadlines: staff?.deadlines ?? null,
   };

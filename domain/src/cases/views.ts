@@ -117,6 +117,10 @@ export const fullCaseSchema = caseRowSchema.extend({
   held_by_other_case: forStaff(z.boolean(), 'whether another case holds the vehicle'),
   assignee_is_active_staff: forStaff(z.boolean(), 'whether a reopened case would stay with its assignee'),
   would_pass_over: forStaff(z.int(), 'what taking or reopening a case that has had no assignee would record'),
+  would_pass_over_without_hold: forStaff(
+    z.int(),
+    'the same for reopening with off_road false, where a hold is restorable',
+  ),
   would_self_promote: forStaff(z.boolean(), 'whether taking it would raise self_promoted'),
   deadlines: forStaff(z.record(z.enum(SEVERITIES), time), 'the due_at that each severity would give'),
   last_seq: z.int(),

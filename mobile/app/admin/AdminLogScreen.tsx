@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LogEntryCard } from '@/components/admin/LogEntryCard';
+import { Notice } from '@/components/common/Notice';
 import { logDetails, logSentence } from '@/lib/admin/log-words';
 import { useFormat } from '@/lib/i18n/format';
 import { useAdminLog } from '@/store/admin/log';
@@ -12,7 +13,7 @@ export function AdminLogScreen(): ReactElement {
   const { dateTime } = useFormat();
   const depotName = useDepotName();
   const search = useSearch();
-  const list = useAdminLog(search.settled, (entry) =>
+  const { list, partial } = useAdminLog(search.settled, (entry) =>
     [
       dateTime(entry.created_at),
       logSentence(entry, t),
@@ -24,6 +25,19 @@ export function AdminLogScreen(): ReactElement {
       topic="log"
       search={search}
       list={list}
+      notice={
+        partial && (
+          <Notice
+            tone="blue"
+            message={t('admin.log.searchedBackTo', { time: dateTime(partial.searchedBackTo) })}
+            action={{
+              label: t('admin.log.searchOlder'),
+              busy: list.loadingMore,
+              onPress: partial.searchOlder,
+            }}
+          />
+        )
+      }
       keyOf={({ id }) => id}
       renderRow={(entry) => <LogEntryCard entry={entry} depotName={depotName} />}
     />

@@ -19,6 +19,8 @@ interface Props<Row> {
   add?: { label: string; onPress: () => void };
   /** In place of the topic's own words. */
   empty?: EmptyCardProps;
+  /** Stays under the search field. */
+  notice?: ReactElement;
 }
 
 interface Search {
@@ -47,7 +49,7 @@ export function ListScreen<Row>({ source, ...props }: Props<Row> & { source: Sou
 export function SearchedList<Row>(
   props: Props<Row> & { search: Search; list: Paged<Row>; keyOf: (row: Row) => string },
 ): ReactElement {
-  const { topic, search, list, keyOf, renderRow, add, empty } = props;
+  const { topic, search, list, keyOf, renderRow, add, empty, notice } = props;
   const { t } = useTranslation();
   const offline = useOffline();
   const nothingYet = empty ?? {
@@ -66,7 +68,10 @@ export function SearchedList<Row>(
       subtitle={t(`admin.${topic}.about`)}
       scroll={false}
       pinned={
-        <SearchField label={t(`admin.${topic}.search`)} value={search.typed} onChange={search.setTyped} />
+        <>
+          <SearchField label={t(`admin.${topic}.search`)} value={search.typed} onChange={search.setTyped} />
+          {notice}
+        </>
       }
     >
       <PagedList

@@ -1,11 +1,11 @@
-import { holdsAfterReopening, type Severity } from '@vehicle-cases/domain';
+import { holdsAfterReopening, type FullCase, type Severity } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelfPromotionNote } from '@/components/cases/ActionNotes';
+import { OutOfTurnNote, SelfPromotionNote } from '@/components/cases/ActionNotes';
 import { AssigneePicker } from '@/components/cases/AssigneePicker';
 import { SeverityPicker } from '@/components/cases/SeverityPicker';
 import { Notice } from '@/components/common/Notice';
-import { ratingDeparture } from '@/lib/cases/action-form';
+import { casesPassedOver, ratingDeparture } from '@/lib/cases/action-form';
 import { useNow } from '@/store/api/clock';
 import { useDepotName, useSlaHours, useStaff } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
@@ -31,11 +31,19 @@ export function AssigneeWarning({ item, values }: WarningProps<{ to: string }>):
   return <SelfPromotionNote when={values.to === useMembership().id && item.would_self_promote} />;
 }
 
+/** An unrated case stands further back in the queue once its hold is declined. */
+export function passedOverByReopening(item: FullCase, offRoad: unknown): number {
+  return (offRoad === false ? item.would_pass_over_without_hold : null) ?? casesPassedOver(item);
+}
+
 export function ReopenWarning({ item, values }: WarningProps<{ off_road?: boolean | null }>): ReactElement {
   return (
-    <SelfPromotionNote
-      when={item.would_self_promote && !holdsAfterReopening(item, values.off_road ?? undefined)}
-    />
+    <>
+      <OutOfTurnNote item={item} count={passedOverByReopening(item, values.off_road)} />
+      <SelfPromotionNote
+        when={item.would_self_promote && !holdsAfterReopening(item, values.off_road ?? undefined)}
+      />
+    </>
   );
 }
 

@@ -66,14 +66,14 @@ export function CaseFrame({ open, sender, showsEnd, onArrived, children, ...fram
     <Notice
       tone="amber"
       icon="update"
-      message={t('handling.news.newer')}
-      action={{ label: t('handling.news.show'), onPress: showLatest }}
+      message={t('handling.changes.newer')}
+      action={{ label: t('handling.changes.show'), onPress: showLatest }}
     />
   );
   const unchecked = error && !offline && (
     <Notice
       tone="amber"
-      message={t('handling.news.unchecked')}
+      message={t('handling.changes.unchecked')}
       action={{ label: t('common.retry'), onPress: refetch }}
     />
   );
@@ -82,7 +82,7 @@ export function CaseFrame({ open, sender, showsEnd, onArrived, children, ...fram
       {conflict && (
         <Notice
           title={isOwnConflict ? t('handling.ownConflict') : errorText(sender.error)}
-          message={t('handling.news.notDone')}
+          message={t('handling.changes.notDone')}
         />
       )}
       <NewEventsCard newEvents={newEvents} now={now} onDismiss={dismiss} />

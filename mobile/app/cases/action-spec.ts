@@ -33,8 +33,8 @@ export interface WarningProps<Fields> {
 export interface FieldSpec<Value> {
   /** Without one, the initial value is sent unasked. */
   Picker?: ComponentType<PickerProps<Value>>;
-  /** `opened` is the case as it was when the form opened. */
-  initial?(item: FullCase, opened: FullCase): Value | undefined;
+  /** `opened` is the case as it was when the form opened, and `chosen` what the user has chosen since. */
+  initial?(item: FullCase, opened: FullCase, chosen: Record<string, unknown>): Value | undefined;
   /** A field that does not apply to this case is neither shown nor sent. */
   appliesTo?(item: FullCase): boolean;
   /** Makes an answer required, and is shown above the buttons without one. */
@@ -88,7 +88,7 @@ export function fieldValues(
   return Object.fromEntries(
     fieldsFor(spec, item).map(([name, field]) => [
       name,
-      name in chosen ? chosen[name] : field.initial?.(item, opened),
+      name in chosen ? chosen[name] : field.initial?.(item, opened, chosen),
     ]),
   );
 }

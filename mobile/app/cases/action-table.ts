@@ -11,6 +11,7 @@ import type { ActionFields, ActionSpec, FieldSpec, TextSpec } from './action-spe
 import {
   AssigneeChoice,
   AssigneeWarning,
+  passedOverByReopening,
   RatingWarning,
   ReopenWarning,
   SeverityChoice,
@@ -116,7 +117,10 @@ const ACTIONS: { [Type in FormType]: ActionSpec<ActionFields<Type>> } = {
     confirm: (t) => t('handling.confirm.reopen'),
     Notes: ReopenNote,
     Warning: ReopenWarning,
-    fields: { off_road: holdQuestion('reopen') },
+    fields: {
+      off_road: holdQuestion('reopen'),
+      expected_passed_over: { initial: (item, _, { off_road }) => passedOverByReopening(item, off_road) },
+    },
     text: OPTIONAL_REASON,
   },
   comment: {

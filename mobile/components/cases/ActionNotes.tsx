@@ -9,9 +9,11 @@ interface Props {
   item: FullCase;
 }
 
-export function OutOfTurnNote({ item }: Props): ReactElement | null {
+export function OutOfTurnNote({
+  item,
+  count = casesPassedOver(item),
+}: Props & { count?: number }): ReactElement | null {
   const { t } = useTranslation();
-  const count = casesPassedOver(item);
   if (count === 0) return null;
   const ahead = t('handling.outOfTurn', { count, depot: item.depot_name });
   const someUncounted = (item.queue_position ?? 0) - 1 > count;
@@ -47,14 +49,11 @@ export function ReopenNote({ item }: Props): ReactElement | null {
     ? t('handling.reopen.back', { name: item.assignee_name ?? '' })
     : t('handling.reopen.yours');
   return (
-    <>
-      <Notice
-        tone="blue"
-        title={owner}
-        message={t('handling.reopenNote', { time: format.dateTime(deadline) })}
-      />
-      <OutOfTurnNote item={item} />
-    </>
+    <Notice
+      tone="blue"
+      title={owner}
+      message={t('handling.reopenNote', { time: format.dateTime(deadline) })}
+    />
   );
 }
 

@@ -19,14 +19,14 @@ export function NewEventsCard({ newEvents, now, onDismiss }: Props): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles();
   if (newEvents.length === 0) return null;
-  const title = t('handling.news.title');
+  const title = t('handling.changes.title');
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
         <AppText role="heading" aria-level={2} variant="titleMedium" tone="amber" bold>
           {title}
         </AppText>
-        <IconButton icon="close" label={t('handling.news.dismiss')} onPress={onDismiss} />
+        <IconButton icon="close" label={t('handling.changes.dismiss')} onPress={onDismiss} />
       </View>
       <Timeline label={title} events={newEvents} now={now} />
     </Card>

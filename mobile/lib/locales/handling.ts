@@ -37,7 +37,7 @@ export const handling = defineTexts({
       isNew: 'New to you',
       fingerprint: 'Fingerprint after event {{seq}}',
     },
-    news: {
+    changes: {
       newer: 'There is a newer version of this case.',
       show: 'Show',
       unchecked: 'This case could not be checked for changes.',
@@ -149,7 +149,7 @@ export const handling = defineTexts({
       isNew: 'Nytt för dig',
       fingerprint: 'Fingeravtryck efter händelse {{seq}}',
     },
-    news: {
+    changes: {
       newer: 'Det finns en nyare version av ärendet.',
       show: 'Visa',
       unchecked: 'Det gick inte att se om ärendet har ändrats.',

@@ -1,6 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { MAX_PAGE_SIZE, PAGE_SIZE, searchMatcher, type AdminLogEntry } from '@vehicle-cases/domain';
-import { useEffect } from 'react';
+import { MAX_PAGE_SIZE, searchMatcher, type AdminLogEntry } from '@vehicle-cases/domain';
 import type { Paged } from '@/lib/common/paged';
 import { api } from '../api';
 import { BY_CURSOR, usePaged } from '../query/paging';
@@ -9,11 +8,17 @@ import { adminKeys } from './sources';
 
 const LOG = { name: 'log', list: api.adminLog.list };
 
+interface AdminLog {
+  list: Paged<AdminLogEntry>;
+  /** There while older entries have not been searched. */
+  partial?: { searchedBackTo: string; searchOlder(): void };
+}
+
 /**
  * An entry's sentences are the app's, in its language and time zone, so the app searches them itself. It
- * reads further back until a page of matches is found or the log ends.
+ * reads the latest 1,000 entries, and older ones only when asked.
  */
-export function useAdminLog(search: string, textOf: (entry: AdminLogEntry) => string): Paged<AdminLogEntry> {
+export function useAdminLog(search: string, textOf: (entry: AdminLogEntry) => string): AdminLog {
   const latest = useAdminList(LOG);
   const query = useInfiniteQuery({
     ...BY_CURSOR,
@@ -23,15 +28,12 @@ export function useAdminLog(search: string, textOf: (entry: AdminLogEntry) => st
     gcTime: 0,
   });
   const read = usePaged(query);
-  const matches = searchMatcher(search);
-  const found = search === '' ? undefined : read.rows?.filter((entry) => matches(textOf(entry)));
-  const searching = found !== undefined && found.length < PAGE_SIZE && query.hasNextPage;
-  const { fetchNextPage, isFetching, isError } = query;
-  const pagesRead = query.data?.pages.length;
-  useEffect(() => {
-    if (searching && !isFetching && !isError) void fetchNextPage();
-  }, [searching, isFetching, isError, pagesRead, fetchNextPage]);
+  if (search === '') return { list: latest };
 
-  if (search === '') return latest;
-  return { ...read, rows: searching && found.length === 0 ? undefined : found };
+  const matches = searchMatcher(search);
+  const oldest = query.hasNextPage ? read.rows?.at(-1) : undefined;
+  return {
+    list: { ...read, rows: read.rows?.filter((entry) => matches(textOf(entry))), loadMore: () => undefined },
+    partial: oldest && { searchedBackTo: oldest.created_at, searchOlder: read.loadMore },
+  };
 }

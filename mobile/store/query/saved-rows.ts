@@ -75,6 +75,7 @@ function fullCase(row: Saved<FullCase, FullCaseField>): FullCase {
     main_case: null,
     held_by_other_case: null,
     assignee_is_active_staff: null,
+    would_pass_over_without_hold: null,
     would_self_promote: null,
     deadlines: null,
     ...row,

@@ -171,3 +171,17 @@ test("events that name no hold, as 0.1.0's do, get their sentences too", async (
     'Lifted this case’s stop on the vehicle.',
   ]);
 });
+
+test('Reopen says whom the case passes over once its stop is declined, and records no more', async () => {
+  await reportCase(org);
+  const rejected = await act(await stopped(), 'reject', { off_road: false });
+  await openAs(org.handler, `cases/${rejected.id}/reopen`);
+  await press(/^Stop it again/, 'radio');
+  expect(screen.queryByText(/stands ahead/)).toBeNull();
+  await press(/^Do not stop it/, 'radio');
+  await screen.findByText(/^1 case at North stands ahead/);
+  await press('Reopen case');
+  await waitFor(async () =>
+    expect((await read(rejected)).events.at(-1)?.details).toEqual({ passed_over: 1 }),
+  );
+});

@@ -4,7 +4,6 @@ import {
   idField,
   PAGE_SIZE,
   vehicleSearchKey,
-  searchMatcher,
   timeField,
   type NewVehicle,
   type Page,
@@ -18,12 +17,12 @@ import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import { pageOf, readCursor } from '../platform/cursor';
 import type { Author } from './administer';
-import { nameKeySchema, pageByName, type ListRequest } from './listing';
+import { nameKeySchema } from './listing';
 import { logChange, logEntry } from './log';
 import { found, refuseViolation } from './refusals';
+import { vehicleSearch } from './vehicle-search';
 
 const COLUMNS = fleetVehicleSchema.keyof().options;
-const SEARCHED = ['fleet_number', 'make', 'model'] as const;
 
 // Any member may call the function, whoever's cases hold the vehicles.
 const HOLDS = sql<{ vehicle_id: string; off_road_since: string }>`off_road_vehicles()`.as('hold');
@@ -35,12 +34,8 @@ export function selectVehicles(db: Db, orgId: string): Vehicles {
   return db.selectFrom('vehicles').select(COLUMNS).where('org_id', '=', orgId);
 }
 
-export async function listVehicles(
-  db: Db,
-  orgId: string,
-  query: ListRequest<VehicleQuery>,
-): Promise<Page<VehicleRow>> {
-  let vehicles = selectVehicles(db, orgId);
+export async function listVehicles(db: Db, orgId: string, query: VehicleQuery): Promise<Page<VehicleRow>> {
+  let vehicles = selectVehicles(db, orgId).where(await vehicleSearch(db, orgId, query.q));
   if (query.depot) vehicles = vehicles.where('depot_id', '=', query.depot);
   if (query.off_road) return pageByTimeOffRoad(vehicles, query);
   if (query.off_road === false) {
@@ -51,10 +46,7 @@ export async function listVehicles(
 }
 
 /** Plates have one order in every language, with Å, Ä and Ö last. */
-async function pageByRegistration(vehicles: Vehicles, query: ListRequest): Promise<Page<Vehicle>> {
-  if (query.q) return pageByName(vehicles, 'registration', { ...query, language: 'sv' }, [...SEARCHED]);
-
-  // Every phone reads the whole fleet, page by page, so here the database does the work.
+async function pageByRegistration(vehicles: Vehicles, query: VehicleQuery): Promise<Page<Vehicle>> {
   const { cursor, limit = PAGE_SIZE } = query;
   const after = readCursor(cursor, nameKeySchema);
   const place = plateOrder(sql.ref('registration'));
@@ -70,8 +62,8 @@ async function pageByRegistration(vehicles: Vehicles, query: ListRequest): Promi
 }
 
 /** Longest off the road first. */
-async function pageByTimeOffRoad(vehicles: Vehicles, query: ListRequest): Promise<Page<VehicleRow>> {
-  const { q, cursor, limit = PAGE_SIZE } = query;
+async function pageByTimeOffRoad(vehicles: Vehicles, query: VehicleQuery): Promise<Page<VehicleRow>> {
+  const { cursor, limit = PAGE_SIZE } = query;
   const after = readCursor(cursor, holdKeySchema);
   const rows = await vehicles
     .innerJoin(HOLDS, 'hold.vehicle_id', 'vehicles.id')
@@ -81,13 +73,9 @@ async function pageByTimeOffRoad(vehicles: Vehicles, query: ListRequest): Promis
     )
     .orderBy('hold.off_road_since')
     .orderBy('id')
-    .$if(!q, (all) => all.limit(limit + 1))
+    .limit(limit + 1)
     .execute();
-  const matches = searchMatcher(q);
-  const wanted = rows.filter((row) =>
-    matches([row.registration, ...SEARCHED.map((name) => row[name])].join(' ')),
-  );
-  return pageOf(wanted, limit, ({ off_road_since, id }) => [off_road_since, id]);
+  return pageOf(rows, limit, ({ off_road_since, id }) => [off_road_since, id]);
 }
 
 async function withHolds(db: Db, vehicles: Vehicle[]): Promise<VehicleRow[]> {

@@ -77,6 +77,7 @@ export async function readCase(db: Db, caller: Caller, id: string, now: Date): P
       select ${NAMED_CASE}, c.last_seq, c.fingerprint, c.hold_restorable, c.promoted_by,
         vehicle.make, vehicle.model, vehicle.active as vehicle_active, category.suggested_severity as category_severity,
         case when c.status = 'new' then place.queue_position end as queue_position, place.passed_over,
+        case when c.hold_restorable then (queue_place(c.id, false)).passed_over end as passed_over_without_hold,
         ${DEPOT_SCHEDULE} as schedule, ${sql.raw(NAMES_WHEN_REPORTED)},
         ${sql.raw(EVENTS)} as events, ${sql.raw(PHOTOS)} as photos,
         ${sql.raw(can(caller.role, 'handle_cases') ? FOR_STAFF : 'null')} as staff

@@ -106,6 +106,8 @@ it.each([
   ['/vehicles', 'registration', 'äö7', ['ÅÄÖ-789']],
   ['/vehicles', 'registration', 'volvo fh', ['ABC-123', 'DEF-456', 'ÅÄÖ-789']],
   ['/vehicles', 'registration', '-', []],
+  ['/vehicles', 'registration', 'VÓLVO a_c', []],
+  ['/vehicles', 'registration', 'VÓLVO abc', ['ABC-123']],
   ['/members', 'display_name', 'hanna', ['Hanna Handler']],
   ['/admin-log', 'subject', 'örebro', ['category', 'depot']],
 ])('searches %s by %s for %j, literally and in any case', async (path, field, q, found) => {

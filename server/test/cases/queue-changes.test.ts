@@ -34,6 +34,20 @@ test('Reject then Reopen is no way past the queue', async () => {
   ]);
 });
 
+test('Reopen tells what declining its hold would pass over, and is refused if that is more than was told', async () => {
+  await reportCase(org);
+  const stopped = await reportCase(org, { drivable: false });
+  const rejected = await act(org.handler, stopped, 'reject', { text: 'Not now', off_road: false });
+  expect([rejected.would_pass_over, rejected.would_pass_over_without_hold]).toEqual([0, 1]);
+  const refused = await tryAction(org.handler, rejected, 'reopen', {
+    off_road: false,
+    expected_passed_over: 0,
+  });
+  expect([refused.status, refused.body.code]).toEqual([409, 'queue_changed']);
+  const reopened = await act(org.handler, rejected, 'reopen', { off_road: false, expected_passed_over: 1 });
+  expect(reopened.events.at(-1).details).toEqual({ passed_over: 1 });
+});
+
 test('taking a case that one’s own rating moved ahead is flagged, and said beforehand', async () => {
   await reportCase(org);
   const promote = async (values = {}) =>

@@ -23,8 +23,15 @@ function assignTo(to: string, input: RuleInput<'take'> | RuleInput<'assign'>): E
   if (to === state.assignee_id) return onlyComment(action.text);
   const event = { ...assignedEvent(state, to, actor.id, facts.passedOver), text: action.text };
   if (state.status !== 'new') return { events: [event] };
-  if (facts.passedOver > (action.expected_passed_over ?? Infinity)) return refusal('queue_changed');
-  return { events: [event, statusChange(state, 'assigned', null)] };
+  return queueRefusal(action, facts) ?? { events: [event, statusChange(state, 'assigned', null)] };
+}
+
+/** Refuses an action that would pass over more cases than its sender was told. */
+export function queueRefusal(
+  { expected_passed_over = Infinity }: { expected_passed_over?: number },
+  { passedOver }: { passedOver: number },
+): Refusal | null {
+  return passedOver > expected_passed_over ? refusal('queue_changed') : null;
 }
 
 /** A case's first assignee takes it out of the queue, so that event says how it got there. */

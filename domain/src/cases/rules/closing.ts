@@ -3,7 +3,7 @@ import type { EventDetails, EventOf, NewEvent } from '../event';
 import { earliestHold } from '../hold';
 import type { CaseState } from '../state';
 import { isClosed } from '../status';
-import { assignedEvent, KEY_AS_ASSIGNEE } from './assignment';
+import { assignedEvent, KEY_AS_ASSIGNEE, queueRefusal } from './assignment';
 import { statusChange, type Effects, type Rule } from './rule';
 
 /** The reason on a duplicate for which none was typed. */
@@ -33,7 +33,7 @@ export const reopen: Rule<'reopen'> = ({ state, action, facts, actor }) => {
     const promoted_by = holds ? null : state.promoted_by;
     events.push(assignedEvent({ ...state, promoted_by }, actor.id, actor.id, facts.passedOver));
   }
-  return { events, others: tellDuplicates(facts.duplicates, 'reopened') };
+  return queueRefusal(action, facts) ?? { events, others: tellDuplicates(facts.duplicates, 'reopened') };
 };
 
 /** A hold that closing kept is lifted only by `set_off_road`, which asks for a reason. */
