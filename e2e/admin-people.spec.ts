@@ -65,13 +65,19 @@ test('Add member makes a single-use invite with role and depot, which can be rev
   await page.getByRole('combobox', { name: 'Depot' }).selectOption('South');
   await expectAccessible(page);
   await button(page, 'Create code').click();
+  await expect(page.getByRole('dialog')).toContainText('could join as Manager');
+  await confirm(page, 'Cancel');
+  await field(page, 'Email address').fill(' Nils@Example.com');
+  await button(page, 'Create code').click();
   const code = await page.getByTestId('invite-code').innerText();
   const { items } = await invites.list();
-  expect(items).toMatchObject([{ code, role: 'manager', depot_id: org.depots[1].id, uses_left: 1 }]);
+  expect(items).toMatchObject([
+    { code, email: 'nils@example.com', role: 'manager', depot_id: org.depots[1].id, uses_left: 1 },
+  ]);
   expect((Date.parse(items[0]?.expires_at ?? '') - Date.now()) / DAY).toBeCloseTo(7, 1);
 
   await page.goto('admin/invites');
-  await expect(button(page, new RegExp(`^${code}`))).toContainText('1 use left');
+  await expect(button(page, new RegExp(`^${code}`))).toContainText('nils@example.com');
   await expectAccessible(page);
   await button(page, new RegExp(`^${code}`)).click();
   await button(page, 'Revoke').click();

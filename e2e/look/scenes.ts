@@ -96,6 +96,7 @@ export const SCENES: Record<Who, Scene[]> = {
     { name: 'Case, closed', address: 'cases/:closed' },
     { name: 'Case, missing', address: 'cases/:depot' },
     { name: 'Profile', address: 'profile' },
+    { name: 'Devices', address: 'profile/devices' },
     { name: 'Nothing selected', address: 'selected/assign' },
     { name: 'Selection', address: 'cases', steps: [selectCases, selectAll] },
     {
@@ -155,6 +156,16 @@ export const SCENES: Record<Who, Scene[]> = {
     { name: 'New invite', address: 'admin/invites/new' },
     { name: 'Invite', address: 'admin/invites/:code' },
     { name: 'Revoke question', steps: [press((t) => t.admin.invites.revoke)] },
+    { name: 'New API key', address: 'admin/api-keys/new' },
+    {
+      name: 'API key',
+      steps: [
+        (page, t) => page.getByRole('textbox', { name: t.admin.field.name }).fill('Sample telematics'),
+        press((t) => t.admin.apiKeys.add),
+        (page) => page.getByTestId('api-key-token').waitFor(),
+      ],
+    },
+    { name: 'API keys', address: 'admin/api-keys' },
     { name: 'SLA', address: 'admin/sla' },
     { name: 'Log', address: 'admin/log' },
     { name: 'Organisation', address: 'admin/organisation' },

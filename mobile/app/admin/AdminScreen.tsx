@@ -33,6 +33,7 @@ const GROUPS = [
     links: [
       ['sla', 'Sla'],
       ['organisation', 'Organisation'],
+      ['apiKeys', 'ApiKeys'],
       ['log', 'AdminLog'],
     ],
   },

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { ApiUnreachable } from '@vehicle-cases/client';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +40,7 @@ export function FormScreen<Values extends Record<string, unknown>, Checked exten
   const { title, subtitle, saveLabel, initial, schema, toInput, question, save, onSaved, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const offline = useOffline();
   const { ask, dialog } = useQuestion();
   const attempt = useCreateAttempt();
@@ -48,6 +49,7 @@ export function FormScreen<Values extends Record<string, unknown>, Checked exten
   const form: Form<Values> = useForm({
     initial,
     schema,
+    resumeAs: `form ${route.name} ${JSON.stringify(route.params ?? {})}`,
     toInput,
     async onSubmit(checked) {
       // After a lost answer, a name that now exists is this form's own.

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Invite } from '@vehicle-cases/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ADMIN_ICONS } from '@/components/admin/icons';
 import { InviteCard } from '@/components/admin/InviteCard';
@@ -10,7 +10,7 @@ import { useQuestion } from '@/components/common/use-question';
 import { SERVER_URL } from '@/lib/device/addresses';
 import { shareText } from '@/lib/device/share-text';
 import { useFormat } from '@/lib/i18n/format';
-import { INVITES, revokeInvite } from '@/store/admin/sources';
+import { INVITES, refreshOpenedRows, revokeInvite } from '@/store/admin/sources';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { useActiveDepot } from '@/store/common/pickers';
@@ -18,6 +18,8 @@ import { useMembership } from '@/store/session';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import type { ScreenProps } from '../navigation/routes';
 import { OpenedRow } from './OpenedRow';
+
+const MAIL_CHECK_MS = 3000;
 
 export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): ReactElement {
   const { t } = useTranslation();
@@ -45,9 +47,18 @@ function OpenInvite({ invite, onRevoked }: { invite: Invite; onRevoked: () => vo
   const { code } = invite;
   const revokeLabel = t('admin.invites.revoke');
 
+  useEffect(() => {
+    if (invite.mail !== 'waiting') return;
+    const timer = setInterval(refreshOpenedRows, MAIL_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [invite.mail]);
+
   function share(): void {
     const time = format.dateTime(invite.expires_at);
-    sharing.mutate(t('admin.invites.message', { organisation: org_name, address: SERVER_URL, code, time }));
+    const message = t('admin.invites.message', { organisation: org_name, address: SERVER_URL, code, time });
+    sharing.mutate(
+      invite.email ? `${message} ${t('access.invite.useAccount', { email: invite.email })}` : message,
+    );
   }
 
   async function revoke(): Promise<void> {

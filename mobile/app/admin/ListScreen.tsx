@@ -14,7 +14,7 @@ import { useOffline } from '@/store/api/connection';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
 interface Props<Row> {
-  topic: 'depots' | 'vehicles' | 'categories' | 'members' | 'invites' | 'log';
+  topic: 'depots' | 'vehicles' | 'categories' | 'members' | 'invites' | 'apiKeys' | 'log';
   renderRow: (row: Row) => ReactElement;
   add?: { label: string; onPress: () => void };
   /** In place of the topic's own words. */

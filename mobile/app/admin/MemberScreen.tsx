@@ -23,6 +23,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { Activation } from './Activation';
 import { DepotField } from './DepotField';
 import { FormScreen } from './FormScreen';
+import { MemberSessions } from './MemberSessions';
 import { OpenedRow } from './OpenedRow';
 
 export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
@@ -64,6 +65,7 @@ function MemberForm({ member }: { member: MemberRow }): ReactElement {
           {!active && (
             <Notice tone="amber" title={t('admin.deactivated')} message={t('admin.members.lockedOut')} />
           )}
+          <MemberSessions member={member} />
           <Notice message={move.error && errorText(move.error)} />
           {moveCases && (
             <Button

@@ -1,6 +1,7 @@
 import type { ScreenEntry, Topic } from '../navigation/routes';
 import { AdminLogScreen } from './AdminLogScreen';
 import { AdminScreen } from './AdminScreen';
+import { ApiKeysScreen } from './ApiKeysScreen';
 import { CategoriesScreen, CategoryScreen } from './CategoryScreens';
 import { DepotScreen, DepotsScreen } from './DepotScreens';
 import { ImportScreen } from './ImportScreen';
@@ -8,6 +9,7 @@ import { InviteScreen } from './InviteScreen';
 import { InvitesScreen } from './InvitesScreen';
 import { MemberScreen } from './MemberScreen';
 import { MembersScreen } from './MembersScreen';
+import { NewApiKeyScreen } from './NewApiKeyScreen';
 import { NewInviteScreen } from './NewInviteScreen';
 import { OrganisationScreen } from './OrganisationScreen';
 import { SlaScreen } from './SlaScreen';
@@ -28,6 +30,9 @@ export type AdminParams = {
   Invites: undefined;
   NewInvite: undefined;
   Invite: { code: string };
+  ApiKeys: undefined;
+  Devices: undefined;
+  NewApiKey: undefined;
   Sla: undefined;
   Organisation: undefined;
   AdminLog: undefined;
@@ -48,6 +53,8 @@ const SCREENS: ScreenEntry[] = [
   { name: 'Invites', path: 'admin/invites', component: InvitesScreen },
   { name: 'NewInvite', path: 'admin/invites/new', component: NewInviteScreen },
   { name: 'Invite', path: 'admin/invites/:code', component: InviteScreen },
+  { name: 'ApiKeys', path: 'admin/api-keys', component: ApiKeysScreen },
+  { name: 'NewApiKey', path: 'admin/api-keys/new', component: NewApiKeyScreen },
   { name: 'Sla', path: 'admin/sla', component: SlaScreen },
   { name: 'Organisation', path: 'admin/organisation', component: OrganisationScreen },
   { name: 'AdminLog', path: 'admin/log', component: AdminLogScreen },

@@ -16,6 +16,7 @@ import { startRun } from '@/store/bulk/run';
 import { NOTHING_SELECTED, setSelectionToReview } from '@/store/bulk/selection';
 import { useDepotName, useStaff } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
+import { useResumableState } from '@/store/session/interrupted';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
@@ -39,7 +40,7 @@ export function BulkForm({ type, cases, more, onCancel }: BulkFormProps): ReactE
   const now = useNow();
   const offline = useOffline();
   const [choice, setChoice] = useState<BulkChoice | null>(null);
-  const [reason, setReason] = useState('');
+  const [reason, setReason] = useResumableState('bulk reason', '');
   const plan = choice && planBulk(cases, choice, member, now);
   const flagged = plan?.steps.filter(({ flags }) => flags.length > 0).length ?? 0;
   const tooLong = flagged > 0 && textLength(reason.trim()) > MAX_TEXT_LENGTH;

@@ -1,10 +1,11 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, getPathFromState, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { entryAddress } from '@/lib/device/addresses';
 import { useColors, useScheme } from '@/lib/theme';
 import { useUnreadCount } from '@/store/alerts/queries';
+import { useResumableState } from '@/store/session/interrupted';
 import type { Linking } from './linking';
 import type { StackParams } from './routes';
 import { guardScreen } from './ScreenGuard';
@@ -19,12 +20,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** Starts at the address that the app was opened at, never at one that the last member left behind. */
+/** Starts where the app was opened, or where this member's session ended, and never where another member was. */
 export function AppStack({ linking, onReady, layout, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { background, primary, text, divider } = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
-  const [initialState] = useState(() => linking.getStateFromPath(entryAddress() ?? '', linking.config));
+  const [address, setAddress] = useResumableState('address', entryAddress() ?? '');
+  const [initialState] = useState(() => linking.getStateFromPath(entryAddress() ?? address, linking.config));
   const appName = t('common.appName');
   const unread = useUnreadCount();
   const count = unread > 0 ? `(${unread}) ` : '';
@@ -33,6 +35,7 @@ export function AppStack({ linking, onReady, layout, children }: Props): ReactEl
       linking={linking}
       initialState={initialState}
       onReady={onReady}
+      onStateChange={(state) => state && setAddress(getPathFromState(state, linking.config))}
       theme={{
         ...base,
         colors: { ...base.colors, background, card: background, border: divider, primary, text },

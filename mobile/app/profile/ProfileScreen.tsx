@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
+import { ListRow } from '@/components/common/ListRow';
 import { Pill } from '@/components/common/Pill';
 import { Section } from '@/components/common/Section';
 import { useQuestion } from '@/components/common/use-question';
@@ -20,6 +22,7 @@ import { OrganisationsSection } from './OrganisationsSection';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const marks = useMarks();
   const member = useMembership();
   const depot = useDepotName()(member.depot_id);
@@ -35,6 +38,12 @@ export function ProfileScreen(): ReactElement {
             <Pill {...marks.role(member.role)} />
           </Fact>
         </Card>
+        <ListRow
+          icon="devices"
+          title={t('access.devices.title')}
+          detail={t('access.devices.about')}
+          onPress={() => navigation.navigate('Devices')}
+        />
       </Section>
       <Section title={t('session.profile.language')}>
         <LanguageChoices />

@@ -11,6 +11,7 @@ import { findPosition, usePositionSearch } from '@/store/report/position';
 import { submitReport } from '@/store/report/submit';
 import type { ScreenProps } from '../navigation/routes';
 import { goToDrafts } from './go-to-drafts';
+import { ReportAuthor } from './ReportAuthor';
 import { StepFrame } from './StepFrame';
 
 interface Props {
@@ -74,6 +75,7 @@ export function ReviewStep({ form, onEdit, onSubmitted }: Props): ReactElement {
       {search !== null && !finding && placeless && (
         <LocationProblemNotice problem={search} onRetry={findPosition} />
       )}
+      <ReportAuthor busy={busy} />
       <ReportSummary form={form} pictures={pictures} onEdit={busy ? undefined : onEdit} />
     </StepFrame>
   );

@@ -5,10 +5,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
+import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
 import { useFormat } from '@/lib/i18n/format';
 import { space } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
+
+const MAIL_TONES = { waiting: 'blue', sent: 'green', failed: 'amber' } as const;
 
 export function InviteCard({
   invite,
@@ -38,7 +41,11 @@ export function InviteCard({
         </AppText>
         <AppText centred>{t('admin.invites.howTo')}</AppText>
       </Card>
+      {invite.mail && (
+        <Notice tone={MAIL_TONES[invite.mail]} message={t(`access.invite.mail.${invite.mail}`)} />
+      )}
       <Card>
+        {invite.email && <Fact label={t('access.invite.onlyFor')}>{invite.email}</Fact>}
         <Fact label={t('admin.field.role')}>
           <Pill {...marks.role(invite.role)} />
         </Fact>

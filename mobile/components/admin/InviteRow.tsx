@@ -15,7 +15,7 @@ export function InviteRow({ invite, depotName, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const marks = useMarks();
-  const uses = t('admin.invites.usesLeft', { count: invite.uses_left });
+  const uses = invite.email ?? t('admin.invites.usesLeft', { count: invite.uses_left });
   return (
     <RecordRow
       title={invite.code}

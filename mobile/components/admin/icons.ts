@@ -6,6 +6,7 @@ export const ADMIN_ICONS = {
   categories: 'shape',
   members: 'account-group',
   invites: 'ticket-confirmation',
+  apiKeys: 'key-variant',
   sla: 'timer-outline',
   organisation: 'domain',
   log: 'clipboard-text-clock',

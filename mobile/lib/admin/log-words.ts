@@ -23,6 +23,7 @@ const FIELDS = [
   'model',
   'year',
   'time_zone',
+  'email_domains',
   'opening_hours',
   'opening_hours_for',
   'uses_left',
@@ -64,7 +65,8 @@ export function logDetails(entry: AdminLogEntry, wording: LogWording): string[] 
       ? []
       : t('admin.log.value', { field, value });
   });
-  return [...lines, ...closedDateLines(entry, t)];
+  const named = values.for_one_address ? [t('access.invite.forOneAddress')] : [];
+  return [...lines, ...named, ...closedDateLines(entry, t)];
 }
 
 function closedDateLines({ before, after }: AdminLogEntry, t: TFunction): string[] {

@@ -1,5 +1,6 @@
 import { fleet } from './admin-fleet';
 import { hours } from './admin-hours';
+import { keys } from './admin-keys';
 import { log } from './admin-log';
 import { people } from './admin-people';
 import { defineTexts } from './define';
@@ -8,6 +9,7 @@ export const admin = defineTexts({
   en: {
     ...fleet.en,
     ...people.en,
+    apiKeys: keys.en,
     hours: hours.en,
     log: log.en,
     title: 'Admin',
@@ -51,6 +53,7 @@ export const admin = defineTexts({
       kind: 'Kind',
       suggested_severity: 'Suggested severity',
       role: 'Role',
+      email_domains: 'Company domains',
       uses_left: 'Uses',
       expires_at: 'Expires',
       time_zone: 'Time zone',
@@ -70,7 +73,7 @@ export const admin = defineTexts({
     },
     organisation: {
       title: 'Organisation',
-      about: 'Name and time zone',
+      about: 'Name, time zone and who can join',
       zoneHint:
         'Such as Europe/Stockholm. It decides opening hours, date filters, weeks and the times in PDFs.',
       useDeviceZone: 'Use this device’s: {{zone}}',
@@ -79,6 +82,7 @@ export const admin = defineTexts({
   sv: {
     ...fleet.sv,
     ...people.sv,
+    apiKeys: keys.sv,
     hours: hours.sv,
     log: log.sv,
     title: 'Admin',
@@ -122,6 +126,7 @@ export const admin = defineTexts({
       kind: 'Typ',
       suggested_severity: 'Föreslagen allvarlighetsgrad',
       role: 'Roll',
+      email_domains: 'Företagets domäner',
       uses_left: 'Användningar',
       expires_at: 'Går ut',
       time_zone: 'Tidszon',
@@ -141,7 +146,7 @@ export const admin = defineTexts({
     },
     organisation: {
       title: 'Organisation',
-      about: 'Namn och tidszon',
+      about: 'Namn, tidszon och vilka som kan gå med',
       zoneHint:
         'Till exempel Europe/Stockholm. Den styr öppettider, datumfilter, veckor och tiderna i PDF:er.',
       useDeviceZone: 'Använd enhetens: {{zone}}',

@@ -1,4 +1,5 @@
 import type { Language } from '@vehicle-cases/domain';
+import { access } from './access';
 import { admin } from './admin';
 import { alerts } from './alerts';
 import { bulk } from './bulk';
@@ -19,6 +20,7 @@ import { triage } from './triage';
 import { vehicles } from './vehicles';
 
 const TOPICS = {
+  access,
   admin,
   alerts,
   bulk,

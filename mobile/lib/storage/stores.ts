@@ -39,3 +39,5 @@ function resetEncryptedStorage(): string {
   writeSecret('storage-key', key);
   return key;
 }
+
+export const STORAGE_IS_ENCRYPTED: boolean = true;

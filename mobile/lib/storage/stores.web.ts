@@ -7,6 +7,8 @@ export const cacheStorage = within(sessionStorage, 'cache:');
 
 export const draftStorage = within(localStorage, 'drafts:');
 
+export const STORAGE_IS_ENCRYPTED = false;
+
 function within(storage: Storage, prefix: string): KeyValueStorage {
   return {
     getItem: (key) => storage.getItem(prefix + key),

@@ -5,8 +5,9 @@ import {
   type InfiniteData,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Page } from '@vehicle-cases/domain';
+import type { Organisation, Page } from '@vehicle-cases/domain';
 import type { Paged } from '@/lib/common/paged';
+import { api } from '../api';
 import { useDepots, useVehicles } from '../common/pickers';
 import { BY_CURSOR, usePaged } from '../query/paging';
 import { queryClient } from '../query/query-client';
@@ -35,6 +36,10 @@ export function useAdminRow<Row>(source: Source<Row>, key: string): UseQueryResu
     initialData: () => shownRows(source).find((row) => source.keyOf(row) === key),
     gcTime: 0,
   });
+}
+
+export function useOrganisation(): UseQueryResult<Organisation> {
+  return useQuery({ queryKey: adminKeys.row('organisation', ''), queryFn: api.organisation.get, gcTime: 0 });
 }
 
 /** What a new organisation lacks first. Null once it lacks nothing, and while that is not known. */

@@ -1,9 +1,12 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { listAll, type FleetCalls, type Listing } from '@vehicle-cases/client';
 import type {
+  ApiKey,
+  CreatedApiKey,
   Invite,
   MemberChange,
   MemberRow,
+  NewApiKey,
   NewInvite,
   NewVehicle,
   OrganisationChange,
@@ -11,7 +14,13 @@ import type {
   Vehicle,
 } from '@vehicle-cases/domain';
 import { api, refreshMembership } from '../api';
-import { confirmedByReading, hasValues, isRefusal, type CreateAttempt } from '../api/lost-answer';
+import {
+  confirmedByReading,
+  confirmedRemoval,
+  hasValues,
+  nullIfMissing,
+  type CreateAttempt,
+} from '../api/lost-answer';
 import { refreshPicker } from '../common/pickers';
 import { queryClient } from '../query/query-client';
 
@@ -47,6 +56,12 @@ export const INVITES: Source<Invite> = {
   list: api.invites.list,
   find: async (code) => (await listAll(api.invites.list)).find((invite) => invite.code === code) ?? null,
   keyOf: ({ code }) => code,
+};
+export const API_KEYS: Source<ApiKey> = {
+  name: 'api-keys',
+  list: api.apiKeys.list,
+  find: async (id) => (await listAll(api.apiKeys.list)).find((key) => key.id === id) ?? null,
+  keyOf: ({ id }) => id,
 };
 
 export const adminKeys = {
@@ -93,17 +108,37 @@ export async function createInvite(values: NewInvite, attempt: CreateAttempt): P
   return invite;
 }
 
-/** A code that is gone already is no failure. */
 export async function revokeInvite(code: string): Promise<void> {
-  const revoking = api.invites.revoke(code).catch(nullIfMissing);
   await thenRefresh(
-    confirmedByReading(
-      revoking,
-      () => INVITES.find(code),
-      (invite) => invite === null,
-    ),
+    confirmedRemoval(api.invites.revoke(code), () => INVITES.find(code)),
     refreshInvites,
   );
+}
+
+export async function createApiKey(
+  values: NewApiKey,
+  attempt: CreateAttempt,
+): Promise<Required<CreatedApiKey>> {
+  const sending = attempt.send((client_id) => api.apiKeys.create({ ...values, client_id }));
+  const { token, ...key } = await thenRefresh(sending, () => refreshList(API_KEYS.name));
+  if (token) return { ...key, token };
+  // Its token was in an answer that was lost, so nobody can use it.
+  await revokeApiKey(key.id);
+  attempt.restart();
+  return createApiKey(values, attempt);
+}
+
+export async function revokeApiKey(id: string): Promise<void> {
+  await thenRefresh(
+    confirmedRemoval(api.apiKeys.revoke(id), () => API_KEYS.find(id)),
+    () => refreshList(API_KEYS.name),
+  );
+}
+
+/** An admin who signs themselves out learns so from the next answer. */
+export async function signOutMember(id: string): Promise<void> {
+  await api.members.signOut(id);
+  refreshMembership();
 }
 
 export async function changeSlaHours(hours: Partial<Sla>): Promise<void> {
@@ -114,7 +149,7 @@ export async function changeSlaHours(hours: Partial<Sla>): Promise<void> {
 
 export async function changeOrganisation(values: OrganisationChange): Promise<void> {
   const { change, get } = api.organisation;
-  await confirmedByReading(change(values), get, hasValues(values));
+  await showRow('organisation', '', await confirmedByReading(change(values), get, hasValues(values)));
   refreshMembership();
 }
 
@@ -173,9 +208,4 @@ function refreshList(name: string): Promise<void> {
 
 function refreshInvites(): Promise<void> {
   return refreshList(INVITES.name);
-}
-
-function nullIfMissing(error: unknown): null {
-  if (!isRefusal(error, 'not_found')) throw error;
-  return null;
 }

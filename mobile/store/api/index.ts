@@ -6,7 +6,7 @@ import { currentToken, endSession } from '../session';
 import { syncServerTime } from './clock';
 import { checkConnection, markOnline } from './connection';
 
-export const sessionKeys = { me: ['me'] };
+export const sessionKeys = { me: ['me'], own: ['own-sessions'] };
 
 /** Calls as whoever is signed in. An answer that arrives after they have gone is dropped. */
 export const api = connect(currentToken);

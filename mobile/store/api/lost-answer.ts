@@ -69,6 +69,16 @@ export async function confirmedByReading<Row>(
   }
 }
 
+/** What is gone already is no failure. */
+export async function confirmedRemoval(removal: Promise<null>, find: () => Promise<unknown>): Promise<void> {
+  await confirmedByReading<unknown>(removal.catch(nullIfMissing), find, (row) => !row);
+}
+
+export function nullIfMissing(error: unknown): null {
+  if (!isRefusal(error, 'not_found')) throw error;
+  return null;
+}
+
 export function hasValues(values: object): (row: object) => boolean {
   return (row) =>
     Object.entries(values).every(

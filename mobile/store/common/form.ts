@@ -4,11 +4,14 @@ import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { useLanguage } from '@/lib/i18n';
 import { sendFailureText } from '../cases/send-once';
+import { useResumableState } from '../session/interrupted';
 
 interface FormOptions<Values, Schema extends z.ZodType> {
   /** A field follows it until the user has touched that field. */
   initial: Values;
   schema: Schema;
+  /** Under this name, what was typed outlives the end of a session. */
+  resumeAs?: string;
   /** Turns what was typed into what the schema takes, under the same field names. */
   toInput?: (values: Values) => unknown;
   onSubmit: (checked: z.output<Schema>) => Promise<unknown>;
@@ -34,7 +37,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
 ): Form<Values> {
   const { initial, schema, toInput, onSubmit } = options;
   const language = useLanguage();
-  const [edits, setEdits] = useState<Partial<Values>>({});
+  const [edits, setEdits] = useResumableState<Partial<Values>>(options.resumeAs ?? null, {});
   const values = { ...initial, ...edits };
   const [problems, setProblems] = useState<Record<string, string | undefined>>({});
   const [error, setError] = useState<string | null>(null);

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { readJson, writeJson } from '@/lib/storage/key-value';
-import { draftStorage } from '@/lib/storage/stores';
-import { currentMembership } from '../session';
+import { draftStorage, STORAGE_IS_ENCRYPTED } from '@/lib/storage/stores';
+import { currentMembership, useSession } from '../session';
 
 const REMEMBERED = 5;
 
@@ -34,6 +34,16 @@ export function noteVehicleUsed(id: string): void {
   write('checked', []);
 }
 
+/** For a sign-out. A browser's next user could read them, which a phone's cannot. */
+export function forgetReadableVehicles(): void {
+  if (STORAGE_IS_ENCRYPTED) return;
+  for (const { id } of useSession.getState().me?.memberships ?? []) {
+    draftStorage.removeItem(key('recent', id));
+    draftStorage.removeItem(key('checked', id));
+  }
+  useNoted.setState({}, true);
+}
+
 function read(use: Use): string[] {
   return useNoted.getState()[key(use)] ?? readJson<string[]>(draftStorage, key(use)) ?? [];
 }
@@ -47,6 +57,6 @@ function write(use: Use, ids: string[]): void {
   }
 }
 
-function key(use: Use): string {
-  return `${use}-vehicles.${currentMembership()?.id}`;
+function key(use: Use, memberId = currentMembership()?.id): string {
+  return `${use}-vehicles.${memberId}`;
 }

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { onResumeOrNetworkChange } from '@/lib/device/app-state';
 import { api, refreshMembership, sessionKeys } from '../api';
 import { isRefusal } from '../api/lost-answer';
+import { forgetReadableVehicles } from '../report/recent-vehicles';
 import { beginSession, currentMembership, currentToken, endSession, setMe, useSession } from './index';
 import { retireSession } from './retired-sessions';
 
@@ -46,6 +47,7 @@ export async function switchOrganisation(orgId: string): Promise<void> {
 /** The member is gone from the device at once, so this works offline. It settles when the server has been tried. */
 export async function signOut(): Promise<void> {
   const left = currentToken();
+  forgetReadableVehicles();
   endSession({ lost: false });
   await retireSession(left);
 }

@@ -6,6 +6,13 @@ import { readJson, writeJson } from '@/lib/storage/key-value';
 import { cacheStorage } from '@/lib/storage/stores';
 import { queryClient } from '../query/query-client';
 import { upgradeSavedMe } from '../query/saved-rows';
+import {
+  readInterrupted,
+  resumeInterrupted,
+  storeInterrupted,
+  whatIsOnScreen,
+  type Interrupted,
+} from './interrupted';
 
 const ME = 'me';
 
@@ -65,11 +72,12 @@ export function watchStoredSession(): () => void {
 }
 
 export function beginSession(token: string): void {
-  replaceSession({ ...SIGNED_OUT, token });
+  replaceSession({ ...SIGNED_OUT, token }, readInterrupted());
 }
 
 export function endSession({ lost }: Pick<Session, 'lost'>): void {
-  replaceSession({ ...SIGNED_OUT, lost });
+  const { me } = useSession.getState();
+  replaceSession({ ...SIGNED_OUT, lost }, lost === 'ended' && me ? whatIsOnScreen(accessKey(me)) : null);
 }
 
 export function setMe(me: Me): void {
@@ -77,6 +85,7 @@ export function setMe(me: Me): void {
   if (JSON.stringify(known) === JSON.stringify(me)) return;
   const accessChanged = known !== null && accessKey(known) !== accessKey(me);
   if (accessChanged) wipeCaches();
+  if (known === null || accessChanged) resumeInterrupted(accessKey(me));
   writeJson(cacheStorage, ME, me);
   useSession.setState(accessChanged && known.membership ? { me, newRole: true } : { me });
 }
@@ -90,10 +99,11 @@ export function accessKey({ membership }: Me): string {
   return membership ? `${membership.id}:${membership.role}` : 'no-membership';
 }
 
-function replaceSession(session: Session): void {
+function replaceSession(session: Session, interrupted: Interrupted | null): void {
   wipeCaches();
   writeToken(session.token);
   useSession.setState(session);
+  storeInterrupted(interrupted);
 }
 
 function wipeCaches(): void {

@@ -14,6 +14,8 @@ export function idsOf(scene: Scene): Record<Kind, string> {
     case: scene.report.id,
     photo: scene.photo.id,
     invite: scene.invite.code,
+    key: scene.keyId,
+    session: scene.sessionId,
     note: scene.report.notes[0]!.id,
     'former member': scene.former.id,
   };
@@ -28,6 +30,8 @@ type Kind =
   | 'case'
   | 'photo'
   | 'invite'
+  | 'key'
+  | 'session'
   | 'note'
   | 'former member';
 
@@ -125,6 +129,11 @@ export const PROBES = [
     `/members/${own.handler.id}`,
     { depot_id },
   ]),
+  probe('GET /cases/{id}/proof id', 'case', (id) => [`/cases/${id}/proof`]),
+  probe('GET /vehicles depot', 'depot', (id) => [`/vehicles?depot=${id}`]),
+  probe('POST /members/{id}/sign-out id', 'member', (id) => [`/members/${id}/sign-out`]),
+  probe('DELETE /api-keys/{id} id', 'key', (id) => [`/api-keys/${id}`]),
+  probe('DELETE /sessions/{id} id', 'session', (id) => [`/sessions/${id}`]),
   probe('POST /invites depot_id', 'depot', (depot_id) => ['/invites', { role: 'reporter', depot_id }]),
   probe('DELETE /invites/{code} code', 'invite', (code) => [`/invites/${code}`]),
 ];
