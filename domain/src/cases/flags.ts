@@ -1,5 +1,5 @@
 import type { CaseEvent } from './event';
-import { isLowerSeverity } from './severity';
+import { isLowerSeverity, type Severity } from './severity';
 import { halfTimeAt, isOverdue, triageDueAt, type SlaHours } from './sla';
 import type { CaseState } from './state';
 import { isClosed } from './status';
@@ -67,6 +67,15 @@ export function isSelfPromotion(
   memberId: string,
 ): boolean {
   return state.promoted_by === memberId && state.off_road_since === null;
+}
+
+/** The flag that this rating raises. The suggestion counts only for a case's first rating. */
+export function flagOfRating(
+  { severity, suggested_severity }: Record<'severity' | 'suggested_severity', Severity | null>,
+  to: Severity,
+): 'downgraded' | 'under_rated' | null {
+  if (!isLowerSeverity(to, severity ?? suggested_severity)) return null;
+  return severity ? 'downgraded' : 'under_rated';
 }
 
 export function isLasting(flag: Flag): flag is LastingFlag {

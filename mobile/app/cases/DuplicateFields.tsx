@@ -58,8 +58,10 @@ export function MainCaseWarning({
   const main = useOtherOpenCases(item).data?.find(({ id }) => id === values.to);
   if (!main) return null;
   const isOlder = byAge(item, main) < 0;
-  const isGraver =
-    item.severity !== null && (main.severity === null || isLowerSeverity(main.severity, item.severity));
+  // An unrated report counts as its suggestion, or merging it would be a way to rate it low unwarned.
+  const isGraver = main.severity
+    ? isLowerSeverity(main.severity, item.severity ?? item.suggested_severity)
+    : item.severity !== null || (main.drivable && !item.drivable);
   if (!isOlder && !isGraver) return null;
   const warning = isOlder && isGraver ? 'olderAndGraver' : isOlder ? 'older' : 'graver';
   return <Notice tone="amber" message={t(`handling.duplicate.${warning}`, { number: main.number })} />;

@@ -18,6 +18,7 @@ export function MainCase({ item }: { item: FullCase }): ReactElement | null {
     <ListRow
       icon="call-merge"
       title={t('handling.duplicate.main', { number: main.number })}
+      detail={main.number > item.number ? t('handling.duplicate.mainIsNewer') : undefined}
       onPress={() => push(main.id)}
     />
   ) : (
@@ -40,7 +41,7 @@ export function Duplicates({ item }: { item: FullCase }): ReactElement | null {
         <ListRow
           key={id}
           title={`#${number} · ${reporter_name}`}
-          detail={[format.date(created_at), count > 0 && t('handling.duplicate.photos', { count })]
+          detail={[format.date(created_at), number < item.number && t('handling.duplicate.earlier'), count > 0 && t('handling.duplicate.photos', { count })]
             .filter(Boolean)
             .join(' · ')}
           onPress={() => push(id)}

@@ -1,5 +1,8 @@
+import { useEffect } from 'react';
 import type { FilterParams } from '@/lib/cases/filter-params';
 import { useLiveUpdates } from '@/store/cases/live-updates';
+import { followInterruptedWorkPicks } from '@/store/cases/work-photos';
+import { useMembership } from '@/store/session';
 import type { Topic } from '../navigation/routes';
 import { CaseActionScreen } from './CaseActionScreen';
 import { CaseDetailScreen } from './CaseDetailScreen';
@@ -30,10 +33,12 @@ export const casesTopic: Topic = {
     { name: 'CaseAction', path: 'cases/:id/:action', component: CaseActionScreen },
     { name: 'FilteredCases', path: 'case-list', component: FilteredCasesScreen },
   ],
-  Service: LiveUpdates,
+  Service: CasesService,
 };
 
-function LiveUpdates(): null {
+function CasesService(): null {
+  const { id } = useMembership();
   useLiveUpdates();
+  useEffect(() => followInterruptedWorkPicks(id), [id]);
   return null;
 }

@@ -52,7 +52,7 @@ export interface ActionFormState {
 export function useActionForm({ type, open, preset, onLeave }: ActionFormProps): ActionFormState {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useMembership();
+  const member = useMembership();
   const now = useNow();
   const { version: item } = open;
   const spec = actionSpec(type);
@@ -67,7 +67,7 @@ export function useActionForm({ type, open, preset, onLeave }: ActionFormProps):
   const values = fieldValues(spec, item, chosen, opened);
   const hasText = typed.trim() !== '';
   const blockerOf = (form: FormType): MessageKey | null =>
-    sender.busy || sender.done ? null : actionBlocker(item, form, role, now);
+    sender.busy || sender.done ? null : actionBlocker(item, form, member, now);
   const blocker = blockerOf(type);
   const isAlreadySo = !sender.done && hasText && (spec.isAlreadySo?.(item, values) ?? false);
   // A colleague's change can make a reason unnecessary, but it does not take away the one just written.

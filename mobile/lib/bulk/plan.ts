@@ -1,7 +1,7 @@
 import {
   byAge,
   byPriority,
-  isLowerSeverity,
+  flagOfRating,
   queuePlace,
   type Actor,
   type CaseAction,
@@ -57,7 +57,7 @@ export function planBulk(cases: ReviewedCase[], choice: BulkChoice, actor: Actor
   const unchanged: FullCase[] = [];
   const wanted: FullCase[] = [];
   for (const { item, changed } of cases) {
-    const reason = changed ? 'stale' : actionBlocker(item, choice.type, actor.role, now);
+    const reason = changed ? 'stale' : actionBlocker(item, choice.type, actor, now);
     if (choice.to === (choice.type === 'assign' ? item.assignee_id : item.severity)) unchanged.push(item);
     else if (reason) leftOut.push({ item, reason });
     else wanted.push(item);
@@ -81,8 +81,8 @@ function assignments(items: FullCase[], to: string, actor: Actor): PlannedStep[]
 /** Oldest first, as they will stand at one severity, so that none moves past another only for a moment. */
 function ratings(items: FullCase[], to: Severity): PlannedStep[] {
   return [...items].sort(byAge).map((item) => {
-    const isLower = isLowerSeverity(to, item.severity ?? item.suggested_severity);
-    const flags: BulkFlag[] = isLower ? [item.severity ? 'downgraded' : 'under_rated'] : [];
+    const flag = flagOfRating(item, to);
+    const flags = flag ? [flag] : [];
     return { item, action: { ...against(item), type: 'set_severity', to }, flags, passedOver: 0 };
   });
 }

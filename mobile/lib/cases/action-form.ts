@@ -4,8 +4,8 @@ import {
   caseActionSchema,
   checkInput,
   COMMENTS_END_AT_EVENTS,
+  flagOfRating,
   FULL_AT_EVENTS,
-  isLowerSeverity,
   MAX_NOTES,
   newNoteSchema,
   permissionFor,
@@ -14,11 +14,11 @@ import {
   textRefusal,
   visibleLength,
   type ActionType,
+  type Actor,
   type CaseAction,
   type Checked,
   type FullCase,
   type MessageKey,
-  type Role,
   type Severity,
 } from '@vehicle-cases/domain';
 
@@ -59,10 +59,11 @@ export function leastText(type: FormType): number {
 }
 
 /** Why an action whose form is open is not possible for the case as it now is. */
-export function actionBlocker(version: FullCase, type: FormType, role: Role, now: Date): MessageKey | null {
+export function actionBlocker(version: FullCase, type: FormType, actor: Actor, now: Date): MessageKey | null {
   if (type === 'note') return version.notes.length >= MAX_NOTES ? 'notes_full' : null;
-  if (!can(role, permissionFor(type, version.status))) return 'reassign_forbidden';
-  return statusRefusal(version, type, now)?.message ?? capacityBlocker(version, type);
+  if (!can(actor.role, permissionFor(type, version.status))) return 'reassign_forbidden';
+  const notTheirs = type === 'hand_back' && version.assignee_id !== actor.id ? 'not_your_case' : null;
+  return statusRefusal(version, type, now)?.message ?? notTheirs ?? capacityBlocker(version, type);
 }
 
 function capacityBlocker({ last_seq, off_road }: FullCase, type: ActionType): MessageKey | null {
@@ -83,7 +84,7 @@ export function ratingDeparture(
 ): 'lowering' | 'underRating' | 'departing' | null {
   const { severity, suggested_severity: suggested } = version;
   if (to === undefined) return null;
-  if (isLowerSeverity(to, severity)) return 'lowering';
-  if (severity !== null || suggested === null || suggested === to) return null;
-  return isLowerSeverity(to, suggested) ? 'underRating' : 'departing';
+  const flag = flagOfRating(version, to);
+  if (flag) return flag === 'downgraded' ? 'lowering' : 'underRating';
+  return severity === null && suggested !== null && suggested !== to ? 'departing' : null;
 }

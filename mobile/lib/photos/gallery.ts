@@ -1,16 +1,22 @@
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import type { PhotoKind } from '@vehicle-cases/domain';
+import { readJson, writeJson } from '../storage/key-value';
 import { cacheStorage } from '../storage/stores';
 
-const LAST_KIND = 'gallery-opened-for';
+const OPENED_FOR = 'gallery-opened-for';
+
+/** The case that work photos are picked for. */
+export interface WorkPhotoCase {
+  id: string;
+  number: number;
+}
 
 let unanswered = false;
 
 /** Opens the system's picker, which needs no permission. A browser ignores the limit. */
-export async function pickFromGallery(limit: number, kind: PhotoKind = 'report'): Promise<string[]> {
+export async function pickFromGallery(limit: number, workCase: WorkPhotoCase | null = null): Promise<string[]> {
   // After a call that Android left unanswered, the library reports every later one as cancelled.
   if (unanswered) throw new Error('The picker cannot open until the app is restarted');
-  cacheStorage.setItem(LAST_KIND, kind);
+  writeJson(cacheStorage, OPENED_FOR, workCase);
   unanswered = true;
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
@@ -20,10 +26,14 @@ export async function pickFromGallery(limit: number, kind: PhotoKind = 'report')
   return assets?.map(({ uri }) => uri) ?? [];
 }
 
-/** What was picked for a report while Android had ended the app behind the picker. It is handed over once. */
+/** Null when the picker was last opened for a report. */
+export function lastWorkCase(): WorkPhotoCase | null {
+  return readJson(cacheStorage, OPENED_FOR);
+}
+
+/** What was picked while Android had ended the app behind the picker. It is handed over once. */
 export async function pickedWhileEnded(): Promise<string[]> {
   const result = await getPendingResultAsync();
-  if (cacheStorage.getItem(LAST_KIND) === 'work') return [];
   if (result && 'code' in result) throw new Error(result.message);
   return result?.assets?.map(({ uri }) => uri) ?? [];
 }

@@ -1,15 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { MAX_WORK_PHOTOS, type FullCase } from '@vehicle-cases/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { create } from 'zustand';
+import { onResumeOrNetworkChange } from '@/lib/device/app-state';
 import { i18n } from '@/lib/i18n';
 import { readDraftFile } from '@/lib/photos/draft-files';
-import { pickFromGallery } from '@/lib/photos/gallery';
+import { lastWorkCase, pickedWhileEnded, pickFromGallery } from '@/lib/photos/gallery';
 import { keepPhoto } from '@/lib/photos/keep-photo';
 import type { PhotoFile } from '@/lib/report/draft';
 import { readJson, writeJson } from '@/lib/storage/key-value';
 import { draftStorage } from '@/lib/storage/stores';
 import { api } from '../api';
-import { offerUndo } from '../common/snackbar';
+import { offerUndo, showSnackbar } from '../common/snackbar';
 import { removeFiles } from '../report/form';
 import { useMembership } from '../session';
 import { refreshCases } from './cache';
@@ -33,11 +35,52 @@ interface WorkPhotos {
   send(): void;
 }
 
+/** Counts the writes, so that an open form also shows photos that it did not add itself. */
+const useWrites = create(() => 0);
+
+function storageKey(memberId: string, caseId: string): string {
+  return `work-photos:${memberId}:${caseId}`;
+}
+
+function readChosen(key: string): Chosen[] {
+  return readJson<Chosen[]>(draftStorage, key) ?? [];
+}
+
+function writeChosen(key: string, chosen: Chosen[]): void {
+  if (chosen.length === 0) draftStorage.removeItem(key);
+  else writeJson(draftStorage, key, chosen);
+  useWrites.setState((count) => count + 1);
+}
+
+async function keepChosen(key: string, uri: string): Promise<void> {
+  const photo = await keepPhoto(uri);
+  writeChosen(key, [...readChosen(key), photo]);
+}
+
+/** Collects what was picked while Android had destroyed the screen, until the function it gives is called. */
+export function followInterruptedWorkPicks(memberId: string): () => void {
+  async function collect(): Promise<void> {
+    const item = lastWorkCase();
+    if (!item) return;
+    const { number } = item;
+    try {
+      const uris = await pickedWhileEnded();
+      for (const uri of uris) await keepChosen(storageKey(memberId, item.id), uri);
+      if (uris.length > 0) showSnackbar(i18n.t('handling.photo.recovered', { number }));
+    } catch {
+      showSnackbar(i18n.t('handling.photo.lost', { number }));
+    }
+  }
+  void collect();
+  return onResumeOrNetworkChange(() => void collect());
+}
+
 /** Photos chosen for a case. They stay on the device until each is sent, under an id that makes a retry safe. */
 export function useWorkPhotos(item: FullCase, onSent: () => void): WorkPhotos {
-  const key = `work-photos:${useMembership().id}:${item.id}`;
-  const stored = (): Chosen[] => readJson<Chosen[]>(draftStorage, key) ?? [];
+  const key = storageKey(useMembership().id, item.id);
+  const stored = (): Chosen[] => readChosen(key);
   const [chosen, setChosen] = useState(stored);
+  useEffect(() => useWrites.subscribe(() => setChosen(readChosen(key))), [key]);
   const [preparing, setPreparing] = useState(0);
   const [problems, setProblems] = useState(NO_PROBLEMS);
   const photos = chosen.filter(({ removed }) => !removed);
@@ -45,19 +88,13 @@ export function useWorkPhotos(item: FullCase, onSent: () => void): WorkPhotos {
     MAX_WORK_PHOTOS - item.photos.filter(({ kind }) => kind === 'work').length - photos.length - preparing;
   const upload = useMutation({ mutationFn: sendAll, onSuccess: onSent });
 
-  function store(next: Chosen[]): void {
-    if (next.length === 0) draftStorage.removeItem(key);
-    else writeJson(draftStorage, key, next);
-    setChosen(next);
-  }
-
   function forget(done: PhotoFile[]): void {
-    store(stored().filter(({ id }) => !done.some((photo) => photo.id === id)));
+    writeChosen(key, stored().filter(({ id }) => !done.some((photo) => photo.id === id)));
     removeFiles(done);
   }
 
   function mark(id: string, removed: boolean): void {
-    store(stored().map((photo) => (photo.id === id ? { ...photo, removed } : photo)));
+    writeChosen(key, stored().map((photo) => (photo.id === id ? { ...photo, removed } : photo)));
   }
 
   async function add(uris: string[]): Promise<void> {
@@ -65,8 +102,7 @@ export function useWorkPhotos(item: FullCase, onSent: () => void): WorkPhotos {
     setProblems(NO_PROBLEMS);
     setPreparing((count) => count + taken.length);
     for (const uri of taken) {
-      await keepPhoto(uri)
-        .then((photo) => store([...stored(), photo]))
+      await keepChosen(key, uri)
         .catch(() => setProblems((before) => ({ ...before, unreadable: before.unreadable + 1 })));
       setPreparing((count) => count - 1);
     }
@@ -89,7 +125,7 @@ export function useWorkPhotos(item: FullCase, onSent: () => void): WorkPhotos {
     error: upload.error,
     add,
     addFromGallery: () =>
-      void pickFromGallery(room, 'work').then(add, () =>
+      void pickFromGallery(room, { id: item.id, number: item.number }).then(add, () =>
         setProblems({ ...NO_PROBLEMS, galleryFailed: true }),
       ),
     remove(id) {

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { onResumeOrNetworkChange } from '@/lib/device/app-state';
 import { i18n } from '@/lib/i18n';
 import { draftFileUri } from '@/lib/photos/draft-files';
-import { pickedWhileEnded, pickFromGallery } from '@/lib/photos/gallery';
+import { lastWorkCase, pickedWhileEnded, pickFromGallery } from '@/lib/photos/gallery';
 import { keepPhoto } from '@/lib/photos/keep-photo';
 import type { Picture } from '@/lib/photos/picture';
 import type { PhotoFile } from '@/lib/report/draft';
@@ -47,7 +47,9 @@ export async function addFromGallery(limit: number): Promise<void> {
 
 /** Collects what was picked while Android had destroyed the screen, until the function it gives is called. */
 export function followInterruptedPicks(): () => void {
-  const collect = (): void => void pickedWhileEnded().catch(noteGalleryFailure).then(addPhotos);
+  function collect(): void {
+    if (!lastWorkCase()) void pickedWhileEnded().catch(noteGalleryFailure).then(addPhotos);
+  }
   // The script outlives a destroyed screen, whose call to the picker is never answered.
   usePhotoImport.setState({ picking: false });
   collect();

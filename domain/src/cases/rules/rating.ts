@@ -1,5 +1,5 @@
 import type { EventOf } from '../event';
-import { isLowerSeverity } from '../severity';
+import { flagOfRating } from '../flags';
 import { onlyComment, type Rule } from './rule';
 
 export const setSeverity: Rule<'set_severity'> = ({ state, action: { to, text }, facts }) => {
@@ -11,10 +11,10 @@ export const setSeverity: Rule<'set_severity'> = ({ state, action: { to, text },
     to_due_at: due_at,
     ...earlierTimes,
   };
-  if (state.severity === null && suggested !== null && suggested !== to) {
-    details.suggested = suggested;
-    if (isLowerSeverity(to, suggested)) details.flags = ['under_rated'];
-  }
+  if (state.severity === null && suggested !== null && suggested !== to) details.suggested = suggested;
+  // `downgraded` follows from the event itself, so it is not named.
+  const flag = flagOfRating({ severity: state.severity, suggested_severity: suggested }, to);
+  if (flag === 'under_rated') details.flags = [flag];
   if (state.status === 'new' && movedPast > 0 && to !== suggested) details.promoted_past = movedPast;
   return { events: [{ type: 'severity_set', from_value: state.severity, to_value: to, text, details }] };
 };
