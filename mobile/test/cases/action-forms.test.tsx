@@ -98,10 +98,10 @@ it.each(['live', 'blocked'])('meets no conflict over a photo, with the stream %s
 });
 
 it('says what a full case no longer takes, before anything is typed', async () => {
-  const { rated } = await ratedCase();
+  const { org, rated } = await ratedCase();
   const blockers = (last_seq: number) =>
     (['comment', 'set_severity', 'reject', 'note'] as const).map((form) =>
-      actionBlocker({ ...rated, last_seq }, form, 'handler', new Date()),
+      actionBlocker({ ...rated, last_seq }, form, org.handler, new Date()),
     );
   expect([499, 500, 1000].map(blockers)).toEqual([
     [null, null, null, null],

@@ -35,6 +35,7 @@ function timesIn(shown: FullCase): string[] {
     shown.updated_at,
     shown.due_at,
     shown.closed_at,
+    shown.off_road_since,
     ...shown.events.map(({ created_at }) => created_at),
     ...eventsOfType(shown.events, 'severity_set').flatMap(({ details }) => [
       details.from_due_at,
