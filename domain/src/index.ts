@@ -37,6 +37,7 @@ export * from './erasure/erase';
 export * from './erasure/erased';
 export * from './fleet/fleet';
 export * from './fleet/import';
+export * from './fleet/history';
 export * from './fleet/opening-hours';
 export * from './fleet/registration';
 export * from './input/check';

@@ -4,6 +4,8 @@ import type {
   FullCase,
   Fairness,
   Health,
+  HistoryQuery,
+  VehicleHistory,
   StaffFigures,
   Stats,
   StatsQuery,
@@ -34,6 +36,7 @@ export interface CaseApi extends AdminCalls {
     staff(query?: StatsQuery): Promise<StaffFigures>;
   };
   exportCase(id: string): Promise<CaseExport>;
+  vehicleHistory(id: string, query: HistoryQuery): Promise<VehicleHistory>;
   erase(caseId: string, request: ErasureRequest): Promise<FullCase>;
   health(): Promise<Health>;
   /** Follows changes until the function that it gives is called. */
@@ -56,6 +59,7 @@ export function createHttpCaseApi(options: HttpOptions): CaseApi {
       staff: (query) => transport.json('GET', '/stats/staff', { query }),
     },
     exportCase: (id) => transport.json('GET', path`/cases/${id}/export`),
+    vehicleHistory: (id, query) => transport.json('GET', path`/vehicles/${id}/history`, { query }),
     erase: (id, json) => transport.json('POST', path`/cases/${id}/erase`, { json }),
     health: () => transport.json('GET', '/health'),
     follow: (follower) => followCases((listener, stop) => readStream(transport, listener, stop), follower),

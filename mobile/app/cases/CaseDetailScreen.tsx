@@ -1,15 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { can, offeredActions } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CaseSummary } from '@/components/cases/CaseSummary';
-import { Fingerprint } from '@/components/cases/Fingerprint';
 import { HandlingFacts } from '@/components/cases/HandlingFacts';
 import { LatestMessage } from '@/components/cases/LatestMessage';
 import { ReportFacts } from '@/components/cases/ReportFacts';
-import { Timeline } from '@/components/cases/Timeline';
-import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
@@ -28,6 +23,7 @@ import { CasePhotoSections } from './CasePhotoSections';
 import { Duplicates, MainCase } from './LinkedCases';
 import { OpenedCase } from './OpenedCase';
 import { OtherOpenCases } from './OtherOpenCases';
+import { TimelineSection } from './TimelineSection';
 
 export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactElement {
   const { id } = route.params;
@@ -85,36 +81,5 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
         second={!timelineComesEarly && timeline}
       />
     </CaseFrame>
-  );
-}
-
-function TimelineSection({ open, now }: { open: OpenCase; now: Date }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const member = useMembership();
-  const { version: item, newEvents } = open;
-  return (
-    <Section title={t('handling.section.timeline')}>
-      <Card>
-        <Timeline
-          label={t('handling.section.timeline')}
-          events={item.events}
-          notes={open.latest.notes}
-          showsFlags={can(member.role, 'see_all_cases')}
-          newEvents={newEvents}
-          now={now}
-        />
-      </Card>
-      <Fingerprint
-        label={t('handling.timeline.fingerprint', { seq: item.last_seq })}
-        hash={item.fingerprint}
-      />
-      <Button
-        mode="text"
-        icon="shield-search"
-        label={t('record.check')}
-        onPress={() => navigation.navigate('CheckRecord', { id: item.id })}
-      />
-    </Section>
   );
 }

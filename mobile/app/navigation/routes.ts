@@ -7,6 +7,7 @@ import type { AdminParams } from '../admin/topic';
 import type { AlertsParams } from '../alerts/topic';
 import type { BulkParams } from '../bulk/topic';
 import type { CasesParams } from '../cases/topic';
+import type { ErasureParams } from '../erasure/topic';
 import type { RecordParams } from '../record/topic';
 import type { ReportParams } from '../report/topic';
 import type { StatisticsParams } from '../statistics/topic';
@@ -20,6 +21,7 @@ type TopicParams = AdminParams &
   AlertsParams &
   BulkParams &
   CasesParams &
+  ErasureParams &
   TriageParams &
   RecordParams &
   ReportParams &

@@ -3,6 +3,7 @@ import { adminTopic } from '../admin/topic';
 import { alertsTopic } from '../alerts/topic';
 import { bulkTopic } from '../bulk/topic';
 import { casesTopic } from '../cases/topic';
+import { erasureTopic } from '../erasure/topic';
 import { homeTopic } from '../home/topic';
 import { overviewTopic } from '../overview/topic';
 import { profileTopic } from '../profile/topic';
@@ -27,6 +28,7 @@ const TOPICS = [
   triageTopic,
   bulkTopic,
   recordTopic,
+  erasureTopic,
 ];
 
 export const SERVICES = TOPICS.flatMap((topic) => topic.Service ?? []);

@@ -11,6 +11,7 @@ import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { useSession } from '@/store/session';
 import { newJoinAttempt, signOut } from '@/store/session/account';
+import { DeleteAccountButton } from '../erasure/DeleteAccountButton';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
 export function JoinScreen(): ReactElement {
@@ -69,6 +70,7 @@ export function JoinScreen(): ReactElement {
       />
       {me?.email && <AppText bold>{t('session.join.account', { email: me.email })}</AppText>}
       {!isMember && <AppText muted>{t('session.join.returning')}</AppText>}
+      {!isMember && <DeleteAccountButton />}
     </ScreenFrame>
   );
 }

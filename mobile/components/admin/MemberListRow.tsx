@@ -1,6 +1,7 @@
 import type { MemberRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translated } from '@/lib/common/names';
 import { useMarks } from '@/lib/theme/marks';
 import { depotPill, RecordRow } from './RecordRow';
 
@@ -17,8 +18,8 @@ export function MemberListRow({ member, depotName, isSelf, onPress }: Props): Re
   const { display_name: name, open_cases: count = 0 } = member;
   return (
     <RecordRow
-      title={isSelf ? t('admin.members.you', { name }) : name}
-      detail={member.email}
+      title={isSelf ? t('admin.members.you', { name }) : translated(name, t)}
+      detail={member.erased ? t(`erasure.member.${member.erased}`) : member.email}
       active={member.active}
       pills={[
         marks.role(member.role),

@@ -1,11 +1,13 @@
 import { CURRENT_FLAGS, type CaseRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { UnreadDot } from '@/components/alerts/UnreadDot';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { CaseStopLine, ClosedHoldLine } from '@/components/vehicles/StopLine';
+import { translated } from '@/lib/common/names';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { CasePills } from './CasePills';
@@ -27,13 +29,14 @@ interface Props {
 export function CaseCard(props: Props): ReactElement {
   const { row, now, onPress, checked, hidesVehicleState, size = 'full', current } = props;
   const styles = useStyles();
+  const { t } = useTranslation();
   const format = useFormat();
   const full = size === 'full';
   const stop = !hidesVehicleState && <CaseStopLine row={row} brief={size === 'dense'} />;
   const pills = (
     <CasePills row={row} now={now} flags={CURRENT_FLAGS} queuePlace={row.queue_position ?? undefined} />
   );
-  const names = [row.category_name, row.depot_name, row.assignee_name].filter(Boolean);
+  const names = [row.category_name, row.depot_name, translated(row.assignee_name, t)].filter(Boolean);
   const facts = (
     <AppText variant="bodySmall" muted numberOfLines={1} style={!full && styles.rest}>
       {/* A dense row often cuts the end, and who has the case matters most. */}
@@ -42,7 +45,7 @@ export function CaseCard(props: Props): ReactElement {
   );
   const excerpt = (
     <AppText numberOfLines={full ? 2 : 1} style={[full && styles.excerpt, size === 'dense' && styles.rest]}>
-      {row.description}
+      {translated(row.description, t)}
     </AppText>
   );
   return (

@@ -1,9 +1,11 @@
 import { FLAGS, type FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Pill } from '@/components/common/Pill';
+import { translated } from '@/lib/common/names';
 import { space } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
 import { CasePills } from './CasePills';
@@ -17,6 +19,7 @@ interface Props {
 }
 
 export function CaseSummary({ item, now, folds = false }: Props): ReactElement {
+  const { t } = useTranslation();
   const marks = useMarks();
   return (
     <Card testID="case-summary">
@@ -27,7 +30,7 @@ export function CaseSummary({ item, now, folds = false }: Props): ReactElement {
         {!item.drivable && item.off_road && <Pill {...marks.notDrivable} />}
       </View>
       <CasePills row={item} now={now} flags={FLAGS} />
-      <FoldedText text={item.description} folds={folds} />
+      <FoldedText text={translated(item.description, t)} folds={folds} />
     </Card>
   );
 }

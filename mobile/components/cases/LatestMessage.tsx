@@ -25,7 +25,7 @@ export function LatestMessage({ message, now }: { message: TimelineItem; now: Da
       </View>
       <FoldedText key={message.id} text={message.text ?? ''} />
       <AppText variant="bodySmall" muted>
-        {`${authorOf(message).name} · ${format.ago(message.created_at, now)}`}
+        {`${authorOf(message, t).name} · ${format.ago(message.created_at, now)}`}
       </AppText>
     </Card>
   );

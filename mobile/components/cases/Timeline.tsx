@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { holdLines } from '@/lib/cases/hold-sentences';
-import { timelineOf } from '@/lib/cases/timeline';
+import { erasableIn, keyOf, timelineOf } from '@/lib/cases/timeline';
 import { TimelineEntry } from './TimelineEntry';
 
 const LATEST_SHOWN = 30;
@@ -18,6 +18,8 @@ interface Props {
   /** A reporter is shown none. */
   showsFlags?: boolean;
   now: Date;
+  /** Gives each entry that has something to erase a button for it. */
+  onErase?: (key: string) => void;
 }
 
 export function Timeline({
@@ -27,6 +29,7 @@ export function Timeline({
   newEvents = [],
   showsFlags,
   now,
+  onErase,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
@@ -42,12 +45,13 @@ export function Timeline({
       <View role="list" aria-label={label}>
         {shown.map((entry, place) => (
           <TimelineEntry
-            key={entry.id}
+            key={keyOf(entry)}
             entry={entry}
-            hold={holds.get(entry.id)}
+            hold={holds.get(keyOf(entry))}
             now={now}
             showsFlags={showsFlags}
-            isNew={newEvents.some(({ id }) => id === entry.id)}
+            isNew={newEvents.some((event) => keyOf(event) === keyOf(entry))}
+            onErase={onErase && erasableIn(entry, events) ? () => onErase(keyOf(entry)) : undefined}
             continues={place < shown.length - 1}
           />
         ))}

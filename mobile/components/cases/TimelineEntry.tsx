@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
-import { eventChanges, eventLook, eventSentence, eventText } from '@/lib/cases/event-table';
+import { Button } from '@/components/common/Button';
+import { erasureMark, eventChanges, eventLook, eventSentence, eventText } from '@/lib/cases/event-table';
 import type { HoldLine } from '@/lib/cases/hold-sentences';
 import { authorOf, type TimelineItem } from '@/lib/cases/timeline';
 import { useLanguage } from '@/lib/i18n';
@@ -20,9 +21,18 @@ interface Props {
   showsFlags?: boolean;
   /** Draws the line down to the next entry. */
   continues: boolean;
+  onErase?: () => void;
 }
 
-export function TimelineEntry({ entry, hold, now, isNew, showsFlags, continues }: Props): ReactElement {
+export function TimelineEntry({
+  entry,
+  hold,
+  now,
+  isNew,
+  showsFlags,
+  continues,
+  onErase,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -31,7 +41,8 @@ export function TimelineEntry({ entry, hold, now, isNew, showsFlags, continues }
   const { tint } = useToneStyles(tone);
   const language = useLanguage();
   const sentence = eventSentence(entry, language, (time) => format.moment(time, now));
-  const author = authorOf(entry);
+  const author = authorOf(entry, t);
+  const erased = erasureMark(entry, t);
   const text = eventText(entry);
   const flags = (showsFlags && entry.type !== 'note' && entry.details.flags) || [];
   return (
@@ -75,6 +86,22 @@ export function TimelineEntry({ entry, hold, now, isNew, showsFlags, continues }
             {entry.type === 'note' && <Audience readers="onlyStaff" />}
           </View>
         )}
+        {erased && (
+          <AppText muted style={styles.reason}>
+            {erased}
+          </AppText>
+        )}
+        {onErase && (
+          <Button
+            mode="outlined"
+            danger
+            icon="eraser"
+            label={t('erasure.action')}
+            spokenLabel={t('erasure.eraseEntry', { entry: `${author.name} ${sentence}` })}
+            onPress={onErase}
+            style={styles.erase}
+          />
+        )}
       </View>
     </View>
   );
@@ -100,5 +127,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.card,
     borderTopLeftRadius: 2,
   },
+  erase: { alignSelf: 'flex-start', marginTop: space.sm },
   reason: { marginTop: space.xs, paddingLeft: space.sm, borderLeftWidth: 2, borderColor: colors.outline },
 }));

@@ -1,5 +1,6 @@
 import { DUPLICATE_REASON, type CaseRow } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
+import { translated } from '../common/names';
 
 type Outcome = Pick<CaseRow, 'duplicate_of' | 'main_case_outcome'>;
 
@@ -14,5 +15,5 @@ export function rejectReason(
   t: TFunction,
 ): string | null {
   const isFixed = row.duplicate_of !== null && row.reject_reason === DUPLICATE_REASON;
-  return isFixed ? t('handling.duplicate.status.open') : row.reject_reason;
+  return isFixed ? t('handling.duplicate.status.open') : translated(row.reject_reason, t);
 }

@@ -7,11 +7,12 @@ import {
   type Severity,
 } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
+import { nameThen } from '../common/names';
 import { i18n } from '../i18n';
 import { formatsFor } from '../i18n/format';
 import { formatOdometer } from '../report/format';
 import type { Mark, Marks } from '../theme/marks';
-import type { TimelineItem } from './timeline';
+import { wasErased, type TimelineItem } from './timeline';
 
 type FormatTime = (time: string) => string;
 type EventType = TimelineItem['type'];
@@ -124,7 +125,14 @@ export function eventChanges(event: TimelineItem, language: Language): string[] 
 /** What its actor wrote. The server's own reason for a duplicate only repeats the sentence. */
 export function eventText(event: TimelineItem): string | null {
   const isDuplicate = event.type === 'status_changed' && event.details.duplicate_of !== undefined;
-  return isDuplicate && event.text === DUPLICATE_REASON ? null : event.text;
+  return wasErased(event) || (isDuplicate && event.text === DUPLICATE_REASON) ? null : event.text;
+}
+
+/** What stands in place of erased content. */
+export function erasureMark(event: TimelineItem, t: TFunction): string | null {
+  if (!wasErased(event)) return null;
+  if (event.type === 'created') return t('erasure.gone.report');
+  return t(event.type === 'photo_added' ? 'erasure.gone.photo' : 'erasure.gone.text');
 }
 
 function specOf({ type }: TimelineItem): EventSpec<TimelineItem> {
@@ -139,7 +147,8 @@ function statusChange(event: EventOf<'status_changed'>, t: TFunction, language: 
   return t([`cases.event.movedTo.${to_value}`, 'cases.event.unknown']);
 }
 
-function corrections({ details, names }: EventOf<'corrected'>, t: TFunction, language: Language): string[] {
+function corrections(event: EventOf<'corrected'>, t: TFunction, language: Language): string[] {
+  const { details, names, names_then } = event;
   const labels = {
     vehicle_id: t('report.vehicle'),
     category_id: t('report.category'),
@@ -147,7 +156,9 @@ function corrections({ details, names }: EventOf<'corrected'>, t: TFunction, lan
     odometer_km: t('report.odometer'),
   };
   const shown = (value: Correction[keyof Correction]): string =>
-    typeof value === 'number' ? formatOdometer(value, language) : (names?.[value ?? ''] ?? '–');
+    typeof value === 'number'
+      ? formatOdometer(value, language)
+      : nameThen(names_then?.[value ?? ''], names?.[value ?? ''], t);
   return CORRECTABLE_FIELDS.filter((name) => name in details.after).map((name) =>
     t('handling.correct.change', {
       field: labels[name],
@@ -158,7 +169,10 @@ function corrections({ details, names }: EventOf<'corrected'>, t: TFunction, lan
 }
 
 function assignment(event: EventOf<'assigned'>, t: TFunction): string {
-  const names = { from: event.from_name ?? '', to: event.to_name ?? '' };
+  const names = {
+    from: nameThen(event.from_name_then, event.from_name, t),
+    to: nameThen(event.to_name_then, event.to_name, t),
+  };
   const toSelf = event.to_value === event.actor_id;
   if (event.from_value === null) return toSelf ? t('cases.event.took') : t('cases.event.assigned', names);
   return toSelf ? t('cases.event.tookOver', names) : t('cases.event.reassigned', names);

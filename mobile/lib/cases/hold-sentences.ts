@@ -8,7 +8,7 @@ export interface HoldLine {
   stops: boolean;
 }
 
-/** What a case's events did to its hold, by event id, for those whose own sentence does not say it. */
+/** What a case's events did to its hold, by `seq`, for those whose own sentence does not say it. */
 export function holdLines(events: CaseEvent[], t: TFunction): Map<string, HoldLine> {
   const changes = holdChanges(events);
   return new Map(
@@ -16,7 +16,7 @@ export function holdLines(events: CaseEvent[], t: TFunction): Map<string, HoldLi
       const change = changes[place];
       if (!change || event.type === 'off_road_set') return [];
       const stops = change !== 'lifted' && change !== 'not_restored';
-      return [[event.id, { text: t(`vehicles.hold.${wording(change, event)}`), stops }]];
+      return [[String(event.seq), { text: t(`vehicles.hold.${wording(change, event)}`), stops }]];
     }),
   );
 }

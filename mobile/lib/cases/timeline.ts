@@ -1,6 +1,22 @@
-import { eventsOfType, type NamedNote, type TimelineEvent } from '@vehicle-cases/domain';
+import {
+  erasablePart,
+  eventsOfType,
+  isErased,
+  type ErasedPart,
+  type NamedNote,
+  type TimelineEvent,
+} from '@vehicle-cases/domain';
+import type { TFunction } from 'i18next';
+import { nameThen } from '../common/names';
 
 export type TimelineItem = TimelineEvent | (NamedNote & { type: 'note' });
+
+export type ErasablePart = ErasedPart | 'note';
+
+/** Erased events share one id, so an event goes by its `seq`. */
+export function keyOf(item: TimelineItem): string {
+  return item.type === 'note' ? item.id : String(item.seq);
+}
 
 /** Events in their order, with each note after the last event that is not later than it. */
 export function timelineOf(events: TimelineEvent[], notes: NamedNote[]): TimelineItem[] {
@@ -12,12 +28,25 @@ export function timelineOf(events: TimelineEvent[], notes: NamedNote[]): Timelin
   return [...merged, ...waiting];
 }
 
-export function authorOf(item: TimelineItem): { name: string; role: NamedNote['author_role'] } {
+export function authorOf(item: TimelineItem, t: TFunction): { name: string; role: NamedNote['author_role'] } {
   return item.type === 'note'
-    ? { name: item.author_name, role: item.author_role }
-    : { name: item.actor_name, role: item.actor_role };
+    ? { name: nameThen(item.author_name_then, item.author_name, t), role: item.author_role }
+    : { name: nameThen(item.actor_name_then, item.actor_name, t), role: item.actor_role };
 }
 
 export function latestMessage(events: TimelineEvent[], notes: NamedNote[]): TimelineItem | undefined {
-  return timelineOf(eventsOfType(events, 'comment').slice(-1), notes.slice(-1)).at(-1);
+  const messages = timelineOf(
+    eventsOfType(events, 'comment'),
+    notes.filter(({ erases }) => !erases),
+  );
+  return messages.filter((message) => !wasErased(message)).at(-1);
+}
+
+export function wasErased(item: TimelineItem): boolean {
+  return item.type === 'note' ? item.erased : isErased(item);
+}
+
+export function erasableIn(item: TimelineItem, events: TimelineEvent[]): ErasablePart | null {
+  if (item.type !== 'note') return erasablePart(item, events);
+  return item.erased ? null : 'note';
 }

@@ -38,12 +38,14 @@ export const erasure = defineTexts({
     reasonHint: 'It is recorded under your name. Do not repeat what is being erased.',
     confirm: 'Erase for good',
     done: 'Erased.',
+    nothing: 'Nothing is left to erase here',
+    nothingHint: 'The entry has been erased already, or never had a text or a photo.',
+    toCase: 'Back to the case',
     member: {
       action: 'Anonymise',
       title: 'Anonymise {{name}}?',
       message:
         'Their name, earlier names, email address and link to Google are removed from this organisation, the admin log included. Their cases and actions stay, under "Former member".\n\nA name that someone has typed in a text stays until you erase that text.\n\nThis cannot be undone, and they cannot be reactivated.',
-      done: 'The member has been anonymised.',
       account: 'Account deleted',
       accountHint: 'They have acted as staff, so their name stays on the record until you anonymise them.',
       name: 'Anonymised',
@@ -101,12 +103,14 @@ export const erasure = defineTexts({
     reasonHint: 'Det sparas under ditt namn. Upprepa inte det som raderas.',
     confirm: 'Radera för gott',
     done: 'Raderat.',
+    nothing: 'Här finns inget kvar att radera',
+    nothingHint: 'Posten är redan raderad, eller har aldrig haft någon text eller något foto.',
+    toCase: 'Tillbaka till ärendet',
     member: {
       action: 'Anonymisera',
       title: 'Anonymisera {{name}}?',
       message:
         'Namnet, tidigare namn, e-postadressen och kopplingen till Google tas bort från organisationen, också ur ändringsloggen. Ärenden och åtgärder står kvar, under ”Tidigare medlem”.\n\nEtt namn som någon har skrivit i en text står kvar tills du raderar den texten.\n\nDet går inte att ångra, och medlemmen kan inte aktiveras igen.',
-      done: 'Medlemmen har anonymiserats.',
       account: 'Kontot är raderat',
       accountHint: 'Medlemmen har agerat som personal, så namnet står kvar tills du anonymiserar hen.',
       name: 'Anonymiserad',

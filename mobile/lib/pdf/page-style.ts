@@ -11,6 +11,10 @@ header { padding-bottom: 10pt; border-bottom: 2pt solid #2c3e50; text-align: cen
 h1 { color: #2c3e50; font-size: 21pt; }
 header p:first-of-type { font-size: 12pt; }
 h2 { margin: 14pt 0 6pt; padding: 4pt 8pt; background: #2c3e50; color: #fff; font-size: 11pt; break-after: avoid; }
+article { margin-top: 24pt; }
+article h2 { margin: 8pt 0 2pt; padding: 0 8pt; background: none; color: #2c3e50; }
+article h2.case { padding: 4pt 8pt; background: #2c3e50; color: #fff; font-size: 13pt; }
+article footer { margin-top: 6pt; padding: 0; border: 0; }
 table { width: 100%; border-collapse: collapse; }
 tr:nth-child(odd) { background: #f3f5f8; }
 tr, img, footer { break-inside: avoid; }

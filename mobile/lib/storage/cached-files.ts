@@ -17,8 +17,13 @@ export async function removeOriginal(uri: string): Promise<void> {
 
 /** Removes the photos, PDFs and spreadsheets that the last member left, which are not encrypted. */
 export function clearCachedFiles(): void {
-  const folders = [EXPORTS, ...LIBRARY_FOLDERS].map((name) => new Directory(Paths.cache, name));
-  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache(), ...folders.map(remove)]);
+  clearCachedCopies();
+  void Promise.allSettled(LIBRARY_FOLDERS.map((name) => remove(new Directory(Paths.cache, name))));
+}
+
+/** Removes the photos and PDFs that came from the server, and leaves those that are being taken or picked. */
+export function clearCachedCopies(): void {
+  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache(), remove(exportFolder())]);
 }
 
 async function remove(entry: File | Directory): Promise<void> {

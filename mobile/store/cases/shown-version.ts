@@ -1,11 +1,12 @@
 import { ApiRefusal } from '@vehicle-cases/client';
 import type { FullCase } from '@vehicle-cases/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { create } from 'zustand';
 import {
   isQuietUpdate,
   withAllChanges,
   withOthersChanges,
+  withoutErased,
   type ShownVersion,
 } from '@/lib/cases/shown-version';
 import { useLiveQuery } from '../query/live-query';
@@ -57,10 +58,19 @@ export function useOpenCase(id: string): OpenCaseQuery {
     }
   }, [pinned, latest, savedCopy, isFetchedAfterMount, memberId]);
 
+  const shown = useMemo(() => {
+    if (!latest || !pinned) return latest && { version: latest, newEvents: [] };
+    const version = withoutErased(pinned.version, latest);
+    return {
+      version,
+      newEvents: version.events.filter(({ seq }) => pinned.newEvents.some((event) => event.seq === seq)),
+    };
+  }, [pinned, latest]);
+
   const missing =
     error instanceof ApiRefusal && (error.code === 'not_found' || error.code === 'invalid_input');
-  if (!latest) return { data: undefined, error, missing, refetch };
-  const { version, newEvents } = pinned ?? { version: latest, newEvents: [] };
+  if (!latest || !shown) return { data: undefined, error, missing, refetch };
+  const { version, newEvents } = shown;
   const data = {
     version,
     latest,

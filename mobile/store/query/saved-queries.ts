@@ -1,4 +1,4 @@
-import type { InfiniteData, Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
 import { readJson, writeJson } from '@/lib/storage/key-value';
 import { cacheStorage } from '@/lib/storage/stores';
 import { upgradeSavedQuery } from './saved-rows';
@@ -29,6 +29,20 @@ export function mirrorToStorage(event: QueryCacheNotifyEvent): void {
   if (event.type === 'added') restore(query);
   if (event.type === 'updated' && event.action.type === 'success' && query.meta?.keep) {
     save(query, query.meta.keep);
+  }
+}
+
+export function dropSavedQueries(isDropped: (queryKey: QueryKey) => boolean): void {
+  const saved = cacheStorage.keys().filter((key) => key.startsWith('query:'));
+  const dropped = saved.filter((key) => isDropped(JSON.parse(key.slice('query:'.length)) as QueryKey));
+  for (const key of dropped) cacheStorage.removeItem(key);
+  for (const kind of Object.keys(CAPACITY)) {
+    const kept = readJson<string[]>(cacheStorage, `kept:${kind}`) ?? [];
+    writeJson(
+      cacheStorage,
+      `kept:${kind}`,
+      kept.filter((key) => !dropped.includes(key)),
+    );
   }
 }
 

@@ -41,6 +41,9 @@ end $$;
 ${NAME_HISTORY.join('')}
 ${ERASABLE.join('')}
 
+-- For a vehicle's history, which has the cases that were corrected away from it.
+create index case_events_corrections on case_events (org_id, created_at) where type = 'corrected';
+
 -- What was erased, by ids alone. Devices count the rows that concern them, to know when to drop their caches.
 create table erasures (
   org_id uuid not null,
