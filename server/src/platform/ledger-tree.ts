@@ -7,11 +7,12 @@ import {
 } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
-import { runPrepared } from '../db/prepared';
+import { runPlanned } from '../db/prepared';
 import { sha256OfHex } from './hash';
 
+// Nothing here is prepared: a plan that was made while the ledger was empty would scan it as it fills.
 export async function ledgerSize(db: Db, orgId: string): Promise<number> {
-  const [last] = await runPrepared(
+  const [last] = await runPlanned(
     db,
     sql<{ position: number }>`select position from ledger_entries where org_id = ${orgId}
       order by position desc limit 1`,
@@ -40,7 +41,7 @@ export async function readNodes(
   nodes: LeafRange[],
 ): Promise<(node: LeafRange) => string> {
   const positions = new Set(nodes.flatMap(fullSubtrees).map(([, end]) => end));
-  const rows = await runPrepared(
+  const rows = await runPlanned(
     db,
     sql<{ position: number; hashes: string }>`
       select position, (select encode(hashes, 'hex') from ledger_entries
