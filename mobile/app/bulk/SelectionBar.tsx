@@ -109,6 +109,7 @@ function MoveOnePersonsCases(): ReactElement {
       {choosing && (
         <ChooserList
           title={t('bulk.whose')}
+          emptyTitle={t('bulk.nobodyHasCases')}
           options={options}
           value={null}
           onChoose={choose}

@@ -14,13 +14,16 @@ import { SearchField } from './SearchField';
 interface Props {
   title: string;
   searchLabel?: string;
+  /** What to say when there is nothing to choose from. */
+  emptyTitle?: string;
   options: readonly Option[];
   value: string | null;
   onChoose: (value: string) => void;
   onClose: () => void;
 }
 
-export function ChooserList({ title, searchLabel, options, value, onChoose, onClose }: Props): ReactElement {
+export function ChooserList(props: Props): ReactElement {
+  const { title, searchLabel, emptyTitle, options, value, onChoose, onClose } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const [search, setSearch] = useState('');
@@ -44,7 +47,11 @@ export function ChooserList({ title, searchLabel, options, value, onChoose, onCl
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.list}
               ListEmptyComponent={
-                <EmptyCard icon="magnify" title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
+                options.length === 0 && emptyTitle ? (
+                  <EmptyCard icon="check-all" title={emptyTitle} />
+                ) : (
+                  <EmptyCard icon="magnify" title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
+                )
               }
               renderItem={({ item }) => (
                 <View style={styles.cell}>
