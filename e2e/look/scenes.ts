@@ -132,6 +132,7 @@ export const SCENES: Record<Who, Scene[]> = {
   ],
   admin: [
     { name: 'Home, admin', address: 'home' },
+    { name: 'Check a vehicle, staff', steps: [press((t) => t.vehicles.check.open)] },
     { name: 'Overview', address: 'overview' },
     { name: 'Depot chooser', steps: [press((t) => before('{{', t.cases.filter.chooseDepot))] },
     { name: 'Statistics', address: 'statistics?level=organisation' },

@@ -9,6 +9,7 @@ import { keepScrollPosition } from '@/lib/cases/keep-scroll-position';
 import { usePane } from '@/lib/layout/panes';
 import { useNow } from '@/store/api/clock';
 import type { CaseList } from '@/store/cases/list';
+import { useCan } from '@/store/session';
 import type { Selecting } from '../bulk/use-selecting';
 
 // A scrolled list holds still as cases come and go above it. One at its top shows what arrives.
@@ -31,7 +32,9 @@ export function CaseRows({ list, selecting, short, ...parts }: Props): ReactElem
   const { onRowsShown } = list;
   const selected = selecting?.selection && new Set(selecting.selection.cases.map(({ id }) => id));
   const pane = usePane();
-  const size = pane ? 'dense' : short ? 'short' : 'full';
+  // A dense row leaves out since when its vehicle is stopped, which a driver must see.
+  const isStaff = useCan('see_all_cases');
+  const size = pane && isStaff ? 'dense' : short ? 'short' : 'full';
   const open = pane?.beside?.replace ?? ((id: string): void => navigation.navigate('CaseDetail', { id }));
 
   // The list throws if this callback ever changes.

@@ -6,7 +6,6 @@ import { Button } from '@/components/common/Button';
 import { space } from '@/lib/theme';
 import { useCan } from '@/store/session';
 import { DepotFilter } from '../cases/DepotFilter';
-import { CheckVehicleButton } from '../vehicles/CheckVehicleButton';
 
 export function HomeLinks(): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +34,6 @@ export function HomeLinks(): ReactElement {
             style={styles.link}
           />
         )}
-        <CheckVehicleButton />
       </View>
     </View>
   );

@@ -24,6 +24,7 @@ import { ScreenFrame } from '../frame/ScreenFrame';
 import { DraftList } from '../report/DraftList';
 import { useDraftListKey } from '../report/go-to-drafts';
 import { useStartReport } from '../report/use-start-report';
+import { CheckVehicleButton } from '../vehicles/CheckVehicleButton';
 import { OffRoadBar } from '../vehicles/OffRoadCount';
 import { HomeLinks } from './HomeLinks';
 import { UnstartedNote } from './UnstartedNote';
@@ -56,6 +57,7 @@ export function StaffHome(): ReactElement {
     <ScreenFrame
       title={t('common.tabs.Home')}
       subtitle={org_name}
+      actions={<CheckVehicleButton />}
       scroll={false}
       layout="list"
       aside={counts}
