@@ -19,6 +19,8 @@ interface Props<Row> {
   add?: { label: string; onPress: () => void };
   /** In place of the topic's own words. */
   empty?: EmptyCardProps;
+  /** Buttons for the whole list. */
+  tools?: ReactElement;
   /** Stays under the search field. */
   notice?: ReactElement;
 }
@@ -49,7 +51,7 @@ export function ListScreen<Row>({ source, ...props }: Props<Row> & { source: Sou
 export function SearchedList<Row>(
   props: Props<Row> & { search: Search; list: Paged<Row>; keyOf: (row: Row) => string },
 ): ReactElement {
-  const { topic, search, list, keyOf, renderRow, add, empty, notice } = props;
+  const { topic, search, list, keyOf, renderRow, add, empty, tools, notice } = props;
   const { t } = useTranslation();
   const offline = useOffline();
   const nothingYet = empty ?? {
@@ -70,6 +72,7 @@ export function SearchedList<Row>(
       pinned={
         <>
           <SearchField label={t(`admin.${topic}.search`)} value={search.typed} onChange={search.setTyped} />
+          {tools}
           {notice}
         </>
       }

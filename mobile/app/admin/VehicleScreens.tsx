@@ -52,7 +52,7 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactEl
       source={VEHICLES}
       empty={needsDepot ? depotFirst : undefined}
       add={needsDepot ? addDepot : { label: t('admin.vehicles.add'), onPress: () => open(NEW) }}
-      {...{ tools: <FileButtons onImport={() => navigation.navigate('ImportVehicles')} /> }}
+      tools={<FileButtons onImport={() => navigation.navigate('ImportVehicles')} />}
       renderRow={(vehicle) => (
         <RecordRow
           title={vehicleLabel(vehicle)}

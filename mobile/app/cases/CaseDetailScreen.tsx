@@ -10,6 +10,7 @@ import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { latestMessage } from '@/lib/cases/timeline';
 import { useHasTwoColumns, usePane } from '@/lib/layout/panes';
+import { vehicleName } from '@/lib/vehicles/name';
 import { useReadWhileOpen } from '@/store/alerts/queries';
 import { useNow } from '@/store/api/clock';
 import { useCaseAction } from '@/store/cases/actions';
@@ -51,7 +52,7 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
   return (
     <CaseFrame
       title={t('handling.title', { number: item.number })}
-      subtitle={`${item.registration} · ${item.make} ${item.model}`}
+      subtitle={vehicleName(item)}
       layout="columns"
       open={open}
       sender={sender}

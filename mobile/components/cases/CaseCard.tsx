@@ -10,6 +10,7 @@ import { CaseStopLine, ClosedHoldLine } from '@/components/vehicles/StopLine';
 import { translated } from '@/lib/common/names';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space } from '@/lib/theme';
+import { caseTitle } from '@/lib/vehicles/name';
 import { CasePills } from './CasePills';
 
 interface Props {
@@ -66,7 +67,7 @@ export function CaseCard(props: Props): ReactElement {
         )}
         {row.unread && <UnreadDot />}
         <AppText variant={full ? 'titleMedium' : 'titleSmall'} bold>
-          {`#${row.number} · ${row.registration}`}
+          {caseTitle(row)}
         </AppText>
         {size === 'short' && facts}
         {size === 'dense' && excerpt}

@@ -15,6 +15,7 @@ const FIELDS = [
   'name',
   'display_name',
   'registration',
+  'fleet_number',
   'kind',
   'suggested_severity',
   'role',

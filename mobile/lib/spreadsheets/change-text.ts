@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 
 export function fieldName(field: ImportField, t: TFunction): string {
   if (field === 'active') return t('spreadsheets.active');
-  if (field === 'fleet_number') return t('admin.vehicles.fleetNumber');
   return t(`admin.field.${field === 'depot' ? 'depot_id' : field}`);
 }
 
