@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { layoutFaults, withLargeText } from './look/layout';
-import { makeSample, type Who } from './look/sample';
-import { enter, SCENES } from './look/scenes';
+import { makeSample, type Sample, type Who } from './look/sample';
+import { enter, SCENES, type Scene } from './look/scenes';
 import { expect, expectAccessible, test } from './support';
 import { startSignedIn } from './support/sign-in';
 
@@ -18,16 +18,29 @@ for (const [who, scenes] of Object.entries(SCENES)) {
     const sample = await makeSample(server);
     const token = sample.tokens[who as Who];
     if (token) await startSignedIn(page, token);
-    for (const scene of scenes) {
-      await test.step(scene.name, async () => {
-        await enter(page, scene, sample, 'sv');
-        await expectAccessibleInBothSchemes(page);
-        await expectToFit(page, scene.name, LONGEST_WORD.usual);
-        await withLargeText(page, 2, () => expectToFit(page, `${scene.name} at 200 %`, LONGEST_WORD.large));
-      });
-    }
+    for (const scene of scenes) await check(page, scene, sample);
   });
 }
+
+/** Screens that are laid out otherwise in a wide window. The narrowest such window leaves each part the least room. */
+const WIDE_SCENES: (Scene & { width: number })[] = [
+  { name: 'Home', address: 'home', width: 1000 },
+  { name: 'A case in one column', address: 'cases/:working', width: 1000 },
+  { name: 'An action beside the list', address: 'cases/:working/resolve', width: 1000 },
+  { name: 'Overview', address: 'overview', width: 1000 },
+  { name: 'Statistics', address: 'statistics?level=organisation', width: 1000 },
+  { name: 'A case in two columns', address: 'cases/:working', width: 1440 },
+];
+
+test('the wide screens are accessible, and fit a tablet and a desk in Swedish', async ({ page, server }) => {
+  test.slow();
+  const sample = await makeSample(server);
+  await startSignedIn(page, sample.tokens.admin!);
+  for (const { width, ...scene } of WIDE_SCENES) {
+    await page.setViewportSize({ width, height: 700 });
+    await check(page, scene, sample);
+  }
+});
 
 test('every screen of the app is among the scenes', () => {
   const screens = new URL('../mobile/app/', import.meta.url);
@@ -63,6 +76,15 @@ test('the layout check finds what it looks for', async ({ page }) => {
     'only 60 points to scroll in: Squeezed',
   ]);
 });
+
+async function check(page: Page, scene: Scene, sample: Sample): Promise<void> {
+  await test.step(scene.name, async () => {
+    await enter(page, scene, sample, 'sv');
+    await expectAccessibleInBothSchemes(page);
+    await expectToFit(page, scene.name, LONGEST_WORD.usual);
+    await withLargeText(page, 2, () => expectToFit(page, `${scene.name} at 200 %`, LONGEST_WORD.large));
+  });
+}
 
 async function expectAccessibleInBothSchemes(page: Page): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {

@@ -1,48 +1,11 @@
-import { execFileSync } from 'node:child_process';
-import type { Page } from '@playwright/test';
 import { picture } from '../test-support/pictures';
 import { photoForm, upload } from '../test-support/upload';
-import { act, expect, readCase, reportCase, test } from './support';
+import { handled } from './steps/managing';
+import { print, render } from './steps/printing';
+import { act, expect, HOUR, readCase, reportCase, test } from './support';
 import { button } from './support/locators';
 
 const AWKWARD = 'Tread <2 mm & "worn" <b>badly</b>';
-
-interface Printed {
-  html: string;
-  loadedImages: number;
-}
-
-/** Presses the button, and gives what the app hands to the print dialog, which a headless browser lacks. */
-async function print(page: Page, name: string): Promise<Printed> {
-  const dialog = await page.evaluateHandle(() => {
-    const printed = new Promise<Printed>((resolve) => {
-      const intercept = ({ target }: Event): void => {
-        const frame = target instanceof HTMLIFrameElement && target.contentWindow;
-        if (!frame) return;
-        frame.print = () =>
-          resolve({
-            html: `<!DOCTYPE html>${frame.document.documentElement.outerHTML}`,
-            loadedImages: [...frame.document.images].filter((image) => image.naturalWidth > 0).length,
-          });
-      };
-      document.addEventListener('load', intercept, true);
-    });
-    return { printed };
-  });
-  await button(page, name).click();
-  return dialog.evaluate(({ printed }) => printed);
-}
-
-/** Renders a real PDF, and reads its text and the sizes of its images with poppler. */
-async function render(page: Page, { html }: Printed): Promise<{ text: string; images: string[] }> {
-  const path = test.info().outputPath('case.pdf');
-  const printer = await page.context().newPage();
-  await printer.setContent(html);
-  await printer.pdf({ path, preferCSSPageSize: true });
-  const text = execFileSync('pdftotext', ['-layout', path, '-'], { encoding: 'utf8' }).replace(/\s+/g, ' ');
-  const listing = execFileSync('pdfimages', ['-list', path], { encoding: 'utf8' });
-  return { text, images: [...listing.matchAll(/ image +(\d+) +(\d+)/g)].map(([, w, h]) => `${w}x${h}`) };
-}
 
 test('acceptance check 11: a closed case is exported as a PDF with header, photos and timeline', async ({
   org,
@@ -93,4 +56,59 @@ test('the PDF is in the language of the app', async ({ org, openAs }) => {
     /^ ?Ärende #1 ÅÄÖ-789 .* Status Nytt .* Inga foton Tidslinje .* \(Anmälare\) anmälde /,
   );
   expect(images).toEqual([]);
+});
+
+test("a manager goes from Home to last month's figures as a PDF", async ({ org, clock, openAs }) => {
+  const depot = org.depots[0];
+  await org.admin.call('PATCH', `/depots/${depot.id}`, { name: AWKWARD });
+  for (const [day, hours] of [
+    ['03-02', 2],
+    ['04-07', 2],
+    ['04-08', 4],
+    ['04-14', 6],
+    ['04-15', 30],
+  ] as const) {
+    clock.set(`2026-${day}T08:00:00Z`);
+    const taken = await handled(org, 'high');
+    clock.advance(hours * HOUR);
+    await act(org.handler, taken, 'resolve', { text: 'Fixed in the workshop' });
+  }
+  clock.set('2026-05-04T08:00:00Z');
+  await reportCase(org);
+
+  const page = await openAs(org.manager, 'home', { viewport: { width: 1440, height: 900 } });
+  await button(page, 'Statistics').click();
+  await page.getByRole('combobox', { name: 'Period' }).selectOption({ label: 'Last month' });
+  await expect(button(page, /^Cases reported: 4/)).toBeVisible();
+
+  await page.route(/\/stats\/staff/, (route) => route.fulfill({ status: 500, json: {} }));
+  await button(page, 'Export PDF').click();
+  await expect(page.getByRole('alert').last()).toBeInViewport();
+  await expect(page.locator('iframe')).toHaveCount(0);
+  await page.unrouteAll();
+
+  const { text } = await render(page, await print(page, 'Export PDF'));
+  for (const expected of [
+    'Statistics Sample Haulage · 1 Apr 2026 – 30 Apr 2026 Exported 4 May 2026',
+    'Resolved within SLA Deadlines met Median time to resolve Before: 100 % Before: 100 % Before: 2 h',
+    '4 4 0 Cases resolved Cases reported Duplicates',
+    '“Before” means 1 Mar 2026 – 31 Mar 2026.',
+    '30 Mar: 0 · 6 Apr: 2 · 13 Apr: 2 · 20 Apr: 0 · 27 Apr: 0',
+    'Equal treatment Too few cases',
+    AWKWARD,
+    '1 missed deadline',
+    '3 in time 1 resolved late',
+    'Behind the SLA share 75 % resolved within SLA',
+    'By category Brakes · Fault 4',
+    'Top 10 vehicles ABC-123 4',
+    'Hanna Handler 0 4 4 0',
+    'How the figures are counted',
+  ]) {
+    expect(text).toContain(expected);
+  }
+
+  await page.goto(`statistics?level=vehicle&id=${org.vehicles[1].id}&period=last_month`);
+  const empty = await render(page, await print(page, 'Export PDF'));
+  expect(empty.text).toContain(`Sample Haulage · ${org.vehicles[1].registration} · 1 Apr 2026`);
+  expect(empty.text).toContain('No cases were reported in this period');
 });

@@ -2,13 +2,13 @@ import type { CaseFilters, Stats, StatsQuery } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
+import { Columns } from '@/components/common/Columns';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { BarList } from '@/components/statistics/BarList';
 import { FigureSection } from '@/components/statistics/FigureSection';
 import { KeyFigures } from '@/components/statistics/KeyFigures';
 import { WeeklyCases } from '@/components/statistics/WeeklyCases';
-import { compareNames } from '@/lib/i18n';
-import { reportedCount } from '@/lib/statistics/key-figures';
+import { commonestFirst, reportedCount } from '@/lib/statistics/key-figures';
 import { useStats } from '@/store/statistics/queries';
 import { useOpenCaseList } from '../cases/use-open-case-list';
 import { EqualTreatment } from './EqualTreatment';
@@ -21,46 +21,63 @@ export function Figures({ query, stats }: { query: StatsQuery; stats: Stats }): 
   const open = (filters: CaseFilters = {}): void =>
     openList({ ...caseFiltersFor(query, stats), sort: 'newest', ...filters });
   const previous = useStats({ level: query.level, id: query.id, ...stats.previous });
-  const byCount = [...stats.by_category].sort((a, b) => b.count - a.count || compareNames(a.name, b.name));
-  const categories = byCount.map(({ category_id: category, name, kind, count }) => ({
-    key: category,
-    label: name,
-    detail: t(`common.kind.${kind}`),
-    count,
-    onPress: () => open({ category }),
-  }));
+  const categories = commonestFirst(stats.by_category).map(
+    ({ category_id: category, name, kind, count }) => ({
+      key: category,
+      label: name,
+      detail: t(`common.kind.${kind}`),
+      count,
+      onPress: () => open({ category }),
+    }),
+  );
   const vehicles = stats.top_vehicles.map(({ vehicle_id: vehicle, registration, count }) => ({
     key: vehicle,
     label: registration,
     count,
     onPress: () => open({ vehicle }),
   }));
-  return (
+  const hasCases = reportedCount(stats) > 0;
+  const charts = (
     <>
-      <KeyFigures stats={stats} previous={previous.data ?? null} onOpen={open} />
-      {reportedCount(stats) === 0 ? (
-        <EmptyCard icon="chart-bar" title={t('statistics.empty.title')} hint={t('statistics.empty.hint')} />
-      ) : (
+      <FigureSection figure="weeks">
+        <WeeklyCases stats={stats} onOpen={open} />
+      </FigureSection>
+      <FigureSection figure="categories">
+        <Card>
+          <BarList rows={categories} />
+        </Card>
+      </FigureSection>
+      {query.level !== 'vehicle' && (
+        <FigureSection figure="vehicles">
+          <Card>
+            <BarList rows={vehicles} />
+          </Card>
+        </FigureSection>
+      )}
+    </>
+  );
+  return (
+    <Columns
+      first={
         <>
-          <EqualTreatment query={query} slaPercent={stats.within_sla_percent} onOpen={open} />
-          <FigureSection figure="weeks">
-            <WeeklyCases stats={stats} onOpen={open} />
-          </FigureSection>
-          <FigureSection figure="categories">
-            <Card>
-              <BarList rows={categories} />
-            </Card>
-          </FigureSection>
-          {query.level !== 'vehicle' && (
-            <FigureSection figure="vehicles">
-              <Card>
-                <BarList rows={vehicles} />
-              </Card>
-            </FigureSection>
+          <KeyFigures stats={stats} previous={previous.data ?? null} onOpen={open} />
+          {hasCases ? (
+            <EqualTreatment query={query} slaPercent={stats.within_sla_percent} onOpen={open} />
+          ) : (
+            <EmptyCard
+              icon="chart-bar"
+              title={t('statistics.empty.title')}
+              hint={t('statistics.empty.hint')}
+            />
           )}
         </>
-      )}
-      <StaffFigures query={query} />
-    </>
+      }
+      second={
+        <>
+          {hasCases && charts}
+          <StaffFigures query={query} />
+        </>
+      }
+    />
   );
 }

@@ -3,9 +3,13 @@ import { STATS_LEVELS } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
+import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
 import { Tabs } from '@/components/common/Tabs';
 import { useFormat } from '@/lib/i18n/format';
+import { errorText } from '@/store/api/errors';
 import { useDepotFilter } from '@/store/cases/filters';
+import { useStatisticsPdf } from '@/store/statistics/pdf';
 import { useStats } from '@/store/statistics/queries';
 import { FleetRequired } from '../frame/FleetRequired';
 import { Loaded } from '../frame/Loaded';
@@ -31,6 +35,7 @@ function Statistics({ navigation, route }: ScreenProps<'Statistics'>): ReactElem
   const query = queryFor(selection);
   const stats = useStats(query);
   const rangeError = stats.error instanceof ApiRefusal ? stats.error.fields.to : undefined;
+  const pdf = useStatisticsPdf();
   const shown = stats.data;
   const missing = selection.level !== 'organisation' && !selection.id ? selection.level : 'range';
 
@@ -41,6 +46,7 @@ function Statistics({ navigation, route }: ScreenProps<'Statistics'>): ReactElem
       from: custom ? shown?.from : undefined,
       to: custom ? shown?.to : undefined,
     };
+    if (pdf.error) pdf.reset();
     navigation.setParams({ level: selection.level, id: selection.id, ...range, ...change });
   }
 
@@ -52,6 +58,16 @@ function Statistics({ navigation, route }: ScreenProps<'Statistics'>): ReactElem
           ? `${format.date(shown.from)} – ${format.date(shown.to)}`
           : t(`statistics.period.${selection.period}`)
       }
+      layout="columns"
+      actions={
+        <IconButton
+          icon="file-pdf-box"
+          label={t('handling.exportPdf')}
+          disabled={!shown || pdf.isPending}
+          onPress={() => query && pdf.mutate(query)}
+        />
+      }
+      footer={pdf.error && <Notice message={errorText(pdf.error)} />}
       pinned={
         <Tabs
           options={STATS_LEVELS.map((value) => ({ value, label: t(`statistics.level.${value}`) }))}

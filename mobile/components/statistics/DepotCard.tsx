@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { makeStyles, space, type Tone } from '@/lib/theme';
-import { FigureCells, spokenCells, type FigureCell } from './FigureCells';
+import type { BarPart, FigureCell } from '@/lib/statistics/use-row-text';
+import { makeStyles, space } from '@/lib/theme';
+import { FigureCells, spokenCells } from './FigureCells';
 import { LevelBar } from './LevelBar';
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
   /** How many cases it opens, in words. */
   cases: string;
   /** One stacked bar, with the words for each part beneath it. */
-  parts: { count: number; tone: Tone; words: string }[];
+  parts: BarPart[];
   cells?: FigureCell[];
   highlighted: boolean;
   onPress: () => void;

@@ -1,14 +1,7 @@
-import {
-  missedCount,
-  stageShares,
-  STATUS_OF_STAGE,
-  type CaseFilters,
-  type DepotGroups,
-} from '@vehicle-cases/domain';
+import { missedCount, type CaseFilters, type DepotGroups } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFigureText } from '@/lib/statistics/use-figure-text';
-import { useMarks } from '@/lib/theme/marks';
+import { useRowText } from '@/lib/statistics/use-row-text';
 import { DepotCard } from './DepotCard';
 import { ShowMoreList } from './ShowMoreList';
 
@@ -22,8 +15,7 @@ interface Props {
 /** For each depot, the four stages of its missed cases as one bar, in the colours of their statuses. */
 export function DepotStages({ depots, depotId, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
-  const marks = useMarks();
-  const text = useFigureText();
+  const text = useRowText();
   return (
     <ShowMoreList items={depots} first={3}>
       {({ id, name, groups }) => (
@@ -31,11 +23,7 @@ export function DepotStages({ depots, depotId, onOpen }: Props): ReactElement {
           key={id}
           name={name}
           cases={t('statistics.missed', { count: missedCount(groups) })}
-          parts={stageShares(groups).map(({ stage, percent }) => ({
-            count: percent,
-            tone: marks.status(STATUS_OF_STAGE[stage]).tone,
-            words: `${t(`statistics.stage.${stage}`)} ${text.percent(percent)}`,
-          }))}
+          parts={text.stages(groups)}
           highlighted={id === depotId}
           onPress={() => onOpen({ depot: id, deadline: 'missed' })}
         />

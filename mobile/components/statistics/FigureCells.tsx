@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import type { FigureCell } from '@/lib/statistics/use-row-text';
 import { space } from '@/lib/theme';
-
-export interface FigureCell {
-  label: string;
-  value: string;
-}
 
 /** Labelled figures, in the same columns as those of the neighbouring cards. */
 export function FigureCells({ cells }: { cells: FigureCell[] }): ReactElement {

@@ -1,16 +1,13 @@
-import { LASTING_FLAGS, type StaffRow } from '@vehicle-cases/domain';
+import type { StaffRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { useFormat } from '@/lib/i18n/format';
+import { useRowText } from '@/lib/statistics/use-row-text';
 import { space } from '@/lib/theme';
-import { useMarks } from '@/lib/theme/marks';
 import { FigureCells, spokenCells } from './FigureCells';
 import { ShowMoreList } from './ShowMoreList';
-
-const COLUMNS = ['open', 'taken', 'resolved', 'rejected'] as const;
 
 interface Props {
   rows: StaffRow[];
@@ -20,19 +17,13 @@ interface Props {
 
 export function StaffTable({ rows, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const marks = useMarks();
+  const text = useRowText();
   if (rows.length === 0) return <AppText muted>{t('statistics.staff.none')}</AppText>;
   return (
     <ShowMoreList items={rows} first={5}>
       {(row) => {
-        const cells = COLUMNS.map((column) => ({
-          label: t(`statistics.staff.${column}`),
-          value: format.number(row[column]),
-        }));
-        const flags = LASTING_FLAGS.filter((flag) => row.flags[flag] > 0).map(
-          (flag) => `${marks.flag(flag).label}\u00a0${format.number(row.flags[flag])}`,
-        );
+        const cells = text.staffCounts(row);
+        const flags = text.staffFlags(row);
         return (
           <Card
             key={row.member_id}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { asDate, isoDate, useFormat } from '@/lib/i18n/format';
+import { useRowText } from '@/lib/statistics/use-row-text';
 import { BarList } from './BarList';
 import { WeekChart } from './WeekChart';
 
@@ -21,11 +22,7 @@ export function WeeklyCases({ stats, onOpen }: Props): ReactElement {
   const format = useFormat();
   const [listed, setListed] = useState(false);
   const newestFirst = [...stats.per_week].reverse();
-  const busiest = newestFirst.reduce((most, week) => (week.count > most.count ? week : most));
-  const summary = t('statistics.weeks.summary', {
-    week: format.date(busiest.week_start),
-    cases: t('statistics.cases', { count: busiest.count }),
-  });
+  const summary = useRowText().busiestWeek(stats.per_week);
   const rows = newestFirst.map(({ week_start, count }) => ({
     key: week_start,
     label: t('statistics.weeks.week', { date: format.date(week_start) }),

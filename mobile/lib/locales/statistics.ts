@@ -166,6 +166,13 @@ export const statistics = defineTexts({
     andMore: 'and {{count}} more',
     unratedLeftOut: 'Unrated cases have no deadline, so lateness leaves them out.',
     tooFew: 'Too few cases to compare depots’ deadlines. If you have several depots, try a longer period.',
+    pdf: {
+      exported: 'Exported {{date}}. The figures show the cases as they stood then.',
+      weeks: 'By the Monday of each week: {{counts}}',
+      definitions: 'How the figures are counted',
+      staff:
+        'In order of name, with no score. Open now: assigned to them at the export, whatever the period. Took: cases that they took from the queue themselves in the period. Resolved and Rejected: cases that they closed in the period, and that are still closed. Beside each name are the lasting flags that they raised in the period. A flag is a reason to read the case, not proof of a fault.',
+    },
     chooseHint: 'The figures then appear here.',
   },
   sv: {
@@ -332,6 +339,13 @@ export const statistics = defineTexts({
     unratedLeftOut: 'Obedömda ärenden har ingen tidsgräns och räknas därför inte som sena.',
     tooFew:
       'För få ärenden för att jämföra depåernas tidsgränser. Prova en längre period om ni har flera depåer.',
+    pdf: {
+      exported: 'Exporterat {{date}}. Siffrorna visar ärendena som de stod då.',
+      weeks: 'Per vecka, från dess måndag: {{counts}}',
+      definitions: 'Så räknas siffrorna',
+      staff:
+        'I namnordning, utan betyg. Öppna nu: tilldelade medlemmen vid exporten, oavsett period. Tagna: ärenden som medlemmen själv tog ur kön under perioden. Lösta och Avvisade: ärenden som medlemmen stängde under perioden och som fortfarande är stängda. Bredvid namnet står de bestående flaggor som medlemmen gav upphov till under perioden. En flagga är ett skäl att läsa ärendet, inte ett bevis på fel.',
+    },
     chooseHint: 'Då visas siffrorna här.',
   },
 });

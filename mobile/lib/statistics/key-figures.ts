@@ -1,4 +1,5 @@
 import { sum, type CaseFilters, type Stats } from '@vehicle-cases/domain';
+import { compareNames } from '../i18n';
 
 export interface KeyFigure {
   name: 'sla' | 'met' | 'median' | 'resolved' | 'reported' | 'duplicates';
@@ -33,4 +34,8 @@ export const KEY_FIGURES: [KeyFigure, KeyFigure][] = [
 
 export function reportedCount({ per_week }: Stats): number {
   return sum(per_week, ({ count }) => count);
+}
+
+export function commonestFirst(categories: Stats['by_category']): Stats['by_category'] {
+  return [...categories].sort((a, b) => b.count - a.count || compareNames(a.name, b.name));
 }

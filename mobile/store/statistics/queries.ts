@@ -39,7 +39,7 @@ export function useStaffFigures(query: StatsQuery): UseQueryResult<StaffFigures>
 }
 
 /** One depot can be judged only beside the others, so its flags come with every depot's groups. */
-async function fetchFairness(query: StatsQuery): Promise<Fairness> {
+export async function fetchFairness(query: StatsQuery): Promise<Fairness> {
   if (query.level !== 'depot') return api.statistics.fairness(query);
   const [own, { groups }] = await Promise.all([
     api.statistics.fairness(query),
