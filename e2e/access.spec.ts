@@ -54,6 +54,9 @@ test('a session that grows too old gives its screen and typed text back, and onl
   clock.advance(30 * DAY);
   await button(admin, 'Save').click();
   await Promise.all([handler.reload(), shared.reload()]);
+  for (const page of [admin, handler, shared]) await expect(shown(page, SESSION_ENDED)).toBeVisible();
+  // The stand-in for Google dates its tokens by the real time.
+  clock.reset();
 
   await signIn(admin, org.admin);
   await expect(field(admin, 'Name')).toHaveValue('North gate');
@@ -62,9 +65,7 @@ test('a session that grows too old gives its screen and typed text back, and onl
   await expect(handler.getByRole('textbox')).toHaveValue('Parts are ordered');
   await signIn(shared, org.handler);
   await expect(shared).toHaveURL(/\/app\/home$/);
-  expect(
-    (await org.admin.signInAgain(), await org.admin.call('GET', `/depots/${org.depots[0].id}`)).body.name,
-  ).toBe('North gate');
+  expect((await org.admin.call('GET', `/depots/${org.depots[0].id}`)).body.name).toBe('North gate');
 });
 
 test('on a shared tablet a report stays with its author, and a sign-out leaves nothing else', async ({

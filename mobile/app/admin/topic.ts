@@ -31,7 +31,6 @@ export type AdminParams = {
   NewInvite: undefined;
   Invite: { code: string };
   ApiKeys: undefined;
-  Devices: undefined;
   NewApiKey: undefined;
   Sla: undefined;
   Organisation: undefined;

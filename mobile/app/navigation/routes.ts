@@ -8,6 +8,7 @@ import type { AlertsParams } from '../alerts/topic';
 import type { BulkParams } from '../bulk/topic';
 import type { CasesParams } from '../cases/topic';
 import type { ErasureParams } from '../erasure/topic';
+import type { ProfileParams } from '../profile/topic';
 import type { RecordParams } from '../record/topic';
 import type { ReportParams } from '../report/topic';
 import type { StatisticsParams } from '../statistics/topic';
@@ -23,6 +24,7 @@ type TopicParams = AdminParams &
   CasesParams &
   ErasureParams &
   TriageParams &
+  ProfileParams &
   RecordParams &
   ReportParams &
   StatisticsParams &
