@@ -65,6 +65,7 @@ test('a case opens beside its list, which stays live and keeps its place through
   await expect(heading(page, 'Cases')).toBeHidden();
   await expect(page.getByRole('textbox')).toHaveValue('Half a thought');
   await page.setViewportSize(DESK.viewport);
+  await expect.poll(() => topOf(listed(20))).toBe(place);
   await listed(20).click();
   await expect(heading(page, 'Case #20')).toBeVisible();
   await expect(page).toHaveURL(address(20));

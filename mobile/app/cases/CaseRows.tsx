@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import type { ViewToken } from 'react-native';
+import { useWindowDimensions, type ViewToken } from 'react-native';
 import { CaseCard } from '@/components/cases/CaseCard';
 import type { AddButtonProps } from '@/components/common/AddButton';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { PagedList } from '@/components/common/PagedList';
 import { keepScrollPosition } from '@/lib/cases/keep-scroll-position';
 import { usePane } from '@/lib/layout/panes';
+import { LARGEST_PINNED_TEXT } from '@/lib/theme';
 import { useNow } from '@/store/api/clock';
 import type { CaseList } from '@/store/cases/list';
 import { useCan } from '@/store/session';
@@ -34,7 +35,10 @@ export function CaseRows({ list, selecting, short, ...parts }: Props): ReactElem
   const pane = usePane();
   // A dense row leaves out since when its vehicle is stopped, which a driver must see.
   const isStaff = useCan('see_all_cases');
-  const size = pane && isStaff ? 'dense' : short ? 'short' : 'full';
+  // In large text, the shared lines of a smaller row would hold only a word or two.
+  const hasLargeText = useWindowDimensions().fontScale > LARGEST_PINNED_TEXT;
+  const usualSize = pane && isStaff ? 'dense' : short ? 'short' : 'full';
+  const size = hasLargeText ? 'full' : usualSize;
   const open = pane?.beside?.replace ?? ((id: string): void => navigation.navigate('CaseDetail', { id }));
 
   // The list throws if this callback ever changes.
