@@ -131,7 +131,7 @@ export async function changeVehicle(
   return { ...vehicle, off_road_since };
 }
 
-/** By code point, except that Unicode has Ä before Å. */
+/** By code point, except that Unicode has Ä before Å. An index has the same expression. */
 export function plateOrder(registration: RawBuilder<unknown> | string): RawBuilder<string> {
   return sql`translate(${registration}, 'ÄÅ', 'ÅÄ') collate "C"`;
 }

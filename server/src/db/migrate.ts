@@ -14,6 +14,7 @@ import { ledger } from './migrations/012-ledger';
 import { erasure } from './migrations/013-erasure';
 import { searchByWords } from './migrations/014-search-words';
 import { access } from './migrations/015-access';
+import { plateOrder } from './migrations/016-plate-order';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -35,10 +36,11 @@ const MIGRATIONS: (string | Work<void>)[] = [
   erasure,
   searchByWords,
   access,
+  plateOrder,
 ];
 const OLDEST_POSTGRES = 15;
 
-/** Brings the schema, the roles and row security up to date. Processes that start together take turns. */
+/** Brings the schema, the roles and row security up to date. Processes that start together run one at a time. */
 export async function migrate(
   asOwner: (work: Work<void>, options?: { patient: boolean }) => Promise<void>,
 ): Promise<void> {
