@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { canonicalTimeZone, dayEnd, dayStart, localDate, statsPeriod, weekStarts } from '../src/calendar';
+import {
+  canonicalTimeZone,
+  dayEnd,
+  dayStart,
+  localDate,
+  statsPeriod,
+  weekStarts,
+  wallClock,
+} from '../src/calendar';
 
 it('bounds a day by its zone, also when the clocks change or skip midnight', () => {
   expect(dayStart('2026-03-29', 'Europe/Stockholm')).toBe('2026-03-28T23:00:00.000Z');
@@ -49,3 +57,13 @@ it.each([
   ['+01:00', null],
   ['Mars/Olympus', null],
 ])('reads the zone %j as %j', (typed, expected) => expect(canonicalTimeZone(typed)).toBe(expected));
+
+it.each([
+  ['2026-03-29T00:59:00Z', '2026-03-29T01:59'],
+  ['2026-03-29T01:00:00Z', '2026-03-29T03:00'],
+  ['2026-07-01T22:30:00Z', '2026-07-02T00:30'],
+  ['2026-10-25T00:59:00Z', '2026-10-25T02:59'],
+  ['2026-10-25T01:00:00Z', '2026-10-25T02:00'],
+])('at %s the clocks in Stockholm show %s', (time, shown) => {
+  expect(wallClock('Europe/Stockholm')(new Date(time)).toISOString()).toBe(`${shown}:00.000Z`);
+});
