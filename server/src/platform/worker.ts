@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import type { BaseLogger } from 'pino';
 import type { Database } from '../db/database';
 import type { ChangeFeed } from './feed';
@@ -26,6 +27,8 @@ export class Worker {
   private running: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly parts: WorkerParts) {
+    // Every job and every mail under way listens, and Node warns of a leak from the eleventh.
+    setMaxListeners(0, this.stopping.signal);
     this.entriesJob = pendingEntriesJob(parts.database, parts.steps);
     this.jobs = [this.entriesJob, ...parts.timedJobs];
   }
