@@ -19,6 +19,8 @@ import { changeMember, MEMBERS } from '@/store/admin/sources';
 import { errorText } from '@/store/api/errors';
 import { useMembership } from '@/store/session';
 import { useMoveCasesOf } from '../bulk/use-review';
+import { AnonymiseButton } from '../erasure/AnonymiseButton';
+import { ErasedMember } from '../erasure/ErasedMember';
 import type { ScreenProps } from '../navigation/routes';
 import { Activation } from './Activation';
 import { DepotField } from './DepotField';
@@ -30,7 +32,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
   const { t } = useTranslation();
   return (
     <OpenedRow title={t('admin.members.edit')} source={MEMBERS} rowKey={route.params.id}>
-      {(member) => <MemberForm member={member} />}
+      {(member) => (member.erased ? <ErasedMember member={member} /> : <MemberForm member={member} />)}
     </OpenedRow>
   );
 }
@@ -86,6 +88,7 @@ function MemberForm({ member }: { member: MemberRow }): ReactElement {
               moveCases && !isSelf ? { label: t('bulk.deactivateAndMove'), start: moveCases } : undefined
             }
           />
+          {!active && <AnonymiseButton member={member} />}
         </>
       )}
     </FormScreen>

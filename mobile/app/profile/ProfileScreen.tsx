@@ -16,6 +16,7 @@ import { useDrafts } from '@/store/report/drafts';
 import { useMembership } from '@/store/session';
 import { signOut } from '@/store/session/account';
 import { MailSection } from '../alerts/MailSection';
+import { DeleteAccountButton } from '../erasure/DeleteAccountButton';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { LanguageChoices } from '../session/LanguageChoices';
 import { OrganisationsSection } from './OrganisationsSection';
@@ -51,6 +52,7 @@ export function ProfileScreen(): ReactElement {
       <MailSection />
       <OrganisationsSection />
       <SignOutButton />
+      <DeleteAccountButton />
     </ScreenFrame>
   );
 }

@@ -11,6 +11,7 @@ import { useVehicle } from '@/store/vehicles/queries';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import type { ScreenProps } from '../navigation/routes';
+import { HistoryExport } from './HistoryExport';
 import { VehicleCases } from './VehicleCases';
 import { VehicleFigures } from './VehicleFigures';
 
@@ -41,6 +42,7 @@ export function VehicleDetailScreen({ route }: ScreenProps<'VehicleDetail'>): Re
       subtitle={[detail, vehicle.year, depotName(vehicle.depot_id)].filter(Boolean).join(' · ')}
     >
       <VehicleDetail id={vehicle.id} />
+      <HistoryExport vehicle={vehicle} />
     </ScreenFrame>
   );
 }

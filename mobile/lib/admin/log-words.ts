@@ -8,6 +8,7 @@ import {
   type AdminLogEntry,
 } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
+import { nameThen, translated } from '../common/names';
 import { spansText } from './typed-hours';
 
 /** In the order that they are read out. */
@@ -42,9 +43,12 @@ export interface LogWording {
 }
 
 export function logSentence(entry: AdminLogEntry, t: TFunction): string {
-  const actor = entry.actor_name ?? t('admin.log.operator');
+  const actor =
+    entry.actor_name === null
+      ? t('admin.log.operator')
+      : nameThen(entry.actor_name_then, entry.actor_name, t);
   // The second choices are for a subject or an action from a server that is newer than this app.
-  const name = entry.subject_name;
+  const name = nameThen(entry.subject_name, entry.subject_name_now, t);
   const subject = isOneOf(ADMIN_SUBJECTS, entry.subject)
     ? t(`admin.log.subject.${entry.subject}`, { name })
     : name;
@@ -52,8 +56,10 @@ export function logSentence(entry: AdminLogEntry, t: TFunction): string {
 }
 
 /** One line for each field, leaving out what the sentence has said already. */
-export function logDetails(entry: AdminLogEntry, wording: LogWording): string[] {
-  const { t } = wording;
+export function logDetails(entry: AdminLogEntry, today: LogWording): string[] {
+  const { t } = today;
+  const depotName = (id: string): string => nameThen(entry.depot_names_then?.[id], today.depotName(id), t);
+  const wording = { ...today, depotName };
   const { before, after } = entry;
   const values = after ?? before ?? {};
   const lines = [...FIELDS, ...SEVERITIES].flatMap((name) => {
@@ -67,7 +73,9 @@ export function logDetails(entry: AdminLogEntry, wording: LogWording): string[] 
       : t('admin.log.value', { field, value });
   });
   const named = values.for_one_address ? [t('access.invite.forOneAddress')] : [];
-  return [...lines, ...named, ...closedDateLines(entry, t)];
+  const count = after?.blanked_ids ? String(after.blanked_ids).split(',').length : 0;
+  const blanked = count > 0 ? [t('erasure.member.blanked', { count })] : [];
+  return [...lines, ...named, ...closedDateLines(entry, t), ...blanked];
 }
 
 function closedDateLines({ before, after }: AdminLogEntry, t: TFunction): string[] {
@@ -109,7 +117,7 @@ function valueText(field: Field, value: Value, { t, depotName, dateTime }: LogWo
       .join(', ');
   }
   if (field === 'expires_at') return dateTime(text);
-  return isOneOf(SEVERITIES, field) ? t('common.time.hours', { value: text }) : text;
+  return isOneOf(SEVERITIES, field) ? t('common.time.hours', { value: text }) : translated(text, t);
 }
 
 function isOneOf<Name extends string>(names: readonly Name[], text: string): text is Name {

@@ -4,6 +4,7 @@ import { onTokenMayHaveChanged, readToken, writeToken } from '@/lib/session/toke
 import { clearCachedFiles } from '@/lib/storage/cached-files';
 import { readJson, writeJson } from '@/lib/storage/key-value';
 import { cacheStorage } from '@/lib/storage/stores';
+import { forgetErased } from '../query/forget-erased';
 import { queryClient } from '../query/query-client';
 import { upgradeSavedMe } from '../query/saved-rows';
 import {
@@ -85,6 +86,7 @@ export function setMe(me: Me): void {
   if (JSON.stringify(known) === JSON.stringify(me)) return;
   const accessChanged = known !== null && accessKey(known) !== accessKey(me);
   if (accessChanged) wipeCaches();
+  else if (known && known.erasures !== me.erasures) forgetErased();
   if (known === null || accessChanged) resumeInterrupted(accessKey(me));
   writeJson(cacheStorage, ME, me);
   useSession.setState(accessChanged && known.membership ? { me, newRole: true } : { me });

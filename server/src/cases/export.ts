@@ -6,20 +6,29 @@ import type { Caller } from '../platform/sessions';
 import { readCase } from './detail';
 
 export async function exportCase(db: Db, caller: Caller, id: string, now: Date): Promise<CaseExport> {
+  const shown = await readCase(db, caller, id, now);
+  return { case: shown, ...(await exportHeading(db, caller, [shown], now)) };
+}
+
+/** What a PDF needs besides these cases. */
+export async function exportHeading(
+  db: Db,
+  caller: Caller,
+  cases: FullCase[],
+  now: Date,
+): Promise<Omit<CaseExport, 'case'>> {
   const { name, time_zone } = await db
     .selectFrom('organisations')
     .select(['name', 'time_zone'])
     .where('id', '=', caller.org_id)
     .executeTakeFirstOrThrow();
-  const shown = await readCase(db, caller, id, now);
   const checkpoint = can(caller.role, 'see_all_cases') ? await readCheckpoint(db, caller.org_id) : null;
   const exported_at = now.toISOString();
-  const offsets = [exported_at, ...timesIn(shown)].map((time) => [
+  const offsets = [...new Set([exported_at, ...cases.flatMap(timesIn)])].map((time) => [
     time,
     utcOffsetMinutes(new Date(time), time_zone),
   ]);
   return {
-    case: shown,
     checkpoint,
     org_name: name,
     time_zone,

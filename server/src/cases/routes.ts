@@ -4,6 +4,7 @@ import {
   caseQuerySchema,
   caseRowSchema,
   fullCaseSchema,
+  historyQuerySchema,
   namedNoteSchema,
   newNoteSchema,
   newReportSchema,
@@ -11,6 +12,7 @@ import {
   overviewSchema,
   pageSchema,
   takeNextSchema,
+  vehicleHistorySchema,
 } from '@vehicle-cases/domain';
 import { z } from 'zod';
 import { callerOf } from '../platform/guard';
@@ -23,6 +25,7 @@ import { addNote } from './notes';
 import { readOverview } from './overview';
 import { fileReport } from './report';
 import { takeNext } from './take-next';
+import { readVehicleHistory } from './vehicle-history';
 import { caseWorkbookRoutes } from './workbook';
 
 export const caseRoutes: Routes = async (app, services) => {
@@ -138,6 +141,23 @@ export const caseRoutes: Routes = async (app, services) => {
     },
     (request) =>
       asCaller(services, request, (db, caller) => exportCase(db, caller, request.params.id, clock())),
+  );
+
+  app.get(
+    '/vehicles/:id/history',
+    {
+      config: { access: 'see_all_cases' },
+      schema: {
+        summary: "A vehicle's cases in a period, in full, for its PDF",
+        params: idParams,
+        querystring: historyQuerySchema,
+        response: { 200: vehicleHistorySchema },
+      },
+    },
+    (request) =>
+      asCaller(services, request, (db, caller) =>
+        readVehicleHistory(db, caller, request.params.id, request.query, clock()),
+      ),
   );
 
   app.get(

@@ -1,5 +1,4 @@
 import { blankLogEntry, type StoredLogEntry } from '@vehicle-cases/domain';
-import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { withoutSalt } from './journal';
 
@@ -32,15 +31,6 @@ export async function entriesAbout(db: Db, { id, org_id }: Person): Promise<Stor
     if (typeof before?.display_name === 'string') names.add(before.display_name);
     return true;
   });
-}
-
-export function entriesWithAddress(db: Db, orgId: string, email: string): Promise<StoredLogEntry[]> {
-  return db
-    .selectFrom('admin_log')
-    .selectAll()
-    .where('org_id', '=', orgId)
-    .where(sql<boolean>`lower(${email}) in (lower(before ->> 'email'), lower(after ->> 'email'))`)
-    .execute();
 }
 
 /** Gives the ids of those that were not blank already. */

@@ -6,7 +6,7 @@ import { logEntry } from '../admin/log';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import { beginErasing, journalErasure, withoutSalt, type ErasureServices } from './journal';
-import { blankEntries, entriesAbout, entriesWithAddress } from './log-entries';
+import { blankEntries, entriesAbout } from './log-entries';
 
 export type StoredMember = Selectable<Tables['members']>;
 
@@ -30,10 +30,7 @@ export async function eraseMember(
   await revokeInvitesBy(db, author, id);
   await removeInvitesTo(db, author, email);
   beginErasing(db);
-  const blanked = await blankEntries(db, [
-    ...(kind === 'name' ? await entriesAbout(db, member) : []),
-    ...(email ? await entriesWithAddress(db, org_id, email) : []),
-  ]);
+  const blanked = kind === 'name' ? await blankEntries(db, await entriesAbout(db, member)) : [];
   if (kind === 'name') await blankNames(db, id);
   const display_name = kind === 'name' ? FORMER_MEMBER : member.display_name;
   await db

@@ -113,6 +113,7 @@ export const PROBES = [
 
   probe('GET /depots/{id} id', 'depot', (id) => [`/depots/${id}`]),
   probe('GET /vehicles/{id} id', 'vehicle', (id) => [`/vehicles/${id}`]),
+  probe('GET /vehicles/{id}/history id', 'vehicle', (id) => [`/vehicles/${id}/history`]),
   probe('GET /categories/{id} id', 'category', (id) => [`/categories/${id}`]),
   probe('GET /members/{id} id', 'member', (id) => [`/members/${id}`]),
   probe('PATCH /depots/{id} id', 'depot', (id) => [`/depots/${id}`, DEACTIVATE]),

@@ -75,6 +75,7 @@ export const REQUESTS: Partial<Record<RequestName, MakeRequest>> = {
 
   'GET /depots/:id': ({ depots }) => ({ url: `/depots/${depots[0].id}` }),
   'GET /vehicles/:id': ({ vehicles }) => ({ url: `/vehicles/${vehicles[0].id}` }),
+  'GET /vehicles/:id/history': ({ vehicles }) => ({ url: `/vehicles/${vehicles[0].id}/history` }),
   'GET /categories/:id': ({ categories }) => ({ url: `/categories/${categories.fault.id}` }),
   'GET /members/:id': ({ handler }) => ({ url: `/members/${handler.id}` }),
   'POST /depots': () => ({ body: { name: 'Harbour' } }),
