@@ -13,6 +13,9 @@ import { makeStyles, radius, space } from '@/lib/theme';
 import { caseTitle } from '@/lib/vehicles/name';
 import { CasePills } from './CasePills';
 
+/** A description of fewer characters wraps instead. */
+const NEVER_CUT_BELOW = 40;
+
 interface Props {
   row: CaseRow;
   now: Date;
@@ -44,9 +47,14 @@ export function CaseCard(props: Props): ReactElement {
       {(size === 'dense' ? [...names].reverse() : names).join(' · ')}
     </AppText>
   );
+  const description = translated(row.description, t);
+  const lines = description.length < NEVER_CUT_BELOW ? undefined : full ? 2 : 1;
   const excerpt = (
-    <AppText numberOfLines={full ? 2 : 1} style={[full && styles.excerpt, size === 'dense' && styles.rest]}>
-      {translated(row.description, t)}
+    <AppText
+      numberOfLines={lines}
+      style={[full && styles.excerpt, size === 'dense' && lines === 1 && styles.rest]}
+    >
+      {description}
     </AppText>
   );
   return (
