@@ -52,7 +52,7 @@ export function logSentence(entry: AdminLogEntry, t: TFunction): string {
   const subject = isOneOf(ADMIN_SUBJECTS, entry.subject)
     ? t(`admin.log.subject.${entry.subject}`, { name })
     : name;
-  return t([`admin.log.deed.${shownAction(entry)}`, 'admin.log.deed.changed'], { actor, subject });
+  return t([`admin.log.sentence.${shownAction(entry)}`, 'admin.log.sentence.changed'], { actor, subject });
 }
 
 /** One line for each field, leaving out what the sentence has said already. */

@@ -20,7 +20,7 @@ export const log = defineTexts({
       sla: 'the SLA hours',
       organisation: 'the organisation {{name}}',
     },
-    deed: {
+    sentence: {
       created: '{{actor}} created {{subject}}',
       changed: '{{actor}} changed {{subject}}',
       revoked: '{{actor}} revoked {{subject}}',
@@ -54,7 +54,7 @@ export const log = defineTexts({
       sla: 'SLA-timmarna',
       organisation: 'organisationen {{name}}',
     },
-    deed: {
+    sentence: {
       created: '{{actor}} skapade {{subject}}',
       changed: '{{actor}} ändrade {{subject}}',
       revoked: '{{actor}} återkallade {{subject}}',
