@@ -91,10 +91,10 @@ function call(calls, org, move, cases) {
   });
 }
 
-// Everyone calls after a wait, since a session that goes unused for 30 days ends.
-async function wait({ http }, ms) {
+// The waits of one history can add up to more than the life of a session.
+async function wait({ org }, ms) {
   server.clock.advance(ms);
-  for (const name of PEOPLE) await http[name].list();
+  for (const name of PEOPLE) await org[name].signInAgain();
 }
 
 async function expectRowsToFollowFromEvents({ http, org }) {

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { ApiKey, CreatedApiKey, NewApiKey, Page } from '@vehicle-cases/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { sha256 } from '../platform/hash';
-import { randomToken } from '../platform/sessions';
 import type { Author } from './administer';
 import { pageByName, type ListRequest } from './listing';
 import { logEntry } from './log';
@@ -27,7 +26,8 @@ export async function createApiKey(
 ): Promise<CreatedApiKey> {
   const { orgId: org_id, actorId, now } = author;
   const id = randomUUID();
-  const token = TOKEN_PREFIX + randomToken();
+  // In hex, so that a double click selects all of it and no two characters look alike.
+  const token = TOKEN_PREFIX + randomBytes(32).toString('hex');
   await db
     .insertInto('members')
     .values({ id, org_id, display_name: name, email: '', role, active: true, is_key: true })

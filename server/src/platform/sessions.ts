@@ -39,10 +39,6 @@ export type FindSession = (tokenHash: string) => Promise<Bearer | null>;
 /** Which of these sessions still stand, each with its member's present role. It does not count as a use. */
 export type LiveSessions = (tokenHashes: string[]) => Promise<Map<string, Role>>;
 
-export function randomToken(): string {
-  return randomBytes(32).toString('base64url');
-}
-
 /** For a row of `sessions`: that it is neither too old nor unused for too long. */
 export function isLive(now: Date): RawBuilder<boolean> {
   const idleSince = new Date(now.getTime() - SESSION_IDLE_MS).toISOString();
@@ -64,7 +60,7 @@ export async function createSession(
   now: Date,
   signIn: SignIn = { signed_in_at: now.toISOString(), device: 'unknown' },
 ): Promise<string> {
-  const token = randomToken();
+  const token = randomBytes(32).toString('base64url');
   const at = now.toISOString();
   await db
     .insertInto('sessions')
