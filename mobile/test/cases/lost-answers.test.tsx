@@ -4,6 +4,11 @@ import { api } from '@/store/api';
 import { apiOf, makeOrganisation, openAs, press, reportCase, restartApp, type } from '../support';
 import { actOn, textsOf, withoutStream } from './steps';
 
+const TEXT_FORMS = [
+  ['comment', 'act', 'Your comment', 'Send comment'],
+  ['note', 'addNote', 'Your note', 'Save note'],
+] as const;
+
 afterEach(() => jest.restoreAllMocks());
 
 /** The next action reaches the server. Its answer is lost, and so is every reading until `reconnect`. */
@@ -53,10 +58,7 @@ it('blames nobody else for a mended Resolve, and offers the mended text as a com
   expect(await texts()).toEqual(['New pdas', 'New pads']);
 });
 
-it.each([
-  ['comment', 'act', 'Your comment', 'Send comment'],
-  ['note', 'addNote', 'Your note', 'Save note'],
-] as const)(
+it.each(TEXT_FORMS)(
   'writes a %s once, when it is sent again and after a restart',
   async (form, call, label, send) => {
     const org = await makeOrganisation();
@@ -77,10 +79,7 @@ it.each([
   },
 );
 
-it.each([
-  ['comment', 'act', 'Your comment', 'Send comment'],
-  ['note', 'addNote', 'Your note', 'Save note'],
-] as const)(
+it.each(TEXT_FORMS)(
   'sends a %s again under its id, and new text under a new one',
   async (form, call, label, send) => {
     const org = await makeOrganisation();
