@@ -121,7 +121,7 @@ function handlingFacts(item: FullCase, wording: Wording): Markup {
     [t('handling.field.due'), item.due_at && time(item.due_at) + overdue],
     [t('handling.field.closed'), item.closed_at && time(item.closed_at)],
     [t('handling.text.resolve'), translated(item.resolution_note, t)],
-    [t('handling.text.reject'), rejectReason(item, t)],
+    [t(item.duplicate_of ? 'handling.field.rejection' : 'handling.text.reject'), rejectReason(item, t)],
   ]);
 }
 

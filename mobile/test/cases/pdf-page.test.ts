@@ -28,5 +28,5 @@ test("a PDF has the workshop's actions, with every time in the organisation's zo
   expect(forStaff).toMatch(/301,464.km → 154,754.km.* asked for a new assignee.* internal note Off sick/);
   expect(forStaff).not.toContain('UTC');
   expect(await printed(org.reporter, id)).not.toMatch(/Off sick|internal note|#1 /);
-  expect(await printed(org.otherReporter, duplicate.id)).not.toMatch(/#2 /);
+  expect(await printed(org.otherReporter, duplicate.id)).not.toMatch(/#2 |reject/i);
 });
