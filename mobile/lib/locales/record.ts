@@ -12,7 +12,7 @@ export const record = defineTexts({
         'The record is sound, and the fingerprint matches it up to event {{covered}} of {{events}}.',
       checkpoint: 'The record is sound, and the checkpoint matches it up to event {{covered}} of {{events}}.',
       beforeCase:
-        'The record is sound and the checkpoint holds, but the checkpoint is from before this case.',
+        'The checkpoint holds, but it covers none of this case: if the case is older than the checkpoint, have the whole record checked on the server.',
     },
     waiting_one: 'Nothing is wrong so far, but {{count}} entry is not in the ledger yet.',
     waiting_other: 'Nothing is wrong so far, but {{count}} entries are not in the ledger yet.',
@@ -64,7 +64,8 @@ export const record = defineTexts({
         'Historiken är intakt, och fingeravtrycket stämmer till och med händelse {{covered}} av {{events}}.',
       checkpoint:
         'Historiken är intakt, och kontrollpunkten stämmer till och med händelse {{covered}} av {{events}}.',
-      beforeCase: 'Historiken är intakt och kontrollpunkten stämmer, men den är från före det här ärendet.',
+      beforeCase:
+        'Kontrollpunkten stämmer, men den omfattar inget av det här ärendet: om ärendet är äldre än kontrollpunkten bör hela historiken kontrolleras på servern.',
     },
     waiting_one: 'Inget är fel hittills, men {{count}} post finns inte i liggaren än.',
     waiting_other: 'Inget är fel hittills, men {{count}} poster finns inte i liggaren än.',

@@ -17,12 +17,20 @@ export async function blankingFaults(db: Db, { id, name }: Organisation): Promis
       .where((is) => is('salt', 'is', null).or('subject', '=', 'member'))
       .execute(),
   ]);
-  const listed = new Set(erasures.flatMap(({ after }) => String(after?.blanked_ids).split(',')));
-  const anonymised = new Set(
-    erasures.filter(({ after }) => after?.erased === 'name').map((entry) => entry.subject_id),
+  // Only an entry that is listed as the erasure of a name can account for a blank, and only for that member's.
+  const ofNames = erasures.filter(({ after }) => after?.erased === 'name');
+  const anonymised = new Set(ofNames.map(({ subject_id }) => subject_id));
+  const blankedFor = new Map(
+    ofNames.flatMap(({ subject_id, after }) =>
+      String(after?.blanked_ids)
+        .split(',')
+        .map((entryId) => [entryId, subject_id] as const),
+    ),
   );
+  const isListed = (entry: { id: string; subject_id: string | null }): boolean =>
+    entry.subject_id ? blankedFor.get(entry.id) === entry.subject_id : blankedFor.has(entry.id);
   const forgedEntries = blankEntries.filter(
-    (entry) => !listed.has(entry.id) || !isDeepStrictEqual(entry, { ...entry, ...blankLogEntry(entry) }),
+    (entry) => !isListed(entry) || !isDeepStrictEqual(entry, { ...entry, ...blankLogEntry(entry) }),
   );
   const forgedNames = names.filter((past) =>
     anonymised.has(past.subject_id) ? past.salt !== null || past.name !== FORMER_MEMBER : past.salt === null,

@@ -9,6 +9,7 @@ import {
 import type { Db } from '../db/database';
 import type { PhotoStore } from '../photos/store';
 import { sha256 } from '../platform/hash';
+import { backdatedNameFaults } from './backdated-names';
 import { caseFaults } from './case-faults';
 import { entryName, erasureIn, type Entry } from './entries';
 import { blankingFaults, presentNameFaults } from './erasures';
@@ -54,8 +55,11 @@ export async function verifyAll(
 
   async function verifyOrganisation(organisation: Organisation): Promise<void> {
     const ledger = await LedgerCheck.open(db, organisation);
+    let newestCovered = new Date(0).toISOString();
     function ledgerFault(entry: Entry, stored: StoredLeaf | undefined, row?: CaseState): string | null {
       const isSince = checkpoint && (!stored || stored.position > checkpoint.size);
+      if (!isSince && entry.kind !== 'name' && entry.row.created_at > newestCovered)
+        newestCovered = entry.row.created_at;
       const erasure = isSince && erasureIn(entry);
       if (erasure)
         observer.onErasure?.(`${row ? caseName(row, organisation) : organisation.name}: ${erasure}.`);
@@ -87,6 +91,7 @@ export async function verifyAll(
     for (const faults of [numberingFaults, blankingFaults, presentNameFaults]) {
       report(...(await faults(db, organisation)));
     }
+    if (checkpoint) report(...(await backdatedNameFaults(db, organisation, checkpoint, newestCovered)));
     const { holds } = await ledger.finish(report, checkpoint);
     if (checkpoint && !holds) report(checkpointFault(checkpoint, organisation, ledger.size));
     counts.entries += ledger.size + ledger.waiting;

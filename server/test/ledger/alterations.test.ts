@@ -1,13 +1,15 @@
 import type { Checkpoint, FullCase, Photo } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { succeeded } from '../../../test-support/call';
 import { act, reportCase } from '../../../test-support/cases';
+import { DAY, MINUTE } from '../../../test-support/clock';
 import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
 import { alter, rebuildLedger, rewriteCase } from '../../../test-support/owner';
 import { startServer } from '../../../test-support/server';
 import { upload } from '../../../test-support/upload';
 import { sha256 } from '../audit/published-form';
-import { settledCheckpoint, verify } from './helpers';
+import { get, settledCheckpoint, verify } from './helpers';
 
 const server = await startServer();
 afterAll(() => server.close());
@@ -145,6 +147,34 @@ describe("with the triggers off and the case's hashes made anew", () => {
       expect.stringMatching(/they give another root/),
     ]);
   });
+});
+
+test.each(['null', `'2000-01-01'`])('a past name that is added with the date %s is found', async (since) => {
+  const add = (name: string, time: string) =>
+    `insert into name_history (id, org_id, subject, subject_id, name, since)
+    values (gen_random_uuid(), '${org.id}', 'member', '${org.handler.id}', '${name}', ${time});`;
+  await server.database.asOwner((db) =>
+    sql.raw(add('Somebody Else', since) + add('Sample Fitter', `'2999-01-01'`)).execute(db),
+  );
+  const { events } = await get<FullCase>(org.manager, `/cases/${subject.id}`);
+  expect(events[3]!.actor_name_then).toBe('Somebody Else');
+  const faults = [expect.stringMatching(/added after the checkpoint, but dated before it/)];
+  expect((await verify(server, checkpoint)).faults).toEqual(faults);
+  await settledCheckpoint(server, org.admin);
+  expect((await verify(server, checkpoint)).faults).toEqual(faults);
+});
+
+test('renames and new names after a checkpoint are no fault', async () => {
+  for (const [place, wait] of [0, MINUTE, DAY].entries()) {
+    server.clock.advance(wait);
+    succeeded(
+      await org.admin.call('PATCH', `/members/${org.handler.id}`, { display_name: `Fitter ${place}` }),
+    );
+    succeeded(await org.admin.call('POST', '/depots', { name: `Yard ${place}` }));
+    await reportCase(org);
+    expect((await verify(server, checkpoint)).faults).toEqual([]);
+    await settledCheckpoint(server, org.admin);
+  }
 });
 
 test('a ledger that is rebuilt in another order fails its checkpoint', async () => {

@@ -8,6 +8,9 @@ import { alter, rebuildLedger } from '../../../test-support/owner';
 import { startServer } from '../../../test-support/server';
 import { upload } from '../../../test-support/upload';
 import { verifyFingerprint } from '../../src/audit/verify';
+import { logEntry } from '../../src/admin/log';
+import { beginErasing } from '../../src/erasure/journal';
+import { blankEntries, entriesAbout } from '../../src/erasure/log-entries';
 import { anonymise, erase } from '../erasure/helpers';
 import { settledCheckpoint, verify } from './helpers';
 
@@ -67,4 +70,31 @@ test('changing the actor of an erased event is found by the ledger, and then by 
     expect.stringMatching(/they give another root/),
   ]);
   expect(await check()).toEqual({ fault: 'kept' });
+});
+
+test.each([
+  ['names no erasure', 'handler', {}],
+  ['records a deleted account', 'handler', { erased: 'account' }],
+  ["records another member's erasure", 'reporter', { erased: 'name' }],
+] as const)('a name that is blanked under an entry that %s is found', async (_, role, after) => {
+  succeeded(await org.admin.call('PATCH', `/members/${org.handler.id}`, { display_name: 'Sample Fitter' }));
+  checkpoint = await settledCheckpoint(server, org.admin);
+  await server.database.asOwner(async (db) => {
+    beginErasing(db);
+    const blanked = await blankEntries(db, await entriesAbout(db, org.handler));
+    await logEntry(
+      db,
+      { orgId: org.id, actorId: org.admin.id, now: server.clock.now() },
+      {
+        subject: 'member',
+        subject_id: org[role].id,
+        subject_name: 'Former member',
+        action: 'anonymised',
+        after: { ...after, blanked_ids: blanked.join() },
+      },
+    );
+  });
+  expect((await verify(server, checkpoint)).faults).toContainEqual(
+    expect.stringMatching(/admin-log entry .* is not as the recorded erasures/),
+  );
 });
