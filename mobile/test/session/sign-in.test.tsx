@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ApiRefusal } from '@vehicle-cases/client';
 import { openAuthSessionAsync, type WebBrowserAuthSessionResult } from 'expo-web-browser';
 import { beginAttempt, nonceOf } from '@/lib/session/sign-in-attempt';
 import { api } from '@/store/api';
-import { apiOf, makeOrganisation, network, press, restartApp, type } from '../support';
+import { beginSession } from '@/store/session';
+import { apiOf, makeOrganisation, network, press, restartApp, signInAgain, type } from '../support';
 import { links } from '../support/device/linking';
 import { keychain } from '../support/device/secure-store';
 import { passThroughGoogle } from '../support/server';
@@ -43,6 +44,28 @@ test('a new user signs in, joins with a loosely typed code and gets the code’s
   });
   const { membership } = await apiOf({ token: keychain.secrets.get('session-token') ?? '' }).auth.me();
   expect(membership).toMatchObject({ org_id: org.id, display_name: 'Kim Sample' });
+});
+
+test('a member whose session was ended comes back to the form that they were filling in', async () => {
+  const org = await makeOrganisation();
+  const { code } = await apiOf(org.admin).invites.create({ role: 'admin' });
+  browserReturns();
+  await continueWithGoogle();
+  await type('Invite code', code);
+  await press('Join');
+  await press(/^Admin/);
+  await press(/^Depots/);
+  await press(/^North/);
+  await type('Name', 'North gate');
+  const token = keychain.secrets.get('session-token') ?? '';
+  const { membership } = await apiOf({ token }).auth.me();
+  const next = await signInAgain({ ...org.admin, ...membership });
+  await apiOf({ token }).auth.signOut();
+  await press('Save');
+  await screen.findByRole('button', { name: 'Continue with Google' });
+  await act(async () => beginSession(next.token));
+
+  expect(await screen.findByDisplayValue('North gate')).toBeOnTheScreen();
 });
 
 test('a closed browser gives a message, and Retry makes a new attempt', async () => {

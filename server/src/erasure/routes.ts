@@ -71,7 +71,9 @@ export const erasureRoutes: Routes<ErasureServices & { database: Database; photo
         const author = { orgId: admin.org_id, actorId: admin.id, now: clock() };
         await lockAsAdmin(db, admin);
         const members = db.selectFrom('members').selectAll().where('org_id', '=', admin.org_id);
-        const member = found(await members.where('id', '=', request.params.id).executeTakeFirst());
+        const member = found(
+          await members.where('id', '=', request.params.id).where('is_key', '=', false).executeTakeFirst(),
+        );
         if (member.active) refuse(refusal('still_active'));
         await eraseMember(services, db, author, member, 'name');
         return readMember(db, admin.org_id, member.id, author.now);

@@ -58,6 +58,7 @@ it('lasts until it is revoked, and then stops at once, with its stream', async (
   expect((await key.call('GET', '/cases')).status).toBe(401);
   await soon(() => expect(stream.ended).toBe(true));
   expect(await listed()).toEqual([]);
+  expect((await org.admin.call('POST', `/members/${key.id}/anonymise`)).status).toBe(404);
   expect((await org.admin.call<Page<AdminLogEntry>>('GET', '/admin-log')).body.items).toMatchObject(
     ['revoked', 'created'].map((action) => ({ action, subject: 'api_key', subject_name: key.name })),
   );
