@@ -2,6 +2,7 @@
 import { fileURLToPath } from 'node:url';
 import { ROLES } from '@vehicle-cases/domain';
 import { Option, program } from 'commander';
+import manifest from '../../package.json' with { type: 'json' };
 import { failureText } from './commands/failure';
 
 const webFolder = fileURLToPath(new URL('../../dist/web', import.meta.url));
@@ -9,6 +10,7 @@ const webFolder = fileURLToPath(new URL('../../dist/web', import.meta.url));
 program
   .name('vehicle-cases')
   .description('Fault and damage case handling for vehicle fleets. Settings come from the environment.')
+  .version(manifest.version)
   .showHelpAfterError('Add --help to see how it is used.');
 
 // Each command is imported when it is run, so that `serve` never loads the trial.

@@ -50,7 +50,7 @@ export interface RecordQuestion {
   printed?: string | Checkpoint;
 }
 
-export type RecordFault =
+type RecordFault =
   | { fault: 'event'; seq: number }
   | { fault: 'row' | 'note' | 'removed' | 'kept' | 'fingerprint' | 'checkpoint' | 'organisation' };
 

@@ -32,7 +32,7 @@ export interface ReviewedCase {
   changed: boolean;
 }
 
-export interface PlannedStep {
+interface PlannedStep {
   item: FullCase;
   action: CaseAction;
   flags: BulkFlag[];

@@ -35,10 +35,7 @@ export async function allAlerts(list: (cursor?: string) => Promise<AlertPage>): 
 }
 
 /** Runs the worker, and gives by kind the names of those with a new alert, once for each. They then read them. */
-export async function told(
-  server: TestServer,
-  people: Record<string, Person>,
-): Promise<Record<string, string>> {
+async function told(server: TestServer, people: Record<string, Person>): Promise<Record<string, string>> {
   await server.app.worker.runUntilIdle();
   const names: Record<string, string[]> = {};
   for (const [name, person] of Object.entries(people)) {

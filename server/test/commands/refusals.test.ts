@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import getPort from 'get-port';
 import { expect, test } from 'vitest';
+import manifest from '../../../package.json' with { type: 'json' };
 import { run } from './program';
 
 const closedPort = await getPort({ host: '127.0.0.1' });
@@ -47,4 +48,8 @@ test('nothing that serve imports leads to the trial or the embedded database', a
   const imported = Object.values(metafile.inputs).flatMap(({ imports }) => imports.map(({ path }) => path));
   expect(imported).toContain('pg');
   expect(imported.filter((path) => /trial\/|pglite|oidc-provider/.test(path))).toEqual([]);
+});
+
+test("--version prints the package's version", async () => {
+  expect(await run(['--version'], {})).toMatchObject({ code: 0, stdout: `${manifest.version}\n` });
 });
