@@ -150,6 +150,8 @@ export const SCENES: Record<Who, Scene[]> = {
     { name: 'Deactivate question', steps: [press((t) => t.admin.deactivate)] },
     { name: 'Vehicles', address: 'admin/vehicles' },
     { name: 'Vehicle, refused', address: 'admin/vehicles/new', steps: [press((t) => t.common.save)] },
+    { name: 'Import', address: 'admin/vehicles/import' },
+    { name: 'Import, preview', steps: [pickFleetList] },
     { name: 'Categories', address: 'admin/categories' },
     { name: 'Category', address: 'admin/categories/:category' },
     { name: 'Members', address: 'admin/members' },
@@ -218,6 +220,15 @@ async function pickPhoto(page: Page, texts: EnglishTexts): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), gallery.click()]);
   await chooser.setFiles({ name: 'mirror.jpg', mimeType: 'image/jpeg', buffer: PHOTO });
   await page.getByRole('button', { name: texts.report.photos.remove.replace('{{number}}', '1') }).waitFor();
+}
+
+async function pickFleetList(page: Page, texts: EnglishTexts): Promise<void> {
+  const list =
+    'Regnr;Internnr;Märke;Årsmodell;Depå;Färg\nABC 123;007;Scania;;;\nNY 1;;Ford;2020;Hamnen;\nNY 2;;;;;Röd';
+  const choose = page.getByRole('button', { name: texts.spreadsheets.choose });
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), choose.click()]);
+  await chooser.setFiles({ name: 'fordonslista.csv', mimeType: 'text/csv', buffer: Buffer.from(list) });
+  await page.getByRole('heading', { name: texts.spreadsheets.columns }).waitFor();
 }
 
 function goOffline(page: Page): Promise<void> {
