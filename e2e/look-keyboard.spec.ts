@@ -57,7 +57,7 @@ test('on a desk the wheel scrolls from beside the content too', async ({ org, op
   const last = button(page, /^Admin log/);
   await expect(last).toBeVisible();
   await expect(last).not.toBeInViewport();
-  await page.mouse.move(50, 300);
+  await page.mouse.move(200, 300);
   await page.mouse.wheel(0, 2000);
 
   await expect(last).toBeInViewport();
