@@ -27,6 +27,8 @@ const SHOWN_FIELDS = [
   'reporter_id',
   'description',
   'location_text',
+  'lat',
+  'lng',
   'drivable',
   'odometer_km',
   'status',
@@ -34,6 +36,12 @@ const SHOWN_FIELDS = [
   'assignee_id',
   'resolution_note',
   'reject_reason',
+  'off_road_since',
+  'duplicate_of',
+  'main_case_outcome',
+  'waiting_until',
+  'photo_count',
+  'reported_at',
   'created_at',
   'due_at',
   'closed_at',
@@ -112,7 +120,8 @@ function chainFault(item: FullCase): RecordFault | null {
   // What an event from a newer server does to the row is not known here.
   if (item.events.some(({ type }) => !EVENT_TYPES.includes(type))) return null;
   const state = replay(item.events);
-  return SHOWN_FIELDS.every((field) => item[field] === state?.[field]) ? null : { fault: 'row' };
+  const isAsShown = SHOWN_FIELDS.every((field) => item[field] === state?.[field]);
+  return isAsShown && item.photos.length === item.photo_count ? null : { fault: 'row' };
 }
 
 function ledgerFault(item: FullCase, { checkpoint, entries, events, notes }: CaseProof): RecordFault | null {
@@ -129,7 +138,9 @@ function ledgerFault(item: FullCase, { checkpoint, entries, events, notes }: Cas
   }
   const altered = events.findIndex((inclusion, place) => {
     const event = item.events[place];
-    return !event || !isIncluded(eventLeaf(event), inclusion);
+    // Else an event that was entered anew would be counted among those that a checkpoint covers.
+    const isInOrder = inclusion.position < (events[place + 1]?.position ?? Infinity);
+    return !event || !isInOrder || !isIncluded(eventLeaf(event), inclusion);
   });
   if (altered !== -1) return { fault: 'event', seq: altered + 1 };
   if (!notes.every(isNoteIncluded)) return { fault: 'note' };

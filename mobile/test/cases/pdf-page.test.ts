@@ -1,5 +1,6 @@
+import { checkpointText } from '@vehicle-cases/domain';
 import { casePage } from '@/lib/pdf/case-page';
-import { apiOf, makeOrganisation, reportCase, type Person } from '../support/server';
+import { apiOf, makeOrganisation, reportCase, runWorker, type Person } from '../support/server';
 import { actOn } from './steps';
 
 async function printed(reader: Person, id: string): Promise<string> {
@@ -29,4 +30,14 @@ test("a PDF has the workshop's actions, with every time in the organisation's zo
   expect(forStaff).not.toContain('UTC');
   expect(await printed(org.reporter, id)).not.toMatch(/Off sick|internal note|#1 /);
   expect(await printed(org.otherReporter, duplicate.id)).not.toMatch(/#2 |reject/i);
+});
+
+test("staff's PDF has the ledger's checkpoint, and a reporter's has none", async () => {
+  const org = await makeOrganisation();
+  const { id } = await reportCase(org);
+  await runWorker();
+  const checkpoint = await apiOf(org.handler).ledger.checkpoint();
+  expect(checkpoint.size).toBeGreaterThan(0);
+  expect(await printed(org.handler, id)).toContain(checkpointText(checkpoint));
+  expect(await printed(org.reporter, id)).not.toMatch(new RegExp(`${checkpoint.root}|Checkpoint of`));
 });

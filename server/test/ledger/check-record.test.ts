@@ -6,6 +6,10 @@ import { act, reportCase } from '../../../test-support/cases';
 import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
 import { alter, rebuildLedger, rewriteCase } from '../../../test-support/owner';
 import { startServer } from '../../../test-support/server';
+import { upload } from '../../../test-support/upload';
+import { appendEntries } from '../../src/ledger/append';
+import { chain } from '../audit/published-form';
+import { erase } from '../erasure/helpers';
 import { get, settledCheckpoint } from './helpers';
 
 const server = await startServer();
@@ -45,6 +49,19 @@ test('a sound case is sound by what was kept and printed, also while it moves on
   }
 });
 
+test('a duplicate and a case that is held and waiting are sound', async () => {
+  let main = await reportCase(org, { drivable: false });
+  await act(org.handler, subject, 'duplicate', { to: main.id });
+  expect(await check()).toMatchObject({ fault: null });
+  main = await act(org.handler, await get(org.handler, `/cases/${main.id}`), 'take');
+  main = await act(org.handler, main, 'set_severity', { to: 'critical' });
+  main = await act(org.handler, main, 'start');
+  subject = await act(org.handler, main, 'wait', { until: '2099-03-04' });
+  await settledCheckpoint(server, org.manager);
+  expect(subject).toMatchObject({ off_road: true, waiting_until: '2099-03-04' });
+  expect(await check({ kept })).toMatchObject({ fault: null, waiting: 0 });
+});
+
 test("a reporter's check and export use the chain alone", async () => {
   expect(await check({ withLedger: false }, org.reporter)).toMatchObject({
     fault: null,
@@ -58,12 +75,37 @@ test("a reporter's check and export use the chain alone", async () => {
 test.each([
   ["update case_events set text = 'Fine' where seq = 2 and", { fault: 'event', seq: 2 }],
   ["update cases set description = 'Only a small scratch' where", { fault: 'row' }],
+  ['update cases set lat = 60 where', { fault: 'row' }],
+  ['update cases set off_road_since = created_at where', { fault: 'row' }],
   ["update case_notes set text = 'Parts ordered' where", { fault: 'note' }],
   ["update case_notes set text = '[erased]', salt = null, hash = '' where", { fault: 'note' }],
   ['delete from case_notes where', { fault: 'removed' }],
 ])('it finds %s', async (statement, verdict) => {
   await alter(server, `${statement} org_id = '${org.id}'`);
   expect(await check()).toEqual(verdict);
+});
+
+test('it finds a photo that was taken off the case', async () => {
+  succeeded(await upload(org.reporter, subject));
+  expect(await check()).toMatchObject({ fault: null });
+  await alter(server, `delete from photos where case_id = '${subject.id}'`);
+  expect(await check()).toEqual({ fault: 'row' });
+});
+
+test('it finds an event before an erased one that was rewritten and entered in the ledger anew', async () => {
+  const { events } = await erase(org.admin, subject, { seq: 3 });
+  await settledCheckpoint(server, org.manager);
+  const [, hash] = chain([events[0]!, { ...events[1]!, text: 'Dangerous' }]);
+  const second = `where case_id = '${subject.id}' and seq = 2`;
+  await alter(
+    server,
+    `update case_events set text = 'Dangerous', hash = '${hash}' ${second};
+    update ledger_entries set case_id = null ${second}`,
+  );
+  await server.database.asOwner((db) =>
+    appendEntries(db, org.id, [{ kind: 'event', case_id: subject.id, seq: 2, entry_id: null }]),
+  );
+  expect(await check({ kept, printed: kept })).toEqual({ fault: 'event', seq: 2 });
 });
 
 test('it finds a dropped event, though the chain is sound', async () => {
