@@ -1,4 +1,5 @@
 import { isLasting, type CaseQuery } from '@vehicle-cases/domain';
+import { dayStart } from '@vehicle-cases/domain/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import type { Caller } from '../platform/sessions';
 import { allOf, filterCondition, type Condition } from './filters';
@@ -16,13 +17,18 @@ export interface Selection {
 }
 
 export function selectionOf(caller: Caller, query: CaseQuery, now: Date): Selection {
-  const { cursor, flag } = query;
+  const { cursor, flag, sort = 'priority', date, from } = query;
   const order = orderOf(query);
+  // Flagged cases have indexes of their own in the other orders.
+  const isUnindexed = sort === 'due' || (sort !== 'priority' && date === 'closed');
+  // A deadline comes after its report, so the order by deadline can start where the period does.
+  const dueFrom =
+    sort === 'due' && date !== 'closed' && from && sql`c.due_order >= ${dayStart(from, caller.time_zone)}`;
   return {
-    where: allOf([filterCondition(caller, query, now), cursor && order.after(cursor)]),
+    where: allOf([filterCondition(caller, query, now), dueFrom, cursor && order.after(cursor)]),
     order,
     gatherFirst:
-      query.off_road === true || (flag !== undefined && (flag === 'needs_owner' || isLasting(flag))),
+      query.off_road === true || flag === 'needs_owner' || (!!flag && isLasting(flag) && isUnindexed),
   };
 }
 

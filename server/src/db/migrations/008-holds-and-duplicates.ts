@@ -81,10 +81,14 @@ create index cases_closed_by_reporter on cases (reporter_id, closed_at, number) 
 create index cases_by_assignee on cases (assignee_id, created_at) where assignee_id is not null;
 create index cases_by_vehicle on cases (vehicle_id, created_at);
 create index cases_by_category on cases (category_id, created_at);
-create index cases_flagged on cases (org_id, created_at)
-  include (lasting_flags, number, priority, status, closed_at, depot_id, vehicle_id, category_id, assignee_id, duplicate_of)
+create index cases_flagged on cases (org_id, created_at, number)
+  include (lasting_flags, priority, status, closed_at, depot_id, vehicle_id, category_id, assignee_id, duplicate_of)
   where lasting_flags <> '{}';
-create index cases_by_deadline on cases (org_id, due_order, number) include (status, closed_at, depot_id);
+create index cases_flagged_by_priority on cases (org_id, priority, created_at, number)
+  include (lasting_flags, status, closed_at, depot_id, vehicle_id, category_id, assignee_id, duplicate_of)
+  where lasting_flags <> '{}';
+create index cases_by_deadline on cases (org_id, due_order, number)
+  include (status, priority, created_at, closed_at, depot_id, vehicle_id, category_id);
 create index cases_holding on cases (org_id, vehicle_id, off_road_since) where off_road_since is not null;
 create index cases_handed_back on cases (org_id) where handed_back;
 create index cases_duplicates on cases (duplicate_of) where duplicate_of is not null;
