@@ -1,11 +1,13 @@
 import { pageSchema, refusal, sessionRowSchema } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import type { Db } from '../db/database';
 import { refuse } from '../platform/errors';
 import { sessionOf } from '../platform/guard';
 import { idParams } from '../platform/routes';
-import { isLive } from '../platform/sessions';
+import { isLive, type Session } from '../platform/sessions';
 import type { SignInRoutes } from './services';
+import { lockUser } from './users';
 
 // A session from before sign-ins were dated is older than the time that its age counts from.
 const SIGNED_IN_AT = sql<string>`least(signed_in_at, sessions.created_at)`;
@@ -42,21 +44,29 @@ export const ownSessionRoutes: SignInRoutes = async (app, { database, clock, fee
     url: '/sessions/:id',
     config: { access: 'session' },
     schema: {
-      summary: "End one of this user's sessions",
+      summary: "End one of this user's sessions, and on another device all of the same sign-in",
       params: idParams,
       response: { 204: z.undefined() },
     },
     async handler(request, reply) {
-      const ended = await database.withoutTransaction((db) =>
-        db
-          .deleteFrom('sessions')
-          .where((is) => is.and({ id: request.params.id, user_id: sessionOf(request).user_id }))
-          .returning('token_hash')
-          .executeTakeFirst(),
-      );
-      if (!ended) refuse(refusal('not_found'));
-      feed.publish({ type: 'session_ended', ...ended });
+      const ended = await database.asOwner((db) => endSession(db, sessionOf(request), request.params.id));
+      if (ended.length === 0) refuse(refusal('not_found'));
+      for (const { token_hash } of ended) feed.publish({ type: 'session_ended', token_hash });
       return reply.code(204).send();
     },
   });
 };
+
+/** A device that has switched organisation may hold several sessions, so all of its sign-in end, unless that is the caller's. */
+async function endSession(db: Db, caller: Session, id: string): Promise<{ token_hash: string }[]> {
+  await lockUser(db, caller.user_id);
+  const ofAnotherSignIn = sql<boolean>`sign_in_number in (
+    select sign_in_number from sessions where id = ${id}
+    except select sign_in_number from sessions where token_hash = ${caller.token_hash})`;
+  return db
+    .deleteFrom('sessions')
+    .where('user_id', '=', caller.user_id)
+    .where((is) => is('id', '=', id).or(ofAnotherSignIn))
+    .returning('token_hash')
+    .execute();
+}

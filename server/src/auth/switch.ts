@@ -3,6 +3,7 @@ import type { Db } from '../db/database';
 import { refuse } from '../platform/errors';
 import { createSession, type Session } from '../platform/sessions';
 import { enterMembership } from './memberships';
+import { lockUser } from './users';
 
 /** Gives the token of a new session, which belongs to the same sign-in and so is no younger. */
 export async function switchOrganisation(
@@ -11,6 +12,7 @@ export async function switchOrganisation(
   orgId: string,
   now: Date,
 ): Promise<string> {
+  await lockUser(db, session.user_id);
   const member = await enterMembership(db, session.user_id, orgId, now);
   if (!member) refuse(fieldRefusal({ org_id: 'not_your_organisation' }));
   // Locked, so that a session which is being ended leaves no successor.

@@ -2,11 +2,12 @@ import { can, refusal, rolesWith } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { lockOrganisation } from '../admin/administer';
 import { readMember } from '../admin/members';
+import { lockUser } from '../auth/users';
 import type { Db } from '../db/database';
 import { refuse } from '../platform/errors';
 import type { ErasureServices } from './journal';
 import { entriesAbout } from './log-entries';
-import { eraseMember, lockUser, removeUserWithoutMembership, type StoredMember } from './member';
+import { eraseMember, removeUserWithoutMembership, type StoredMember } from './member';
 
 /** Takes a user out of every organisation, or out of none. It runs as the owner. */
 export async function deleteAccount(services: ErasureServices, db: Db, userId: string): Promise<void> {

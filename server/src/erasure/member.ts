@@ -3,6 +3,7 @@ import type { Selectable } from 'kysely';
 import type { Author } from '../admin/administer';
 import { removeInvitesTo, revokeInvitesBy } from '../admin/invites';
 import { logEntry } from '../admin/log';
+import { lockUser } from '../auth/users';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import { beginErasing, journalErasure, withoutSalt, type ErasureServices } from './journal';
@@ -59,11 +60,6 @@ export async function eraseMember(
   const record = { kind, org_id, member_id: id };
   await journalErasure(services, db, record, { for_everyone: kind === 'name' });
   db.afterCommit(() => services.feed.publish({ type: 'member_changed', member_id: id }));
-}
-
-/** Sign-in and joining wait for this lock, so neither can add to a user who is being removed. */
-export async function lockUser(db: Db, id: string): Promise<void> {
-  await db.selectFrom('users').select('id').where('id', '=', id).forNoKeyUpdate().execute();
 }
 
 export async function removeUserWithoutMembership(db: Db, userId: string): Promise<void> {

@@ -144,6 +144,32 @@ describe("one's own sessions", () => {
     await soon(() => expect(stream.ended).toBe(true));
   });
 
+  it('ends all that a lost phone has got by switching, also while it switches', async () => {
+    const other = await makeOrganisation(server);
+    for (let round = 0; round < 5; round++) {
+      const sub = randomUUID();
+      const phone = await rig.signIn({ sub });
+      await join(phone, org);
+      await join(phone, other);
+      const [lost] = await sessionsOf(phone);
+      const switched = await switchTo(phone, other.id);
+      const [desk, tablet] = [await rig.signIn({ sub }), await rig.signIn({ sub })];
+      const switching = (): Promise<unknown> => switched.call('POST', '/auth/switch', { org_id: org.id });
+      await Promise.all([switching(), desk.call('DELETE', `/sessions/${lost!.id}`), switching()]);
+
+      expect(await Promise.all([phone, switched, tablet].map(statusOf))).toEqual([401, 401, 200]);
+      expect(await sessionsOf(desk)).toHaveLength(2);
+    }
+  });
+
+  it("ends only the one named among those of the caller's own sign-in", async () => {
+    const [left] = await sessionsOf(org.handler);
+    const switched = await switchTo(org.handler, org.id);
+    succeeded(await switched.call('DELETE', `/sessions/${left!.id}`));
+
+    expect([await statusOf(org.handler), await statusOf(switched)]).toEqual([401, 200]);
+  });
+
   it('leaves out those that have expired', async () => {
     await useFor(30, [org.handler]);
     await org.handler.signInAgain();
@@ -182,6 +208,18 @@ describe('signing a member out everywhere', () => {
     expect(await statusOf(await switchTo(await rig.signIn({ sub }), org.id))).toBe(200);
     const { items } = succeeded(await org.admin.call<Page<AdminLogEntry>>('GET', '/admin-log'));
     expect(items[0]).toMatchObject({ action: 'signed_out', subject_name: member.display_name });
+  });
+
+  it('also stops a sign-in that was made while they were deactivated', async () => {
+    const sub = randomUUID();
+    const { id } = await join(await rig.signIn({ sub }), org);
+    succeeded(await org.admin.call('PATCH', `/members/${id}`, { active: false }));
+    const waiting = await rig.signIn({ sub });
+    succeeded(await org.admin.call('PATCH', `/members/${id}`, { active: true }));
+    const back = await switchTo(waiting, org.id);
+    succeeded(await org.admin.call('POST', `/members/${id}/sign-out`));
+
+    expect([await statusOf(waiting), await statusOf(back)]).toEqual([401, 401]);
   });
 
   it('leaves no session behind when switches race it', async () => {
