@@ -5,9 +5,8 @@ import type { Db } from '../db/database';
 import { refuse } from '../platform/errors';
 import { sessionOf } from '../platform/guard';
 import { idParams } from '../platform/routes';
-import { isLive, type Session } from '../platform/sessions';
+import { isLive, lockUser, type Session } from '../platform/sessions';
 import type { SignInRoutes } from './services';
-import { lockUser } from './users';
 
 // A session from before sign-ins were dated is older than the time that its age counts from.
 const SIGNED_IN_AT = sql<string>`least(signed_in_at, sessions.created_at)`;

@@ -1,9 +1,8 @@
 import { fieldRefusal, refusal, sessionExpiry } from '@vehicle-cases/domain';
 import type { Db } from '../db/database';
 import { refuse } from '../platform/errors';
-import { createSession, type Session } from '../platform/sessions';
+import { createSession, lockUser, type Session } from '../platform/sessions';
 import { enterMembership } from './memberships';
-import { lockUser } from './users';
 
 /** Gives the token of a new session, which belongs to the same sign-in and so is no younger. */
 export async function switchOrganisation(

@@ -29,8 +29,3 @@ export async function rememberUser(db: Db, identity: Identity, now: Date): Promi
     .execute();
   return id;
 }
-
-/** Sign-in, joining and switching wait for this lock, so none can add to what is being removed. */
-export async function lockUser(db: Db, id: string): Promise<void> {
-  await db.selectFrom('users').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-}

@@ -3,9 +3,9 @@ import type { Selectable } from 'kysely';
 import type { Author } from '../admin/administer';
 import { removeInvitesTo, revokeInvitesBy } from '../admin/invites';
 import { logEntry } from '../admin/log';
-import { lockUser } from '../auth/users';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
+import { lockUser } from '../platform/sessions';
 import { beginErasing, journalErasure, withoutSalt, type ErasureServices } from './journal';
 import { blankEntries, entriesAbout } from './log-entries';
 

@@ -79,6 +79,11 @@ export async function createSession(
   return token;
 }
 
+/** Sign-in, joining and switching wait for this lock, so none can add to what is being removed. */
+export async function lockUser(db: Db, id: string): Promise<void> {
+  await db.selectFrom('users').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+}
+
 interface TokenRow extends Sla {
   user_id: string | null;
   last_used_at: string | null;
