@@ -54,6 +54,7 @@ test('a new admin is led from depot to vehicle to an invite that lets someone in
   await field(page, 'Uses').fill('2');
   await expectAccessible(page);
   await button(page, 'Create code').click();
+  await confirm(page, 'Create anyway');
 
   const code = await page.getByTestId('invite-code').innerText();
   await button(page, 'Share code').click();

@@ -126,7 +126,6 @@ test('the case list filters, searches and sorts', async ({ org, openAs, clock })
     await expect(rows(page).first()).toHaveText(new RegExp(`^#${number} `));
   }
   await page.getByRole('searchbox').fill('#4');
-  await button(page, 'Look without filters').click();
   await expect(rows(page)).toHaveText(numbered(4));
   await button(page, 'Filter and sort').click();
   await expect(button(page, 'Show cases')).toBeInViewport();
