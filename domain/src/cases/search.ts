@@ -11,18 +11,20 @@ export interface SearchWord {
 
 // The app writes a case's title as "Case #2", "Ärende #2" or "#2 · AB-123".
 const TITLE = /(^| )(?:case|arende) ?(?=# ?\d)/g;
-const SPACED_NUMBER = /^ ?# (\d{1,9})$/;
-const SEPARATOR = '·';
+const SPACED_NUMBER = /^# (\d{1,9})$/;
+/** Stands between words, as in a title or in "ABC - 123". */
+const SEPARATOR = /^[·-]+$/;
 const NUMBER = /^#?(\d{1,9})$/;
 
 export function searchWords(q: string): SearchWord[] {
-  const words = [...new Set(foldText(q).replace(TITLE, '$1').replace(SPACED_NUMBER, '#$1').split(' '))];
-  return words
-    .filter((word) => word !== SEPARATOR || words.length === 1)
-    .map((text) => {
-      const digits = NUMBER.exec(text)?.[1];
-      return { text, vehicle: withoutHyphens(text), number: digits === undefined ? null : Number(digits) };
-    });
+  const search = foldText(q).replace(TITLE, '$1');
+  const all = [...new Set(search.split(' '))];
+  const words = all.filter((word) => !SEPARATOR.test(word));
+  return (words.length > 0 ? words : all).map((text) => {
+    // In "# 12", both words name case 12.
+    const digits = (SPACED_NUMBER.exec(search) ?? NUMBER.exec(text))?.[1];
+    return { text, vehicle: withoutHyphens(text), number: digits === undefined ? null : Number(digits) };
+  });
 }
 
 /** The case number that a search names outright: alone, or after a `#`. */
