@@ -95,6 +95,9 @@ test("the installed package's server runs the main job", async ({ page }) => {
       make: 'Volvo',
       model: 'FL',
     });
+    // The import's reader is a second program in the package.
+    const fleet = new Blob(['Regnr;Depå\nCD 456;North']);
+    expect(await api.spreadsheets.importVehicles(fleet, {})).toMatchObject({ created: 1 });
     const { id } = await api.cases.report({
       client_id: crypto.randomUUID(),
       vehicle_id: vehicle.id,

@@ -84,6 +84,35 @@ it('reads the letters of any Swedish list that Excel saved', async () => {
   );
 });
 
+it('reads UTF-8 that has one accent among many English words', async () => {
+  const others = 'AB2,Ford,Waiting for the inspection at the station in the morning\n'.repeat(20);
+  const { rows } = await read(`Registration,Make,Notes\nAB1,Citroën,\n${others}`);
+  expect(rows[0]!.cells.make).toBe('Citroën');
+});
+
+it('reads Windows-1252 that has next to no words', async () => {
+  const plates = Array.from({ length: 3000 }, (_, index) => `XQ ${index};`);
+  const file = iconv.encode(['VRM;Depå', 'XQZ 1;Umeå', ...plates].join('\r\n'), 'win1252');
+  expect((await read(file, 5000)).rows[0]!.cells.depot).toBe('Umeå');
+});
+
+it.each(['#N/A', '#SAKNAS!', '#REF!', '#VÄRDEFEL!', '#NAME?', '#DIV/0!'])(
+  'takes %s for an empty cell',
+  async (cell) => {
+    const { rows } = await read(`Reg;Make\nAB1;${cell}`);
+    expect(rows.map(readRow)).toEqual([{ values: { registration: 'AB1' } }]);
+  },
+);
+
+it.each(['abc 123;;', 'ABCD 123;;', '123456;Ford;', 'AB1;Ford;Total'])('%j is a vehicle', async (line) => {
+  expect(readRow((await read(`Reg;Make;Fuel card\n${line}`)).rows[0]!)).toHaveProperty('values');
+});
+
+it('refuses a count whose label is in an ignored column', async () => {
+  const { rows } = await read('Nr;Regnr\nAntal:;42');
+  expect(rows.map(readRow)).toMatchObject([{ problem: { key: 'row_not_vehicle' } }]);
+});
+
 it('takes the plainer of two headings for one field', () => {
   const fields = readHeader(['Location', 'Depot', 'Plate'])?.map(({ field }) => field);
   expect(fields).toEqual([null, 'depot', 'registration']);
@@ -92,6 +121,11 @@ it('takes the plainer of two headings for one field', () => {
 it.each([
   ['Göteborg;;', 'row_not_vehicle'],
   ['Totalt 2;;2', 'row_not_vehicle'],
+  ['42;;', 'row_not_vehicle'],
+  ['42;Total;', 'row_not_vehicle'],
+  ['42 fordon;;', 'row_not_vehicle'],
+  ['Sida 1;;', 'row_not_vehicle'],
+  ['2019-05-03;Volvo;2019', 'row_not_vehicle'],
   [';Volvo;2019', 'row_no_registration'],
   ['saknas;Volvo;2019', 'row_no_registration'],
   ['AB/12;Volvo;2019', 'registration_form'],

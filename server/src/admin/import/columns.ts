@@ -23,6 +23,9 @@ const HEADINGS: Record<ImportField, string> = {
   active: 'active, aktiv, aktivt',
 };
 
+/** How the label of a total begins. */
+export const TOTAL = /^(total|totals|totalt|summa|antal|count)\b/i;
+
 const KNOWN = Object.entries(HEADINGS).flatMap(([field, names]) =>
   names.split(',').map((name) => ({ field: field as ImportField, key: headingKey(name) })),
 );

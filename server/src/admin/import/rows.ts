@@ -10,6 +10,7 @@ import {
   type Vehicle,
 } from '@vehicle-cases/domain';
 import { z } from 'zod';
+import { TOTAL } from './columns';
 import type { TableRow } from './table';
 
 /** What a row says. A value that it leaves empty is absent. */
@@ -25,8 +26,11 @@ export interface Problem {
 }
 
 const DATE_CELL = /^(\d{4})-\d\d-\d\dT[\d:.]+Z$/;
-const NO_VALUE = /^([-–—?]+|#?n\/a|null|saknas|#saknas!|okänd|okänt|unknown)$/i;
-const TOTAL = /^(total|totals|totalt|summa|antal|count)\b/i;
+const NO_VALUE = /^([-–—?]+|#?n\/a|null|saknas|okänd|okänt|unknown)$/i;
+/** What a failed formula leaves in a CSV file, such as #REF! or #NAMN?. In a workbook, such a cell is read as empty. */
+const FORMULA_ERROR = /^#[\p{L}/0]+[!?]$/u;
+/** "Page" or "fordon", but not the letters of a plate. */
+const WORD = /\p{L}\p{Ll}{3}/u;
 /** "2019", and the same as a number format or a program writes it: "2 019", "2019,00". */
 const YEAR = /^(\d)[ ,.']?(\d{3})([.,]0+)?$/;
 const ANSWERS = new Map([
@@ -40,13 +44,11 @@ export function readRow(row: TableRow): { values: RowValues } | { problem: Probl
   if (row.problem) return { problem: { key: row.problem } };
   const filled = Object.entries(row.cells)
     .map(([field, cell]) => [field as ImportField, tidy(cell)] as const)
-    .filter(([, cell]) => cell !== '' && !NO_VALUE.test(cell));
+    .filter(([, cell]) => cell !== '' && !NO_VALUE.test(cell) && !FORMULA_ERROR.test(cell));
   const { registration, year, active, ...texts }: TableRow['cells'] = Object.fromEntries(filled);
 
   if (!registration) return { problem: { key: 'row_no_registration', field: 'registration' } };
-  if (TOTAL.test(registration) || (row.standsAlone && !/\d/.test(registration))) {
-    return { problem: { key: 'row_not_vehicle', field: 'registration' } };
-  }
+  if (isRemark(row, registration)) return { problem: { key: 'row_not_vehicle', field: 'registration' } };
   const garbled = filled.find(([, cell]) => cell.includes('\ufffd'));
   if (garbled) return { problem: { key: 'cell_garbled', field: garbled[0] } };
   const dated = filled.find(([field, cell]) => field !== 'year' && DATE_CELL.test(cell));
@@ -62,6 +64,13 @@ export function readRow(row: TableRow): { values: RowValues } | { problem: Probl
   if (checked.ok) return { values: checked.value };
   const [field, key] = Object.entries(checked.fields)[0]!;
   return { problem: { key, field: field as ImportField } };
+}
+
+/** A total, a count, a date, a heading or a page number that stands among the registrations. */
+function isRemark({ standsAlone, namesTotal }: TableRow, registration: string): boolean {
+  if (TOTAL.test(registration) || /^\d{4}-\d\d-\d\d$/.test(registration)) return true;
+  if (!/\p{L}/u.test(registration)) return standsAlone || namesTotal === true;
+  return standsAlone && (!/\d/.test(registration) || WORD.test(registration));
 }
 
 /** One space between words, and each accented letter in one piece. */

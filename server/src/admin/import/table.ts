@@ -1,15 +1,16 @@
+import { isUtf8 } from 'node:buffer';
 import type { ImportField, ImportResult, MessageKey } from '@vehicle-cases/domain';
 import { analyse } from 'chardet';
 import { unzipSync } from 'fflate';
 import iconv, { type Encoding } from 'iconv-lite';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
-import { readHeader } from './columns';
+import { readHeader, TOTAL } from './columns';
 
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
 const MAX_TITLE_ROWS = 50;
 /** Offered every encoding, chardet takes about one Swedish list in seven for Polish or Baltic, where å is ĺ. */
-const ENCODINGS = ['ASCII', 'UTF-8', 'UTF-16LE', 'UTF-16BE', 'ISO-8859-1', 'windows-1252'];
+const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'ISO-8859-1', 'windows-1252'];
 const SEPARATORS = [';', '\t', ',', '|'];
 /** Excel hides this first line, and numbers the rows from the next. */
 const SEPARATOR_LINE = /^"?sep=."?\n/i;
@@ -23,6 +24,8 @@ export interface TableRow {
   cells: Partial<Record<ImportField, string>>;
   /** Whether only one of its cells is filled, in a table of several columns. */
   standsAlone: boolean;
+  /** Whether any of its cells, in any column, begins with a word such as "Total". */
+  namesTotal?: boolean;
   problem?: MessageKey;
 }
 
@@ -75,17 +78,19 @@ function cellText(cell: unknown): string {
 
 /** A title above the header says nothing of the separator, so it is the one that gives the best header. */
 function fromText(bytes: Buffer, maxRows: number): Table | undefined {
-  const encoding = analyse(bytes).find(({ name }) => ENCODINGS.includes(name))!.name;
-  const text = iconv
-    .decode(bytes, encoding as Encoding)
-    .replace(/\r\n?/g, '\n')
-    .replace(SEPARATOR_LINE, '');
+  const text = iconv.decode(bytes, encodingOf(bytes)).replace(/\r\n?/g, '\n').replace(SEPARATOR_LINE, '');
   const starts = SEPARATORS.flatMap((separator) => {
     const start = tableOf(splitLines(text, separator, MAX_TITLE_ROWS), null);
     return start ? { ...start, separator } : [];
   });
   const best = bestOf(starts);
   return best && tableOf(splitLines(text, best.separator, 2 * maxRows), null);
+}
+
+/** chardet goes by the words, so it takes English UTF-8 with one "ë" for Latin-1, and has no answer for bare plates. */
+function encodingOf(bytes: Buffer): Encoding {
+  if (isUtf8(bytes)) return 'utf8';
+  return (analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name ?? 'windows-1252') as Encoding;
 }
 
 function splitLines(text: string, delimiter: string, most: number): Line[] {
@@ -135,6 +140,7 @@ function tableOf(lines: Line[], sheet: string | null): Table | undefined {
         row,
         cells: Object.fromEntries(understood),
         standsAlone: named.length > 1 && cells.filter(Boolean).length === 1,
+        namesTotal: cells.some((cell) => TOTAL.test(cell)) || undefined,
         problem: hasBadQuotes ? 'row_quotes' : isTooWide ? 'row_too_wide' : undefined,
       };
     });
