@@ -61,7 +61,7 @@ export class ImportPlan {
       depot === undefined ? (before?.depot_id ?? this.options.depotId) : this.findDepot(depot, before);
     if (typeof depotId === 'object') return depotId;
 
-    const base = before ?? this.newVehicle(registration);
+    const base = before ?? this.vehicleToAdd(registration);
     this.rowOf.set(base.id, row).set(registration, row);
     if (!before && depot === undefined) this.withoutDepot++;
     if (depotId === undefined) return { key: 'row_no_depot', field: 'registration' };
@@ -86,7 +86,7 @@ export class ImportPlan {
     return registration === key ? alike : alike.filter((vehicle) => vehicle.registration === key);
   }
 
-  private newVehicle(registration: string): Vehicle {
+  private vehicleToAdd(registration: string): Vehicle {
     const blank = { depot_id: '', fleet_number: null, make: '', model: '', year: null, active: true };
     const vehicle = { id: randomUUID(), org_id: this.options.orgId, registration, ...blank };
     addTo(this.byKey, registrationKey(registration), vehicle);
