@@ -18,7 +18,7 @@ const statuses = (answers) => answers.map(({ status }) => status).sort();
 
 test("two cases marked as each other's duplicate at once have one winner, which holds the vehicle", async () => {
   const org = await makeOrganisation(server);
-  for (const _ of oneTo(10)) {
+  for (let round = 0; round < 10; round++) {
     const [a, b] = [await reportCase(org, { drivable: false }), await reportCase(org)];
     const answers = await Promise.all([
       tryAction(org.handler, a, 'duplicate', { to: b.id }),
@@ -33,7 +33,7 @@ test("two cases marked as each other's duplicate at once have one winner, which 
 
 test('a duplicate and the resolving of its main case have one winner, and lose no hold', async () => {
   const org = await makeOrganisation(server);
-  for (const _ of oneTo(10)) {
+  for (let round = 0; round < 10; round++) {
     const [main, duplicate] = [await caseIn(org, 'assigned'), await reportCase(org, { drivable: false })];
     const answers = await Promise.all([
       tryAction(org.handler, duplicate, 'duplicate', { to: main.id }),

@@ -24,7 +24,8 @@ test('Take is refused when it would pass over more cases than its sender was tol
 });
 
 test('Reject then Reopen is no way past the queue', async () => {
-  for (const _ of [1, 2]) await reportCase(org);
+  await reportCase(org);
+  await reportCase(org);
   const rejected = await act(org.handler, await reportCase(org), 'reject', { text: 'Not now' });
   expect(rejected.would_pass_over).toBe(2);
   const reopened = await act(org.handler, rejected, 'reopen');

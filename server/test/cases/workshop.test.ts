@@ -208,7 +208,7 @@ test("staff add 24 work photos apart from the report's, and the reporter sees th
     form.append('kind', 'work');
     return upload(org.handler, closed, form);
   };
-  for (const _ of oneTo(24)) expect((await addWorkPhoto()).body.kind).toBe('work');
+  for (let round = 0; round < 24; round++) expect((await addWorkPhoto()).body.kind).toBe('work');
   expect((await addWorkPhoto()).body.code).toBe('too_many_photos');
   expect((await upload(org.reporter, closed)).body.kind).toBe('report');
   expect((await readCase(org.reporter, closed)).photos).toHaveLength(25);
