@@ -38,6 +38,8 @@ async function takeNextAndResolve(page) {
   await button(page, 'Take next').click();
   await chooseFromMore(page, 'Resolve');
   await button(page, 'Part replaced').click();
+  // The form asks this only when the case holds its vehicle.
+  for (const lift of await page.getByRole('radio', { name: /^Lift the stop/ }).all()) await lift.click();
   await button(page, 'Resolve case').click();
   await expect(summary(page)).toContainText('Resolved');
 }

@@ -2,7 +2,6 @@ import {
   can,
   PAGE_SIZE,
   presentCase,
-  refusal,
   type CaseQuery,
   type CaseRow,
   type NamedCase,
@@ -12,13 +11,10 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned, runPrepared } from '../db/prepared';
 import { pageOf } from '../platform/cursor';
-import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
 import { NAME_JOINS, NAMED_CASE } from './columns';
-import { allOf } from './filters';
-import type { Order } from './order';
-import { searchCondition } from './search';
-import { firstCases, selectionOf } from './selection';
+import { searchNumbers } from './search';
+import { firstCases, firstNumbers, selectionOf } from './selection';
 import { viewpointOf } from './viewpoint';
 
 // Staff read a case's place off their list. A reporter's list holds only their own cases.
@@ -33,41 +29,24 @@ export async function listCases(
   size = PAGE_SIZE,
 ): Promise<Page<CaseRow>> {
   const limit = size + 1;
-  const { first, order } = await listedCases(db, caller, query, now, limit);
-
+  const selection = selectionOf(caller, query, now);
+  const { order } = selection;
   const named = (cases: RawBuilder<unknown>): RawBuilder<NamedCase> =>
     sql`select ${NAMED_CASE} ${can(caller.role, 'see_all_cases') ? sql`` : QUEUE_POSITION} from ${cases} c ${NAME_JOINS} ${order.clause}`;
-  // A filter may pass over many cases. Asked only for numbers, it can do so within an index.
-  const byNumber = sql`(
-    select * from cases c
-    where c.org_id = ${caller.org_id} and c.number = any(array(select number from ${first} c))
-    limit ${sql.lit(limit)})`;
-  const rows = await (isEverydayList(query)
-    ? runPrepared(db, named(first))
-    : runPlanned(db, named(byNumber)));
+  const numbered = (numbers: unknown): RawBuilder<NamedCase> =>
+    named(sql`(
+      select * from cases c where c.org_id = ${caller.org_id} and c.number = any(${numbers}) limit ${sql.lit(limit)})`);
+
+  let rows: NamedCase[];
+  if (query.q) rows = await runPrepared(db, numbered(await searchNumbers(db, query.q, selection, limit)));
+  else if (isEverydayList(query)) rows = await runPrepared(db, named(firstCases(selection, limit)));
+  else rows = await runPlanned(db, numbered(sql`array(${firstNumbers(selection, limit)})`));
   const viewpoint = viewpointOf(caller, now);
   return pageOf(
     rows.map((row) => presentCase(row, viewpoint)),
     size,
     order.keyOf,
   );
-}
-
-/** A subquery for the first cases that the filters and the search give, and the order that they are in. */
-export async function listedCases(
-  db: Db,
-  caller: Caller,
-  query: CaseQuery,
-  now: Date,
-  limit: number,
-): Promise<{ first: RawBuilder<unknown>; order: Order }> {
-  if (query.flag && !can(caller.role, 'see_all_cases')) refuse(refusal('forbidden'));
-  const selection = selectionOf(caller, query, now);
-  const found = query.q && (await searchCondition(db, query.q, selection, limit));
-  return {
-    first: firstCases({ ...selection, where: allOf([selection.where, found]) }, limit),
-    order: selection.order,
-  };
 }
 
 /** The queue, Mine, Home and History. Other filters come in too many shapes, and their best plan varies by value. */

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned, runPrepared } from '../db/prepared';
 import { allOf, type Condition } from './filters';
-import { firstCases, type Selection } from './selection';
+import { firstCases, firstNumbers, type Selection } from './selection';
 
 // How many rows from the top of the list are read, at first and when those hold a few matches.
 export const FIRST_LOOK = 500;
@@ -18,28 +18,31 @@ interface Word extends SearchWord {
 }
 
 /**
- * A condition that holds for the first matches of a selection, and for no case that does not match.
- * A common word fills a page from the top of the list, where the indexes would gather all its matches.
- * So the top is read first, and the indexes are asked only when that leaves the page short.
+ * The numbers of a selection's first matches, in its order. A common word fills a page from the top of the list,
+ * where the indexes would gather all its matches. So the top is read first, and the indexes are asked only when
+ * that leaves the page short.
  */
-export async function searchCondition(
+export async function searchNumbers(
   db: Db,
   q: string,
   selection: Selection,
   limit: number,
-): Promise<Condition> {
+): Promise<number[]> {
   const words = await Promise.all(searchWords(q).map((word) => withVehicles(db, word)));
-  const narrowest = words
-    .filter(namesCaseOrVehicle)
-    .sort((a, b) => a.vehicleIds.length - b.vehicleIds.length)[0];
-  // A whole registration or "#12" is too rare in descriptions for the top of the list to be worth reading.
-  if (narrowest && /\d/.test(narrowest.text) && isRare(narrowest)) return indexedMatches(words, narrowest);
-
-  let top = await matchesAtTop(db, words, selection, limit, FIRST_LOOK);
-  if (!top.suffices && top.numbers.length >= PROMISING_MATCHES) {
-    top = await matchesAtTop(db, words, selection, limit, LONGER_LOOK);
+  if (!words.some(isRare)) {
+    const top = await matchesAtTop(db, words, selection, limit, [1, FIRST_LOOK]);
+    if (top.suffices) return top.numbers;
+    if (top.numbers.length >= PROMISING_MATCHES) {
+      const more = await matchesAtTop(db, words, selection, limit - top.numbers.length, [
+        FIRST_LOOK,
+        LONGER_LOOK,
+      ]);
+      if (more.suffices) return [...top.numbers, ...more.numbers];
+    }
   }
-  return top.suffices ? sql`c.number = any(${top.numbers})` : indexedMatches(words, narrowest);
+  const where = allOf([selection.where, indexedMatches(words)]);
+  const rows = await runPlanned(db, firstNumbers({ ...selection, where }, limit));
+  return rows.map(({ number }) => number);
 }
 
 async function withVehicles(db: Db, word: SearchWord): Promise<Word> {
@@ -55,8 +58,9 @@ function namesCaseOrVehicle({ number, vehicleIds }: Word): boolean {
   return number !== null || vehicleIds.length > 0;
 }
 
+/** A whole registration, a fault code or a long case number, which few descriptions hold. */
 function isRare({ text, vehicleIds }: Word): boolean {
-  return text.length >= 5 && vehicleIds.length <= 1;
+  return /\d/.test(text) && text.length >= 5 && vehicleIds.length <= 1;
 }
 
 /** They suffice when they fill the page, or when the list ends above `depth`. The row at `depth` shows that it did not. */
@@ -65,7 +69,7 @@ async function matchesAtTop(
   words: Word[],
   selection: Selection,
   limit: number,
-  depth: number,
+  [start, depth]: [number, number],
 ): Promise<{ numbers: number[]; suffices: boolean }> {
   const { order } = selection;
   const rows = await runPlanned(
@@ -75,7 +79,7 @@ async function matchesAtTop(
         select ${order.columns}, c.org_id, c.vehicle_id, row_number() over (${order.clause} rows current row) as place
         from ${firstCases(selection, depth)} c
       ) c
-      where c.place = ${depth} or ${matchesEvery(words)}
+      where c.place = ${depth} or (c.place >= ${start} and ${matchesEvery(words)})
       ${order.clause} limit ${limit}`,
   );
   const numbers = rows.filter(({ place }) => place < depth).map(({ number }) => number);
@@ -83,11 +87,16 @@ async function matchesAtTop(
 }
 
 /**
- * The indexes give the cases that match the words which only a description can hold, and the narrowest of the
- * others. Those cases are then checked for the rest.
+ * The indexes give the cases that match one rare word, or else the words which only a description can hold and
+ * the narrowest of the others. Those cases are then checked for the rest.
  */
-function indexedMatches(words: Word[], narrowest: Word | undefined): Condition {
-  const inText = words.filter((word) => !namesCaseOrVehicle(word));
+function indexedMatches(words: Word[]): Condition {
+  const rare = words.find(isRare);
+  const lookedUp = rare ? [rare] : words;
+  const inText = lookedUp.filter((word) => !namesCaseOrVehicle(word));
+  const [narrowest] = lookedUp
+    .filter(namesCaseOrVehicle)
+    .sort((a, b) => a.vehicleIds.length - b.vehicleIds.length);
   const textIsNarrower =
     inText.some(({ text }) => text.length >= 3) && (narrowest?.vehicleIds.length ?? 0) > FEW_VEHICLES;
   const other = textIsNarrower ? undefined : narrowest;

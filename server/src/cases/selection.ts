@@ -1,6 +1,7 @@
-import { isLasting, type CaseQuery } from '@vehicle-cases/domain';
+import { can, isLasting, refusal, type CaseQuery } from '@vehicle-cases/domain';
 import { dayStart } from '@vehicle-cases/domain/calendar';
 import { sql, type RawBuilder } from 'kysely';
+import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
 import { allOf, filterCondition, type Condition } from './filters';
 import { orderOf, type Order } from './order';
@@ -18,6 +19,7 @@ export interface Selection {
 
 export function selectionOf(caller: Caller, query: CaseQuery, now: Date): Selection {
   const { cursor, flag, sort = 'priority', date, from } = query;
+  if (flag && !can(caller.role, 'see_all_cases')) refuse(refusal('forbidden'));
   const order = orderOf(query);
   // Flagged cases have indexes of their own in the other orders.
   const isUnindexed = sort === 'due' || (sort !== 'priority' && date === 'closed');
@@ -38,4 +40,9 @@ export function firstCases({ where, order, gatherFirst }: Selection, count: numb
   // OFFSET keeps the planner from merging the two levels.
   const source = gatherFirst ? sql`select * from (${all} offset 0) c` : all;
   return sql`(${source} ${order.clause} limit ${sql.lit(count)})`;
+}
+
+/** A filter may pass over many cases. Asked only for numbers, it can do so within an index. */
+export function firstNumbers(selection: Selection, count: number): RawBuilder<{ number: number }> {
+  return sql`select number from ${firstCases(selection, count)} c ${selection.order.clause}`;
 }

@@ -14,7 +14,8 @@ import { asCaller, type Routes } from '../platform/routes';
 import type { Caller } from '../platform/sessions';
 import { workbookBody, workbookResponse } from '../platform/workbook';
 import { NAME_JOINS, NAMED_CASE } from './columns';
-import { listedCases } from './list';
+import { searchNumbers } from './search';
+import { firstNumbers, selectionOf } from './selection';
 import { caseColumns } from './workbook-columns';
 
 const BATCH_SIZE = 500;
@@ -54,10 +55,13 @@ export const caseWorkbookRoutes: Routes = async (app, services) => {
 };
 
 async function listNumbers(db: Db, caller: Caller, query: CaseQuery, now: Date): Promise<number[]> {
-  const { first, order } = await listedCases(db, caller, query, now, MAX_EXPORTED_CASES + 1);
-  const rows = await runPlanned(db, sql<{ number: number }>`select c.number from ${first} c ${order.clause}`);
-  if (rows.length > MAX_EXPORTED_CASES) refuse(refusal('invalid_input', 'too_many_to_export'));
-  return rows.map(({ number }) => number);
+  const [selection, limit] = [selectionOf(caller, query, now), MAX_EXPORTED_CASES + 1];
+  const numbers = query.q
+    ? await searchNumbers(db, query.q, selection, limit)
+    : (await runPlanned(db, firstNumbers(selection, limit))).map(({ number }) => number);
+  return numbers.length > MAX_EXPORTED_CASES
+    ? refuse(refusal('invalid_input', 'too_many_to_export'))
+    : numbers;
 }
 
 function readCases(db: Db, { org_id }: Caller, numbers: number[]): Promise<NamedCase[]> {

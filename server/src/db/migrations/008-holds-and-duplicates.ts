@@ -85,7 +85,7 @@ create index cases_flagged on cases (org_id, created_at, number)
   include (lasting_flags, priority, status, closed_at, depot_id, vehicle_id, category_id, assignee_id, duplicate_of)
   where lasting_flags <> '{}';
 create index cases_flagged_by_priority on cases (org_id, priority, created_at, number)
-  include (lasting_flags, status, closed_at, depot_id, vehicle_id, category_id, assignee_id, duplicate_of)
+  include (lasting_flags, status, closed_at, due_order, depot_id, vehicle_id, category_id, assignee_id, duplicate_of)
   where lasting_flags <> '{}';
 create index cases_by_deadline on cases (org_id, due_order, number)
   include (status, priority, created_at, closed_at, depot_id, vehicle_id, category_id);

@@ -13,9 +13,9 @@ language plpgsql stable strict security definer set search_path = public, pg_tem
 declare
   -- A word with no trigram is kept off the index, since reading all of that is slower than reading the table.
   conditions text := (
-    select string_agg(case when word ~ '[[:alnum:]]{3}|[^[:alnum:]][[:alnum:]]'
-      then format('folded like %L', '%' || regexp_replace(word, '[\\\\%_]', '\\\\\\&', 'g') || '%')
-      else format('strpos(folded, %L) > 0', word) end, ' and ')
+    select string_agg(format(
+      case when word ~ '[[:alnum:]]{3}|[^[:alnum:]][[:alnum:]]' then 'folded like %L' else '(folded like %L) is true' end,
+      '%' || regexp_replace(word, '[\\\\%_]', '\\\\\\&', 'g') || '%'), ' and ')
     from unnest(words) word);
 begin
   return query execute
