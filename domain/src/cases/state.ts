@@ -93,18 +93,24 @@ export function applyEvent(state: CaseState, event: CaseEvent): CaseState {
   const raised = flagsRaisedBy(state, event);
   // Conflict checks compare `updated_at`, so it moves even when the clock stands still or steps back.
   const updatedMs = Math.max(Date.parse(event.created_at), Date.parse(state.updated_at) + 1);
-  return {
-    ...state,
-    ...fieldsChangedBy(state, event),
-    ...holdAfter(state, event),
-    ...figuresChangedBy(state, event, raised),
-    lasting_flags: LASTING_FLAGS.filter(
-      (flag) => raised.includes(flag) || state.lasting_flags.includes(flag),
-    ),
+  const chain: Partial<CaseState> = {
     updated_at: new Date(updatedMs).toISOString(),
     last_seq: event.seq,
     fingerprint: event.hash,
   };
+  if (raised.length > 0) {
+    chain.lasting_flags = LASTING_FLAGS.filter(
+      (flag) => raised.includes(flag) || state.lasting_flags.includes(flag),
+    );
+  }
+  const changes = [
+    fieldsChangedBy(state, event),
+    holdAfter(state, event),
+    figuresChangedBy(state, event, raised),
+    chain,
+  ];
+  // A copy that is then changed is several times as fast as an object of several spreads.
+  return Object.assign({ ...state }, ...changes);
 }
 
 function fieldsChangedBy(state: CaseState, event: CaseEvent): Partial<CaseState> {
