@@ -159,5 +159,7 @@ export function eventsOfType<Event extends { type: string }, Type extends Event[
   events: Event[],
   ...types: Type[]
 ): Extract<Event, { type: Type }>[] {
-  return events.filter((event): event is Extract<Event, { type: Type }> => types.includes(event.type as Type));
+  return events.filter((event): event is Extract<Event, { type: Type }> =>
+    types.includes(event.type as Type),
+  );
 }

@@ -26,7 +26,10 @@ export const namedNoteSchema = caseNoteSchema.extend({
   author_name: z.string(),
   author_name_then: z.string(),
   erased: z.boolean(),
-  erases: z.uuid().nullable().meta({ description: 'On the entry that records the erasure of a note: that note' }),
+  erases: z
+    .uuid()
+    .nullable()
+    .meta({ description: 'On the entry that records the erasure of a note: that note' }),
 });
 export type NamedNote = z.infer<typeof namedNoteSchema>;
 

@@ -38,7 +38,11 @@ export function erasablePart(event: CaseEvent, events: CaseEvent[]): ErasedPart 
 
 /** The event whose text stands on the row of a closed case. */
 export function closingEvent<Event extends CaseEvent>(events: Event[]): Event | undefined {
-  const last = eventsOfType<CaseEvent, 'status_changed' | 'reopened'>(events, 'status_changed', 'reopened').at(-1);
+  const last = eventsOfType<CaseEvent, 'status_changed' | 'reopened'>(
+    events,
+    'status_changed',
+    'reopened',
+  ).at(-1);
   return last && isClosed(last.to_value) ? (last as Event) : undefined;
 }
 

@@ -29,11 +29,9 @@ export type Inclusion = z.infer<typeof inclusionSchema>;
 
 export const caseProofSchema = z.object({
   checkpoint: checkpointSchema,
-  entries: z
-    .int()
-    .meta({
-      description: 'How many the ledger has for the case. More than are listed means that one was removed.',
-    }),
+  entries: z.int().meta({
+    description: 'How many the ledger has for the case. More than are listed means that one was removed.',
+  }),
   events: z.array(inclusionSchema.extend({ seq: z.int() })),
   notes: z.array(inclusionSchema.extend({ id: z.uuid(), salt: z.uuid().nullable() })),
 });

@@ -41,7 +41,11 @@ export function Duplicates({ item }: { item: FullCase }): ReactElement | null {
         <ListRow
           key={id}
           title={`#${number} · ${reporter_name}`}
-          detail={[format.date(created_at), number < item.number && t('handling.duplicate.earlier'), count > 0 && t('handling.duplicate.photos', { count })]
+          detail={[
+            format.date(created_at),
+            number < item.number && t('handling.duplicate.earlier'),
+            count > 0 && t('handling.duplicate.photos', { count }),
+          ]
             .filter(Boolean)
             .join(' · ')}
           onPress={() => push(id)}

@@ -177,7 +177,8 @@ export const workshop = defineTexts({
       confirm: 'Lägg till i ärendet',
       choose: 'Ta eller välj ett foto först.',
       event: 'lade till ett arbetsfoto',
-      recovered: 'Det du valde till ärende #{{number}} är inte skickat än. Det finns där under Mer, Lägg till foto.',
+      recovered:
+        'Det du valde till ärende #{{number}} är inte skickat än. Det finns där under Mer, Lägg till foto.',
       lost: 'Allt du valde till ärende #{{number}} kunde inte sparas. Titta under Mer, Lägg till foto.',
       full: 'Ett ärende kan ha högst {{max}} arbetsfoton, så fler kan inte läggas till.',
       discard: { title: 'Slänga fotona?', message: 'De tas bort från enheten.', confirmLabel: 'Släng' },

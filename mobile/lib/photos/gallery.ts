@@ -13,7 +13,10 @@ export interface WorkPhotoCase {
 let unanswered = false;
 
 /** Opens the system's picker, which needs no permission. A browser ignores the limit. */
-export async function pickFromGallery(limit: number, workCase: WorkPhotoCase | null = null): Promise<string[]> {
+export async function pickFromGallery(
+  limit: number,
+  workCase: WorkPhotoCase | null = null,
+): Promise<string[]> {
   // After a call that Android left unanswered, the library reports every later one as cancelled.
   if (unanswered) throw new Error('The picker cannot open until the app is restarted');
   writeJson(cacheStorage, OPENED_FOR, workCase);

@@ -12,7 +12,8 @@ export function useOtherOpenCases({
 }: CaseRow): Pick<UseQueryResult<CaseRow[]>, 'data' | 'error'> & { refetch(): unknown } {
   const { data, error, refetch } = useLiveQuery({
     queryKey: caseKeys.openOnVehicle(vehicle_id),
-    queryFn: (): Promise<Page<CaseRow>> => api.cases.list({ vehicle: vehicle_id, status: ['open'], sort: 'age' }),
+    queryFn: (): Promise<Page<CaseRow>> =>
+      api.cases.list({ vehicle: vehicle_id, status: ['open'], sort: 'age' }),
     enabled: useCan('see_all_cases'),
   });
   return { data: data?.items.filter((other) => other.id !== id), error, refetch };

@@ -89,12 +89,18 @@ export function useWorkPhotos(item: FullCase, onSent: () => void): WorkPhotos {
   const upload = useMutation({ mutationFn: sendAll, onSuccess: onSent });
 
   function forget(done: PhotoFile[]): void {
-    writeChosen(key, stored().filter(({ id }) => !done.some((photo) => photo.id === id)));
+    writeChosen(
+      key,
+      stored().filter(({ id }) => !done.some((photo) => photo.id === id)),
+    );
     removeFiles(done);
   }
 
   function mark(id: string, removed: boolean): void {
-    writeChosen(key, stored().map((photo) => (photo.id === id ? { ...photo, removed } : photo)));
+    writeChosen(
+      key,
+      stored().map((photo) => (photo.id === id ? { ...photo, removed } : photo)),
+    );
   }
 
   async function add(uris: string[]): Promise<void> {
@@ -102,8 +108,9 @@ export function useWorkPhotos(item: FullCase, onSent: () => void): WorkPhotos {
     setProblems(NO_PROBLEMS);
     setPreparing((count) => count + taken.length);
     for (const uri of taken) {
-      await keepChosen(key, uri)
-        .catch(() => setProblems((before) => ({ ...before, unreadable: before.unreadable + 1 })));
+      await keepChosen(key, uri).catch(() =>
+        setProblems((before) => ({ ...before, unreadable: before.unreadable + 1 })),
+      );
       setPreparing((count) => count - 1);
     }
   }

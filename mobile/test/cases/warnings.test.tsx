@@ -62,21 +62,27 @@ it('Correct says that the stop moves with the vehicle', async () => {
   await screen.findByText(/^The stop moves from ABC-123 .* without a repair\.$/);
 });
 
-it.each(['resolve', 'assign'])('Hand back keeps its text as a note after a colleague’s %s', async (action) => {
-  const taken = await actOn(org.handler, await reported('low'), { type: 'take' });
-  await openAs(org.handler, `cases/${taken.id}/hand_back`);
-  await type('Why are you handing it back?', 'Off sick from tomorrow');
-  await actOn(org.manager, taken, { type: action, to: org.admin.id, text: 'Seen to' });
-  await press('Hand back case');
-  await press('Save as note');
-  await screen.findByTestId('case-summary');
-  expect(await textsOf(org.handler, taken)).toEqual(['Seen to', 'Off sick from tomorrow']);
-  expect(await textsOf(org.reporter, taken)).toEqual(['Seen to']);
-});
+it.each(['resolve', 'assign'])(
+  'Hand back keeps its text as a note after a colleague’s %s',
+  async (action) => {
+    const taken = await actOn(org.handler, await reported('low'), { type: 'take' });
+    await openAs(org.handler, `cases/${taken.id}/hand_back`);
+    await type('Why are you handing it back?', 'Off sick from tomorrow');
+    await actOn(org.manager, taken, { type: action, to: org.admin.id, text: 'Seen to' });
+    await press('Hand back case');
+    await press('Save as note');
+    await screen.findByTestId('case-summary');
+    expect(await textsOf(org.handler, taken)).toEqual(['Seen to', 'Off sick from tomorrow']);
+    expect(await textsOf(org.reporter, taken)).toEqual(['Seen to']);
+  },
+);
 
 it('Reopen warns the member whose rating promoted the case, and no other', async () => {
   await reported(null);
-  const { id } = await actOn(org.handler, await reported('critical'), { type: 'reject', text: 'Normal wear' });
+  const { id } = await actOn(org.handler, await reported('critical'), {
+    type: 'reject',
+    text: 'Normal wear',
+  });
   await openAs(org.handler, `cases/${id}/reopen`);
   await screen.findByText(/^Your own rating moved/);
   await openAs(org.manager, `cases/${id}/reopen`);

@@ -22,7 +22,13 @@ export async function createCategory(db: Db, author: Author, values: NewCategory
   const after = { suggested_severity: null, active: true, ...values };
   const category = { id: randomUUID(), org_id: author.orgId, ...after };
   await db.insertInto('categories').values(category).execute();
-  await logEntry(db, author, { subject: 'category', subject_id: category.id, subject_name: category.name, action: 'created', after });
+  await logEntry(db, author, {
+    subject: 'category',
+    subject_id: category.id,
+    subject_name: category.name,
+    action: 'created',
+    after,
+  });
   return category;
 }
 
@@ -35,6 +41,12 @@ export async function changeCategory(
   const before = found(await findCategory(db, author.orgId, id));
   const category = { ...before, ...values };
   await db.updateTable('categories').set(category).where('id', '=', id).execute();
-  await logChange(db, author, { subject: 'category', subject_id: id, subject_name: category.name }, before, category);
+  await logChange(
+    db,
+    author,
+    { subject: 'category', subject_id: id, subject_name: category.name },
+    before,
+    category,
+  );
   return category;
 }

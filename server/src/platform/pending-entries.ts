@@ -92,7 +92,9 @@ export async function forEachOrganisation<Item extends { org_id: string }>(
   let hasMore = false;
   for (const organisation of organisations) {
     const unfinished = await database
-      .asOwner(async (db) => !(await tryAdvisoryLock(db, workerLock(organisation.org_id))) || work(db, organisation))
+      .asOwner(
+        async (db) => !(await tryAdvisoryLock(db, workerLock(organisation.org_id))) || work(db, organisation),
+      )
       .catch((error: unknown) => void failures.push(onFailure(organisation, error)));
     if (unfinished) hasMore = true;
   }
