@@ -27,6 +27,7 @@ import { serveHealth } from './platform/health';
 import { createHttpServer } from './platform/http';
 import { smtpMailer } from './platform/mailer';
 import { serveOpenApi } from './platform/openapi';
+import { queueRoutes } from './platform/queues';
 import { deactivationChecker, liveSessionFinder, sessionFinder } from './platform/sessions';
 import type { ServerSettings } from './platform/settings';
 import { tokenChecker } from './platform/stored-tokens';
@@ -57,6 +58,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     isDeactivated: deactivationChecker(database),
   };
   await guardRoutes(app, lookups, settings.rateLimitPerMinute);
+  queueRoutes(app);
   await serveOpenApi(app);
   await app.register(webApp, { folder: parts.webFolder });
 

@@ -21,6 +21,14 @@ export const serviceMessages = {
     en: 'This session has too many live connections open.',
     sv: 'Sessionen har för många direktanslutningar öppna.',
   },
+  queue_full: {
+    en: 'Your organisation has too many requests waiting. Try again in a moment.',
+    sv: 'Din organisation har för många anrop som väntar. Försök igen om en stund.',
+  },
+  spool_failed: {
+    en: 'The server cannot take in files just now. Try again in a moment.',
+    sv: 'Servern kan inte ta emot filer just nu. Försök igen om en stund.',
+  },
   unavailable: {
     en: 'The server cannot reach its database. Try again in a moment.',
     sv: 'Servern når inte sin databas. Försök igen om en stund.',

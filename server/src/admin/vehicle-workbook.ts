@@ -1,11 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Vehicle } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { asCaller, type Routes } from '../platform/routes';
 import { workbookBody, workbookResponse, type Column } from '../platform/workbook';
 import { plateOrder, selectVehicles } from './vehicles';
-
-const BATCH_SIZE = 1000;
 
 type Row = Vehicle & { depot_name: string };
 
@@ -24,7 +21,7 @@ export const vehicleWorkbookRoutes: Routes = async (app, services) => {
   app.get(
     '/exports/vehicles.xlsx',
     {
-      config: { access: 'administer' },
+      config: { access: 'administer', queue: 'exports' },
       schema: {
         summary: 'The fleet as a workbook, which imports again unchanged',
         response: { 200: workbookResponse },
@@ -37,11 +34,8 @@ export const vehicleWorkbookRoutes: Routes = async (app, services) => {
           .orderBy(plateOrder(sql.ref('registration')))
           .execute(),
       );
-      async function* batches(): AsyncGenerator<Row[]> {
-        while (vehicles.length > 0) yield await setImmediate(vehicles.splice(0, BATCH_SIZE));
-      }
       const title = { en: 'Vehicles', sv: 'Fordon' };
-      return workbookBody(reply, { fileName: 'vehicles.xlsx', title, columns: COLUMNS, batches: batches() });
+      return workbookBody(reply, { fileName: 'vehicles.xlsx', title, columns: COLUMNS, batches: [vehicles] });
     },
   );
 };

@@ -50,6 +50,14 @@ export async function listCases(
 }
 
 /** The queue, Mine, Home and History. Other filters come in too many shapes, and their best plan varies by value. */
-function isEverydayList({ status, depot, assignee, date, cursor, sort, ...others }: CaseQuery): boolean {
+export function isEverydayList({
+  status,
+  depot,
+  assignee,
+  date,
+  cursor,
+  sort,
+  ...others
+}: CaseQuery): boolean {
   return sort !== 'due' && Object.values(others).every((value) => value === undefined);
 }

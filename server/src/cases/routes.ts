@@ -13,6 +13,7 @@ import {
   pageSchema,
   takeNextSchema,
   vehicleHistorySchema,
+  type CaseQuery,
 } from '@vehicle-cases/domain';
 import { z } from 'zod';
 import { callerOf } from '../platform/guard';
@@ -20,7 +21,7 @@ import { asCaller, idParams, type Routes } from '../platform/routes';
 import { act } from './act';
 import { readCase } from './detail';
 import { exportCase } from './export';
-import { listCases } from './list';
+import { isEverydayList, listCases } from './list';
 import { addNote } from './notes';
 import { readOverview } from './overview';
 import { fileReport } from './report';
@@ -109,7 +110,10 @@ export const caseRoutes: Routes = async (app, services) => {
   app.get(
     '/cases',
     {
-      config: { access: 'read_cases' },
+      config: {
+        access: 'read_cases',
+        queue: ({ query }) => (isEverydayList(query as CaseQuery) ? 'everyday' : 'searches'),
+      },
       schema: {
         summary: 'List, filter and search cases',
         querystring: caseQuerySchema,
@@ -146,7 +150,7 @@ export const caseRoutes: Routes = async (app, services) => {
   app.get(
     '/vehicles/:id/history',
     {
-      config: { access: 'see_all_cases' },
+      config: { access: 'see_all_cases', queue: 'heavy' },
       schema: {
         summary: "A vehicle's cases in a period, in full, for its PDF",
         params: idParams,

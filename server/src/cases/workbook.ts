@@ -24,7 +24,7 @@ export const caseWorkbookRoutes: Routes = async (app, services) => {
   app.get(
     '/exports/cases.xlsx',
     {
-      config: { access: 'read_cases' },
+      config: { access: 'read_cases', queue: 'exports' },
       schema: {
         summary: 'What GET /cases lists for these filters, as a workbook of up to 50,000 cases',
         querystring: caseFiltersSchema,

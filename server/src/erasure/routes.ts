@@ -31,7 +31,7 @@ export const erasureRoutes: Routes<ErasureServices & { database: Database; photo
   app.route({
     method: 'POST',
     url: '/cases/:id/erase',
-    config: { access: 'administer' },
+    config: { access: 'administer', queue: 'heavy' },
     schema: {
       summary: "Erase an event's text, a report's description and place, a photo or a note, for good",
       params: idParams,
@@ -59,7 +59,7 @@ export const erasureRoutes: Routes<ErasureServices & { database: Database; photo
   app.route({
     method: 'POST',
     url: '/members/:id/anonymise',
-    config: { access: 'administer' },
+    config: { access: 'administer', queue: 'heavy' },
     schema: {
       summary: "Remove a deactivated member's names, email and link to Google, for good",
       params: idParams,
@@ -83,7 +83,7 @@ export const erasureRoutes: Routes<ErasureServices & { database: Database; photo
   app.route({
     method: 'DELETE',
     url: '/me',
-    config: { access: 'session' },
+    config: { access: 'session', queue: 'heavy' },
     schema: { summary: 'Delete your account, in every organisation', response: { 204: z.undefined() } },
     async handler(request, reply) {
       const { user_id } = sessionOf(request);

@@ -1,6 +1,6 @@
 import { idField, MAX_PHOTO_BYTES, PHOTO_KINDS } from '@vehicle-cases/domain';
 import { z } from 'zod';
-import { fileField, formReader } from '../platform/file-form';
+import { fileField } from '../platform/file-form';
 
 export const photoFormSchema = z.object({
   client_id: idField,
@@ -8,8 +8,9 @@ export const photoFormSchema = z.object({
   file: fileField('JPEG or PNG, at most 1,500,000 bytes'),
 });
 
-export const readPhotoForm = formReader({
+export const PHOTO_FORM_RULES = {
   maxBytes: MAX_PHOTO_BYTES,
+  maxArriving: 1000,
   tooLarge: 'photo_bytes',
   malformed: 'photo_form',
-});
+} as const;

@@ -1,10 +1,12 @@
 import multipart from '@fastify/multipart';
 import { idField, photoSchema } from '@vehicle-cases/domain';
 import { z } from 'zod';
+import { formReader } from '../platform/file-form';
 import { callerOf, confirmAccess } from '../platform/guard';
+import { dropIfAbandoned } from '../platform/queues';
 import { idParams, type Routes } from '../platform/routes';
 import { downloadPhoto } from './download';
-import { photoFormSchema, readPhotoForm } from './form';
+import { PHOTO_FORM_RULES, photoFormSchema } from './form';
 import { explainStoreFailure, type PhotoStore } from './store';
 import { uploadPhoto } from './upload';
 
@@ -16,7 +18,7 @@ export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, servi
   app.post(
     '/cases/:id/photos',
     {
-      config: { access: 'report' },
+      config: { access: 'report', queue: 'uploads' },
       schema: {
         summary:
           'Add a photo to your own report, or a work photo to any case. A repeated client_id gives the same photo.',
@@ -25,7 +27,7 @@ export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, servi
         body: photoFormSchema,
         response: { 200: photoSchema, 201: photoSchema },
       },
-      preValidation: readPhotoForm,
+      preValidation: formReader(PHOTO_FORM_RULES),
     },
     async (request, reply) => {
       const { client_id: clientId, kind, file } = request.body;
@@ -34,8 +36,8 @@ export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, servi
         caseId: request.params.id,
         clientId,
         kind,
-        file,
-        isAbandoned: () => request.socket.destroyed,
+        file: await file.read(),
+        dropIfAbandoned: () => dropIfAbandoned(request),
         confirmAccess: () => confirmAccess(request),
       };
       const { photo, isNew } = await uploadPhoto(services, upload).catch(explainStoreFailure);
@@ -46,7 +48,7 @@ export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, servi
   app.get(
     '/cases/:id/photos/:photo_id',
     {
-      config: { access: 'read_cases' },
+      config: { access: 'read_cases', queue: 'downloads' },
       schema: {
         summary: 'The image of a photo',
         params: idParams.extend({ photo_id: idField }),
@@ -57,7 +59,8 @@ export const photoRoutes: Routes<{ photoStore: PhotoStore }> = async (app, servi
       const found = await downloadPhoto(services, callerOf(request), request.params).catch(
         explainStoreFailure,
       );
-      return reply.type(found.mediaType).send(found.bytes);
+      reply.type(found.mediaType);
+      return found.bytes;
     },
   );
 };

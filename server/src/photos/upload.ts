@@ -29,7 +29,8 @@ interface Upload {
   clientId: string;
   kind: PhotoKind;
   file: Buffer;
-  isAbandoned(): boolean;
+  /** Refuses if the caller has gone. */
+  dropIfAbandoned(): void;
   /** Refuses if the caller's access has ended. */
   confirmAccess(): Promise<void>;
 }
@@ -82,9 +83,9 @@ async function admit(
 
 async function storeFile(
   services: PhotoServices,
-  { caller, file, isAbandoned }: Upload,
+  { caller, file, dropIfAbandoned }: Upload,
 ): Promise<StoredFile> {
-  const image = await prepareImage(file, isAbandoned);
+  const image = await prepareImage(file, caller.org_id, dropIfAbandoned);
   if ('refusal' in image) refuse(image.refusal);
   const id = randomUUID();
   const storage_path = photoKey(id, image.extension);

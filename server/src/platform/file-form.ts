@@ -1,44 +1,68 @@
 import type { MultipartFile } from '@fastify/multipart';
 import { refusal, type MessageKey } from '@vehicle-cases/domain';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Refused } from './errors';
+import { FairQueue, refuseAsBusy } from './fair-queue';
+import { answerEnded, queueKeyOf } from './queues';
+import { Spool } from './spool';
 
 interface FormRules {
   maxBytes: number;
+  /** How many of one organisation's forms may be on their way in at once. */
+  maxArriving: number;
   tooLarge: MessageKey;
   malformed: MessageKey;
 }
 
-export function fileField(description: string): z.ZodType<Buffer> {
-  return z.custom<Buffer>(Buffer.isBuffer).meta({ type: 'string', format: 'binary', description });
+export function fileField(description: string): z.ZodType<Spool> {
+  return z
+    .custom<Spool>((value) => value instanceof Spool)
+    .meta({ type: 'string', format: 'binary', description });
 }
 
 /**
- * A hook that reads a form with one file into the request's body, so that nothing waits on a slow link with the
- * database in hand.
+ * A hook that reads a form with one file into the request's body, so that a slow link holds no memory, no turn and
+ * no database connection. The file can be read until the request is answered.
  */
-export function formReader(rules: FormRules): (request: FastifyRequest) => Promise<void> {
-  const limits = { fileSize: rules.maxBytes, files: 1, fields: 10, fieldSize: 1000 };
-  return async (request) => {
-    const form = new Map<string, unknown>();
-    try {
-      for await (const part of request.parts({ limits })) {
-        form.set(part.fieldname, part.type === 'file' ? await wholeFile(part, rules) : part.value);
+export function formReader(
+  rules: FormRules,
+): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
+  const arriving = new FairQueue({ running: Infinity, runningEach: rules.maxArriving, waitingEach: 0 });
+  return (request, reply) =>
+    arriving.run(queueKeyOf(request), async () => {
+      const spool = await Spool.open();
+      const ended = answerEnded(reply).then(() => spool.close());
+      try {
+        // The plugin would wait for ever for a sender who left before it began.
+        request.body = await Promise.race([readForm(request, spool, rules), ended.then(refuseAsBusy)]);
+      } catch (error) {
+        // Many clients read no answer until they have sent everything.
+        request.raw.unpipe().resume();
+        throw error instanceof Refused ? error : new Refused(refusal('invalid_input', rules.malformed));
       }
-    } catch (error) {
-      throw error instanceof Refused ? error : new Refused(refusal('invalid_input', rules.malformed));
-    }
-    request.body = Object.fromEntries(form);
-  };
+    });
 }
 
-// The plugin's own toBuffer() would wait for the end of a file that it knows to be too large.
-function wholeFile(part: MultipartFile, rules: FormRules): Promise<Buffer> {
+async function readForm(request: FastifyRequest, spool: Spool, rules: FormRules): Promise<object> {
+  const limits = { fileSize: rules.maxBytes, files: 1, fields: 10, fieldSize: 1000 };
+  const form = new Map<string, unknown>();
+  for await (const part of request.parts({ limits })) {
+    if (part.type === 'file') await copyFile(part, spool, rules);
+    form.set(part.fieldname, part.type === 'file' ? spool : part.value);
+  }
+  return Object.fromEntries(form);
+}
+
+// The plugin would wait for the end of a file that it knows to be too large.
+function copyFile({ file }: MultipartFile, spool: Spool, rules: FormRules): Promise<void> {
+  async function copy(): Promise<void> {
+    for await (const chunk of file) await spool.append(chunk as Buffer);
+  }
   return new Promise((resolve, reject) => {
     const tooLarge = (): void => reject(new Refused(refusal('too_large', rules.tooLarge)));
-    if (part.file.truncated) tooLarge();
-    part.file.once('limit', tooLarge);
-    part.toBuffer().then(resolve, reject);
+    if (file.truncated) tooLarge();
+    file.once('limit', tooLarge);
+    copy().then(resolve, reject);
   });
 }

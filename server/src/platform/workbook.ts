@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { WORKBOOK_TYPE, type Language } from '@vehicle-cases/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
@@ -17,9 +18,11 @@ interface Workbook<Row> {
   fileName: string;
   title: Words;
   columns: Column<Row>[];
-  batches: AsyncIterable<Row[]>;
+  batches: AsyncIterable<Row[]> | Row[][];
 }
 
+// Some milliseconds of work. A request that passes meanwhile waits that long at each of its steps.
+const ROWS_BETWEEN_PAUSES = 50;
 const YES = { en: 'Yes', sv: 'Ja' };
 const NO = { en: 'No', sv: 'Nej' };
 
@@ -40,7 +43,12 @@ export function workbookBody<Row>(
   }
 
   async function* cells(): AsyncGenerator<Cell[][]> {
-    for await (const rows of batches) yield rows.map((row) => columns.map(({ of }) => cellOf(of(row))));
+    for await (const rows of batches) {
+      for (let start = 0; start < rows.length; start += ROWS_BETWEEN_PAUSES) {
+        const some = await setImmediate(rows.slice(start, start + ROWS_BETWEEN_PAUSES));
+        yield some.map((row) => columns.map(({ of }) => cellOf(of(row))));
+      }
+    }
   }
 
   reply.type(WORKBOOK_TYPE).header('Content-Disposition', `attachment; filename="${fileName}"`);

@@ -14,7 +14,7 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
   app.get(
     '/stats',
     {
-      config: { access: 'see_statistics' },
+      config: { access: 'see_statistics', queue: 'heavy' },
       schema: {
         summary:
           'Cases by week, category and vehicle, the median time to resolve and both shares of deadlines',
@@ -39,7 +39,7 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
   app.get(
     '/stats/fairness',
     {
-      config: { access: 'see_statistics' },
+      config: { access: 'see_statistics', queue: 'heavy' },
       schema: {
         summary: 'Depots side by side within each severity, and how many cases carry each lasting flag',
         querystring: statsQuerySchema,
@@ -52,7 +52,7 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
   app.get(
     '/stats/staff',
     {
-      config: { access: 'see_statistics' },
+      config: { access: 'see_statistics', queue: 'heavy' },
       schema: {
         summary: "Each staff member's open cases, and what they took, closed and flagged in the period",
         querystring: statsQuerySchema,

@@ -6,8 +6,10 @@ import { blank, grain, picture, redCorner } from '../../../test-support/pictures
 
 const PLACE = { IFD0: { Make: 'Sample phone' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '59/1 19/1 0/1' } };
 
+const prepare = (upload: Buffer) => prepareImage(upload, 'an organisation');
+
 async function accepted(upload: Buffer): Promise<Image> {
-  const image = await prepareImage(upload);
+  const image = await prepare(upload);
   if ('refusal' in image) throw new Error(`Refused as ${image.refusal.message}`);
   return image;
 }
@@ -101,7 +103,7 @@ describe('an image that is refused', () => {
       'photo_memory',
     ],
   ])('is %s', async (_, source, message) => {
-    expect(await prepareImage(await source.toBuffer())).toEqual({
+    expect(await prepare(await source.toBuffer())).toEqual({
       refusal: { code: 'invalid_photo', message },
     });
   });
@@ -114,7 +116,7 @@ describe('an image that is refused', () => {
   ])('is %s cut short', async (_, source) => {
     const whole = await source.toBuffer();
     for (const length of [8, 200, whole.length >> 1, whole.length - 100]) {
-      expect(await prepareImage(whole.subarray(0, length))).toMatchObject({
+      expect(await prepare(whole.subarray(0, length))).toMatchObject({
         refusal: { code: 'invalid_photo' },
       });
     }
@@ -123,6 +125,6 @@ describe('an image that is refused', () => {
   test('is a PNG with a piece missing from its middle', async () => {
     const whole = await grain(300, 200).png().toBuffer();
     const holed = Buffer.concat([whole.subarray(0, -5000), whole.subarray(-2000)]);
-    expect(await prepareImage(holed)).toMatchObject({ refusal: { code: 'invalid_photo' } });
+    expect(await prepare(holed)).toMatchObject({ refusal: { code: 'invalid_photo' } });
   });
 });

@@ -31,7 +31,7 @@ export const importRoutes: Routes = async (app, services) => {
   app.post(
     '/vehicles/import',
     {
-      config: { access: 'administer' },
+      config: { access: 'administer', queue: 'imports' },
       schema: {
         summary: 'Add and change vehicles from a CSV, TSV or xlsx file. The same file again changes nothing',
         consumes: ['multipart/form-data'],
@@ -41,13 +41,14 @@ export const importRoutes: Routes = async (app, services) => {
       },
       preValidation: formReader({
         maxBytes: MAX_IMPORT_BYTES,
+        maxArriving: 20,
         tooLarge: 'import_bytes',
         malformed: 'import_form',
       }),
     },
     async (request) => {
       const { query } = request;
-      const table = await readTableApart(request.body.file);
+      const table = await readTableApart(await request.body.file.read());
       await confirmAccess(request);
       const plan = (db: Db, orgId: string): ReturnType<typeof planImport> =>
         planImport(db, orgId, table, query, languageOf(request));
