@@ -5,7 +5,11 @@ import manifest from '../package.json' with { type: 'json' };
 
 rmSync('dist/server', { recursive: true, force: true });
 await build({
-  entryPoints: { cli: 'server/src/cli.ts', 'table-process': 'server/src/admin/import/table-process.ts' },
+  entryPoints: {
+    cli: 'server/src/cli.ts',
+    'table-process': 'server/src/admin/import/table-process.ts',
+    'audit-process': 'server/src/commands/audit-process.ts',
+  },
   outdir: 'dist/server',
   bundle: true,
   // Keeps the trial in a file of its own, which `serve` never loads.

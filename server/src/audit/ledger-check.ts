@@ -1,71 +1,43 @@
-import { GrowingTree, leafHash, type Checkpoint, type Organisation } from '@vehicle-cases/domain';
+import { GrowingTree, type Checkpoint, type Organisation } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
-import { entryKey, type EntryReference, type LedgerTables } from '../db/ledger-tables';
+import type { EntryReference } from '../db/ledger-tables';
 import { runPlanned } from '../db/prepared';
-import { sha256, sha256OfHex } from '../platform/hash';
-import { ENTRY_NOUNS, type Entry } from './entries';
+import { sha256OfHex } from '../platform/hash';
+import { ENTRY_NOUNS } from './entries';
+import type { LeafFindings, StoredLeaf } from './leaf-check';
 
 const BATCH_SIZE = 10_000;
 const [UNMET, SAME, DIFFERENT] = [0, 1, 2];
 
-/** Where the ledger has an entry, and the hash that it has for its leaf. */
-export interface StoredLeaf {
-  position: number;
-  hash: string;
-}
-
-/** Compares one organisation's ledger with its rows: first each row with its leaf, then the tree over the leaves. */
+/** Checks that every leaf of one organisation's ledger has met its row, and the tree over the leaves. */
 export class LedgerCheck {
-  /** Entries that are still on their way into the ledger. */
+  /** As in `LeafFindings`, for all that has been added. */
   waiting = 0;
+  newestCovered = new Date(0).toISOString();
   private readonly outcomes: Uint8Array;
 
   private constructor(
     private readonly db: Db,
     private readonly organisation: Organisation,
     readonly size: number,
-    private readonly queued: Set<string>,
-    private readonly backfill: LedgerTables['ledger_backfills'] | undefined,
   ) {
     this.outcomes = new Uint8Array(size + 1);
   }
 
   static async open(db: Db, organisation: Organisation): Promise<LedgerCheck> {
-    const inOrg = sql`where org_id = ${organisation.id}`;
-    const [[counted], queued, [backfill]] = await Promise.all([
-      runPlanned(db, sql<{ count: number }>`select count(*) from ledger_entries ${inOrg}`),
-      runPlanned(
-        db,
-        sql<EntryReference>`select kind, case_id, seq, entry_id from pending_entries ${inOrg}
-          union all select kind, case_id, seq, entry_id from ledger_queue ${inOrg}`,
-      ),
-      runPlanned(db, sql<LedgerTables['ledger_backfills']>`select * from ledger_backfills ${inOrg}`),
-    ]);
-    return new LedgerCheck(db, organisation, counted!.count, new Set(queued.map(entryKey)), backfill);
+    const [counted] = await runPlanned(
+      db,
+      sql<{ count: number }>`select count(*) from ledger_entries where org_id = ${organisation.id}`,
+    );
+    return new LedgerCheck(db, organisation, counted!.count);
   }
 
-  /** What is wrong with a row that the ledger does not have. */
-  absent({ kind, row }: Entry, caseNumber = 0): string | null {
-    const { done_number = 0, last_number = 0 } = this.backfill ?? {};
-    const awaitsBackfill = kind === 'event' && caseNumber > done_number && caseNumber <= last_number;
-    const key = entryKey({
-      kind,
-      case_id: null,
-      seq: null,
-      entry_id: row.id,
-      ...(kind === 'event' ? row : {}),
-    });
-    if (!awaitsBackfill && !this.queued.has(key)) return 'is not in the ledger';
-    this.waiting += 1;
-    return null;
-  }
-
-  /** What is wrong with a row that gives this leaf. */
-  compare(leaf: string, { position, hash }: StoredLeaf): string | null {
-    const isSame = leafHash(leaf, sha256) === hash;
-    this.outcomes[position] = isSame ? SAME : DIFFERENT;
-    return isSame ? null : `differs from entry ${position} of the ledger`;
+  add({ same, different, waiting, newestCovered }: LeafFindings): void {
+    for (const position of same) this.outcomes[position] = SAME;
+    for (const position of different) this.outcomes[position] = DIFFERENT;
+    this.waiting += waiting;
+    if (newestCovered > this.newestCovered) this.newestCovered = newestCovered;
   }
 
   /** Call it once every row has been compared. `holds` says whether the rows give the checkpoint's root. */

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { CaseEvent, CaseState, Photo, StoredNote } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
@@ -6,7 +5,7 @@ import { SALTED_TABLES } from '../db/ledger-tables';
 import { runPlanned } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import type { Entry } from './entries';
-import type { StoredLeaf } from './ledger-check';
+import type { StoredLeaf } from './leaf-check';
 
 const BATCH_SIZE = 100;
 const LEAF_HASH = sql`encode(substring(hashes for 32), 'hex')`;
@@ -23,30 +22,6 @@ export interface CaseRecord {
   searchText?: Tables['case_texts'];
   /** What the ledger has, by an event's `seq` or a note's `id`. */
   leaves: Map<number | string, StoredLeaf>;
-}
-
-/** The database works on each batch while the one before it is being checked. */
-export async function* caseBatches(db: Db, orgId: string): AsyncGenerator<CaseRecord[]> {
-  const casesAfter = async (number: number | undefined): Promise<CaseState[]> =>
-    number === undefined
-      ? []
-      : runPlanned(
-          db,
-          sql<CaseState>`select * from cases where org_id = ${orgId} and number > ${number}
-            order by number limit ${BATCH_SIZE}`,
-        );
-  let rows = await casesAfter(-1);
-  let batch: CaseRecord[] = [];
-  while (rows.length > 0) {
-    const [records, nextRows] = [withRecords(db, orgId, rows), casesAfter(rows.at(-1)?.number)];
-    // The first failure is reported below. Until then none must count as unhandled.
-    void Promise.allSettled([records, nextRows]);
-    await setImmediate();
-    yield batch;
-    batch = await records;
-    rows = await nextRows;
-  }
-  yield batch;
 }
 
 export async function withRecords(db: Db, orgId: string, rows: CaseState[]): Promise<CaseRecord[]> {

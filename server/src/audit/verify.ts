@@ -1,21 +1,15 @@
-import {
-  eventLeaf,
-  lastErasedSeq,
-  saltedLeaf,
-  type CaseState,
-  type Checkpoint,
-  type Organisation,
-} from '@vehicle-cases/domain';
+import { lastErasedSeq, type Checkpoint, type Organisation } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import type { PhotoStore } from '../photos/store';
-import { sha256 } from '../platform/hash';
 import { backdatedNameFaults } from './backdated-names';
+import { caseName, checkInBatches, type BatchChecker } from './case-batches';
 import { caseFaults } from './case-faults';
-import { entryName, erasureIn, type Entry } from './entries';
 import { blankingFaults, presentNameFaults } from './erasures';
-import { LedgerCheck, type StoredLeaf } from './ledger-check';
+import { LeafCheck, type LeafFindings } from './leaf-check';
+import { LedgerCheck } from './ledger-check';
 import { numberingFaults, orphanFaults } from './missing-cases';
-import { caseBatches, entriesBesideCases, withRecords, type CaseRecord } from './records';
+import { entriesBesideCases, withRecords } from './records';
 
 export interface AuditCounts {
   cases: number;
@@ -30,17 +24,17 @@ export interface Observer {
   /** A sentence that names the case or the entry. */
   onFault(fault: string): void;
   /** A sentence about an erasure that the checkpoint does not cover. */
-  onErasure?(erasure: string): void;
+  onErasure(erasure: string): void;
   onProgress(checked: number, total: number): void;
 }
 
 /**
  * Checks the whole record, a batch of cases at a time, or with a checkpoint the record of its organisation.
- * `db` must be a snapshot, as the owner.
+ * `db` must be a snapshot, as the owner, and the checkers must read the same one.
  */
 export async function verifyAll(
   db: Db,
-  store: PhotoStore,
+  checkers: BatchChecker[],
   observer: Observer,
   checkpoint?: Checkpoint,
 ): Promise<AuditCounts> {
@@ -48,63 +42,43 @@ export async function verifyAll(
   const all = await db.selectFrom('organisations').selectAll().orderBy('name').execute();
   const organisations = all.filter(({ id }) => !checkpoint || id === checkpoint.org_id);
   const total = await caseCount(db, organisations);
-  function report(...faults: string[]): void {
+  function report(faults: string[]): void {
     counts.faults += faults.length;
     for (const fault of faults) observer.onFault(fault);
   }
 
   async function verifyOrganisation(organisation: Organisation): Promise<void> {
     const ledger = await LedgerCheck.open(db, organisation);
-    let newestCovered = new Date(0).toISOString();
-    function ledgerFault(entry: Entry, stored: StoredLeaf | undefined, row?: CaseState): string | null {
-      const isSince = checkpoint && (!stored || stored.position > checkpoint.size);
-      if (!isSince && entry.kind !== 'name' && entry.row.created_at > newestCovered)
-        newestCovered = entry.row.created_at;
-      const erasure = isSince && erasureIn(entry);
-      if (erasure)
-        observer.onErasure?.(`${row ? caseName(row, organisation) : organisation.name}: ${erasure}.`);
-      const fault = stored ? ledger.compare(leafOf(entry), stored) : ledger.absent(entry, row?.number);
-      return fault && `${entryName(entry)} ${fault}`;
-    }
-    function ledgerFaults({ row, events, notes, leaves }: CaseRecord): string[] {
-      return [
-        ...events.map((event) => ledgerFault({ kind: 'event', row: event }, leaves.get(event.seq), row)),
-        ...notes.map((note) => ledgerFault({ kind: 'note', row: note }, leaves.get(note.id), row)),
-      ].filter((fault) => fault !== null);
+    function add(leaves: LeafFindings): void {
+      ledger.add(leaves);
+      for (const erasure of leaves.erasures) observer.onErasure(erasure);
     }
 
-    for await (const batch of caseBatches(db, organisation.id)) {
-      for (const record of batch) {
-        // One changed event changes every hash after it, so the first is all that is said.
-        const faults = [...(await caseFaults(record, store)), ...ledgerFaults(record).slice(0, 1)];
-        report(...named(faults, record.row, organisation));
-        counts.cases += 1;
-        counts.events += record.events.length;
-        counts.photos += record.photos.length;
-      }
+    for await (const findings of checkInBatches(db, checkers, { organisation, checkpoint })) {
+      add(findings.leaves);
+      report(findings.faults);
+      for (const counted of ['cases', 'events', 'photos'] as const) counts[counted] += findings[counted];
       observer.onProgress(counts.cases, total);
     }
+    const besideCases = await LeafCheck.open(db, organisation.id, sql`kind <> 'event'`, checkpoint);
     for await (const { entry, stored } of entriesBesideCases(db, organisation.id)) {
-      const fault = ledgerFault(entry, stored);
-      if (fault) report(`${organisation.name}: ${fault}.`);
+      const fault = besideCases.fault(entry, stored, organisation.name);
+      if (fault) report([fault]);
     }
+    add(besideCases.findings);
     for (const faults of [numberingFaults, blankingFaults, presentNameFaults]) {
-      report(...(await faults(db, organisation)));
+      report(await faults(db, organisation));
     }
-    if (checkpoint) report(...(await backdatedNameFaults(db, organisation, checkpoint, newestCovered)));
-    const { holds } = await ledger.finish(report, checkpoint);
-    if (checkpoint && !holds) report(checkpointFault(checkpoint, organisation, ledger.size));
+    if (checkpoint) report(await backdatedNameFaults(db, organisation, checkpoint, ledger.newestCovered));
+    const { holds } = await ledger.finish((fault) => report([fault]), checkpoint);
+    if (checkpoint && !holds) report([checkpointFault(checkpoint, organisation, ledger.size)]);
     counts.entries += ledger.size + ledger.waiting;
   }
 
   for (const organisation of organisations) await verifyOrganisation(organisation);
-  if (!checkpoint) report(...(await orphanFaults(db)));
-  else if (organisations.length === 0) report(`No organisation has the id ${checkpoint.org_id}.`);
+  if (!checkpoint) report(await orphanFaults(db));
+  else if (organisations.length === 0) report([`No organisation has the id ${checkpoint.org_id}.`]);
   return counts;
-}
-
-function leafOf(entry: Entry): string {
-  return entry.kind === 'event' ? eventLeaf(entry.row) : saltedLeaf(entry.kind, entry.row, sha256);
 }
 
 function checkpointFault({ size }: Checkpoint, { name }: Organisation, ledgerSize: number): string {
@@ -140,12 +114,13 @@ export async function verifyFingerprint(
     .selectAll()
     .where('id', '=', record.row.org_id)
     .executeTakeFirstOrThrow();
+  const name = caseName(record.row, organisation);
   return {
-    caseName: caseName(record.row, organisation),
+    caseName: name,
     seq: event.seq,
     lastSeq: record.row.last_seq,
     erasedSeq: lastErasedSeq(record.events),
-    faults: named(await caseFaults(record, store), record.row, organisation),
+    faults: (await caseFaults(record, store)).map((fault) => `${name}: ${fault}.`),
   };
 }
 
@@ -154,12 +129,4 @@ async function caseCount(db: Db, organisations: Organisation[]): Promise<number>
   return counters
     .filter(({ org_id }) => organisations.some(({ id }) => id === org_id))
     .reduce((sum, { last_number }) => sum + last_number, 0);
-}
-
-function named(faults: string[], row: CaseState, organisation: Organisation): string[] {
-  return faults.map((fault) => `${caseName(row, organisation)}: ${fault}.`);
-}
-
-function caseName({ number, id }: CaseState, { name }: Organisation): string {
-  return `Case #${number} of ${name} (${id})`;
 }

@@ -4,6 +4,7 @@ import type { Db } from '../db/database';
 import { openStoreToRead } from '../photos/open-store';
 import type { PhotoStore } from '../photos/store';
 import { readPhotoSettings } from '../platform/settings';
+import { withAuditProcesses } from './audit-processes';
 import { withDatabase } from './with-database';
 
 const PROGRESS_EVERY_MS = 2000;
@@ -16,15 +17,15 @@ export async function verifyAudit(options: { fingerprint?: string; checkpoint?: 
   const photoSettings = readPhotoSettings(process.env);
   const sound = await withDatabase(async (database) => {
     const store = await openStoreToRead(photoSettings, database);
-    return database.asOwner(
-      (db) => (hash ? checkFingerprint(db, store, hash) : checkAll(db, store, checkpoint)),
-      { snapshot: true, patient: true },
-    );
+    return database.asOwner((db) => (hash ? checkFingerprint(db, store, hash) : checkAll(db, checkpoint)), {
+      snapshot: true,
+      patient: true,
+    });
   });
   if (!sound) process.exitCode = 1;
 }
 
-async function checkAll(db: Db, store: PhotoStore, checkpoint?: Checkpoint): Promise<boolean> {
+async function checkAll(db: Db, checkpoint?: Checkpoint): Promise<boolean> {
   let shownAt = performance.now();
   let erasures = 0;
   const observer: Observer = {
@@ -39,7 +40,9 @@ async function checkAll(db: Db, store: PhotoStore, checkpoint?: Checkpoint): Pro
       console.error(`${checked} of ${total} cases (${Math.floor((100 * checked) / total)} %)`);
     },
   };
-  const { cases, events, photos, entries, faults } = await verifyAll(db, store, observer, checkpoint);
+  const { cases, events, photos, entries, faults } = await withAuditProcesses(db, (checkers) =>
+    verifyAll(db, checkers, observer, checkpoint),
+  );
   if (checkpoint) {
     if (faults === 0) console.log(`The checkpoint holds. Entries since: ${entries - checkpoint.size}.`);
     console.log(`Erasures since the checkpoint: ${erasures}.`);

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { FullCase, Photo } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { verifyAll, verifyFingerprint, type FingerprintFinding } from '../../src/audit/verify';
+import { verifyFingerprint, type FingerprintFinding } from '../../src/audit/verify';
+import { auditRecord } from '../../../test-support/audit';
 import { upload } from '../../../test-support/upload';
 import { succeeded } from '../../../test-support/call';
 import { act, reportCase } from '../../../test-support/cases';
@@ -31,10 +32,7 @@ beforeEach(async () => {
 });
 
 async function faults(): Promise<string[]> {
-  const found: string[] = [];
-  const observer = { onFault: (fault: string) => found.push(fault), onProgress() {} };
-  await server.database.asOwner((db) => verifyAll(db, server.photoStore, observer), { snapshot: true });
-  return found;
+  return (await auditRecord(server)).faults;
 }
 
 async function newFaults(): Promise<string[]> {

@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { afterAll, expect, test, vi } from 'vitest';
+import { auditRecord } from '../../../test-support/audit';
 import { act, readCase, reportCase, tryAction } from '../../../test-support/cases';
 import { makeOrganisation } from '../../../test-support/organisation';
 import { startServer } from '../../../test-support/server';
-import { verifyAll } from '../../src/audit/verify';
 import { runPlanned } from '../../src/db/prepared';
 import { caseIn, listed, oneTo } from './helpers';
 
@@ -130,10 +130,6 @@ test('racing actions leave each vehicle as its cases give, and a sound record', 
     ),
     { numRuns: 8 },
   );
-  const faults = [];
-  await server.database.asOwner((db) =>
-    verifyAll(db, server.photoStore, { onFault: (fault) => faults.push(fault), onProgress() {} }),
-  );
-  expect(faults).toEqual([]);
+  expect((await auditRecord(server)).faults).toEqual([]);
   expect([...outcomes].filter((status) => status !== 403).sort()).toEqual([200, 409, 422]);
 });

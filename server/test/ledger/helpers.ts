@@ -1,8 +1,8 @@
 import type { Changes, Checkpoint } from '@vehicle-cases/domain';
+import { auditRecord } from '../../../test-support/audit';
 import { succeeded } from '../../../test-support/call';
 import type { Person } from '../../../test-support/person';
 import type { TestServer } from '../../../test-support/server';
-import { verifyAll } from '../../src/audit/verify';
 
 export async function get<Body>(person: Person, url: string): Promise<Body> {
   return succeeded(await person.call<Body>('GET', url));
@@ -20,15 +20,6 @@ export async function allChanges(person: Person, after = 0): Promise<Changes['it
 }
 
 export async function verify(server: Pick<TestServer, 'database' | 'photoStore'>, checkpoint?: Checkpoint) {
-  const faults: string[] = [];
-  const erasures: string[] = [];
-  const observer = {
-    onFault: (fault: string) => faults.push(fault),
-    onErasure: (erasure: string) => erasures.push(erasure),
-    onProgress() {},
-  };
-  await server.database.asOwner((db) => verifyAll(db, server.photoStore, observer, checkpoint), {
-    snapshot: true,
-  });
+  const { faults, erasures } = await auditRecord(server, checkpoint);
   return { faults, erasures };
 }

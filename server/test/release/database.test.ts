@@ -1,5 +1,6 @@
 import type { FullCase } from '@vehicle-cases/domain';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { auditRecord } from '../../../test-support/audit';
 import { callWith, succeeded } from '../../../test-support/call';
 import { act, readCase } from '../../../test-support/cases';
 import answers from '../../../test-support/release-0.1.0/answers.json' with { type: 'json' };
@@ -9,7 +10,7 @@ import {
   type UpgradedServer,
 } from '../../../test-support/release-0.1.0/server';
 import { download, photoForm, upload } from '../../../test-support/upload';
-import { verifyAll, type AuditCounts } from '../../src/audit/verify';
+import type { AuditCounts } from '../../src/audit/verify';
 import { openPhotoStore } from '../../src/photos/open-store';
 import { chain, sha256 } from '../audit/published-form';
 
@@ -23,14 +24,9 @@ function onFreshCopy(): void {
 }
 
 async function expectSound(counts: Partial<AuditCounts>): Promise<void> {
-  const faults: string[] = [];
-  const store = await openPhotoStore({ folder: server.photoFolder }, server.database);
-  const found = await server.database.asOwner(
-    (db) => verifyAll(db, store, { onFault: (fault) => faults.push(fault), onProgress: () => undefined }),
-    { snapshot: true },
-  );
-  expect(faults).toEqual([]);
-  expect(found).toMatchObject(counts);
+  const photoStore = await openPhotoStore({ folder: server.photoFolder }, server.database);
+  const found = await auditRecord({ database: server.database, photoStore });
+  expect(found).toMatchObject({ faults: [], counts });
 }
 
 /** What today's rules work out differently. None of it was stored. */

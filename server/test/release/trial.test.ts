@@ -4,8 +4,8 @@ import { pipeline } from 'node:stream/promises';
 import { createBrotliDecompress } from 'node:zlib';
 import { extract } from 'tar';
 import { expect, test } from 'vitest';
+import { auditRecord } from '../../../test-support/audit';
 import saved from '../../../test-support/release-0.1.0/trial.json' with { type: 'json' };
-import { verifyAll } from '../../src/audit/verify';
 import { openEmbedded } from '../../src/db/embedded';
 import { folderStore } from '../../src/photos/folder-store';
 import { startTrial } from '../../src/trial/trial';
@@ -28,9 +28,8 @@ test("0.1.0's trial folder opens with its accounts, its sample and what was adde
   }
 
   const database = await openEmbedded({ dataDir: join(folder, 'database') });
-  const observer = { onFault: expect.unreachable, onProgress: () => undefined };
-  const counts = await database
-    .asOwner((db) => verifyAll(db, folderStore(join(folder, 'photos')), observer))
-    .finally(database.close);
+  const photoStore = folderStore(join(folder, 'photos'));
+  const { faults, counts } = await auditRecord({ database, photoStore }).finally(database.close);
+  expect(faults).toEqual([]);
   expect(counts).toMatchObject(saved.tally);
 });

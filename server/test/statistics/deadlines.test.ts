@@ -1,12 +1,12 @@
 import type { Fairness, FullCase, StaffFigures, Stats } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { auditRecord } from '../../../test-support/audit';
 import { succeeded } from '../../../test-support/call';
 import { act, reportCase } from '../../../test-support/cases';
 import { DAY, HOUR } from '../../../test-support/clock';
 import { makeOrganisation, type TestOrganisation } from '../../../test-support/organisation';
 import { startServer, type TestServer } from '../../../test-support/server';
-import { verifyAll } from '../../src/audit/verify';
 
 const NOTE = { text: 'As agreed' };
 
@@ -80,11 +80,10 @@ describe('the stages of a missed case', () => {
 
 test('verify-audit notices a changed stage time, and credit that has been moved', async () => {
   const { id } = await handle([0, 'high'], [1, 'take'], [30, 'resolve']);
-  const faults: string[] = [];
-  await server.database.asOwner(async (db) => {
-    await sql`update cases set work_ms = 1, closed_by = ${org.manager.id} where id = ${id}`.execute(db);
-    await verifyAll(db, server.photoStore, { onFault: (fault) => faults.push(fault), onProgress() {} });
-  });
+  await server.database.asOwner((db) =>
+    sql`update cases set work_ms = 1, closed_by = ${org.manager.id} where id = ${id}`.execute(db),
+  );
+  const { faults } = await auditRecord(server);
   expect(faults).toEqual([expect.stringContaining('a different work_ms, closed_by')]);
 });
 

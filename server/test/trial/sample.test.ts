@@ -13,8 +13,8 @@ import {
 } from '@vehicle-cases/domain';
 import { describe, afterAll, beforeAll, expect, test } from 'vitest';
 import { fairnessByHand } from '../statistics/by-hand';
-import { verifyAll } from '../../src/audit/verify';
 import { seedSample } from '../../src/trial/sample/seed';
+import { auditRecord } from '../../../test-support/audit';
 import { readCase } from '../../../test-support/cases';
 import { makePerson, type Person } from '../../../test-support/person';
 import { startServer, type TestServer } from '../../../test-support/server';
@@ -39,8 +39,8 @@ describe.each(['2027-01-01T00:05:00Z', '2028-07-16T21:50:00Z'])('the sample made
   afterAll(() => server.close());
 
   test('has 300 cases with a sound record', async () => {
-    const observer = { onFault: expect.fail, onProgress() {} };
-    const counts = await server.database.asOwner((db) => verifyAll(db, server.photoStore, observer));
+    const { faults, counts } = await auditRecord(server);
+    expect(faults).toEqual([]);
     expect(counts).toMatchObject({ cases: 300, faults: 0 });
     expect(counts.photos).toBeGreaterThan(50);
   });

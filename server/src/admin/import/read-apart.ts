@@ -1,23 +1,16 @@
 import { execFile, type ExecFileException } from 'node:child_process';
-import { extname } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { MAX_IMPORT_ROWS, refusal, type MessageKey } from '@vehicle-cases/domain';
 import { refuse } from '../../platform/errors';
+import { nodeProgram } from '../../platform/node-program';
 import type { Table, TableOrRefusal } from './table';
 
 const MAX_HEAP_MB = 192;
 const LIMITS = { timeout: 20_000, maxBuffer: 16 * 1024 * 1024, killSignal: 'SIGKILL' } as const;
 const TOO_LARGE: MessageKey[] = ['import_rows', 'import_unpacked'];
 
-// The package runs as JavaScript, and a checkout as TypeScript.
-const EXTENSION = extname(import.meta.url);
-const PROGRAM = [
-  ...(EXTENSION === '.ts' ? ['--import', 'tsx'] : []),
-  `--max-old-space-size=${MAX_HEAP_MB}`,
-  fileURLToPath(new URL(`table-process${EXTENSION}`, import.meta.url)),
-  String(MAX_IMPORT_ROWS),
-];
+const { path, execArgv } = nodeProgram('table-process', import.meta.url);
+const PROGRAM = [...execArgv, `--max-old-space-size=${MAX_HEAP_MB}`, path, String(MAX_IMPORT_ROWS)];
 
 let lastRead: Promise<unknown> = Promise.resolve();
 
