@@ -18,6 +18,7 @@ export async function serve({ webFolder }: { webFolder: string }): Promise<void>
   const settings = readServerSettings(process.env);
   const photoSettings = readPhotoSettings(process.env);
   const logger = createLogger(settings.logLevel);
+  const logUpgrade = (message: string): void => logger.info(message);
 
   await withDatabase(async (database) => {
     const photoStore = await openPhotoStore(photoSettings, database);
@@ -39,7 +40,7 @@ export async function serve({ webFolder }: { webFolder: string }): Promise<void>
     } finally {
       await closeGracefully(app);
     }
-  });
+  }, logUpgrade);
 }
 
 /** Requests under way may finish, within the ten seconds that container runtimes allow. */

@@ -1,7 +1,7 @@
 import type { Actor } from '@vehicle-cases/domain';
 import pg from 'pg';
 import type { Engine } from './engine';
-import { migrate } from './migrate';
+import { migrate, type UpgradeLog } from './migrate';
 import { databaseRole } from './roles';
 import { inTransaction, outsideTransaction, type Work } from './transaction';
 
@@ -27,7 +27,7 @@ export interface Database extends MemberDatabase, Pick<Engine, 'listen' | 'close
   withoutTransaction<T>(work: Work<T>): Promise<T>;
 }
 
-export async function openDatabase(engine: Engine): Promise<Database> {
+export async function openDatabase(engine: Engine, log?: UpgradeLog): Promise<Database> {
   const database: Database = {
     async asMember({ id, org_id, role }, work) {
       const begin = `begin;
@@ -45,7 +45,7 @@ export async function openDatabase(engine: Engine): Promise<Database> {
     listen: engine.listen,
     close: engine.close,
   };
-  await migrate(database.asOwner).catch(async (error: unknown) => {
+  await migrate(database.asOwner, log).catch(async (error: unknown) => {
     await engine.close();
     throw error;
   });

@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { openDatabase, type Database } from './database';
 import { DatabaseUnavailable, type Connection, type Listener, type QueryResult } from './engine';
+import type { UpgradeLog } from './migrate';
 import { PARSERS } from './parsers';
 import { SET_UP_SESSION, STATEMENT_LIMIT_MS } from './session-settings';
 
@@ -16,7 +17,7 @@ const POOLER_CHECK_ROUNDS = 5;
 const UNAVAILABLE_CODES = /^(08|53|57|58|25006|25P03)/;
 
 /** Connects to a PostgreSQL server and brings its schema up to date. */
-export async function openPostgres(url: string): Promise<Database> {
+export async function openPostgres(url: string, log?: UpgradeLog): Promise<Database> {
   const config = clientConfig(url);
   await refuseTransactionPooler(config);
   const pool = new pg.Pool({
@@ -27,11 +28,14 @@ export async function openPostgres(url: string): Promise<Database> {
     onConnect: setUpSession,
   });
   pool.on('error', ignore);
-  return openDatabase({
-    connect: (patient) => pool.connect().then((client) => connection(client, patient), unavailable),
-    listen: (channel, listener) => listen(config, channel, listener),
-    close: () => pool.end(),
-  });
+  return openDatabase(
+    {
+      connect: (patient) => pool.connect().then((client) => connection(client, patient), unavailable),
+      listen: (channel, listener) => listen(config, channel, listener),
+      close: () => pool.end(),
+    },
+    log,
+  );
 }
 
 function clientConfig(connectionString: string): pg.ClientConfig {

@@ -22,8 +22,4 @@ create trigger pending after insert on admin_log for each row execute function a
 -- The domain alone lists the event types and the flags, so that a new one needs no migration.
 alter table case_events drop constraint case_events_type_check;
 alter table cases drop column flag_bits;
-drop index cases_flagged;
-create index cases_flagged on cases (org_id, created_at)
-  include (lasting_flags, number, priority, status, closed_at, depot_id, vehicle_id, category_id, assignee_id)
-  where lasting_flags <> '{}';
 `;

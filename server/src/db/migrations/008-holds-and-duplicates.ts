@@ -15,6 +15,7 @@ drop index cases_flagged, cases_open_by_age, cases_by_reporter, cases_closed_by_
   cases_by_vehicle, cases_by_category, cases_by_age, cases_by_closing;
 alter table cases
   drop column priority,
+  drop constraint cases_client_id_unique,
   drop constraint cases_photo_count_check,
   add column off_road_since timestamptz(3),
   add column hold_restorable boolean not null default false,
@@ -49,15 +50,19 @@ alter table cases
   ) stored,
   -- Under row security, a cursor cannot start within an index on an expression.
   add column due_order timestamptz(3) not null generated always as (coalesce(due_at, '2999-12-31 00:00Z')) stored,
+  -- Set only where a deadline counts opening hours.
+  add column half_time_at timestamptz(3),
+  add column due_soon_at timestamptz(3),
+  add constraint cases_client_id_unique unique (reporter_id, client_id),
   add foreign key (duplicate_of, org_id) references cases (id, org_id),
   add constraint photos_within_limits
     check (work_photo_count between 0 and 24 and photo_count - work_photo_count between 0 and 6),
   add constraint duplicate_is_rejected check (duplicate_of is null or (status = 'rejected' and duplicate_of <> id));
 
 create index cases_open_by_priority on cases (org_id, priority, created_at, number)
-  include (status, depot_id, due_at, vehicle_id, waiting_until) where closed_at is null;
+  include (status, depot_id, due_at, vehicle_id, waiting_until, half_time_at) where closed_at is null;
 create index cases_open_by_depot on cases (depot_id, priority, created_at, number)
-  include (org_id, status, due_at, vehicle_id, waiting_until) where closed_at is null;
+  include (org_id, status, due_at, vehicle_id, waiting_until, half_time_at) where closed_at is null;
 create index cases_open_by_assignee on cases (assignee_id, org_id, priority, created_at, number)
   where closed_at is null;
 create index cases_new_by_priority on cases (org_id, priority, created_at, number) where status = 'new';
