@@ -51,7 +51,7 @@ export function saveChange(
 ): void {
   if (events.length === 0) return;
   // A statement of its own, since row security lets a reporter add events only to a case that is there.
-  if (!before) db.enqueue(insertCase(state));
+  if (!before) db.enqueue(insertCases([state]));
   const writes = [
     ...(before ? [sql`changed as (${updateCase(before, state)})`] : []),
     ...(before && before.description !== state.description
@@ -75,21 +75,19 @@ function vehiclesAffected(before: CaseState | null, state: CaseState): Set<strin
   return new Set(holding.map((version) => version!.vehicle_id));
 }
 
-function insertCase(state: CaseState): RawBuilder<unknown> {
-  return sql`with searchable as (
-      insert into case_texts (org_id, reporter_id, number, folded)
-      values (${state.org_id}, ${state.reporter_id}, ${state.number}, ${foldText(state.description)})
-    )
-    ${insertCases([state])}`;
-}
-
 function updateText({ org_id, number, description }: CaseState): RawBuilder<unknown> {
   return sql`update case_texts set folded = ${foldText(description)} where org_id = ${org_id} and number = ${number}`;
 }
 
-/** The rows alone. Outside this file it is only for seeding. */
+/** The rows and their texts for the search. Outside this file, this and `insertEvents` are only for seeding. */
 export function insertCases(states: CaseState[]): RawBuilder<unknown> {
-  return sql`insert into cases (${STATE})
+  const texts = states.map(({ org_id, reporter_id, number, description }) => {
+    return { org_id, reporter_id, number, folded: foldText(description) };
+  });
+  return sql`with searchable as (
+      insert into case_texts select * from json_populate_recordset(null::case_texts, ${JSON.stringify(texts)})
+    )
+    insert into cases (${STATE})
     select ${STATE} from json_populate_recordset(null::cases, ${JSON.stringify(states)})`;
 }
 
@@ -111,6 +109,6 @@ function insertPending({ org_id, id }: CaseState, events: CaseEvent[]): RawBuild
     select ${org_id}, 'event', ${id}, unnest(${events.map(({ seq }) => seq)}::integer[])`;
 }
 
-function insertEvents(events: CaseEvent[]): RawBuilder<unknown> {
+export function insertEvents(events: CaseEvent[]): RawBuilder<unknown> {
   return sql`insert into case_events select * from json_populate_recordset(null::case_events, ${JSON.stringify(events)})`;
 }
