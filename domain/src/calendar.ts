@@ -8,6 +8,8 @@ const DAY_MS = 86_400_000;
 
 const ROLLING_LENGTH = { '30d': { days: 30 }, '90d': { days: 90 }, '12m': { months: 12 } };
 
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
 /** Dates as `YYYY-MM-DD`, both included. */
 export interface Period {
   from: string;
@@ -24,8 +26,16 @@ export function canonicalTimeZone(name: string): string | null {
   }
 }
 
+/** Without Temporal, which takes several times as long, since every answer with a case needs it. */
 export function localDate(time: Date, zone: string): string {
-  return inZone(time, zone).toPlainDate().toString();
+  if (!dateFormats.has(zone)) {
+    dateFormats.set(
+      zone,
+      new Intl.DateTimeFormat('en', { timeZone: zone, year: 'numeric', month: '2-digit', day: '2-digit' }),
+    );
+  }
+  const parts = dateFormats.get(zone)!.formatToParts(time);
+  return ['year', 'month', 'day'].map((wanted) => parts.find(({ type }) => type === wanted)!.value).join('-');
 }
 
 export function utcOffsetMinutes(time: Date, zone: string): number {

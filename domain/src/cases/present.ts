@@ -116,8 +116,8 @@ export function presentFullCase(
   viewpoint: Viewpoint,
 ): FullCase {
   const { staff } = source;
-  return {
-    ...presentCase(source, viewpoint),
+  // Adding this many fields after a spread takes twenty times as long.
+  return Object.assign(presentCase(source, viewpoint), {
     make: source.make,
     model: source.model,
     registration_then: source.registration_then,
@@ -139,5 +139,5 @@ export function presentFullCase(
     would_pass_over_without_hold: staff ? source.passed_over_without_hold : null,
     would_self_promote: staff ? source.assignee_id === null && isSelfPromotion(source, actor.id) : null,
     deadlines: staff?.deadlines ?? null,
-  };
+  });
 }

@@ -1,6 +1,5 @@
 import { isUtf8 } from 'node:buffer';
 import type { Socket } from 'node:net';
-import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import { checkInput, errorBody, fieldRefusal, httpStatus, refusal } from '@vehicle-cases/domain';
 import fastify, {
   LogController,
@@ -9,6 +8,7 @@ import fastify, {
   type FastifySchemaCompiler,
 } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
+import helmet, { type HelmetOptions } from 'helmet';
 import type { z } from 'zod';
 import type { Clock } from './clock';
 import { answerError, refuse, Refused } from './errors';
@@ -45,11 +45,11 @@ export async function createHttpServer(
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => refuse(refusal('not_found')));
-  await app.register(helmet, securityHeaders(settings.publicUrl.startsWith('https:')));
 
-  app.addHook('onRequest', (_request, reply, done) => {
+  const setSecurityHeaders = helmet(securityHeaders(settings.publicUrl.startsWith('https:')));
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('Cache-Control', 'no-store').header('X-Server-Time', clock().toISOString());
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   // The route's pattern is logged, never the address: sign-in and invite codes travel in addresses.
   app.addHook('onResponse', ({ log, method, routeOptions, ip }, { statusCode, elapsedTime }, done) => {
@@ -88,7 +88,7 @@ const inputChecker: FastifySchemaCompiler<z.ZodType> =
     };
   };
 
-function securityHeaders(overHttps: boolean): FastifyHelmetOptions {
+function securityHeaders(overHttps: boolean): HelmetOptions {
   return {
     contentSecurityPolicy: {
       useDefaults: false,

@@ -31,7 +31,8 @@ export class Loop {
 
   /** Has the job run again soon, also if it is running now. */
   wake(): void {
-    this.woken.abort();
+    // Aborting makes an error with a stack, even when it has no effect.
+    if (!this.woken.signal.aborted) this.woken.abort();
   }
 
   async runUntil(stopping: AbortSignal): Promise<void> {
