@@ -14,15 +14,15 @@ export function useStartReport(): { button: { label: string; onPress: () => void
   const navigation = useNavigation();
   const [unfinished, setUnfinished] = useState<ReportForm | null>(null);
 
+  function open(): void {
+    setUnfinished(null);
+    navigation.navigate('Report');
+  }
+
   function start(): void {
     const form = useReportForm.getState();
     if (isBegun(form)) setUnfinished(form);
     else open();
-  }
-
-  function open(): void {
-    setUnfinished(null);
-    navigation.navigate('Report');
   }
 
   function startAnew(): void {

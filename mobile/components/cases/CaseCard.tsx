@@ -1,6 +1,5 @@
 import { CURRENT_FLAGS, type CaseRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { UnreadDot } from '@/components/alerts/UnreadDot';
 import { AppIcon } from '@/components/common/AppIcon';
@@ -8,6 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { CaseStopLine, ClosedHoldLine } from '@/components/vehicles/StopLine';
 import { translated } from '@/lib/common/names';
+import { useRowTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { caseTitle } from '@/lib/vehicles/name';
@@ -33,7 +33,7 @@ interface Props {
 export function CaseCard(props: Props): ReactElement {
   const { row, now, onPress, checked, hidesVehicleState, size = 'full', current } = props;
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const format = useFormat();
   const full = size === 'full';
   const stop = !hidesVehicleState && <CaseStopLine row={row} brief={size === 'dense'} />;

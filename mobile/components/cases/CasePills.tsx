@@ -1,8 +1,8 @@
 import { isClosed, isOverdue, resolvedLateBy, type CaseRow, type Flag } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pill, PillRow } from '@/components/common/Pill';
 import { duplicateStatus } from '@/lib/cases/duplicates';
+import { useRowTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { useMarks } from '@/lib/theme/marks';
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function CasePills({ row, now, flags, queuePlace }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const marks = useMarks();
   const format = useFormat();
   const open = !isClosed(row.status);
@@ -59,7 +59,7 @@ export function CasePills({ row, now, flags, queuePlace }: Props): ReactElement 
 }
 
 function DeadlinePill({ dueAt, overdue, now }: { dueAt: string; overdue: boolean; now: Date }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const marks = useMarks();
   const time = useFormat().duration(Date.parse(dueAt) - now.getTime());
   return overdue ? (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
@@ -7,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { erasureMark, eventChanges, eventLook, eventSentence, eventText } from '@/lib/cases/event-table';
 import type { HoldLine } from '@/lib/cases/hold-sentences';
 import { authorOf, type TimelineItem } from '@/lib/cases/timeline';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useRowTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space, useToneStyles } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
@@ -33,7 +32,7 @@ export function TimelineEntry({
   continues,
   onErase,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const styles = useStyles();
   const format = useFormat();
   const marks = useMarks();

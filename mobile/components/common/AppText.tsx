@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native-paper';
-import { makeStyles, useToneStyles, type Tone } from '@/lib/theme';
+import { Text, type TextProps } from 'react-native';
+import { makeStyles, TYPE_SCALE, useToneStyles, type TextVariant, type Tone } from '@/lib/theme';
 
-interface Props extends TextProps<never> {
+interface Props extends TextProps {
+  variant?: TextVariant;
   tone?: Tone;
   muted?: boolean;
   bold?: boolean;
@@ -27,9 +28,9 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...rest}
-      variant={variant}
       style={[
         styles.text,
+        TYPE_SCALE[variant],
         muted && styles.muted,
         tone && foreground,
         bold && styles.bold,
@@ -41,7 +42,14 @@ export function AppText({
 }
 
 const useStyles = makeStyles((colors) => ({
-  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  text: {
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
+    color: colors.text,
+    textAlign: 'left',
+    writingDirection: 'ltr',
+  },
   muted: { color: colors.muted },
   bold: { fontWeight: '600' },
   centred: { textAlign: 'center' },

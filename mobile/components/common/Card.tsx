@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { Surface } from 'react-native-paper';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius, space, useToneStyles, type Tone } from '@/lib/theme';
 import { Touchable } from './Touchable';
 
@@ -35,7 +34,7 @@ export function Card(props: Props): ReactElement {
       onPress={onPress}
     />
   ) : (
-    <Surface {...shared} mode="flat" container />
+    <View {...shared} />
   );
 }
 

@@ -10,6 +10,9 @@ import { ErrorCard } from './ErrorCard';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
+// By default the list draws ten rows at once, every 50 ms, and each time the screen stands still for them.
+const SMALL_BATCHES = { maxToRenderPerBatch: 3, updateCellsBatchingPeriod: 0, scrollEventThrottle: 16 };
+
 type Tuning<Row> = Pick<
   FlatListProps<Row>,
   'onViewableItemsChanged' | 'viewabilityConfig' | 'maintainVisibleContentPosition' | 'onScroll' | 'testID'
@@ -65,6 +68,7 @@ export function PagedList<Row>({
         onEndReached={list.loadMore}
         onEndReachedThreshold={1.5}
         windowSize={5}
+        {...SMALL_BATCHES}
         refreshing={pulled}
         onRefresh={refresh}
         keyboardShouldPersistTaps="handled"

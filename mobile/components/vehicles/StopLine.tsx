@@ -1,7 +1,7 @@
 import { isClosed, type CaseRow } from '@vehicle-cases/domain';
 import { use, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useRowTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { space } from '@/lib/theme';
 import type { Mark } from '@/lib/theme/marks';
@@ -19,7 +19,7 @@ interface Props {
 
 /** "Do not drive", and since when, under a vehicle's name. Nothing for one that is not stopped. */
 export function StopLine({ id, heldSince, brief }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const format = useFormat();
   const { now } = use(StopsContext);
   const state = useVehicleState(id, heldSince);
@@ -37,7 +37,7 @@ export function StopLine({ id, heldSince, brief }: Props): ReactElement | null {
 
 /** The state of a case's vehicle, on the case's row. */
 export function CaseStopLine({ row, brief }: { row: CaseRow; brief?: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const state = useVehicleState(row.vehicle_id, row.off_road_since);
   return !row.drivable && hasNoStopNow(state) ? (
     <MarkLine tone="neutral" icon="car-side" label={t('vehicles.backInService')} />
@@ -47,7 +47,7 @@ export function CaseStopLine({ row, brief }: { row: CaseRow; brief?: boolean }):
 }
 
 export function ClosedHoldLine({ row }: { row: CaseRow }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   if (!row.off_road || !isClosed(row.status)) return null;
   return <MarkLine tone="amber" icon="alert" label={t('vehicles.offRoad.closedPill')} />;
 }

@@ -34,11 +34,17 @@ export interface Formats {
   percent(value: number): string;
 }
 
+const FORMATS: Record<Language, Formats> = { en: makeFormats('en'), sv: makeFormats('sv') };
+
 export function useFormat(): Formats {
   return formatsFor(useLanguage());
 }
 
 export function formatsFor(language: Language): Formats {
+  return FORMATS[language];
+}
+
+function makeFormats(language: Language): Formats {
   const t = i18n.getFixedT(language);
   const locale = LOCALES[language];
   const show = (when: When, pattern: string): string => format(asDate(when), pattern, { locale });

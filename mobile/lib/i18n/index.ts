@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@vehicle-cases/domain';
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { initReactI18next } from 'react-i18next';
 import { textsIn, type EnglishTexts } from '../locales';
@@ -24,6 +24,13 @@ void i18n.use(initReactI18next).init({
 
 export function useLanguage(): Language {
   return useSyncExternalStore(onLanguageChange, currentLanguage);
+}
+
+const TRANSLATORS: Record<Language, TFunction> = { en: i18n.getFixedT('en'), sv: i18n.getFixedT('sv') };
+
+/** For what every row of a list draws: `useTranslation` copies the whole i18next instance each time it mounts. */
+export function useRowTranslation(): { t: TFunction } {
+  return { t: TRANSLATORS[useLanguage()] };
 }
 
 export function currentLanguage(): Language {

@@ -1,5 +1,12 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  useTheme,
+  type MD3Theme,
+  type MD3TypescaleKey,
+} from 'react-native-paper';
 
 export type Scheme = 'light' | 'dark';
 export type Tone = 'neutral' | 'blue' | 'teal' | 'violet' | 'amber' | 'red' | 'green';
@@ -75,6 +82,9 @@ export const COLORS: Record<Scheme, Colors> = {
 const TIGHT = configureFonts({ config: { letterSpacing: 0 } });
 const FONTS: MD3Theme['fonts'] = { ...TIGHT, labelLarge: { ...TIGHT.labelLarge, fontWeight: '600' } };
 
+export type TextVariant = `${MD3TypescaleKey}`;
+export const TYPE_SCALE: Record<TextVariant, TextStyle> = StyleSheet.create(FONTS);
+
 export const MATERIAL_THEMES: Record<Scheme, MD3Theme> = {
   light: materialTheme(MD3LightTheme, COLORS.light),
   dark: materialTheme(MD3DarkTheme, COLORS.dark),
@@ -101,9 +111,23 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-export function useToneStyles(tone: Tone): { foreground: TextStyle; tint: ViewStyle } {
-  const { foreground, tint } = useColors().tones[tone];
-  return { foreground: { color: foreground }, tint: { backgroundColor: tint } };
+interface ToneStyles {
+  foreground: TextStyle;
+  tint: ViewStyle;
+}
+
+const TONE_STYLES = { light: toneStyles(COLORS.light), dark: toneStyles(COLORS.dark) };
+
+export function useToneStyles(tone: Tone): ToneStyles {
+  return TONE_STYLES[useScheme()][tone];
+}
+
+function toneStyles({ tones }: Colors): Record<Tone, ToneStyles> {
+  const sheets = Object.entries(tones).map(([tone, { foreground, tint }]) => [
+    tone,
+    StyleSheet.create({ foreground: { color: foreground }, tint: { backgroundColor: tint } }),
+  ]);
+  return Object.fromEntries(sheets) as Record<Tone, ToneStyles>;
 }
 
 function materialTheme(base: MD3Theme, colors: Colors): MD3Theme {

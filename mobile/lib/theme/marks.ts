@@ -1,6 +1,6 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { CategoryKind, Flag, Role, Severity, Status } from '@vehicle-cases/domain';
-import { useTranslation } from 'react-i18next';
+import { useRowTranslation } from '../i18n';
 import type { Tone } from './index';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -78,7 +78,7 @@ export interface Marks {
 }
 
 export function useMarks(): Marks {
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   return {
     status: (status) => mark(STATUS, status, t(`common.status.${status}`)),
     duplicate: (mainCase) => mark(DUPLICATE, mainCase, t(`handling.duplicate.status.${mainCase}`)),
