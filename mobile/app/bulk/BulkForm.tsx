@@ -2,7 +2,6 @@ import { MAX_TEXT_LENGTH, messageText, SEVERITIES, textLength, type FullCase } f
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlanNotices, ReviewedLines } from '@/components/bulk/PlanSummary';
-import { AssigneePicker } from '@/components/cases/AssigneePicker';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Choices } from '@/components/common/Choices';
 import { Notice } from '@/components/common/Notice';
@@ -14,10 +13,9 @@ import { useNow } from '@/store/api/clock';
 import { useOffline } from '@/store/api/connection';
 import { startRun } from '@/store/bulk/run';
 import { NOTHING_SELECTED, setSelectionToReview } from '@/store/bulk/selection';
-import { useDepotName, useStaff } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import { useResumableState } from '@/store/session/interrupted';
-import { Loaded } from '../frame/Loaded';
+import { AssigneeField } from '../cases/AssigneeField';
 import { ScreenFrame } from '../frame/ScreenFrame';
 
 export interface BulkFormProps {
@@ -44,7 +42,7 @@ export function BulkForm({ type, cases, more, onCancel }: BulkFormProps): ReactE
   const plan = choice && planBulk(cases, choice, member, now);
   const flagged = plan?.steps.filter(({ flags }) => flags.length > 0).length ?? 0;
   const tooLong = flagged > 0 && textLength(reason.trim()) > MAX_TEXT_LENGTH;
-  const Picker = type === 'assign' ? AssigneeField : SeverityField;
+  const Picker = type === 'assign' ? AssignmentField : SeverityField;
 
   function start(): void {
     if (!plan) return;
@@ -85,22 +83,9 @@ export function BulkForm({ type, cases, more, onCancel }: BulkFormProps): ReactE
   );
 }
 
-function AssigneeField({ items, value, onChange }: PickerProps): ReactElement {
-  const ownId = useMembership().id;
-  const depotName = useDepotName();
+function AssignmentField({ onChange, ...field }: PickerProps): ReactElement {
   return (
-    <Loaded query={useStaff()}>
-      {(staff) => (
-        <AssigneePicker
-          staff={staff.filter(({ id }) => items.some(({ assignee_id }) => assignee_id !== id))}
-          depotName={depotName}
-          depotId={items[0]?.depot_id}
-          ownId={ownId}
-          value={value}
-          onChange={(to) => onChange(to === null ? null : { type: 'assign', to })}
-        />
-      )}
-    </Loaded>
+    <AssigneeField {...field} onChange={(to) => onChange(to === null ? null : { type: 'assign', to })} />
   );
 }
 

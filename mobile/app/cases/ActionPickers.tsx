@@ -2,15 +2,15 @@ import { holdsAfterReopening, type FullCase, type Severity } from '@vehicle-case
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OutOfTurnNote, SelfPromotionNote } from '@/components/cases/ActionNotes';
-import { AssigneePicker } from '@/components/cases/AssigneePicker';
 import { SeverityPicker } from '@/components/cases/SeverityPicker';
 import { Notice } from '@/components/common/Notice';
 import { casesPassedOver, ratingDeparture } from '@/lib/cases/action-form';
 import { useNow } from '@/store/api/clock';
-import { useDepotName, useSlaHours, useStaff } from '@/store/common/pickers';
+import { useSlaHours } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import { Loaded } from '../frame/Loaded';
 import type { PickerProps, WarningProps } from './action-spec';
+import { AssigneeField } from './AssigneeField';
 
 export function SeverityChoice({ item, value, onChange }: PickerProps<Severity>): ReactElement {
   const now = useNow();
@@ -48,20 +48,5 @@ export function ReopenWarning({ item, values }: WarningProps<{ off_road?: boolea
 }
 
 export function AssigneeChoice({ item, value, onChange }: PickerProps<string>): ReactElement {
-  const ownId = useMembership().id;
-  const depotName = useDepotName();
-  return (
-    <Loaded query={useStaff()}>
-      {(staff) => (
-        <AssigneePicker
-          staff={staff.filter(({ id }) => id !== item.assignee_id)}
-          depotName={depotName}
-          depotId={item.depot_id}
-          ownId={ownId}
-          value={value ?? null}
-          onChange={(id) => onChange(id ?? undefined)}
-        />
-      )}
-    </Loaded>
-  );
+  return <AssigneeField items={[item]} value={value ?? null} onChange={(id) => onChange(id ?? undefined)} />;
 }
