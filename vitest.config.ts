@@ -16,7 +16,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'shared',
-          include: ['{domain,client,server}/test/**/*.test.ts', 'mobile/test/outbox/*.test.ts'],
+          include: ['{domain,client,server}/test/**/*.test.ts', 'mobile/test/{outbox,notices}/*.test.ts'],
           exclude: [...NEEDS_POSTGRES, ...MOCKS_A_MODULE],
           // Files in one worker share their imports and the embedded database's first start, which take seconds.
           isolate: false,

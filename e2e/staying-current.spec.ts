@@ -45,6 +45,7 @@ test('Overview follows a deactivation, a passing deadline and a new depot', asyn
   openAs,
   apiOf,
   clock,
+  server,
 }) => {
   const admin = apiOf(org.admin);
   await handled(org, 'critical');
@@ -59,8 +60,9 @@ test('Overview follows a deactivation, a passing deadline and a new depot', asyn
   await button(page, /^Remove.*Harbour/).click();
 
   await expect(button(page, 'Overdue: 0')).toBeVisible();
-  await page.waitForResponse(/\/overview/);
+  await server.app.worker.runUntilIdle();
   clock.advance(5 * HOUR);
+  await server.app.worker.runUntilIdle();
   await expect(button(page, 'Overdue: 1')).toBeVisible();
 });
 

@@ -23,7 +23,7 @@ function project(platform) {
     displayName: platform,
     roots: ['<rootDir>/test'],
     // Vitest runs these, since they need the server in the same process and no React Native.
-    testPathIgnorePatterns: ['<rootDir>/test/outbox/'],
+    testPathIgnorePatterns: ['<rootDir>/test/(outbox|notices)/'],
     testEnvironment: '<rootDir>/test/support/environment.js',
     resolver: '<rootDir>/test/support/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

@@ -19,6 +19,7 @@ export * from './cases/facts';
 export * from './cases/flags';
 export * from './cases/hold';
 export * from './cases/note';
+export * from './cases/notice';
 export * from './cases/photo';
 export * from './cases/present';
 export * from './cases/query';

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { inviteMailJob } from './admin/invite-mail';
 import { adminRoutes } from './admin/routes';
+import { findVehicles } from './admin/vehicles';
 import { alertMailJob } from './alerts/mail/job';
 import { alertRoutes } from './alerts/routes';
 import { alertStep } from './alerts/step';
@@ -94,7 +95,11 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   await app.register(caseRoutes, services);
   await app.register(photoRoutes, { ...services, photoStore });
   await app.register(erasureRoutes, { ...services, photoStore });
-  await app.register(liveRoutes, { ...services, liveSessions: liveSessionFinder(database, clock) });
+  await app.register(liveRoutes, {
+    ...services,
+    liveSessions: liveSessionFinder(database, clock),
+    readVehicles: (caller, ids) => database.asMember(caller, (db) => findVehicles(db, caller.org_id, ids)),
+  });
   await app.register(alertRoutes, services);
   await app.register(ledgerRoutes, services);
   await app.register(statisticsRoutes, services);

@@ -1,4 +1,4 @@
-import type { CaseNotice, Vehicle } from '@vehicle-cases/domain';
+import type { AlertNotice, CaseNotice, VehicleNotice } from '@vehicle-cases/domain';
 import { createParser } from 'eventsource-parser';
 import { asApiError, type Transport } from './transport';
 
@@ -8,10 +8,10 @@ const SILENCE_LIMIT_MS = 40_000;
 export interface StreamListener {
   onOpen(): void;
   onCase(notice: CaseNotice): void;
-  /** The member has a new alert, or has read some on any device. */
-  onAlerts?(): void;
+  /** The member has a new alert or, without a notice, has read some on any device. */
+  onAlerts?(notice?: AlertNotice): void;
   /** A hold on this vehicle began or ended. */
-  onVehicle?(notice: Pick<Vehicle, 'id'>): void;
+  onVehicle?(notice: VehicleNotice): void;
   /** The server may have missed changes. */
   onGap(): void;
 }
@@ -34,8 +34,9 @@ export async function readStream(
   const parser = createParser({
     onEvent({ event, data }) {
       if (event === 'case') listener.onCase(JSON.parse(data) as CaseNotice);
-      if (event === 'alert' || event === 'alerts_read') listener.onAlerts?.();
-      if (event === 'vehicle') listener.onVehicle?.(JSON.parse(data) as Pick<Vehicle, 'id'>);
+      if (event === 'alert') listener.onAlerts?.(JSON.parse(data) as AlertNotice);
+      if (event === 'alerts_read') listener.onAlerts?.();
+      if (event === 'vehicle') listener.onVehicle?.(JSON.parse(data) as VehicleNotice);
       if (event === 'gap') listener.onGap();
     },
   });

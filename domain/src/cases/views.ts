@@ -141,9 +141,6 @@ export const caseExportSchema = z.object({
 });
 export type CaseExport = z.infer<typeof caseExportSchema>;
 
-/** The data of a `case` event on the stream. */
-export type CaseNotice = Pick<CaseRow, 'id' | 'updated_at'>;
-
 export const OLDEST_OPEN_COUNT = 10;
 
 export const overviewSchema = z.object({

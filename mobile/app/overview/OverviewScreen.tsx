@@ -22,8 +22,8 @@ import { ScreenFrame } from '../frame/ScreenFrame';
 import { CheckpointWarning } from '../record/CheckpointWarning';
 import { OffRoadSignal } from '../vehicles/OffRoadCount';
 
-// Cases become overdue or need triage by the clock alone, and no stream tells of that.
-const REFRESH_MS = 4000;
+// Cases stall, and the 30 days move on, by the clock alone, and no stream tells of that.
+const REFRESH_MS = 30_000;
 
 export function OverviewScreen(): ReactElement {
   const { t } = useTranslation();

@@ -37,7 +37,8 @@ export function refreshAlerts(): Promise<void> {
 
 /** Fetches what every bell and notice shows. It is mounted once. */
 export function useNewestAlerts(): void {
-  useQuery({ ...NEWEST, refetchInterval: POLL_MS, refetchIntervalInBackground: true });
+  const inFront = useInForeground();
+  useQuery({ ...NEWEST, refetchInterval: !inFront && POLL_MS, refetchIntervalInBackground: true });
 }
 
 export function useUnreadCount(): number {

@@ -1,4 +1,11 @@
+import type { Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import {
+  AFTER_NOTICE_GAP_MS,
+  BY_CLOCK_MS,
+  REFETCH_ALL_GAP_MS,
+  REFETCH_ALL_MS,
+} from '@/lib/cases/refetch-times';
 import { throttle } from '@/lib/common/throttle';
 import { useInForeground } from '@/lib/device/app-state';
 import { refreshOpenedRows } from '../admin/sources';
@@ -6,55 +13,100 @@ import { refreshAlerts } from '../alerts/queries';
 import { api, refreshMembership } from '../api';
 import { useOffline } from '../api/connection';
 import { refreshPicker } from '../common/pickers';
-import { refreshOffRoadList } from '../vehicles/off-road';
-import { refreshCases } from './cache';
-
-const SHORTEST_GAP_MS = 2000;
-const SHORTEST_ALERT_GAP_MS = 500;
-// Flags and queue places also change with the clock, and with cases that a reporter is never told about.
-const LONGEST_GAP_MS = 60_000;
+import { queryClient } from '../query/query-client';
+import { useCan, useMembership } from '../session';
+import { refreshOffRoadList, rememberVehicle } from '../vehicles/off-road';
+import { isAffected, mayStall, showsCase, type CachedQuery } from './affected';
+import { caseKeys } from './keys';
 
 /** Keeps the case queries on screen up to date, while the app is in front and the server within reach. */
 export function useLiveUpdates(): void {
+  const { id } = useMembership();
+  const isStaff = useCan('see_all_cases');
   const inFront = useInForeground();
   const offline = useOffline();
-  useEffect(() => (inFront && !offline ? followChanges() : undefined), [inFront, offline]);
+  useEffect(
+    () => (inFront && !offline ? followChanges(id, isStaff) : undefined),
+    [id, isStaff, inFront, offline],
+  );
 }
 
-function followChanges(): () => void {
-  const refresh = throttle(refreshCases, SHORTEST_GAP_MS);
-  const refreshAdminChanges = throttle(
+function followChanges(memberId: string, isStaff: boolean): () => void {
+  const cases = caseRefetcher();
+  const alerts = throttle(refreshAlerts, AFTER_NOTICE_GAP_MS);
+  const offRoad = throttle(refreshOffRoadList, REFETCH_ALL_GAP_MS);
+  const adminChanges = throttle(
     () => Promise.all([refreshPicker('depots'), refreshPicker('sla'), refreshOpenedRows()]),
-    SHORTEST_GAP_MS,
+    REFETCH_ALL_GAP_MS,
   );
-  const alerts = throttle(refreshAlerts, SHORTEST_ALERT_GAP_MS);
-  const offRoad = throttle(refreshOffRoadList, SHORTEST_GAP_MS);
-  const timer = setInterval(() => {
-    refresh.request();
-    // In case a notice was lost.
+  const casesAndStops = throttle(async () => {
+    cases.refetch(() => true);
     offRoad.request();
-  }, LONGEST_GAP_MS);
+  }, REFETCH_ALL_GAP_MS);
+
+  function refetchAll(): void {
+    refreshMembership();
+    casesAndStops.request();
+    alerts.request();
+    adminChanges.request();
+  }
+
+  let ticks = 0;
+  const timer = setInterval(() => {
+    if ((++ticks * BY_CLOCK_MS) % REFETCH_ALL_MS === 0) refetchAll();
+    else if (isStaff) cases.refetch(mayStall);
+    // A reporter is told nothing of the clock, or of the other cases in their queue.
+    else casesAndStops.request();
+  }, BY_CLOCK_MS);
+
   const stopFollowing = api.follow({
-    onCase: refresh.request,
-    onVehicle: offRoad.request,
-    onAlerts() {
-      alerts.request();
-      refresh.request();
+    onCase: (notice) => cases.refetch((query) => isAffected(query, notice, memberId)),
+    onVehicle({ vehicle }) {
+      if (!vehicle || !rememberVehicle(vehicle)) offRoad.request();
     },
-    onRefetch() {
+    onAlerts(notice) {
       alerts.request();
-      offRoad.request();
-      refreshMembership();
-      refresh.request();
-      refreshAdminChanges.request();
+      cases.refetch((query) => !notice || showsCase(query, notice.case_id));
     },
+    onRefetch: refetchAll,
   });
   return () => {
     stopFollowing();
     clearInterval(timer);
-    refresh.stop();
-    alerts.stop();
-    offRoad.stop();
-    refreshAdminChanges.stop();
+    for (const paced of [cases, alerts, offRoad, adminChanges, casesAndStops]) paced.stop();
   };
+}
+
+interface CaseRefetcher {
+  refetch(isOutdated: (query: CachedQuery) => boolean): void;
+  stop(): void;
+}
+
+/** A notice that concerns nothing on screen asks for nothing, and so delays no later one. */
+function caseRefetcher(): CaseRefetcher {
+  const outdated = new Set<Query>();
+  const { request, stop } = throttle(() => {
+    const queries = [...outdated];
+    outdated.clear();
+    return Promise.all(queries.map(refetchAfterAnswer));
+  }, AFTER_NOTICE_GAP_MS);
+  return {
+    stop,
+    refetch(isOutdated) {
+      for (const query of queryClient.getQueryCache().findAll({ queryKey: caseKeys.all })) {
+        const isFetching = query.state.fetchStatus !== 'idle';
+        if (!isOutdated({ queryKey: query.queryKey, data: isFetching ? undefined : query.state.data }))
+          continue;
+        if (isFetching || query.isActive()) outdated.add(query);
+        else query.invalidate();
+      }
+      if (outdated.size > 0) request();
+    },
+  };
+}
+
+/** A first answer that is on its way may be older than the change, and the library would settle for it. */
+async function refetchAfterAnswer(query: Query): Promise<void> {
+  if (query.state.data === undefined) await query.promise?.catch(() => undefined);
+  await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
 }

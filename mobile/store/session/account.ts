@@ -14,7 +14,12 @@ const RECHECK_MS = 60_000;
 /** Keeps the session's idea of who is signed in, and in what role, up to date. */
 export function useMeQuery(): UseQueryResult<Me> {
   useEffect(() => onResumeOrNetworkChange(refreshMembership), []);
-  return useQuery({ queryKey: sessionKeys.me, queryFn: fetchMe, refetchInterval: RECHECK_MS });
+  return useQuery({
+    queryKey: sessionKeys.me,
+    queryFn: fetchMe,
+    // A member has a stream, which ends when their access changes.
+    refetchInterval: ({ state }) => !state.data?.membership && RECHECK_MS,
+  });
 }
 
 /** Gives a function that joins with a code. It is safe to call again after a lost answer. */

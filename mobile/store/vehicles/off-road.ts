@@ -1,6 +1,6 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { listAll } from '@vehicle-cases/client';
-import type { FullCase, Vehicle } from '@vehicle-cases/domain';
+import type { FullCase, Vehicle, VehicleRow } from '@vehicle-cases/domain';
 import { api } from '../api';
 import { serverNow } from '../api/clock';
 import { queryClient } from '../query/query-client';
@@ -28,6 +28,17 @@ export async function refreshOffRoadList(): Promise<void> {
   // A read that is under way may have begun before the change.
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Takes in a vehicle from the stream. False if the list must be read instead: one on its way would undo this. */
+export function rememberVehicle(vehicle: VehicleRow): boolean {
+  const state = queryClient.getQueryState<OffRoadList>(queryKey);
+  if (!state?.data || state.fetchStatus !== 'idle' || state.error || state.dataUpdatedAt === 0) return false;
+  const vehicles = [...state.data.vehicles.filter(({ id }) => id !== vehicle.id), vehicle]
+    .filter(isStopped)
+    .sort((a, b) => Date.parse(a.off_road_since) - Date.parse(b.off_road_since));
+  queryClient.setQueryData(queryKey, { ...state.data, vehicles });
+  return true;
 }
 
 /** After the member's own report or action, which must not wait for the stream or for another answer. */
@@ -60,6 +71,10 @@ async function readList(): Promise<OffRoadList> {
   const rows = await listAll((page) => api.vehicles.list({ ...page, off_road: true }));
   return {
     read_at: serverNow().toISOString(),
-    vehicles: rows.filter((row): row is StoppedVehicle => Boolean(row.off_road_since)),
+    vehicles: rows.filter(isStopped),
   };
+}
+
+function isStopped(row: Vehicle & Partial<VehicleRow>): row is StoppedVehicle {
+  return Boolean(row.off_road_since);
 }

@@ -1,13 +1,15 @@
 import { useMemo } from 'react';
+import { BY_CLOCK_MS, REFETCH_ALL_MS } from '@/lib/cases/refetch-times';
 import type { Stops } from '@/lib/vehicles/state';
 import { useNow } from '../api/clock';
 import { useOffline } from '../api/connection';
 import { useVehicles } from '../common/pickers';
 import { useDrafts } from '../report/drafts';
+import { useCan } from '../session';
 import { useOffRoadList } from './off-road';
 
-// The list is read at least once a minute while the app is in front.
-const UP_TO_DATE_MS = 90_000;
+// While the app is in front, a reporter's reads the list each minute. That of staff keeps it from the stream.
+const UP_TO_DATE_MS = { reporter: BY_CLOCK_MS + 30_000, staff: REFETCH_ALL_MS + 30_000 };
 
 export function useStops(): Stops {
   const now = useNow();
@@ -15,8 +17,9 @@ export function useStops(): Stops {
   const { data: list, dataUpdatedAt, isError } = useOffRoadList();
   const fleet = useVehicles().data;
   const drafts = useDrafts((outbox) => outbox.drafts);
+  const upToDateMs = UP_TO_DATE_MS[useCan('see_all_cases') ? 'staff' : 'reporter'];
   const isFromStorage = dataUpdatedAt === 0;
-  const isOld = list !== undefined && now.getTime() - Date.parse(list.read_at) > UP_TO_DATE_MS;
+  const isOld = list !== undefined && now.getTime() - Date.parse(list.read_at) > upToDateMs;
   const unsent = drafts.filter(({ payload, filed }) => !payload.drivable && !filed);
   return {
     offRoad: list ? new Map(list.vehicles.map(({ id, off_road_since }) => [id, off_road_since])) : null,

@@ -89,8 +89,11 @@ async function withHolds(db: Db, vehicles: Vehicle[]): Promise<VehicleRow[]> {
 }
 
 export async function findVehicle(db: Db, org_id: string, id: string): Promise<VehicleRow | undefined> {
-  const vehicles = await selectVehicles(db, org_id).where('id', '=', id).execute();
-  return (await withHolds(db, vehicles))[0];
+  return (await findVehicles(db, org_id, [id]))[0];
+}
+
+export async function findVehicles(db: Db, orgId: string, ids: string[]): Promise<VehicleRow[]> {
+  return withHolds(db, await selectVehicles(db, orgId).where('id', 'in', ids).execute());
 }
 
 export async function createVehicle(db: Db, author: Author, values: NewVehicle): Promise<VehicleRow> {

@@ -1,7 +1,15 @@
-import { isOverdue, timersOf, type AlertTimer, type CaseState, type Occasion } from '@vehicle-cases/domain';
+import {
+  isOverdue,
+  listingsOf,
+  timersOf,
+  type AlertTimer,
+  type CaseState,
+  type Occasion,
+} from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned } from '../db/prepared';
+import type { Notice } from '../platform/feed';
 import type { TimedJob } from '../platform/loop';
 import { forEachOrganisation } from '../platform/pending-entries';
 import { casesById } from './case-states';
@@ -103,5 +111,17 @@ async function raiseDue(services: AlertServices, db: Db, orgId: string): Promise
       .map(({ kind }): Occasion => ({ kind, state, actorId: null, at: now.toISOString() })),
   );
   await raiseAlerts(services, db, orgId, occasions);
+  announceFlags(services, db, occasions);
   return due.length === BATCH_SIZE;
+}
+
+/** A flag that the clock raises changes rows and counts, also on the screens of staff who get no alert of it. */
+function announceFlags({ feed }: AlertServices, db: Db, occasions: Occasion[]): void {
+  const notices = occasions
+    .filter(({ kind }) => kind !== 'due_soon')
+    .map(({ state }): Notice => {
+      const { id, org_id, updated_at } = state;
+      return { type: 'case', id, org_id, reporter_id: null, updated_at, listings: listingsOf(null, state) };
+    });
+  if (notices.length > 0) feed.publishWithCommit(db, notices);
 }

@@ -63,5 +63,7 @@ export function saveNote(
 ): void {
   db.enqueue(sql`insert into case_notes (id, org_id, case_id, author_id, author_role, text, created_at, client_id, erases)
     values (${id}, ${org_id}, ${case_id}, ${author_id}, ${author_role}, ${text}, ${created_at}, ${clientId}, ${erases ?? null})`);
-  db.afterCommit(() => feed.publish({ type: 'case', id: case_id, org_id, reporter_id: null, updated_at }));
+  db.afterCommit(() =>
+    feed.publish({ type: 'case', id: case_id, org_id, reporter_id: null, updated_at, listings: [] }),
+  );
 }

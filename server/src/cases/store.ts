@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   canSeeCase,
   foldText,
+  listingsOf,
   refusal,
   type Actor,
   type CaseEvent,
@@ -62,7 +63,8 @@ export function saveChange(
   ];
   db.enqueue(sql`with ${sql.join(writes)} ${insertEvents(events)}`);
   const { id, org_id, reporter_id, updated_at } = state;
-  db.afterCommit(() => feed.publish({ type: 'case', id, org_id, reporter_id, updated_at }));
+  const listings = listingsOf(before, state);
+  db.afterCommit(() => feed.publish({ type: 'case', id, org_id, reporter_id, updated_at, listings }));
   for (const vehicleId of vehiclesAffected(before, state)) {
     db.afterCommit(() => feed.publish({ type: 'vehicle', id: vehicleId, org_id }));
   }

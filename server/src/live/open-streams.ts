@@ -3,6 +3,7 @@ import type { BaseLogger } from 'pino';
 import type { Notice } from '../platform/feed';
 import type { LiveSessions } from '../platform/sessions';
 import type { Stream } from './stream';
+import { VehicleReader, type ReadVehicles } from './vehicle-reader';
 
 const PAUSE_BETWEEN_SENDS_MS = 50;
 const HEARTBEAT = ':\n\n';
@@ -10,19 +11,33 @@ const HEARTBEAT = ':\n\n';
 const GAP = 'event: gap\ndata: {}\n\n';
 
 type ForMember = Extract<Notice, { type: 'alert' | 'alerts_read' }>;
-type Changed = Extract<Notice, { type: 'case' | 'vehicle' }>;
+
+/** What one organisation's streams are about to be told. */
+interface Gathered {
+  forStaff: string;
+  /** Each is for the reporter that it names, or else for all. They get ids and versions alone. */
+  forReporters: { text: string; reporterId?: string }[];
+}
 
 /** The streams that are open on this server, and what each is told. */
 export class OpenStreams {
   private readonly streams = new Set<Stream>();
-  private readonly gathered = new Map<string, Changed[]>();
+  private readonly gathered = new Map<string, Gathered>();
   private readonly gatheredForMembers = new Map<string, string>();
+  private readonly vehicles: VehicleReader;
   private nextSendAt = 0;
 
   constructor(
     private readonly liveSessions: LiveSessions,
+    readVehicles: ReadVehicles,
     private readonly log: Pick<BaseLogger, 'warn'>,
-  ) {}
+  ) {
+    this.vehicles = new VehicleReader(
+      readVehicles,
+      (orgId, notice) => (this.gatherFor(orgId).forStaff += streamEvent('vehicle', notice)),
+      log,
+    );
+  }
 
   countFor(tokenHash: string): number {
     return this.where((stream) => stream.tokenHash === tokenHash).length;
@@ -41,8 +56,9 @@ export class OpenStreams {
   hear(notice: Notice): void {
     switch (notice.type) {
       case 'case':
+        return this.gatherCase(notice);
       case 'vehicle':
-        return this.gather(notice);
+        return this.gatherVehicle(notice);
       case 'session_ended':
         return this.end(this.where((stream) => stream.tokenHash === notice.token_hash));
       case 'member_changed':
@@ -67,9 +83,12 @@ export class OpenStreams {
     this.end([...this.streams]);
   }
 
+  private staffOf(orgId: string): Stream[] {
+    return this.where(({ member }) => member.org_id === orgId && can(member.role, 'see_all_cases'));
+  }
+
   private tellStaff(orgId: string, text: string): void {
-    const staff = this.where(({ member }) => member.org_id === orgId && can(member.role, 'see_all_cases'));
-    for (const stream of staff) stream.send(text);
+    for (const stream of this.staffOf(orgId)) stream.send(text);
   }
 
   private tellOfErasure({ org_id, reporter_id, for_everyone }: Extract<Notice, { type: 'erasure' }>): void {
@@ -98,18 +117,38 @@ export class OpenStreams {
     }
   }
 
+  private gatherCase({
+    org_id,
+    reporter_id,
+    id,
+    updated_at,
+    listings,
+  }: Extract<Notice, { type: 'case' }>): void {
+    if (this.streams.size === 0) return;
+    const gathered = this.gatherFor(org_id);
+    gathered.forStaff += streamEvent('case', { id, updated_at, listings });
+    if (reporter_id === null) return;
+    gathered.forReporters.push({ text: streamEvent('case', { id, updated_at }), reporterId: reporter_id });
+  }
+
+  private gatherVehicle({ org_id, id }: Extract<Notice, { type: 'vehicle' }>): void {
+    this.gatherFor(org_id).forReporters.push({ text: streamEvent('vehicle', { id }) });
+    const [staff] = this.staffOf(org_id);
+    if (staff) this.vehicles.read(staff.member, id);
+  }
+
   /** A busy moment costs each stream one write, however many cases change in it. */
-  private gather(changed: Changed): void {
+  private gatherFor(orgId: string): Gathered {
     this.sendSoon();
-    const inOrganisation = this.gathered.get(changed.org_id);
-    if (inOrganisation) inOrganisation.push(changed);
-    else this.gathered.set(changed.org_id, [changed]);
+    const gathered = this.gathered.get(orgId) ?? { forStaff: '', forReporters: [] };
+    this.gathered.set(orgId, gathered);
+    return gathered;
   }
 
   private gatherForMember({ type, member_id, ...data }: ForMember): void {
     this.sendSoon();
     const earlier = this.gatheredForMembers.get(member_id) ?? '';
-    this.gatheredForMembers.set(member_id, `${earlier}event: ${type}\ndata: ${JSON.stringify(data)}\n\n`);
+    this.gatheredForMembers.set(member_id, earlier + streamEvent(type, data));
   }
 
   private sendSoon(): void {
@@ -119,7 +158,7 @@ export class OpenStreams {
 
   private sendGathered(): void {
     const byOrganisation = new Map(
-      [...this.gathered].map(([orgId, all]) => [orgId, { all, whole: Buffer.from(streamEvents(all)) }]),
+      [...this.gathered].map(([orgId, ours]) => [orgId, { ...ours, forStaff: Buffer.from(ours.forStaff) }]),
     );
     this.gathered.clear();
     for (const stream of this.streams) {
@@ -129,10 +168,11 @@ export class OpenStreams {
       const ours = byOrganisation.get(member.org_id);
       if (!ours) continue;
       const text = can(member.role, 'see_all_cases')
-        ? ours.whole
-        : streamEvents(
-            ours.all.filter((changed) => changed.type === 'vehicle' || changed.reporter_id === member.id),
-          );
+        ? ours.forStaff
+        : ours.forReporters
+            .filter(({ reporterId = member.id }) => reporterId === member.id)
+            .map((event) => event.text)
+            .join('');
       if (text.length > 0) stream.send(text);
     }
     this.gatheredForMembers.clear();
@@ -148,10 +188,6 @@ export class OpenStreams {
   }
 }
 
-function streamEvents(changes: Changed[]): string {
-  const dataOf = (changed: Changed): object =>
-    changed.type === 'case' ? { id: changed.id, updated_at: changed.updated_at } : { id: changed.id };
-  return changes
-    .map((changed) => `event: ${changed.type}\ndata: ${JSON.stringify(dataOf(changed))}\n\n`)
-    .join('');
+function streamEvent(name: string, data: object): string {
+  return `event: ${name}\ndata: ${JSON.stringify(data)}\n\n`;
 }

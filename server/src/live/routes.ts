@@ -6,6 +6,7 @@ import type { Routes } from '../platform/routes';
 import type { LiveSessions } from '../platform/sessions';
 import { OpenStreams } from './open-streams';
 import { Stream } from './stream';
+import type { ReadVehicles } from './vehicle-reader';
 
 const HEARTBEAT_MS = 15_000;
 // An app needs one. The rest is room for those that a reload or a change of network has left behind.
@@ -14,12 +15,18 @@ const RETRY_SECONDS = 15;
 
 const events = z.string().meta({
   description:
-    '`case` with {id, updated_at} for each change, `vehicle` with {id} when its holds change, ' +
+    '`case` with {id, updated_at} (and for staff, listings) for each change, ' +
+    '`vehicle` with {id} (and for staff, vehicle) when its holds change, ' +
     '`alert` with {id, kind, case_id} for each of your alerts, `alerts_read` when you have read some, and `gap` when changes may have been missed',
 });
 
-export const liveRoutes: Routes<{ liveSessions: LiveSessions }> = async (app, { feed, liveSessions }) => {
-  const streams = new OpenStreams(liveSessions, app.log);
+interface Lookups {
+  liveSessions: LiveSessions;
+  readVehicles: ReadVehicles;
+}
+
+export const liveRoutes: Routes<Lookups> = async (app, { feed, liveSessions, readVehicles }) => {
+  const streams = new OpenStreams(liveSessions, readVehicles, app.log);
   const unsubscribe = feed.subscribe((notice) => streams.hear(notice));
   const heartbeat = setInterval(() => streams.beat(), HEARTBEAT_MS).unref();
   let closing = false;

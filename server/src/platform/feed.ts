@@ -9,12 +9,12 @@ const CHANNEL = 'vehicle_cases';
 const RETRY_MS = 1000;
 const PAUSE_BETWEEN_SENDS_MS = 10;
 // PostgreSQL takes a payload of under 8,000 bytes.
-const NOTICES_IN_A_PAYLOAD = 30;
+const PAYLOAD_BYTES = 7900;
 
 /** Every subscriber on every server hears every notice, so each must filter on organisation and reporter. */
 export type Notice =
   /** `reporter_id` is null for what only staff may hear of. */
-  | ({ type: 'case'; org_id: string; reporter_id: string | null } & CaseNotice)
+  | ({ type: 'case'; org_id: string; reporter_id: string | null } & Required<CaseNotice>)
   /** A hold on this vehicle began, ended or moved. */
   | { type: 'vehicle'; org_id: string; id: string }
   | { type: 'session_ended'; token_hash: string }
@@ -123,9 +123,12 @@ export class ChangeFeed {
 }
 
 function notify(notices: Notice[]): RawBuilder<unknown> {
-  const payloads: string[] = [];
-  for (let start = 0; start < notices.length; start += NOTICES_IN_A_PAYLOAD) {
-    payloads.push(JSON.stringify(notices.slice(start, start + NOTICES_IN_A_PAYLOAD)));
+  const lists: string[] = [];
+  // A notice holds only ids, times and fixed words, so each character is one byte.
+  for (const text of notices.map((notice) => JSON.stringify(notice))) {
+    const fits = (lists.at(-1)?.length ?? Infinity) + text.length < PAYLOAD_BYTES;
+    lists.push(fits ? `${lists.pop()},${text}` : text);
   }
+  const payloads = lists.map((list) => `[${list}]`);
   return sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`;
 }

@@ -34,13 +34,61 @@ describe('a stream', () => {
     await soon(() => expect(stream.text).toMatch(/^: {2048}\n\n/));
   });
 
-  test('tells staff of every change, by id and version alone', async () => {
-    const stream = await watch(server, org.handler);
+  test('tells staff how a case was listed before and after, and its reporter only the id and version', async () => {
+    const [staff, reporter] = [await watch(server, org.handler), await watch(server, org.reporter)];
     const reported = await reportCase(org);
     const taken = await act(org.manager, reported, 'take');
+    succeeded(await org.manager.call('POST', `/cases/${taken.id}/notes`, { text: 'Ask the insurer' }));
+    const { depot_id, vehicle_id, category_id } = reported;
+    const queued = {
+      depot_id,
+      vehicle_id,
+      category_id,
+      assignee_id: null,
+      status: 'new',
+      severity: null,
+      off_road: false,
+    };
+    const [first, second] = [reported, taken].map(({ id, updated_at }) => ({ id, updated_at }));
     await soon(() =>
-      expect(stream.cases()).toEqual([reported, taken].map(({ id, updated_at }) => ({ id, updated_at }))),
+      expect(staff.cases()).toEqual([
+        { ...first, listings: [queued] },
+        { ...second, listings: [queued, { ...queued, status: 'assigned', assignee_id: org.manager.id }] },
+        { ...second, listings: [] },
+      ]),
     );
+    await soon(() => expect(reporter.cases()).toEqual([first, second]));
+  });
+
+  test("gives staff a vehicle's state, also when two holds are lifted at once, and a reporter only its id", async () => {
+    const [staff, reporter] = [await watch(server, org.handler), await watch(server, org.otherReporter)];
+    const { id } = org.vehicles[0];
+    const told = ({ text }) =>
+      [...text.matchAll(/event: vehicle\ndata: (.*)/g)].map(([, data]) => JSON.parse(data));
+    const holding = [await reportCase(org, { drivable: false }), await reportCase(org, { drivable: false })];
+    const { body: vehicle } = await org.handler.call('GET', `/vehicles/${id}`);
+    expect(vehicle.off_road_since).toBe(holding[0].off_road_since);
+    await soon(() => expect(told(staff).at(-1)).toEqual({ id, vehicle }));
+
+    const lift = { off_road: false, text: 'Checked and sound' };
+    await Promise.all(holding.map((item) => act(org.handler, item, 'set_off_road', lift)));
+    await soon(() =>
+      expect(told(staff).at(-1)).toEqual({ id, vehicle: { ...vehicle, off_road_since: null } }),
+    );
+    await soon(() => expect(told(reporter)).toEqual(Array(4).fill({ id })));
+  });
+
+  test('tells all staff, and no reporter, of a flag that the clock raises', async () => {
+    const { id, updated_at } = await reportCase(org);
+    await server.app.worker.runUntilIdle();
+    const [staff, reporter] = [await watch(server, org.admin), await watch(server, org.reporter)];
+    server.clock.advance(DAY);
+    await server.app.worker.runUntilIdle();
+    const next = await reportCase(org);
+    await soon(() => expect(reporter.cases().at(-1)?.id).toBe(next.id));
+    await soon(() => expect(staff.cases().at(-1)?.id).toBe(next.id));
+    expect(staff.cases().at(-2)).toMatchObject({ id, updated_at, listings: [{ status: 'new' }] });
+    expect(reporter.cases().length).toBe(staff.cases().length - 1);
   });
 
   test("tells an organisation's staff, and nobody else, to refetch after an admin's change", async () => {
@@ -69,7 +117,9 @@ describe('a stream', () => {
     const own = await reportCase(org);
     const theirs = await reportCase(elsewhere);
     await soon(() => expect(reporter.cases()).toEqual([{ id: own.id, updated_at: own.updated_at }]));
-    await soon(() => expect(outsider.cases()).toEqual([{ id: theirs.id, updated_at: theirs.updated_at }]));
+    await soon(() =>
+      expect(outsider.cases()).toMatchObject([{ id: theirs.id, updated_at: theirs.updated_at }]),
+    );
   });
 
   test('is refused as the eleventh of a session, until another closes', async () => {

@@ -40,6 +40,7 @@ test('each change to a case is announced with its organisation and reporter, and
       updated_at,
       org_id: org.id,
       reporter_id: org.reporter.id,
+      listings: expect.any(Array),
     })),
   );
 });
