@@ -1,4 +1,4 @@
-import { idField, MAX_PHOTO_BYTES, PHOTO_KINDS } from '@vehicle-cases/domain';
+import { idField, MAX_PHOTO_BYTES, PHOTO_KINDS, refusal } from '@vehicle-cases/domain';
 import { z } from 'zod';
 import { fileField } from '../platform/file-form';
 
@@ -13,4 +13,5 @@ export const PHOTO_FORM_RULES = {
   maxArriving: 1000,
   tooLarge: 'photo_bytes',
   malformed: 'photo_form',
+  diskFailed: refusal('photo_store_unavailable'),
 } as const;

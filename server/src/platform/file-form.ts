@@ -1,5 +1,5 @@
 import type { MultipartFile } from '@fastify/multipart';
-import { refusal, type MessageKey } from '@vehicle-cases/domain';
+import { refusal, type MessageKey, type Refusal } from '@vehicle-cases/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Refused } from './errors';
@@ -13,6 +13,7 @@ interface FormRules {
   maxArriving: number;
   tooLarge: MessageKey;
   malformed: MessageKey;
+  diskFailed: Refusal;
 }
 
 export function fileField(description: string): z.ZodType<Spool> {
@@ -31,7 +32,7 @@ export function formReader(
   const arriving = new FairQueue({ running: Infinity, runningEach: rules.maxArriving, waitingEach: 0 });
   return (request, reply) =>
     arriving.run(queueKeyOf(request), async () => {
-      const spool = await Spool.open();
+      const spool = await Spool.open(rules.diskFailed);
       const ended = answerEnded(reply).then(() => spool.close());
       try {
         // The plugin would wait for ever for a sender who left before it began.

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, unlink, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { refusal } from '@vehicle-cases/domain';
+import type { Refusal } from '@vehicle-cases/domain';
 import { refuse } from './errors';
 import { refuseAsBusy } from './fair-queue';
 
@@ -16,23 +16,29 @@ export class Spool {
   private size = 0;
   private isClosed = false;
 
-  private constructor(private readonly file: FileHandle) {}
+  private constructor(
+    private readonly file: FileHandle,
+    private readonly failed: (cause: unknown) => never,
+  ) {}
 
-  static async open(): Promise<Spool> {
+  /** `unavailable` is the answer when the disk fails. */
+  static async open(unavailable: Refusal): Promise<Spool> {
+    const failed = (cause: unknown): never =>
+      refuse(unavailable, { cause, retryAfterSeconds: RETRY_SECONDS });
     const path = join(tmpdir(), `vehicle-cases-upload-${randomUUID()}`);
     const file = await open(path, 'wx+', 0o600).catch(failed);
     await unlink(path).catch((cause: unknown) => file.close().then(() => failed(cause)));
-    return new Spool(file);
+    return new Spool(file, failed);
   }
 
   async append(bytes: Buffer): Promise<void> {
-    await this.handle().appendFile(bytes).catch(failed);
+    await this.handle().appendFile(bytes).catch(this.failed);
     this.size += bytes.length;
   }
 
   async read(): Promise<Buffer> {
     const bytes = Buffer.allocUnsafeSlow(this.size);
-    const { bytesRead } = await this.handle().read(bytes, 0, this.size, 0).catch(failed);
+    const { bytesRead } = await this.handle().read(bytes, 0, this.size, 0).catch(this.failed);
     return bytes.subarray(0, bytesRead);
   }
 
@@ -46,8 +52,4 @@ export class Spool {
   private handle(): FileHandle {
     return this.isClosed ? refuseAsBusy() : this.file;
   }
-}
-
-function failed(cause: unknown): never {
-  refuse(refusal('unavailable', 'spool_failed'), { cause, retryAfterSeconds: RETRY_SECONDS });
 }

@@ -39,14 +39,19 @@ test('a photo store that fills up in the middle of a photo keeps no part of it',
   const server = await site.serve();
   const api = (await site.found(server)).on(server);
   const { id } = await reportOn(api);
-  const [clientId, file] = [randomUUID(), await photoFile(grain(400, 300).jpeg())];
+  // It grows when it is turned and encoded again.
+  const file = await photoFile(grain(400, 300).withMetadata({ orientation: 6 }).jpeg({ quality: 30 }));
+  const clientId = randomUUID();
   // A limit on file size fails a write halfway, as a full disk does, and needs no right to mount one.
   const leaveRoom = (bytes: string): unknown =>
     execFileSync('prlimit', [`--pid=${server.program.pid}`, `--fsize=${bytes}:`]);
 
-  leaveRoom('4096');
-  await expect(api.photos.upload(id, clientId, file)).rejects.toMatchObject(STORE_REFUSAL);
-  expect(await storedFiles(site.photoDir)).toEqual([]);
+  // First there is no room to receive it, and then none to store it.
+  for (const bytes of [4096, file.size]) {
+    leaveRoom(String(bytes));
+    await expect(api.photos.upload(id, clientId, file)).rejects.toMatchObject(STORE_REFUSAL);
+    expect(await storedFiles(site.photoDir)).toEqual([]);
+  }
   expect(await api.cases.get(id)).toMatchObject({ photo_count: 0, last_seq: 1 });
 
   leaveRoom('unlimited');

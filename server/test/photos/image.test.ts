@@ -86,6 +86,18 @@ describe('an image that is accepted', () => {
     expect((await accepted(upload)).bytes.length).toBeLessThanOrEqual(MAX_PHOTO_BYTES);
   });
 
+  test.each([
+    [1, 3000, 1500, 'top left'],
+    [3, 2560, 1280, 'bottom right'],
+    [6, 1280, 2560, 'top right'],
+  ])(
+    'is scaled down only if it has to be turned, as with orientation %i',
+    async (orientation, width, height, corner) => {
+      const image = await accepted(await picture(3000, 1500).withMetadata({ orientation }).jpeg().toBuffer());
+      expect([image.width, image.height, await redCorner(image.bytes)]).toEqual([width, height, corner]);
+    },
+  );
+
   test('may have exactly 25 megapixels', async () => {
     expect(await accepted(await blank(5000, 5000).jpeg().toBuffer())).toMatchObject({ width: 5000 });
   });

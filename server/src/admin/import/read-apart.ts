@@ -1,6 +1,7 @@
 import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
 import { MAX_IMPORT_ROWS, refusal, type MessageKey } from '@vehicle-cases/domain';
+import pLimit from 'p-limit';
 import { refuse } from '../../platform/errors';
 import { nodeProgram } from '../../platform/node-program';
 import type { Table, TableOrRefusal } from './table';
@@ -12,19 +13,15 @@ const TOO_LARGE: MessageKey[] = ['import_rows', 'import_unpacked'];
 const { path, execArgv } = nodeProgram('table-process', import.meta.url);
 const PROGRAM = [...execArgv, `--max-old-space-size=${MAX_HEAP_MB}`, path, String(MAX_IMPORT_ROWS)];
 
-let lastRead: Promise<unknown> = Promise.resolve();
+// An organisation has only one import under way, so the order of arrival is fair.
+const oneAtATime = pLimit(1);
 
 /**
  * Reads a file in a process of its own, one file at a time. A small workbook can describe billions of cells, and
  * the libraries work without a pause, so neither the server's memory nor its other requests are put at stake.
  */
 export async function readTableApart(bytes: Buffer): Promise<Table> {
-  const reading = lastRead.then(() => runReader(bytes));
-  lastRead = reading.then(
-    () => null,
-    () => null,
-  );
-  const table = await reading;
+  const table = await oneAtATime(runReader, bytes);
   if ('rows' in table) return table;
   refuse(refusal(TOO_LARGE.includes(table.refused) ? 'too_large' : 'invalid_input', table.refused));
 }

@@ -4,6 +4,7 @@ import {
   importQuerySchema,
   importResultSchema,
   MAX_IMPORT_BYTES,
+  refusal,
   type ImportQuery,
   type ImportResult,
   type Language,
@@ -44,6 +45,7 @@ export const importRoutes: Routes = async (app, services) => {
         maxArriving: 20,
         tooLarge: 'import_bytes',
         malformed: 'import_form',
+        diskFailed: refusal('unavailable', 'spool_failed'),
       }),
     },
     async (request) => {
