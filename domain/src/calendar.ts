@@ -8,7 +8,7 @@ const DAY_MS = 86_400_000;
 
 const ROLLING_LENGTH = { '30d': { days: 30 }, '90d': { days: 90 }, '12m': { months: 12 } };
 
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const offsetFormats = new Map<string, Intl.DateTimeFormat>();
 
 /** Dates as `YYYY-MM-DD`, both included. */
 export interface Period {
@@ -26,20 +26,20 @@ export function canonicalTimeZone(name: string): string | null {
   }
 }
 
-/** Without Temporal, which takes several times as long, since every answer with a case needs it. */
 export function localDate(time: Date, zone: string): string {
-  if (!dateFormats.has(zone)) {
-    dateFormats.set(
-      zone,
-      new Intl.DateTimeFormat('en', { timeZone: zone, year: 'numeric', month: '2-digit', day: '2-digit' }),
-    );
-  }
-  const parts = dateFormats.get(zone)!.formatToParts(time);
-  return ['year', 'month', 'day'].map((wanted) => parts.find(({ type }) => type === wanted)!.value).join('-');
+  return new Date(time.getTime() + utcOffsetMinutes(time, zone) * 60_000).toISOString().split('T')[0]!;
 }
 
+/** Without Temporal, which takes many times as long, since every answer with a case needs it. */
 export function utcOffsetMinutes(time: Date, zone: string): number {
-  return Math.round(inZone(time, zone).offsetNanoseconds / 60e9);
+  if (!offsetFormats.has(zone)) {
+    offsetFormats.set(zone, new Intl.DateTimeFormat('en', { timeZone: zone, timeZoneName: 'longOffset' }));
+  }
+  // Such as "1/6/2027, GMT+05:30". With no offset it ends at "GMT".
+  const offset = /GMT([+-])(\d+):(\d+)/.exec(offsetFormats.get(zone)!.format(time));
+  if (!offset) return 0;
+  const [, sign, hours, minutes] = offset;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
 
 /** Gives what the zone's clocks show at a time, as a UTC time. It asks the zone once a day where that is enough. */
@@ -107,8 +107,4 @@ export function weekStarts({ from, to }: Period): string[] {
 
 function between(first: Temporal.PlainDate, last: Temporal.PlainDate): Period {
   return { from: first.toString(), to: last.toString() };
-}
-
-function inZone(time: Date, zone: string): Temporal.ZonedDateTime {
-  return Temporal.Instant.fromEpochMilliseconds(time.getTime()).toZonedDateTimeISO(zone);
 }

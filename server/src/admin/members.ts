@@ -8,6 +8,7 @@ import {
   type Page,
 } from '@vehicle-cases/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { assigneesOf } from '../db/assignees';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import { refuse } from '../platform/errors';
@@ -19,9 +20,6 @@ import { found, refuseViolation } from './refusals';
 
 const PUBLIC_COLUMNS = ['id', 'org_id', 'display_name', 'role', 'depot_id', 'active'] as const;
 const IS_STAFF = sql<boolean>`role = any(${rolesWith('handle_cases')})`;
-// With a limit, it is one look in an index for each member, and never a pass over all cases.
-const IS_STAFF_OR_ASSIGNEE = sql<boolean>`(${IS_STAFF}
-  or (select true from cases where assignee_id = members.id limit 1))`;
 
 /** What handlers and managers see: the staff, without addresses. */
 export async function listStaff(
@@ -34,7 +32,9 @@ export async function listStaff(
     .select(PUBLIC_COLUMNS)
     .where('org_id', '=', orgId)
     .where('is_key', '=', false)
-    .where(query.assignees ? IS_STAFF_OR_ASSIGNEE : IS_STAFF);
+    .where(
+      query.assignees ? sql<boolean>`(${IS_STAFF} or id = any(${assigneesOf(orgId, 'all')}))` : IS_STAFF,
+    );
   const page = await pageByName(staff, 'display_name', query);
   return { ...page, items: await withOpenCases(db, orgId, page.items) };
 }

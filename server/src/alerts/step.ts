@@ -9,6 +9,9 @@ import { raiseAlerts } from './raise';
 import type { AlertServices } from './services';
 import { setTimers } from './timers';
 
+// New hours can move the timers of tens of thousands of cases, and requests wait while a statement is made.
+const CASES_IN_A_STATEMENT = 1000;
+
 /** Raises the alerts that follow from new entries, and sets the timers of the cases that they changed. */
 export function alertStep(services: AlertServices): WorkerStep {
   return async (db, orgId, entries) => {
@@ -26,7 +29,10 @@ export function alertStep(services: AlertServices): WorkerStep {
       ofLostAssignees(db, orgId, ofKind('staff_left'), events, services.clock()),
     ]);
     const states = new Map([...changed, ...unrated].map((state) => [state.id, state]));
-    await setTimers(db, orgId, [...states.values()], services.clock());
+    const timed = [...states.values()];
+    for (let start = 0; start < timed.length; start += CASES_IN_A_STATEMENT) {
+      await setTimers(db, orgId, timed.slice(start, start + CASES_IN_A_STATEMENT), services.clock());
+    }
     await raiseAlerts(services, db, orgId, occasions.flat());
   };
 }
@@ -98,7 +104,7 @@ async function ofNotes(db: Db, orgId: string, entries: PendingEntry[]): Promise<
   );
 }
 
-/** A deadline stays as it was set, but the time for triage follows today's hours. */
+/** A deadline stays as it was set, but the time for triage follows today's hours for critical cases. */
 async function unratedAfterSlaChange(db: Db, orgId: string, entries: PendingEntry[]): Promise<CaseState[]> {
   if (entries.length === 0) return [];
   const change = await db
@@ -106,6 +112,8 @@ async function unratedAfterSlaChange(db: Db, orgId: string, entries: PendingEntr
     .select('id')
     .where('id', 'in', entryIds(entries))
     .where('subject', '=', 'sla')
+    // The entry holds only what changed.
+    .where(sql<boolean>`after ? 'critical'`)
     .executeTakeFirst();
   return change ? casesWhere(db, orgId, (is) => is('closed_at', 'is', null).and('severity', 'is', null)) : [];
 }

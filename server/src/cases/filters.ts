@@ -14,6 +14,7 @@ import {
 } from '@vehicle-cases/domain';
 import { dayEnd, dayStart, localDate } from '@vehicle-cases/domain/calendar';
 import { sql, type RawBuilder } from 'kysely';
+import { assigneesOf } from '../db/assignees';
 import type { Caller } from '../platform/sessions';
 import { activeStaff } from './columns';
 
@@ -84,10 +85,7 @@ export function openFlagCondition(
     }
     case 'needs_owner':
       return sql`(c.handed_back or c.assignee_id = any(array(
-        select m.id from members m
-        where m.org_id = ${org_id} and not ${activeStaff('m')}
-          and (select true from cases held
-            where held.assignee_id = m.id and held.org_id = m.org_id and held.closed_at is null limit 1))))`;
+        select m.id from members m where m.id = any(${assigneesOf(org_id, 'open')}) and not ${activeStaff('m')})))`;
     case 'stalled':
       return sql`(c.status = 'assigned'
           and coalesce(c.half_time_at, c.created_at + (c.due_at - c.created_at) / 2) < ${now.toISOString()}

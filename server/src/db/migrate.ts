@@ -15,6 +15,7 @@ import { erasure } from './migrations/012-erasure';
 import { searchByWords } from './migrations/013-search-words';
 import { access } from './migrations/014-access';
 import { plateOrder } from './migrations/015-plate-order';
+import { organisationSizes } from './migrations/016-organisation-sizes';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -37,6 +38,7 @@ const MIGRATIONS: (string | Work<void>)[] = [
   searchByWords,
   access,
   plateOrder,
+  organisationSizes,
 ];
 const OLDEST_POSTGRES = 15;
 

@@ -49,8 +49,6 @@ export function checkpointMailJob({ database, clock, mailer, logger }: MailServi
 
   /** Moving `next_at` forward is how a server claims the sending. If that fails, it is due again in an hour. */
   async function claimNext(db: Db): Promise<Recipient | undefined> {
-    db.enqueue(sql`insert into checkpoint_mails select id, ${timeIn(WEEK_MS)} from members
-      where ${IS_ACTIVE_ADMIN} order by id on conflict do nothing`);
     const [recipient] = await runPlanned(
       db,
       sql<Recipient>`update checkpoint_mails set next_at = ${timeIn(RETRY_MS)}
@@ -60,6 +58,11 @@ export function checkpointMailJob({ database, clock, mailer, logger }: MailServi
           where next_at <= ${timeIn(0)} and ${IS_ACTIVE_ADMIN} limit 1 for update of due skip locked)
         returning m.id, m.org_id, o.name as org_name, m.email, m.language`,
     );
+    // New admins are looked for after the last mail of a round, and not before each.
+    if (!recipient) {
+      db.enqueue(sql`insert into checkpoint_mails select id, ${timeIn(WEEK_MS)} from members
+        where ${IS_ACTIVE_ADMIN} order by id on conflict do nothing`);
+    }
     return recipient;
   }
 

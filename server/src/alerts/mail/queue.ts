@@ -45,7 +45,8 @@ export async function claimMail(db: Db, now: Date): Promise<Claim | null> {
     sql<Claim>`with due as (
         select member_id, message_id is null as is_new from mailboxes
         where next_at <= ${now.toISOString()}
-          and (message_id is not null or exists (select from mail_items where member_id = mailboxes.member_id))
+          and member_id = any(array(
+            select member_id from mail_items union select member_id from mailboxes where message_id is not null))
         order by next_at limit 1 for update skip locked
       ), claimed as (
         update mailboxes set next_at = ${after(now, CLAIM_MS)},
