@@ -38,8 +38,11 @@ export async function listCases(
       select * from cases c where c.org_id = ${caller.org_id} and c.number = any(${numbers}) limit ${sql.lit(limit)})`);
 
   let rows: NamedCase[];
-  if (query.q) rows = await runPrepared(db, numbered(await searchNumbers(db, query.q, selection, limit)));
-  else if (isEverydayList(query)) rows = await runPrepared(db, named(firstCases(selection, limit)));
+  if (query.q) {
+    const isEveryday = isEverydayList({ ...query, q: undefined });
+    const numbers = await searchNumbers(db, query.q, selection, limit, isEveryday);
+    rows = numbers.length === 0 ? [] : await runPrepared(db, numbered(numbers));
+  } else if (isEverydayList(query)) rows = await runPrepared(db, named(firstCases(selection, limit)));
   else rows = await runPlanned(db, numbered(sql`array(${firstNumbers(selection, limit)})`));
   const viewpoint = viewpointOf(caller, now);
   return pageOf(

@@ -7,7 +7,10 @@ import { firstCases, firstNumbers, type Selection } from './selection';
 
 // How many rows from the top of the list are read, at first and when those hold a few matches.
 export const FIRST_LOOK = 500;
-const LONGER_LOOK = 10_000;
+const LOOKS = [
+  [1, FIRST_LOOK],
+  [FIRST_LOOK, 10_000],
+] as const;
 const PROMISING_MATCHES = 2;
 // The cases of this many vehicles can be checked one by one.
 const FEW_VEHICLES = 50;
@@ -20,24 +23,26 @@ interface Word extends SearchWord {
 /**
  * The numbers of a selection's first matches, in its order. A common word fills a page from the top of the list,
  * where the indexes would gather all its matches. So the top is read first, and the indexes are asked only when
- * that leaves the page short.
+ * that leaves the page short. `isEveryday` says that the selection's best plan does not vary by value.
  */
 export async function searchNumbers(
   db: Db,
   q: string,
   selection: Selection,
   limit: number,
+  isEveryday = false,
 ): Promise<number[]> {
-  const words = await Promise.all(searchWords(q).map((word) => withVehicles(db, word)));
+  const words = await withVehicles(db, searchWords(q));
   if (!words.some(isRare)) {
-    const top = await matchesAtTop(db, words, selection, limit, [1, FIRST_LOOK]);
-    if (top.suffices) return top.numbers;
-    if (top.numbers.length >= PROMISING_MATCHES) {
-      const more = await matchesAtTop(db, words, selection, limit - top.numbers.length, [
-        FIRST_LOOK,
-        LONGER_LOOK,
-      ]);
-      if (more.suffices) return [...top.numbers, ...more.numbers];
+    const run = isEveryday && !words.some(namesCaseOrVehicle) ? runPrepared : runPlanned;
+    const numbers: number[] = [];
+    for (const [start, depth] of LOOKS) {
+      const rows = await run(db, matchesAtTop(words, selection, limit - numbers.length, start, depth));
+      const matches = rows.filter(({ place }) => place < depth);
+      numbers.push(...matches.map(({ number }) => number));
+      // Without the row at `depth`, the page is full or the list has ended.
+      if (matches.length === rows.length) return numbers;
+      if (numbers.length < PROMISING_MATCHES) break;
     }
   }
   const where = allOf([selection.where, indexedMatches(words)]);
@@ -45,13 +50,17 @@ export async function searchNumbers(
   return rows.map(({ number }) => number);
 }
 
-async function withVehicles(db: Db, word: SearchWord): Promise<Word> {
-  if (word.vehicle === '') return { ...word, vehicleIds: [] };
+/** One pass over the vehicles serves all the words. */
+async function withVehicles(db: Db, words: SearchWord[]): Promise<Word[]> {
+  const patterns = words.map(({ vehicle }) => (vehicle === '' ? null : containing(vehicle)));
   const found = await runPrepared(
     db,
-    sql<{ id: string }>`${matchingVehicles(word)} limit ${sql.lit(FEW_VEHICLES + 1)}`,
+    sql<{ ids: string[] }>`
+      with matching as materialized (select id, search_key from vehicles where search_key like any(${patterns}))
+      select to_json(array(select id from matching where search_key like pattern limit ${sql.lit(FEW_VEHICLES + 1)})) as ids
+      from unnest(${patterns}::text[]) with ordinality words (pattern, place) order by place`,
   );
-  return { ...word, vehicleIds: found.map(({ id }) => id) };
+  return words.map((word, place) => ({ ...word, vehicleIds: found[place]!.ids }));
 }
 
 function namesCaseOrVehicle({ number, vehicleIds }: Word): boolean {
@@ -63,27 +72,22 @@ function isRare({ text, vehicleIds }: Word): boolean {
   return /\d/.test(text) && text.length >= 5 && vehicleIds.length <= 1;
 }
 
-/** They suffice when they fill the page, or when the list ends above `depth`. The row at `depth` shows that it did not. */
-async function matchesAtTop(
-  db: Db,
+/** The matches from the place `start` on. The row at `depth` is given in any case, to show that the list goes on. */
+function matchesAtTop(
   words: Word[],
   selection: Selection,
   limit: number,
-  [start, depth]: [number, number],
-): Promise<{ numbers: number[]; suffices: boolean }> {
+  start: number,
+  depth: number,
+): RawBuilder<{ number: number; place: number }> {
   const { order } = selection;
-  const rows = await runPlanned(
-    db,
-    sql<{ number: number; place: number }>`
-      select c.number, c.place from (
-        select ${order.columns}, c.org_id, c.vehicle_id, row_number() over (${order.clause} rows current row) as place
-        from ${firstCases(selection, depth)} c
-      ) c
-      where c.place = ${depth} or (c.place >= ${start} and ${matchesEvery(words)})
-      ${order.clause} limit ${limit}`,
-  );
-  const numbers = rows.filter(({ place }) => place < depth).map(({ number }) => number);
-  return { numbers, suffices: numbers.length === rows.length };
+  return sql`
+    select c.number, c.place from (
+      select ${order.columns}, c.org_id, c.vehicle_id, row_number() over (${order.clause} rows current row) as place
+      from ${firstCases(selection, depth)} c
+    ) c
+    where c.place = ${sql.lit(depth)} or (c.place >= ${sql.lit(start)} and ${matchesEvery(words)})
+    ${order.clause} limit ${limit}`;
 }
 
 /**
@@ -109,21 +113,26 @@ function indexedMatches(words: Word[]): Condition {
 
 /** The domain's `matchesSearch` in SQL. */
 function matchesEvery(words: Word[]): Condition {
-  const each = words.map((word) => {
-    const inText = sql`strpos(t.folded, ${word.text}) > 0`;
-    return namesCaseOrVehicle(word)
-      ? sql`(c.number = ${word.number} or ${onVehicle(word)} or ${inText})`
-      : inText;
-  });
+  const inText = words.filter((word) => !namesCaseOrVehicle(word)).map(({ text }) => containing(text));
+  const each = [
+    sql`t.folded like all(${inText}::text[])`,
+    ...words
+      .filter(namesCaseOrVehicle)
+      .map(
+        (word) =>
+          sql`(c.number = ${word.number} or ${onVehicle(word)} or t.folded like ${containing(word.text)})`,
+      ),
+  ];
   return sql`(select ${allOf(each)} from case_texts t where t.org_id = c.org_id and t.number = c.number) is true`;
 }
 
 function onVehicle(word: Word): Condition {
   return word.vehicleIds.length > FEW_VEHICLES
-    ? sql`c.vehicle_id in (${matchingVehicles(word)})`
+    ? sql`c.vehicle_id in (select id from vehicles where search_key like ${containing(word.vehicle)})`
     : sql`c.vehicle_id = any(${word.vehicleIds}::uuid[])`;
 }
 
-function matchingVehicles({ vehicle }: SearchWord): RawBuilder<string> {
-  return sql`select id from vehicles where strpos(search_key, ${vehicle}) > 0`;
+/** A pattern for LIKE. */
+function containing(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
