@@ -16,6 +16,18 @@ export function nameAt(id: string, time: string): string {
     where past.subject_id = ${id} and (past.since is null or past.since < ${time}) order by past.seq desc limit 1)`;
 }
 
+export type PastName = Pick<StoredName, 'subject_id' | 'since' | 'name'>;
+/** Without a time, it gives the present name. */
+export type NameFinder = (id: string, time?: string) => string;
+
+/** The same over rows that have been read, in the order of `seq`. */
+export function nameFinder(history: PastName[]): NameFinder {
+  return (id, time) =>
+    history.findLast(
+      ({ subject_id, since }) => subject_id === id && (!time || since === null || since < time),
+    )?.name ?? '';
+}
+
 /** Gives the triggers the server's time, for the renames in this transaction. */
 export function dateRenames(db: Db, now: Date): void {
   db.enqueue(sql`select set_config('vehicle_cases.now', ${now.toISOString()}, true)`);

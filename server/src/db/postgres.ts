@@ -1,9 +1,9 @@
 import pg from 'pg';
 import { openDatabase, type Database } from './database';
-import { DatabaseUnavailable, type Connection, type Listener, type QueryResult } from './engine';
+import { DatabaseUnavailable, type Connection, type Listener } from './engine';
 import type { UpgradeLog } from './migrate';
-import { PARSERS } from './parsers';
 import { SET_UP_SESSION, STATEMENT_LIMIT_MS } from './session-settings';
+import { sendStatement } from './statement';
 
 // With the listener's, that is the 20 connections of PgBouncer's default pool.
 const POOL_SIZE = 19;
@@ -39,11 +39,8 @@ export async function openPostgres(url: string, log?: UpgradeLog): Promise<Datab
 }
 
 function clientConfig(connectionString: string): pg.ClientConfig {
-  const types = new pg.TypeOverrides();
-  for (const [oid, parse] of Object.entries(PARSERS)) types.setTypeParser(Number(oid), parse);
   return {
     connectionString,
-    types,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECT_LIMIT_MS,
     connectionTimeoutMillis: CONNECT_LIMIT_MS,
@@ -92,15 +89,14 @@ function singleClient(config: pg.ClientConfig): pg.Client {
 
 function connection(client: pg.PoolClient, patient = false): Connection {
   // A database that freezes or loses its network closes nothing. At the limit, pg drops the connection.
-  const query_timeout = patient ? undefined : SILENCE_LIMIT_MS;
+  const timeoutMs = patient ? undefined : SILENCE_LIMIT_MS;
   return {
     query(text, values, name) {
       // Statements started together leave in one write, which costs more than a small query does.
       const { stream } = client.connection;
       stream.cork();
       process.nextTick(() => stream.uncork());
-      const statement = { text, values: values as unknown[], name, query_timeout };
-      return client.query(statement).catch(failed) as Promise<QueryResult>;
+      return sendStatement(client, { text, values, name, timeoutMs }, failed);
     },
     release: (broken) => client.release(broken),
   };
@@ -133,6 +129,8 @@ async function listen(
 }
 
 function failed(error: unknown): never {
+  // Its own stack leads to the socket, and this one to the code that awaits the statement.
+  if (error instanceof Error) Error.captureStackTrace(error);
   const isOurFault =
     error instanceof pg.DatabaseError
       ? !UNAVAILABLE_CODES.test(error.code ?? '')
