@@ -6,6 +6,9 @@ import { ButtonPair } from '@/components/common/ButtonPair';
 import { Dialog } from '@/components/common/Dialog';
 import { useCasePdf } from '@/store/cases/pdf';
 
+// iOS never shows a modal that opens while another, here the More sheet, is closing (react/react-native#48611).
+const SHEET_CLOSING_MS = 150;
+
 interface PdfExport {
   start(): void;
   busy: boolean;
@@ -25,7 +28,7 @@ export function usePdfExport({ id, notes }: FullCase): PdfExport {
   }
 
   return {
-    start: () => (notes.length > 0 ? setAsking(true) : answer(false)),
+    start: () => (notes.length > 0 ? setTimeout(setAsking, SHEET_CLOSING_MS, true) : answer(false)),
     busy: pdf.isPending,
     error: pdf.error,
     dialog: (
