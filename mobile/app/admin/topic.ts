@@ -1,19 +1,5 @@
+import { deferredScreen } from '../navigation/deferred-screen';
 import type { ScreenEntry, Topic } from '../navigation/routes';
-import { AdminLogScreen } from './AdminLogScreen';
-import { AdminScreen } from './AdminScreen';
-import { ApiKeysScreen } from './ApiKeysScreen';
-import { CategoriesScreen, CategoryScreen } from './CategoryScreens';
-import { DepotScreen, DepotsScreen } from './DepotScreens';
-import { ImportScreen } from './ImportScreen';
-import { InviteScreen } from './InviteScreen';
-import { InvitesScreen } from './InvitesScreen';
-import { MemberScreen } from './MemberScreen';
-import { MembersScreen } from './MembersScreen';
-import { NewApiKeyScreen } from './NewApiKeyScreen';
-import { NewInviteScreen } from './NewInviteScreen';
-import { OrganisationScreen } from './OrganisationScreen';
-import { SlaScreen } from './SlaScreen';
-import { VehicleScreen, VehiclesScreen } from './VehicleScreens';
 
 export type AdminParams = {
   Admin: undefined;
@@ -38,25 +24,25 @@ export type AdminParams = {
 };
 
 const SCREENS: ScreenEntry[] = [
-  { name: 'Admin', path: 'admin', component: AdminScreen },
-  { name: 'Depots', path: 'admin/depots', component: DepotsScreen },
-  { name: 'Depot', path: 'admin/depots/:id', component: DepotScreen },
-  { name: 'Vehicles', path: 'admin/vehicles', component: VehiclesScreen },
-  { name: 'ImportVehicles', path: 'admin/vehicles/import', component: ImportScreen },
-  { name: 'Vehicle', path: 'admin/vehicles/:id', component: VehicleScreen },
-  { name: 'Categories', path: 'admin/categories', component: CategoriesScreen },
-  { name: 'Category', path: 'admin/categories/:id', component: CategoryScreen },
-  { name: 'Members', path: 'admin/members', component: MembersScreen },
-  { name: 'NewMember', path: 'admin/members/new', component: NewInviteScreen },
-  { name: 'Member', path: 'admin/members/:id', component: MemberScreen },
-  { name: 'Invites', path: 'admin/invites', component: InvitesScreen },
-  { name: 'NewInvite', path: 'admin/invites/new', component: NewInviteScreen },
-  { name: 'Invite', path: 'admin/invites/:code', component: InviteScreen },
-  { name: 'ApiKeys', path: 'admin/api-keys', component: ApiKeysScreen },
-  { name: 'NewApiKey', path: 'admin/api-keys/new', component: NewApiKeyScreen },
-  { name: 'Sla', path: 'admin/sla', component: SlaScreen },
-  { name: 'Organisation', path: 'admin/organisation', component: OrganisationScreen },
-  { name: 'AdminLog', path: 'admin/log', component: AdminLogScreen },
+  { name: 'Admin', path: 'admin', component: deferredScreen('AdminScreen') },
+  { name: 'Depots', path: 'admin/depots', component: deferredScreen('DepotsScreen') },
+  { name: 'Depot', path: 'admin/depots/:id', component: deferredScreen('DepotScreen') },
+  { name: 'Vehicles', path: 'admin/vehicles', component: deferredScreen('VehiclesScreen') },
+  { name: 'ImportVehicles', path: 'admin/vehicles/import', component: deferredScreen('ImportScreen') },
+  { name: 'Vehicle', path: 'admin/vehicles/:id', component: deferredScreen('VehicleScreen') },
+  { name: 'Categories', path: 'admin/categories', component: deferredScreen('CategoriesScreen') },
+  { name: 'Category', path: 'admin/categories/:id', component: deferredScreen('CategoryScreen') },
+  { name: 'Members', path: 'admin/members', component: deferredScreen('MembersScreen') },
+  { name: 'NewMember', path: 'admin/members/new', component: deferredScreen('NewInviteScreen') },
+  { name: 'Member', path: 'admin/members/:id', component: deferredScreen('MemberScreen') },
+  { name: 'Invites', path: 'admin/invites', component: deferredScreen('InvitesScreen') },
+  { name: 'NewInvite', path: 'admin/invites/new', component: deferredScreen('NewInviteScreen') },
+  { name: 'Invite', path: 'admin/invites/:code', component: deferredScreen('InviteScreen') },
+  { name: 'ApiKeys', path: 'admin/api-keys', component: deferredScreen('ApiKeysScreen') },
+  { name: 'NewApiKey', path: 'admin/api-keys/new', component: deferredScreen('NewApiKeyScreen') },
+  { name: 'Sla', path: 'admin/sla', component: deferredScreen('SlaScreen') },
+  { name: 'Organisation', path: 'admin/organisation', component: deferredScreen('OrganisationScreen') },
+  { name: 'AdminLog', path: 'admin/log', component: deferredScreen('AdminLogScreen') },
 ];
 
 export const adminTopic: Topic = {

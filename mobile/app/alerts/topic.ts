@@ -1,12 +1,12 @@
 import { useMailLanguage } from '@/store/alerts/mail';
 import { useNewestAlerts } from '@/store/alerts/queries';
+import { deferredScreen } from '../navigation/deferred-screen';
 import type { Topic } from '../navigation/routes';
-import { AlertsScreen } from './AlertsScreen';
 
 export type AlertsParams = { Alerts: undefined };
 
 export const alertsTopic: Topic = {
-  screens: [{ name: 'Alerts', path: 'alerts', component: AlertsScreen }],
+  screens: [{ name: 'Alerts', path: 'alerts', component: deferredScreen('AlertsScreen') }],
   Service: AlertsService,
 };
 

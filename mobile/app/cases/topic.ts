@@ -3,8 +3,8 @@ import type { FilterParams } from '@/lib/cases/filter-params';
 import { useLiveUpdates } from '@/store/cases/live-updates';
 import { followInterruptedWorkPicks } from '@/store/cases/work-photos';
 import { useMembership } from '@/store/session';
+import { deferredScreen } from '../navigation/deferred-screen';
 import type { Topic } from '../navigation/routes';
-import { CaseActionScreen } from './CaseActionScreen';
 import { CaseDetailScreen } from './CaseDetailScreen';
 import { CaseListScreen } from './CaseListScreen';
 import { FilteredCasesScreen } from './FilteredCasesScreen';
@@ -30,7 +30,7 @@ export const casesTopic: Topic = {
   ],
   screens: [
     { name: 'CaseDetail', path: 'cases/:id', component: CaseDetailScreen },
-    { name: 'CaseAction', path: 'cases/:id/:action', component: CaseActionScreen },
+    { name: 'CaseAction', path: 'cases/:id/:action', component: deferredScreen('CaseActionScreen') },
     { name: 'FilteredCases', path: 'case-list', component: FilteredCasesScreen },
   ],
   Service: CasesService,

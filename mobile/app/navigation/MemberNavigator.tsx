@@ -9,11 +9,13 @@ import { canBeWide, PaneLayout } from './PaneLayout';
 import { RoleTabs } from './RoleTabs';
 import { screensFor, SERVICES } from './topics';
 import { UnavailableScreen } from './UnavailableScreen';
+import { useDeferredScreensPrefetch } from './use-deferred-screens';
 
 export function MemberNavigator(): ReactElement {
   const { role } = useMembership();
   const [hasPanes] = useState(canBeWide);
   usePickersKeptReady();
+  useDeferredScreensPrefetch();
   return (
     <StopsProvider>
       {SERVICES.map((Service, place) => (

@@ -1,5 +1,5 @@
+import { deferredScreen } from '../navigation/deferred-screen';
 import type { Topic } from '../navigation/routes';
-import { OverviewScreen } from './OverviewScreen';
 
 export const overviewTopic: Topic = {
   tabs: [
@@ -8,7 +8,7 @@ export const overviewTopic: Topic = {
       path: 'overview',
       icon: 'view-dashboard',
       permission: 'see_statistics',
-      component: OverviewScreen,
+      component: deferredScreen('OverviewScreen'),
     },
   ],
 };

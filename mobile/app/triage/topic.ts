@@ -1,8 +1,10 @@
+import { deferredScreen } from '../navigation/deferred-screen';
 import type { Topic } from '../navigation/routes';
-import { TriageScreen } from './TriageScreen';
 
 export type TriageParams = { Triage: undefined };
 
 export const triageTopic: Topic = {
-  screens: [{ name: 'Triage', path: 'triage', permission: 'handle_cases', component: TriageScreen }],
+  screens: [
+    { name: 'Triage', path: 'triage', permission: 'handle_cases', component: deferredScreen('TriageScreen') },
+  ],
 };

@@ -1,17 +1,21 @@
+import { deferredScreen } from '../navigation/deferred-screen';
 import type { Topic } from '../navigation/routes';
-import { OffRoadScreen } from './OffRoadScreen';
-import { VehicleDetailScreen } from './VehicleDetailScreen';
 
 export type VehiclesParams = { OffRoad: undefined; VehicleDetail: { id: string } };
 
 export const vehiclesTopic: Topic = {
   screens: [
-    { name: 'OffRoad', path: 'off-road', permission: 'see_all_cases', component: OffRoadScreen },
+    {
+      name: 'OffRoad',
+      path: 'off-road',
+      permission: 'see_all_cases',
+      component: deferredScreen('OffRoadScreen'),
+    },
     {
       name: 'VehicleDetail',
       path: 'vehicles/:id',
       permission: 'see_all_cases',
-      component: VehicleDetailScreen,
+      component: deferredScreen('VehicleDetailScreen'),
     },
   ],
 };

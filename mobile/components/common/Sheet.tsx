@@ -1,12 +1,11 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, makeStyles, radius, space } from '@/lib/theme';
-import { Backdrop } from './Backdrop';
+import { makeStyles, radius, space } from '@/lib/theme';
 import { Overlay } from './Overlay';
 import { PanelHeading } from './PanelHeading';
+import { SheetScrollView, SlidingPanel } from './SlidingPanel';
+import type { SlidingPanelProps } from './sliding-panel-props';
 
 interface Props {
   open: boolean;
@@ -15,12 +14,9 @@ interface Props {
   /** Choices and buttons. Typing belongs on a screen, where the keyboard has room. */
   children: ReactNode;
   footer?: ReactNode;
-  /** Points, or a share of the screen. */
-  height?: number | `${number}%`;
+  height?: SlidingPanelProps['height'];
 }
 
-// The library's own modal sheet cannot reopen after a stray dismiss, and ignores Back and Escape.
-// A plain sheet inside the platform's modal has neither fault, and keeps the screen's contexts.
 export function Sheet({
   open,
   title,
@@ -35,37 +31,19 @@ export function Sheet({
   if (!open) return null;
   return (
     <Overlay label={title} onClose={onClose}>
-      <GestureHandlerRootView style={styles.backdrop}>
-        <Backdrop onPress={onClose} />
-        <View style={styles.column}>
-          <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            snapPoints={[height]}
-            topInset={insets.top}
-            enableDynamicSizing={false}
-            enablePanDownToClose
-            onClose={onClose}
-            backgroundComponent={null}
-            handleComponent={null}
-          >
-            <View style={[styles.sheet, aboveHomeBar]}>
-              <View style={styles.handle} />
-              <PanelHeading title={title} onClose={onClose} />
-              <BottomSheetScrollView contentContainerStyle={styles.body}>{children}</BottomSheetScrollView>
-              {footer && <View style={styles.footer}>{footer}</View>}
-            </View>
-          </BottomSheet>
+      <SlidingPanel height={height} onClose={onClose}>
+        <View style={[styles.sheet, aboveHomeBar]}>
+          <View style={styles.handle} />
+          <PanelHeading title={title} onClose={onClose} />
+          <SheetScrollView contentContainerStyle={styles.body}>{children}</SheetScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </GestureHandlerRootView>
+      </SlidingPanel>
     </Overlay>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  column: { ...COLUMN, flex: 1, pointerEvents: 'box-none' },
   sheet: {
     flex: 1,
     borderTopLeftRadius: radius.sheet,

@@ -42,6 +42,8 @@ export const common = defineTexts({
       listKeys: '↑ ↓ or K J move in the list. Enter opens a case, → goes into it, and Esc closes it.',
       crashed: 'Something went wrong',
       crashedHint: 'This screen could not be shown. Unsent reports are kept.',
+      notFetched:
+        'This screen could not be fetched. Check the connection, and reload the page if Retry does not help.',
       unavailable: 'Not available',
       unavailableTitle: 'There is nothing here for you',
       unavailableHint: 'The address is wrong, or your role does not include this screen.',
@@ -130,6 +132,8 @@ export const common = defineTexts({
         '↑ ↓ eller K J flyttar i listan. Enter öppnar ett ärende, → går in i det och Esc stänger det.',
       crashed: 'Något gick fel',
       crashedHint: 'Sidan kunde inte visas. Anmälningar som inte har skickats finns kvar.',
+      notFetched:
+        'Sidan kunde inte hämtas. Kontrollera anslutningen och uppdatera sidan om ett nytt försök inte hjälper.',
       unavailable: 'Inte tillgänglig',
       unavailableTitle: 'Här finns inget för dig',
       unavailableHint: 'Adressen är fel, eller så ingår inte sidan i din roll.',

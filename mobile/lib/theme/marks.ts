@@ -1,9 +1,9 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { CategoryKind, Flag, Role, Severity, Status } from '@vehicle-cases/domain';
 import { useRowTranslation } from '../i18n';
+import type { ICON_PATHS } from './icons';
 import type { Tone } from './index';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof ICON_PATHS;
 
 /** A colour, an icon and a word, so that colour is never the only signal. */
 export interface Mark {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { CaseFilters } from '@vehicle-cases/domain';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { i18n } from '@/lib/i18n';
 import { shareWorkbook } from '@/lib/spreadsheets/share-workbook';
 import { api } from '../api';
