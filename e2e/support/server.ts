@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { folderStore } from '../../server/src/photos/folder-store';
 import { createLogger } from '../../server/src/platform/logger';
-import { claimPort } from '../../server/src/trial/site';
+import { claimPort, type Site } from '../../server/src/trial/site';
 import type { StandInAccount } from '../../server/src/trial/stand-in/pages';
 import { callWith } from '../../test-support/call';
 import { freshDatabase } from '../../test-support/database';
@@ -13,7 +13,7 @@ import { MailServer } from '../../test-support/mail-server';
 import type { TestServer } from '../../test-support/server';
 import { RunningClock } from './clock';
 
-const webFolder = fileURLToPath(new URL('../../dist/web', import.meta.url));
+export const BUILT_WEB_FOLDER = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 export interface BrowserServer extends TestServer {
   clock: RunningClock;
@@ -22,6 +22,10 @@ export interface BrowserServer extends TestServer {
   smtp: MailServer | null;
   /** Whom the stand-in for Google offers. */
   accounts: StandInAccount[];
+  /** Frees the port and ends every connection. The database stays. */
+  stop(): Promise<void>;
+  /** On the same port, unless it is running. People made before a stop can call only over HTTP. */
+  start(): Promise<void>;
 }
 
 /**
@@ -31,9 +35,11 @@ export interface BrowserServer extends TestServer {
 export async function startBrowserServer({
   trial,
   sendsMail,
+  webFolder = BUILT_WEB_FOLDER,
 }: {
   trial: boolean;
   sendsMail?: boolean;
+  webFolder?: string;
 }): Promise<BrowserServer> {
   if (!existsSync(join(webFolder, 'index.html')))
     throw new Error(`Build the web app first: ${webFolder} is empty`);
@@ -43,8 +49,8 @@ export async function startBrowserServer({
   const clock = new RunningClock();
   const accounts: StandInAccount[] = [];
   const smtp = sendsMail ? await MailServer.start() : null;
-  const site = await claimPort({ ...smtp?.env, PORT: '0', RATE_LIMIT_PER_MINUTE: '1000000' });
-  const app = await site.open({
+  const env = { ...smtp?.env, RATE_LIMIT_PER_MINUTE: '1000000' };
+  const parts = {
     database,
     photoStore,
     webFolder,
@@ -53,8 +59,11 @@ export async function startBrowserServer({
     clock: clock.now,
     logger: createLogger(process.env.TEST_LOG ?? 'error'),
     accounts: async () => accounts,
-  });
-  return {
+  };
+  let site: Site | null = await claimPort({ ...env, PORT: '0' });
+  const { port, publicUrl, google } = site.settings;
+  const app = await site.open(parts);
+  const server: BrowserServer = {
     app,
     database,
     databaseUrl,
@@ -62,14 +71,25 @@ export async function startBrowserServer({
     clock,
     accounts,
     smtp,
-    url: site.settings.publicUrl,
-    issuer: site.settings.google.issuer,
+    url: publicUrl,
+    issuer: google.issuer,
     call: callWith(app, () => null),
+    async stop() {
+      await site?.close();
+      site = null;
+    },
+    async start() {
+      if (site) return;
+      site = await claimPort({ ...env, PORT: String(port) });
+      server.app = await site.open(parts);
+      server.call = callWith(server.app, () => null);
+    },
     async close() {
-      await site.close();
+      await server.stop();
       await smtp?.down();
       await drop();
       await rm(photoFolder, { recursive: true });
     },
   };
+  return server;
 }

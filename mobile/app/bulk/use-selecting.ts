@@ -1,6 +1,7 @@
 import type { CaseRow } from '@vehicle-cases/domain';
 import { useEffect, useState } from 'react';
 import { MOST_SELECTED, selectedCase } from '@/lib/bulk/plan';
+import { useHoldsReload } from '@/lib/common/reload-holds';
 import { useBulkRun } from '@/store/bulk/run';
 import { NOTHING_SELECTED, type Selection } from '@/store/bulk/selection';
 
@@ -14,6 +15,7 @@ export interface Selecting {
 /** A list's selection. Other filters empty it, so that it holds no case out of sight, and a run ends it. */
 export function useSelecting(filtersKey: string): Selecting {
   const [state, setState] = useState<(Selection & { filtersKey: string }) | null>(null);
+  useHoldsReload(state !== null);
   useEffect(() => useBulkRun.subscribe(({ run }, before) => run && !before.run && setState(null)), []);
 
   const selection = state && (state.filtersKey === filtersKey ? state : NOTHING_SELECTED);

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, getPathFromState, NavigationContainer } from '
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHoldsReload } from '@/lib/common/reload-holds';
 import { entryAddress } from '@/lib/device/addresses';
 import { useColors, useScheme } from '@/lib/theme';
 import { useUnreadCount } from '@/store/alerts/queries';
@@ -11,6 +12,16 @@ import type { StackParams } from './routes';
 import { guardScreen } from './ScreenGuard';
 
 export const Stack = createNativeStackNavigator<StackParams>();
+
+/** These hold nothing that a reload would lose. While any other screen is open, a new release waits. */
+const RELOADABLE: string[] = [
+  'SignIn',
+  'Tabs',
+  'FilteredCases',
+  'OffRoad',
+  'Alerts',
+  'Statistics',
+] satisfies (keyof StackParams)[];
 
 interface Props {
   linking: Linking;
@@ -27,6 +38,8 @@ export function AppStack({ linking, onReady, layout, children }: Props): ReactEl
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const [address, setAddress] = useResumableState('address', entryAddress() ?? '');
   const [initialState] = useState(() => linking.getStateFromPath(entryAddress() ?? address, linking.config));
+  const [routes, setRoutes] = useState<readonly { name: string }[]>(initialState?.routes ?? []);
+  useHoldsReload(routes.some(({ name }) => !RELOADABLE.includes(name)));
   const appName = t('common.appName');
   const unread = useUnreadCount();
   const count = unread > 0 ? `(${unread}) ` : '';
@@ -35,7 +48,11 @@ export function AppStack({ linking, onReady, layout, children }: Props): ReactEl
       linking={linking}
       initialState={initialState}
       onReady={onReady}
-      onStateChange={(state) => state && setAddress(getPathFromState(state, linking.config))}
+      onStateChange={(state) => {
+        if (!state) return;
+        setAddress(getPathFromState(state, linking.config));
+        setRoutes(state.routes);
+      }}
       theme={{
         ...base,
         colors: { ...base.colors, background, card: background, border: divider, primary, text },

@@ -9,8 +9,10 @@ import { useSwitchToLinked } from '@/store/alerts/linked-organisation';
 import { runClock } from '@/store/api/clock';
 import { watchConnection } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
+import { watchReleases } from '@/store/common/releases';
 import { accessKey, restoreSession, useSession, watchStoredSession } from '@/store/session';
 import { signOut, useMeQuery } from '@/store/session/account';
+import { watchKeptSession } from '@/store/session/kept-session';
 import { watchRetiredSessions } from '@/store/session/retired-sessions';
 import { watchSignInReturns } from '@/store/session/sign-in';
 import { BareFrame } from '../frame/BareFrame';
@@ -28,6 +30,8 @@ export function SessionGate(): ReactElement {
   useEffect(() => watchStoredSession(), []);
   useEffect(() => watchRetiredSessions(), []);
   useEffect(() => watchSignInReturns(), []);
+  useEffect(() => watchKeptSession(), []);
+  useEffect(() => watchReleases(), []);
   const { token, me } = useSession();
 
   if (token !== null) return <SignedIn key={`${token}:${me && accessKey(me)}`} me={me} />;

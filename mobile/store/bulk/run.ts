@@ -3,6 +3,7 @@ import { messageText, type CaseAction, type FullCase } from '@vehicle-cases/doma
 import { create } from 'zustand';
 import type { BulkChoice, BulkPlan } from '@/lib/bulk/plan';
 import { newId } from '@/lib/common/ids';
+import { holdReload } from '@/lib/common/reload-holds';
 import { currentLanguage } from '@/lib/i18n';
 import { readJson, writeJson } from '@/lib/storage/key-value';
 import { cacheStorage } from '@/lib/storage/stores';
@@ -78,6 +79,7 @@ export async function continueRun(): Promise<void> {
   const isCurrent = (): boolean => useBulkRun.getState().run?.id === run.id;
   useBulkRun.setState({ activity: 'sending', failure: null });
   let failure: string | null = null;
+  const allowReload = holdReload();
   try {
     for (const step of run.steps) {
       if (!isCurrent() || useBulkRun.getState().activity === 'stopping') break;
@@ -86,6 +88,7 @@ export async function continueRun(): Promise<void> {
   } catch (error) {
     failure = errorText(error);
   }
+  allowReload();
   if (!isCurrent()) return;
   useBulkRun.setState({ activity: 'idle', failure });
   void refreshCases();

@@ -63,13 +63,15 @@ export function restoreSession(): void {
   useSession.setState({ ...SIGNED_OUT, token, me: me && upgradeSavedMe(me) });
 }
 
-/** Drops a session that is no longer the stored one. The stored caches are its successor's, and stay. */
 export function watchStoredSession(): () => void {
-  return onTokenMayHaveChanged(() => {
-    if (readToken() === currentToken()) return;
-    wipeMemory();
-    restoreSession();
-  });
+  return onTokenMayHaveChanged(followStoredSession);
+}
+
+/** Drops a session that is no longer the stored one. The stored caches are its successor's, and stay. */
+export function followStoredSession(): void {
+  if (readToken() === currentToken()) return;
+  wipeMemory();
+  restoreSession();
 }
 
 export function beginSession(token: string): void {

@@ -4,7 +4,8 @@ import type { FastifyPluginAsync } from 'fastify';
 
 const FILE = /\.[a-z\d]+$/i;
 // The build puts a hash of the content in these names, so a changed file gets a new address.
-const HASHED_FILE = /[.-][\da-f]{32}(@\dx)?\.[a-z\d]+$/;
+export const HASHED_FILE = /[.-][\da-f]{32}(@\dx)?\.[a-z\d]+$/;
+export const SERVICE_WORKER = 'service-worker.js';
 
 /** The app's web build under /app/. An address that names no file is a screen, and gets the page. */
 export const webApp: FastifyPluginAsync<{ folder: string }> = async (app, { folder }) => {
@@ -20,6 +21,8 @@ export const webApp: FastifyPluginAsync<{ folder: string }> = async (app, { fold
   app.get('/app', open, (_request, reply) => reply.redirect('/app/'));
   app.get<{ Params: { '*': string } }>('/app/*', open, (request, reply) => {
     const path = request.params['*'];
+    // Without a connection, it must also answer for the two addresses above.
+    if (path === SERVICE_WORKER) reply.header('Service-Worker-Allowed', '/');
     return reply.sendFile(FILE.test(path) ? path : 'index.html');
   });
 

@@ -1,0 +1,60 @@
+import { APP_URL } from './addresses.web';
+
+const RETRY_MS = 1000;
+const QUIET_MS = 10_000;
+const LOOK_EVERY_MS = 15 * 60_000;
+const INPUT_EVENTS = ['pointerdown', 'keydown', 'wheel'];
+const TEXT_FIELDS = 'textarea, input:not([type=checkbox], [type=radio])';
+
+// It is missing where the page is not served over HTTPS or from this machine.
+const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+
+/**
+ * Has the service worker keep the app's files, and reloads the page once it holds a later release and nothing
+ * would be lost. Each tab decides for itself.
+ */
+export function followReleases(canReload: () => boolean): () => void {
+  if (!workers) return () => undefined;
+  const stopped = new AbortController();
+  const { signal } = stopped;
+  let lastInput = -Infinity;
+  let reloading: ReturnType<typeof setInterval> | undefined;
+
+  function askIfOutdated(): void {
+    workers?.controller?.postMessage([...document.scripts].map(({ src }) => src).filter(Boolean));
+  }
+
+  function reloadIfFree(): void {
+    const isQuiet = document.hidden || performance.now() - lastInput > QUIET_MS;
+    if (!isQuiet || hasOpenInput() || !canReload()) return;
+    clearInterval(reloading);
+    location.reload();
+  }
+
+  for (const type of INPUT_EVENTS) {
+    addEventListener(type, () => (lastInput = performance.now()), { capture: true, passive: true, signal });
+  }
+  workers.addEventListener('controllerchange', askIfOutdated, { signal });
+  workers.addEventListener('message', () => (reloading ??= setInterval(reloadIfFree, RETRY_MS)), { signal });
+  const looking = setInterval(lookForRelease, LOOK_EVERY_MS);
+  askIfOutdated();
+  lookForRelease();
+  return () => {
+    stopped.abort();
+    clearInterval(looking);
+    clearInterval(reloading);
+  };
+}
+
+/** It also registers the worker, which a failed first install leaves undone. Any failure waits for the next look. */
+export function lookForRelease(): void {
+  workers
+    ?.register(`${APP_URL}service-worker.js`, { scope: '/' })
+    .then((registration) => registration.update())
+    .catch(() => undefined);
+}
+
+function hasOpenInput(): boolean {
+  const fields = [...document.querySelectorAll<HTMLInputElement>(TEXT_FIELDS)];
+  return document.querySelector('[aria-modal=true]') !== null || fields.some(({ value }) => value !== '');
+}

@@ -1,0 +1,54 @@
+import { throttle } from '@/lib/common/throttle';
+import {
+  announceSessionEnd,
+  forgetKeptSession,
+  keepSession,
+  onSessionEndElsewhere,
+  restoreKeptSession,
+} from '@/lib/session/kept-session';
+import { checkConnection } from '../api/connection';
+import { queryClient } from '../query/query-client';
+import { currentMembership, currentToken, endSession, followStoredSession, useSession } from './index';
+import { useSignIn } from './sign-in';
+
+const KEEP_GAP_MS = 500;
+
+/**
+ * In a browser each tab has its own session, and signing in needs the server. So that a driver can still report from
+ * a new tab, a reporter's session is kept, and a tab that opens without a connection goes on with it.
+ */
+export function watchKeptSession(): () => void {
+  if (currentToken() === null && useSignIn.getState().step === 'idle') void resumeIfOffline();
+  const keep = throttle(keepIfReporter, KEEP_GAP_MS);
+  const stops = [
+    keep.stop,
+    queryClient.getQueryCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'success' && !event.action.manual) keep.request();
+    }),
+    useSession.subscribe((now, before) => {
+      if (before.token === null) return;
+      const wasPromoted = before.me?.membership?.role === 'reporter' && !isReporter();
+      const hasEnded = now.token !== before.token;
+      if (hasEnded || wasPromoted) forgetKeptSession();
+      if (hasEnded && now.lost === false) announceSessionEnd(before.token);
+    }),
+    // Without a connection, no 401 would tell this tab that another has signed out.
+    onSessionEndElsewhere((token) => token === currentToken() && endSession({ lost: 'ended' })),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+async function resumeIfOffline(): Promise<void> {
+  if (await checkConnection()) return;
+  // A browser that will not store it is left at Sign-in.
+  await restoreKeptSession().then(followStoredSession, () => undefined);
+}
+
+async function keepIfReporter(): Promise<void> {
+  const token = currentToken();
+  if (token !== null && isReporter()) await keepSession(token);
+}
+
+function isReporter(): boolean {
+  return currentMembership()?.role === 'reporter';
+}
