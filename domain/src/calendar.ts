@@ -59,7 +59,14 @@ export function wallClock(zone: string): (time: Date) => Date {
 
 /** The first instant of a local date. */
 export function dayStart(date: string, zone: string): string {
-  return new Date(Temporal.PlainDate.from(date).toZonedDateTime(zone).epochMilliseconds).toISOString();
+  const midnight = Date.parse(date);
+  const [before, after] = [-DAY_MS, DAY_MS].map((ms) => utcOffsetMinutes(new Date(midnight + ms), zone));
+  // Temporal is slow, and only needed when the clocks change.
+  const start =
+    before === after
+      ? midnight - before! * 60_000
+      : Temporal.PlainDate.from(date).toZonedDateTime(zone).epochMilliseconds;
+  return new Date(start).toISOString();
 }
 
 /** The first instant after a local date. */

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { Temporal } from 'temporal-polyfill';
 import { expect, it } from 'vitest';
 import {
   canonicalTimeZone,
@@ -6,6 +7,7 @@ import {
   dayStart,
   localDate,
   statsPeriod,
+  utcOffsetMinutes,
   weekStarts,
   wallClock,
 } from '../src/calendar';
@@ -14,6 +16,26 @@ it('bounds a day by its zone, also when the clocks change or skip midnight', () 
   expect(dayStart('2026-03-29', 'Europe/Stockholm')).toBe('2026-03-28T23:00:00.000Z');
   expect(dayEnd('2026-03-29', 'Europe/Stockholm')).toBe('2026-03-29T22:00:00.000Z');
   expect(dayStart('2018-11-04', 'America/Sao_Paulo')).toBe('2018-11-04T03:00:00.000Z');
+});
+
+it('has the offsets and the first instants that Temporal gives, in every zone', () => {
+  const instant = fc.date({ min: new Date('1980-01-01'), max: new Date('2035-01-01'), noInvalidDate: true });
+  const zones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
+  fc.assert(
+    fc.property(instant, zones, fc.integer({ min: -30, max: 30 }), (time, zone, hours) => {
+      const drawn = Temporal.Instant.fromEpochMilliseconds(time.getTime()).toZonedDateTimeISO(zone);
+      const near = (drawn.getTimeZoneTransition('previous') ?? drawn).add({ hours });
+      for (const there of [drawn, near]) {
+        const date = there.toPlainDate().toString();
+        expect(utcOffsetMinutes(new Date(there.epochMilliseconds), zone)).toBe(
+          Math.trunc(there.offsetNanoseconds / 60e9),
+        );
+        expect(
+          Math.abs(Date.parse(dayStart(date, zone)) - there.startOfDay().epochMilliseconds),
+        ).toBeLessThan(60_000);
+      }
+    }),
+  );
 });
 
 it('puts every instant inside its own local date', () => {

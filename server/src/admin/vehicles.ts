@@ -14,6 +14,7 @@ import {
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../db/database';
+import { runPrepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { pageOf, readCursor } from '../platform/cursor';
 import type { Author } from './administer';
@@ -25,9 +26,10 @@ import { vehicleSearch } from './vehicle-search';
 const COLUMNS = fleetVehicleSchema.keyof().options;
 
 // Any member may call the function, whoever's cases hold the vehicles.
-const HOLDS = sql<{ vehicle_id: string; off_road_since: string }>`off_road_vehicles()`.as('hold');
+const HOLDS = sql<Hold>`off_road_vehicles()`.as('hold');
 const holdKeySchema = z.tuple([timeField, idField]);
 
+type Hold = { vehicle_id: string; off_road_since: string };
 type Vehicles = SelectQueryBuilder<Tables, 'vehicles', Vehicle>;
 
 export function selectVehicles(db: Db, orgId: string): Vehicles {
@@ -79,11 +81,10 @@ async function pageByTimeOffRoad(vehicles: Vehicles, query: VehicleQuery): Promi
 }
 
 async function withHolds(db: Db, vehicles: Vehicle[]): Promise<VehicleRow[]> {
-  const holds = await db
-    .selectFrom(HOLDS)
-    .select(['vehicle_id', 'off_road_since'])
-    .where(sql<boolean>`vehicle_id = any(${vehicles.map(({ id }) => id)})`)
-    .execute();
+  const holds = await runPrepared(
+    db,
+    sql<Hold>`select * from off_road_vehicles(${vehicles.map(({ id }) => id)})`,
+  );
   const since = new Map(holds.map((hold) => [hold.vehicle_id, hold.off_road_since]));
   return vehicles.map((vehicle) => ({ ...vehicle, off_road_since: since.get(vehicle.id) ?? null }));
 }

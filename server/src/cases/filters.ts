@@ -87,8 +87,9 @@ export function openFlagCondition(
       return sql`(c.handed_back or c.assignee_id = any(array(
         select m.id from members m where m.id = any(${assigneesOf(org_id, 'open')}) and not ${activeStaff('m')})))`;
     case 'stalled':
-      return sql`(c.status = 'assigned'
-          and coalesce(c.half_time_at, c.created_at + (c.due_at - c.created_at) / 2) < ${now.toISOString()}
+      // An overdue case is past half its time, and that test is much the quicker.
+      return sql`(c.status = 'assigned' and (c.due_at < ${now.toISOString()}
+          or coalesce(c.half_time_at, c.created_at + (c.due_at - c.created_at) / 2) < ${now.toISOString()})
         or c.waiting_until < ${localDate(now, time_zone)})`;
   }
 }

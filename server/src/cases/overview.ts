@@ -39,7 +39,7 @@ export async function readOverview(
         count(db, among({ depot, date: 'closed', from }), CLOSED_STATUSES.map(inStatus)),
         count(db, among({ depot, date: 'closed', from, duplicate: true }), [['duplicates', sql`true`]]),
         count(db, among({ depot, flag: 'needs_owner' }), [['needs_owner', sql`true`]]),
-        countOffRoad(db, depot),
+        countOffRoad(db, caller, depot),
         listCases(db, caller, open, now, OLDEST_OPEN_COUNT),
       ]),
     ),
@@ -58,11 +58,13 @@ export async function readOverview(
 }
 
 /** By the depot that the vehicle belongs to now, as the list of vehicles goes. */
-async function countOffRoad(db: Db, depot: string | undefined): Promise<number> {
-  const atDepot = depot ? sql`join vehicles on id = vehicle_id where depot_id = ${depot}` : sql``;
+async function countOffRoad(db: Db, { org_id }: Caller, depot: string | undefined): Promise<number> {
+  const among = depot
+    ? sql`array(select id from vehicles where org_id = ${org_id} and depot_id = ${depot})`
+    : sql``;
   const [row] = await runPlanned(
     db,
-    sql<{ count: number }>`select count(*) from off_road_vehicles() ${atDepot}`,
+    sql<{ count: number }>`select count(*) from off_road_vehicles(${among})`,
   );
   return row!.count;
 }

@@ -1,4 +1,4 @@
-import { can, isLasting, refusal, type CaseQuery } from '@vehicle-cases/domain';
+import { can, isLasting, NO_DEADLINE, refusal, type CaseQuery } from '@vehicle-cases/domain';
 import { dayStart } from '@vehicle-cases/domain/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import { refuse } from '../platform/errors';
@@ -18,20 +18,27 @@ export interface Selection {
 }
 
 export function selectionOf(caller: Caller, query: CaseQuery, now: Date): Selection {
-  const { cursor, flag, sort = 'priority', date, from } = query;
+  const { cursor, flag, sort = 'priority', date } = query;
   if (flag && !can(caller.role, 'see_all_cases')) refuse(refusal('forbidden'));
   const order = orderOf(query);
   // Flagged cases have indexes of their own in the other orders.
   const isUnindexed = sort === 'due' || (sort !== 'priority' && date === 'closed');
-  // A deadline comes after its report, so the order by deadline can start where the period does.
-  const dueFrom =
-    sort === 'due' && date !== 'closed' && from && sql`c.due_order >= ${dayStart(from, caller.time_zone)}`;
   return {
-    where: allOf([filterCondition(caller, query, now), dueFrom, cursor && order.after(cursor)]),
+    where: allOf([
+      filterCondition(caller, query, now),
+      sort === 'due' && earliestDeadline(caller, query),
+      cursor && order.after(cursor),
+    ]),
     order,
     gatherFirst:
       query.off_road === true || flag === 'needs_owner' || (!!flag && isLasting(flag) && isUnindexed),
   };
+}
+
+/** Where the order by deadline can start. Unrated cases come last, and a deadline comes after its report. */
+function earliestDeadline({ time_zone }: Caller, { severity, date, from }: CaseQuery): Condition | null {
+  if (severity?.every((level) => level === null)) return sql`c.due_order >= ${NO_DEADLINE}`;
+  return from && date !== 'closed' ? sql`c.due_order >= ${dayStart(from, time_zone)}` : null;
 }
 
 /** A subquery, of which PostgreSQL reads only the columns that are used. */

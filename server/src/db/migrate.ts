@@ -16,6 +16,7 @@ import { searchByWords } from './migrations/013-search-words';
 import { access } from './migrations/014-access';
 import { plateOrder } from './migrations/015-plate-order';
 import { organisationSizes } from './migrations/016-organisation-sizes';
+import { filterKeys } from './migrations/017-filter-keys';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -39,6 +40,7 @@ const MIGRATIONS: (string | Work<void>)[] = [
   access,
   plateOrder,
   organisationSizes,
+  filterKeys,
 ];
 const OLDEST_POSTGRES = 15;
 

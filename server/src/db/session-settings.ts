@@ -28,6 +28,8 @@ const FOR_SPEED = {
   jit: 'off',
   // The default assumes spinning disks, and would scan tables where an index is faster.
   random_page_cost: 1.1,
+  // By default, parallel workers are started for queries that take little longer than starting them does.
+  parallel_setup_cost: 5000,
 };
 
 const TIME_LIMITS = {

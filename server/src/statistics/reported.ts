@@ -14,7 +14,7 @@ export async function countReported(db: Db, scope: Scope): Promise<Counts> {
   const weeks = weekStarts(scope.period);
   // The server places the weeks, since the database's own table of time zones may be older or newer.
   const weekBounds = weeks.map((monday) => dayStart(monday, scope.caller.time_zone));
-  await runPlanned(db, ROOM_TO_SORT);
+  db.enqueue(ROOM_TO_SORT);
   const [row] = await runPlanned(
     db,
     sql<Row>`
@@ -23,15 +23,22 @@ export async function countReported(db: Db, scope: Scope): Promise<Counts> {
           select width_bucket(created_at, ${weekBounds}::timestamptz[]) - 1 as week, category_id, vehicle_id
           from cases c where ${scope.created}
         ) reported
-        group by grouping sets (week, category_id, vehicle_id)
+        group by grouping sets ((week, category_id), vehicle_id)
+      ), by_week as (
+        select week, sum(count) as count from counts where week is not null group by 1
       ), by_category as (
-        select category_id, name, kind, count from counts join categories on id = category_id
+        select category_id, name, kind, sum(count) as count from counts join categories on id = category_id
+        group by 1, 2, 3
       ), top_vehicles as (
-        select vehicle_id, registration collate "C", count from counts join vehicles on id = vehicle_id
+        select vehicle_id, (select registration from vehicles where id = vehicle_id) collate "C" as registration, count
+        from (
+          select vehicle_id, count from counts where vehicle_id is not null
+          order by count desc fetch first ${sql.lit(TOP_VEHICLE_COUNT)} rows with ties
+        ) most
         order by count desc, 2 limit ${TOP_VEHICLE_COUNT}
       )
       select
-        (select coalesce(json_object_agg(week, count), '{}') from counts where week is not null) as by_week,
+        (select coalesce(json_object_agg(week, count), '{}') from by_week) as by_week,
         (select coalesce(json_agg(by_category order by count desc, name collate "C", category_id), '[]')
           from by_category) as by_category,
         (select coalesce(json_agg(top_vehicles order by count desc, registration), '[]')

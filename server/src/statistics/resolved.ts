@@ -11,7 +11,7 @@ const SECONDS_OPEN = notNegative(sql`${secondsUntil('closed_at')} - closed_ms / 
 
 /** Measures the cases that are resolved now, and were last closed in the period. */
 export async function measureResolved(db: Db, scope: Scope): Promise<Resolving> {
-  await runPlanned(db, ROOM_TO_SORT);
+  db.enqueue(ROOM_TO_SORT);
   const [row] = await runPlanned(
     db,
     sql<Resolving>`
