@@ -3,15 +3,11 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned, runPrepared } from '../db/prepared';
 import { allOf, type Condition } from './filters';
-import { firstCases, firstNumbers, type Selection } from './selection';
+import { firstCases, type Selection } from './selection';
 
-// How many rows from the top of the list are read, at first and when those hold a few matches.
-export const FIRST_LOOK = 500;
-const LOOKS = [
-  [1, FIRST_LOOK],
-  [FIRST_LOOK, 10_000],
-] as const;
-const PROMISING_MATCHES = 2;
+// How far down the list each look reads. A look that asked for all of it would be planned as a sort of every case.
+export const LOOK_DEPTHS = [500, 3000, 10_000];
+const DEEPEST_LOOK = Math.max(...LOOK_DEPTHS);
 // The cases of this many vehicles can be checked one by one.
 const FEW_VEHICLES = 50;
 
@@ -36,17 +32,18 @@ export async function searchNumbers(
   if (!words.some(isRare)) {
     const run = isEveryday && !words.some(namesCaseOrVehicle) ? runPrepared : runPlanned;
     const numbers: number[] = [];
-    for (const [start, depth] of LOOKS) {
+    for (const [look, depth] of LOOK_DEPTHS.entries()) {
+      const start = LOOK_DEPTHS[look - 1] ?? 1;
       const rows = await run(db, matchesAtTop(words, selection, limit - numbers.length, start, depth));
       const matches = rows.filter(({ place }) => place < depth);
       numbers.push(...matches.map(({ number }) => number));
       // Without the row at `depth`, the page is full or the list has ended.
       if (matches.length === rows.length) return numbers;
-      if (numbers.length < PROMISING_MATCHES) break;
+      // At the rate so far, even the deepest look would leave the page short.
+      if ((numbers.length / depth) * DEEPEST_LOOK < limit) break;
     }
   }
-  const where = allOf([selection.where, indexedMatches(words)]);
-  const rows = await runPlanned(db, firstNumbers({ ...selection, where }, limit));
+  const rows = await runPlanned(db, indexedMatches(words, selection, limit));
   return rows.map(({ number }) => number);
 }
 
@@ -94,7 +91,11 @@ function matchesAtTop(
  * The indexes give the cases that match one rare word, or else the words which only a description can hold and
  * the narrowest of the others. Those cases are then checked for the rest.
  */
-function indexedMatches(words: Word[]): Condition {
+function indexedMatches(
+  words: Word[],
+  { where, order }: Selection,
+  limit: number,
+): RawBuilder<{ number: number }> {
   const rare = words.find(isRare);
   const lookedUp = rare ? [rare] : words;
   const inText = lookedUp.filter((word) => !namesCaseOrVehicle(word));
@@ -108,7 +109,12 @@ function indexedMatches(words: Word[]): Condition {
   const candidates = sql`select * from cases_with_text(variadic ${texts}::text[])
     ${other ? sql`union all select ${other.number}::integer union all select number from cases c where ${onVehicle(other)}` : sql``}`;
   const areAllMatches = other ? words.length === 1 : inText.length === words.length;
-  return allOf([sql`c.number = any(array(${candidates}))`, !areAllMatches && matchesEvery(words)]);
+  // The planner cannot know how many there are. OFFSET keeps it from reading a filter's cases once for each.
+  return sql`
+    select c.number from (select distinct * from (${candidates}) found (number)) found,
+      lateral (select * from cases where number = found.number offset 0) c
+    where ${allOf([where, !areAllMatches && matchesEvery(words)])}
+    ${order.clause} limit ${sql.lit(limit)}`;
 }
 
 /** The domain's `matchesSearch` in SQL. */

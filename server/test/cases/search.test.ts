@@ -1,6 +1,6 @@
 import { vehicleSearchKey } from '@vehicle-cases/domain';
 import { afterAll, describe, expect, test } from 'vitest';
-import { FIRST_LOOK } from '../../src/cases/search';
+import { LOOK_DEPTHS } from '../../src/cases/search';
 import { reportCase } from '../../../test-support/cases';
 import { makeOrganisation } from '../../../test-support/organisation';
 import { startServer } from '../../../test-support/server';
@@ -24,7 +24,7 @@ const DESCRIPTIONS = [
 // The same searches are answered by reading the top of the list, and by the indexes when the list is long.
 describe.each([
   ['a short list', 0],
-  ['behind a long list of other cases', FIRST_LOOK],
+  ['behind a long list of other cases', LOOK_DEPTHS[0]],
 ])('search in %s', async (_, others) => {
   const org = await makeOrganisation(server);
   const createdAt = server.clock.now();
@@ -101,15 +101,19 @@ describe.each([
   });
 });
 
-test('matches spread thinly through a long list are all found', async () => {
+test('matches spread thinly through a long list are all found, also where one look ends and the next begins', async () => {
   const org = await makeOrganisation(server);
   const createdAt = server.clock.now();
-  const isMatch = (number: number): boolean => number % 20 === 0;
-  const all = oneTo(FIRST_LOOK + 200);
+  const all = oneTo(LOOK_DEPTHS[0] + 200);
+  const spacings = { rattle: 20, squeak: 100, whistle: 350 };
+  const description = (number: number): string =>
+    `Noises heard: ${Object.keys(spacings).filter((word) => number % spacings[word] === 0)}`;
   await storeCases(
     server,
     org,
-    all.map((number) => ({ createdAt, description: isMatch(number) ? 'A rare rattle' : undefined })),
+    all.map((number) => ({ createdAt, description: description(number) })),
   );
-  expect(await numbers(org.handler, 'q=rattle')).toEqual(all.filter(isMatch));
+  for (const [word, spacing] of Object.entries(spacings)) {
+    expect(await numbers(org.handler, `q=${word}`)).toEqual(all.filter((number) => number % spacing === 0));
+  }
 });
