@@ -9,9 +9,9 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned } from '../db/prepared';
+import { batchRunner, type Batch } from '../platform/batches';
 import type { Notice } from '../platform/feed';
 import type { TimedJob } from '../platform/loop';
-import { forEachOrganisation } from '../platform/pending-entries';
 import { casesById } from './case-states';
 import { raiseAlerts } from './raise';
 import type { AlertServices } from './services';
@@ -53,6 +53,7 @@ export async function setTimers(db: Db, orgId: string, states: CaseState[], now:
 /** Raises the alerts of the clock. It reads only the timers that have fallen due, through their index. */
 export function deadlineSweep(services: AlertServices): TimedJob {
   const { database, clock } = services;
+  const runBatches = batchRunner(database, 'timers', (db, batch) => raiseDue(services, db, batch));
   let pastIsSkipped = false;
 
   const organisationsDueBy = (time: Date): Promise<{ org_id: string }[]> =>
@@ -69,8 +70,7 @@ export function deadlineSweep(services: AlertServices): TimedJob {
     async run() {
       if (!pastIsSkipped) await database.asOwner((db) => skipPast(db, clock()), { patient: true });
       pastIsSkipped = true;
-      const due = await organisationsDueBy(clock());
-      return forEachOrganisation(database, due, (db, { org_id }) => raiseDue(services, db, org_id));
+      return runBatches(await organisationsDueBy(clock()));
     },
     isBehind: async () =>
       (await organisationsDueBy(new Date(clock().getTime() - BEHIND_AFTER_MS))).length > 0,
@@ -89,14 +89,16 @@ function skipPast(db: Db, now: Date): Promise<unknown> {
   );
 }
 
-async function raiseDue(services: AlertServices, db: Db, orgId: string): Promise<boolean> {
+async function raiseDue(services: AlertServices, db: Db, batch: Batch): Promise<boolean> {
+  const { orgId } = batch;
   const now = services.clock();
   const due = await runPlanned(
     db,
     sql<{ case_id: string }>`select case_id from alert_timers
-      where org_id = ${orgId} and ${waitingAt(now)} order by fires_at limit ${BATCH_SIZE}`,
+      where org_id = ${orgId} and ${waitingAt(now)} and ${batch.includes(sql`case_id`)}
+      order by fires_at limit ${BATCH_SIZE}`,
   );
-  const caseIds = due.map(({ case_id }) => case_id);
+  const caseIds = (batch.subjects = due.map(({ case_id }) => case_id));
   const states = await casesById(db, orgId, caseIds);
   // A case may have changed while its entry still waits.
   await setTimers(db, orgId, states, now);

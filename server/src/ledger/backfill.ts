@@ -5,8 +5,8 @@ import type { Database, Db } from '../db/database';
 import type { EntryReference, LedgerTables } from '../db/ledger-tables';
 import { advisoryLock } from '../db/lock';
 import { runPlanned } from '../db/prepared';
+import { workerLock } from '../platform/batches';
 import type { TimedJob } from '../platform/loop';
-import { workerLock } from '../platform/pending-entries';
 import { appendEntries, appendLeaves, leafOfEvent } from './append';
 
 // Requests wait while a batch is hashed, so it is kept to some tens of milliseconds.

@@ -1,5 +1,6 @@
 import { DEFAULT_SLA_HOURS } from '@vehicle-cases/domain';
-import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { act, readCase, reportCase } from '../../../test-support/cases';
 import { DAY, HOUR, MINUTE } from '../../../test-support/clock';
 import { startUpgradedServer } from '../../../test-support/release-0.1.0/server';
@@ -45,6 +46,30 @@ test("with no assignee the depot's staff are told, each once", async () => {
   await act(org.handler, await reportCase(org), 'set_severity', { to: 'high' });
   expect(await toldAfter(18 * HOUR)).toEqual({ due_soon: NORTH_STAFF });
   expect(await toldAfter(7 * HOUR)).toEqual({ overdue: NORTH_STAFF });
+});
+
+test('a case whose alert cannot be raised holds up no other, and gets it once it can', async () => {
+  const [bad, good] = [await taken('high'), await taken('high')];
+  await org.told();
+  const alterAlerts = (change: string) =>
+    server.database.asOwner((db) => sql.raw(`alter table alerts ${change}`).execute(db));
+  const alerted = async () =>
+    (await alertsOf(org.handler)).items
+      .filter(({ kind }) => kind === 'due_soon')
+      .map(({ case_id }) => case_id);
+  await alterAlerts(`add constraint no_luck check (case_id <> '${bad.id}') not valid`);
+  onTestFinished(() => alterAlerts('drop constraint if exists no_luck'));
+
+  server.clock.advance(18 * HOUR);
+  await expect(server.app.worker.runUntilIdle()).rejects.toThrow('no_luck');
+  await expect(server.app.worker.runUntilIdle()).rejects.toThrow(new RegExp(`${bad.id}.*no_luck`));
+  expect(await alerted()).toEqual([good.id]);
+
+  await alterAlerts('drop constraint no_luck');
+  await vi.waitFor(async () => {
+    await server.app.worker.runUntilIdle();
+    expect((await alerted()).sort()).toEqual([bad.id, good.id].sort());
+  }, 30_000);
 });
 
 test('each deadline is announced once, also when it comes back after its alert was dropped', async () => {

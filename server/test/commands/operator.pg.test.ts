@@ -5,7 +5,7 @@ import { request, type IncomingMessage } from 'node:http';
 import { expect, test } from 'vitest';
 import { withoutGuards } from '../audit/tampering';
 import { draftFor, photoFile, reportOn } from './fleet';
-import { Installation } from './installation';
+import { Installation, userWith } from './installation';
 import { holdPort, lastLine, query, scratchFolder } from './program';
 
 const ID = /[\da-f-]{36}/;
@@ -52,15 +52,26 @@ test('create-org and invite each print a code that works once', async () => {
     await expect(site.signIn(server, code)).rejects.toMatchObject({ code: 'invalid_invite' });
   }
 
+  const personal = await site.run(['invite', '--org', id, '--role', 'admin', '--email', ' Ada@Example.com']);
+  expect(personal.stdout).toContain('lets ada@example.com join');
+  await expect(site.signIn(server, lastLine(personal))).rejects.toMatchObject({ code: 'invalid_invite' });
+  const idToken = await site.issuer.idToken({ sub: 'ada', email: 'ada@example.com' });
+  const { auth } = userWith((await userWith('').on(server).auth.signIn(idToken)).token).on(server);
+  await auth.redeem(lastLine(personal));
+  expect((await auth.me()).membership).toMatchObject({ role: 'admin', org_id: id });
+
   const refusals = await Promise.all([
     site.run(createOrg('Nowhere', 'Mars/Olympus')),
     site.run(createOrg(' ')),
     site.run(['invite', '--org', 'Åkeri', '--role', 'admin']),
+    site.run(['invite', '--org', id, '--role', 'admin', '--email', 'ada']),
   ]);
   expect(refusals).toEqual(
-    [/^--time-zone: .*\n$/, /^--name: .*\n$/, new RegExp(`^--org: .*${id}.*\n$`)].map((line) => {
-      return { code: 1, stdout: '', stderr: expect.stringMatching(line) };
-    }),
+    [/^--time-zone: .*\n$/, /^--name: .*\n$/, new RegExp(`^--org: .*${id}.*\n$`), /^--email: .*\n$/].map(
+      (line) => {
+        return { code: 1, stdout: '', stderr: expect.stringMatching(line) };
+      },
+    ),
   );
   expect(await query(site.databaseUrl, 'select id from organisations')).toEqual([{ id }]);
 });

@@ -37,6 +37,22 @@ test('two workers hand each entry to the steps once, in the order of its case, o
   expect(await pendingIn(org)).toEqual([]);
 });
 
+test("an organisation waits for one batch of another's backlog, and no more", async () => {
+  const [busy, other] = [await makeOrganisation(server), await makeOrganisation(server)];
+  await server.app.worker.runUntilIdle();
+  const [backlog, single] = [await reportCase(busy), await reportCase(other)];
+  await server.database.asOwner((db) =>
+    sql`insert into pending_entries (org_id, kind, case_id, seq)
+      select ${busy.id}, 'event', ${backlog.id}, generate_series(2, 1000)`.execute(db),
+  );
+  const turns = [];
+  await workerWith({
+    steps: [async (_db, _orgId, [{ case_id }]) => void turns.push(case_id)],
+  }).runUntilIdle();
+  expect(turns).toHaveLength(6);
+  expect(turns.slice(0, 2)).toContain(single.id);
+});
+
 test("a step that fails keeps its organisation's entries, and other organisations are served", async () => {
   const orgs = [
     await makeOrganisation(server),
