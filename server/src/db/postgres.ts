@@ -88,7 +88,7 @@ function singleClient(config: pg.ClientConfig): pg.Client {
 }
 
 function connection(client: pg.PoolClient, patient = false): Connection {
-  // A database that freezes or loses its network closes nothing. At the limit, pg drops the connection.
+  // A database that freezes or loses its network closes nothing.
   const timeoutMs = patient ? undefined : SILENCE_LIMIT_MS;
   return {
     query(text, values, name) {

@@ -5,6 +5,13 @@ import { PARSERS } from './parsers';
 type RawRow = (string | null)[];
 type RowBuilder = (values: RawRow) => unknown;
 
+interface Statement {
+  text: string;
+  values?: readonly unknown[];
+  name?: string;
+  timeoutMs?: number;
+}
+
 const rowBuilders = new Map<string, RowBuilder>();
 
 /**
@@ -13,7 +20,6 @@ const rowBuilders = new Map<string, RowBuilder>();
  */
 class RawQuery extends pg.Query {
   name?: string;
-  query_timeout?: number;
   columns: pg.FieldDef[] = [];
   rawRows: RawRow[] = [];
 
@@ -27,19 +33,25 @@ class RawQuery extends pg.Query {
   }
 }
 
-/** With a name, the statement is prepared. After `timeoutMs` without an answer, pg drops the connection. */
+/**
+ * With a name, the statement is prepared. After `timeoutMs` without an answer, the connection is dropped.
+ * pg's own promises and `query_timeout` assign a closure to a property, which V8 puts in the old generation.
+ * Every row would follow it there, and collecting them doubled the cost of garbage collection.
+ */
 export function sendStatement(
-  client: pg.ClientBase,
-  statement: { text: string; values?: readonly unknown[]; name?: string; timeoutMs?: number },
+  client: pg.PoolClient,
+  { text, values, name, timeoutMs }: Statement,
   onFailure: (error: unknown) => never,
 ): Promise<QueryResult> {
   let query: RawQuery;
   const answered = new Promise<pg.QueryResult | pg.QueryResult[]>((resolve, reject) => {
-    query = new RawQuery(statement.text, statement.values, (error, result) =>
-      error ? reject(error) : resolve(result),
-    );
-    query.name = statement.name;
-    query.query_timeout = statement.timeoutMs;
+    const timer = timeoutMs && setTimeout(dropConnection, timeoutMs, client);
+    query = new RawQuery(text, values, (error, results) => {
+      clearTimeout(timer);
+      if (error) reject(error);
+      else resolve(results);
+    });
+    query.name = name;
     client.query(query);
   });
   return answered.then((results) => {
@@ -47,6 +59,11 @@ export function sendStatement(
     const rows = query.rawRows.length > 0 ? query.rawRows.map(rowBuilderFor(query.columns)) : [];
     return { command, rowCount: rowCount ?? 0, rows };
   }, onFailure);
+}
+
+/** Every statement that is under way then fails with this error. */
+function dropConnection({ connection }: pg.PoolClient): void {
+  connection.stream.destroy(new Error('Query read timeout'));
 }
 
 /** One object literal for each list of columns, since V8 is fast only on objects of a shape that it knows. */
