@@ -17,6 +17,7 @@ import { access } from './migrations/014-access';
 import { plateOrder } from './migrations/015-plate-order';
 import { organisationSizes } from './migrations/016-organisation-sizes';
 import { filterKeys } from './migrations/017-filter-keys';
+import { depotSizes } from './migrations/018-depot-sizes';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -41,6 +42,7 @@ const MIGRATIONS: (string | Work<void>)[] = [
   plateOrder,
   organisationSizes,
   filterKeys,
+  depotSizes,
 ];
 const OLDEST_POSTGRES = 15;
 

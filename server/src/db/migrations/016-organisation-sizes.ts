@@ -8,7 +8,7 @@ declare
   has_rows boolean;
 begin
   foreach name in array array[
-    'admin_log', 'alert_timers', 'alerts', 'case_events', 'case_notes', 'case_texts', 'cases', 'categories', 'depots',
+    'admin_log', 'alert_timers', 'alerts', 'case_events', 'case_notes', 'case_texts', 'cases', 'depots',
     'ledger_entries', 'members', 'name_history', 'photos', 'vehicles'
   ] loop
     execute format('alter table %I alter org_id set (n_distinct = 1)', name);
