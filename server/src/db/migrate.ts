@@ -18,6 +18,7 @@ import { plateOrder } from './migrations/015-plate-order';
 import { organisationSizes } from './migrations/016-organisation-sizes';
 import { filterKeys } from './migrations/017-filter-keys';
 import { depotSizes } from './migrations/018-depot-sizes';
+import { filterIndexes } from './migrations/019-filter-indexes';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -43,6 +44,7 @@ const MIGRATIONS: (string | Work<void>)[] = [
   organisationSizes,
   filterKeys,
   depotSizes,
+  filterIndexes,
 ];
 const OLDEST_POSTGRES = 15;
 
