@@ -8,6 +8,7 @@ await build({
   entryPoints: {
     cli: 'server/src/cli.ts',
     'table-process': 'server/src/admin/import/table-process.ts',
+    'decode-process': 'server/src/photos/decode-process.ts',
     'audit-process': 'server/src/commands/audit-process.ts',
   },
   outdir: 'dist/server',

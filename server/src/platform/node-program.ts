@@ -1,5 +1,11 @@
+import { execFile } from 'node:child_process';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
+const LIMITS = { timeout: 20_000, maxBuffer: 16 * 1024 * 1024, killSignal: 'SIGKILL' } as const;
+// Has glibc give large blocks back as soon as they are freed.
+const ENVIRONMENT = { MALLOC_MMAP_THRESHOLD_: '131072' };
 
 /**
  * The path and Node's options for a program that lies beside the module at `besideUrl`. The package runs as
@@ -11,4 +17,16 @@ export function nodeProgram(name: string, besideUrl: string): { path: string; ex
     path: fileURLToPath(new URL(name + extension, besideUrl)),
     execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
   };
+}
+
+/** Runs Node on this input, with limits on its time and output and none of the server's settings. Gives its output. */
+export async function runNode(args: string[], input: Buffer): Promise<Buffer> {
+  const running = promisify(execFile)(process.execPath, args, {
+    ...LIMITS,
+    env: ENVIRONMENT,
+    encoding: 'buffer',
+  });
+  // A program that ends early closes the pipe, and its exit tells why.
+  running.child.stdin!.on('error', () => null).end(input);
+  return (await running).stdout;
 }

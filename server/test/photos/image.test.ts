@@ -134,6 +134,12 @@ describe('an image that is refused', () => {
     }
   });
 
+  test('is a large JPEG cut short', async () => {
+    const whole = await picture(3000, 1500).jpeg().toBuffer();
+    expect(await accepted(whole)).toEqual({ bytes: whole, extension: 'jpg', width: 3000, height: 1500 });
+    expect(await prepare(whole.subarray(0, -2000))).toMatchObject({ refusal: { code: 'invalid_photo' } });
+  });
+
   test('is a PNG with a piece missing from its middle', async () => {
     const whole = await grain(300, 200).png().toBuffer();
     const holed = Buffer.concat([whole.subarray(0, -5000), whole.subarray(-2000)]);

@@ -1,13 +1,11 @@
-import { execFile, type ExecFileException } from 'node:child_process';
-import { promisify } from 'node:util';
+import type { ExecFileException } from 'node:child_process';
 import { MAX_IMPORT_ROWS, refusal, type MessageKey } from '@vehicle-cases/domain';
 import pLimit from 'p-limit';
 import { refuse } from '../../platform/errors';
-import { nodeProgram } from '../../platform/node-program';
+import { nodeProgram, runNode } from '../../platform/node-program';
 import type { Table, TableOrRefusal } from './table';
 
 const MAX_HEAP_MB = 192;
-const LIMITS = { timeout: 20_000, maxBuffer: 16 * 1024 * 1024, killSignal: 'SIGKILL' } as const;
 const TOO_LARGE: MessageKey[] = ['import_rows', 'import_unpacked'];
 
 const { path, execArgv } = nodeProgram('table-process', import.meta.url);
@@ -27,11 +25,8 @@ export async function readTableApart(bytes: Buffer): Promise<Table> {
 }
 
 async function runReader(bytes: Buffer): Promise<TableOrRefusal> {
-  const running = promisify(execFile)(process.execPath, PROGRAM, { ...LIMITS, env: {} });
-  // A reader that ends early closes the pipe, and its exit tells why.
-  running.child.stdin!.on('error', () => null).end(bytes);
   try {
-    return JSON.parse((await running).stdout) as TableOrRefusal;
+    return JSON.parse((await runNode(PROGRAM, bytes)).toString()) as TableOrRefusal;
   } catch (error) {
     const { signal, code } = error as ExecFileException;
     if (signal || code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') return { refused: 'import_unpacked' };

@@ -1,0 +1,58 @@
+import sharp, { type Metadata, type Sharp } from 'sharp';
+
+// `extras` finds every block that can hold an orientation or a place, and anything after the image's end.
+// Pixel data that happens to look like such a block only costs a needless re-encoding.
+const FORMATS = {
+  jpg: { start: /^\xff\xd8\xff/, extras: /\xff[\xe1\xe3-\xef\xfe]|\xff\xd9./s, end: '\xff\xd9' },
+  png: { start: /^\x89PNG\r\n/, extras: /eXIf|tEXt|iTXt|zTXt|caBX|acTL|IEND.{5}/s, end: 'IEND\xaeB`\x82' },
+};
+const QUALITIES = [90, 75, 50, 25];
+// An image is held whole while it is turned, so a larger one is first scaled down.
+const MAX_TURNED_SIDE = 2560;
+
+export type Extension = keyof typeof FORMATS;
+
+sharp.cache(false);
+sharp.concurrency(1);
+
+/** Decided before sharp sees the file, so that its decoders for other formats never run. */
+export function extensionOf(bytes: Buffer): Extension | undefined {
+  const start = bytes.toString('latin1', 0, 8);
+  return (['jpg', 'png'] as const).find((name) => FORMATS[name].start.test(start));
+}
+
+export function readHeader(bytes: Buffer): Promise<Metadata> {
+  return sharp(bytes, { limitInputPixels: false, failOn: 'error' }).metadata();
+}
+
+/** Gives the image upright and without metadata: the same bytes if it is so already. Null if it is not whole. */
+export function decodeImage(bytes: Buffer, maxBytes: number): Promise<Buffer | null> {
+  const { extras, end } = FORMATS[extensionOf(bytes)!];
+  const text = bytes.toString('latin1');
+  const isClean = !extras.test(text) && text.endsWith(end);
+  return (isClean ? readToEnd(bytes) : reencode(bytes, maxBytes)).catch(() => null);
+}
+
+async function readToEnd(bytes: Buffer): Promise<Buffer> {
+  await decoder(bytes).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
+  return bytes;
+}
+
+async function reencode(upload: Buffer, maxBytes: number, [quality, ...lower] = QUALITIES): Promise<Buffer> {
+  const { orientation = 1 } = await readHeader(upload);
+  // 2 is a mirror image, whose rows stay in their order.
+  const side = orientation > 2 ? MAX_TURNED_SIDE : undefined;
+  const jpeg = await decoder(upload)
+    .autoOrient()
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    // Optimised coding would hold the whole image in memory once more.
+    .jpeg({ quality, optimiseCoding: false })
+    .toBuffer();
+  return jpeg.length > maxBytes && lower.length > 0 ? reencode(upload, maxBytes, lower) : jpeg;
+}
+
+function decoder(bytes: Buffer): Sharp {
+  // The default also refuses harmless warnings, which some phones' cameras cause in every photo.
+  return sharp(bytes, { failOn: 'error' });
+}
