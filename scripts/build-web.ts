@@ -3,9 +3,10 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { buildServiceWorker } from './build-service-worker';
 import { exportApp } from './expo';
 
-const SOURCES = ['mobile', 'client/src', 'domain/src'];
+const SOURCES = ['scripts', 'mobile', 'client/src', 'domain/src'];
 const NOT_SOURCES = new Set(['node_modules', 'dist', 'test', 'android', 'ios', '.expo']);
 const OUTPUT = 'dist/web';
 const COMPRESSIBLE = /\.(js|ttf)$/;
@@ -18,6 +19,7 @@ if (!existsSync(OUTPUT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !==
   mkdirSync('dist', { recursive: true });
   rmSync(OUTPUT, { recursive: true, force: true });
   renameSync('mobile/dist/web', OUTPUT);
+  buildServiceWorker(OUTPUT);
   for (const file of filesUnder(OUTPUT).filter((name) => COMPRESSIBLE.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
   }

@@ -1,0 +1,175 @@
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { JPEG } from '../test-support/upload';
+import { beginReport, DESCRIPTION, drafts, fillInReport } from './steps/reporting';
+import { test as base, expect, reportCase } from './support';
+import { button, field, shown } from './support/locators';
+import { replaceRelease } from './support/releases';
+import { BUILT_WEB_FOLDER, startBrowserServer } from './support/server';
+import { startSignedIn } from './support/sign-in';
+
+// These tests stop the server and change its files, so it is their own.
+const test = base.extend({
+  webFolder: [
+    async ({ browserName: _ }, provide) => {
+      const folder = await mkdtemp(join(tmpdir(), 'vehicle-cases-web-'));
+      await cp(BUILT_WEB_FOLDER, folder, { recursive: true });
+      await provide(folder);
+      await rm(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+  server: [
+    async ({ webFolder }, provide) => {
+      const server = await startBrowserServer({ trial: false, webFolder });
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+});
+test.use({ serviceWorkers: 'allow' });
+test.afterEach(({ server }) => server.start());
+
+const SLOWLY = { timeout: 40_000 };
+const release = (page) => page.locator('html');
+const signInButton = (page) => button(page, 'Continue with Google');
+
+/** A new tab, once the browser has all the app's files. */
+async function visit(context, person, address = 'home') {
+  const page = await context.newPage();
+  await startSignedIn(page, person.token);
+  await page.goto(address);
+  await page.waitForFunction(() => navigator.serviceWorker.controller, null, SLOWLY);
+  return page;
+}
+
+async function newTab(context, address) {
+  const page = await context.newPage();
+  await page.goto(address);
+  return page;
+}
+
+/** All that the browser keeps for a new tab. */
+function keptSessions(page) {
+  return page.evaluate(async () => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    if (!(await indexedDB.databases()).some(({ name }) => name === 'kept-session')) return '[]';
+    const database = await result(indexedDB.open('kept-session'));
+    return JSON.stringify(await result(database.transaction('session').objectStore('session').getAll()));
+  });
+}
+
+function cachedPaths(page) {
+  return page.evaluate(async () => {
+    const all = await Promise.all(
+      (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
+    );
+    return all.map((requests) => requests.map(({ url }) => new URL(url).pathname));
+  });
+}
+
+test('after one visit, a driver reports with a photo from a new tab while the server is stopped', async ({
+  context,
+  server,
+  org,
+  apiOf,
+}) => {
+  const earlier = await reportCase(org);
+  const first = await visit(context, org.reporter);
+  await expect.poll(() => keptSessions(first)).toContain('DEF-456');
+  const [paths] = await cachedPaths(first);
+  expect(paths.filter((path) => !/^\/app\/.*\.\w+$/.test(path))).toEqual([]);
+  await first.close();
+  await server.stop();
+  const session = await context.newCDPSession(await context.newPage());
+  await session.send('Network.clearBrowserCache');
+
+  await expect(button(await newTab(context, 'report'), /^Vehicle:/)).toBeVisible();
+  await expect(button(await newTab(context, 'profile'), 'Sign out')).toBeVisible();
+  const page = await newTab(context, server.url);
+  await expect(page.getByText(earlier.description)).toBeVisible();
+  await expect(shown(page, /^Offline/)).toBeVisible();
+  await fillInReport(page, DESCRIPTION, [JPEG]);
+  await button(page, 'Submit').click();
+  await expect(drafts(page)).toContainText('Waiting for a connection');
+  await page.reload();
+  await expect(drafts(page)).toHaveCount(1);
+
+  await server.start();
+  await expect(drafts(page)).toHaveCount(0, SLOWLY);
+  expect((await apiOf(org.reporter).cases.list({ sort: 'newest' })).items).toMatchObject([
+    { description: DESCRIPTION, photo_count: 1 },
+    { id: earlier.id },
+  ]);
+});
+
+test('a new tab gets no session while online, none of staff, and none after a sign-out made offline', async ({
+  context,
+  server,
+  org,
+}) => {
+  const driver = await visit(context, org.reporter, 'profile');
+  await expect.poll(() => keptSessions(driver)).toContain(org.reporter.token);
+  const online = await newTab(context, 'home');
+  await expect(signInButton(online)).toBeVisible();
+  const handler = await visit(context, org.handler);
+  await expect(button(handler, 'New: 0')).toBeVisible();
+  await expect(signInButton(online)).toBeVisible();
+  await online.close();
+  expect(await keptSessions(handler)).not.toContain(org.handler.token);
+
+  await server.stop();
+  const second = await newTab(context, 'profile');
+  await button(second, 'Sign out').click();
+  await expect(signInButton(second)).toBeVisible();
+  await expect(signInButton(driver)).toBeVisible();
+  expect(await keptSessions(second)).toBe('[]');
+  await handler.reload();
+  await expect(button(handler, 'New: 0')).toBeVisible();
+  await expect(shown(handler, /^Offline/)).toBeVisible();
+  const third = await newTab(context, 'home');
+  await expect(shown(third, /^Offline/)).toBeVisible();
+  await expect(signInButton(third)).toBeVisible();
+});
+
+test('each tab takes up a new release once it has no form open, and keeps its old scripts until then', async ({
+  context,
+  server,
+  org,
+  webFolder,
+}) => {
+  const resting = await visit(context, org.handler);
+  const typing = await visit(context, org.reporter);
+  await beginReport(typing);
+  await field(typing, 'Description').fill(DESCRIPTION);
+  await typing.clock.install();
+
+  await server.stop();
+  const gone = replaceRelease(webFolder, 'second');
+  await expect(shown(resting, /^Offline/)).toBeVisible();
+  await server.start();
+  await expect(release(resting)).toHaveAttribute('data-release', 'second', SLOWLY);
+  await expect(button(resting, 'New: 0')).toBeVisible();
+
+  await typing.clock.runFor(15_000);
+  await expect(release(typing)).not.toHaveAttribute('data-release');
+  await expect(field(typing, 'Description')).toHaveValue(DESCRIPTION);
+  expect((await fetch(server.url + gone[0])).status).toBe(404);
+  const statuses = await typing.evaluate(
+    (paths) => Promise.all(paths.map(async (path) => (await fetch(path, { cache: 'no-store' })).status)),
+    gone,
+  );
+  expect(statuses).toEqual(gone.map(() => 200));
+
+  await resting.close();
+  await typing.getByRole('radio', { name: 'Yes' }).click();
+  await button(typing, 'Next').click();
+  await button(typing, 'Submit').click();
+  await expect(shown(typing, /#1/).first()).toBeVisible();
+  await button(typing, 'Back').click();
+  await expect(release(typing)).toHaveAttribute('data-release', 'second', SLOWLY);
+  await expect(typing.getByText(DESCRIPTION)).toBeVisible();
+  await expect.poll(async () => (await cachedPaths(typing)).length).toBe(1);
+});
