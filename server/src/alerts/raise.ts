@@ -87,10 +87,13 @@ function alertsFor(occasions: Occasion[], members: Concerned[]): NewAlert[] {
         kind,
         outcome,
         created_at: at,
+        count: 1,
+        mails: Number(email_alerts && goesByMail(occasion)),
       };
-      const { count = 0, mails = 0 } = alerts.get(mergeKey(alert)) ?? {};
-      const mailed = email_alerts && goesByMail(occasion);
-      alerts.set(mergeKey(alert), { ...alert, count: count + 1, mails: mails + Number(mailed) });
+      const earlier = alerts.get(mergeKey(alert));
+      alert.count += earlier?.count ?? 0;
+      alert.mails += earlier?.mails ?? 0;
+      alerts.set(mergeKey(alert), alert);
     }
   }
   return [...alerts.values()];

@@ -29,7 +29,7 @@ export async function setTimers(db: Db, orgId: string, states: CaseState[], now:
     .where('org_id', '=', orgId)
     .executeTakeFirstOrThrow();
   const timers = states.flatMap((state) =>
-    timersOf(state, sla).map((timer) => ({ ...timer, org_id: orgId, case_id: state.id })),
+    timersOf(state, sla).map((timer) => ({ org_id: orgId, case_id: state.id, ...timer })),
   );
   // A raised timer waits again only when its moment moves into the future, for then the flag has gone and will return.
   await runPlanned(

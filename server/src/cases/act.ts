@@ -2,10 +2,11 @@ import { actionKey, decide, type CaseAction, type CaseState, type FullCase } fro
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { advisoryLock } from '../db/lock';
+import type { LastRead } from '../db/transaction';
 import { refuse } from '../platform/errors';
 import type { Services } from '../platform/routes';
 import type { Caller } from '../platform/sessions';
-import { readCase } from './detail';
+import { endWithCase } from './detail';
 import { timeAfterEvents } from './event-time';
 import { locksOtherCases, readFacts } from './facts';
 import { saveNote } from './notes';
@@ -19,7 +20,7 @@ export async function act(
   caller: Caller,
   id: string,
   action: CaseAction,
-): Promise<FullCase> {
+): Promise<LastRead<FullCase>> {
   const receipt = receiptFor(caller, action.client_id, actionKey(id, action));
   const [earlier, state] = await Promise.all([
     findEarlierUse(db, receipt),
@@ -35,7 +36,7 @@ export async function act(
   saveChange(db, services.feed, decision, receipt);
   for (const other of decision.others) saveChange(db, services.feed, other);
   if (decision.note) saveNote(db, services.feed, state, decision.note);
-  return readCase(db, caller, id, now);
+  return endWithCase(caller, id, now);
 }
 
 /** Actions that can lock several of a vehicle's cases run one at a time, so that they cannot deadlock. */

@@ -18,6 +18,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { nameFinder, type NameFinder, type PastName } from '../db/name-history';
 import { runPrepared } from '../db/prepared';
+import { LastRead } from '../db/transaction';
 import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
 import { DEPOT_SCHEDULE, NAME_JOINS, NAMED_CASE } from './columns';
@@ -75,25 +76,37 @@ function extras(staff: string, authorIds: string): RawBuilder<unknown> {
     ${jsonArray(pastNames)} as past_names`);
 }
 
-/** One statement, so that the row, its events and its photos are of the same moment. */
 export async function readCase(db: Db, caller: Caller, id: string, now: Date): Promise<FullCase> {
+  const { statement, present } = endWithCase(caller, id, now);
+  return present(await runPrepared(db, statement));
+}
+
+/** The same, for a work to return. */
+export function endWithCase(caller: Caller, id: string, now: Date): LastRead<FullCase> {
+  return new LastRead(selectCase(caller, id), ([stored]) =>
+    presentStored(stored as StoredCase | undefined, caller, now),
+  );
+}
+
+/** One statement, so that the row, its events and its photos are of the same moment. */
+function selectCase(caller: Caller, id: string): RawBuilder<unknown> {
   const isStaff = can(caller.role, 'handle_cases');
   const notes = sql`, notes as (select ${sql.raw(NOTES)} from case_notes where case_id = ${id} order by seq)`;
-  const [stored] = await runPrepared(
-    db,
-    sql<StoredCase>`
-      with events as (select ${sql.raw(EVENTS)} from case_events where case_id = ${id} order by seq)
-      ${isStaff ? notes : sql``}
-      select ${NAMED_CASE}, c.last_seq, c.fingerprint, c.hold_restorable, c.promoted_by,
-        vehicle.make, vehicle.model, vehicle.active as vehicle_active, category.suggested_severity as category_severity,
-        case when c.status = 'new' then place.queue_position end as queue_position, place.passed_over,
-        case when c.hold_restorable then (queue_place(c.id, false)).passed_over end as passed_over_without_hold,
-        ${DEPOT_SCHEDULE} as schedule, ${isStaff ? EXTRAS.forStaff : EXTRAS.forReporters}
-      from cases c ${NAME_JOINS}
-      cross join queue_place(
-        case when c.assignee_id is null then c.id end, c.off_road_since is not null or c.hold_restorable) place
-      where c.id = ${id} and c.org_id = ${caller.org_id}`,
-  );
+  return sql`
+    with events as (select ${sql.raw(EVENTS)} from case_events where case_id = ${id} order by seq)
+    ${isStaff ? notes : sql``}
+    select ${NAMED_CASE}, c.last_seq, c.fingerprint, c.hold_restorable, c.promoted_by,
+      vehicle.make, vehicle.model, vehicle.active as vehicle_active, category.suggested_severity as category_severity,
+      case when c.status = 'new' then place.queue_position end as queue_position, place.passed_over,
+      case when c.hold_restorable then (queue_place(c.id, false)).passed_over end as passed_over_without_hold,
+      ${DEPOT_SCHEDULE} as schedule, ${isStaff ? EXTRAS.forStaff : EXTRAS.forReporters}
+    from cases c ${NAME_JOINS}
+    cross join queue_place(
+      case when c.assignee_id is null then c.id end, c.off_road_since is not null or c.hold_restorable) place
+    where c.id = ${id} and c.org_id = ${caller.org_id}`;
+}
+
+function presentStored(stored: StoredCase | undefined, caller: Caller, now: Date): FullCase {
   if (!stored || !canSeeCase(caller, stored)) refuse(refusal('not_found'));
   const photos = eventsOfType(stored.events, 'photo_added').flatMap((event) =>
     stored.photos.filter((photo) => photo.id === event.to_value && !isErased(event)),

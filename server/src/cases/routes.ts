@@ -19,7 +19,7 @@ import { z } from 'zod';
 import { callerOf } from '../platform/guard';
 import { asCaller, idParams, type Routes } from '../platform/routes';
 import { act } from './act';
-import { readCase } from './detail';
+import { endWithCase } from './detail';
 import { exportCase } from './export';
 import { isEverydayList, listCases } from './list';
 import { addNote } from './notes';
@@ -50,7 +50,7 @@ export const caseRoutes: Routes = async (app, services) => {
         fileReport(services, db, caller, request.body),
       );
       reply.code(isNew ? 201 : 200);
-      return asCaller(services, request, (db, caller) => readCase(db, caller, id, clock()));
+      return asCaller(services, request, async (_db, caller) => endWithCase(caller, id, clock()));
     },
   );
 
@@ -134,7 +134,7 @@ export const caseRoutes: Routes = async (app, services) => {
       },
     },
     (request) =>
-      asCaller(services, request, (db, caller) => readCase(db, caller, request.params.id, clock())),
+      asCaller(services, request, async (_db, caller) => endWithCase(caller, request.params.id, clock())),
   );
 
   app.get(

@@ -13,11 +13,12 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { advisoryLock } from '../db/lock';
 import { runPrepared } from '../db/prepared';
+import type { LastRead } from '../db/transaction';
 import { refuse } from '../platform/errors';
 import type { Services } from '../platform/routes';
 import type { Caller } from '../platform/sessions';
 import { STATE } from './columns';
-import { readCase } from './detail';
+import { endWithCase } from './detail';
 import { timeAfterEvents } from './event-time';
 import { findEarlierUse, receiptFor } from './receipts';
 import { eventContext, saveChange } from './store';
@@ -28,11 +29,11 @@ export async function takeNext(
   db: Db,
   caller: Caller,
   request: TakeNextRequest,
-): Promise<FullCase | null> {
+): Promise<LastRead<FullCase> | null> {
   const receipt = receiptFor(caller, request.client_id, takeNextKey(request));
   const earlier = await findEarlierUse(db, receipt);
   if (earlier.use === 'reused') refuse(refusal('client_id_reused'));
-  if (earlier.use === 'retry') return readCase(db, caller, earlier.caseId, services.clock());
+  if (earlier.use === 'retry') return endWithCase(caller, earlier.caseId, services.clock());
 
   const first = await lockFirst(db, caller.org_id, request.depot_id);
   if (!first) {
@@ -46,7 +47,7 @@ export async function takeNext(
   const decision = decide<'take'>(first, { action, facts: { passedOver: 0 } }, eventContext(caller, now));
   if ('refusal' in decision) refuse(decision.refusal);
   saveChange(db, services.feed, decision, receipt);
-  return readCase(db, caller, first.id, now);
+  return endWithCase(caller, first.id, now);
 }
 
 /**

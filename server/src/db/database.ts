@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { Engine } from './engine';
 import { migrate, type UpgradeLog } from './migrate';
 import { databaseRole } from './roles';
-import { inTransaction, outsideTransaction, type Work } from './transaction';
+import { inTransaction, outsideTransaction, type LastRead, type Work } from './transaction';
 
 export type { Db } from './transaction';
 
@@ -14,7 +14,7 @@ const BEGIN_SNAPSHOT = `begin isolation level repeatable read read only;
 /** All that routes get. Never open a transaction inside another: the embedded database has one connection. */
 export interface MemberDatabase {
   /** A transaction under row security, as this member. */
-  asMember<T>(member: Actor & { org_id: string }, work: Work<T>): Promise<T>;
+  asMember<T>(member: Actor & { org_id: string }, work: Work<T | LastRead<T>>): Promise<T>;
 }
 
 export interface Database extends MemberDatabase, Pick<Engine, 'listen' | 'close'> {

@@ -5,8 +5,20 @@ import type { Tables } from './tables';
 
 export type Work<T> = (db: Db) => Promise<T>;
 
+/**
+ * What a work may return in place of its result: a prepared read that goes out with the commit, which saves a
+ * round trip. If the statement fails, nothing is committed. `present` runs after the commit, and cannot undo it.
+ */
+export class LastRead<T> {
+  constructor(
+    readonly statement: RawBuilder<unknown>,
+    readonly present: (rows: unknown[]) => T,
+  ) {}
+}
+
 /** One connection, for as long as one work runs. A later query would run as the owner, or for someone else. */
 class Scope {
+  readonly db: Db = new Db(this);
   ended = false;
   readonly enqueued: Promise<unknown>[] = [];
   readonly afterCommit: (() => void)[] = [];
@@ -21,11 +33,23 @@ class Scope {
     return this.connection.query(text, values, statementName(text, this.role));
   }
 
+  enqueue(statement: RawBuilder<unknown>): Promise<QueryResult> {
+    const { sql, parameters } = compilePrepared(this.db, statement);
+    return this.track(this.query(sql, parameters));
+  }
+
+  /** The transaction reports the statement's failure. Until then it must not count as unhandled. */
+  track(sent: Promise<QueryResult>): Promise<QueryResult> {
+    sent.catch(() => null);
+    this.enqueued.push(sent);
+    return sent;
+  }
+
   release(): void {}
 
   async run<T>(work: Work<T>): Promise<T> {
     try {
-      return await work(new Db(this));
+      return await work(this.db);
     } finally {
       this.ended = true;
     }
@@ -47,11 +71,7 @@ export class Db extends Kysely<Tables> {
    * if it does. One that ends a work goes out with the commit, which frees the locks a round trip sooner.
    */
   enqueue(statement: RawBuilder<unknown>): void {
-    const { sql, parameters } = compilePrepared(this, statement);
-    const sent = this.scope.query(sql, parameters);
-    // The transaction reports the failure. Until then it must not count as unhandled.
-    sent.catch(() => null);
-    this.scope.enqueued.push(sent);
+    void this.scope.enqueue(statement);
   }
 
   afterCommit(callback: () => void): void {
@@ -73,16 +93,24 @@ export async function inTransaction<T>(
   connection: Connection,
   begin: string,
   role: string,
-  work: Work<T>,
+  work: Work<T | LastRead<T>>,
 ): Promise<T> {
   const scope = new Scope(connection, role);
   let broken = false;
-  let result: T;
+  let result: T | LastRead<T>;
+  let lastRead: Promise<QueryResult> | undefined;
+
+  async function workAndLastRead(db: Db): Promise<T | LastRead<T>> {
+    const value = await work(db);
+    if (value instanceof LastRead) lastRead = scope.enqueue(value.statement);
+    return value;
+  }
+
   try {
     // The work's first statement follows `begin` without waiting for it. If that fails, so do both.
-    const [begun, done] = await Promise.allSettled([connection.query(begin), scope.run(work)]);
-    if (begun.status === 'rejected') throw begun.reason;
-    // A failed write is the cause of whatever failed after it, so it is reported first.
+    void scope.track(connection.query(begin));
+    const [done] = await Promise.allSettled([scope.run(workAndLastRead)]);
+    // A statement that failed is the cause of whatever failed after it, so it is reported first.
     const commit = done.status === 'fulfilled' ? connection.query('commit') : null;
     const [, committed] = await Promise.all([Promise.all(scope.enqueued), commit]);
     if (done.status === 'rejected') throw done.reason;
@@ -96,7 +124,7 @@ export async function inTransaction<T>(
     connection.release(broken);
   }
   for (const callback of scope.afterCommit) callback();
-  return result;
+  return result instanceof LastRead ? result.present((await lastRead!).rows) : result;
 }
 
 /** Runs the work as the owner, with each statement committing by itself. */

@@ -41,7 +41,7 @@ export async function appendLeaves(db: Db, orgId: string, leaves: Leaf[]): Promi
   const tree = await readTree(db, orgId);
   const rows = leaves.map(({ text, ...reference }) => {
     const hashes = tree.append(leafHash(text, sha256)).join('');
-    return { ...reference, position: tree.size, hashes };
+    return { position: tree.size, hashes, ...reference };
   });
   db.enqueue(sql`insert into ledger_entries (org_id, position, kind, case_id, seq, entry_id, hashes)
     select ${orgId}, position, kind, case_id, seq, entry_id, decode(hashes, 'hex')

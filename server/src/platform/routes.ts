@@ -3,6 +3,7 @@ import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Db, MemberDatabase } from '../db/database';
+import type { LastRead } from '../db/transaction';
 import type { Clock } from './clock';
 import type { ChangeFeed } from './feed';
 import { callerOf } from './guard';
@@ -28,7 +29,7 @@ export const idParams = z.object({ id: idField });
 export function asCaller<T>(
   { database }: Services,
   request: FastifyRequest,
-  work: (db: Db, caller: Caller) => Promise<T>,
+  work: (db: Db, caller: Caller) => Promise<T | LastRead<T>>,
 ): Promise<T> {
   const caller = callerOf(request);
   return database.asMember(caller, (db) => work(db, caller));

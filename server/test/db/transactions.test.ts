@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import type { Db } from '../../src/db/database';
 import { runPlanned, runPrepared } from '../../src/db/prepared';
+import { LastRead } from '../../src/db/transaction';
 import { act, reportCase } from '../../../test-support/cases';
 import { makeOrganisation } from '../../../test-support/organisation';
 import { startServer } from '../../../test-support/server';
@@ -64,6 +65,26 @@ test('an enqueued write that fails is the error of its transaction, and nothing 
   });
   await expect(work).rejects.toThrow('division by zero');
   expect([await depotsNamed('Before the failure'), announced]).toEqual([[], []]);
+});
+
+test('a last read sees the work’s writes, as the member', async () => {
+  const seen = await database.asMember(org.admin, async (db) => {
+    await addDepot(db, 'Read last');
+    return new LastRead(sql`select name, current_user from depots where name = 'Read last'`, (rows) => rows);
+  });
+  expect(seen).toEqual([{ name: 'Read last', current_user: 'vehicle_cases_admin' }]);
+  expect(await depotsNamed('Read last')).toHaveLength(1);
+});
+
+test('a last read that fails undoes the work, and nothing is announced', async () => {
+  const announced: string[] = [];
+  const work = database.asMember(org.admin, async (db) => {
+    await addDepot(db, 'Before the read');
+    db.afterCommit(() => announced.push('committed'));
+    return new LastRead(sql`select 1 / 0`, (rows) => rows);
+  });
+  await expect(work).rejects.toThrow('division by zero');
+  expect([await depotsNamed('Before the read'), announced]).toEqual([[], []]);
 });
 
 test('a member’s role and organisation do not outlast the transaction', async () => {
