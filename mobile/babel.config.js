@@ -15,9 +15,29 @@ function inlineIconPaths({ types }) {
   };
 }
 
+/**
+ * Turns `import { a, b }` from the domain into an import of `…/domain#a` and one of `…/domain#b`. Metro then finds
+ * each name's own file, so the app neither holds the server's rules nor builds every schema as it opens.
+ */
+function splitDomainImports({ types }) {
+  return {
+    visitor: {
+      ImportDeclaration(path) {
+        const { source, specifiers } = path.node;
+        if (source.value !== '@vehicle-cases/domain') return;
+        path.replaceWithMultiple(
+          specifiers.map((each) =>
+            types.importDeclaration([each], types.stringLiteral(`${source.value}#${each.imported.name}`)),
+          ),
+        );
+      },
+    },
+  };
+}
+
 const paperImports = ['react-native-paper/babel', { mappings: require.resolve('./paper-imports') }];
 
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  plugins: api.env('production') ? [paperImports, inlineIconPaths] : [],
+  plugins: api.env('production') ? [paperImports, inlineIconPaths, splitDomainImports] : [],
 });

@@ -1,27 +1,16 @@
-import {
-  CLOSED_STATUSES,
-  FLAGS,
-  isActiveStaff,
-  LASTING_FLAGS,
-  STATUSES,
-  type CaseFilters,
-} from '@vehicle-cases/domain';
+import { CLOSED_STATUSES, FLAGS, LASTING_FLAGS, STATUSES, type CaseFilters } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActiveFilters } from '@/components/cases/ActiveFilters';
-import { FilterFields, type FilterOptions } from '@/components/cases/FilterFields';
 import { Button } from '@/components/common/Button';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { IconButton } from '@/components/common/IconButton';
-import { depotOption, vehicleOption } from '@/components/common/options';
 import { Sheet } from '@/components/common/Sheet';
 import { toParams } from '@/lib/cases/filter-params';
 import { cleared } from '@/lib/cases/filters';
 import { useOffline } from '@/store/api/connection';
 import { NOTHING_SELECTED } from '@/store/bulk/selection';
-import { useAssignees, useCategories, useDepots, useVehicles } from '@/store/common/pickers';
-import { useCan, useMembership } from '@/store/session';
+import { useCan } from '@/store/session';
 import { useCaseExport } from '@/store/spreadsheets/export';
 import { BulkRunNotice } from '../bulk/BulkRunNotice';
 import { SelectionBar } from '../bulk/SelectionBar';
@@ -29,6 +18,7 @@ import { useSelecting } from '../bulk/use-selecting';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { CaseResults } from './CaseResults';
 import { CaseSearch } from './CaseSearch';
+import { FleetFilterChips, FleetFilterFields } from './FleetFilters';
 
 interface Props {
   title: string;
@@ -44,7 +34,6 @@ interface Props {
 /** A list of cases with its search, filters and order. */
 export function CaseBrowser({ title, filters, onChange, starting, empty, closedOnly }: Props): ReactElement {
   const { t } = useTranslation();
-  const options = useFilterOptions();
   const seesFlags = useCan('see_all_cases');
   const flags = closedOnly || filters.date === 'closed' ? LASTING_FLAGS : FLAGS;
   const [choosing, setChoosing] = useState(false);
@@ -104,7 +93,7 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
         header={
           <>
             {canSelect && <BulkRunNotice />}
-            <ActiveFilters filters={filters} options={options} onChange={onChange} />
+            <FleetFilterChips filters={filters} onChange={onChange} />
           </>
         }
       />
@@ -135,9 +124,8 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
           </>
         }
       >
-        <FilterFields
+        <FleetFilterFields
           filters={filters}
-          options={options}
           statuses={closedOnly ? CLOSED_STATUSES : STATUSES}
           flags={seesFlags ? flags : []}
           onChange={onChange}
@@ -153,31 +141,4 @@ function sameFilters(a: CaseFilters, b: CaseFilters): boolean {
 
 function filtersKey(filters: CaseFilters): string {
   return JSON.stringify(toParams(filters));
-}
-
-/** Former staff and deactivated depots, vehicles and categories are offered too, since their cases remain. */
-function useFilterOptions(): FilterOptions {
-  const { t } = useTranslation();
-  const ownId = useMembership().id;
-  const isStaff = useCan('handle_cases');
-  const { data: depots = [] } = useDepots();
-  const { data: vehicles = [] } = useVehicles();
-  const { data: categories = [] } = useCategories();
-  const { data: staff = [] } = useAssignees();
-  const others = staff.filter(({ id }) => id !== ownId);
-  const colleagues = [
-    ...others.filter(isActiveStaff).map(({ id, display_name }) => ({ value: id, label: display_name })),
-    ...others
-      .filter((member) => !isActiveStaff(member))
-      .map(({ id, display_name: name }) => ({ value: id, label: t('cases.filter.formerStaff', { name }) })),
-  ];
-  return {
-    depot: depots.map((depot) => depotOption(depot, t)),
-    vehicle: vehicles.map(vehicleOption),
-    category: categories.map(({ id, kind, name }) => ({
-      value: id,
-      label: `${t(`common.kind.${kind}`)} · ${name}`,
-    })),
-    assignee: isStaff ? [{ value: 'me', label: t('cases.filter.me') }, ...colleagues] : undefined,
-  };
 }

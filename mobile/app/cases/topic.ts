@@ -5,7 +5,6 @@ import { followInterruptedWorkPicks } from '@/store/cases/work-photos';
 import { useMembership } from '@/store/session';
 import { deferredScreen } from '../navigation/deferred-screen';
 import type { Topic } from '../navigation/routes';
-import { CaseDetailScreen } from './CaseDetailScreen';
 import { CaseListScreen } from './CaseListScreen';
 import { FilteredCasesScreen } from './FilteredCasesScreen';
 import { HistoryScreen } from './HistoryScreen';
@@ -29,7 +28,7 @@ export const casesTopic: Topic = {
     { name: 'History', path: 'history', icon: 'history', component: HistoryScreen },
   ],
   screens: [
-    { name: 'CaseDetail', path: 'cases/:id', component: CaseDetailScreen },
+    { name: 'CaseDetail', path: 'cases/:id', component: deferredScreen('CaseDetailScreen') },
     { name: 'CaseAction', path: 'cases/:id/:action', component: deferredScreen('CaseActionScreen') },
     { name: 'FilteredCases', path: 'case-list', component: FilteredCasesScreen },
   ],

@@ -1,21 +1,18 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { forgetEntryAddress } from '@/lib/device/addresses';
-import { usePickersKeptReady } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';
 import { StopsProvider } from '../vehicles/StopsProvider';
 import { AppStack, Stack } from './AppStack';
 import { memberLinking } from './linking';
 import { canBeWide, PaneLayout } from './PaneLayout';
+import { Prefetch } from './Prefetch';
 import { RoleTabs } from './RoleTabs';
 import { screensFor, SERVICES } from './topics';
 import { UnavailableScreen } from './UnavailableScreen';
-import { useDeferredScreensPrefetch } from './use-deferred-screens';
 
 export function MemberNavigator(): ReactElement {
   const { role } = useMembership();
   const [hasPanes] = useState(canBeWide);
-  usePickersKeptReady();
-  useDeferredScreensPrefetch();
   return (
     <StopsProvider>
       {SERVICES.map((Service, place) => (
@@ -33,6 +30,7 @@ export function MemberNavigator(): ReactElement {
         ))}
         <Stack.Screen name="Unavailable" component={UnavailableScreen} />
       </AppStack>
+      <Prefetch />
     </StopsProvider>
   );
 }

@@ -4,13 +4,15 @@ import { runOutbox } from '@/store/report/drafts';
 import { followStoredForm, useFormUnsaved } from '@/store/report/form';
 import { followInterruptedPicks, usePhotoImport } from '@/store/report/photos';
 import { useMembership, useSession } from '@/store/session';
+import { deferredScreen } from '../navigation/deferred-screen';
 import type { Topic } from '../navigation/routes';
-import { ReportScreen } from './ReportScreen';
 
 export type ReportParams = { Report: { submitted: string } | undefined };
 
 export const reportTopic: Topic = {
-  screens: [{ name: 'Report', path: 'report', permission: 'report', component: ReportScreen }],
+  screens: [
+    { name: 'Report', path: 'report', permission: 'report', component: deferredScreen('ReportScreen') },
+  ],
   Service: ReportService,
 };
 
