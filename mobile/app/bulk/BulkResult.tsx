@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { CaseLines, type CaseLine } from '@/components/bulk/CaseLines';
 import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
+import { Progress } from '@/components/common/Progress';
 import { MOST_SELECTED } from '@/lib/bulk/plan';
-import { radius, space } from '@/lib/theme';
 import { useOffline } from '@/store/api/connection';
 import { continueRun, dismissRun, stopRun, useBulkRun, type BulkRun, type RunStep } from '@/store/bulk/run';
 import { setSelectionToReview } from '@/store/bulk/selection';
@@ -41,18 +39,7 @@ export function BulkResult({ run }: { run: BulkRun }): ReactElement {
       {idle ? (
         <Notice tone={notDone.length > 0 ? 'amber' : 'green'} message={progress} />
       ) : (
-        <View style={styles.progress}>
-          <AppText variant="titleMedium" bold>
-            {progress}
-          </AppText>
-          <View>
-            <ProgressBar
-              aria-label={progress}
-              animatedValue={1 - pending / steps.length}
-              style={styles.bar}
-            />
-          </View>
-        </View>
+        <Progress label={progress} done={steps.length - pending} total={steps.length} />
       )}
       <Notice tone="blue" message={activity === 'waiting' ? t('bulk.waiting') : null} />
       {idle && pending > 0 && (
@@ -112,8 +99,3 @@ function lineOf(step: RunStep, t: TFunction): CaseLine {
   const text = t(step.state === 'unanswered' ? 'bulk.unanswered' : 'bulk.notSent');
   return { ...step, note: { tone: 'amber', text } };
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: space.sm },
-  bar: { height: space.sm, borderRadius: radius.round },
-});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, type ViewToken } from 'react-native';
 import { CaseCard } from '@/components/cases/CaseCard';
 import type { AddButtonProps } from '@/components/common/AddButton';
@@ -29,7 +29,8 @@ interface Props {
 
 export function CaseRows({ list, selecting, short, ...parts }: Props): ReactElement {
   const navigation = useNavigation();
-  const now = useNow();
+  // The rows follow the clock between frames, so that a tick does not stop a scroll.
+  const now = useDeferredValue(useNow());
   const { onRowsShown } = list;
   const selected = selecting?.selection && new Set(selecting.selection.cases.map(({ id }) => id));
   const pane = usePane();

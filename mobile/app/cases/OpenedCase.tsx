@@ -1,22 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { useOpenCase, type OpenCase } from '@/store/cases/shown-version';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
+import { CasePreview } from './CasePreview';
 
 interface Props {
   id: string;
   children: (open: OpenCase) => ReactElement;
 }
 
-/** The screen for a case once there is one to show, and until then its skeleton or what went wrong. */
+/** The screen for a case once there is one to show, and until then its preview or what went wrong. */
 export function OpenedCase({ id, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useOpenCase(id);
-  if (query.data && !query.missing) return children(query.data);
+  // A quick answer would otherwise hold up the preview, and the slide to it, until all of the case is drawn.
+  const hasArrived = useDeferredValue(query.data !== undefined);
+  if (query.data && hasArrived && !query.missing) return children(query.data);
+  if (!query.error) return <CasePreview id={id} />;
   return (
     <ScreenFrame title={t('handling.untitled')}>
       {query.missing ? (

@@ -1,4 +1,4 @@
-import { FLAGS, type FullCase } from '@vehicle-cases/domain';
+import { FLAGS, type CaseRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import { CasePills } from './CasePills';
 import { FoldedText } from './FoldedText';
 
 interface Props {
-  item: FullCase;
+  item: CaseRow;
   now: Date;
   /** Cuts a long description short, to keep what follows in view. */
   folds?: boolean;
