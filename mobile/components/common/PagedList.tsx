@@ -1,12 +1,12 @@
-import { memo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, Platform, StyleSheet, View, type FlatListProps, type ViewStyle } from 'react-native';
 import type { Paged } from '@/lib/common/paged';
-import { LIST_ROW } from '@/lib/device/list-keys';
 import { COLUMN, space } from '@/lib/theme';
 import { ADD_BUTTON_ROOM, AddButton, type AddButtonProps } from './AddButton';
 import { EmptyCard, type EmptyCardProps } from './EmptyCard';
 import { ErrorCard } from './ErrorCard';
+import { ListCell, RowDrawingContext } from './ListCell';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
@@ -54,12 +54,14 @@ export function PagedList<Row>({
   const waiting = error ? <ErrorCard message={error} onRetry={list.reload} /> : <Skeleton />;
   return (
     <View style={styles.fill}>
+      <RowDrawingContext value={{ renderRow, style: dense ? styles.denseCell : styles.cell }}>
       <FlatList
         {...tuning}
         tabIndex={0}
         data={rows}
         keyExtractor={keyOf}
-        renderItem={({ item }) => <StillCell row={item} renderRow={renderRow} dense={dense} />}
+        renderItem={() => null}
+CellRendererComponent={ListCell}
         ListHeaderComponent={
           header ? <View style={[styles.header, dense && styles.denseHeader]}>{header}</View> : null
         }
@@ -72,8 +74,9 @@ export function PagedList<Row>({
         refreshing={pulled}
         onRefresh={refresh}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.rows, add && styles.aboveButton]}
+        contentContainerStyle={[styles.rows, styles.stacked, add && styles.aboveButton]}
       />
+</RowDrawingContext>
       {rows && error && (
         <View style={[styles.failure, add && styles.aboveButton]}>
           <Notice message={error} action={{ label: t('common.retry'), onPress: list.reload }} />
@@ -84,21 +87,6 @@ export function PagedList<Row>({
   );
 }
 
-function Cell<Row>({
-  row,
-  renderRow,
-  dense,
-}: Pick<Props<Row>, 'renderRow' | 'dense'> & { row: Row }): ReactElement {
-  return (
-    <View {...LIST_ROW} style={dense ? styles.denseCell : styles.cell}>
-      {renderRow(row)}
-    </View>
-  );
-}
-
-// The list asks for every row again at each step of a scroll, from where React Compiler cannot memoise.
-const StillCell = memo(Cell) as typeof Cell;
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { gap: space.md, paddingBottom: space.md },
@@ -107,6 +95,8 @@ const styles = StyleSheet.create({
   denseHeader: { gap: space.xs, paddingBottom: space.xs },
   denseCell: { paddingBottom: space.xs },
   rows: { ...COLUMN, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  // In a flex column, a browser lays out every row again whenever one is added.
+  stacked: Platform.OS === 'web' ? ({ display: 'block' } as unknown as ViewStyle) : {},
   aboveButton: { paddingBottom: ADD_BUTTON_ROOM },
   failure: { ...COLUMN, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });
