@@ -62,7 +62,7 @@ function CaseDetail({ open }: { open: OpenCase }): ReactElement {
         first={
           <>
             <CaseVehicleState shown={item} />
-            <CaseSummary item={item} now={now} folds={message !== undefined} />
+            <CaseSummary item={item} folds={message !== undefined} />
             {message && <LatestMessage message={message} now={now} />}
             <MainCase item={item} />
             {!item.vehicle_active && can(member.role, 'handle_cases') && (

@@ -4,7 +4,6 @@ import { CaseSummary } from '@/components/cases/CaseSummary';
 import { Columns } from '@/components/common/Columns';
 import { Skeleton } from '@/components/common/Skeleton';
 import { vehicleLabel } from '@/lib/vehicles/name';
-import { useNow } from '@/store/api/clock';
 import { listedRow } from '@/store/cases/listed-row';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import { RowVehicleState } from '../vehicles/CaseVehicle';
@@ -12,7 +11,6 @@ import { RowVehicleState } from '../vehicles/CaseVehicle';
 /** The top of a case, from its row in a list, while the whole of it is on its way. It offers no action. */
 export function CasePreview({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
   const row = listedRow(id);
   if (!row) {
     return (
@@ -27,7 +25,7 @@ export function CasePreview({ id }: { id: string }): ReactElement {
         first={
           <>
             <RowVehicleState row={row} hasHeld={!row.drivable} />
-            <CaseSummary item={row} now={now} />
+            <CaseSummary item={row} />
             <Skeleton rows={1} />
           </>
         }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, type ViewToken } from 'react-native';
 import { CaseCard } from '@/components/cases/CaseCard';
 import type { AddButtonProps } from '@/components/common/AddButton';
@@ -8,7 +8,6 @@ import { PagedList } from '@/components/common/PagedList';
 import { keepScrollPosition } from '@/lib/cases/keep-scroll-position';
 import { usePane } from '@/lib/layout/panes';
 import { LARGEST_PINNED_TEXT } from '@/lib/theme';
-import { useNow } from '@/store/api/clock';
 import type { CaseList } from '@/store/cases/list';
 import { useCan } from '@/store/session';
 import type { Selecting } from '../bulk/use-selecting';
@@ -29,8 +28,6 @@ interface Props {
 
 export function CaseRows({ list, selecting, short, ...parts }: Props): ReactElement {
   const navigation = useNavigation();
-  // The rows follow the clock between frames, so that a tick does not stop a scroll.
-  const now = useDeferredValue(useNow());
   const { onRowsShown } = list;
   const selected = selecting?.selection && new Set(selecting.selection.cases.map(({ id }) => id));
   const pane = usePane();
@@ -62,7 +59,6 @@ export function CaseRows({ list, selecting, short, ...parts }: Props): ReactElem
       renderRow={(row) => (
         <CaseCard
           row={row}
-          now={now}
           size={size}
           current={row.id === pane?.beside?.caseId || undefined}
           checked={selected?.has(row.id)}

@@ -28,7 +28,7 @@ export function OtherOpenCases({ item }: { item: FullCase }): ReactElement | nul
     <Section title={t('handling.section.sameVehicle', { registration: item.registration })}>
       {others.slice(0, MOST_SHOWN).map((row) => (
         <View key={row.id}>
-          <CaseCard row={row} now={now} onPress={open} />
+          <CaseCard row={row} onPress={open} />
           {mayBeDuplicate && (
             <Button
               mode="text"

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { translated } from '@/lib/common/names';
 import { errorText } from '@/store/api/errors';
 import { useMoveCasesOf } from '../bulk/use-review';
 import { ScreenFrame } from '../frame/ScreenFrame';
@@ -15,7 +14,7 @@ export function ErasedMember({ member }: { member: MemberRow }): ReactElement {
   const move = useMoveCasesOf();
   const erased = member.erased === 'name' ? 'name' : 'account';
   return (
-    <ScreenFrame title={t('admin.members.edit')} subtitle={translated(member.display_name, t)}>
+    <ScreenFrame title={t('admin.members.edit')} subtitle={member.display_name}>
       <Notice tone="blue" title={t(`erasure.member.${erased}`)} message={t(`erasure.member.${erased}Hint`)} />
       <Notice message={move.error && errorText(move.error)} />
       {Boolean(member.open_cases) && (

@@ -10,7 +10,6 @@ import { EmptyCard } from '@/components/common/EmptyCard';
 import { Section } from '@/components/common/Section';
 import { OverviewCounts } from '@/components/overview/OverviewCounts';
 import { space } from '@/lib/theme';
-import { useNow } from '@/store/api/clock';
 import { useDepotFilter } from '@/store/cases/filters';
 import { useOverview } from '@/store/cases/queries';
 import { useMembership } from '@/store/session';
@@ -37,7 +36,6 @@ export function OverviewScreen(): ReactElement {
 function Overview(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
   const { org_name } = useMembership();
   const { depotId } = useDepotFilter();
   const overview = useOverview(depotId, { refetchInterval: REFRESH_MS });
@@ -76,7 +74,6 @@ function Overview(): ReactElement {
                   <CaseCard
                     key={row.id}
                     row={row}
-                    now={now}
                     onPress={(id) => navigation.navigate('CaseDetail', { id })}
                   />
                 ))}

@@ -86,7 +86,7 @@ function Report({ item }: { item: FullCase }): ReactElement {
         onPress={() => navigation.navigate('CaseDetail', { id: item.id })}
       />
       <CaseVehicleState shown={item} />
-      <CaseSummary item={item} now={now} />
+      <CaseSummary item={item} />
       {item.photos.length > 0 && <CasePhotos item={item} />}
       <OtherOpenCases item={item} />
       <SeverityScale item={item} now={now} />

@@ -6,6 +6,7 @@ import { vehicleOption } from '@/components/common/options';
 import { PagedList } from '@/components/common/PagedList';
 import { SavedAt } from '@/components/vehicles/StateCard';
 import { MarkLine, StopLine } from '@/components/vehicles/StopLine';
+import { NowContext } from '@/lib/common/now';
 import { useFormat } from '@/lib/i18n/format';
 import { StopsContext } from '@/lib/vehicles/state';
 import { useDepotFilter } from '@/store/cases/filters';
@@ -22,7 +23,8 @@ import { closedHoldsText } from './OffRoadCount';
 export function OffRoadScreen({ navigation }: ScreenProps<'OffRoad'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { now, savedAt } = use(StopsContext);
+  const now = use(NowContext);
+  const { savedAt } = use(StopsContext);
   const { depotId } = useDepotFilter();
   const depotName = useDepotName();
   const openList = useOpenCaseList();

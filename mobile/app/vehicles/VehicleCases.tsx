@@ -6,7 +6,6 @@ import { CaseCard } from '@/components/cases/CaseCard';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
-import { useNow } from '@/store/api/clock';
 import { caseGroupFilters, useVehicleCases, type CaseGroup } from '@/store/vehicles/queries';
 import { useOpenCaseList } from '../cases/use-open-case-list';
 import { Loaded } from '../frame/Loaded';
@@ -17,7 +16,6 @@ export function VehicleCases({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openList = useOpenCaseList();
-  const now = useNow();
   const openCase = (caseId: string): void =>
     navigation.dispatch(StackActions.push('CaseDetail', { id: caseId }));
 
@@ -40,7 +38,7 @@ export function VehicleCases({ id }: { id: string }): ReactElement {
       <Section title={title} action={seeAll}>
         {items.length === 0 && <AppText muted>{empty}</AppText>}
         {items.slice(0, MOST_SHOWN).map((row) => (
-          <CaseCard key={row.id} row={row} now={now} onPress={openCase} hidesVehicleState />
+          <CaseCard key={row.id} row={row} onPress={openCase} hidesVehicleState />
         ))}
       </Section>
     );

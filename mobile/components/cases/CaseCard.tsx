@@ -1,13 +1,12 @@
 import { CURRENT_FLAGS, type CaseRow } from '@vehicle-cases/domain';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { UnreadDot } from '@/components/alerts/UnreadDot';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { CaseStopLine, ClosedHoldLine } from '@/components/vehicles/StopLine';
-import { translated } from '@/lib/common/names';
-import { useRowTranslation } from '@/lib/i18n';
+import { NowContext } from '@/lib/common/now';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { caseTitle } from '@/lib/vehicles/name';
@@ -18,7 +17,6 @@ const NEVER_CUT_BELOW = 40;
 
 interface Props {
   row: CaseRow;
-  now: Date;
   onPress: (id: string) => void;
   /** Whether it is selected, while cases are being selected. */
   checked?: boolean;
@@ -31,23 +29,22 @@ interface Props {
 }
 
 export function CaseCard(props: Props): ReactElement {
-  const { row, now, onPress, checked, hidesVehicleState, size = 'full', current } = props;
+  const { row, onPress, checked, hidesVehicleState, size = 'full', current } = props;
   const styles = useStyles();
-  const { t } = useRowTranslation();
   const format = useFormat();
   const full = size === 'full';
   const stop = !hidesVehicleState && <CaseStopLine row={row} brief={size === 'dense'} />;
   const pills = (
-    <CasePills row={row} now={now} flags={CURRENT_FLAGS} queuePlace={row.queue_position ?? undefined} />
+    <CasePills row={row} flags={CURRENT_FLAGS} queuePlace={row.queue_position ?? undefined} />
   );
-  const names = [row.category_name, row.depot_name, translated(row.assignee_name, t)].filter(Boolean);
+  const names = [row.category_name, row.depot_name, row.assignee_name].filter(Boolean);
   const facts = (
     <AppText variant="bodySmall" muted numberOfLines={1} style={!full && styles.rest}>
       {/* A dense row often cuts the end, and who has the case matters most. */}
       {(size === 'dense' ? [...names].reverse() : names).join(' · ')}
     </AppText>
   );
-  const description = translated(row.description, t);
+  const { description } = row;
   const lines = description.length < NEVER_CUT_BELOW ? undefined : full ? 2 : 1;
   const excerpt = (
     <AppText
@@ -81,7 +78,7 @@ export function CaseCard(props: Props): ReactElement {
         {size === 'dense' && excerpt}
         <AppText variant="bodySmall" muted style={styles.when}>
           {row.closed_at === null
-            ? format.ago(row.created_at, now)
+            ? <Age since={row.created_at} />
             : format.date(row.closed_on ?? row.closed_at)}
         </AppText>
       </View>
@@ -102,6 +99,10 @@ export function CaseCard(props: Props): ReactElement {
       )}
     </Card>
   );
+}
+
+function Age({ since }: { since: string }): string {
+  return useFormat().ago(since, use(NowContext));
 }
 
 const EDGE = 4;

@@ -1,20 +1,20 @@
 import { isClosed, isOverdue, resolvedLateBy, type CaseRow, type Flag } from '@vehicle-cases/domain';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Pill, PillRow } from '@/components/common/Pill';
 import { duplicateStatus } from '@/lib/cases/duplicates';
+import { NowContext } from '@/lib/common/now';
 import { useRowTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { useMarks } from '@/lib/theme/marks';
 
 interface Props {
   row: CaseRow;
-  now: Date;
   /** Which of the case's flags to show. Overdue follows the clock instead, between refreshes too. */
   flags: readonly Flag[];
   queuePlace?: number;
 }
 
-export function CasePills({ row, now, flags, queuePlace }: Props): ReactElement {
+export function CasePills({ row, flags, queuePlace }: Props): ReactElement {
   const { t } = useRowTranslation();
   const marks = useMarks();
   const format = useFormat();
@@ -33,7 +33,7 @@ export function CasePills({ row, now, flags, queuePlace }: Props): ReactElement 
       )}
       {(open || row.severity !== null) && <Pill {...marks.severity(row.severity)} />}
       {open && row.due_at !== null && (
-        <DeadlinePill dueAt={row.due_at} overdue={isOverdue(row, now)} now={now} />
+        <DeadlinePill row={row} dueAt={row.due_at} />
       )}
       {lateBy > 0 && (
         <Pill
@@ -58,11 +58,12 @@ export function CasePills({ row, now, flags, queuePlace }: Props): ReactElement 
   );
 }
 
-function DeadlinePill({ dueAt, overdue, now }: { dueAt: string; overdue: boolean; now: Date }): ReactElement {
+function DeadlinePill({ row, dueAt }: { row: CaseRow; dueAt: string }): ReactElement {
   const { t } = useRowTranslation();
   const marks = useMarks();
+  const now = use(NowContext);
   const time = useFormat().duration(Date.parse(dueAt) - now.getTime());
-  return overdue ? (
+  return isOverdue(row, now) ? (
     <Pill {...marks.flag('overdue')} label={t('cases.row.overdue', { time })} />
   ) : (
     <Pill tone="neutral" icon="clock-outline" label={t('cases.row.left', { time })} />

@@ -1,11 +1,9 @@
 import { FLAGS, type CaseRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Pill } from '@/components/common/Pill';
-import { translated } from '@/lib/common/names';
 import { space } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
 import { CasePills } from './CasePills';
@@ -13,13 +11,11 @@ import { FoldedText } from './FoldedText';
 
 interface Props {
   item: CaseRow;
-  now: Date;
   /** Cuts a long description short, to keep what follows in view. */
   folds?: boolean;
 }
 
-export function CaseSummary({ item, now, folds = false }: Props): ReactElement {
-  const { t } = useTranslation();
+export function CaseSummary({ item, folds = false }: Props): ReactElement {
   const marks = useMarks();
   return (
     <Card testID="case-summary">
@@ -29,8 +25,8 @@ export function CaseSummary({ item, now, folds = false }: Props): ReactElement {
         </AppText>
         {!item.drivable && item.off_road && <Pill {...marks.notDrivable} />}
       </View>
-      <CasePills row={item} now={now} flags={FLAGS} />
-      <FoldedText text={translated(item.description, t)} folds={folds} />
+      <CasePills row={item} flags={FLAGS} />
+      <FoldedText text={item.description} folds={folds} />
     </Card>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
 import { rejectReason } from '@/lib/cases/duplicates';
-import { translated } from '@/lib/common/names';
 import { useFormat } from '@/lib/i18n/format';
 
 export function HandlingFacts({ item, canReopen }: { item: FullCase; canReopen: boolean }): ReactElement {
@@ -16,7 +15,7 @@ export function HandlingFacts({ item, canReopen }: { item: FullCase; canReopen: 
   return (
     <Card>
       {item.resolution_note !== null && (
-        <Fact label={t('handling.field.resolution')}>{translated(item.resolution_note, t)}</Fact>
+        <Fact label={t('handling.field.resolution')}>{item.resolution_note}</Fact>
       )}
       {item.reject_reason !== null && (
         <Fact label={t('handling.field.rejection')}>{rejectReason(item, t)}</Fact>
@@ -30,7 +29,7 @@ export function HandlingFacts({ item, canReopen }: { item: FullCase; canReopen: 
       )}
       {(open || item.assignee_name !== null) && (
         <Fact label={t('handling.field.assignee')}>
-          {translated(item.assignee_name, t) ?? t('handling.field.nobody')}
+          {item.assignee_name ?? t('handling.field.nobody')}
         </Fact>
       )}
       {item.due_at !== null && <Fact label={t('handling.field.due')}>{format.dateTime(item.due_at)}</Fact>}

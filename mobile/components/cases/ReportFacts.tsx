@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
-import { translated } from '@/lib/common/names';
 import { useLanguage } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { formatOdometer, formatPosition } from '@/lib/report/format';
@@ -25,7 +24,7 @@ export function ReportFacts({ item }: { item: FullCase }): ReactElement {
         <Fact label={t('report.odometer')}>{formatOdometer(odometer_km, language)}</Fact>
       )}
       {place.length > 0 && <Fact label={t('report.location.label')}>{place.join('\n')}</Fact>}
-      <Fact label={t('handling.field.reporter')}>{translated(item.reporter_name, t)}</Fact>
+      <Fact label={t('handling.field.reporter')}>{item.reporter_name}</Fact>
       <Fact label={t('handling.field.received')}>{format.dateTime(item.created_at)}</Fact>
       {writtenAt !== null && <Fact label={t('handling.field.written')}>{format.dateTime(writtenAt)}</Fact>}
     </Card>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { hasPlaceholder, translatedLine } from '@/lib/common/names';
+import { useRowTranslation } from '@/lib/i18n';
 import { makeStyles, TYPE_SCALE, useToneStyles, type TextVariant, type Tone } from '@/lib/theme';
 
 interface Props extends TextProps {
@@ -20,6 +22,7 @@ export function AppText({
   centred,
   variant = 'bodyMedium',
   style,
+  children,
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
@@ -37,8 +40,15 @@ export function AppText({
         centred && styles.centred,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' && hasPlaceholder(children) ? <Translated line={children} /> : children}
+    </Text>
   );
+}
+
+/** Every text on screen passes here, so no screen has to remember that a name or a text may have been erased. */
+function Translated({ line }: { line: string }): string {
+  return translatedLine(line, useRowTranslation().t);
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -1,6 +1,7 @@
 import { createContext, memo, use, type ReactElement } from 'react';
 import { View, type CellRendererProps, type ViewStyle } from 'react-native';
 import { LIST_ROW } from '@/lib/device/list-keys';
+import { useCellLayout } from '@/lib/layout/cell-layout';
 
 interface RowDrawing {
   renderRow(row: unknown): ReactElement | null;
@@ -13,7 +14,7 @@ export const RowDrawingContext = createContext<RowDrawing>({ renderRow: () => nu
 function Cell({ item, onLayout, onFocusCapture }: CellRendererProps<unknown>): ReactElement {
   const { renderRow, style } = use(RowDrawingContext);
   return (
-    <View {...LIST_ROW} {...{ onLayout, onFocusCapture }} style={style}>
+    <View {...LIST_ROW} {...useCellLayout(onLayout)} {...{ onFocusCapture }} style={style}>
       {renderRow(item)}
     </View>
   );

@@ -11,7 +11,7 @@ import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
 // By default the list draws ten rows at once, every 50 ms, and each time the screen stands still for them.
-const SMALL_BATCHES = { maxToRenderPerBatch: 3, updateCellsBatchingPeriod: 0, scrollEventThrottle: 16 };
+const SMALL_BATCHES = { maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 8, scrollEventThrottle: 16 };
 
 type Tuning<Row> = Pick<
   FlatListProps<Row>,

@@ -1,11 +1,12 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { NowContext } from '@/lib/common/now';
 import { useAnnounced } from '@/lib/device/announce';
 import { useFormat } from '@/lib/i18n/format';
 import { space } from '@/lib/theme';
 import type { Mark } from '@/lib/theme/marks';
-import { StopsContext, type VehicleState } from '@/lib/vehicles/state';
+import { type VehicleState } from '@/lib/vehicles/state';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Button, type ButtonProps } from '../common/Button';
@@ -34,7 +35,7 @@ interface Props {
 export function StateCard({ state, name, title, detail, actions = [] }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { now } = use(StopsContext);
+  const now = use(NowContext);
   const { tone, icon } = LOOKS[state.kind];
   const emphasis = tone === 'neutral' ? undefined : tone;
   const heading = title ?? t(`vehicles.state.${state.kind}`);
@@ -72,7 +73,7 @@ export function StateCard({ state, name, title, detail, actions = [] }: Props): 
 export function SavedAt({ time }: { time: string | null }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { now } = use(StopsContext);
+  const now = use(NowContext);
   return (
     time && (
       <AppText>{t('vehicles.asOf', { time: format.moment(time, now), age: format.ago(time, now) })}</AppText>

@@ -1,11 +1,12 @@
 import { isClosed, type CaseRow } from '@vehicle-cases/domain';
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NowContext } from '@/lib/common/now';
 import { useRowTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { space } from '@/lib/theme';
 import type { Mark } from '@/lib/theme/marks';
-import { hasNoStopNow, StopsContext, useVehicleState } from '@/lib/vehicles/state';
+import { hasNoStopNow, useVehicleState } from '@/lib/vehicles/state';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 
@@ -20,18 +21,16 @@ interface Props {
 /** "Do not drive", and since when, under a vehicle's name. Nothing for one that is not stopped. */
 export function StopLine({ id, heldSince, brief }: Props): ReactElement | null {
   const { t } = useRowTranslation();
-  const format = useFormat();
-  const { now } = use(StopsContext);
   const state = useVehicleState(id, heldSince);
   if (state.kind !== 'stopped' && state.kind !== 'unsent') return null;
-  if (brief && state.kind === 'stopped')
-    return <MarkLine tone="red" icon="car-off" label={t('vehicles.state.stopped')} />;
-  const label =
-    state.kind === 'stopped'
-      ? t(heldSince === null ? 'vehicles.stoppedByOther' : 'vehicles.stoppedSince', {
-          time: format.moment(state.since, now),
-        })
-      : t('vehicles.state.unsent');
+  if (state.kind === 'stopped' && !brief) return <StoppedSince since={state.since} byOtherCase={heldSince === null} />;
+  return <MarkLine tone="red" icon="car-off" label={t(`vehicles.state.${state.kind}`)} />;
+}
+
+function StoppedSince({ since, byOtherCase }: { since: string; byOtherCase: boolean }): ReactElement {
+  const { t } = useRowTranslation();
+  const time = useFormat().moment(since, use(NowContext));
+  const label = t(byOtherCase ? 'vehicles.stoppedByOther' : 'vehicles.stoppedSince', { time });
   return <MarkLine tone="red" icon="car-off" label={label} />;
 }
 

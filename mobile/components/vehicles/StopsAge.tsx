@@ -1,5 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NowContext } from '@/lib/common/now';
 import { useFormat } from '@/lib/i18n/format';
 import { StopsContext } from '@/lib/vehicles/state';
 import { AppText } from '../common/AppText';
@@ -8,7 +9,8 @@ import { AppText } from '../common/AppText';
 export function StopsAge(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { now, savedAt, offRoad } = use(StopsContext);
+  const now = use(NowContext);
+  const { savedAt, offRoad } = use(StopsContext);
   const text = savedAt
     ? t('vehicles.stopsAsOf', { time: format.moment(savedAt, now), age: format.ago(savedAt, now) })
     : offRoad === null && t('vehicles.unknownHint');

@@ -10,7 +10,6 @@ export interface Stops {
   /** Those that the member has reported as not drivable, in a report that the server has not confirmed. */
   unsent: ReadonlySet<string>;
   retired: ReadonlySet<string>;
-  now: Date;
 }
 
 /** No state says that a vehicle is safe: `no_stop` is only that nobody has reported one. */
@@ -24,7 +23,6 @@ export const StopsContext = createContext<Stops>({
   savedAt: null,
   unsent: new Set(),
   retired: new Set(),
-  now: new Date(0),
 });
 
 /** `heldSince` is the hold of a case on screen. Where it and the list disagree, the stop wins. */

@@ -20,12 +20,16 @@ export function useStops(): Stops {
   const upToDateMs = UP_TO_DATE_MS[useCan('see_all_cases') ? 'staff' : 'reporter'];
   const isFromStorage = dataUpdatedAt === 0;
   const isOld = list !== undefined && now.getTime() - Date.parse(list.read_at) > upToDateMs;
+  const savedAt = list && (offline || isError || isFromStorage || isOld) ? list.read_at : null;
+  const offRoad = useMemo(
+    () => (list ? new Map(list.vehicles.map(({ id, off_road_since }) => [id, off_road_since])) : null),
+    [list],
+  );
   const unsent = drafts.filter(({ payload, filed }) => !payload.drivable && !filed);
   return {
-    offRoad: list ? new Map(list.vehicles.map(({ id, off_road_since }) => [id, off_road_since])) : null,
-    savedAt: list && (offline || isError || isFromStorage || isOld) ? list.read_at : null,
+    offRoad,
+    savedAt,
     unsent: new Set(unsent.map(({ payload }) => payload.vehicle_id)),
     retired: useMemo(() => new Set(fleet?.filter(({ active }) => !active).map(({ id }) => id)), [fleet]),
-    now,
   };
 }
