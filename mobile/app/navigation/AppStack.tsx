@@ -8,6 +8,7 @@ import { useColors, useScheme } from '@/lib/theme';
 import { useUnreadCount } from '@/store/alerts/queries';
 import { useResumableState } from '@/store/session/interrupted';
 import type { Linking } from './linking';
+import { keepListBeneath, stateAt } from './list-beneath';
 import type { StackParams } from './routes';
 import { guardScreen } from './ScreenGuard';
 
@@ -37,7 +38,7 @@ export function AppStack({ linking, onReady, layout, children }: Props): ReactEl
   const { background, primary, text, divider } = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const [address, setAddress] = useResumableState('address', entryAddress() ?? '');
-  const [initialState] = useState(() => linking.getStateFromPath(entryAddress() ?? address, linking.config));
+  const [initialState] = useState(() => stateAt(entryAddress() ?? address, linking));
   const [routes, setRoutes] = useState<readonly { name: string }[]>(initialState?.routes ?? []);
   useHoldsReload(routes.some(({ name }) => !RELOADABLE.includes(name)));
   const appName = t('common.appName');
@@ -52,6 +53,7 @@ export function AppStack({ linking, onReady, layout, children }: Props): ReactEl
         if (!state) return;
         setAddress(getPathFromState(state, linking.config));
         setRoutes(state.routes);
+        keepListBeneath(state, linking);
       }}
       theme={{
         ...base,

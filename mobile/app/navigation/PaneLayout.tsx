@@ -1,6 +1,5 @@
 import {
   CommonActions,
-  getFocusedRouteNameFromRoute,
   StackActions,
   type NavigationAction,
   type NavigationState,
@@ -19,6 +18,7 @@ import {
 } from '@/lib/layout/panes';
 import { makeStyles } from '@/lib/theme';
 import { useMembership } from '@/store/session';
+import { screenNames } from './list-beneath';
 import type { StackParams } from './routes';
 import { TabRail } from './TabBar';
 import { tabsFor } from './topics';
@@ -51,9 +51,7 @@ export function PaneLayout({ state, descriptors, navigation }: Props): ReactElem
   const wide = windowWidth >= WIDE_FROM;
   const listWidth = listWidthIn(width);
   const { routes, index: top } = state;
-  const names = routes.map((route) =>
-    route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route.name,
-  );
+  const names = screenNames(routes);
   const list = wide ? placeOfListBeside(names) : null;
   const topKey = routes[top]?.key;
 

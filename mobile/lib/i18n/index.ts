@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { initReactI18next } from 'react-i18next';
+import { translated } from '../common/names';
 import { textsIn, type EnglishTexts } from '../locales';
 
 declare module 'i18next' {
@@ -19,7 +20,8 @@ void i18n.use(initReactI18next).init({
   lng: deviceLanguage(),
   resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: textsIn(language) }])),
   initAsync: false,
-  interpolation: { escapeValue: false },
+  // Nothing is escaped, since no text becomes HTML. This is where every value on its way into a sentence passes.
+  interpolation: { escape: (value: string): string => translated(value, i18n.t) },
 });
 
 export function useLanguage(): Language {
