@@ -1,10 +1,11 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { SERVICE_WORKER } from '../server/src/platform/web-app';
 import { JPEG } from '../test-support/upload';
 import { beginReport, DESCRIPTION, drafts, fillInReport } from './steps/reporting';
 import { test as base, expect, reportCase } from './support';
-import { button, field, shown } from './support/locators';
+import { button, field, radio, shown } from './support/locators';
 import { replaceRelease } from './support/releases';
 import { BUILT_WEB_FOLDER, startBrowserServer } from './support/server';
 import { startSignedIn } from './support/sign-in';
@@ -30,7 +31,11 @@ const test = base.extend({
   ],
 });
 test.use({ serviceWorkers: 'allow' });
-test.afterEach(({ server }) => server.start());
+test.afterEach(async ({ server, webFolder }) => {
+  await rm(webFolder, { recursive: true });
+  await cp(BUILT_WEB_FOLDER, webFolder, { recursive: true });
+  await server.start();
+});
 
 const SLOWLY = { timeout: 40_000 };
 const release = (page) => page.locator('html');
@@ -129,6 +134,8 @@ test('a new tab gets no session while online, none of staff, and none after a si
   await handler.reload();
   await expect(button(handler, 'New: 0')).toBeVisible();
   await expect(shown(handler, /^Offline/)).toBeVisible();
+  await handler.goto('triage');
+  await expect(shown(handler, 'Triage').first()).toBeVisible();
   const third = await newTab(context, 'home');
   await expect(shown(third, /^Offline/)).toBeVisible();
   await expect(signInButton(third)).toBeVisible();
@@ -164,7 +171,7 @@ test('each tab takes up a new release once it has no form open, and keeps its ol
   expect(statuses).toEqual(gone.map(() => 200));
 
   await resting.close();
-  await typing.getByRole('radio', { name: 'Yes' }).click();
+  await radio(typing, 'Yes').click();
   await button(typing, 'Next').click();
   await button(typing, 'Submit').click();
   await expect(shown(typing, /#1/).first()).toBeVisible();
@@ -172,4 +179,23 @@ test('each tab takes up a new release once it has no form open, and keeps its ol
   await expect(release(typing)).toHaveAttribute('data-release', 'second', SLOWLY);
   await expect(typing.getByText(DESCRIPTION)).toBeVisible();
   await expect.poll(async () => (await cachedPaths(typing)).length).toBe(1);
+});
+
+test('a page goes back to a release that has no service worker', async ({
+  context,
+  server,
+  org,
+  webFolder,
+}) => {
+  const page = await visit(context, org.handler);
+  await page.goto(server.url);
+  await expect(button(page, 'New: 0')).toBeVisible();
+  await server.stop();
+  replaceRelease(webFolder, 'earlier');
+  await rm(join(webFolder, SERVICE_WORKER));
+  await expect(shown(page, /^Offline/)).toBeVisible();
+  await server.start();
+  await expect(release(page)).toHaveAttribute('data-release', 'earlier', SLOWLY);
+  await expect(button(page, 'New: 0')).toBeVisible();
+  expect(await page.evaluate(() => navigator.serviceWorker.getRegistrations())).toEqual([]);
 });

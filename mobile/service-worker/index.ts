@@ -35,9 +35,7 @@ self.addEventListener('message', (event) => {
   else event.source?.postMessage('outdated');
 });
 
-registerRoute(
-  new NavigationRoute(async () => Response.redirect('/app/'), { allowlist: [/^\/(app)?(\?|$)/] }),
-);
+registerRoute(new NavigationRoute(leadToApp, { allowlist: [/^\/(app)?(\?|$)/] }));
 registerRoute(
   new NavigationRoute(precache.createHandlerBoundToURL('/app/index.html'), {
     allowlist: [/^\/app\//],
@@ -49,6 +47,12 @@ registerRoute(
   ({ url, sameOrigin }) => sameOrigin && url.pathname.startsWith('/app/'),
   async ({ request }) => (await caches.match(request)) ?? fetch(request),
 );
+
+/** The server is asked first, since another program may have taken over the trial's port. */
+async function leadToApp({ request }: { request: Request }): Promise<Response> {
+  const answer = await fetch(request).catch(() => null);
+  return answer && answer.status < 500 ? answer : Response.redirect('/app/');
+}
 
 /** Only when the page that has just proved current is the only one, and no later release is arriving. */
 async function dropOtherReleases(): Promise<void> {

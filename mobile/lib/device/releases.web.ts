@@ -1,5 +1,6 @@
 import { APP_URL } from './addresses.web';
 
+const SCRIPT = `${APP_URL}service-worker.js`;
 const RETRY_MS = 1000;
 const QUIET_MS = 10_000;
 const LOOK_EVERY_MS = 15 * 60_000;
@@ -8,6 +9,7 @@ const TEXT_FIELDS = 'textarea, input:not([type=checkbox], [type=radio])';
 
 // It is missing where the page is not served over HTTPS or from this machine.
 const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+let isOutdated = false;
 
 /**
  * Has the service worker keep the app's files, and reloads the page once it holds a later release and nothing
@@ -18,7 +20,6 @@ export function followReleases(canReload: () => boolean): () => void {
   const stopped = new AbortController();
   const { signal } = stopped;
   let lastInput = -Infinity;
-  let reloading: ReturnType<typeof setInterval> | undefined;
 
   function askIfOutdated(): void {
     workers?.controller?.postMessage([...document.scripts].map(({ src }) => src).filter(Boolean));
@@ -26,7 +27,7 @@ export function followReleases(canReload: () => boolean): () => void {
 
   function reloadIfFree(): void {
     const isQuiet = document.hidden || performance.now() - lastInput > QUIET_MS;
-    if (!isQuiet || hasOpenInput() || !canReload()) return;
+    if (!isOutdated || !isQuiet || hasOpenInput() || !canReload()) return;
     clearInterval(reloading);
     location.reload();
   }
@@ -35,7 +36,8 @@ export function followReleases(canReload: () => boolean): () => void {
     addEventListener(type, () => (lastInput = performance.now()), { capture: true, passive: true, signal });
   }
   workers.addEventListener('controllerchange', askIfOutdated, { signal });
-  workers.addEventListener('message', () => (reloading ??= setInterval(reloadIfFree, RETRY_MS)), { signal });
+  workers.addEventListener('message', () => (isOutdated = true), { signal });
+  const reloading = setInterval(reloadIfFree, RETRY_MS);
   const looking = setInterval(lookForRelease, LOOK_EVERY_MS);
   askIfOutdated();
   lookForRelease();
@@ -49,9 +51,17 @@ export function followReleases(canReload: () => boolean): () => void {
 /** It also registers the worker, which a failed first install leaves undone. Any failure waits for the next look. */
 export function lookForRelease(): void {
   workers
-    ?.register(`${APP_URL}service-worker.js`, { scope: '/' })
+    ?.register(SCRIPT, { scope: '/' })
     .then((registration) => registration.update())
+    .catch(leaveIfWithdrawn)
     .catch(() => undefined);
+}
+
+/** A browser keeps a worker that the server no longer has, as after a restore of 0.1.0, and with it the old app. */
+async function leaveIfWithdrawn(): Promise<void> {
+  if (!workers?.controller || (await fetch(SCRIPT, { method: 'HEAD' })).status !== 404) return;
+  await (await workers.getRegistration())?.unregister();
+  isOutdated = true;
 }
 
 function hasOpenInput(): boolean {

@@ -3,6 +3,7 @@ import { cacheStorage } from '../storage/stores.web';
 import { readToken, writeToken } from './token.web';
 
 const KEY = 'kept';
+const ENDED = 'session-ended';
 
 interface KeptSession {
   token: string;
@@ -11,7 +12,6 @@ interface KeptSession {
 
 // Not in localStorage, where a large fleet would take the room that drafts need.
 const store = createStore('kept-session', 'session');
-const otherTabs = new BroadcastChannel('session-ended');
 
 /** Copies this tab's session and saved lists to where they outlive it. The browser holds one such copy. */
 export function keepSession(token: string): Promise<void> {
@@ -33,13 +33,20 @@ export function forgetKeptSession(): void {
   del(KEY, store).catch(() => undefined);
 }
 
-/** For the other tabs that have this token. */
+/** For the other tabs that have this token. A BroadcastChannel would throw pages out of the cache that Back uses. */
 export function announceSessionEnd(token: string): void {
-  otherTabs.postMessage(token);
+  try {
+    localStorage.setItem(ENDED, token);
+    localStorage.removeItem(ENDED);
+  } catch {
+    // Full storage must not stop a sign-out. The others then learn of it from the server.
+  }
 }
 
 export function onSessionEndElsewhere(listener: (token: string) => void): () => void {
-  const handle = ({ data }: MessageEvent<string>): void => listener(data);
-  otherTabs.addEventListener('message', handle);
-  return () => otherTabs.removeEventListener('message', handle);
+  function handle({ key, newValue }: StorageEvent): void {
+    if (key === ENDED && newValue) listener(newValue);
+  }
+  addEventListener('storage', handle);
+  return () => removeEventListener('storage', handle);
 }

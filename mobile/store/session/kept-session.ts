@@ -27,10 +27,10 @@ export function watchKeptSession(): () => void {
     }),
     useSession.subscribe((now, before) => {
       if (before.token === null) return;
-      const wasPromoted = before.me?.membership?.role === 'reporter' && !isReporter();
+      const wasReporter = before.me?.membership?.role === 'reporter';
       const hasEnded = now.token !== before.token;
-      if (hasEnded || wasPromoted) forgetKeptSession();
-      if (hasEnded && now.lost === false) announceSessionEnd(before.token);
+      if (hasEnded || (wasReporter && !isReporter())) forgetKeptSession();
+      if (hasEnded && wasReporter && now.lost === false) announceSessionEnd(before.token);
     }),
     // Without a connection, no 401 would tell this tab that another has signed out.
     onSessionEndElsewhere((token) => token === currentToken() && endSession({ lost: 'ended' })),
