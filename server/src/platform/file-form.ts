@@ -30,9 +30,11 @@ export function formReader(
   rules: FormRules,
 ): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
   const arriving = new FairQueue({ running: Infinity, runningEach: rules.maxArriving, waitingEach: 0 });
+  // One at a time, so that a burst of fast senders is taken in between other requests, and not all ahead of them.
+  const starting = new FairQueue({ running: Infinity, runningEach: 1, waitingEach: Infinity });
   return (request, reply) =>
     arriving.run(queueKeyOf(request), async () => {
-      const spool = await Spool.open(rules.diskFailed);
+      const spool = await starting.run(queueKeyOf(request), () => Spool.open(rules.diskFailed));
       const ended = answerEnded(reply).then(() => spool.close());
       try {
         // The plugin would wait for ever for a sender who left before it began.
@@ -58,7 +60,7 @@ async function readForm(request: FastifyRequest, spool: Spool, rules: FormRules)
 // The plugin would wait for the end of a file that it knows to be too large.
 function copyFile({ file }: MultipartFile, spool: Spool, rules: FormRules): Promise<void> {
   async function copy(): Promise<void> {
-    for await (const chunk of file) await spool.append(chunk as Buffer);
+    for await (const chunk of file) spool.append(chunk as Buffer);
   }
   return new Promise((resolve, reject) => {
     const tooLarge = (): void => reject(new Refused(refusal('too_large', rules.tooLarge)));

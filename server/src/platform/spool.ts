@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { appendFileSync } from 'node:fs';
 import { open, unlink, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -31,8 +32,17 @@ export class Spool {
     return new Spool(file, failed);
   }
 
-  async append(bytes: Buffer): Promise<void> {
-    await this.handle().appendFile(bytes).catch(this.failed);
+  /**
+   * It only copies to the system's cache. Handed to Node's four threads instead, the pieces of many uploads would
+   * wait in memory, ahead of everyone else's work.
+   */
+  append(bytes: Buffer): void {
+    const { fd } = this.handle();
+    try {
+      appendFileSync(fd, bytes);
+    } catch (cause) {
+      this.failed(cause);
+    }
     this.size += bytes.length;
   }
 
