@@ -30,6 +30,8 @@ interface Register<Row, New> extends Omit<Creator<Row, New>, 'keyOf'> {
   rowSchema: z.ZodType<Row>;
   newSchema: z.ZodType<New> & z.ZodObject;
   list(db: Db, orgId: string, query: ListRequest): Promise<Page<Row>>;
+  /** Writes a page in place of its schema. */
+  serializerCompiler?: () => typeof JSON.stringify;
   change(db: Db, author: Author, id: string, values: Partial<New>): Promise<Row>;
 }
 
@@ -51,6 +53,8 @@ export const fleetRoutes: Routes = async (app, services) => {
     rowSchema: vehicleRowSchema,
     newSchema: newVehicleSchema,
     list: listVehicles,
+    // The columns are the schema's own, and checking a thousand rows costs as much as reading them.
+    serializerCompiler: () => JSON.stringify,
     find: findVehicle,
     create: createVehicle,
     change: changeVehicle,
@@ -78,6 +82,7 @@ function registerRoutes<Row extends { id: string }, New>(register: Register<Row,
       method: 'GET',
       url: `/${plural}`,
       config: { access: 'read_fleet' },
+      serializerCompiler: register.serializerCompiler,
       schema: {
         summary: `List the ${plural}, deactivated ones included`,
         querystring: querySchema,

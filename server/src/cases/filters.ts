@@ -84,8 +84,11 @@ export function openFlagCondition(
         or c.priority = ${other} and c.created_at < ${cutoff(false)})`;
     }
     case 'needs_owner':
-      return sql`(c.handed_back or c.assignee_id = any(array(
-        select m.id from members m where m.id = any(${assigneesOf(org_id, 'open')}) and not ${activeStaff('m')})))`;
+      // As a list of numbers, since the planner would test an OR on every open case.
+      return sql`c.number = any(array(
+        select number from cases where org_id = ${org_id} and handed_back
+        union all select number from cases where org_id = ${org_id} and closed_at is null and assignee_id = any(array(
+          select m.id from members m where m.id = any(${assigneesOf(org_id, 'open')}) and not ${activeStaff('m')}))))`;
     case 'stalled':
       // An overdue case is past half its time, and that test is much the quicker.
       return sql`(c.status = 'assigned' and (c.due_at < ${now.toISOString()}

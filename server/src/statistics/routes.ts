@@ -58,6 +58,8 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
         querystring: statsQuerySchema,
         response: { 200: staffFiguresSchema },
       },
+      // The rows are built field by field, and there are hundreds.
+      serializerCompiler: () => JSON.stringify,
     },
     async (request) =>
       readStaff(database, scopeOf(request.query, callerOf(request), clock()), languageOf(request)),

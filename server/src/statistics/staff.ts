@@ -51,10 +51,13 @@ function cellQueries({ atLevel, counted, closed, inPeriod, start, end }: Scope):
     sql`select closed_by as member_id, status as figure, count(*) from cases c where ${closed} group by 1, 2`,
     sql`select assignee_id as member_id, 'open' as figure, count(*) from cases c
       where ${atLevel} and closed_at is null and assignee_id is not null group by 1`,
-    // The times are compared as text, and the list is opened in SELECT: both are quicker.
+    // The times are compared as text, and the list is opened in SELECT: both are quicker. The planner takes each
+    // list to hold 100 flags, and without OFFSET would start parallel workers for them.
     sql`select raised ->> 'member_id' as member_id, raised ->> 'flag' as figure, count(*) from (
-        select jsonb_array_elements(raised_flags) as raised from cases c
-        where ${counted} and last_flagged_at >= ${start} and created_at < ${end}
+        select jsonb_array_elements(raised_flags) as raised from (
+          select raised_flags from cases c
+          where ${counted} and last_flagged_at >= ${start} and created_at < ${end} offset 0
+        ) flagged
       ) flags
       where raised ->> 'raised_at' >= ${start} collate "C" and raised ->> 'raised_at' < ${end} collate "C"
       group by 1, 2`,
