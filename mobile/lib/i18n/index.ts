@@ -1,11 +1,11 @@
 // Hermes has no Intl.PluralRules, and i18next must find it when it starts.
 import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@vehicle-cases/domain';
-import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { initReactI18next } from 'react-i18next';
 import { translated } from '../common/names';
+import { deviceLanguageCodes } from '../device/languages';
 import { textsIn, type EnglishTexts } from '../locales';
 
 declare module 'i18next' {
@@ -50,8 +50,6 @@ function onLanguageChange(listener: () => void): () => void {
 }
 
 function deviceLanguage(): Language {
-  const spoken = getLocales().flatMap(({ languageCode }) =>
-    LANGUAGES.filter((known) => known === languageCode),
-  );
+  const spoken = deviceLanguageCodes().flatMap((code) => LANGUAGES.filter((known) => known === code));
   return spoken[0] ?? 'en';
 }

@@ -7,6 +7,7 @@ import {
   type FieldProblems,
 } from '@vehicle-cases/domain';
 import { z } from 'zod';
+import { blankForm } from './blank-form';
 import {
   chosenCategorySchema,
   chosenVehicleSchema,
@@ -53,26 +54,6 @@ const wholeSchema = subjectSchema.extend({
   odometer: typedOdometerField,
   location_text: locationTextField,
 });
-
-export function blankForm(clientId: string): ReportForm {
-  return {
-    version: DRAFT_VERSION,
-    client_id: clientId,
-    step: 'subject',
-    refusal: null,
-    vehicle: null,
-    kind: null,
-    category: null,
-    drivable: null,
-    description: '',
-    odometer: '',
-    location_text: '',
-    position: null,
-    photos: [],
-    unprepared_photos: 0,
-    removed_photo: null,
-  };
-}
 
 /** Whether there is a report to come back to. The vehicle does not count, since it may be preselected. */
 export function isBegun(form: ReportForm): boolean {

@@ -60,6 +60,11 @@ export function useVehicles(): UseQueryResult<Vehicle[]> {
   return useQuery(vehicles);
 }
 
+/** The fleet as far as it has reached the device. `usePickersKeptReady` fetches it. */
+export function useKnownVehicles(): Vehicle[] | undefined {
+  return useQuery({ ...vehicles, enabled: false }).data;
+}
+
 export function useCategories(): UseQueryResult<Category[]> {
   return useQuery(categories);
 }

@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 import { newId } from '@/lib/common/ids';
 import { removeDraftFile } from '@/lib/photos/draft-files';
+import { blankForm } from '@/lib/report/blank-form';
 import type { PhotoFile } from '@/lib/report/draft';
-import { blankForm, reportFormSchema, type ReportForm } from '@/lib/report/form';
+import { reportFormSchema, type ReportForm } from '@/lib/report/form';
 import { readJson, writeJson } from '@/lib/storage/key-value';
 import { onOtherTabWrite } from '@/lib/storage/other-tabs';
 import { draftStorage } from '@/lib/storage/stores';
@@ -21,8 +22,9 @@ onCacheWipe(() => showForm(SIGNED_OUT_FORM));
 /** Loads the member's form, and follows what their other tabs do to it until the function it gives is called. */
 export function followStoredForm(): () => void {
   function load(): void {
-    const stored = reportFormSchema.safeParse(readJson(draftStorage, formKey())).data;
-    showForm(stored ?? blankForm(newId()));
+    const stored = readJson(draftStorage, formKey());
+    const form = stored === null ? undefined : reportFormSchema.safeParse(stored).data;
+    showForm(form ?? blankForm(newId()));
   }
   load();
   return onOtherTabWrite((key) => key.endsWith(formKey()) && load());

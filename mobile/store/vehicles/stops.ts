@@ -3,7 +3,7 @@ import { BY_CLOCK_MS, REFETCH_ALL_MS } from '@/lib/cases/refetch-times';
 import type { Stops } from '@/lib/vehicles/state';
 import { useNow } from '../api/clock';
 import { useOffline } from '../api/connection';
-import { useVehicles } from '../common/pickers';
+import { useKnownVehicles } from '../common/pickers';
 import { useDrafts } from '../report/drafts';
 import { useCan } from '../session';
 import { useOffRoadList } from './off-road';
@@ -15,7 +15,7 @@ export function useStops(): Stops {
   const now = useNow();
   const offline = useOffline();
   const { data: list, dataUpdatedAt, isError } = useOffRoadList();
-  const fleet = useVehicles().data;
+  const fleet = useKnownVehicles();
   const drafts = useDrafts((outbox) => outbox.drafts);
   const upToDateMs = UP_TO_DATE_MS[useCan('see_all_cases') ? 'staff' : 'reporter'];
   const isFromStorage = dataUpdatedAt === 0;
