@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import type { MultipartFile } from '@fastify/multipart';
 import { refusal, type MessageKey, type Refusal } from '@vehicle-cases/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -59,13 +60,18 @@ async function readForm(request: FastifyRequest, spool: Spool, rules: FormRules)
 
 // The plugin would wait for the end of a file that it knows to be too large.
 function copyFile({ file }: MultipartFile, spool: Spool, rules: FormRules): Promise<void> {
-  async function copy(): Promise<void> {
-    for await (const chunk of file) spool.append(chunk as Buffer);
-  }
   return new Promise((resolve, reject) => {
     const tooLarge = (): void => reject(new Refused(refusal('too_large', rules.tooLarge)));
     if (file.truncated) tooLarge();
     file.once('limit', tooLarge);
-    copy().then(resolve, reject);
+    finished(file).then(resolve, reject);
+    // A `for await` would keep each piece until the next, which is long enough to outlive the quick collections.
+    file.on('data', (piece: Buffer) => {
+      try {
+        spool.append(piece);
+      } catch (error) {
+        reject(error as Error);
+      }
+    });
   });
 }
