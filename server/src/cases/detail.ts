@@ -8,10 +8,10 @@ import {
   type CaseEvent,
   type CaseExtras,
   type FullCase,
-  type NamedNote,
-  type TimelineEvent,
   type NamedCase,
+  type NamedNote,
   type Schedule,
+  type TimelineEvent,
 } from '@vehicle-cases/domain';
 import { deadlinesBySeverity } from '@vehicle-cases/domain/deadline';
 import { sql, type RawBuilder } from 'kysely';
@@ -81,7 +81,7 @@ export async function readCase(db: Db, caller: Caller, id: string, now: Date): P
   return present(await runPrepared(db, statement));
 }
 
-/** The same, for a work to return. */
+/** The same, as the last thing that a transaction does. */
 export function endWithCase(caller: Caller, id: string, now: Date): LastRead<FullCase> {
   return new LastRead(selectCase(caller, id), ([stored]) =>
     presentStored(stored as StoredCase | undefined, caller, now),
