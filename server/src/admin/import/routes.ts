@@ -24,7 +24,7 @@ import { importResult } from './result';
 import { savePlan } from './save';
 import type { Table } from './table';
 
-const ROWS_BETWEEN_PAUSES = 500;
+const ROWS_BETWEEN_PAUSES = 100;
 
 export const importRoutes: Routes = async (app, services) => {
   await app.register(multipart);
