@@ -97,8 +97,7 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
           </>
         }
       />
-      <Sheet
-        open={choosing}
+      {choosing && <Sheet
         title={t('cases.filter.title')}
         onClose={close}
         footer={
@@ -130,7 +129,7 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
           flags={seesFlags ? flags : []}
           onChange={onChange}
         />
-      </Sheet>
+      </Sheet>}
     </ScreenFrame>
   );
 }

@@ -94,12 +94,11 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
         secondary={{ ...(can(member.role, 'handle_cases') ? more : exportPdf), disabled, busy: pdf.busy }}
         primary={primary}
       />
-      <ActionSheet
-        open={showingMore}
+      {showingMore && <ActionSheet
         additions={additions}
         actions={[...others.map(button), exportPdf]}
         onClose={() => setShowingMore(false)}
-      />
+      />}
       {pdf.dialog}
     </>
   );

@@ -22,14 +22,13 @@ export interface SheetAction {
 }
 
 interface Props {
-  open: boolean;
   /** What can be added to the case, side by side above what changes it. */
   additions: SheetAction[];
   actions: SheetAction[];
   onClose: () => void;
 }
 
-export function ActionSheet({ open, additions, actions, onClose }: Props): ReactElement {
+export function ActionSheet({ additions, actions, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
@@ -40,7 +39,6 @@ export function ActionSheet({ open, additions, actions, onClose }: Props): React
   };
   return (
     <Sheet
-      open={open}
       title={t('handling.moreTitle')}
       height={Math.min(needed, height * 0.88)}
       onClose={onClose}

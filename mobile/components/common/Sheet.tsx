@@ -8,7 +8,6 @@ import { SheetScrollView, SlidingPanel } from './SlidingPanel';
 import type { SlidingPanelProps } from './sliding-panel-props';
 
 interface Props {
-  open: boolean;
   title: string;
   onClose: () => void;
   /** Choices and buttons. Typing belongs on a screen, where the keyboard has room. */
@@ -18,17 +17,15 @@ interface Props {
 }
 
 export function Sheet({
-  open,
   title,
   onClose,
   children,
   footer,
   height = '88%',
-}: Props): ReactElement | null {
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const aboveHomeBar = { paddingBottom: insets.bottom };
-  if (!open) return null;
   return (
     <Overlay label={title} onClose={onClose}>
       <SlidingPanel height={height} onClose={onClose}>

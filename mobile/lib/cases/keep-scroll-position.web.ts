@@ -47,8 +47,18 @@ export function keepScrollPosition(list: FlatList<CaseRow> | null): (() => void)
 
 /** Leaves out the empty spacers that stand in for rows that are not drawn. */
 function cellsOnScreen({ firstElementChild: content, scrollTop, clientHeight }: HTMLElement): HTMLElement[] {
-  return (Array.from(content?.children ?? []) as HTMLElement[]).filter(
-    ({ childElementCount, offsetTop, offsetHeight }) =>
-      childElementCount > 0 && offsetTop + offsetHeight > scrollTop && offsetTop < scrollTop + clientHeight,
-  );
+  const cells = Array.from(content?.children ?? []) as HTMLElement[];
+  const first = Math.max(0, countAbove(cells, scrollTop + 1) - 1);
+  return cells.slice(first, countAbove(cells, scrollTop + clientHeight)).filter((cell) => cell.firstChild);
+}
+
+/** How many of the cells begin above this line. It halves its way there, since this runs at every step of a scroll. */
+function countAbove(cells: HTMLElement[], line: number): number {
+  let [low, high] = [0, cells.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (cells[middle]!.offsetTop < line) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }

@@ -49,7 +49,7 @@ export function dropSavedQueries(isDropped: (queryKey: QueryKey) => boolean): vo
 function restore(query: Query): void {
   const saved = readSaved(query);
   if (saved === null) return;
-  lastSaved.set(query, saved);
+  lastSaved.set(query, savedPart(saved));
   query.setData(saved, { updatedAt: 0, manual: true });
 }
 
@@ -78,14 +78,19 @@ function save(query: Query, kind: Kind): void {
   for (const dropped of newestFirst.slice(CAPACITY[kind])) cacheStorage.removeItem(dropped);
   try {
     writeJson(cacheStorage, `kept:${kind}`, newestFirst.slice(0, CAPACITY[kind]));
-    if (kept.includes(key) && lastSaved.get(query) === data) return;
+    if (kept.includes(key) && lastSaved.get(query) === savedPart(data)) return;
     const saved: SavedQuery = { saved_version: SAVED_VERSION, data: isPaged(data) ? firstPage(data) : data };
     writeJson(cacheStorage, key, saved);
-    lastSaved.set(query, data);
+    lastSaved.set(query, savedPart(data));
   } catch {
     // Full storage costs only the offline copy, and an outdated one should not stand in for it.
     cacheStorage.removeItem(key);
   }
+}
+
+/** Of a list only the first page is saved, so a further page is no reason to save it again. */
+function savedPart(data: unknown): unknown {
+  return isPaged(data) ? data.pages[0] : data;
 }
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
