@@ -14,7 +14,6 @@ export async function withLargeText<T>(page: Page, scale: number, look: () => Pr
     type Fiber = { type: unknown; return?: Fiber; memoizedProps?: { maxFontSizeMultiplier?: number } };
     const sizes = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea, select')]
       .map((element) => ({ element, style: getComputedStyle(element) }))
-      .filter(({ style }) => !style.fontFamily.includes('material'))
       .map(({ element, style }) => {
         const [, fiber] = Object.entries<Fiber>(Object(element)).find(([key]) => key.includes('Fiber')) ?? [];
         let times = wanted;
