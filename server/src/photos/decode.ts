@@ -7,8 +7,6 @@ const FORMATS = {
   png: { start: /^\x89PNG\r\n/, extras: /eXIf|tEXt|iTXt|zTXt|caBX|acTL|IEND.{5}/s, end: 'IEND\xaeB`\x82' },
 };
 const QUALITIES = [90, 75, 50, 25];
-// An image is held whole while it is turned, so a larger one is first scaled down.
-const MAX_TURNED_SIDE = 2560;
 
 export type Extension = keyof typeof FORMATS;
 
@@ -39,12 +37,8 @@ async function readToEnd(bytes: Buffer): Promise<Buffer> {
 }
 
 async function reencode(upload: Buffer, maxBytes: number, [quality, ...lower] = QUALITIES): Promise<Buffer> {
-  const { orientation = 1 } = await readHeader(upload);
-  // 2 is a mirror image, whose rows stay in their order.
-  const side = orientation > 2 ? MAX_TURNED_SIDE : undefined;
   const jpeg = await decoder(upload)
     .autoOrient()
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     // Optimised coding would hold the whole image in memory once more.
     .jpeg({ quality, optimiseCoding: false })

@@ -88,10 +88,10 @@ describe('an image that is accepted', () => {
 
   test.each([
     [1, 3000, 1500, 'top left'],
-    [3, 2560, 1280, 'bottom right'],
-    [6, 1280, 2560, 'top right'],
+    [3, 3000, 1500, 'bottom right'],
+    [6, 1500, 3000, 'top right'],
   ])(
-    'is scaled down only if it has to be turned, as with orientation %i',
+    'keeps all its pixels when it is large, with orientation %i',
     async (orientation, width, height, corner) => {
       const image = await accepted(await picture(3000, 1500).withMetadata({ orientation }).jpeg().toBuffer());
       expect([image.width, image.height, await redCorner(image.bytes)]).toEqual([width, height, corner]);
