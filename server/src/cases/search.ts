@@ -10,6 +10,8 @@ export const LOOK_DEPTHS = [500, 3000, 10_000];
 const DEEPEST_LOOK = Math.max(...LOOK_DEPTHS);
 // The cases of this many vehicles can be checked one by one.
 const FEW_VEHICLES = 50;
+// A case that moved between two statements would shift the places of the others, or the cursor of the next page.
+const READ_ONE_MOMENT = sql`set transaction isolation level repeatable read`;
 
 interface Word extends SearchWord {
   /** The vehicles that it matches, or some more than `FEW_VEHICLES` of them. */
@@ -20,6 +22,8 @@ interface Word extends SearchWord {
  * The numbers of a selection's first matches, in its order. A common word fills a page from the top of the list,
  * where the indexes would gather all its matches. So the top is read first, and the indexes are asked only when
  * that leaves the page short. `isEveryday` says that the selection's best plan does not vary by value.
+ *
+ * It must come first in its transaction, which from then on reads one moment.
  */
 export async function searchNumbers(
   db: Db,
@@ -28,7 +32,7 @@ export async function searchNumbers(
   limit: number,
   isEveryday = false,
 ): Promise<number[]> {
-  const words = await withVehicles(db, searchWords(q));
+  const [, words] = await Promise.all([runPlanned(db, READ_ONE_MOMENT), withVehicles(db, searchWords(q))]);
   if (!words.some(isRare)) {
     const run = isEveryday && !words.some(namesCaseOrVehicle) ? runPrepared : runPlanned;
     const numbers: number[] = [];
