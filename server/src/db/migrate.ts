@@ -15,10 +15,8 @@ import { erasure } from './migrations/012-erasure';
 import { searchByWords } from './migrations/013-search-words';
 import { access } from './migrations/014-access';
 import { plateOrder } from './migrations/015-plate-order';
-import { organisationSizes } from './migrations/016-organisation-sizes';
-import { filterKeys } from './migrations/017-filter-keys';
-import { depotSizes } from './migrations/018-depot-sizes';
-import { filterIndexes } from './migrations/019-filter-indexes';
+import { indexes } from './migrations/016-indexes';
+import { plannerStatistics } from './migrations/017-planner-statistics';
 import { CLOSE_TO_OTHER_USERS, CREATE_ROLES } from './roles';
 import { ROW_SECURITY } from './row-security';
 import type { Db, Work } from './transaction';
@@ -41,10 +39,8 @@ const MIGRATIONS: (string | Work<void>)[] = [
   searchByWords,
   access,
   plateOrder,
-  organisationSizes,
-  filterKeys,
-  depotSizes,
-  filterIndexes,
+  indexes,
+  plannerStatistics,
 ];
 const OLDEST_POSTGRES = 15;
 

@@ -10,7 +10,7 @@ alter table case_counters add column last_created_at timestamptz(3);
 update case_counters counter set last_created_at =
   (select created_at from cases where org_id = counter.org_id and number = counter.last_number);
 
--- Dropping priority takes the other indexes with it. They are made again below, once the rows are in place.
+-- Dropping priority takes the other indexes with it. Migration 16 makes them again, once the rows are in place.
 drop index cases_flagged, cases_open_by_age, cases_by_reporter, cases_closed_by_reporter, cases_by_assignee,
   cases_by_vehicle, cases_by_category, cases_by_age, cases_by_closing;
 alter table cases
@@ -59,46 +59,6 @@ alter table cases
     check (work_photo_count between 0 and 24 and photo_count - work_photo_count between 0 and 6),
   add constraint duplicate_is_rejected check (duplicate_of is null or (status = 'rejected' and duplicate_of <> id));
 
-create index cases_open_by_priority on cases (org_id, priority, created_at, number)
-  include (status, depot_id, due_at, vehicle_id, waiting_until, half_time_at) where closed_at is null;
-create index cases_open_by_depot on cases (depot_id, priority, created_at, number)
-  include (org_id, status, due_at, vehicle_id, waiting_until, half_time_at) where closed_at is null;
-create index cases_open_by_assignee on cases (assignee_id, org_id, priority, created_at, number)
-  where closed_at is null;
-create index cases_new_by_priority on cases (org_id, priority, created_at, number) where status = 'new';
-create index cases_new_by_depot on cases (depot_id, priority, created_at, number) where status = 'new';
-create index cases_by_priority on cases (org_id, priority, created_at, number) include (status, closed_at, vehicle_id);
-create index cases_by_depot on cases (org_id, depot_id, priority, created_at, number) include (
-  vehicle_id, category_id, first_rated_at, first_assigned_at, due_at, closed_at, status, lasting_flags, duplicate_of,
-  queue_ms, not_started_ms, work_ms, waiting_ms);
-create index cases_by_age on cases (org_id, created_at, number)
-  include (depot_id, vehicle_id, category_id, due_at, closed_at, status, duplicate_of);
-create index cases_by_closing on cases (org_id, closed_at, number)
-  include (depot_id, vehicle_id, created_at, due_at, closed_ms, status, closed_by, duplicate_of)
-  where closed_at is not null;
-create index cases_by_taking on cases (org_id, first_assigned_at) include (taken_by, depot_id, duplicate_of)
-  where taken_by is not null;
-create index cases_by_flagging on cases (org_id, last_flagged_at, created_at, depot_id) where last_flagged_at is not null;
-create index cases_transferred on cases (org_id, created_at) where 'transferred' = any(lasting_flags);
-create index cases_open_by_age on cases (org_id, created_at, number) where closed_at is null;
-create index cases_by_reporter on cases (reporter_id, created_at, number);
-create index cases_closed_by_reporter on cases (reporter_id, closed_at, number) where closed_at is not null;
-create index cases_by_assignee on cases (assignee_id, created_at) where assignee_id is not null;
-create index cases_by_vehicle on cases (vehicle_id, created_at);
-create index cases_by_category on cases (category_id, created_at);
-create index cases_flagged on cases (org_id, created_at, number)
-  include (lasting_flags, priority, status, closed_at, depot_id, vehicle_id, category_id, assignee_id, duplicate_of)
-  where lasting_flags <> '{}';
-create index cases_flagged_by_priority on cases (org_id, priority, created_at, number)
-  include (lasting_flags, status, closed_at, due_order, depot_id, vehicle_id, category_id, assignee_id, duplicate_of)
-  where lasting_flags <> '{}';
-create index cases_by_deadline on cases (org_id, due_order, number)
-  include (status, priority, created_at, closed_at, depot_id, vehicle_id, category_id);
-create index cases_holding on cases (org_id, vehicle_id, off_road_since) where off_road_since is not null;
-create index cases_handed_back on cases (org_id) where handed_back;
-create index cases_duplicates on cases (duplicate_of) where duplicate_of is not null;
-create index cases_duplicates_by_closing on cases (org_id, closed_at) include (depot_id) where duplicate_of is not null;
-
 create table case_notes (
   id uuid primary key,
   org_id uuid not null,
@@ -120,11 +80,20 @@ create trigger append_only before update or delete or truncate on case_notes
 create trigger pending after insert on case_notes for each row execute function add_pending_entry('note');
 
 -- Runs as the owner, since every member sees that a vehicle is off the road. It gives only the time.
-create function off_road_vehicles() returns table (vehicle_id uuid, off_road_since timestamptz)
-language sql stable security definer set search_path = public, pg_temp as $$
-  select vehicle_id, min(off_road_since) from cases
-  where org_id = (select caller_org()) and off_road_since is not null group by vehicle_id
-$$;
+-- Asked about some vehicles, it reads only their cases.
+create function off_road_vehicles(among uuid[] default null) returns table (vehicle_id uuid, off_road_since timestamptz)
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+declare
+  org uuid := caller_org();
+begin
+  if among is null then
+    return query select c.vehicle_id, min(c.off_road_since) from cases c
+      where org_id = org and c.off_road_since is not null group by 1;
+  else
+    return query select c.vehicle_id, min(c.off_road_since) from cases c
+      where org_id = org and c.off_road_since is not null and c.vehicle_id = any(among) group by 1;
+  end if;
+end $$;
 
 -- The domain's queuePlace, for a case that has never had an assignee. "holds" says whether it would hold its
 -- vehicle. It runs as the owner, since a reporter's place counts cases that they may not see.

@@ -1,4 +1,4 @@
-export const organisationSizes = `
+export const plannerStatistics = `
 -- Under row security and in a prepared statement, the planner does not know the organisation, and assumes one of
 -- average size. Beside many small ones, it would read all of a large fleet's members to find one. Told that there
 -- is a single value, it assumes the largest, whose plans go by keys and so suit the small ones too.
@@ -18,10 +18,9 @@ begin
   end loop;
 end $$;
 
-drop index cases_open_by_assignee, cases_by_assignee;
-create index cases_open_by_assignee on cases (org_id, assignee_id, priority, created_at, number) include (depot_id)
-  where closed_at is null and assignee_id is not null;
-create index cases_by_assignee on cases (org_id, assignee_id, created_at) where assignee_id is not null;
-create index members_staff on members (org_id, role) where role <> 'reporter';
-create index mailboxes_sending on mailboxes (member_id) where message_id is not null;
+-- Beside many small organisations, the average depot has a handful of cases, and any index would seem to do.
+alter table cases alter depot_id set (n_distinct = 50);
+
+-- Taken apart, a status and being open would seem to leave a twentieth of the cases that they do.
+create statistics cases_open_statuses (mcv) on org_id, status, closed_at from cases;
 `;
