@@ -1,7 +1,11 @@
+import { once } from 'node:events';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SERVICE_WORKER } from '../server/src/platform/web-app';
+import { makeOrganisation } from '../test-support/organisation';
+import { makePerson } from '../test-support/person';
 import { JPEG } from '../test-support/upload';
 import { beginReport, DESCRIPTION, drafts, fillInReport } from './steps/reporting';
 import { test as base, expect, reportCase } from './support';
@@ -141,6 +145,41 @@ test('a new tab gets no session while online, none of staff, and none after a si
   await expect(signInButton(third)).toBeVisible();
 });
 
+test('a kept session never opens a staff role: not in another organisation, and not after a promotion', async ({
+  context,
+  server,
+  org,
+  apiOf,
+}) => {
+  const buses = await makeOrganisation(server, { name: 'Sample Buses' });
+  const { user_id, email } = org.admin;
+  const adminElsewhere = await makePerson(server, { org_id: buses.id, role: 'reporter', user_id, email });
+  const visited = await visit(context, adminElsewhere);
+  expect(await keptSessions(visited)).toBe('[]');
+  await visited.close();
+
+  const driver = await visit(context, org.reporter);
+  await expect.poll(() => keptSessions(driver)).toContain(org.reporter.token);
+  await driver.close();
+  await apiOf(org.admin).members.change(org.reporter.id, { role: 'manager' });
+  await server.stop();
+  const stranger = await newTab(context, 'profile');
+  await expect(button(stranger, 'Sign out')).toBeVisible();
+  await stranger.reload();
+  await expect(button(stranger, 'Sign out')).toBeVisible();
+  await server.start();
+  await expect(signInButton(stranger)).toBeVisible();
+  expect(await keptSessions(stranger)).toBe('[]');
+  const askWhoItIs = () =>
+    apiOf(org.reporter)
+      .auth.me()
+      .then(
+        () => 200,
+        ({ status }) => status,
+      );
+  await expect.poll(askWhoItIs).toBe(401);
+});
+
 test('each tab takes up a new release once it has no form open, and keeps its old scripts until then', async ({
   context,
   server,
@@ -198,4 +237,45 @@ test('a page goes back to a release that has no service worker', async ({
   await expect(release(page)).toHaveAttribute('data-release', 'earlier', SLOWLY);
   await expect(button(page, 'New: 0')).toBeVisible();
   expect(await page.evaluate(() => navigator.serviceWorker.getRegistrations())).toEqual([]);
+});
+
+test('a script that an extension adds is not taken for another release', async ({ context, org }) => {
+  await context.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () =>
+      document.head.append(Object.assign(document.createElement('script'), { src: '/extension.js' })),
+    ),
+  );
+  const page = await visit(context, org.handler);
+  let loads = 0;
+  page.on('load', () => (loads += 1));
+  await page.reload();
+  await expect(button(page, 'New: 0')).toBeVisible();
+  // The page asks the worker a second after its first answers, and would reload a second later.
+  await page.waitForTimeout(4000);
+  expect(loads).toBe(1);
+});
+
+test("a proxy's 404 while the server is away is not taken for a release without a worker", async ({
+  context,
+  server,
+  org,
+}) => {
+  const page = await visit(context, org.handler);
+  await server.stop();
+  const asked: string[] = [];
+  const proxy = createServer((request, response) => {
+    asked.push(`${request.method} ${request.url}`);
+    response.writeHead(404, { Connection: 'close' }).end('404 page not found');
+  }).listen(Number(new URL(server.url).port), '127.0.0.1');
+  try {
+    await once(proxy, 'listening');
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect.poll(() => asked).toContain(`HEAD /app/${SERVICE_WORKER}`);
+    await page.waitForTimeout(1500);
+    await expect(signInButton(await newTab(context, 'home'))).toBeVisible();
+    await expect(button(page, 'New: 0')).toBeVisible();
+  } finally {
+    proxy.close().closeAllConnections();
+    await once(proxy, 'close');
+  }
 });

@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect } from 'react';
+import { useHoldsReload } from '@/lib/common/reload-holds';
 import { confirmBeforeUnload } from '@/lib/device/before-unload';
 import { runOutbox } from '@/store/report/drafts';
 import { followStoredForm, useFormUnsaved } from '@/store/report/form';
@@ -28,7 +29,9 @@ function ReportService(): null {
 
   const unsaved = useFormUnsaved();
   const preparing = usePhotoImport((state) => state.preparing > 0);
-  useEffect(() => (unsaved || preparing ? confirmBeforeUnload() : undefined), [unsaved, preparing]);
+  const wouldBeLost = unsaved || preparing;
+  useEffect(() => (wouldBeLost ? confirmBeforeUnload() : undefined), [wouldBeLost]);
+  useHoldsReload(wouldBeLost);
 
   return null;
 }

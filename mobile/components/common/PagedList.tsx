@@ -10,8 +10,11 @@ import { ListCell, RowDrawingContext } from './ListCell';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
-// By default the list draws ten rows at once, every 50 ms, and each time the screen stands still for them.
-const SMALL_BATCHES = { maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 8, scrollEventThrottle: 16 };
+// By default the list draws ten rows at once, every 50 ms, and each time a browser stands still for them. A phone
+// scrolls on another thread, and would only outrun smaller batches.
+const SMALL_BATCHES = Platform.select({
+  web: { maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 8, scrollEventThrottle: 16 },
+});
 
 type Tuning<Row> = Pick<
   FlatListProps<Row>,
@@ -55,28 +58,28 @@ export function PagedList<Row>({
   return (
     <View style={styles.fill}>
       <RowDrawingContext value={{ renderRow, style: dense ? styles.denseCell : styles.cell }}>
-      <FlatList
-        {...tuning}
-        tabIndex={0}
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={() => null}
-CellRendererComponent={ListCell}
-        ListHeaderComponent={
-          header ? <View style={[styles.header, dense && styles.denseHeader]}>{header}</View> : null
-        }
-        ListEmptyComponent={rows ? <EmptyCard {...empty} /> : waiting}
-        ListFooterComponent={list.loadingMore ? <Skeleton rows={1} /> : null}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={1.5}
-        windowSize={5}
-        {...SMALL_BATCHES}
-        refreshing={pulled}
-        onRefresh={refresh}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.rows, styles.stacked, add && styles.aboveButton]}
-      />
-</RowDrawingContext>
+        <FlatList
+          {...tuning}
+          tabIndex={0}
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={() => null}
+          CellRendererComponent={ListCell}
+          ListHeaderComponent={
+            header ? <View style={[styles.header, dense && styles.denseHeader]}>{header}</View> : null
+          }
+          ListEmptyComponent={rows ? <EmptyCard {...empty} /> : waiting}
+          ListFooterComponent={list.loadingMore ? <Skeleton rows={1} /> : null}
+          onEndReached={list.loadMore}
+          onEndReachedThreshold={1.5}
+          windowSize={5}
+          {...SMALL_BATCHES}
+          refreshing={pulled}
+          onRefresh={refresh}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.rows, styles.stacked, add && styles.aboveButton]}
+        />
+      </RowDrawingContext>
       {rows && error && (
         <View style={[styles.failure, add && styles.aboveButton]}>
           <Notice message={error} action={{ label: t('common.retry'), onPress: list.reload }} />

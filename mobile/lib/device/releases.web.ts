@@ -22,7 +22,9 @@ export function followReleases(canReload: () => boolean): () => void {
   let lastInput = -Infinity;
 
   function askIfOutdated(): void {
-    workers?.controller?.postMessage([...document.scripts].map(({ src }) => src).filter(Boolean));
+    // A script that an extension has added is in no release, and would have the page reload for ever.
+    const own = [...document.scripts].map(({ src }) => src).filter((src) => src.startsWith(APP_URL));
+    workers?.controller?.postMessage(own);
   }
 
   function reloadIfFree(): void {
@@ -59,7 +61,10 @@ export function lookForRelease(): void {
 
 /** A browser keeps a worker that the server no longer has, as after a restore of 0.1.0, and with it the old app. */
 async function leaveIfWithdrawn(): Promise<void> {
-  if (!workers?.controller || (await fetch(SCRIPT, { method: 'HEAD' })).status !== 404) return;
+  if (!workers?.controller) return;
+  const { status, headers } = await fetch(SCRIPT, { method: 'HEAD' });
+  // Some proxies answer 404 while the server is away.
+  if (status !== 404 || !headers.has('X-Server-Time')) return;
   await (await workers.getRegistration())?.unregister();
   isOutdated = true;
 }

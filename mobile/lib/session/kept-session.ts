@@ -4,6 +4,10 @@ export async function keepSession(_token: string): Promise<void> {}
 
 export async function restoreKeptSession(): Promise<void> {}
 
+export function isResumedSession(): boolean {
+  return false;
+}
+
 export function forgetKeptSession(): void {}
 
 export function announceSessionEnd(_token: string): void {}

@@ -4,6 +4,7 @@ import { readToken, writeToken } from './token.web';
 
 const KEY = 'kept';
 const ENDED = 'session-ended';
+const RESUMED = 'session-resumed';
 
 interface KeptSession {
   token: string;
@@ -24,11 +25,18 @@ export async function restoreKeptSession(): Promise<void> {
   const kept = await get<KeptSession>(KEY, store);
   if (!kept || readToken() !== null) return;
   for (const [key, value] of kept.cache) cacheStorage.setItem(key, value);
+  sessionStorage.setItem(RESUMED, 'true');
   writeToken(kept.token);
+}
+
+/** Whether this tab's session came from the copy. */
+export function isResumedSession(): boolean {
+  return sessionStorage.getItem(RESUMED) !== null;
 }
 
 /** Removes the copy, whoever's it is. */
 export function forgetKeptSession(): void {
+  sessionStorage.removeItem(RESUMED);
   // A browser that refuses this has stored none.
   del(KEY, store).catch(() => undefined);
 }

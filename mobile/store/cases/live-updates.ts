@@ -53,7 +53,7 @@ function followChanges(memberId: string, isStaff: boolean): () => void {
 
   let ticks = 0;
   const timer = setInterval(() => {
-    if ((++ticks * BY_CLOCK_MS) % REFETCH_ALL_MS === 0) refetchAll();
+    if ((++ticks * BY_CLOCK_MS) % REFETCH_ALL_MS === 0 || hasFailedQuery()) refetchAll();
     else if (isStaff) cases.refetch(mayStall);
     // A reporter is told nothing of the clock, or of the other cases in their queue.
     else casesAndStops.request();
@@ -75,6 +75,14 @@ function followChanges(memberId: string, isStaff: boolean): () => void {
     clearInterval(timer);
     for (const paced of [cases, alerts, offRoad, adminChanges, casesAndStops]) paced.stop();
   };
+}
+
+/** No later notice repeats the one whose refetch failed. */
+function hasFailedQuery(): boolean {
+  return queryClient
+    .getQueryCache()
+    .findAll({ type: 'active' })
+    .some(({ state }) => state.status === 'error');
 }
 
 interface CaseRefetcher {

@@ -5,7 +5,6 @@ import { readRetiredTokens } from '@/lib/session/token';
 import { onReconnect } from '../api/connection';
 import { queryClient } from '../query/query-client';
 import { useDrafts } from '../report/drafts';
-import { useFormUnsaved } from '../report/form';
 import { useSignIn } from '../session/sign-in';
 import { useSnackbar } from './snackbar';
 
@@ -32,7 +31,6 @@ function canReload(): boolean {
     !isReloadHeld() &&
     queryClient.isMutating() === 0 &&
     useDrafts.getState().sending.length === 0 &&
-    !useFormUnsaved.getState() &&
     useSnackbar.getState().message === null &&
     useSignIn.getState().step === 'idle' &&
     // A browser has these only in memory.

@@ -1,14 +1,17 @@
+import type { Me } from '@vehicle-cases/domain';
 import { throttle } from '@/lib/common/throttle';
 import {
   announceSessionEnd,
   forgetKeptSession,
+  isResumedSession,
   keepSession,
   onSessionEndElsewhere,
   restoreKeptSession,
 } from '@/lib/session/kept-session';
 import { checkConnection } from '../api/connection';
 import { queryClient } from '../query/query-client';
-import { currentMembership, currentToken, endSession, followStoredSession, useSession } from './index';
+import { signOut } from './account';
+import { currentToken, endSession, followStoredSession, useSession } from './index';
 import { useSignIn } from './sign-in';
 
 const KEEP_GAP_MS = 500;
@@ -27,10 +30,14 @@ export function watchKeptSession(): () => void {
     }),
     useSession.subscribe((now, before) => {
       if (before.token === null) return;
-      const wasReporter = before.me?.membership?.role === 'reporter';
-      const hasEnded = now.token !== before.token;
-      if (hasEnded || (wasReporter && !isReporter())) forgetKeptSession();
-      if (hasEnded && wasReporter && now.lost === false) announceSessionEnd(before.token);
+      if (now.token !== before.token) {
+        forgetKeptSession();
+        if (onlyReports(before.me) && now.lost === false) announceSessionEnd(before.token);
+      } else if (onlyReports(before.me) && !onlyReports(now.me)) {
+        // Whoever opened this tab has not signed in, and must not gain what the reporter has been given since.
+        if (isResumedSession()) void signOut();
+        else forgetKeptSession();
+      }
     }),
     // Without a connection, no 401 would tell this tab that another has signed out.
     onSessionEndElsewhere((token) => token === currentToken() && endSession({ lost: 'ended' })),
@@ -45,10 +52,11 @@ async function resumeIfOffline(): Promise<void> {
 }
 
 async function keepIfReporter(): Promise<void> {
-  const token = currentToken();
-  if (token !== null && isReporter()) await keepSession(token);
+  const { token, me } = useSession.getState();
+  if (token !== null && onlyReports(me)) await keepSession(token);
 }
 
-function isReporter(): boolean {
-  return currentMembership()?.role === 'reporter';
+/** Every membership counts, since a session can switch to any of them. */
+function onlyReports(me: Me | null): boolean {
+  return me?.membership?.role === 'reporter' && me.memberships.every(({ role }) => role === 'reporter');
 }

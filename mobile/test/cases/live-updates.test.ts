@@ -124,3 +124,22 @@ it.each([
     expect(refetches(...queries)).toEqual(early.map((count) => count + 1));
   },
 );
+
+it.each(['reporter', 'handler'])(
+  'a %s tries again within a minute whatever a notice failed to fetch',
+  async (role) => {
+    const { onCase, onVehicle, onAlerts } = follow(role);
+    const keys = [caseKeys.list('Home', { depot: 'north' }), OFF_ROAD, ['alerts', 'newest']];
+    const queries = keys.map((key) => show(key, async () => NO_STOPS));
+    const statuses = () => keys.map((key) => queryClient.getQueryState(key).status);
+    await pass(0);
+    for (const query of queries) query.mockRejectedValueOnce(new Error('The server is busy'));
+    onAlerts({ case_id: 'other' });
+    onCase(changeAt('north'));
+    onVehicle({ id: 'any' });
+    await pass(59_000);
+    expect(statuses()).toEqual(['error', 'error', 'error']);
+    await pass(2000);
+    expect(statuses()).toEqual(['success', 'success', 'success']);
+  },
+);
