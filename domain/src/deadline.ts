@@ -1,7 +1,8 @@
 // Deadlines, which may count only opening hours. A separate entry point, kept out of the app as the calendar is.
 import { Temporal } from 'temporal-polyfill';
 import { SEVERITIES, type Severity } from './cases/severity';
-import { plainDeadline, type Deadline, type Sla, type SlaExample } from './cases/sla';
+import { plainDeadline, type Deadline } from './cases/sla';
+import type { Sla, SlaExample } from './cases/sla-settings';
 import { isAlwaysOpen, WEEKDAYS, type OpeningHours, type Schedule, type Span } from './fleet/opening-hours';
 
 const MINUTE_MS = 60_000;

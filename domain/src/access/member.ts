@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idField, nameField, parameter } from '../input/fields';
-import { listQuerySchema } from '../input/page';
+import { listQuerySchema } from '../input/page-schemas';
 import { ROLES } from './permissions';
 
 export const memberSchema = z.object({

@@ -1,5 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { dueSoonAt, triageDueAt, type SlaHours } from '../cases/sla';
+import { dueSoonAt, triageDueAt } from '../cases/sla';
+import type { SlaHours } from '../cases/sla-settings';
 import type { CaseState } from '../cases/state';
 import { isClosed } from '../cases/status';
 

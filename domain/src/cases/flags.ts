@@ -1,6 +1,7 @@
 import type { CaseEvent } from './event';
 import { isLowerSeverity, type Severity } from './severity';
-import { halfTimeAt, isOverdue, triageDueAt, type SlaHours } from './sla';
+import { halfTimeAt, isOverdue, triageDueAt } from './sla';
+import type { SlaHours } from './sla-settings';
 import type { CaseState } from './state';
 import { isClosed } from './status';
 

@@ -2,7 +2,8 @@ import { can, type Actor, type Role } from '../access/permissions';
 import { FIGURE_FIELDS } from '../statistics/case-figures';
 import { caseFlags, isSelfPromotion } from './flags';
 import { suggestedSeverity, type Severity } from './severity';
-import { isOverdue, type SlaHours } from './sla';
+import { isOverdue } from './sla';
+import type { SlaHours } from './sla-settings';
 import type { CaseState } from './state';
 import type { CaseRow, FullCase } from './views';
 

@@ -9,7 +9,7 @@ import {
   textField,
   wholeNumberField,
 } from '../input/fields';
-import { listQuerySchema } from '../input/page';
+import { listQuerySchema } from '../input/page-schemas';
 import { scheduleSchema } from './opening-hours';
 import { registrationField } from './registration';
 

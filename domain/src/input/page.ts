@@ -1,7 +1,4 @@
-import { z } from 'zod';
-import { says } from './check';
-import { cursorField, parameter, searchField, wholeNumberField } from './fields';
-
+// Apart from its schemas, so that the app can draw its first list without loading zod.
 export const PAGE_SIZE = 30;
 export const MAX_PAGE_SIZE = 1000;
 
@@ -9,14 +6,3 @@ export interface Page<Item> {
   items: Item[];
   next_cursor: string | null;
 }
-
-export function pageSchema<Item extends z.ZodType>(item: Item): z.ZodType<Page<z.output<Item>>> {
-  return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
-}
-
-export const listQuerySchema = z.object({
-  q: parameter(searchField),
-  cursor: parameter(cursorField),
-  limit: parameter(z.coerce.number(says('bad_limit')).pipe(wholeNumberField(1, MAX_PAGE_SIZE, 'bad_limit'))),
-});
-export type ListQuery = z.output<typeof listQuerySchema>;

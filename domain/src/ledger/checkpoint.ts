@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { says } from '../input/check';
 import { parameter } from '../input/fields';
-import { listQuerySchema } from '../input/page';
+import { listQuerySchema } from '../input/page-schemas';
 
 const hashField = z.string().meta({ description: 'SHA-256 in lower-case hex' });
 
