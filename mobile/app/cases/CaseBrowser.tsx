@@ -97,39 +97,41 @@ export function CaseBrowser({ title, filters, onChange, starting, empty, closedO
           </>
         }
       />
-      {choosing && <Sheet
-        title={t('cases.filter.title')}
-        onClose={close}
-        footer={
-          <>
-            <Button
-              mode="text"
-              icon="tray-arrow-down"
-              label={t('spreadsheets.export')}
-              busy={workbook.busy}
-              disabled={offline}
-              onPress={() => {
-                close();
-                workbook.start();
-              }}
-            />
-            <ButtonPair
-              secondary={{
-                label: t('cases.filter.reset'),
-                onPress: () => onChange({ ...starting, q: filters.q }),
-              }}
-              primary={{ label: t('cases.filter.show'), onPress: close }}
-            />
-          </>
-        }
-      >
-        <FleetFilterFields
-          filters={filters}
-          statuses={closedOnly ? CLOSED_STATUSES : STATUSES}
-          flags={seesFlags ? flags : []}
-          onChange={onChange}
-        />
-      </Sheet>}
+      {choosing && (
+        <Sheet
+          title={t('cases.filter.title')}
+          onClose={close}
+          footer={
+            <>
+              <Button
+                mode="text"
+                icon="tray-arrow-down"
+                label={t('spreadsheets.export')}
+                busy={workbook.busy}
+                disabled={offline}
+                onPress={() => {
+                  close();
+                  workbook.start();
+                }}
+              />
+              <ButtonPair
+                secondary={{
+                  label: t('cases.filter.reset'),
+                  onPress: () => onChange({ ...starting, q: filters.q }),
+                }}
+                primary={{ label: t('cases.filter.show'), onPress: close }}
+              />
+            </>
+          }
+        >
+          <FleetFilterFields
+            filters={filters}
+            statuses={closedOnly ? CLOSED_STATUSES : STATUSES}
+            flags={seesFlags ? flags : []}
+            onChange={onChange}
+          />
+        </Sheet>
+      )}
     </ScreenFrame>
   );
 }

@@ -94,11 +94,13 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
         secondary={{ ...(can(member.role, 'handle_cases') ? more : exportPdf), disabled, busy: pdf.busy }}
         primary={primary}
       />
-      {showingMore && <ActionSheet
-        additions={additions}
-        actions={[...others.map(button), exportPdf]}
-        onClose={() => setShowingMore(false)}
-      />}
+      {showingMore && (
+        <ActionSheet
+          additions={additions}
+          actions={[...others.map(button), exportPdf]}
+          onClose={() => setShowingMore(false)}
+        />
+      )}
       {pdf.dialog}
     </>
   );

@@ -20,7 +20,11 @@ export function CasePreview({ id }: { id: string }): ReactElement {
     );
   }
   return (
-    <ScreenFrame title={t('handling.title', { number: row.number })} subtitle={vehicleLabel(row)} layout="columns">
+    <ScreenFrame
+      title={t('handling.title', { number: row.number })}
+      subtitle={vehicleLabel(row)}
+      layout="columns"
+    >
       <Columns
         first={
           <>

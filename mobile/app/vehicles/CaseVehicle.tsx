@@ -28,7 +28,11 @@ export function CaseVehicleState({ shown }: { shown: FullCase }): ReactElement |
   };
   const isLeftOver = isStaff && item.off_road && isClosed(item.status);
   return (
-    <RowVehicleState row={item} hasHeld={holdChanges(item.events).some(Boolean)} actions={isLeftOver ? [lift] : []} />
+    <RowVehicleState
+      row={item}
+      hasHeld={holdChanges(item.events).some(Boolean)}
+      actions={isLeftOver ? [lift] : []}
+    />
   );
 }
 
@@ -45,7 +49,8 @@ interface RowProps {
 export function RowVehicleState({ row, hasHeld, actions }: RowProps): ReactElement | null {
   const { t } = useTranslation();
   const state = useVehicleState(row.vehicle_id, row.off_road_since);
-  if (state.kind === 'stopped') return <StateCard state={state} detail={whoseStop(row, t)} actions={actions} />;
+  if (state.kind === 'stopped')
+    return <StateCard state={state} detail={whoseStop(row, t)} actions={actions} />;
   if (state.kind !== 'unsent' && !hasHeld) return null;
   return hasNoStopNow(state) ? (
     <StateCard state={state} title={t('vehicles.backInService')} detail={t('vehicles.onCase.lifted')} />

@@ -8,5 +8,9 @@ import { useStops } from '@/store/vehicles/stops';
 export function StopsProvider({ children }: { children: ReactNode }): ReactElement {
   // Deferred, so that a tick does not hold up a scroll or a tap.
   const now = useDeferredValue(useNow());
-  return <NowContext value={now}><StopsContext value={useStops()}>{children}</StopsContext></NowContext>;
+  return (
+    <NowContext value={now}>
+      <StopsContext value={useStops()}>{children}</StopsContext>
+    </NowContext>
+  );
 }

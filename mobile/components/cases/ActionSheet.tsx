@@ -38,11 +38,7 @@ export function ActionSheet({ additions, actions, onClose }: Props): ReactElemen
     onPress();
   };
   return (
-    <Sheet
-      title={t('handling.moreTitle')}
-      height={Math.min(needed, height * 0.88)}
-      onClose={onClose}
-    >
+    <Sheet title={t('handling.moreTitle')} height={Math.min(needed, height * 0.88)} onClose={onClose}>
       <TileRow>
         {additions.map(({ label, icon, onPress }) => (
           <Card key={label} tone="blue" spokenLabel={label} onPress={closing(onPress)} style={styles.tile}>

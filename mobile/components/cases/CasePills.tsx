@@ -32,9 +32,7 @@ export function CasePills({ row, flags, queuePlace }: Props): ReactElement {
         />
       )}
       {(open || row.severity !== null) && <Pill {...marks.severity(row.severity)} />}
-      {open && row.due_at !== null && (
-        <DeadlinePill row={row} dueAt={row.due_at} />
-      )}
+      {open && row.due_at !== null && <DeadlinePill row={row} dueAt={row.due_at} />}
       {lateBy > 0 && (
         <Pill
           tone="amber"

@@ -28,9 +28,7 @@ export function HandlingFacts({ item, canReopen }: { item: FullCase; canReopen: 
         </Fact>
       )}
       {(open || item.assignee_name !== null) && (
-        <Fact label={t('handling.field.assignee')}>
-          {item.assignee_name ?? t('handling.field.nobody')}
-        </Fact>
+        <Fact label={t('handling.field.assignee')}>{item.assignee_name ?? t('handling.field.nobody')}</Fact>
       )}
       {item.due_at !== null && <Fact label={t('handling.field.due')}>{format.dateTime(item.due_at)}</Fact>}
       {item.due_at === null && open && (

@@ -16,13 +16,7 @@ interface Props {
   height?: SlidingPanelProps['height'];
 }
 
-export function Sheet({
-  title,
-  onClose,
-  children,
-  footer,
-  height = '88%',
-}: Props): ReactElement {
+export function Sheet({ title, onClose, children, footer, height = '88%' }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const aboveHomeBar = { paddingBottom: insets.bottom };

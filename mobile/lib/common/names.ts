@@ -15,7 +15,10 @@ export function hasPlaceholder(line: string): boolean {
 
 /** Translates a placeholder that stands alone or between dots. The same words in someone's sentence stay. */
 export function translatedLine(line: string, t: TFunction): string {
-  return line.split(DOT).map((part) => translated(part, t)).join(DOT);
+  return line
+    .split(DOT)
+    .map((part) => translated(part, t))
+    .join(DOT);
 }
 
 /** A name as it was at the time, with today's beside it where that differs. */

@@ -22,5 +22,7 @@ test("the same words in someone's own sentence stay as they were typed", () => {
 
 test('a sentence names a former member in Swedish, and any other name exactly', () => {
   expect(i18n.t('handling.reopen.back', { name: 'Former member' })).toContain('Tidigare medlem');
-  expect(i18n.t('handling.reopen.back', { name: "O'Neil & <Son> $& 1/2" })).toContain("O'Neil & <Son> $& 1/2");
+  expect(i18n.t('handling.reopen.back', { name: "O'Neil & <Son> $& 1/2" })).toContain(
+    "O'Neil & <Son> $& 1/2",
+  );
 });
