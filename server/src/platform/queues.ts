@@ -24,7 +24,7 @@ export const QUEUES = {
   imports: { running: 2, runningEach: 1, waitingEach: 10 },
 } satisfies Record<string, QueueRules>;
 
-export type QueueName = keyof typeof QUEUES;
+type QueueName = keyof typeof QUEUES;
 
 const BRIEF_WAIT_MS = 100;
 const STALLED_READER_MS = 60_000;

@@ -93,14 +93,16 @@ describe.each([
     ['a case', asAdmin((db) => readCase(db, admin, item.id, now))],
     ['Overview', (database) => readOverview(database, admin, undefined, now)],
     ['the staff table', (database) => readStaff(database, scopeOf({}, admin, now), 'en')],
-    ['the list of assignees', asAdmin((db) => listStaff(db, admin.org_id, { assignees: true, language: 'en' }))],
+    [
+      'the list of assignees',
+      asAdmin((db) => listStaff(db, admin.org_id, { assignees: true, language: 'en' })),
+    ],
     ['a member', asAdmin((db) => readMember(db, admin.org_id, admin.id, now))],
     ['a page of vehicles', asAdmin((db) => listVehicles(db, admin.org_id, {}))],
     ['the vehicles off the road', asAdmin((db) => listVehicles(db, admin.org_id, { off_road: true }))],
     ['an alert', (database) => database.asOwner((db) => writeAlerts(db, admin.org_id, [alert]))],
     ['a look for mail to send', (database) => database.asOwner((db) => claimMail(db, now))],
   ])('%s reads neither every member nor every vehicle', async (_, work) => {
-
     expect(await rowsRead(work)).toBeLessThan(MOST_ROWS);
   });
 });
