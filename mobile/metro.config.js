@@ -16,6 +16,9 @@ const UNUSED_IN_BROWSERS = [
   /\/expo-auth-session\/build\/(AuthSession|AuthRequestHooks|Discovery|Errors|TokenRequest)\.js$/,
 ];
 
+// It copies a property at a time, and a list spreads its props at every step of a scroll.
+const SPREAD_HELPER = '@babel/runtime/helpers/objectSpread2';
+
 const config = getDefaultConfig(__dirname);
 
 // A module runs when it is first used, so that opening the app does not wait for sheets, charts and the camera.
@@ -26,6 +29,9 @@ config.transformer.getTransformOptions = async () => ({
 config.resolver.resolveRequest = (context, name, platform) => {
   const [, domainExport] = name.split('@vehicle-cases/domain#');
   if (domainExport) return { type: 'sourceFile', filePath: domainFileOf(domainExport) };
+  if (name === SPREAD_HELPER && context.originModulePath.includes('react-native-web')) {
+    return { type: 'sourceFile', filePath: require.resolve('./object-spread') };
+  }
   const found = context.resolveRequest(context, name, platform);
   const path = found.filePath?.replaceAll('\\', '/') ?? '';
   const unused = platform === 'web' ? UNUSED_IN_BROWSERS : UNUSED;

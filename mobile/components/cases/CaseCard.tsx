@@ -1,10 +1,10 @@
 import { CURRENT_FLAGS, type CaseRow } from '@vehicle-cases/domain';
 import { use, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { UnreadDot } from '@/components/alerts/UnreadDot';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { PlainView } from '@/components/common/Plain';
 import { CaseStopLine, ClosedHoldLine } from '@/components/vehicles/StopLine';
 import { NowContext } from '@/lib/common/now';
 import { useFormat } from '@/lib/i18n/format';
@@ -34,12 +34,10 @@ export function CaseCard(props: Props): ReactElement {
   const format = useFormat();
   const full = size === 'full';
   const stop = !hidesVehicleState && <CaseStopLine row={row} brief={size === 'dense'} />;
-  const pills = (
-    <CasePills row={row} flags={CURRENT_FLAGS} queuePlace={row.queue_position ?? undefined} />
-  );
+  const pills = <CasePills row={row} flags={CURRENT_FLAGS} queuePlace={row.queue_position ?? undefined} />;
   const names = [row.category_name, row.depot_name, row.assignee_name].filter(Boolean);
   const facts = (
-    <AppText variant="bodySmall" muted numberOfLines={1} style={!full && styles.rest}>
+    <AppText plain variant="bodySmall" muted numberOfLines={1} style={!full && styles.rest}>
       {/* A dense row often cuts the end, and who has the case matters most. */}
       {(size === 'dense' ? [...names].reverse() : names).join(' · ')}
     </AppText>
@@ -48,6 +46,7 @@ export function CaseCard(props: Props): ReactElement {
   const lines = description.length < NEVER_CUT_BELOW ? undefined : full ? 2 : 1;
   const excerpt = (
     <AppText
+      plain
       numberOfLines={lines}
       style={[full && styles.excerpt, size === 'dense' && lines === 1 && styles.rest]}
     >
@@ -62,35 +61,38 @@ export function CaseCard(props: Props): ReactElement {
       current={current}
       style={[styles[size], row.off_road && styles.holding, current && styles.current]}
     >
-      <View style={styles.line}>
+      <PlainView style={styles.line}>
         {checked !== undefined && (
           <AppIcon
+            plain
             name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
             size={full ? 24 : 20}
             tone="blue"
           />
         )}
         {row.unread && <UnreadDot />}
-        <AppText variant={full ? 'titleMedium' : 'titleSmall'} bold>
+        <AppText plain variant={full ? 'titleMedium' : 'titleSmall'} bold>
           {caseTitle(row)}
         </AppText>
         {size === 'short' && facts}
         {size === 'dense' && excerpt}
-        <AppText variant="bodySmall" muted style={styles.when}>
-          {row.closed_at === null
-            ? <Age since={row.created_at} />
-            : format.date(row.closed_on ?? row.closed_at)}
+        <AppText plain variant="bodySmall" muted style={styles.when}>
+          {row.closed_at === null ? (
+            <Age since={row.created_at} />
+          ) : (
+            format.date(row.closed_on ?? row.closed_at)
+          )}
         </AppText>
-      </View>
+      </PlainView>
       {size !== 'dense' && stop}
       <ClosedHoldLine row={row} />
       {full && facts}
       {size === 'dense' ? (
-        <View style={styles.line}>
+        <PlainView style={styles.line}>
           {pills}
           {stop}
           {facts}
-        </View>
+        </PlainView>
       ) : (
         <>
           {excerpt}

@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { hasPlaceholder, translatedLine } from '@/lib/common/names';
 import { useRowTranslation } from '@/lib/i18n';
 import { makeStyles, TYPE_SCALE, useToneStyles, type TextVariant, type Tone } from '@/lib/theme';
+import { PlainText } from './Plain';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -10,6 +11,8 @@ interface Props extends TextProps {
   muted?: boolean;
   bold?: boolean;
   centred?: boolean;
+  /** Cheaper to draw, for a list's rows. Of the text's own props it takes only `style` and `numberOfLines`. */
+  plain?: boolean;
 }
 
 /** What is large already grows less, as on Android, so that its words stay whole. */
@@ -20,6 +23,7 @@ export function AppText({
   muted,
   bold,
   centred,
+  plain,
   variant = 'bodyMedium',
   style,
   children,
@@ -27,8 +31,9 @@ export function AppText({
 }: Props): ReactElement {
   const styles = useStyles();
   const { foreground } = useToneStyles(tone ?? 'neutral');
+  const Drawn = plain ? PlainText : Text;
   return (
-    <Text
+    <Drawn
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...rest}
       style={[
@@ -42,7 +47,7 @@ export function AppText({
       ]}
     >
       {typeof children === 'string' && hasPlaceholder(children) ? <Translated line={children} /> : children}
-    </Text>
+    </Drawn>
   );
 }
 

@@ -1,6 +1,14 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Platform, StyleSheet, View, type FlatListProps, type ViewStyle } from 'react-native';
+import {
+  FlatList,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type FlatListProps,
+  type ViewStyle,
+} from 'react-native';
 import type { Paged } from '@/lib/common/paged';
 import { COLUMN, space } from '@/lib/theme';
 import { ADD_BUTTON_ROOM, AddButton, type AddButtonProps } from './AddButton';
@@ -15,6 +23,10 @@ import { Skeleton } from './Skeleton';
 const SMALL_BATCHES = Platform.select({
   web: { maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 8, scrollEventThrottle: 16 },
 });
+
+// About what a case takes. Where rows are lower, the next batches fill the screen.
+const ROW_HEIGHT = 128;
+const DENSE_ROW_HEIGHT = 72;
 
 type Tuning<Row> = Pick<
   FlatListProps<Row>,
@@ -48,6 +60,7 @@ export function PagedList<Row>({
   const { t } = useTranslation();
   const [pulled, setPulled] = useState(false);
   const { rows, error } = list;
+  const rowsOnScreen = Math.ceil(useWindowDimensions().height / (dense ? DENSE_ROW_HEIGHT : ROW_HEIGHT));
 
   function refresh(): void {
     setPulled(true);
@@ -72,6 +85,7 @@ export function PagedList<Row>({
           ListFooterComponent={list.loadingMore ? <Skeleton rows={1} /> : null}
           onEndReached={list.loadMore}
           onEndReachedThreshold={1.5}
+          initialNumToRender={rowsOnScreen}
           windowSize={5}
           {...SMALL_BATCHES}
           refreshing={pulled}

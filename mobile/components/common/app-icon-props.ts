@@ -6,4 +6,6 @@ export interface AppIconProps {
   size?: number;
   tone?: Tone;
   color?: string;
+  /** Cheaper for a browser to draw, inside a `PlainView`. */
+  plain?: boolean;
 }

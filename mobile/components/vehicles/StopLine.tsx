@@ -1,6 +1,6 @@
 import { isClosed, type CaseRow } from '@vehicle-cases/domain';
 import { use, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { NowContext } from '@/lib/common/now';
 import { useRowTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
@@ -9,6 +9,7 @@ import type { Mark } from '@/lib/theme/marks';
 import { hasNoStopNow, useVehicleState } from '@/lib/vehicles/state';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { PlainView } from '../common/Plain';
 
 interface Props {
   id: string;
@@ -23,7 +24,8 @@ export function StopLine({ id, heldSince, brief }: Props): ReactElement | null {
   const { t } = useRowTranslation();
   const state = useVehicleState(id, heldSince);
   if (state.kind !== 'stopped' && state.kind !== 'unsent') return null;
-  if (state.kind === 'stopped' && !brief) return <StoppedSince since={state.since} byOtherCase={heldSince === null} />;
+  if (state.kind === 'stopped' && !brief)
+    return <StoppedSince since={state.since} byOtherCase={heldSince === null} />;
   return <MarkLine tone="red" icon="car-off" label={t(`vehicles.state.${state.kind}`)} />;
 }
 
@@ -53,12 +55,12 @@ export function ClosedHoldLine({ row }: { row: CaseRow }): ReactElement | null {
 
 export function MarkLine({ tone, icon, label }: Mark): ReactElement {
   return (
-    <View style={styles.line}>
-      <AppIcon name={icon} size={16} tone={tone} />
-      <AppText variant="labelLarge" tone={tone} bold>
+    <PlainView style={styles.line}>
+      <AppIcon plain name={icon} size={16} tone={tone} />
+      <AppText plain variant="labelLarge" tone={tone} bold>
         {label}
       </AppText>
-    </View>
+    </PlainView>
   );
 }
 

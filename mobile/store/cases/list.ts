@@ -1,7 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
 import type { CaseFilters, CaseRow } from '@vehicle-cases/domain';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import {
   nextCursor,
   pageOfRow,
@@ -29,14 +30,14 @@ export function useCaseList(filters: CaseFilters): CaseList {
   // Two screens may show the same cases, each scrolled to a place of its own.
   const queryKey = caseKeys.list(useRoute().name, filters);
   const identity = hashKey(queryKey);
-  const onScreen = useRef(TOP);
+  // Not state, since the screen would be drawn again as it scrolls.
+  const [onScreen] = useState(() => createStore(() => TOP));
   const wantsMore = useRef(false);
-  const [topPage, setTopPage] = useState(0);
   const [extending, setExtending] = useState(false);
 
   useEffect(() => {
-    onScreen.current = TOP;
-  }, [identity]);
+    onScreen.setState(TOP);
+  }, [onScreen, identity]);
 
   const { data, error, isFetching, refetch } = useLiveQuery({
     queryKey,
@@ -47,19 +48,15 @@ export function useCaseList(filters: CaseFilters): CaseList {
         api.cases.list(filters, cursor);
       const more = wantsMore.current && loaded !== undefined && nextCursor(loaded.pages) !== null;
       wantsMore.current = false;
-      return more ? withNextPage(loaded, fetchPage) : refreshPages(loaded, () => onScreen.current, fetchPage);
+      return more ? withNextPage(loaded, fetchPage) : refreshPages(loaded, onScreen.getState, fetchPage);
     },
   });
 
-  const showsOldPage = topPage < (data?.freshFrom ?? 0) && !isFetching && !error;
+  const isAboveFresh = useStore(onScreen, ({ first }) => pageOfRow(first) < (data?.freshFrom ?? 0));
+  const showsOldPage = isAboveFresh && !isFetching && !error;
   useEffect(() => {
     if (showsOldPage) void refetch();
   }, [showsOldPage, refetch]);
-
-  const onRowsShown = useCallback((span: RowSpan) => {
-    onScreen.current = span;
-    setTopPage(pageOfRow(span.first));
-  }, []);
 
   const hasMore = data !== undefined && nextCursor(data.pages) !== null;
   const failure = useListError(error, data !== undefined);
@@ -80,6 +77,6 @@ export function useCaseList(filters: CaseFilters): CaseList {
         .finally(() => setExtending(false));
     },
     reload: refetch,
-    onRowsShown,
+    onRowsShown: onScreen.setState,
   };
 }
