@@ -45,7 +45,7 @@ test('an invite is made once, with the role last chosen, and is revoked', async 
   const live = async () => (await apiOf(org.admin).invites.list()).items;
   const page = await openAs(org.admin, 'admin/invites');
   await button(page, 'Create invite').click();
-  await field(page, 'Email address').fill('nils@example.com');
+  await field(page, 'Email address (optional)').fill('nils@example.com');
   await radio(page, /^Admin/).click();
   await pressAndLose(page, 'Create code', '/invites');
   await radio(page, /^Handler/).click();

@@ -67,7 +67,7 @@ test('Add member makes a single-use invite with role and depot, which can be rev
   await button(page, 'Create code').click();
   await expect(page.getByRole('dialog')).toContainText('could join as Manager');
   await confirm(page, 'Cancel');
-  await field(page, 'Email address').fill(' Nils@Example.com');
+  await field(page, 'Email address (optional)').fill(' Nils@Example.com');
   await button(page, 'Create code').click();
   const code = await page.getByTestId('invite-code').innerText();
   const { items } = await invites.list();

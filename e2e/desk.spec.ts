@@ -143,3 +143,17 @@ test('a case shows its row at once, and no action until all of it has come', asy
   answer();
   await expect(button(opened, 'More')).toBeVisible();
 });
+
+test('a narrow row wraps the pills that do not fit', async ({ org, openAs }) => {
+  const [reported] = await reportCases(org, reports(1));
+  const rated = await act(org.handler, reported!, 'set_severity', { to: 'critical' });
+  const taken = await act(org.handler, rated, 'take');
+  await act(org.handler, taken, 'hand_back', { text: 'Away until Monday' });
+  const page = await openAs(org.manager, 'cases', {
+    viewport: { width: 1000, height: 700 },
+    locale: 'sv-SE',
+  });
+  const pill = (await row(page, 1).getByText('Behöver ny ansvarig').boundingBox())!;
+  const card = (await row(page, 1).boundingBox())!;
+  expect(pill.x + pill.width).toBeLessThan(card.x + card.width);
+});

@@ -46,3 +46,23 @@ test('a sheet closes when it is dragged down, and stays after a short pull', asy
   await drag(200);
   await expect(heading).toBeHidden();
 });
+
+test("a sheet takes the focus, and closes on a tap beside it and on the browser's Back", async ({
+  org,
+  openAs,
+}) => {
+  const page = await openAs(org.handler);
+  const sheet = page.getByRole('dialog');
+  await page.getByRole('tab', { name: 'Cases' }).click();
+  await button(page, 'Filter and sort').click();
+  await expect(button(sheet, 'Close')).toBeFocused();
+  await expect(page.getByTestId('double-tap-shield')).toHaveCount(0);
+  await page.touchscreen.tap(100, 20);
+  await expect(sheet).toBeHidden();
+
+  await button(page, 'Filter and sort').click();
+  await expect(sheet).toBeVisible();
+  await page.goBack();
+  await expect(sheet).toBeHidden();
+  await expect(button(page, 'Take next')).toBeVisible();
+});

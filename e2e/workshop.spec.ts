@@ -39,9 +39,11 @@ test("a duplicate takes three taps, and its reporter hears of the repair and not
   const main = await reportCase(org, { description: 'Left wing mirror is cracked' });
   const page = await openAs(org.handler);
   await rows(page).filter({ hasText: 'hanging off' }).click();
+  await timeline(page).last().scrollIntoViewIfNeeded();
   await button(page, 'Duplicate of this, #2').click();
   await expect(shown(page, /^This case is older than #2/)).toBeInViewport();
   await button(page, 'Mark as duplicate').click();
+  await expect(summary(page).getByText('Already reported', { exact: true })).toBeInViewport({ ratio: 1 });
   await button(page, /Duplicate of #2/).click();
   await expect(button(page, /#1 · .*The mirror is hanging off/)).toBeVisible();
   await expectAccessible(page);

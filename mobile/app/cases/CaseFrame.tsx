@@ -1,3 +1,4 @@
+import { isClosed } from '@vehicle-cases/domain';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -49,6 +50,12 @@ export function CaseFrame({ open, sender, showsEnd, onArrived, children, ...fram
   useEffect(() => {
     if (showsStart) scroll.current?.scrollTo({ y: 0, animated: false });
   }, [showsStart, sender.error, newEvents]);
+
+  // The outcome stands at the top, and the button that led to it may be far below.
+  const closed = isClosed(open.version.status);
+  useEffect(() => {
+    if (closed) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [closed]);
 
   const showEnd = useEffectEvent(() => !showsStart && scroll.current?.scrollToEnd({ animated: false }));
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { DoubleTapShield } from './DoubleTapShield';
@@ -20,6 +21,10 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
     coverBeneath?.(true);
     return () => coverBeneath?.(false);
   }, [coverBeneath]);
+
+  // A browser's Back goes past the modal, which would then stand over another screen.
+  const screen = use(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
 
   return (
     <Modal

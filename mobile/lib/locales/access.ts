@@ -44,7 +44,7 @@ export const access = defineTexts({
       lost: 'The device’s storage is full, so the latest changes to this report would be lost.',
     },
     invite: {
-      email: 'Email address',
+      email: 'Email address (optional)',
       emailHint: 'Of their Google account. Only that account can then use the code.',
       mailedHint: 'Of their Google account. The code is mailed there, and only that account can use it.',
       onlyFor: 'Only for',
@@ -106,7 +106,7 @@ export const access = defineTexts({
       lost: 'Enhetens lagring är full, så de senaste ändringarna i anmälan skulle gå förlorade.',
     },
     invite: {
-      email: 'E-postadress',
+      email: 'E-postadress (valfritt)',
       emailHint: 'Till personens Google-konto. Bara det kontot kan då använda koden.',
       mailedHint: 'Till personens Google-konto. Koden mejlas dit, och bara det kontot kan använda den.',
       onlyFor: 'Bara för',

@@ -37,6 +37,11 @@ describe('an import', () => {
     'NEW 3,,Ford,,',
   ].join('\n');
 
+  it('marks where it has cut a long cell that it quotes', async () => {
+    const { problems } = succeeded(await send(`Reg No.;Year\nLONG 1;${'9'.repeat(41)}`, 'preview=true'));
+    expect(problems).toEqual([{ row: 2, message: expect.stringContaining(`“${'9'.repeat(40)}…”`) }]);
+  });
+
   it('is previewed, saved and logged, and then changes nothing', async () => {
     const preview = succeeded(await send(FILE, 'preview=true&create_depots=true'));
     expect(preview).toMatchObject({

@@ -1,4 +1,5 @@
 import {
+  excerpt,
   IMPORT_FIELDS,
   LISTED_IMPORT_CHANGES,
   messageText,
@@ -41,7 +42,7 @@ export function importResult(
     const cell = field && source.cells[field];
     if (!cell) return cause;
     const { header } = columns.find((column) => column.field === field)!;
-    return `${header} ${language === 'sv' ? '”' : '“'}${cell.slice(0, QUOTED_LENGTH)}”: ${cause}`;
+    return `${header} ${language === 'sv' ? '”' : '“'}${excerpt(cell, QUOTED_LENGTH, 1)}”: ${cause}`;
   }
 
   const created = plan.changes.filter(({ before }) => !before);
