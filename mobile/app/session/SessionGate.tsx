@@ -12,7 +12,7 @@ import { errorText } from '@/store/api/errors';
 import { watchReleases } from '@/store/common/releases';
 import { accessKey, restoreSession, useSession, watchStoredSession } from '@/store/session';
 import { signOut, useMeQuery } from '@/store/session/account';
-import { watchKeptSession } from '@/store/session/kept-session';
+import { watchOfflineCopy } from '@/store/session/offline-copy';
 import { watchRetiredSessions } from '@/store/session/retired-sessions';
 import { watchSignInReturns } from '@/store/session/sign-in';
 import { BareFrame } from '../frame/BareFrame';
@@ -30,7 +30,7 @@ export function SessionGate(): ReactElement {
   useEffect(() => watchStoredSession(), []);
   useEffect(() => watchRetiredSessions(), []);
   useEffect(() => watchSignInReturns(), []);
-  useEffect(() => watchKeptSession(), []);
+  useEffect(() => watchOfflineCopy(), []);
   useEffect(() => watchReleases(), []);
   const { token, me } = useSession();
 
