@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  FlatList,
+  type FlatList,
   Platform,
   StyleSheet,
   useWindowDimensions,
@@ -16,13 +16,8 @@ import { EmptyCard, type EmptyCardProps } from './EmptyCard';
 import { ErrorCard } from './ErrorCard';
 import { ListCell, RowDrawingContext } from './ListCell';
 import { Notice } from './Notice';
+import { RowList } from './RowList';
 import { Skeleton } from './Skeleton';
-
-// By default the list draws ten rows at once, every 50 ms, and each time a browser stands still for them. A phone
-// scrolls on another thread, and would only outrun smaller batches.
-const SMALL_BATCHES = Platform.select({
-  web: { maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 8, scrollEventThrottle: 16 },
-});
 
 // About what a case takes. Where rows are lower, the next batches fill the screen.
 const ROW_HEIGHT = 128;
@@ -71,7 +66,7 @@ export function PagedList<Row>({
   return (
     <View style={styles.fill}>
       <RowDrawingContext value={{ renderRow, style: dense ? styles.denseCell : styles.cell }}>
-        <FlatList
+        <RowList
           {...tuning}
           tabIndex={0}
           data={rows}
@@ -87,7 +82,6 @@ export function PagedList<Row>({
           onEndReachedThreshold={1.5}
           initialNumToRender={rowsOnScreen}
           windowSize={5}
-          {...SMALL_BATCHES}
           refreshing={pulled}
           onRefresh={refresh}
           keyboardShouldPersistTaps="handled"

@@ -1,24 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, useToneStyles } from '@/lib/theme';
 import type { Mark } from '@/lib/theme/marks';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { PlainView } from './Plain';
 
 export function Pill({ tone, icon, label }: Mark): ReactElement {
   const { tint } = useToneStyles(tone);
   return (
-    <View style={[styles.pill, tint]}>
-      <AppIcon name={icon} size={14} tone={tone} />
-      <AppText variant="labelMedium" tone={tone} bold>
+    <PlainView style={[styles.pill, tint]}>
+      <AppIcon plain name={icon} size={14} tone={tone} />
+      <AppText plain variant="labelMedium" tone={tone} bold>
         {label}
       </AppText>
-    </View>
+    </PlainView>
   );
 }
 
 export function PillRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+  return <PlainView style={styles.row}>{children}</PlainView>;
 }
 
 const styles = StyleSheet.create({

@@ -28,7 +28,14 @@ export function PlainText(props: Pick<TextProps, 'style' | 'children' | 'numberO
 }
 
 const styles = StyleSheet.create({
-  view: { display: 'flex', flexDirection: 'column', flexShrink: 0, minWidth: 0, boxSizing: 'border-box' },
+  view: {
+    display: 'flex',
+    alignContent: 'flex-start',
+    flexDirection: 'column',
+    flexShrink: 0,
+    minWidth: 0,
+    boxSizing: 'border-box',
+  },
   text: { whiteSpace: 'pre-wrap', wordWrap: 'break-word' },
   oneLine: { overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap', wordWrap: 'normal' },
   someLines: { display: '-webkit-box', overflow: 'clip', WebkitBoxOrient: 'vertical' },

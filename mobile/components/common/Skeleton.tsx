@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useRowTranslation } from '@/lib/i18n';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { Card } from './Card';
 
 export function Skeleton({ rows = 4 }: { rows?: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>

@@ -87,7 +87,9 @@ export function isoDate(date: Date): string {
 }
 
 export function asDate(when: When): Date {
-  return typeof when === 'string' ? parseISO(when) : when;
+  if (typeof when !== 'string') return when;
+  // The server's times need no parser. A bare date does, since `Date` would take its midnight in UTC.
+  return when.endsWith('Z') ? new Date(when) : parseISO(when);
 }
 
 // Within three days either way, a weekday can mean only one date.

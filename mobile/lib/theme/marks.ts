@@ -1,5 +1,6 @@
-import type { CategoryKind, Flag, Role, Severity, Status } from '@vehicle-cases/domain';
-import { useRowTranslation } from '../i18n';
+import type { CategoryKind, Flag, Language, Role, Severity, Status } from '@vehicle-cases/domain';
+import type { TFunction } from 'i18next';
+import { i18n, useLanguage } from '../i18n';
 import type { ICON_PATHS } from './icons';
 import type { Tone } from './index';
 
@@ -77,22 +78,41 @@ export interface Marks {
   notDrivable: Mark;
 }
 
+const MARKS: Partial<Record<Language, Marks>> = {};
+
 export function useMarks(): Marks {
-  const { t } = useRowTranslation();
+  return marksIn(useLanguage());
+}
+
+/** Made once for each language, since every row of a list draws several. */
+function marksIn(language: Language): Marks {
+  return (MARKS[language] ??= makeMarks(i18n.getFixedT(language)));
+}
+
+function makeMarks(t: TFunction): Marks {
   return {
-    status: (status) => mark(STATUS, status, t(`common.status.${status}`)),
-    duplicate: (mainCase) => mark(DUPLICATE, mainCase, t(`handling.duplicate.status.${mainCase}`)),
-    severity: (severity) => mark(SEVERITY, severity ?? 'none', t(`common.severity.${severity ?? 'none'}`)),
-    kind: (kind) => mark(KIND, kind, t(`common.kind.${kind}`)),
-    flag: (flag) => mark(FLAG, flag, t(`common.flag.${flag}`)),
-    role: (role) => mark(ROLE, role, t(`common.role.${role}`)),
+    status: marksOf(STATUS, (status) => t(`common.status.${status}`)),
+    duplicate: marksOf(DUPLICATE, (mainCase) => t(`handling.duplicate.status.${mainCase}`)),
+    severity: orNone(marksOf(SEVERITY, (severity) => t(`common.severity.${severity}`))),
+    kind: marksOf(KIND, (kind) => t(`common.kind.${kind}`)),
+    flag: marksOf(FLAG, (flag) => t(`common.flag.${flag}`)),
+    role: marksOf(ROLE, (role) => t(`common.role.${role}`)),
     notDrivable: { tone: 'red', icon: 'car-off', label: t('common.notDrivable') },
   };
 }
 
+function orNone(mark: (severity: Severity | 'none') => Mark): Marks['severity'] {
+  return (severity) => mark(severity ?? 'none');
+}
+
 /** A value from a server that is newer than this app is shown plainly, by its own name. */
-function mark<Name extends string>(looks: Looks<Name>, name: Name, label: string): Mark {
-  return name in looks
-    ? { ...looks[name], label }
-    : { tone: 'neutral', icon: 'information-outline', label: name };
+function marksOf<Name extends string>(
+  looks: Looks<Name>,
+  labelOf: (name: Name) => string,
+): (name: Name) => Mark {
+  const made: Partial<Record<Name, Mark>> = {};
+  return (name) =>
+    name in looks
+      ? (made[name] ??= { ...looks[name], label: labelOf(name) })
+      : { tone: 'neutral', icon: 'information-outline', label: name };
 }
