@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createMemoryCaseApi } from '@vehicle-cases/client/memory';
 import { ALWAYS_OPEN, DEFAULT_SLA, SEVERITIES, type Role } from '@vehicle-cases/domain';
 import fc from 'fast-check';
+import '../../../domain/test/seed';
 import { planBulk, type BulkChoice } from '@/lib/bulk/plan';
 
 const member = (role: Role) => ({ id: randomUUID(), role, display_name: role, active: true });
@@ -50,7 +51,9 @@ async function planAndRun(cases: Reports, choice: BulkChoice, actor = manager) {
     if (taken) await calls.act(item.id, { type: 'take', expected_updated_at: item.updated_at });
     if (selected) ids.unshift(item.id);
   }
-  const reviewed = await Promise.all(ids.map(async (id) => ({ item: await calls.get(id), changed: false })));
+  const reviewed = await Promise.all(
+    ids.map(async (id) => ({ item: await api.as(actor.id).get(id), changed: false })),
+  );
   const plan = planBulk(reviewed, choice, actor, new Date(time));
   const results = [];
   for (const step of plan.steps)

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import '../../../domain/test/seed';
 import { advance, TRIAGE_START, upcoming, type TriageProgress } from '@/lib/triage/progress';
 
 const FORTY = Array.from({ length: 40 }, (_, index) => String(index));
