@@ -21,7 +21,7 @@ export function PlainText(props: Pick<TextProps, 'style' | 'children' | 'numberO
   const cut = lines > 1 ? [styles.someLines, { WebkitLineClamp: lines }] : lines === 1 && styles.oneLine;
   const [className, inline] = resolve([styles.text, cut, style]);
   return (
-    <div className={className} style={inline}>
+    <div dir="auto" className={className} style={inline}>
       {children}
     </div>
   );
@@ -37,6 +37,18 @@ const styles = StyleSheet.create({
     boxSizing: 'border-box',
   },
   text: { whiteSpace: 'pre-wrap', wordWrap: 'break-word' },
-  oneLine: { overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap', wordWrap: 'normal' },
-  someLines: { display: '-webkit-box', overflow: 'clip', WebkitBoxOrient: 'vertical' },
+  oneLine: {
+    maxWidth: '100%',
+    overflow: 'hidden',
+    textOverflow: 'ellipsis',
+    whiteSpace: 'nowrap',
+    wordWrap: 'normal',
+  },
+  someLines: {
+    display: '-webkit-box',
+    maxWidth: '100%',
+    overflow: 'clip',
+    textOverflow: 'ellipsis',
+    WebkitBoxOrient: 'vertical',
+  },
 } as unknown as Record<'view' | 'text' | 'oneLine' | 'someLines', TextStyle>);
