@@ -2,6 +2,7 @@
 import { foldText, replay, type CaseEvent } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../server/src/db/database';
+import { trigramBits } from '../server/src/db/trigram-bits';
 import { appendEntries } from '../server/src/ledger/append';
 import { chain } from '../server/test/audit/published-form';
 import type { TestServer } from './server';
@@ -40,7 +41,9 @@ export function rewriteCase(
     const events = await stored.$castTo<CaseEvent>().execute();
     edit(events);
     for (const [place, hash] of chain(events).entries()) events[place]!.hash = hash;
-    const state = replay(events)!;
+    const replayed = replay(events)!;
+    const folded = foldText(replayed.description);
+    const state = { ...replayed, trigram_bits: trigramBits(folded) };
     const columns = sql.join(Object.keys(state).map((name) => sql.ref(name)));
     await sql`delete from case_events where case_id = ${id}`.execute(db);
     await sql`insert into case_events
@@ -49,7 +52,7 @@ export function rewriteCase(
       (select ${columns} from json_populate_record(null::cases, ${JSON.stringify(state)})) where id = ${id}`.execute(
       db,
     );
-    await sql`update case_texts set folded = ${foldText(state.description)}
+    await sql`update case_texts set folded = ${folded}
       where org_id = ${state.org_id} and number = ${state.number}`.execute(db);
   });
 }

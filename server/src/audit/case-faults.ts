@@ -10,6 +10,7 @@ import {
   type Photo,
   type PhotoRecord,
 } from '@vehicle-cases/domain';
+import { trigramBits } from '../db/trigram-bits';
 import type { PhotoStore } from '../photos/store';
 import { sha256 } from '../platform/hash';
 import type { CaseRecord, StoredPhoto } from './records';
@@ -40,7 +41,11 @@ function rowFaults(row: CaseState, replayed: CaseState): string[] {
 
 /** A changed copy would hide the case from search. */
 function searchFaults({ searchText }: CaseRecord, { description, reporter_id }: CaseState): string[] {
-  const same = searchText?.folded === foldText(description) && searchText.reporter_id === reporter_id;
+  const folded = foldText(description);
+  const same =
+    searchText?.folded === folded &&
+    searchText.reporter_id === reporter_id &&
+    searchText.trigram_bits === trigramBits(folded);
   return same ? [] : ['its text for search has been changed or removed'];
 }
 

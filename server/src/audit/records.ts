@@ -11,6 +11,7 @@ const BATCH_SIZE = 100;
 const LEAF_HASH = sql`encode(substring(hashes for 32), 'hex')`;
 
 export type StoredPhoto = Photo & { is_due: boolean };
+type SearchText = Tables['case_texts'] & Pick<Tables['cases'], 'trigram_bits'>;
 
 /** All that the database holds of one case. */
 export interface CaseRecord {
@@ -19,7 +20,7 @@ export interface CaseRecord {
   notes: StoredNote[];
   /** `is_due` while an erased photo waits to leave the store. */
   photos: StoredPhoto[];
-  searchText?: Tables['case_texts'];
+  searchText?: SearchText;
   /** What the ledger has, by an event's `seq` or a note's `id`. */
   leaves: Map<number | string, StoredLeaf>;
 }
@@ -38,7 +39,7 @@ export async function withRecords(db: Db, orgId: string, rows: CaseState[]): Pro
     ),
     runPlanned(
       db,
-      sql<Tables['case_texts']>`select * from case_texts
+      sql<SearchText>`select case_texts.*, trigram_bits from case_texts join cases using (org_id, number)
         where org_id = ${orgId} and number = any(${rows.map(({ number }) => number)}::integer[])`,
     ),
     runPlanned(

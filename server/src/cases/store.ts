@@ -15,6 +15,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { MEMBER_COLUMNS, STAFF_COLUMNS, STATE_COLUMNS } from '../db/case-columns';
 import type { Db } from '../db/database';
 import { runPrepared } from '../db/prepared';
+import { trigramBits } from '../db/trigram-bits';
 import { refuse } from '../platform/errors';
 import type { ChangeFeed } from '../platform/feed';
 import { sha256 } from '../platform/hash';
@@ -89,8 +90,12 @@ export function insertCases(states: CaseState[]): RawBuilder<unknown> {
   return sql`with searchable as (
       insert into case_texts select * from json_populate_recordset(null::case_texts, ${JSON.stringify(texts)})
     )
-    insert into cases (${STATE})
-    select ${STATE} from json_populate_recordset(null::cases, ${JSON.stringify(states)})`;
+    insert into cases (${STATE}, trigram_bits)
+    select ${STATE}, trigram_bits from json_populate_recordset(null::cases, ${JSON.stringify(states.map(withBits))})`;
+}
+
+function withBits(state: CaseState): CaseState & { trigram_bits: string } {
+  return { ...state, trigram_bits: trigramBits(foldText(state.description)) };
 }
 
 /** Writes every column that differs. The database refuses one that the member may not change. */
@@ -100,9 +105,10 @@ function updateCase(before: CaseState, state: CaseState): RawBuilder<unknown> {
   );
   // Two fixed lists serve nearly every change, which keeps the prepared statements few.
   const fixed = [MEMBER_COLUMNS, STAFF_COLUMNS].find((list) => changed.every((name) => list.includes(name)));
-  const columns = columnList(fixed ?? changed);
+  const columns = columnList(fixed ?? [...changed, 'trigram_bits']);
+  const row = fixed ? state : withBits(state);
   return sql`update cases
-    set (${columns}) = (select ${columns} from json_populate_record(null::cases, ${JSON.stringify(state)}))
+    set (${columns}) = (select ${columns} from json_populate_record(null::cases, ${JSON.stringify(row)}))
     where id = ${state.id} and org_id = ${state.org_id}`;
 }
 

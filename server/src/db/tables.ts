@@ -95,8 +95,14 @@ export interface Tables extends AlertTables, ErasureTables, LedgerTables {
   used_id_tokens: { token_hash: string; expires_at: string };
   invite_failures: { account_hash: string; failed_at: string; counts_for_server: boolean };
 
-  /** `priority` is the `priorityRank` of the case, and `due_order` its deadline or `NO_DEADLINE`. */
-  cases: CaseState & { priority: GeneratedAlways<number>; due_order: GeneratedAlways<string> };
+  cases: CaseState & {
+    /** The `priorityRank` of the case. */
+    priority: GeneratedAlways<number>;
+    /** Its deadline, or `NO_DEADLINE`. */
+    due_order: GeneratedAlways<string>;
+    /** The `trigramBits` of its folded description. */
+    trigram_bits: string;
+  };
   case_counters: { org_id: string; last_number: number; last_created_at: string | null };
   /** `folded` is the `foldText` of the description. */
   case_texts: { org_id: string; number: number; reporter_id: string; folded: string };

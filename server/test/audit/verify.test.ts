@@ -124,6 +124,7 @@ describe('with the guards switched off by the owner', () => {
     "update case_texts set folded = 'nothing'",
     'update case_texts set reporter_id = gen_random_uuid()',
     'delete from case_texts',
+    'update cases set trigram_bits = 0::bit(128)',
   ])('hiding a case from search (%s) names it', async (statement) => {
     await tamper(`${statement} where org_id = '${org.id}' and number = 2`);
     expect(await newFaults()).toEqual(about('its text for search has been changed or removed'));

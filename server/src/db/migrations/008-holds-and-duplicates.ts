@@ -1,6 +1,14 @@
+import { sql } from 'kysely';
+import type { Db } from '../transaction';
 import { FIGURES_OF_OLD_CASES } from './008-figures-of-old-cases';
+import { refoldOldCases } from './008-texts-of-old-cases';
 
-export const holdsAndDuplicates = `
+export async function holdsAndDuplicates(db: Db): Promise<void> {
+  await refoldOldCases(db);
+  await sql.raw(SCRIPT).execute(db);
+}
+
+const SCRIPT = `
 alter table categories add column suggested_severity text
   check (suggested_severity in ('critical', 'high', 'medium', 'low'));
 alter table vehicles add column fleet_number text;
@@ -32,6 +40,7 @@ alter table cases
   add column last_flagged_at timestamptz(3),
   add column taken_by uuid,
   add column closed_by uuid,
+  add column trigram_bits bit(128),
   add column status_history jsonb not null default '[]',
   add column raised_flags jsonb not null default '[]';
 
@@ -41,9 +50,14 @@ update cases c set
   off_road_since = case when not drivable and closed_at is null then coalesce(
     (select created_at from case_events where case_id = c.id and type = 'reopened' order by seq desc limit 1),
     created_at) end,
+  -- A case whose text was removed behind the server's back must not stop the upgrade. The audit names it.
+  trigram_bits = coalesce(
+    (select trigram_bits from old_case_bits where org_id = c.org_id and number = c.number), 0::bit(128)),
   ${FIGURES_OF_OLD_CASES};
+drop table old_case_bits;
 
 alter table cases
+  alter trigram_bits set not null,
   add column priority smallint not null generated always as (
     case severity when 'critical' then 0 when 'high' then 3 when 'medium' then 4 when 'low' then 5
       else case when off_road_since is null then 2 else 1 end end

@@ -1,9 +1,7 @@
-import { foldText, vehicleSearchKey } from '@vehicle-cases/domain';
+import { vehicleSearchKey } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
-import { runPlanned } from '../prepared';
 import type { Db } from '../transaction';
-
-const BATCH_SIZE = 5000;
+import { inBatches } from './batches';
 
 const CASES_WITH_TEXT = `
 -- Row security keeps LIKE off the trigram index, so this runs as the owner and applies the same limits itself.
@@ -23,7 +21,7 @@ begin
     using caller_org(), case when not caller_is_staff() then caller_member() end;
 end $$`;
 
-/** Folds the stored texts again, as today's search compares them. */
+/** Makes the vehicles' keys again, as today's search compares them. */
 export async function searchByWords(db: Db): Promise<void> {
   await sql.raw(CASES_WITH_TEXT).execute(db);
   await inBatches<{ id: string; registration: string }>(
@@ -37,25 +35,4 @@ export async function searchByWords(db: Db): Promise<void> {
       );
     },
   );
-  const texts =
-    'select org_id, number, description, folded from cases join case_texts using (org_id, number)';
-  await inBatches<{ description: string; folded: string }>(db, texts, (rows) => {
-    const changed = rows.flatMap(({ description, ...row }) => {
-      const folded = foldText(description);
-      return folded === row.folded ? [] : { ...row, folded };
-    });
-    return sql`update case_texts old set folded = new.folded
-      from json_populate_recordset(null::case_texts, ${JSON.stringify(changed)}) new
-      where (old.org_id, old.number) = (new.org_id, new.number)`.execute(db);
-  });
-}
-
-async function inBatches<Row>(db: Db, query: string, work: (rows: Row[]) => Promise<unknown>): Promise<void> {
-  await sql.raw(`declare batches no scroll cursor for ${query}`).execute(db);
-  for (;;) {
-    const rows = await runPlanned(db, sql.raw<Row>(`fetch ${BATCH_SIZE} from batches`));
-    if (rows.length === 0) break;
-    await work(rows);
-  }
-  await sql`close batches`.execute(db);
 }

@@ -1,12 +1,12 @@
 export const indexes = `
--- Open cases: the queue, Mine and Overview.
+-- Open cases: the queue, Mine and Overview. A search reads trigram_bits from the indexes of the everyday lists.
 create index cases_open_by_priority on cases (org_id, priority, created_at, number)
-  include (status, depot_id, due_at, vehicle_id, waiting_until, half_time_at) where closed_at is null;
+  include (status, depot_id, due_at, vehicle_id, waiting_until, half_time_at, trigram_bits) where closed_at is null;
 create index cases_open_by_depot on cases (depot_id, priority, created_at, number)
   include (org_id, status, due_at, vehicle_id, waiting_until, half_time_at) where closed_at is null;
 create index cases_open_by_assignee on cases (org_id, assignee_id, priority, created_at, number) include (depot_id)
   where closed_at is null and assignee_id is not null;
-create index cases_open_by_age on cases (org_id, created_at, number) where closed_at is null;
+create index cases_open_by_age on cases (org_id, created_at, number) include (trigram_bits) where closed_at is null;
 create index cases_new_by_priority on cases (org_id, priority, created_at, number) where status = 'new';
 create index cases_new_by_depot on cases (depot_id, priority, created_at, number) where status = 'new';
 -- In the order by deadline, most open cases come after all the closed ones.
@@ -16,7 +16,8 @@ create index cases_open_by_deadline on cases
 
 -- Filtered lists. A filter on a key is tested within the index's page, several times faster than one on an included
 -- column.
-create index cases_by_priority on cases (org_id, priority, created_at, number, closed_at, vehicle_id, category_id, status);
+create index cases_by_priority on cases (org_id, priority, created_at, number, closed_at, vehicle_id, category_id, status)
+  include (trigram_bits);
 create index cases_by_deadline on cases
   (org_id, due_order, number, priority, created_at, closed_at, depot_id, vehicle_id, category_id, status);
 create index cases_by_category on cases
@@ -34,12 +35,12 @@ create index cases_flagged_by_priority on cases
 
 -- Statistics read all that they need from these.
 create index cases_by_age on cases (org_id, created_at, number)
-  include (depot_id, vehicle_id, category_id, due_at, closed_at, status, duplicate_of);
+  include (depot_id, vehicle_id, category_id, due_at, closed_at, status, duplicate_of, trigram_bits);
 create index cases_by_depot on cases (org_id, depot_id, priority, created_at, number) include (
   vehicle_id, category_id, first_rated_at, first_assigned_at, due_at, due_order, closed_at, status, lasting_flags,
   duplicate_of, queue_ms, not_started_ms, work_ms, waiting_ms);
 create index cases_by_closing on cases (org_id, closed_at, number)
-  include (depot_id, vehicle_id, created_at, due_at, closed_ms, status, closed_by, duplicate_of)
+  include (depot_id, vehicle_id, created_at, due_at, closed_ms, status, closed_by, duplicate_of, trigram_bits)
   where closed_at is not null;
 create index cases_by_taking on cases (org_id, first_assigned_at) include (taken_by, depot_id, duplicate_of)
   where taken_by is not null;
