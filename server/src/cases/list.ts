@@ -10,6 +10,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned, runPrepared } from '../db/prepared';
+import { LastRead } from '../db/transaction';
 import { pageOf } from '../platform/cursor';
 import type { Caller } from '../platform/sessions';
 import { NAME_JOINS, NAMED_CASE } from './columns';
@@ -28,6 +29,18 @@ export async function listCases(
   now: Date,
   size = PAGE_SIZE,
 ): Promise<Page<CaseRow>> {
+  const list = await endWithList(db, caller, query, now, size);
+  return list instanceof LastRead ? list.present(await runPrepared(db, list.statement)) : list;
+}
+
+/** The same, as the last thing that a transaction does. */
+export async function endWithList(
+  db: Db,
+  caller: Caller,
+  query: CaseQuery,
+  now: Date,
+  size = PAGE_SIZE,
+): Promise<Page<CaseRow> | LastRead<Page<CaseRow>>> {
   const limit = size + 1;
   const selection = selectionOf(caller, query, now);
   const { order } = selection;
@@ -37,19 +50,22 @@ export async function listCases(
     named(sql`(
       select * from cases c where c.org_id = ${caller.org_id} and c.number = any(${numbers}) limit ${sql.lit(limit)})`);
 
-  let rows: NamedCase[];
+  const present = (rows: unknown[]): Page<CaseRow> => {
+    const viewpoint = viewpointOf(caller, now);
+    return pageOf(
+      rows.map((row) => presentCase(row as NamedCase, viewpoint)),
+      size,
+      order.keyOf,
+    );
+  };
+
   if (query.q) {
     const isEveryday = isEverydayList({ ...query, q: undefined });
     const numbers = await searchNumbers(db, query.q, selection, limit, isEveryday);
-    rows = numbers.length === 0 ? [] : await runPrepared(db, numbered(numbers));
-  } else if (isEverydayList(query)) rows = await runPrepared(db, named(firstCases(selection, limit)));
-  else rows = await runPlanned(db, numbered(sql`array(${firstNumbers(selection, limit)})`));
-  const viewpoint = viewpointOf(caller, now);
-  return pageOf(
-    rows.map((row) => presentCase(row, viewpoint)),
-    size,
-    order.keyOf,
-  );
+    return numbers.length === 0 ? present([]) : new LastRead(numbered(numbers), present);
+  }
+  if (isEverydayList(query)) return new LastRead(named(firstCases(selection, limit)), present);
+  return present(await runPlanned(db, numbered(sql`array(${firstNumbers(selection, limit)})`)));
 }
 
 /** The queue, Mine, Home and History. Other filters come in too many shapes, and their best plan varies by value. */

@@ -21,7 +21,7 @@ import { asCaller, idParams, type Routes } from '../platform/routes';
 import { act } from './act';
 import { endWithCase } from './detail';
 import { exportCase } from './export';
-import { isEverydayList, listCases } from './list';
+import { endWithList, isEverydayList } from './list';
 import { addNote } from './notes';
 import { readOverview } from './overview';
 import { fileReport } from './report';
@@ -120,7 +120,7 @@ export const caseRoutes: Routes = async (app, services) => {
         response: { 200: pageSchema(caseRowSchema) },
       },
     },
-    (request) => asCaller(services, request, (db, caller) => listCases(db, caller, request.query, clock())),
+    (request) => asCaller(services, request, (db, caller) => endWithList(db, caller, request.query, clock())),
   );
 
   app.get(
