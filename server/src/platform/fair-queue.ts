@@ -13,6 +13,8 @@ export interface QueueLimits {
   waitingEach: number;
 }
 
+export type Step = <T>(work: () => Promise<T>) => Promise<T>;
+
 /**
  * Shares something scarce between organisations. Work waits in its organisation's own queue, which lets only a few
  * into the common one. So the organisations take turns, however much each has waiting.
@@ -26,14 +28,19 @@ export class FairQueue {
   }
 
   /** Refuses at once if the organisation's queue is full. */
-  async run<T>(orgId: string, work: () => Promise<T>): Promise<T> {
+  run<T>(orgId: string, work: () => Promise<T>): Promise<T> {
+    return this.runInSteps(orgId, (step) => step(work));
+  }
+
+  /** For work that waits between its steps. Meanwhile it keeps its organisation's place, but no common one. */
+  async runInSteps<T>(orgId: string, work: (step: Step) => Promise<T>): Promise<T> {
     const { runningEach, waitingEach } = this.limits;
     const own = this.own.get(orgId) ?? { limit: pLimit(runningEach), count: 0 };
     if (own.count >= runningEach + waitingEach) refuseAsBusy();
     this.own.set(orgId, own);
     own.count++;
     try {
-      return await own.limit(() => this.common(work));
+      return await own.limit(work, this.common);
     } finally {
       if (--own.count === 0) this.own.delete(orgId);
     }

@@ -1,11 +1,15 @@
+import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
-import { FairQueue, refuseAsBusy, type QueueLimits } from './fair-queue';
+import { FairQueue, refuseAsBusy, type QueueLimits, type Step } from './fair-queue';
 import { bearerOf, confirmAccess } from './guard';
 
 interface QueueRules extends QueueLimits {
   /** Reading the session again would cost about as much as the work, so a brief wait goes without. */
   isQuick?: true;
-  /** The answer is large, so its turn lasts until the caller has it. The handler must return it, not send it. */
+  /**
+   * The answer is large, so it keeps its organisation's place until the caller has it. A slow reader holds no common
+   * place. The handler must return a `FileBody`, not send it.
+   */
   sendsFile?: true;
 }
 
@@ -23,6 +27,9 @@ export const QUEUES = {
   exports: { running: 4, runningEach: 2, waitingEach: 30, sendsFile: true },
   imports: { running: 2, runningEach: 1, waitingEach: 10 },
 } satisfies Record<string, QueueRules>;
+
+/** All the bytes, or what makes them piece by piece. Each piece then waits for a turn of its own. */
+type FileBody = Buffer | AsyncIterator<Uint8Array>;
 
 type QueueName = keyof typeof QUEUES;
 
@@ -48,13 +55,16 @@ export function queueRoutes(app: FastifyInstance): void {
       const name = typeof queue === 'string' ? queue : queue(request);
       const { isQuick, sendsFile }: QueueRules = QUEUES[name];
       const arrived = performance.now();
-      return queues.get(name)!.run(queueKeyOf(request), async () => {
+      const handle = async (): Promise<unknown> => {
         if (!isQuick || performance.now() - arrived > BRIEF_WAIT_MS) {
           dropIfAbandoned(request);
           await confirmAccess(request);
         }
-        const answer = await handler.call(this, request, reply);
-        return sendsFile ? sendWhole(reply, answer) : answer;
+        return handler.call(this, request, reply);
+      };
+      return queues.get(name)!.runInSteps(queueKeyOf(request), async (step) => {
+        const answer = await step(handle);
+        return sendsFile ? sendWhole(reply, answer as FileBody, step) : answer;
       });
     };
   });
@@ -85,9 +95,14 @@ export function answerEnded({ raw, request: { socket } }: FastifyReply): Promise
   });
 }
 
-function sendWhole(reply: FastifyReply, answer: unknown): Promise<void> {
+function sendWhole(reply: FastifyReply, body: FileBody, step: Step): Promise<void> {
   const ended = answerEnded(reply);
   reply.raw.setTimeout(STALLED_READER_MS, () => reply.raw.destroy());
-  reply.send(answer);
+  reply.send(Buffer.isBuffer(body) ? body : inSteps(body, step));
   return ended;
+}
+
+function inSteps(pieces: AsyncIterator<Uint8Array>, step: Step): Readable {
+  const next = (): ReturnType<typeof pieces.next> => step(() => pieces.next());
+  return Readable.from({ [Symbol.asyncIterator]: () => ({ next }) }, { objectMode: false });
 }

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { WORKBOOK_TYPE, type Language } from '@vehicle-cases/domain';
 import type { FastifyReply } from 'fastify';
@@ -27,14 +26,18 @@ const YES = { en: 'Yes', sv: 'Ja' };
 const NO = { en: 'No', sv: 'Nej' };
 
 export const workbookResponse = {
-  content: { [WORKBOOK_TYPE]: { schema: z.custom<Readable>().meta({ type: 'string', format: 'binary' }) } },
+  content: {
+    [WORKBOOK_TYPE]: {
+      schema: z.custom<AsyncIterator<Uint8Array>>().meta({ type: 'string', format: 'binary' }),
+    },
+  },
 };
 
 /** The body of an answer that is a workbook. If a batch fails, the connection is cut, so no part passes for the whole. */
 export function workbookBody<Row>(
   reply: FastifyReply,
   { fileName, title, columns, batches }: Workbook<Row>,
-): Readable {
+): AsyncIterator<Uint8Array> {
   const language = languageOf(reply.request);
 
   function cellOf(value: ReturnType<Column<Row>['of']>): Cell {
@@ -53,7 +56,5 @@ export function workbookBody<Row>(
 
   reply.type(WORKBOOK_TYPE).header('Content-Disposition', `attachment; filename="${fileName}"`);
   const headings = columns.map((column) => ({ heading: column[language], width: column.width }));
-  return Readable.from(xlsxChunks({ name: title[language], columns: headings, batches: cells() }), {
-    objectMode: false,
-  });
+  return xlsxChunks({ name: title[language], columns: headings, batches: cells() });
 }

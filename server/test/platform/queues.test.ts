@@ -23,15 +23,15 @@ beforeEach(async () => {
   [busy, other] = [await makeOrganisation(server), await makeOrganisation(server)];
 });
 
-/** Keeps this member's transactions from starting, so that each of their requests holds its place. */
-function holdUp(person: Person) {
+/** Keeps these members' transactions from starting, so that each of their requests holds its place. */
+function holdUp(...people: Person[]) {
   const { asMember } = server.database;
   let release!: () => void;
   const released = new Promise<void>((resolve) => (release = resolve));
   const begun: string[] = [];
   const spy = vi.spyOn(server.database, 'asMember').mockImplementation(async (member, work) => {
     begun.push(member.id);
-    if (member.id === person.id) await released;
+    if (people.some(({ id }) => id === member.id)) await released;
     return asMember(member, work);
   });
   onTestFinished(() => (release(), spy.mockRestore()));
@@ -133,23 +133,50 @@ test('a request whose caller has gone by its turn is not run', async () => {
   expect(held.begunBy(busy.admin)).toBe(0);
 });
 
+async function photoPath(org: TestOrganisation) {
+  const photo = succeeded(await upload(org.reporter, await reportCase(org)));
+  return `/cases/${photo.case_id}/photos/${photo.id}`;
+}
+
+/** The admin asks on a connection that the manager has asked on first. While the manager is held up, nothing is read. */
+function askBehindManager({ admin, manager }: TestOrganisation, path: string) {
+  const get = (target: string, { token }: Person) =>
+    `GET ${target} HTTP/1.1\r\nHost: a\r\nAuthorization: Bearer ${token}\r\n\r\n`;
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  onTestFinished(() => void socket.destroy());
+  socket.write(get('/cases', manager) + get(path, admin));
+  return socket;
+}
+
+test.each([
+  ['exports', async () => '/exports/vehicles.xlsx'],
+  ['downloads', photoPath],
+] as const)('%s that are not being read hold up only their own organisation', async (name, pathOf) => {
+  const { running, runningEach } = QUEUES[name];
+  const waiter = await busy.addPerson('admin');
+  const slow = [busy];
+  while (slow.length * runningEach < running) slow.push(await makeOrganisation(server));
+  const paths = await Promise.all(slow.map(pathOf));
+  const held = holdUp(...slow.map(({ manager }) => manager));
+  for (const [index, org] of slow.entries()) {
+    for (let place = 0; place < runningEach; place++) askBehindManager(org, paths[index]!);
+    await soon(() => expect(held.begunBy(org.admin)).toBe(runningEach));
+  }
+  const own = waiter.call('GET', paths[0]!);
+
+  expect((await other.admin.call('GET', await pathOf(other))).status).toBe(200);
+  expect(held.begunBy(waiter)).toBe(0);
+  held.release();
+  expect((await own).status).toBe(200);
+});
+
 test('downloads that are cut off give back their places, also those that shared a connection', async () => {
-  const photo = succeeded(await upload(busy.reporter, await reportCase(busy)));
-  const path = `/cases/${photo.case_id}/photos/${photo.id}`;
-  const { runningEach } = QUEUES.downloads;
+  const path = await photoPath(busy);
   const held = holdUp(busy.manager);
-  const asAdmin = `GET ${path} HTTP/1.1\r\nHost: a\r\nAuthorization: Bearer ${busy.admin.token}\r\n\r\n`;
-  // The first answer is held up, so the second has to wait behind it.
-  const pair = `GET /cases HTTP/1.1\r\nHost: a\r\nAuthorization: Bearer ${busy.manager.token}\r\n\r\n${asAdmin}`;
   const got = vi.spyOn(server.photoStore, 'get');
   onTestFinished(() => got.mockRestore());
-  const sockets = Array.from({ length: runningEach }, () =>
-    connect(Number(new URL(server.url).port), '127.0.0.1'),
-  );
-  for (const [place, socket] of sockets.entries()) {
-    socket.write(pair);
-    await soon(() => expect(got).toHaveResolvedTimes(place + 1));
-  }
+  const sockets = Array.from({ length: QUEUES.downloads.runningEach }, () => askBehindManager(busy, path));
+  await soon(() => expect(got).toHaveResolvedTimes(sockets.length));
   for (const socket of sockets) socket.destroy();
   held.release();
   expect((await busy.handler.call('GET', path)).status).toBe(200);
