@@ -21,6 +21,8 @@ export class Stream {
       // Kept alive, the connection of a stream that ends during a shutdown would hold it up.
       connection: 'close',
     });
+    // Sent with the first text, they would stay in memory as the many small strings that they were joined from.
+    this.response.flushHeaders();
     this.send(OPENING);
   }
 

@@ -7,6 +7,9 @@ const FORMATS = {
   png: { start: /^\x89PNG\r\n/, extras: /eXIf|tEXt|iTXt|zTXt|caBX|acTL|IEND.{5}/s, end: 'IEND\xaeB`\x82' },
 };
 const QUALITIES = [90, 75, 50, 25];
+const MAX_TURNED_WHOLE_BYTES = 20_000_000;
+// From a quality of 90, libvips keeps all the colour and the tiles are several times as large.
+const TILES = { tile: true, compression: 'jpeg', quality: 89 } as const;
 
 export type Extension = keyof typeof FORMATS;
 
@@ -23,6 +26,11 @@ export function readHeader(bytes: Buffer): Promise<Metadata> {
   return sharp(bytes, { limitInputPixels: false, failOn: 'error' }).metadata();
 }
 
+/** What it takes to hold the image whole in order to turn it. Nothing if it is upright. */
+export function bytesToTurn({ width, height, channels, depth, orientation = 1 }: Metadata): number {
+  return orientation > 1 ? width * height * channels * (depth === 'ushort' ? 2 : 1) : 0;
+}
+
 /** Gives the image upright and without metadata: the same bytes if it is so already. Null if it is not whole. */
 export function decodeImage(bytes: Buffer, maxBytes: number): Promise<Buffer | null> {
   const { extras, end } = FORMATS[extensionOf(bytes)!];
@@ -36,14 +44,26 @@ async function readToEnd(bytes: Buffer): Promise<Buffer> {
   return bytes;
 }
 
-async function reencode(upload: Buffer, maxBytes: number, [quality, ...lower] = QUALITIES): Promise<Buffer> {
-  const jpeg = await decoder(upload)
-    .autoOrient()
-    .flatten({ background: 'white' })
-    // Optimised coding would hold the whole image in memory once more.
-    .jpeg({ quality, optimiseCoding: false })
-    .toBuffer();
-  return jpeg.length > maxBytes && lower.length > 0 ? reencode(upload, maxBytes, lower) : jpeg;
+async function reencode(upload: Buffer, maxBytes: number): Promise<Buffer> {
+  const header = await readHeader(upload);
+  const image = decoder(upload).flatten({ background: 'white' });
+  const turnable = bytesToTurn(header) > MAX_TURNED_WHOLE_BYTES ? await inTiles(image, header) : image;
+  return encodeWithin(turnable.autoOrient(), maxBytes);
+}
+
+/** A JPEG or PNG can only be read from the top. Tiles are read in any order, and stay compressed until then. */
+async function inTiles(image: Sharp, { orientation }: Metadata): Promise<Sharp> {
+  return sharp(await image.withMetadata({ orientation }).tiff(TILES).toBuffer(), { sequentialRead: false });
+}
+
+async function encodeWithin(
+  image: Sharp,
+  maxBytes: number,
+  [quality, ...lower] = QUALITIES,
+): Promise<Buffer> {
+  // Optimised coding would hold the whole image in memory once more.
+  const jpeg = await image.jpeg({ quality, optimiseCoding: false }).toBuffer();
+  return jpeg.length > maxBytes && lower.length > 0 ? encodeWithin(image, maxBytes, lower) : jpeg;
 }
 
 function decoder(bytes: Buffer): Sharp {

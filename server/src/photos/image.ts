@@ -1,8 +1,8 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, refusal, type Refusal } from '@vehicle-cases/domain';
 import type { Metadata } from 'sharp';
 import { FairQueue } from '../platform/fair-queue';
-import { nodeProgram, runNode } from '../platform/node-program';
-import { decodeImage, extensionOf, readHeader, type Extension } from './decode';
+import { childProcesses, nodeProgram, runNode } from '../platform/node-program';
+import { bytesToTurn, decodeImage, extensionOf, readHeader, type Extension } from './decode';
 
 const MAX_SIDE = 16_384;
 const MAX_HELD_BYTES = 80_000_000;
@@ -20,7 +20,6 @@ export interface Image {
 
 // A large photo can take seconds, which no small one should have to wait for.
 const smallPhotos = new FairQueue({ running: 1, runningEach: 1, waitingEach: Infinity });
-const largePhotos = new FairQueue({ running: 1, runningEach: 1, waitingEach: Infinity });
 
 /**
  * An upload as it will be stored: whole, upright and without metadata. One that is so already is not touched.
@@ -40,7 +39,7 @@ export async function prepareImage(
   }
 
   const isSmall = pixels <= SMALL.pixels && held <= SMALL.heldBytes;
-  const bytes = await (isSmall ? smallPhotos : largePhotos).run(orgId, () => {
+  const bytes = await (isSmall ? smallPhotos : childProcesses).run(orgId, () => {
     onTurn();
     return isSmall ? decodeImage(upload, MAX_PHOTO_BYTES) : decodeApart(upload);
   });
@@ -49,14 +48,13 @@ export async function prepareImage(
   return { bytes, extension: extensionOf(bytes)!, width, height };
 }
 
-/** Most images pass through a few rows at a time. A progressive one is held whole, and so is one to be turned. */
+/** Most images pass through a few rows at a time. A progressive one is held whole, and one to be turned may be. */
 function heldBytes(header: Metadata): number {
-  const { width, height, channels, depth, chromaSubsampling, isProgressive, orientation = 1 } = header;
+  const { width, height, channels, depth, chromaSubsampling, isProgressive } = header;
   const samples = chromaSubsampling === '4:2:0' ? channels / 2 : channels;
   const bytesPerSample = header.format === 'jpeg' || depth === 'ushort' ? 2 : 1;
   const toDecode = isProgressive ? samples * bytesPerSample : 0;
-  const toTurn = orientation > 1 ? channels * (depth === 'ushort' ? 2 : 1) : 0;
-  return width * height * (toDecode + toTurn);
+  return width * height * toDecode + bytesToTurn(header);
 }
 
 /** In a process of its own. glibc would keep a large photo's memory for good, once for each thread that had one. */

@@ -2,10 +2,16 @@ import { execFile } from 'node:child_process';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { FairQueue } from './fair-queue';
 
 const LIMITS = { timeout: 20_000, maxBuffer: 16 * 1024 * 1024, killSignal: 'SIGKILL' } as const;
-// Has glibc give large blocks back as soon as they are freed.
-const ENVIRONMENT = { MALLOC_MMAP_THRESHOLD_: '131072' };
+// Has glibc give large blocks back as soon as they are freed, and lets each thread use what another has freed.
+const ENVIRONMENT = { MALLOC_MMAP_THRESHOLD_: '131072', MALLOC_ARENA_MAX: '1' };
+// V8 would let its space for new objects grow to 32 MB, and these short programs are no quicker for it.
+const NODE_OPTIONS = ['--max-semi-space-size=1'];
+
+/** Where a request waits to call `runNode`. The server has one child at a time, so their memory never adds up. */
+export const childProcesses = new FairQueue({ running: 1, runningEach: 1, waitingEach: Infinity });
 
 /**
  * The path and Node's options for a program that lies beside the module at `besideUrl`. The package runs as
@@ -21,7 +27,7 @@ export function nodeProgram(name: string, besideUrl: string): { path: string; ex
 
 /** Runs Node on this input, with limits on its time and output and none of the server's settings. Gives its output. */
 export async function runNode(args: string[], input: Buffer): Promise<Buffer> {
-  const running = promisify(execFile)(process.execPath, args, {
+  const running = promisify(execFile)(process.execPath, [...NODE_OPTIONS, ...args], {
     ...LIMITS,
     env: ENVIRONMENT,
     encoding: 'buffer',

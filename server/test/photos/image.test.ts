@@ -87,16 +87,42 @@ describe('an image that is accepted', () => {
   });
 
   test.each([
-    [1, 3000, 1500, 'top left'],
-    [3, 3000, 1500, 'bottom right'],
-    [6, 1500, 3000, 'top right'],
+    [1, 3010, 2310, 'top left'],
+    [3, 3010, 2310, 'bottom right'],
+    [6, 2310, 3010, 'top right'],
   ])(
-    'keeps all its pixels when it is large, with orientation %i',
+    'keeps all its pixels and loses its place when it is large, with orientation %i',
     async (orientation, width, height, corner) => {
-      const image = await accepted(await picture(3000, 1500).withMetadata({ orientation }).jpeg().toBuffer());
+      const upload = await picture(3010, 2310)
+        .withExif(PLACE)
+        .withMetadata({ orientation })
+        .jpeg()
+        .toBuffer();
+      const image = await accepted(upload);
       expect([image.width, image.height, await redCorner(image.bytes)]).toEqual([width, height, corner]);
+      expect([upload, image.bytes].map((bytes) => bytes.includes('Sample phone'))).toEqual([true, false]);
     },
   );
+
+  test.each([
+    ['a JPEG in Display P3', () => picture(3010, 2310).withIccProfile('p3').jpeg()],
+    ['a CMYK JPEG', () => picture(3010, 2310).withIccProfile('cmyk').toColourspace('cmyk').jpeg()],
+    [
+      'a 16-bit PNG with transparency',
+      () => picture(2000, 1500).ensureAlpha(0.5).toColourspace('rgb16').png(),
+    ],
+  ])('looks the same when it is %s, too large to be turned whole', async (_, source) => {
+    const upload = await source().withMetadata({ orientation: 7 }).toBuffer();
+    const [turnedWhole, stored] = await Promise.all([
+      sharp(upload).autoOrient().flatten({ background: 'white' }).raw().toBuffer(),
+      accepted(upload).then(({ bytes }) => sharp(bytes).raw().toBuffer()),
+    ]);
+    let difference = 0;
+    for (let place = 0; place < stored.length; place++)
+      difference += Math.abs(stored[place]! - turnedWhole[place]!);
+    expect(stored.length).toBe(turnedWhole.length);
+    expect(difference / stored.length).toBeLessThan(3);
+  });
 
   test('may have exactly 25 megapixels', async () => {
     expect(await accepted(await blank(5000, 5000).jpeg().toBuffer())).toMatchObject({ width: 5000 });
@@ -137,7 +163,10 @@ describe('an image that is refused', () => {
   test('is a large JPEG cut short', async () => {
     const whole = await picture(3000, 1500).jpeg().toBuffer();
     expect(await accepted(whole)).toEqual({ bytes: whole, extension: 'jpg', width: 3000, height: 1500 });
-    expect(await prepare(whole.subarray(0, -2000))).toMatchObject({ refusal: { code: 'invalid_photo' } });
+    const onItsSide = await picture(3010, 2310).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+    for (const upload of [whole, onItsSide]) {
+      expect(await prepare(upload.subarray(0, -2000))).toMatchObject({ refusal: { code: 'invalid_photo' } });
+    }
   });
 
   test('is a PNG with a piece missing from its middle', async () => {

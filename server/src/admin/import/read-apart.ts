@@ -1,8 +1,7 @@
 import type { ExecFileException } from 'node:child_process';
 import { MAX_IMPORT_ROWS, refusal, type MessageKey } from '@vehicle-cases/domain';
-import pLimit from 'p-limit';
 import { refuse } from '../../platform/errors';
-import { nodeProgram, runNode } from '../../platform/node-program';
+import { childProcesses, nodeProgram, runNode } from '../../platform/node-program';
 import type { Table, TableOrRefusal } from './table';
 
 const MAX_HEAP_MB = 192;
@@ -11,15 +10,12 @@ const TOO_LARGE: MessageKey[] = ['import_rows', 'import_unpacked'];
 const { path, execArgv } = nodeProgram('table-process', import.meta.url);
 const PROGRAM = [...execArgv, `--max-old-space-size=${MAX_HEAP_MB}`, path, String(MAX_IMPORT_ROWS)];
 
-// An organisation has only one import under way, so the order of arrival is fair.
-const oneAtATime = pLimit(1);
-
 /**
  * Reads a file in a process of its own, one file at a time. A small workbook can describe billions of cells, and
  * the libraries work without a pause, so neither the server's memory nor its other requests are put at stake.
  */
-export async function readTableApart(bytes: Buffer): Promise<Table> {
-  const table = await oneAtATime(runReader, bytes);
+export async function readTableApart(bytes: Buffer, orgId: string): Promise<Table> {
+  const table = await childProcesses.run(orgId, () => runReader(bytes));
   if ('rows' in table) return table;
   refuse(refusal(TOO_LARGE.includes(table.refused) ? 'too_large' : 'invalid_input', table.refused));
 }

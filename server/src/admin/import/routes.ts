@@ -14,7 +14,7 @@ import { z } from 'zod';
 import type { Db } from '../../db/database';
 import { languageOf, refuse } from '../../platform/errors';
 import { fileField, formReader } from '../../platform/file-form';
-import { confirmAccess } from '../../platform/guard';
+import { callerOf, confirmAccess } from '../../platform/guard';
 import { asCaller, type Routes } from '../../platform/routes';
 import { administer } from '../administer';
 import { selectVehicles } from '../vehicles';
@@ -50,7 +50,7 @@ export const importRoutes: Routes = async (app, services) => {
     },
     async (request) => {
       const { query } = request;
-      const table = await readTableApart(await request.body.file.read());
+      const table = await readTableApart(await request.body.file.read(), callerOf(request).org_id);
       await confirmAccess(request);
       const plan = (db: Db, orgId: string): ReturnType<typeof planImport> =>
         planImport(db, orgId, table, query, languageOf(request));
