@@ -66,8 +66,16 @@ const eventNamesSchema = z.object({
   to_name_then: z.string().nullable(),
   names_then: z.record(z.string(), z.string()).nullable(),
 });
-const timelineEventSchema = caseEventSchema.and(eventNamesSchema);
-export type TimelineEvent = z.infer<typeof timelineEventSchema>;
+export type TimelineEvent = CaseEvent & z.infer<typeof eventNamesSchema>;
+
+// As an intersection, it would be published as two closed objects, each of which forbids the other's fields.
+const [firstType, ...otherTypes] = caseEventSchema.options.map((event: z.ZodObject) =>
+  event.extend(eventNamesSchema.shape),
+);
+const timelineEventSchema = z.discriminatedUnion('type', [
+  firstType!,
+  ...otherTypes,
+]) as z.ZodType as z.ZodType<TimelineEvent, TimelineEvent>;
 
 type NamesThen = 'actor_name_then' | 'from_name_then' | 'to_name_then' | 'names_then';
 
