@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned } from '../db/prepared';
 import type { PhotoStore } from '../photos/store';
-import { caseFaults } from './case-faults';
+import { caseFaults, caseName } from './case-faults';
 import { LeafCheck, type LeafFindings } from './leaf-check';
 import { withRecords } from './records';
 
@@ -76,15 +76,11 @@ export async function checkBatch(db: Db, store: PhotoStore, batch: CaseBatch): P
       ),
       ...notes.map((note) => leafCheck.fault({ kind: 'note', row: note }, leaves.get(note.id), name)),
     ].find((fault) => fault !== null);
-    findings.faults.push(...(await caseFaults(record, store)).map((fault) => `${name}: ${fault}.`));
+    findings.faults.push(...(await caseFaults(name, record, store)));
     if (leafFault) findings.faults.push(leafFault);
     findings.cases += 1;
     findings.events += events.length;
     findings.photos += photos.length;
   }
   return findings;
-}
-
-export function caseName({ number, id }: CaseState, { name }: Pick<Organisation, 'name'>): string {
-  return `Case #${number} of ${name} (${id})`;
 }

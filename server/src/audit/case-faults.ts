@@ -7,6 +7,7 @@ import {
   foldText,
   replay,
   type CaseState,
+  type Organisation,
   type Photo,
   type PhotoRecord,
 } from '@vehicle-cases/domain';
@@ -15,8 +16,17 @@ import type { PhotoStore } from '../photos/store';
 import { sha256 } from '../platform/hash';
 import type { CaseRecord, StoredPhoto } from './records';
 
-/** What is wrong with one case. Broken events are no measure for its row or photos, so they are all that is said. */
-export async function caseFaults(record: CaseRecord, store: PhotoStore): Promise<string[]> {
+export function caseName({ number, id }: CaseState, { name }: Pick<Organisation, 'name'>): string {
+  return `Case #${number} of ${name} (${id})`;
+}
+
+/** What is wrong with one case, in sentences that begin with its name. */
+export async function caseFaults(name: string, record: CaseRecord, store: PhotoStore): Promise<string[]> {
+  return (await recordFaults(record, store)).map((fault) => `${name}: ${fault}.`);
+}
+
+/** Broken events are no measure for the row or the photos, so they are all that is said. */
+async function recordFaults(record: CaseRecord, store: PhotoStore): Promise<string[]> {
   const { row, events } = record;
   const broken = firstBrokenLink(events, sha256);
   if (broken !== null) return [`event ${broken} has been changed or removed`];

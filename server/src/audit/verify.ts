@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import type { PhotoStore } from '../photos/store';
 import { backdatedNameFaults } from './backdated-names';
-import { caseName, checkInBatches, type BatchChecker } from './case-batches';
-import { caseFaults } from './case-faults';
+import { checkInBatches, type BatchChecker } from './case-batches';
+import { caseFaults, caseName } from './case-faults';
 import { blankingFaults, presentNameFaults } from './erasures';
 import { LeafCheck, type LeafFindings } from './leaf-check';
 import { LedgerCheck } from './ledger-check';
@@ -120,7 +120,7 @@ export async function verifyFingerprint(
     seq: event.seq,
     lastSeq: record.row.last_seq,
     erasedSeq: lastErasedSeq(record.events),
-    faults: (await caseFaults(record, store)).map((fault) => `${name}: ${fault}.`),
+    faults: await caseFaults(name, record, store),
   };
 }
 
