@@ -8,8 +8,8 @@ declare
   has_rows boolean;
 begin
   foreach name in array array[
-    'admin_log', 'alert_timers', 'alerts', 'case_events', 'case_notes', 'case_texts', 'cases', 'depots',
-    'ledger_entries', 'members', 'name_history', 'photos', 'vehicles'
+    'admin_log', 'alert_timers', 'alerts', 'case_events', 'case_notes', 'case_texts', 'depots', 'ledger_entries',
+    'members', 'name_history', 'photos', 'vehicles'
   ] loop
     execute format('alter table %I alter org_id set (n_distinct = 1)', name);
     -- It holds from the next analysis. An empty table is left alone, or the planner would count on its staying small.
@@ -18,8 +18,9 @@ begin
   end loop;
 end $$;
 
--- Beside many small organisations, the average depot has a handful of cases, and any index would seem to do.
-alter table cases alter depot_id set (n_distinct = 50);
+-- The same for cases, which every upgrade analyses as its last step. Beside many small organisations, the average
+-- depot also has only a handful of them, and any index would seem to do.
+alter table cases alter org_id set (n_distinct = 1), alter depot_id set (n_distinct = 50);
 
 -- Taken apart, a status and being open would seem to leave a twentieth of the cases that they do.
 create statistics cases_open_statuses (mcv) on org_id, status, closed_at from cases;
