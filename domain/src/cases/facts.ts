@@ -7,6 +7,7 @@ import type { CaseState } from './state';
 export interface Facts {
   /** What the severity that a rating names would give, at the case's depot. Null for other actions. */
   deadline: Deadline | null;
+  /** Read only for a case that is unrated or New. */
   suggestedSeverity: Severity | null;
   /** The `queuePlace` count of a case that has never had an assignee, with the hold that the action leaves it. */
   passedOver: number;

@@ -1,5 +1,6 @@
 import {
   ACTION_FACTS,
+  ALWAYS_OPEN,
   holdsAfterReopening,
   severityRanks,
   suggestedSeverity,
@@ -28,9 +29,13 @@ const READ_FACT: { [Name in FactName]: (request: FactRequest) => Promise<Facts[N
   async deadline({ db, caller, state, action }) {
     if (action.type !== 'set_severity') return null;
     const depot = sql<Schedule>`(select ${DEPOT_SCHEDULE} from depots depot where id = ${state.depot_id})`;
-    return deadlineFor(state.created_at, action.to, caller, await valueOf(db, depot));
+    const schedule = caller.sla.opening_hours_for.includes(action.to)
+      ? await valueOf(db, depot)
+      : ALWAYS_OPEN;
+    return deadlineFor(state.created_at, action.to, caller, schedule);
   },
-  async suggestedSeverity({ db, state: { category_id, drivable } }) {
+  async suggestedSeverity({ db, state: { category_id, drivable, severity, status } }) {
+    if (severity !== null && status !== 'new') return null;
     const category = sql<Severity | null>`(select suggested_severity from categories where id = ${category_id})`;
     return suggestedSeverity({ category_severity: await valueOf(db, category), drivable });
   },

@@ -106,9 +106,9 @@ function updateCase(before: CaseState, state: CaseState): RawBuilder<unknown> {
   // Two fixed lists serve nearly every change, which keeps the prepared statements few.
   const fixed = [MEMBER_COLUMNS, STAFF_COLUMNS].find((list) => changed.every((name) => list.includes(name)));
   const columns = columnList(fixed ?? [...changed, 'trigram_bits']);
-  const row = fixed ? state : withBits(state);
+  const values = fixed ? Object.fromEntries(changed.map((name) => [name, state[name]])) : withBits(state);
   return sql`update cases
-    set (${columns}) = (select ${columns} from json_populate_record(null::cases, ${JSON.stringify(row)}))
+    set (${columns}) = (select ${columns} from json_populate_record(cases, ${JSON.stringify(values)}))
     where id = ${state.id} and org_id = ${state.org_id}`;
 }
 

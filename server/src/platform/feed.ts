@@ -7,7 +7,8 @@ import { runPrepared } from '../db/prepared';
 
 const CHANNEL = 'vehicle_cases';
 const RETRY_MS = 1000;
-const PAUSE_BETWEEN_SENDS_MS = 10;
+// Each send wakes every server, so a busy one gathers its notices.
+const PAUSE_BETWEEN_SENDS_MS = 40;
 // PostgreSQL takes a payload of under 8,000 bytes.
 const PAYLOAD_BYTES = 7900;
 
