@@ -1,7 +1,18 @@
-import { Kysely, PostgresDialect, type PostgresPoolClient, type RawBuilder } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  type CompiledQuery,
+  type PostgresPoolClient,
+  type RawBuilder,
+} from 'kysely';
 import type { Connection, QueryResult } from './engine';
 import { compilePrepared, statementName } from './prepared';
 import type { Tables } from './tables';
+
+// The first commit does not wait for the disk, so it frees the locks at once. The message is a transaction of its own
+// that writes only to the log, and its commit waits until the log is safe up to there, on any synchronous standby too.
+const COMMIT_THEN_FLUSH = `set local synchronous_commit = off; commit;
+  select pg_logical_emit_message(true, 'vehicle-cases', '')`;
 
 export type Work<T> = (db: Db) => Promise<T>;
 
@@ -20,6 +31,7 @@ export class LastRead<T> {
 class Scope {
   readonly db: Db = new Db(this);
   ended = false;
+  commit = 'commit';
   readonly enqueued: Promise<unknown>[] = [];
   readonly afterCommit: (() => void)[] = [];
 
@@ -66,12 +78,25 @@ export class Db extends Kysely<Tables> {
     super({ dialect: new PostgresDialect({ pool }) });
   }
 
+  /** Sends a query now, in order with those that are enqueued. The builder's own go out a moment later. */
+  async send<Row>({ sql, parameters }: CompiledQuery<Row>): Promise<Row[]> {
+    return (await this.scope.query(sql, parameters)).rows as Row[];
+  }
+
   /**
    * Sends a prepared write now, without waiting for its answer. Later queries see it, and the transaction fails
    * if it does. One that ends a work goes out with the commit, which frees the locks a round trip sooner.
    */
   enqueue(statement: RawBuilder<unknown>): void {
     void this.scope.enqueue(statement);
+  }
+
+  /**
+   * For work whose lock has a queue. The commit frees the locks first, and then waits for the disk, so that one sync
+   * serves several transactions. This one still returns only when it is durable, but others can read it that much sooner.
+   */
+  unlockBeforeFlush(): void {
+    this.scope.commit = COMMIT_THEN_FLUSH;
   }
 
   afterCommit(callback: () => void): void {
@@ -111,7 +136,7 @@ export async function inTransaction<T>(
     void scope.track(connection.query(begin));
     const [done] = await Promise.allSettled([scope.run(workAndLastRead)]);
     // A statement that failed is the cause of whatever failed after it, so it is reported first.
-    const commit = done.status === 'fulfilled' ? connection.query('commit') : null;
+    const commit = done.status === 'fulfilled' ? connection.query(scope.commit) : null;
     const [, committed] = await Promise.all([Promise.all(scope.enqueued), commit]);
     if (done.status === 'rejected') throw done.reason;
     if (committed?.command === 'ROLLBACK')

@@ -87,6 +87,18 @@ test('a last read that fails undoes the work, and nothing is announced', async (
   expect([await depotsNamed('Before the read'), announced]).toEqual([[], []]);
 });
 
+test('work that unlocks before the flush is committed whole or not at all', async () => {
+  const add = (name, last) =>
+    database.asMember(org.admin, async (db) => {
+      db.unlockBeforeFlush();
+      await addDepot(db, name);
+      await runPlanned(db, last).catch(() => null);
+    });
+  await add('Flushed', sql`select 1`);
+  await expect(add('Never flushed', sql`select 1 / 0`)).rejects.toThrow('aborted');
+  expect([(await depotsNamed('Flushed')).length, await depotsNamed('Never flushed')]).toEqual([1, []]);
+});
+
 test('a member’s role and organisation do not outlast the transaction', async () => {
   await database.asMember(org.reporter, (db) => runPlanned(db, sql`select 1`));
   const after = await database.withoutTransaction((db) =>
@@ -98,10 +110,12 @@ test('a member’s role and organisation do not outlast the transaction', async 
 test('queries started together run in the order in which they were started', async () => {
   const append = (letter: string): ReturnType<typeof sql> =>
     sql`select set_config('test.order', concat(current_setting('test.order', true), ${letter}::text), true) as seen`;
-  const results = await database.asMember(org.handler, (db) =>
-    Promise.all([runPrepared(db, append('a')), runPlanned(db, append('b')), runPrepared(db, append('c'))]),
-  );
-  expect(results.flat()).toEqual([{ seen: 'a' }, { seen: 'ab' }, { seen: 'abc' }]);
+  const results = await database.asMember(org.handler, (db) => {
+    const before = [runPrepared(db, append('a')), runPlanned(db, append('b'))];
+    db.enqueue(append('c'));
+    return Promise.all([...before, runPrepared(db, append('d'))]);
+  });
+  expect(results.flat()).toEqual([{ seen: 'a' }, { seen: 'ab' }, { seen: 'abcd' }]);
 });
 
 test('times are ISO strings with milliseconds, dates are dates, and counts are numbers', async () => {

@@ -4,9 +4,9 @@ import { readFile } from 'node:fs/promises';
 import { delimiter } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { photoFile, reportOn } from '../commands/fleet';
+import { draftFor, photoFile, reportOn } from '../commands/fleet';
 import { Installation } from '../commands/installation';
-import { scratchFolder } from '../commands/program';
+import { query, scratchFolder } from '../commands/program';
 import { soon } from '../live/watch';
 import { postgresToolFolder, startCluster, type Cluster } from './cluster';
 import { Load } from './load';
@@ -39,6 +39,33 @@ test('while PostgreSQL is down the answer is 503, and the server and its streams
 
   await load.expectNothingLostOrDoubled();
   expect(await site.run(['verify-audit'])).toMatchObject({ code: 0, stdout: load.auditLine() });
+});
+
+test('a report frees its number for the next one at once, and is answered only when it is durable', async () => {
+  const cluster = await startCluster();
+  const site = await Installation.create(cluster.url);
+  const server = await site.serve();
+  const api = (await site.found(server)).on(server);
+  const [first, second] = [await draftFor(api), await draftFor(api)];
+
+  // No commit is durable while a synchronous standby is missing.
+  await query(cluster.superuserUrl, `alter system set synchronous_standby_names = 'missing'`);
+  await cluster.stop('fast');
+  await cluster.start();
+  await soon(async () => expect((await api.cases.list()).items).toEqual([]));
+  const answered = [];
+  const reports = [];
+  for (const draft of [first, second, first]) {
+    reports.push(api.cases.report(draft).then(({ number }) => answered.push(number)));
+    const waiting = `select from pg_stat_activity where wait_event = 'SyncRep' and query ~ 'emit_message'`;
+    await soon(async () => expect(await query(cluster.superuserUrl, waiting)).toHaveLength(reports.length));
+  }
+  expect([answered, (await api.cases.list()).items.length]).toEqual([[], 2]);
+
+  await query(cluster.superuserUrl, 'alter system reset synchronous_standby_names');
+  await query(cluster.superuserUrl, 'select pg_reload_conf()');
+  await Promise.all(reports);
+  expect(answered.sort()).toEqual([1, 1, 2]);
 });
 
 test("the manual's backup, taken over TLS and restored into a fresh cluster, serves the same cases and passes verify-audit", async () => {
