@@ -223,5 +223,10 @@ test('the events of a long history name people, form one chain, and lead to the 
     ['reopened', 'Hanna Handler', null, null, null],
   ]);
   expect(firstBrokenLink(events, sha256)).toBeNull();
-  expect(row).toEqual({ ...replay(events), priority: 2, due_order: expect.any(String) });
+  expect(row).toEqual({
+    ...replay(events),
+    priority: 2,
+    due_order: expect.any(String),
+    trigram_bits: expect.any(String),
+  });
 });
