@@ -67,6 +67,10 @@ export const caseMessages = {
     en: 'Only the assignee can hand a case back.',
     sv: 'Bara den ansvariga kan lämna tillbaka ett ärende.',
   },
+  already_handed_back: {
+    en: 'You have already handed this case back. It is yours until a manager reassigns it.',
+    sv: 'Du har redan lämnat tillbaka ärendet. Det är ditt tills en chef omfördelar det.',
+  },
   nothing_to_correct: {
     en: 'Change the vehicle, category, depot or odometer.',
     sv: 'Ändra fordon, kategori, depå eller mätarställning.',

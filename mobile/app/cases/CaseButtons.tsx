@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/cases/ActionSheet';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
-import { checkAction } from '@/lib/cases/action-form';
+import { checkAction, handBackBlocker } from '@/lib/cases/action-form';
 import { nextStep } from '@/lib/cases/next-step';
 import { useLanguage } from '@/lib/i18n';
 import { useNow } from '@/store/api/clock';
@@ -72,7 +72,9 @@ export function CaseButtons({ item, sender }: { item: FullCase; sender: ActionSe
       : step === 'take_first'
         ? { ...takeNext.button, label: t('handling.takeFirst') }
         : { ...button(step), disabled, busy: sender.busy };
-  const others = offeredActions(item, member, now).filter((type) => type !== step && type !== 'comment');
+  const others = offeredActions(item, member, now).filter(
+    (type) => type !== step && type !== 'comment' && !(type === 'hand_back' && handBackBlocker(item, member)),
+  );
   const openForm = (action: string) => (): void => navigation.navigate('CaseAction', { id: item.id, action });
   const additions: SheetAction[] = [
     ...(step === 'comment' ? [] : [button('comment')]),

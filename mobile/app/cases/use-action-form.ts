@@ -74,7 +74,7 @@ export function useActionForm({ type, open, preset, onLeave }: ActionFormProps):
   const isAsked = (spec.text.isAsked?.(item, values) ?? true) || isTextWanted || isAlreadySo;
   const text = (blocker ? hasText || isTextWanted : isAsked) ? typed : null;
   const textOnly = spec.text.isInternal ? 'note' : 'comment';
-  const isTextOnly = blocker !== null || isAlreadySo || (arrivedUnmended && type === 'hand_back');
+  const isTextOnly = blocker !== null || isAlreadySo;
   const sentAs = !isTextOnly ? type : hasText && !blockerOf(textOnly) ? textOnly : null;
 
   function finish(): void {

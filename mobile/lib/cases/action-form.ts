@@ -62,8 +62,14 @@ export function leastText(type: FormType): number {
 export function actionBlocker(version: FullCase, type: FormType, actor: Actor, now: Date): MessageKey | null {
   if (type === 'note') return version.notes.length >= MAX_NOTES ? 'notes_full' : null;
   if (!can(actor.role, permissionFor(type, version.status))) return 'reassign_forbidden';
-  const notTheirs = type === 'hand_back' && version.assignee_id !== actor.id ? 'not_your_case' : null;
-  return statusRefusal(version, type, now)?.message ?? notTheirs ?? capacityBlocker(version, type);
+  const handBack = type === 'hand_back' ? handBackBlocker(version, actor) : null;
+  return statusRefusal(version, type, now)?.message ?? handBack ?? capacityBlocker(version, type);
+}
+
+/** The server would take a second request for a new assignee, but nobody would be told of it. */
+export function handBackBlocker({ assignee_id, flags }: FullCase, actor: Actor): MessageKey | null {
+  if (assignee_id !== actor.id) return 'not_your_case';
+  return flags.includes('needs_owner') ? 'already_handed_back' : null;
 }
 
 function capacityBlocker({ last_seq, off_road }: FullCase, type: ActionType): MessageKey | null {

@@ -77,6 +77,23 @@ it.each(['resolve', 'assign'])(
   },
 );
 
+it('Hand back is offered once, and again when the case has come back to the same member', async () => {
+  const taken = await actOn(org.handler, await reported('low'), { type: 'take' });
+  let item = await actOn(org.handler, taken, { type: 'hand_back', text: 'Off sick from tomorrow' });
+  await openAs(org.handler, `cases/${item.id}`);
+  await press('More');
+  await screen.findByRole('button', { name: 'Add note' });
+  expect(screen.queryByRole('button', { name: 'Hand back' })).toBeNull();
+  await openAs(org.handler, `cases/${item.id}/hand_back`);
+  await screen.findByText(/^You have already handed this case back/);
+
+  for (const { id } of [org.manager, org.handler])
+    item = await actOn(org.manager, item, { type: 'assign', to: id });
+  await openAs(org.handler, `cases/${item.id}`);
+  await press('More');
+  await screen.findByRole('button', { name: 'Hand back' });
+});
+
 it('Reopen warns the member whose rating promoted the case, and no other', async () => {
   await reported(null);
   const { id } = await actOn(org.handler, await reported('critical'), {
