@@ -190,6 +190,18 @@ test('with camera and location denied, the gallery and typed text still make a r
   });
 });
 
+test('a rough position is refused in view, and the next try takes a better one', async ({ org, openAs }) => {
+  const rough = { ...DEVICES, geolocation: { ...DEVICES.geolocation, accuracy: 3000 } };
+  const page = await openAs(org.reporter, 'home', rough);
+  await beginReport(page);
+  await radio(page, 'No').click();
+  await button(page, 'Use my GPS position').click();
+  await expect(page.getByText(/^The position is not accurate/)).toBeInViewport({ ratio: 1 });
+  await page.context().setGeolocation(DEVICES.geolocation);
+  await button(page, 'Use my GPS position').click();
+  await expect(page.getByText('57.70890, 11.97460')).toBeInViewport();
+});
+
 test('on a small phone, a new photo and the pencil beside the photos bring them into view', async ({
   org,
   openAs,

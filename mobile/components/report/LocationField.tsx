@@ -9,6 +9,7 @@ import { space } from '@/lib/theme';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { Pill } from '../common/Pill';
+import { useScrollIntoViewWhen } from '../common/problems-in-view';
 import { TextField } from '../common/TextField';
 
 type Place = Pick<ReportForm, 'location_text' | 'position'>;
@@ -25,8 +26,10 @@ export function LocationField({ value, search, onFind, onChange, error }: Props)
   const { t } = useTranslation();
   const { location_text, position } = value;
   const finding = search === 'finding';
+  const problem = finding ? null : search;
+  const field = useScrollIntoViewWhen(problem !== null);
   return (
-    <View style={styles.field}>
+    <View ref={field} collapsable={false} style={styles.field}>
       <TextField
         label={t('report.location.field')}
         hint={position ? undefined : t(finding ? 'report.location.finding' : 'report.location.hint')}
@@ -45,7 +48,7 @@ export function LocationField({ value, search, onFind, onChange, error }: Props)
           />
         </View>
       )}
-      {search !== null && !finding && <LocationProblemNotice problem={search} onRetry={onFind} />}
+      {problem && <LocationProblemNotice problem={problem} onRetry={onFind} />}
     </View>
   );
 }

@@ -1,6 +1,9 @@
 import * as Location from 'expo-location';
 import { denialOf } from '../device/permission';
-import { FIX_TIMEOUT_MS, located, OLDEST_FIX_MS, type Located } from './position';
+import { FIX_TIMEOUT_MS, located, type Located } from './position';
+
+/** A vehicle may have moved far since an older fix. */
+const OLDEST_FIX_MS = 120_000;
 
 /** Where the phone is, or why that is not known. It never rejects. */
 export async function locate(): Promise<Located> {

@@ -1,8 +1,6 @@
 import type { Denial } from '../device/permission';
 
 export const FIX_TIMEOUT_MS = 10_000;
-/** A vehicle may have moved far since an older fix. */
-export const OLDEST_FIX_MS = 120_000;
 /** A case's position is read as exact, and a phone's approximate one may be kilometres off. */
 export const WORST_ACCURACY_M = 100;
 
