@@ -148,7 +148,7 @@ test('a new tab opens on no copy while online, on none of staff, and on none aft
   await expect(signInButton(third)).toBeVisible();
 });
 
-test('each tab takes up a new release once it has no form open, and keeps its old scripts until then', async ({
+test('each tab takes up a new release once it has no form or sheet open, and keeps its old scripts until then', async ({
   context,
   server,
   org,
@@ -158,7 +158,9 @@ test('each tab takes up a new release once it has no form open, and keeps its ol
   const typing = await visit(context, org.reporter);
   await beginReport(typing);
   await field(typing, 'Description').fill(DESCRIPTION);
-  await typing.clock.install();
+  const filtering = await visit(context, org.manager, 'cases');
+  await button(filtering, /^Filter and sort/).click();
+  await context.clock.install();
 
   await server.stop();
   const gone = replaceRelease(webFolder, 'second');
@@ -167,7 +169,14 @@ test('each tab takes up a new release once it has no form open, and keeps its ol
   await expect(release(resting)).toHaveAttribute('data-release', 'second', SLOWLY);
   await expect(button(resting, 'New: 0')).toBeVisible();
 
-  await typing.clock.runFor(15_000);
+  await context.clock.runFor(15_000);
+  await expect(filtering.getByRole('dialog')).toBeVisible();
+  await expect(release(filtering)).not.toHaveAttribute('data-release');
+  await filtering.keyboard.press('Escape');
+  await context.clock.runFor(15_000);
+  await expect(release(filtering)).toHaveAttribute('data-release', 'second', SLOWLY);
+  await filtering.close();
+
   await expect(release(typing)).not.toHaveAttribute('data-release');
   await expect(field(typing, 'Description')).toHaveValue(DESCRIPTION);
   expect((await fetch(server.url + gone[0])).status).toBe(404);
