@@ -6,8 +6,8 @@ import { button, field, shown } from './support/locators';
 async function saveVehicle(page: Page, registration: string): Promise<void> {
   await button(page, 'Add vehicle').click();
   await field(page, 'Registration').fill(registration);
-  await field(page, 'Make').fill('Volvo');
-  await field(page, 'Model').fill('FH16');
+  await field(page, /^Make/).fill('Volvo');
+  await field(page, /^Model/).fill('FH16');
   await button(page, 'Save').click();
 }
 
@@ -29,7 +29,7 @@ test('acceptance check 2: “ab-123” is stored as “AB-123”, and adding it 
 
   await saveVehicle(page, 'AB-123');
   await expect(page.getByRole('alert')).toContainText('A vehicle with this registration already exists');
-  await expect(field(page, 'Model')).toHaveValue('FH16');
+  await expect(field(page, /^Model/)).toHaveValue('FH16');
   await expectAccessible(page);
   expect((await apiOf(emptyOrg.admin).vehicles.list()).items).toMatchObject([{ registration: 'AB-123' }]);
 });

@@ -58,3 +58,10 @@ test("a double tap on Create code or a depot's Save opens nothing more", async (
   await tapTwice(button(page, 'Save'), button(page, 'Add depot'));
   await expect(button(page, /^East/)).toBeVisible();
 });
+
+test('a double click on a button selects no text', async ({ org, openAs }) => {
+  const page = await openAs(org.reporter, 'home', { hasTouch: false });
+  await button(page, 'Report case').dblclick({ delay: 50 });
+  await expect(button(page, 'Next')).toBeVisible();
+  expect(await page.evaluate(() => String(getSelection()))).toBe('');
+});

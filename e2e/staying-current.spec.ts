@@ -32,8 +32,8 @@ test("Edit vehicle follows another admin's changes, and keeps what was typed", a
   await vehicles.change(id, { make: 'Scania' });
 
   await button(page, /^ABC-123/).click();
-  await expect(field(page, 'Make')).toHaveValue('Scania');
-  await field(page, 'Model').fill('R450');
+  await expect(field(page, /^Make/)).toHaveValue('Scania');
+  await field(page, /^Model/).fill('R450');
   await vehicles.change(id, { model: 'R500', year: 2019 });
   await expect(field(page, /^Year/)).toHaveValue('2019');
   await button(page, 'Save').click();

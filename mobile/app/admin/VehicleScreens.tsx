@@ -145,8 +145,8 @@ function Fields({ form, isNew }: { form: Form<Values>; isNew: boolean }): ReactE
         {...form.field('fleet_number')}
       />
       <DepotField {...form.field('depot_id')} />
-      <TextField label={t('admin.field.make')} autoCorrect={false} {...form.field('make')} />
-      <TextField label={t('admin.field.model')} autoCorrect={false} {...form.field('model')} />
+      <TextField label={t('admin.vehicles.make')} autoCorrect={false} {...form.field('make')} />
+      <TextField label={t('admin.vehicles.model')} autoCorrect={false} {...form.field('model')} />
       <TextField
         label={t('admin.vehicles.year')}
         inputMode="numeric"

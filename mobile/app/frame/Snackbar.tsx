@@ -9,13 +9,13 @@ import { useSnackbar } from '@/store/common/snackbar';
 /** It takes its room from the foot of the content, so that it covers no control and moves no text. */
 export function Snackbar(): ReactElement | null {
   const { t } = useTranslation();
-  const { message, undo } = useSnackbar();
+  const { message, isFailure, undo } = useSnackbar();
   if (!useIsFocused() || message === null) return null;
   return (
     <View testID="snackbar" style={styles.snackbar}>
       <Notice
-        tone="blue"
-        icon="check-circle"
+        tone={isFailure ? 'red' : 'blue'}
+        icon={isFailure ? 'alert-circle' : 'check-circle'}
         message={message}
         action={undo && { label: t('common.undo'), onPress: undo }}
       />

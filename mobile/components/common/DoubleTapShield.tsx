@@ -25,5 +25,7 @@ const styles = StyleSheet.create({
     height: 2 * DOUBLE_TAP_SLOP,
     margin: -DOUBLE_TAP_SLOP,
     cursor: 'pointer',
+    // Or a double click on it selects the whole screen's text.
+    userSelect: 'none',
   },
 });

@@ -68,7 +68,7 @@ export function logDetails(entry: AdminLogEntry, today: LogWording): string[] {
     const value = valueText(name, values[name], wording);
     if (before && after)
       return t('admin.log.change', { field, before: valueText(name, before[name], wording), after: value });
-    return values[name] === null || values[name] === entry.subject_name
+    return isEmpty(values[name]) || values[name] === entry.subject_name
       ? []
       : t('admin.log.value', { field, value });
   });
@@ -104,7 +104,7 @@ function shownAction({
 }
 
 function valueText(field: Field, value: Value, { t, depotName, dateTime }: LogWording): string {
-  if (value == null) return t(field === 'opening_hours' ? 'admin.hours.always' : 'admin.log.none');
+  if (isEmpty(value)) return t(field === 'opening_hours' ? 'admin.hours.always' : 'admin.log.none');
   const text = String(value);
   if (field === 'role' && isOneOf(ROLES, text)) return t(`common.role.${text}`);
   if (field === 'kind' && isOneOf(CATEGORY_KINDS, text)) return t(`common.kind.${text}`);
@@ -118,6 +118,10 @@ function valueText(field: Field, value: Value, { t, depotName, dateTime }: LogWo
   }
   if (field === 'expires_at') return dateTime(text);
   return isOneOf(SEVERITIES, field) ? t('common.time.hours', { value: text }) : translated(text, t);
+}
+
+function isEmpty(value: Value): boolean {
+  return value == null || value === '';
 }
 
 function isOneOf<Name extends string>(names: readonly Name[], text: string): text is Name {

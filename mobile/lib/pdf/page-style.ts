@@ -14,6 +14,7 @@ h2 { margin: 14pt 0 6pt; padding: 4pt 8pt; background: #2c3e50; color: #fff; fon
 article { margin-top: 24pt; }
 article h2 { margin: 8pt 0 2pt; padding: 0 8pt; background: none; color: #2c3e50; }
 article h2.case { padding: 4pt 8pt; background: #2c3e50; color: #fff; font-size: 13pt; }
+article .photos { padding: 0 8pt; }
 article footer { margin-top: 6pt; padding: 0; border: 0; }
 table { width: 100%; border-collapse: collapse; }
 tr:nth-child(odd) { background: #f3f5f8; }

@@ -11,7 +11,7 @@ import type { PhotoFile } from '@/lib/report/draft';
 import { readJson, writeJson } from '@/lib/storage/key-value';
 import { draftStorage } from '@/lib/storage/stores';
 import { api } from '../api';
-import { offerUndo, showSnackbar } from '../common/snackbar';
+import { offerUndo, showFailure, showSnackbar } from '../common/snackbar';
 import { removeFiles } from '../report/form';
 import { useMembership } from '../session';
 import { refreshCases } from './cache';
@@ -68,7 +68,7 @@ export function followInterruptedWorkPicks(memberId: string): () => void {
       for (const uri of uris) await keepChosen(storageKey(memberId, item.id), uri);
       if (uris.length > 0) showSnackbar(i18n.t('handling.photo.recovered', { number }));
     } catch {
-      showSnackbar(i18n.t('handling.photo.lost', { number }));
+      showFailure(i18n.t('handling.photo.lost', { number }));
     }
   }
   void collect();

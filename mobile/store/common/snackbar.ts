@@ -3,8 +3,14 @@ import { onCacheWipe } from '../session';
 
 const SHOWN_MS = 8000;
 
-/** A short confirmation at the foot of whichever screen is in front. A new one replaces the last. */
-export const useSnackbar = create<{ message: string | null; undo?: () => void }>(() => ({ message: null }));
+interface Snackbar {
+  message: string | null;
+  isFailure?: boolean;
+  undo?: () => void;
+}
+
+/** A short message at the foot of whichever screen is in front. A new one replaces the last. */
+export const useSnackbar = create<Snackbar>(() => ({ message: null }));
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 useSnackbar.subscribe(({ message }) => {
@@ -16,6 +22,10 @@ onCacheWipe(hideSnackbar);
 
 export function showSnackbar(message: string): void {
   useSnackbar.setState({ message }, true);
+}
+
+export function showFailure(message: string): void {
+  useSnackbar.setState({ message, isFailure: true }, true);
 }
 
 /** Confirms something that is already done, with a button that takes it back. */

@@ -6,7 +6,7 @@ import { shareWorkbook } from '@/lib/spreadsheets/share-workbook';
 import { api } from '../api';
 import { serverNow } from '../api/clock';
 import { errorText } from '../api/errors';
-import { hideSnackbar, showSnackbar } from '../common/snackbar';
+import { hideSnackbar, showFailure, showSnackbar } from '../common/snackbar';
 
 export interface WorkbookExport {
   start: () => void;
@@ -32,7 +32,7 @@ function useExport(subject: 'cases' | 'vehicles', download: () => Promise<ArrayB
         `${i18n.t(`spreadsheets.fileName.${subject}`)}-${format(serverNow(), 'yyyy-MM-dd')}`,
       );
     },
-    onError: (error) => showSnackbar(errorText(error)),
+    onError: (error) => showFailure(errorText(error)),
   });
   return { start: () => mutate(), busy: isPending };
 }
