@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { buildServiceWorker } from './build-service-worker';
 import { exportApp } from './expo';
+import { splitFirstScript } from './split-first-script';
 
 const SOURCES = ['scripts', 'mobile', 'client/src', 'domain/src'];
 const NOT_SOURCES = new Set(['node_modules', 'dist', 'test', 'android', 'ios', '.expo']);
@@ -21,6 +22,7 @@ if (!existsSync(OUTPUT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !==
   mkdirSync('dist', { recursive: true });
   rmSync(OUTPUT, { recursive: true, force: true });
   renameSync('mobile/dist/web', OUTPUT);
+  splitFirstScript(OUTPUT);
   for (const script of filesUnder(OUTPUT).filter((name) => name.endsWith('.js'))) {
     writeFileSync(script, COMPILE_HINT + readFileSync(script, 'utf8'));
   }

@@ -1,13 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Platform, useColorScheme } from 'react-native';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppIcon } from '@/components/common/AppIcon';
 import { DoubleTapShield } from '@/components/common/DoubleTapShield';
 import { useLanguage } from '@/lib/i18n';
-import { MATERIAL_THEMES } from '@/lib/theme';
+import { MATERIAL_THEMES, SchemeContext } from '@/lib/theme';
 import type { IconName } from '@/lib/theme/marks';
 import { applySystemAppearance } from '@/lib/theme/system-appearance';
 import { usePreferences } from '@/store/common/preferences';
@@ -15,9 +15,12 @@ import { queryClient } from '@/store/query/query-client';
 import { ErrorBoundary } from './frame/ErrorBoundary';
 import { SessionGate } from './session/SessionGate';
 
+// The provider draws nothing until it has measured, and a browser's page starts inside the safe area.
+const KNOWN_INSETS = Platform.OS === 'web' ? { top: 0, right: 0, bottom: 0, left: 0 } : undefined;
+
 export function App(): ReactElement {
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialSafeAreaInsets={KNOWN_INSETS}>
       <Themed>
         <QueryClientProvider client={queryClient}>
           <ErrorBoundary>
@@ -41,7 +44,7 @@ function Themed({ children }: { children: ReactNode }): ReactElement {
   const scheme = chosen ?? ofDevice;
   const language = useLanguage();
 
-  useEffect(
+  useLayoutEffect(
     () => applySystemAppearance({ scheme, followsDevice: chosen === null, language }),
     [scheme, chosen, language],
   );
@@ -49,7 +52,7 @@ function Themed({ children }: { children: ReactNode }): ReactElement {
   return (
     <PaperProvider theme={MATERIAL_THEMES[scheme]} settings={SETTINGS}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <SchemeContext value={scheme}>{children}</SchemeContext>
     </PaperProvider>
   );
 }

@@ -1,5 +1,5 @@
-import { can, offeredActions } from '@vehicle-cases/domain';
-import type { ReactElement } from 'react';
+import { can, offeredActions, type FullCase } from '@vehicle-cases/domain';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CaseSummary } from '@/components/cases/CaseSummary';
 import { HandlingFacts } from '@/components/cases/HandlingFacts';
@@ -8,16 +8,18 @@ import { ReportFacts } from '@/components/cases/ReportFacts';
 import { Columns } from '@/components/common/Columns';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
+import { Skeleton } from '@/components/common/Skeleton';
 import { latestMessage } from '@/lib/cases/timeline';
 import { useHasTwoColumns, usePane } from '@/lib/layout/panes';
-import { vehicleName } from '@/lib/vehicles/name';
+import { vehicleLabel, vehicleName } from '@/lib/vehicles/name';
 import { useReadWhileOpen } from '@/store/alerts/queries';
 import { useNow } from '@/store/api/clock';
 import { useCaseAction } from '@/store/cases/actions';
+import { listedRow } from '@/store/cases/listed-row';
 import type { OpenCase } from '@/store/cases/shown-version';
 import { useMembership } from '@/store/session';
 import type { ScreenProps } from '../navigation/routes';
-import { CaseVehicleState, VehicleLink } from '../vehicles/CaseVehicle';
+import { CaseVehicleState, RowVehicleState, VehicleLink } from '../vehicles/CaseVehicle';
 import { CaseButtons } from './CaseButtons';
 import { CaseFrame } from './CaseFrame';
 import { CasePhotoSections } from './CasePhotoSections';
@@ -30,57 +32,82 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactEle
   const { id } = route.params;
   useReadWhileOpen(id);
   return (
-    <OpenedCase key={id} id={id}>
-      {(open) => <CaseDetail open={open} />}
+    <OpenedCase key={id} id={id} preview={<CaseDetail id={id} />}>
+      {(open) => <CaseDetail id={id} open={open} />}
     </OpenedCase>
   );
 }
 
-function CaseDetail({ open }: { open: OpenCase }): ReactElement {
+/** Until the whole case has come, its top is drawn from its row in a list, and no action is offered. */
+function CaseDetail({ id, open }: { id: string; open?: OpenCase }): ReactElement {
   const { t } = useTranslation();
-  const member = useMembership();
   const now = useNow();
-  const { version: item } = open;
+  const sender = useCaseAction(id);
+  const item = open?.version;
+  const row = item ?? listedRow(id);
   // Notes are no part of the version that an action is checked against.
-  const { notes } = open.latest;
-  const message = latestMessage(item.events, notes);
-  const sender = useCaseAction(item.id);
+  const notes = open?.latest.notes ?? [];
+  const message = item && latestMessage(item.events, notes);
   const hasTwoColumns = useHasTwoColumns();
   // Beside a list the timeline is kept in view: in a column of its own, or else right after the summary.
   const timelineComesEarly = usePane() !== null && !hasTwoColumns;
-  const timeline = <TimelineSection open={open} now={now} />;
+  const timeline = open && <TimelineSection open={open} now={now} />;
   return (
     <CaseFrame
-      title={t('handling.title', { number: item.number })}
-      subtitle={vehicleName(item)}
+      title={row ? t('handling.title', { number: row.number }) : t('handling.untitled')}
+      subtitle={item ? vehicleName(item) : row && vehicleLabel(row)}
       layout="columns"
       open={open}
       sender={sender}
-      footer={<CaseButtons item={{ ...item, notes }} sender={sender} />}
+      footer={item && <CaseButtons item={{ ...item, notes }} sender={sender} />}
     >
       <Columns
         first={
           <>
-            <CaseVehicleState shown={item} />
-            <CaseSummary item={item} folds={message !== undefined} />
-            {message && <LatestMessage message={message} now={now} />}
-            <MainCase item={item} />
-            {!item.vehicle_active && can(member.role, 'handle_cases') && (
-              <Notice tone="amber" message={t('handling.retired', { registration: item.registration })} />
+            {item ? (
+              <CaseVehicleState shown={item} />
+            ) : (
+              row && <RowVehicleState row={row} hasHeld={!row.drivable} />
             )}
-            {timelineComesEarly && timeline}
-            <HandlingFacts item={item} canReopen={offeredActions(item, member, now).includes('reopen')} />
-            <CasePhotoSections item={item} />
-            <Duplicates item={item} />
-            <OtherOpenCases item={item} />
-            <Section title={t('handling.section.report')}>
-              <ReportFacts item={item} />
-              <VehicleLink item={item} />
-            </Section>
+            {row && <CaseSummary item={row} folds={message !== undefined} />}
+            {message && <LatestMessage message={message} now={now} />}
+            {item ? (
+              <CaseSections item={item} now={now} timeline={timelineComesEarly && timeline} />
+            ) : (
+              <Skeleton rows={row && 1} />
+            )}
           </>
         }
         second={!timelineComesEarly && timeline}
       />
     </CaseFrame>
+  );
+}
+
+interface SectionsProps {
+  item: FullCase;
+  now: Date;
+  timeline: ReactNode;
+}
+
+function CaseSections({ item, now, timeline }: SectionsProps): ReactElement {
+  const { t } = useTranslation();
+  const member = useMembership();
+  return (
+    <>
+      <MainCase item={item} />
+      {!item.vehicle_active && can(member.role, 'handle_cases') && (
+        <Notice tone="amber" message={t('handling.retired', { registration: item.registration })} />
+      )}
+      {timeline}
+      <HandlingFacts item={item} canReopen={offeredActions(item, member, now).includes('reopen')} />
+      <CasePhotoSections item={item} />
+      <Duplicates item={item} />
+      <OtherOpenCases item={item} />
+      <Section title={t('handling.section.report')}>
+        <ReportFacts item={item} />
+        <VehicleLink item={item} />
+      </Section>
+    </>
   );
 }

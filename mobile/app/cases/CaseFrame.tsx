@@ -1,5 +1,5 @@
 import { isClosed } from '@vehicle-cases/domain';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { NewEventsCard } from '@/components/cases/NewEventsCard';
@@ -17,8 +17,9 @@ import { ScreenFrame } from '../frame/ScreenFrame';
 
 interface Props {
   title: string;
-  subtitle: string;
-  open: OpenCase;
+  subtitle?: string;
+  /** Missing while the case is on its way. */
+  open: OpenCase | undefined;
   /** The screen's own action: while it is under way, the newer version is most likely its result. */
   sender: { busy: boolean; error: Error | null; reset(): void };
   /** Scrolls down on becoming true, to show a field that has just appeared. */
@@ -33,10 +34,43 @@ interface Props {
 /** The frame of a case being read: it tells of a newer version or a conflict, and shows what changed. */
 export function CaseFrame({ open, sender, showsEnd, onArrived, children, ...frame }: Props): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
   const scroll = useRef<ScrollView>(null);
   const offline = useOffline();
-  const { newEvents, showLatest, dismissNewEvents, error, refetch } = open;
+  const newer = open?.showLatest && !sender.busy && (
+    <Notice
+      tone="amber"
+      icon="update"
+      message={t('handling.changes.newer')}
+      action={{ label: t('handling.changes.show'), onPress: open.showLatest }}
+    />
+  );
+  const unchecked = open?.error && !offline && (
+    <Notice
+      tone="amber"
+      message={t('handling.changes.unchecked')}
+      action={{ label: t('common.retry'), onPress: open.refetch }}
+    />
+  );
+  return (
+    <ScreenFrame {...frame} scrollRef={scroll} pinned={newer || unchecked}>
+      {open && (
+        <CaseChanges open={open} sender={sender} showsEnd={showsEnd} onArrived={onArrived} scroll={scroll} />
+      )}
+      {children}
+    </ScreenFrame>
+  );
+}
+
+interface ChangesProps extends Pick<Props, 'sender' | 'showsEnd' | 'onArrived'> {
+  open: OpenCase;
+  scroll: RefObject<ScrollView | null>;
+}
+
+/** A conflict and what others have done, which it also scrolls into view. */
+function CaseChanges({ open, sender, showsEnd, onArrived, scroll }: ChangesProps): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { newEvents, dismissNewEvents } = open;
   const conflict = isConflict(sender.error);
   const memberId = useMembership().id;
   const isOwnConflict = newEvents.length > 0 && newEvents.every(({ actor_id }) => actor_id === memberId);
@@ -49,13 +83,13 @@ export function CaseFrame({ open, sender, showsEnd, onArrived, children, ...fram
 
   useEffect(() => {
     if (showsStart) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [showsStart, sender.error, newEvents]);
+  }, [scroll, showsStart, sender.error, newEvents]);
 
   // The outcome stands at the top, and the button that led to it may be far below.
   const closed = isClosed(open.version.status);
   useEffect(() => {
     if (closed) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [closed]);
+  }, [scroll, closed]);
 
   const showEnd = useEffectEvent(() => !showsStart && scroll.current?.scrollToEnd({ animated: false }));
   useEffect(() => {
@@ -69,23 +103,8 @@ export function CaseFrame({ open, sender, showsEnd, onArrived, children, ...fram
     if (conflict) sender.reset();
   }
 
-  const newer = showLatest && !sender.busy && (
-    <Notice
-      tone="amber"
-      icon="update"
-      message={t('handling.changes.newer')}
-      action={{ label: t('handling.changes.show'), onPress: showLatest }}
-    />
-  );
-  const unchecked = error && !offline && (
-    <Notice
-      tone="amber"
-      message={t('handling.changes.unchecked')}
-      action={{ label: t('common.retry'), onPress: refetch }}
-    />
-  );
   return (
-    <ScreenFrame {...frame} scrollRef={scroll} pinned={newer || unchecked}>
+    <>
       {conflict && (
         <Notice
           title={isOwnConflict ? t('handling.ownConflict') : errorText(sender.error)}
@@ -93,7 +112,6 @@ export function CaseFrame({ open, sender, showsEnd, onArrived, children, ...fram
         />
       )}
       <NewEventsCard newEvents={newEvents} now={now} onDismiss={dismiss} />
-      {children}
-    </ScreenFrame>
+    </>
   );
 }

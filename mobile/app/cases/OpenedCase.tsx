@@ -5,22 +5,23 @@ import { EmptyCard } from '@/components/common/EmptyCard';
 import { useOpenCase, type OpenCase } from '@/store/cases/shown-version';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';
-import { CasePreview } from './CasePreview';
 
 interface Props {
   id: string;
+  /** Shown while the case is on its way, in place of a skeleton. */
+  preview?: ReactElement;
   children: (open: OpenCase) => ReactElement;
 }
 
 /** The screen for a case once there is one to show, and until then its preview or what went wrong. */
-export function OpenedCase({ id, children }: Props): ReactElement {
+export function OpenedCase({ id, preview, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useOpenCase(id);
   // A quick answer would otherwise hold up the preview, and the slide to it, until all of the case is drawn.
   const hasArrived = useDeferredValue(query.data !== undefined);
   if (query.data && hasArrived && !query.missing) return children(query.data);
-  if (!query.error) return <CasePreview id={id} />;
+  if (preview && !query.error) return preview;
   return (
     <ScreenFrame title={t('handling.untitled')}>
       {query.missing ? (
@@ -31,7 +32,7 @@ export function OpenedCase({ id, children }: Props): ReactElement {
           action={{ label: t('common.back'), onPress: navigation.goBack }}
         />
       ) : (
-        <Loaded query={query}>{() => null}</Loaded>
+        <Loaded query={{ ...query, data: undefined }}>{() => null}</Loaded>
       )}
     </ScreenFrame>
   );

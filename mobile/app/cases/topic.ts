@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import type { FilterParams } from '@/lib/cases/filter-params';
-import { useLiveUpdates } from '@/store/cases/live-updates';
 import { followInterruptedWorkPicks } from '@/store/cases/work-photos';
 import { useMembership } from '@/store/session';
 import { deferredScreen } from '../navigation/deferred-screen';
@@ -37,7 +36,6 @@ export const casesTopic: Topic = {
 
 function CasesService(): null {
   const { id } = useMembership();
-  useLiveUpdates();
   useEffect(() => followInterruptedWorkPicks(id), [id]);
   return null;
 }

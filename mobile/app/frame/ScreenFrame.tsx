@@ -1,6 +1,5 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
-import { use, useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasTwoColumns, usePane } from '@/lib/layout/panes';
@@ -9,6 +8,7 @@ import { ArrivedAlerts } from '../alerts/ArrivedAlerts';
 import { RoleNotice } from '../session/RoleNotice';
 import { BesideList } from './BesideList';
 import { OfflineBanner } from './OfflineBanner';
+import { PageTitle } from './PageTitle';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollingBody } from './ScrollingBody';
 import { Snackbar } from './Snackbar';
@@ -49,7 +49,6 @@ export function ScreenFrame({
   const screen = useListKeys(!scroll);
 
   useShortcuts({ escape: navigation.goBack }, pane?.isBesideList === true);
-  useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
 
   const below = (
     <>
@@ -65,6 +64,7 @@ export function ScreenFrame({
       aria-label={pane ? header.title : undefined}
       style={[styles.background, safeArea, listPane && styles.split]}
     >
+      <PageTitle title={header.title} />
       {!pane && <TrialBanner />}
       <KeyboardAvoidingView
         behavior="padding"
@@ -100,7 +100,7 @@ export function ScreenFrame({
 function useSafeArea(): ViewStyle {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const hasRail = usePane() !== null;
-  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined && !hasRail;
+  const aboveTabBar = useNavigationState(({ type }) => type === 'tab') && !hasRail;
   return {
     paddingTop: top,
     paddingRight: right,

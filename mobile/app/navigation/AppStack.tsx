@@ -1,18 +1,14 @@
 import { DarkTheme, DefaultTheme, getPathFromState, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHoldsReload } from '@/lib/common/reload-holds';
 import { entryAddress } from '@/lib/device/addresses';
 import { useColors, useScheme } from '@/lib/theme';
-import { useUnreadCount } from '@/store/alerts/queries';
 import { useResumableState } from '@/store/session/interrupted';
 import type { Linking } from './linking';
 import { keepListBeneath, stateAt } from './list-beneath';
+import { Stack } from './navigators';
 import type { StackParams } from './routes';
 import { guardScreen } from './ScreenGuard';
-
-export const Stack = createNativeStackNavigator<StackParams>();
 
 /** These hold nothing that a reload would lose. While any other screen is open, a new release waits. */
 const RELOADABLE: string[] = [
@@ -34,16 +30,12 @@ interface Props {
 
 /** Starts where the app was opened, or where this member's session ended, and never where another member was. */
 export function AppStack({ linking, onReady, layout, children }: Props): ReactElement {
-  const { t } = useTranslation();
   const { background, primary, text, divider } = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const [address, setAddress] = useResumableState('address', entryAddress() ?? '');
   const [initialState] = useState(() => stateAt(entryAddress() ?? address, linking));
   const [routes, setRoutes] = useState<readonly { name: string }[]>(initialState?.routes ?? []);
   useHoldsReload(routes.some(({ name }) => !RELOADABLE.includes(name)));
-  const appName = t('common.appName');
-  const unread = useUnreadCount();
-  const count = unread > 0 ? `(${unread}) ` : '';
   return (
     <NavigationContainer
       linking={linking}
@@ -59,9 +51,7 @@ export function AppStack({ linking, onReady, layout, children }: Props): ReactEl
         ...base,
         colors: { ...base.colors, background, card: background, border: divider, primary, text },
       }}
-      documentTitle={{
-        formatter: (options) => count + [...new Set([options?.title ?? appName, appName])].join(' · '),
-      }}
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} layout={layout} screenLayout={guardScreen}>
         {children}

@@ -1,5 +1,6 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useLiveUpdates } from '@/store/cases/live-updates';
 import { usePickersKeptReady } from '@/store/common/pickers';
 import { useDeferredScreensPrefetch } from './use-deferred-screens';
 
@@ -7,7 +8,7 @@ const PAINT_MS = 50;
 /** On a weak signal the lists for a report matter more than the first screen's speed. */
 const LONGEST_WAIT_MS = 3000;
 
-/** Fetches what later screens need, once the first screen has had its answers and drawn them. */
+/** Follows changes and fetches what later screens need, once the first screen has had its answers and drawn them. */
 export function Prefetch(): ReactElement {
   const [isDue, setDue] = useState(false);
   return isDue ? <Fetching /> : <Waiting onDue={setDue} />;
@@ -23,6 +24,8 @@ function Waiting({ onDue }: { onDue: (isDue: true) => void }): null {
 }
 
 function Fetching(): null {
+  // An opened stream has all that is on screen fetched again, so nothing is missed by waiting.
+  useLiveUpdates();
   usePickersKeptReady();
   useDeferredScreensPrefetch();
   return null;

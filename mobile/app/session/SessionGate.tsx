@@ -16,9 +16,10 @@ import { watchOfflineCopy } from '@/store/session/offline-copy';
 import { watchRetiredSessions } from '@/store/session/retired-sessions';
 import { watchSignInReturns } from '@/store/session/sign-in';
 import { BareFrame } from '../frame/BareFrame';
-import { AppStack, Stack } from '../navigation/AppStack';
+import { AppStack } from '../navigation/AppStack';
 import { singleScreenLinking } from '../navigation/linking';
 import { MemberNavigator } from '../navigation/MemberNavigator';
+import { Stack } from '../navigation/navigators';
 import { JoinScreen } from './JoinScreen';
 import { SignInScreen } from './SignInScreen';
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { PlainView } from '@/components/common/Plain';
 import { erasureMark, eventChanges, eventLook, eventSentence, eventText } from '@/lib/cases/event-table';
 import type { HoldLine } from '@/lib/cases/hold-sentences';
 import { authorOf, type TimelineItem } from '@/lib/cases/timeline';
@@ -46,13 +47,13 @@ export function TimelineEntry({
   const flags = (showsFlags && entry.type !== 'note' && entry.details.flags) || [];
   return (
     <View role="listitem" style={styles.entry}>
-      <View style={styles.rail}>
-        <View style={[styles.badge, tint]}>
-          <AppIcon name={icon} size={16} tone={tone} />
-        </View>
-        {continues && <View style={styles.line} />}
-      </View>
-      <View style={[styles.words, continues && styles.aboveNext]}>
+      <PlainView style={styles.rail}>
+        <PlainView style={[styles.badge, tint]}>
+          <AppIcon plain name={icon} size={16} tone={tone} />
+        </PlainView>
+        {continues && <PlainView style={styles.line} />}
+      </PlainView>
+      <PlainView style={[styles.words, continues && styles.aboveNext]}>
         <AppText>
           <AppText bold>{author.name}</AppText> {sentence}
         </AppText>
@@ -101,7 +102,7 @@ export function TimelineEntry({
             style={styles.erase}
           />
         )}
-      </View>
+      </PlainView>
     </View>
   );
 }

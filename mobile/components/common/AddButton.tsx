@@ -4,9 +4,6 @@ import { FAB } from 'react-native-paper';
 import { useSinglePress } from '@/lib/common/double-tap';
 import { COLUMN, makeStyles, radius, space, useColors } from '@/lib/theme';
 
-/** The room that a list leaves after its last row, so that the button covers nothing. */
-export const ADD_BUTTON_ROOM = 88;
-
 export interface AddButtonProps {
   label: string;
   onPress: () => void;

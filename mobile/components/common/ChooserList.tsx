@@ -1,15 +1,20 @@
 import { searchMatcher } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { COLUMN, makeStyles, space } from '@/lib/theme';
 import { EmptyCard } from './EmptyCard';
+import { ListCell, RowDrawingContext } from './ListCell';
 import { ListRow } from './ListRow';
 import type { Option } from './options';
 import { Overlay } from './Overlay';
 import { PanelHeading } from './PanelHeading';
+import { RowList } from './RowList';
 import { SearchField } from './SearchField';
+
+/** About what a phone shows. The next batches fill a higher window. */
+const FIRST_ROWS = 10;
 
 interface Props {
   title: string;
@@ -28,6 +33,17 @@ export function ChooserList(props: Props): ReactElement {
   const styles = useStyles();
   const [search, setSearch] = useState('');
   const Caveat = options.find((option) => option.Caveat)?.Caveat;
+  const renderRow = (option: Option): ReactElement => (
+    <ListRow
+      title={option.label}
+      detail={option.detail}
+      icon={option.icon}
+      trailingIcon={option.value === value ? 'check' : null}
+      onPress={() => onChoose(option.value)}
+    >
+      {option.Warning && <option.Warning id={option.value} />}
+    </ListRow>
+  );
   return (
     <Overlay label={title} onClose={onClose}>
       <SafeAreaProvider>
@@ -38,35 +54,30 @@ export function ChooserList(props: Props): ReactElement {
               <SearchField label={searchLabel ?? t('common.search')} value={search} onChange={setSearch} />
               {Caveat && <Caveat />}
             </View>
-            <FlatList
-              testID="options"
-              data={matching(options, search)}
-              keyExtractor={(option) => option.value}
-              initialNumToRender={14}
-              windowSize={7}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.list}
-              ListEmptyComponent={
-                options.length === 0 && emptyTitle ? (
-                  <EmptyCard icon="check-all" title={emptyTitle} />
-                ) : (
-                  <EmptyCard icon="magnify" title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
-                )
-              }
-              renderItem={({ item }) => (
-                <View style={styles.cell}>
-                  <ListRow
-                    title={item.label}
-                    detail={item.detail}
-                    icon={item.icon}
-                    trailingIcon={item.value === value ? 'check' : null}
-                    onPress={() => onChoose(item.value)}
-                  >
-                    {item.Warning && <item.Warning id={item.value} />}
-                  </ListRow>
-                </View>
-              )}
-            />
+            <RowDrawingContext value={{ renderRow, style: styles.cell }}>
+              <RowList
+                testID="options"
+                data={matching(options, search)}
+                keyExtractor={(option) => option.value}
+                renderItem={() => null}
+                CellRendererComponent={ListCell}
+                initialNumToRender={FIRST_ROWS}
+                windowSize={5}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.list}
+                ListEmptyComponent={
+                  options.length === 0 && emptyTitle ? (
+                    <EmptyCard icon="check-all" title={emptyTitle} />
+                  ) : (
+                    <EmptyCard
+                      icon="magnify"
+                      title={t('common.noMatches')}
+                      hint={t('common.noMatchesHint')}
+                    />
+                  )
+                }
+              />
+            </RowDrawingContext>
           </KeyboardAvoidingView>
         </SafeAreaView>
       </SafeAreaProvider>
@@ -76,6 +87,7 @@ export function ChooserList(props: Props): ReactElement {
 
 /** Matches in the label come before those that need the detail. */
 function matching(options: readonly Option[], search: string): readonly Option[] {
+  if (search === '') return options;
   const matches = searchMatcher(search);
   const found = options.filter(({ label, detail = '' }) => matches(`${label} ${detail}`));
   return [...new Set([...found.filter(({ label }) => matches(label)), ...found])];

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/lib/theme';
 import { AppText } from './AppText';
+import { PlainView } from './Plain';
 
 interface Props {
   label: string;
@@ -13,8 +14,8 @@ interface Props {
 export function Fact({ label, children }: Props): ReactElement {
   const value = children ?? '–';
   return (
-    <View style={styles.row}>
-      <AppText muted style={styles.label}>
+    <PlainView style={styles.row}>
+      <AppText plain muted style={styles.label}>
         {label}
       </AppText>
       {typeof value === 'object' ? (
@@ -24,7 +25,7 @@ export function Fact({ label, children }: Props): ReactElement {
           {value}
         </AppText>
       )}
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton as PaperIconButton, type IconButtonProps as PaperProps } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { useSinglePress } from '@/lib/common/double-tap';
 import { radius, TOUCH_TARGET, useColors, type Tone } from '@/lib/theme';
 import type { IconName } from '@/lib/theme/marks';
+import { AppIcon } from './AppIcon';
+
+const RIPPLE_ALPHA = '1F';
 
 export interface IconButtonProps {
   icon: IconName;
@@ -11,37 +14,43 @@ export interface IconButtonProps {
   label: string;
   onPress: () => void;
   tone?: Tone;
+  /** As #RRGGBB, in place of the tone's. */
   color?: string;
   disabled?: boolean;
   /** For one that stays as it is and is meant to be tapped in quick succession, such as Next photo. */
   repeatable?: boolean;
 }
 
+// Paper's own is 40 points across, and stands on an animated surface that every screen's header would wait for.
 export function IconButton(props: IconButtonProps): ReactElement {
-  const { icon, label, onPress, tone = 'neutral', color, disabled, repeatable } = props;
-  const press = useSinglePress(onPress, disabled);
   const { tones } = useColors();
+  const { icon, label, onPress, tone = 'neutral', disabled, repeatable } = props;
+  const color = props.color ?? tones[tone].foreground;
+  const press = useSinglePress(onPress, disabled);
   return (
-    <PaperIconButton
-      {...THUMB_SIZED}
-      icon={icon}
-      iconColor={color ?? tones[tone].foreground}
-      accessibilityLabel={label}
+    <TouchableRipple
+      borderless
+      centered
+      role="button"
+      aria-label={label}
       disabled={disabled}
       onPress={repeatable ? () => onPress() : press}
-    />
+      rippleColor={color + RIPPLE_ALPHA}
+      style={[styles.button, disabled && styles.disabled]}
+    >
+      <AppIcon name={icon} size={24} color={color} />
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: radius.round },
-  // The button clips whatever lies outside it, a browser's focus ring included.
-  ripple: { borderRadius: radius.round, outlineOffset: -2 },
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    outlineOffset: -2,
+  },
+  disabled: { opacity: 0.38 },
 });
-
-/** Paper's icon buttons are 40 points across, with a slop that a browser ignores and a neighbour overlaps. */
-export const THUMB_SIZED = {
-  hitSlop: 0,
-  style: styles.button,
-  contentStyle: styles.ripple,
-} satisfies Partial<PaperProps>;

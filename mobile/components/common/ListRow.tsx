@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { List } from 'react-native-paper';
-import { useSinglePress } from '@/lib/common/double-tap';
-import { makeStyles, radius, space } from '@/lib/theme';
+import { StyleSheet } from 'react-native';
+import { space } from '@/lib/theme';
 import type { IconName } from '@/lib/theme/marks';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { Card } from './Card';
+import { PlainView } from './Plain';
 
 interface Props {
   title: string;
@@ -29,43 +30,26 @@ export function ListRow(props: Props): ReactElement {
     spokenLabel,
     children,
   } = props;
-  const styles = useStyles();
-  const press = useSinglePress(onPress, disabled);
   return (
-    <List.Item
-      borderless
-      role="button"
-      aria-label={spokenLabel}
-      disabled={disabled}
-      onPress={press}
-      title={() => (
-        <AppText variant="titleMedium" bold>
+    <Card spokenLabel={spokenLabel} disabled={disabled} onPress={onPress} style={styles.row}>
+      {icon && <AppIcon plain name={icon} size={24} tone="blue" />}
+      <PlainView style={styles.words}>
+        <AppText plain variant="titleMedium" bold>
           {title}
         </AppText>
-      )}
-      description={() => (
-        <>
-          {detail ? <AppText muted>{detail}</AppText> : null}
-          {children}
-        </>
-      )}
-      left={() => icon && <AppIcon name={icon} size={24} tone="blue" />}
-      right={() => trailingIcon && <AppIcon name={trailingIcon} size={24} />}
-      style={[styles.card, disabled && styles.disabled]}
-      containerStyle={styles.row}
-      contentStyle={styles.words}
-    />
+        {detail ? (
+          <AppText plain muted>
+            {detail}
+          </AppText>
+        ) : null}
+        {children}
+      </PlainView>
+      {trailingIcon && <AppIcon plain name={trailingIcon} size={24} />}
+    </Card>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  card: {
-    paddingLeft: space.md,
-    paddingRight: space.md,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
-  disabled: { opacity: 0.45 },
-  row: { alignItems: 'center', gap: space.md, marginVertical: space.xs },
-  words: { flexBasis: 0, gap: 2, paddingLeft: 0 },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: 2 },
+});

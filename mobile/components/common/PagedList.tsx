@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import type { Paged } from '@/lib/common/paged';
 import { COLUMN, space } from '@/lib/theme';
-import { ADD_BUTTON_ROOM, AddButton, type AddButtonProps } from './AddButton';
+import { AddButton, type AddButtonProps } from './AddButton';
 import { EmptyCard, type EmptyCardProps } from './EmptyCard';
 import { ErrorCard } from './ErrorCard';
 import { ListCell, RowDrawingContext } from './ListCell';
@@ -22,6 +22,10 @@ import { Skeleton } from './Skeleton';
 // About what a case takes. Where rows are lower, the next batches fill the screen.
 const ROW_HEIGHT = 128;
 const DENSE_ROW_HEIGHT = 72;
+/** The least that a screen's header, and its search field or buttons, take from the list. */
+const FRAME_HEIGHT = 130;
+/** Left after the last row, so that the button covers nothing. */
+const ADD_BUTTON_ROOM = 88;
 
 type Tuning<Row> = Pick<
   FlatListProps<Row>,
@@ -55,7 +59,8 @@ export function PagedList<Row>({
   const { t } = useTranslation();
   const [pulled, setPulled] = useState(false);
   const { rows, error } = list;
-  const rowsOnScreen = Math.ceil(useWindowDimensions().height / (dense ? DENSE_ROW_HEIGHT : ROW_HEIGHT));
+  const height = useWindowDimensions().height - FRAME_HEIGHT;
+  const rowsOnScreen = Math.max(1, Math.ceil(height / (dense ? DENSE_ROW_HEIGHT : ROW_HEIGHT)));
 
   function refresh(): void {
     setPulled(true);

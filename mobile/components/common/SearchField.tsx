@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { TextInput } from 'react-native-paper';
-import { LARGEST_TEXT, makeStyles, radius, space, TOUCH_TARGET, useColors } from '@/lib/theme';
+import { TextInput, View } from 'react-native';
+import { LARGEST_TEXT, makeStyles, radius, space, TOUCH_TARGET, TYPE_SCALE, useColors } from '@/lib/theme';
 import { AppIcon } from './AppIcon';
-import { THUMB_SIZED } from './IconButton';
+import { IconButton } from './IconButton';
 
 interface Props {
   label: string;
@@ -14,48 +13,68 @@ interface Props {
   onChange: (text: string) => void;
 }
 
+// Paper's field measures and animates a label, which this one lacks, and is drawn several times as it mounts.
 export function SearchField({ label, hint, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { card } = useColors();
-  const clear = value !== '' && (
-    <TextInput.Icon
-      {...THUMB_SIZED}
-      icon="close"
-      accessibilityLabel={t('common.clearField', { label })}
-      onPress={() => onChange('')}
-    />
-  );
+  const { muted, primary } = useColors();
+  const input = useRef<TextInput>(null);
+  const [focused, setFocused] = useState(false);
+
+  function clear(): void {
+    onChange('');
+    input.current?.focus();
+  }
+
   return (
     <View style={styles.search}>
       <TextInput
-        mode="outlined"
-        dense
+        ref={input}
         role="searchbox"
         aria-label={label}
         placeholder={hint ?? label}
+        placeholderTextColor={muted}
+        cursorColor={primary}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={200}
         maxFontSizeMultiplier={LARGEST_TEXT}
-        right={clear}
-        outlineColor={card}
-        outlineStyle={styles.outline}
-        contentStyle={styles.input}
+        style={[styles.input, focused && styles.focused]}
       />
       <View style={styles.glass}>
         <AppIcon name="magnify" size={22} />
       </View>
+      {value !== '' && (
+        <View style={styles.clear}>
+          <IconButton repeatable icon="close" label={t('common.clearField', { label })} onPress={clear} />
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   search: { justifyContent: 'center' },
-  outline: { borderRadius: radius.sheet, backgroundColor: colors.card },
-  input: { paddingHorizontal: TOUCH_TARGET },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: TOUCH_TARGET,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+    color: colors.text,
+    fontFamily: TYPE_SCALE.bodyLarge.fontFamily,
+    fontSize: TYPE_SCALE.bodyLarge.fontSize,
+    // The border shows the focus, in place of a browser's ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  focused: { borderColor: colors.primary },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: space.xs },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useRowTranslation } from '@/lib/i18n';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { Card } from './Card';
+import { PlainView } from './Plain';
 
 export function Skeleton({ rows = 4 }: { rows?: number }): ReactElement {
   const { t } = useRowTranslation();
@@ -11,9 +12,9 @@ export function Skeleton({ rows = 4 }: { rows?: number }): ReactElement {
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
       {Array.from({ length: rows }, (_, row) => (
         <Card key={row} style={styles.card}>
-          <View style={[styles.line, styles.title]} />
-          <View style={styles.line} />
-          <View style={[styles.line, styles.short]} />
+          <PlainView style={[styles.line, styles.title]} />
+          <PlainView style={styles.line} />
+          <PlainView style={[styles.line, styles.short]} />
         </Card>
       ))}
     </View>

@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { useSinglePress } from '@/lib/common/double-tap';
 import { useFormat } from '@/lib/i18n/format';
-import { LARGEST_TEXT, radius, space, useColors } from '@/lib/theme';
+import { LARGEST_TEXT, radius, space, TOUCH_TARGET, useColors } from '@/lib/theme';
 import { Field, type FieldProps } from './Field';
-import { THUMB_SIZED, type IconButtonProps } from './IconButton';
+import type { IconButtonProps } from './IconButton';
 
 interface Props extends FieldProps, Omit<TextInputProps, 'label' | 'error' | 'onChange' | 'onChangeText'> {
   value: string;
@@ -25,7 +25,9 @@ export function TextField(props: Props): ReactElement {
   const pressTrailing = useSinglePress(() => trailing?.onPress());
   const button = trailing && (
     <TextInput.Icon
-      {...THUMB_SIZED}
+      hitSlop={0}
+      style={styles.button}
+      contentStyle={styles.ripple}
       icon={trailing.busy ? () => <ActivityIndicator aria-hidden color={foreground} /> : trailing.icon}
       color={foreground}
       accessibilityLabel={trailing.label}
@@ -55,6 +57,10 @@ export function TextField(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Paper's is 40 points across, with a slop that a browser ignores and a neighbour overlaps.
+  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: radius.round },
+  // The button clips whatever lies outside it, a browser's focus ring included.
+  ripple: { borderRadius: radius.round, outlineOffset: -2 },
   outline: { borderRadius: radius.field },
   input: { minHeight: 50, paddingHorizontal: space.md },
   multiline: { minHeight: 112, maxHeight: 240, paddingTop: space.md, paddingBottom: space.md },

@@ -7,6 +7,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { i18n, useLanguage } from './index';
 
 const LOCALES = { en: enGB, sv };
+const NUMBER_SIGNS = {
+  en: { thousands: ',', point: '.', minus: '-' },
+  sv: { thousands: '\u00a0', point: ',', minus: '\u2212' },
+};
 const MINUTE_MS = 60_000;
 
 /** An ISO time, a date as `YYYY-MM-DD`, or a Date. It is shown in the device's time zone. */
@@ -48,7 +52,7 @@ function makeFormats(language: Language): Formats {
   const t = i18n.getFixedT(language);
   const locale = LOCALES[language];
   const show = (when: When, pattern: string): string => format(asDate(when), pattern, { locale });
-  const number = (value: number): string => value.toLocaleString(locale.code, { maximumFractionDigits: 1 });
+  const number = (value: number): string => numberText(value, NUMBER_SIGNS[language]);
 
   function durationParts(milliseconds: number): string[] {
     const total = Math.max(1, Math.round(Math.abs(milliseconds) / MINUTE_MS));
@@ -79,6 +83,12 @@ function makeFormats(language: Language): Formats {
     number,
     percent: (value) => `${number(value)}\u00a0%`,
   };
+}
+
+/** With at most one decimal. `toLocaleString` first loads its locales, which holds up the screen that asks. */
+function numberText(value: number, { thousands, point, minus }: (typeof NUMBER_SIGNS)[Language]): string {
+  const digits = String(Math.round(Math.abs(value) * 10) / 10).replace('.', point);
+  return (value < 0 ? minus : '') + digits.replace(/\B(?=(\d{3})+\b)/g, thousands);
 }
 
 /** The device's calendar date, as `YYYY-MM-DD`. */

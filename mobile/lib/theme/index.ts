@@ -1,9 +1,9 @@
+import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
   MD3LightTheme,
-  useTheme,
   type MD3Theme,
   type MD3TypescaleKey,
 } from 'react-native-paper';
@@ -90,25 +90,29 @@ export const MATERIAL_THEMES: Record<Scheme, MD3Theme> = {
   dark: materialTheme(MD3DarkTheme, COLORS.dark),
 };
 
+export const SchemeContext = createContext<Scheme>('light');
+
 export function useScheme(): Scheme {
-  return useTheme().dark ? 'dark' : 'light';
+  return use(SchemeContext);
 }
 
 export function useColors(): Colors {
   return COLORS[useScheme()];
 }
 
-/** A hook that gives a style sheet for the present scheme. Both sheets are made once. */
+/** A hook that gives a style sheet for the present scheme. Each sheet is made once, when it is first needed. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(build(COLORS.light)),
-    dark: StyleSheet.create(build(COLORS.dark)),
-  };
+  const sheetFor = oncePerScheme((colors) => StyleSheet.create(build(colors)));
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheetFor(useScheme());
   };
+}
+
+function oncePerScheme<Made>(make: (colors: Colors) => Made): (scheme: Scheme) => Made {
+  const made: Partial<Record<Scheme, Made>> = {};
+  return (scheme) => (made[scheme] ??= make(COLORS[scheme]));
 }
 
 interface ToneStyles {
@@ -116,10 +120,10 @@ interface ToneStyles {
   tint: ViewStyle;
 }
 
-const TONE_STYLES = { light: toneStyles(COLORS.light), dark: toneStyles(COLORS.dark) };
+const toneStylesFor = oncePerScheme(toneStyles);
 
 export function useToneStyles(tone: Tone): ToneStyles {
-  return TONE_STYLES[useScheme()][tone];
+  return toneStylesFor(useScheme())[tone];
 }
 
 function toneStyles({ tones }: Colors): Record<Tone, ToneStyles> {

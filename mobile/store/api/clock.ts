@@ -25,13 +25,17 @@ export function syncServerTime(time: number): void {
     offset = time - Date.now();
     writeJson(deviceStorage, OFFSET, offset);
   }
-  if (Math.abs(time - useClock.getState().now.getTime()) > TOLERANCE_MS) tick();
+  tickIfFarFrom(time);
 }
 
 export function runClock(): () => void {
-  tick();
+  tickIfFarFrom(serverNow().getTime());
   const timer = setInterval(tick, TICK_MS);
   return () => clearInterval(timer);
+}
+
+function tickIfFarFrom(time: number): void {
+  if (Math.abs(time - useClock.getState().now.getTime()) > TOLERANCE_MS) tick();
 }
 
 function tick(): void {

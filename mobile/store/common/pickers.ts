@@ -1,4 +1,5 @@
 import {
+  notifyManager,
   useQueries,
   useQuery,
   type QueryKey,
@@ -14,6 +15,7 @@ import {
   type Sla,
   type Vehicle,
 } from '@vehicle-cases/domain';
+import { useSyncExternalStore } from 'react';
 import { api } from '../api';
 import { queryClient } from '../query/query-client';
 import { useCan } from '../session';
@@ -60,9 +62,13 @@ export function useVehicles(): UseQueryResult<Vehicle[]> {
   return useQuery(vehicles);
 }
 
-/** The fleet as far as it has reached the device. `usePickersKeptReady` fetches it. */
+/** The fleet, once a screen or `usePickersKeptReady` has asked for it. A query would parse the saved copy at once. */
 export function useKnownVehicles(): Vehicle[] | undefined {
-  return useQuery({ ...vehicles, enabled: false }).data;
+  return useSyncExternalStore(onQueryChange, () => queryClient.getQueryData(vehicles.queryKey));
+}
+
+function onQueryChange(listener: () => void): () => void {
+  return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
 }
 
 export function useCategories(): UseQueryResult<Category[]> {

@@ -10,6 +10,8 @@ import { beginSession, currentMembership, currentToken, endSession, setMe, useSe
 import { retireSession } from './retired-sessions';
 
 const RECHECK_MS = 60_000;
+/** The first answer has the app mounted afresh, which need not ask again. */
+const FRESH_MS = 5000;
 
 /** Keeps the session's idea of who is signed in, and in what role, up to date. */
 export function useMeQuery(): UseQueryResult<Me> {
@@ -17,6 +19,7 @@ export function useMeQuery(): UseQueryResult<Me> {
   return useQuery({
     queryKey: sessionKeys.me,
     queryFn: fetchMe,
+    staleTime: FRESH_MS,
     // A member has a stream, which ends when their access changes.
     refetchInterval: ({ state }) => !state.data?.membership && RECHECK_MS,
   });

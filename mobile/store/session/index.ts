@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { can, type Me, type Membership, type Permission } from '@vehicle-cases/domain';
 import { create } from 'zustand';
 import { onTokenMayHaveChanged, readToken, writeToken } from '@/lib/session/token';
@@ -85,7 +86,7 @@ export function endSession({ lost }: Pick<Session, 'lost'>): void {
 
 export function setMe(me: Me): void {
   const known = useSession.getState().me;
-  if (JSON.stringify(known) === JSON.stringify(me)) return;
+  if (replaceEqualDeep(known, me) === known) return;
   const accessChanged = known !== null && accessKey(known) !== accessKey(me);
   if (accessChanged) wipeCaches();
   else if (known && known.erasures !== me.erasures) forgetErased();

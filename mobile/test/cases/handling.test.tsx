@@ -137,7 +137,7 @@ it('closes the stream in the background, and catches up on return', async () => 
   }
   await openAs(org.handler);
   await screen.findByText('The queue is empty');
-  expect(streams).toBe(1);
+  await waitFor(() => expect(streams).toBe(1));
 
   moveTo('background');
   expect(streams).toBe(0);

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import '../../../domain/test/seed';
 import { compareNames, i18n } from '@/lib/i18n';
 import { formatsFor } from '@/lib/i18n/format';
 import { textsIn } from '@/lib/locales';
@@ -48,6 +50,16 @@ test('a time just ahead of the clock is "just now", and an earlier one keeps its
 test('numbers follow the language', () => {
   expect([en.number(123456), en.percent(66.666)]).toEqual(['123,456', '66.7\u00a0%']);
   expect([sv.number(123456), sv.percent(75)]).toEqual(['123\u00a0456', '75\u00a0%']);
+});
+
+test("a number is written as the platform's own formats would", () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -1e9, max: 1e9 }), fc.constantFrom(1, 4, 7, 100), (whole, divisor) => {
+      const value = whole / divisor;
+      const expected = (locale) => value.toLocaleString(locale, { maximumFractionDigits: 1 });
+      expect([en.number(value), sv.number(value)]).toEqual([expected('en-GB'), expected('sv')]);
+    }),
+  );
 });
 
 test.each([
