@@ -139,10 +139,15 @@ export function liveSessionFinder(database: Database, clock: Clock): LiveSession
   };
 }
 
+/** Nothing is harmed if a crash loses it, so the request does not wait for the disk. */
 async function noteUse(db: Db, tokenHash: string, memberId: string | null, at: string): Promise<void> {
+  const unsynced = sql`returning set_config('synchronous_commit', 'off', true)`;
   await Promise.all([
-    runPrepared(db, sql`update sessions set last_used_at = ${at} where token_hash = ${tokenHash}`),
-    runPrepared(db, sql`update members set last_used_at = ${at} where id = ${memberId}`),
+    runPrepared(
+      db,
+      sql`update sessions set last_used_at = ${at} where token_hash = ${tokenHash} ${unsynced}`,
+    ),
+    runPrepared(db, sql`update members set last_used_at = ${at} where id = ${memberId} ${unsynced}`),
   ]);
 }
 

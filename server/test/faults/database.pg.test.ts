@@ -48,6 +48,9 @@ test('a report frees its number for the next one at once, and is answered only w
   const api = (await site.found(server)).on(server);
   const [first, second] = [await draftFor(api), await draftFor(api)];
 
+  // The next request will note its session's use, for which it must not wait.
+  await query(cluster.url, `update sessions set last_used_at = now() - interval '1 hour'`);
+
   // No commit is durable while a synchronous standby is missing.
   await query(cluster.superuserUrl, `alter system set synchronous_standby_names = 'missing'`);
   await cluster.stop('fast');
