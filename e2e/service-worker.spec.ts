@@ -118,6 +118,32 @@ test('after one visit, a driver reports with a photo from a new tab while the se
   ]);
 });
 
+test('the copy for a new tab is written again only when something in it has changed', async ({
+  context,
+  org,
+}) => {
+  const page = await visit(context, org.reporter);
+  await expect.poll(() => offlineCopies(page)).toContain('DEF-456');
+  // Past the pause between two writes.
+  await page.waitForTimeout(1500);
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    window.writes = 0;
+    IDBObjectStore.prototype.put = function (...given) {
+      window.writes += 1;
+      return put.apply(this, given);
+    };
+  });
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  expect(await page.evaluate(() => window.writes)).toBe(0);
+
+  expect(await offlineCopies(page)).not.toContain('off_road_since');
+  await reportCase(org, { drivable: false });
+  await expect.poll(() => offlineCopies(page)).toContain('off_road_since');
+});
+
 test('a new tab opens on no copy while online, on none of staff, and on none after a sign-out made offline', async ({
   context,
   server,

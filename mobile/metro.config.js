@@ -5,7 +5,6 @@ const { domainFileOf } = require('./domain-exports');
 const UNUSED = [
   /\/zod\/v4\/(locales\/index|core\/(compile|serialize)|classic\/(from-json-schema|deserialize))\.js$/,
   /\/zod\/v4\/core\/json-schema-(processors|generator)\.js$/,
-  /\/react-i18next\/dist\/\w+\/(Icu)?Trans\w*\.js$/,
 ];
 const UNUSED_IN_BROWSERS = [
   ...UNUSED,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LogEntryCard } from '@/components/admin/LogEntryCard';
 import { Notice } from '@/components/common/Notice';
 import { logDetails, logSentence } from '@/lib/admin/log-words';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { useAdminLog } from '@/store/admin/log';
 import { useDepotName } from '@/store/common/pickers';

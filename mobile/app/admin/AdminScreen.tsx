@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ADMIN_ICONS } from '@/components/admin/icons';
 import { Button } from '@/components/common/Button';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
+import { useTranslation } from '@/lib/i18n';
 import { SETUP_STEPS, useSetupStep, type SetupStep } from '@/store/admin/queries';
 import { useOffline } from '@/store/api/connection';
 import { useMembership } from '@/store/session';

@@ -1,11 +1,11 @@
 import type { ApiKey } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ConfirmedButton } from '@/components/common/ConfirmedButton';
 import { Fact } from '@/components/common/Fact';
 import { Pill, PillRow } from '@/components/common/Pill';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { useMarks } from '@/lib/theme/marks';
 import { API_KEYS, revokeApiKey } from '@/store/admin/sources';

@@ -6,11 +6,11 @@ import {
   type CategoryKind,
 } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RecordRow } from '@/components/admin/RecordRow';
 import { Choices } from '@/components/common/Choices';
 import { Select } from '@/components/common/Select';
 import { TextField } from '@/components/common/TextField';
+import { useTranslation } from '@/lib/i18n';
 import { useMarks } from '@/lib/theme/marks';
 import { CATEGORIES } from '@/store/admin/sources';
 import { useCategories } from '@/store/common/pickers';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { depotOption } from '@/components/common/options';
 import { Select } from '@/components/common/Select';
+import { useTranslation } from '@/lib/i18n';
 import { useDepots } from '@/store/common/pickers';
 
 interface Props {

@@ -1,12 +1,12 @@
 import { newDepotSchema } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ClosedDatesField } from '@/components/admin/ClosedDatesField';
 import { RecordRow } from '@/components/admin/RecordRow';
 import { WeekField } from '@/components/admin/WeekField';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import { fromTypedWeek, toTypedWeek, type TypedWeek } from '@/lib/admin/typed-hours';
+import { useTranslation } from '@/lib/i18n';
 import { DEPOTS } from '@/store/admin/sources';
 import { useDepots, useSlaHours, useVehicles } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';

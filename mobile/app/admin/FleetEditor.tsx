@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Notice } from '@/components/common/Notice';
 import type { Question } from '@/components/common/use-question';
+import { useTranslation } from '@/lib/i18n';
 import type { FleetSource } from '@/store/admin/sources';
 import type { Form } from '@/store/common/form';
 import { Activation } from './Activation';

@@ -1,11 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { ApiUnreachable } from '@vehicle-cases/client';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { useQuestion, type Question } from '@/components/common/use-question';
+import { useTranslation } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { useCreateAttempt, type CreateAttempt } from '@/store/api/lost-answer';
 import { useForm, type Form } from '@/store/common/form';

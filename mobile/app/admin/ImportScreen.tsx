@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { MAX_IMPORT_BYTES, messageText } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { Notice } from '@/components/common/Notice';
 import { newId } from '@/lib/common/ids';
-import { currentLanguage } from '@/lib/i18n';
+import { currentLanguage, useTranslation } from '@/lib/i18n';
 import { pickSpreadsheet } from '@/lib/spreadsheets/pick-file';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';

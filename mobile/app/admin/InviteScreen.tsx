@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Invite } from '@vehicle-cases/domain';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ADMIN_ICONS } from '@/components/admin/icons';
 import { InviteCard } from '@/components/admin/InviteCard';
 import { ButtonPair } from '@/components/common/ButtonPair';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { useQuestion } from '@/components/common/use-question';
 import { SERVER_URL } from '@/lib/device/addresses';
 import { shareText } from '@/lib/device/share-text';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { INVITES, refreshOpenedRows, revokeInvite } from '@/store/admin/sources';
 import { useOffline } from '@/store/api/connection';

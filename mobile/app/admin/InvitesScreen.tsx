@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { InviteRow } from '@/components/admin/InviteRow';
+import { useTranslation } from '@/lib/i18n';
 import { INVITES } from '@/store/admin/sources';
 import { useActiveDepot } from '@/store/common/pickers';
 import type { ScreenProps } from '../navigation/routes';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { trimToVisible } from '@vehicle-cases/domain';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ADMIN_ICONS } from '@/components/admin/icons';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { PagedList } from '@/components/common/PagedList';
 import { SearchField } from '@/components/common/SearchField';
 import { useDebounced } from '@/lib/common/use-debounced';
 import type { Paged } from '@/lib/common/paged';
+import { useTranslation } from '@/lib/i18n';
 import { useAdminList } from '@/store/admin/queries';
 import type { Source } from '@/store/admin/sources';
 import { useOffline } from '@/store/api/connection';

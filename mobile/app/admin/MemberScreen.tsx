@@ -8,13 +8,12 @@ import {
 } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RoleChoices } from '@/components/admin/RoleChoices';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import type { Question } from '@/components/common/use-question';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { changeMember, MEMBERS } from '@/store/admin/sources';
 import { errorText } from '@/store/api/errors';
 import { useMembership } from '@/store/session';

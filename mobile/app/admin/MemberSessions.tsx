@@ -1,9 +1,9 @@
 import type { MemberRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { ConfirmedButton } from '@/components/common/ConfirmedButton';
 import { Fact } from '@/components/common/Fact';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { signOutMember } from '@/store/admin/sources';
 import { useOffline } from '@/store/api/connection';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MemberListRow } from '@/components/admin/MemberListRow';
+import { useTranslation } from '@/lib/i18n';
 import { MEMBERS } from '@/store/admin/sources';
 import { useDepotName } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';

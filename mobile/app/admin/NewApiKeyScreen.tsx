@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { KEY_ROLES, newApiKeySchema, type CreatedApiKey, type Role } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Card } from '@/components/common/Card';
@@ -9,6 +8,7 @@ import { Choices } from '@/components/common/Choices';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import { shareText } from '@/lib/device/share-text';
+import { useTranslation } from '@/lib/i18n';
 import { useMarks } from '@/lib/theme/marks';
 import { createApiKey } from '@/store/admin/sources';
 import { ScreenFrame } from '../frame/ScreenFrame';

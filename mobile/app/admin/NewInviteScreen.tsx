@@ -1,13 +1,13 @@
 import { can, DEFAULT_INVITE_DAYS, newInviteSchema, type Role } from '@vehicle-cases/domain';
 import { addHours } from 'date-fns/addHours';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RoleChoices } from '@/components/admin/RoleChoices';
 import { Choices } from '@/components/common/Choices';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import type { Question } from '@/components/common/use-question';
 import { typedNumber } from '@/lib/admin/typed-number';
+import { useTranslation } from '@/lib/i18n';
 import { createInvite } from '@/store/admin/sources';
 import { serverNow } from '@/store/api/clock';
 import { useSession } from '@/store/session';

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { createContext, use, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyCard, type EmptyCardProps } from '@/components/common/EmptyCard';
+import { useTranslation } from '@/lib/i18n';
 import { useAdminRow } from '@/store/admin/queries';
 import type { Source } from '@/store/admin/sources';
 import { Loaded, OutdatedNotice } from '../frame/Loaded';

@@ -1,9 +1,9 @@
 import { organisationChangeSchema } from '@vehicle-cases/domain';
 import { useCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
+import { useTranslation } from '@/lib/i18n';
 import { useOrganisation } from '@/store/admin/queries';
 import { changeOrganisation } from '@/store/admin/sources';
 import { useMembership } from '@/store/session';

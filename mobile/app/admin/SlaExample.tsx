@@ -1,6 +1,5 @@
 import { isAlwaysOpen, SEVERITIES, type Sla } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { namedOption } from '@/components/common/options';
 import { Section } from '@/components/common/Section';
 import { Select } from '@/components/common/Select';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { useSlaExample } from '@/store/admin/sla-example';
 import { useDepots } from '@/store/common/pickers';

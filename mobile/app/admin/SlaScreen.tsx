@@ -1,12 +1,12 @@
 import { invertedSlaPair, SEVERITIES, slaSchema, type Severity, type SlaHours } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/common/Choices';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import type { Question } from '@/components/common/use-question';
 import { typedNumber } from '@/lib/admin/typed-number';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { changeSlaHours } from '@/store/admin/sources';
 import { useSlaHours } from '@/store/common/pickers';

@@ -1,6 +1,5 @@
 import { newVehicleSchema, typedRegistration, type Vehicle } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ADMIN_ICONS } from '@/components/admin/icons';
 import { RecordRow } from '@/components/admin/RecordRow';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import { StopLine } from '@/components/vehicles/StopLine';
 import { typedNumber } from '@/lib/admin/typed-number';
+import { useTranslation } from '@/lib/i18n';
 import { dotted, makeAndModel, vehicleLabel } from '@/lib/vehicles/name';
 import { lastVehicleDepot, rememberVehicleDepot } from '@/store/admin/last-depot';
 import { VEHICLES } from '@/store/admin/sources';

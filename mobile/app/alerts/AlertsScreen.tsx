@@ -1,10 +1,10 @@
 import type { Alert } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AlertRow } from '@/components/alerts/AlertRow';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { PagedList } from '@/components/common/PagedList';
+import { useTranslation } from '@/lib/i18n';
 import { useAlertList, useMarkRead, useUnreadCount } from '@/store/alerts/queries';
 import { useNow } from '@/store/api/clock';
 import { errorText } from '@/store/api/errors';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Choices } from '@/components/common/Choices';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
+import { useTranslation } from '@/lib/i18n';
 import { useChangeMe } from '@/store/alerts/mail';
 import { errorText } from '@/store/api/errors';
 import { useMembership, useSession } from '@/store/session';

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
+import { useTranslation } from '@/lib/i18n';
 import { useBulkRun } from '@/store/bulk/run';
 import { useReviewedCases, useSelectionToReview } from '@/store/bulk/selection';
 import { Loaded } from '../frame/Loaded';

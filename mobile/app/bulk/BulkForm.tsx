@@ -1,13 +1,12 @@
 import { MAX_TEXT_LENGTH, messageText, SEVERITIES, textLength, type FullCase } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PlanNotices, ReviewedLines } from '@/components/bulk/PlanSummary';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Choices } from '@/components/common/Choices';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import { MOST_SELECTED, planBulk, type BulkChoice, type ReviewedCase } from '@/lib/bulk/plan';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { useMarks } from '@/lib/theme/marks';
 import { useNow } from '@/store/api/clock';
 import { useOffline } from '@/store/api/connection';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CaseLines, type CaseLine } from '@/components/bulk/CaseLines';
 import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
 import { Progress } from '@/components/common/Progress';
 import { MOST_SELECTED } from '@/lib/bulk/plan';
+import { useTranslation } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { continueRun, dismissRun, stopRun, useBulkRun, type BulkRun, type RunStep } from '@/store/bulk/run';
 import { setSelectionToReview } from '@/store/bulk/selection';

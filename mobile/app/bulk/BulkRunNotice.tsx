@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
+import { useTranslation } from '@/lib/i18n';
 import { useBulkRun } from '@/store/bulk/run';
 import { progressText } from './BulkResult';
 

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { CaseFilters } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { assigneeOptions } from '@/components/cases/AssigneePicker';
 import { AppText } from '@/components/common/AppText';
@@ -12,6 +11,7 @@ import { LiveRegion } from '@/components/common/LiveRegion';
 import { Notice } from '@/components/common/Notice';
 import { MOST_SELECTED, type BulkChoice } from '@/lib/bulk/plan';
 import { HAS_KEYS } from '@/lib/device/keys';
+import { useTranslation } from '@/lib/i18n';
 import { LARGEST_PINNED_TEXT } from '@/lib/theme';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';

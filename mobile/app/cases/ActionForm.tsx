@@ -1,12 +1,11 @@
 import { messageText } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionTextField } from '@/components/cases/ActionTextField';
 import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
 import { leastText } from '@/lib/cases/action-form';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { caseTitle } from '@/lib/vehicles/name';
 import { useOffline } from '@/store/api/connection';
 import { actionFailureText } from '@/store/cases/actions';

@@ -1,10 +1,10 @@
 import { holdsAfterReopening, type FullCase, type Severity } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OutOfTurnNote, SelfPromotionNote } from '@/components/cases/ActionNotes';
 import { SeverityPicker } from '@/components/cases/SeverityPicker';
 import { Notice } from '@/components/common/Notice';
 import { casesPassedOver, ratingDeparture } from '@/lib/cases/action-form';
+import { useTranslation } from '@/lib/i18n';
 import { useNow } from '@/store/api/clock';
 import { useSlaHours } from '@/store/common/pickers';
 import { useMembership } from '@/store/session';

@@ -1,6 +1,5 @@
 import { CLOSED_STATUSES, FLAGS, LASTING_FLAGS, STATUSES, type CaseFilters } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { toParams } from '@/lib/cases/filter-params';
 import { cleared } from '@/lib/cases/filters';
+import { useTranslation } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { NOTHING_SELECTED } from '@/store/bulk/selection';
 import { useCan } from '@/store/session';

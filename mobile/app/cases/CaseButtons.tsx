@@ -8,13 +8,12 @@ import {
   type FullCase,
 } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/cases/ActionSheet';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
 import { checkAction, handBackBlocker } from '@/lib/cases/action-form';
 import { nextStep } from '@/lib/cases/next-step';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { useNow } from '@/store/api/clock';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';

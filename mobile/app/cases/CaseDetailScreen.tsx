@@ -1,6 +1,5 @@
 import { can, offeredActions, type FullCase } from '@vehicle-cases/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CaseSummary } from '@/components/cases/CaseSummary';
 import { HandlingFacts } from '@/components/cases/HandlingFacts';
 import { LatestMessage } from '@/components/cases/LatestMessage';
@@ -10,6 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { Skeleton } from '@/components/common/Skeleton';
 import { latestMessage } from '@/lib/cases/timeline';
+import { useTranslation } from '@/lib/i18n';
 import { useHasTwoColumns, usePane } from '@/lib/layout/panes';
 import { vehicleLabel, vehicleName } from '@/lib/vehicles/name';
 import { useReadWhileOpen } from '@/store/alerts/queries';

@@ -1,10 +1,10 @@
 import { isClosed } from '@vehicle-cases/domain';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { NewEventsCard } from '@/components/cases/NewEventsCard';
 import { Notice } from '@/components/common/Notice';
 import type { FormRequest } from '@/lib/cases/action-form';
+import { useTranslation } from '@/lib/i18n';
 import { useNow } from '@/store/api/clock';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { STARTING_FILTERS, useTabFilters } from '@/store/cases/filters';
 import { CaseBrowser } from './CaseBrowser';
 

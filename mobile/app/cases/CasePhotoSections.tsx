@@ -1,7 +1,7 @@
 import type { FullCase, Photo, PhotoKind } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/common/Section';
+import { useTranslation } from '@/lib/i18n';
 import { unsentPhotoCount, useDrafts } from '@/store/report/drafts';
 import { CasePhotos, StoredPhotos } from '../report/CasePhotos';
 

@@ -1,7 +1,7 @@
 import type { CaseFilters } from '@vehicle-cases/domain';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
+import { useTranslation } from '@/lib/i18n';
 import { useCaseList } from '@/store/cases/list';
 import { useExactCase, useOtherSideMatches } from '@/store/cases/search';
 import type { Selecting } from '../bulk/use-selecting';

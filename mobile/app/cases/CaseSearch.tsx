@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { SearchField } from '@/components/common/SearchField';
 import { useDebounced } from '@/lib/common/use-debounced';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 
 interface Props {

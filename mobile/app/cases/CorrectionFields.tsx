@@ -1,11 +1,10 @@
 import { checkInput, messageText, typedOdometerField } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chooser } from '@/components/common/Chooser';
 import { Notice } from '@/components/common/Notice';
 import { namedOption, vehicleOption } from '@/components/common/options';
 import { TextField } from '@/components/common/TextField';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { useCategories, useDepots, useVehicles } from '@/store/common/pickers';
 import { Loaded } from '../frame/Loaded';
 import type { ActionFields, PickerProps, WarningProps } from './action-spec';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
@@ -7,6 +6,7 @@ import { ChooserList } from '@/components/common/ChooserList';
 import { IconButton } from '@/components/common/IconButton';
 import { depotOption } from '@/components/common/options';
 import { Touchable } from '@/components/common/Touchable';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { useDepotFilter } from '@/store/cases/filters';
 import { useDepots } from '@/store/common/pickers';

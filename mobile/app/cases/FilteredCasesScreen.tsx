@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fromParams, toParams } from '@/lib/cases/filter-params';
+import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { CaseBrowser } from './CaseBrowser';
 

@@ -1,9 +1,9 @@
 import { isActiveStaff } from '@vehicle-cases/domain';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActiveFilters } from '@/components/cases/ActiveFilters';
 import { FilterFields, type FilterOptions } from '@/components/cases/FilterFields';
 import { depotOption, vehicleOption } from '@/components/common/options';
+import { useTranslation } from '@/lib/i18n';
 import { useAssignees, useCategories, useDepots, useVehicles } from '@/store/common/pickers';
 import { useCan, useMembership } from '@/store/session';
 

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 
 /** On a duplicate. Staff can open its main case, and its reporter reads only how the fault stands. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
+import { useTranslation } from '@/lib/i18n';
 import { useOpenCase, type OpenCase } from '@/store/cases/shown-version';
 import { Loaded } from '../frame/Loaded';
 import { ScreenFrame } from '../frame/ScreenFrame';

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { statusRefusal, type FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CaseCard } from '@/components/cases/CaseCard';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
+import { useTranslation } from '@/lib/i18n';
 import { useNow } from '@/store/api/clock';
 import { useOffline } from '@/store/api/connection';
 import { useOtherOpenCases } from '@/store/cases/queries';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Fingerprint } from '@/components/cases/Fingerprint';
 import { Timeline } from '@/components/cases/Timeline';
 import { Button } from '@/components/common/Button';
@@ -8,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
+import { useTranslation } from '@/lib/i18n';
 import type { OpenCase } from '@/store/cases/shown-version';
 import { useCan } from '@/store/session';
 

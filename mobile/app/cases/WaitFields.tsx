@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/common/DateField';
 import { Notice } from '@/components/common/Notice';
+import { useTranslation } from '@/lib/i18n';
 import { isoDate } from '@/lib/i18n/format';
 import { useNow } from '@/store/api/clock';
 import type { ActionFields, PickerProps, WarningProps } from './action-spec';

@@ -1,12 +1,12 @@
 import { MAX_WORK_PHOTOS } from '@vehicle-cases/domain';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Audience } from '@/components/cases/Audience';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
 import { useQuestion } from '@/components/common/use-question';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { PhotoSources } from '@/components/photos/PhotoSources';
+import { useTranslation } from '@/lib/i18n';
 import { caseTitle } from '@/lib/vehicles/name';
 import { useOffline } from '@/store/api/connection';
 import { actionFailureText } from '@/store/cases/actions';

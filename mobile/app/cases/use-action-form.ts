@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FieldProblems, FullCase, MessageKey } from '@vehicle-cases/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   actionBlocker,
   checkAction,
@@ -9,6 +8,7 @@ import {
   type FormRequest,
   type FormType,
 } from '@/lib/cases/action-form';
+import { useTranslation } from '@/lib/i18n';
 import { useNow } from '@/store/api/clock';
 import { useActionText } from '@/store/cases/action-text';
 import { useCaseAction, type ActionSender } from '@/store/cases/actions';

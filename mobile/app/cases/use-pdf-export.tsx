@@ -1,9 +1,9 @@
 import type { FullCase } from '@vehicle-cases/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Dialog } from '@/components/common/Dialog';
+import { useTranslation } from '@/lib/i18n';
 import { useCasePdf } from '@/store/cases/pdf';
 
 // iOS never shows a modal that opens while another, here the More sheet, is closing (react/react-native#48611).

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/common/Button';
+import { useTranslation } from '@/lib/i18n';
 import type { Tone } from '@/lib/theme';
 import { useOffline } from '@/store/api/connection';
 import { isRefusal } from '@/store/api/lost-answer';

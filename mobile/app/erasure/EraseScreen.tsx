@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { erasureSchema, MAX_TEXT_LENGTH, type FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Audience } from '@/components/cases/Audience';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -10,6 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import { ErasedContent } from '@/components/erasure/ErasedContent';
 import { erasableIn, keyOf, timelineOf } from '@/lib/cases/timeline';
+import { useTranslation } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { useForm } from '@/store/common/form';
 import { showSnackbar } from '@/store/common/snackbar';

@@ -1,8 +1,8 @@
 import type { MemberRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
+import { useTranslation } from '@/lib/i18n';
 import { errorText } from '@/store/api/errors';
 import { useMoveCasesOf } from '../bulk/use-review';
 import { ScreenFrame } from '../frame/ScreenFrame';

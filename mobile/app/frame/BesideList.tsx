@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { HAS_KEYS } from '@/lib/device/keys';
+import { useTranslation } from '@/lib/i18n';
 import { COLUMN, space } from '@/lib/theme';
 
 /** What stands beside a list of cases until one is opened. */

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { EmptyCard } from '@/components/common/EmptyCard';
+import { useTranslation } from '@/lib/i18n';
 import { useDepots, useHasNoVehicles } from '@/store/common/pickers';
 import { useCan, useMembership } from '@/store/session';
 import { ScreenFrame } from './ScreenFrame';

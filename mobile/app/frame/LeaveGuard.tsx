@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { confirmBeforeUnload } from '@/lib/device/before-unload';
+import { useTranslation } from '@/lib/i18n';
 
 /** Asks before a screen with unsaved text is left. Switch it off while saving, so that success can leave. */
 export function LeaveGuard({ when }: { when: boolean }): ReactElement {

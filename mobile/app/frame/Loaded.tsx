@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { Notice } from '@/components/common/Notice';
 import { Skeleton } from '@/components/common/Skeleton';
+import { useTranslation } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { LiveRegion } from '@/components/common/LiveRegion';
+import { useTranslation } from '@/lib/i18n';
 import { LARGEST_PINNED_TEXT, makeStyles, radius, space } from '@/lib/theme';
 import { useOffline } from '@/store/api/connection';
 import { useSession } from '@/store/session';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { useUnreadCount } from '@/store/alerts/queries';
 
 /** Names the browser's tab after the screen in front. As a screen's option, it would draw the navigator again. */

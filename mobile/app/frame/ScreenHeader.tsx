@@ -1,9 +1,9 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { useTranslation } from '@/lib/i18n';
 import { usePane } from '@/lib/layout/panes';
 import { LARGEST_PINNED_TEXT, space, useScheme } from '@/lib/theme';
 import { chooseScheme } from '@/store/common/preferences';

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/common/Notice';
+import { useTranslation } from '@/lib/i18n';
 import { COLUMN, space } from '@/lib/theme';
 import { useSnackbar } from '@/store/common/snackbar';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { useTranslation } from '@/lib/i18n';
 import { COLUMN, LARGEST_PINNED_TEXT, makeStyles, space, TOUCH_TARGET } from '@/lib/theme';
 import { useConnection } from '@/store/api/connection';
 import { useSession } from '@/store/session';

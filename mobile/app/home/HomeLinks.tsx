@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useCan } from '@/store/session';
 import { DepotFilter } from '../cases/DepotFilter';

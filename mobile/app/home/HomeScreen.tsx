@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { useCaseList } from '@/store/cases/list';
 import { useCan, useMembership } from '@/store/session';
 import { CaseRows } from '../cases/CaseRows';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { OPEN_STATUSES } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ButtonPair } from '@/components/common/ButtonPair';
@@ -9,6 +8,7 @@ import { CountTile, TileRow } from '@/components/common/CountTile';
 import type { EmptyCardProps } from '@/components/common/EmptyCard';
 import { Notice } from '@/components/common/Notice';
 import { Tabs } from '@/components/common/Tabs';
+import { useTranslation } from '@/lib/i18n';
 import { usePane } from '@/lib/layout/panes';
 import { space, TOUCH_TARGET } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';

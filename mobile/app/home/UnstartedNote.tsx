@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
+import { useTranslation } from '@/lib/i18n';
 import { LARGEST_PINNED_TEXT } from '@/lib/theme';
 import { useCaseList } from '@/store/cases/list';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
+import { useTranslation } from '@/lib/i18n';
 import { ErrorBoundary } from '../frame/ErrorBoundary';
 
 /** A screen that fails takes only itself down, so the tabs and the way back still work. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
+import { useTranslation } from '@/lib/i18n';
 import { RAIL_WIDTH } from '@/lib/layout/panes';
 import { COLUMN, LARGEST_PINNED_TEXT, makeStyles, radius, space } from '@/lib/theme';
 import { TrialBanner } from '../frame/TrialBanner';

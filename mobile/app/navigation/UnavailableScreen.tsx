@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
+import { useTranslation } from '@/lib/i18n';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import type { ScreenProps } from './routes';
 

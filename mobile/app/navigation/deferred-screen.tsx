@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { Skeleton } from '@/components/common/Skeleton';
+import { useTranslation } from '@/lib/i18n';
 import { ScreenFrame } from '../frame/ScreenFrame';
 import type * as DeferredScreens from './deferred-screens';
 import { useDeferredScreens } from './use-deferred-screens';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { OPEN_STATUSES, sum, type CaseFilters } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CaseCard } from '@/components/cases/CaseCard';
 import { Button } from '@/components/common/Button';
@@ -9,6 +8,7 @@ import { Columns } from '@/components/common/Columns';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { Section } from '@/components/common/Section';
 import { OverviewCounts } from '@/components/overview/OverviewCounts';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useDepotFilter } from '@/store/cases/filters';
 import { useOverview } from '@/store/cases/queries';

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
-import { compareNames } from '@/lib/i18n';
+import { compareNames, useTranslation } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { useDrafts } from '@/store/report/drafts';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Pill } from '@/components/common/Pill';
 import { Section } from '@/components/common/Section';
 import { useQuestion } from '@/components/common/use-question';
+import { useTranslation } from '@/lib/i18n';
 import { GOOGLE_STAYS_SIGNED_IN } from '@/lib/session/sign-in-browser';
 import { useMarks } from '@/lib/theme/marks';
 import { useDepotName } from '@/store/common/pickers';

@@ -1,11 +1,11 @@
 import type { RecordQuestion } from '@vehicle-cases/client';
 import { readCheckpoint, readFingerprint } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
 import { TextField } from '@/components/common/TextField';
+import { useTranslation } from '@/lib/i18n';
 import { useRecordCheck } from '@/store/record/check';
 import { useCan } from '@/store/session';
 import { Loaded } from '../frame/Loaded';

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { checkpointText, type Checkpoint } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Fingerprint } from '@/components/cases/Fingerprint';
 import { Notice } from '@/components/common/Notice';
 import { useQuestion } from '@/components/common/use-question';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { acceptCheckpoint, useKeptCheckpoint } from '@/store/record/checkpoints';
 

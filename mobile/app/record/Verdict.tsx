@@ -1,8 +1,8 @@
 import type { RecordQuestion, SoundRecord } from '@vehicle-cases/client';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
+import { useTranslation } from '@/lib/i18n';
 import type { RecordCheck } from '@/store/record/check';
 
 export function Verdict({ question, verdict }: RecordCheck): ReactElement {

@@ -1,8 +1,8 @@
 import type { FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import { useTranslation } from '@/lib/i18n';
 import { api } from '@/store/api';
 import { useOffline } from '@/store/api/connection';
 import { unsentPhotoCount, useDrafts } from '@/store/report/drafts';

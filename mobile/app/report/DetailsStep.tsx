@@ -1,12 +1,12 @@
 import { DESCRIPTION_LENGTH } from '@vehicle-cases/domain';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Choices } from '@/components/common/Choices';
 import { TextField } from '@/components/common/TextField';
 import { LocationField } from '@/components/report/LocationField';
 import { SafetyCard } from '@/components/report/SafetyCard';
+import { useTranslation } from '@/lib/i18n';
 import type { ReportForm } from '@/lib/report/form';
 import { formTitle } from '@/lib/report/format';
 import { changeForm } from '@/store/report/form';

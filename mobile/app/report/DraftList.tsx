@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/common/Notice';
 import { useQuestion } from '@/components/common/use-question';
 import { OutboxCard } from '@/components/report/OutboxCard';
 import { UnfinishedCard } from '@/components/report/UnfinishedCard';
+import { useTranslation } from '@/lib/i18n';
 import { draftState } from '@/lib/report/draft';
 import { formOf, isBegun } from '@/lib/report/form';
 import { space } from '@/lib/theme';

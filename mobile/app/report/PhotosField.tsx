@@ -1,11 +1,11 @@
 import { MAX_PHOTOS } from '@vehicle-cases/domain';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/common/Field';
 import { Notice } from '@/components/common/Notice';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { PhotoSources } from '@/components/photos/PhotoSources';
+import { useTranslation } from '@/lib/i18n';
 import type { PhotoFile } from '@/lib/report/draft';
 import { space } from '@/lib/theme';
 import { withdrawUndo } from '@/store/common/snackbar';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { useQuestion } from '@/components/common/use-question';
+import { useTranslation } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { useFormUnsaved } from '@/store/report/form';
 import { useMembership } from '@/store/session';

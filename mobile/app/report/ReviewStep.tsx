@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { LocationProblemNotice } from '@/components/report/LocationField';
 import { ReportSummary, type ReportPart } from '@/components/report/ReportSummary';
+import { useTranslation } from '@/lib/i18n';
 import type { ReportForm } from '@/lib/report/form';
 import { showSnackbar } from '@/store/common/snackbar';
 import { useDraftPictures } from '@/store/report/photos';

@@ -1,11 +1,11 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, type ScrollView } from 'react-native';
 import type { ButtonProps } from '@/components/common/Button';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
 import { StepBar } from '@/components/report/StepBar';
+import { useTranslation } from '@/lib/i18n';
 import { STEPS, type ReportForm } from '@/lib/report/form';
 import { useFormUnsaved } from '@/store/report/form';
 import { useLostPhotoCount } from '@/store/report/photos';

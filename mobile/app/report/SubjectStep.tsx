@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { Notice } from '@/components/common/Notice';
 import { CategoryFields } from '@/components/report/CategoryFields';
 import { VehicleField } from '@/components/report/VehicleField';
+import { useTranslation } from '@/lib/i18n';
 import type { ReportForm } from '@/lib/report/form';
 import { likelyVehicle, vehiclesToOffer } from '@/lib/report/vehicle-order';
 import { useCategories, useVehicles } from '@/store/common/pickers';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Dialog } from '@/components/common/Dialog';
+import { useTranslation } from '@/lib/i18n';
 import { isBegun, type ReportForm } from '@/lib/report/form';
 import { formTitle } from '@/lib/report/format';
 import { discardForm, useReportForm } from '@/store/report/form';

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { INVITE_CODE_LENGTH, inviteCodeField } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
+import { useTranslation } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { useSession } from '@/store/session';

@@ -1,8 +1,7 @@
 import { LANGUAGES, type Language } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/common/Choices';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { chooseLanguage } from '@/store/common/preferences';
 
 /** Each in its own language, so that it can be found by someone who cannot read the present one. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/common/Notice';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { acknowledgeRole, useSession } from '@/store/session';
 

@@ -1,10 +1,10 @@
 import type { Me } from '@vehicle-cases/domain';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { Skeleton } from '@/components/common/Skeleton';
 import { forgetEntryAddress } from '@/lib/device/addresses';
+import { useTranslation } from '@/lib/i18n';
 import { useSwitchToLinked } from '@/store/alerts/linked-organisation';
 import { runClock } from '@/store/api/clock';
 import { watchConnection } from '@/store/api/connection';

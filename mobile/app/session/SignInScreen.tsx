@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Welcome } from '@/components/session/Welcome';
+import { useTranslation } from '@/lib/i18n';
 import { useSession } from '@/store/session';
 import { signIn, useSignIn } from '@/store/session/sign-in';
 import { ScreenFrame } from '../frame/ScreenFrame';

@@ -1,6 +1,5 @@
 import type { CaseFilters, Stats, StatsQuery } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { EmptyCard } from '@/components/common/EmptyCard';
@@ -8,6 +7,7 @@ import { BarList } from '@/components/statistics/BarList';
 import { FigureSection } from '@/components/statistics/FigureSection';
 import { KeyFigures } from '@/components/statistics/KeyFigures';
 import { WeeklyCases } from '@/components/statistics/WeeklyCases';
+import { useTranslation } from '@/lib/i18n';
 import { commonestFirst, reportedCount } from '@/lib/statistics/key-figures';
 import { useStats } from '@/store/statistics/queries';
 import { useOpenCaseList } from '../cases/use-open-case-list';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chooser } from '@/components/common/Chooser';
 import { DateField } from '@/components/common/DateField';
 import { namedOption, vehicleOption } from '@/components/common/options';
 import { Select } from '@/components/common/Select';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useDepots, useVehicles } from '@/store/common/pickers';
 import { PERIOD_CHOICES, type Selection } from './selection';

@@ -1,11 +1,11 @@
 import { ApiRefusal } from '@vehicle-cases/client';
 import { STATS_LEVELS } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { Tabs } from '@/components/common/Tabs';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { errorText } from '@/store/api/errors';
 import { useDepotFilter } from '@/store/cases/filters';

@@ -1,6 +1,5 @@
 import type { FullCase } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { assigneeOptions } from '@/components/cases/AssigneePicker';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -10,6 +9,7 @@ import type { Option } from '@/components/common/options';
 import { Section } from '@/components/common/Section';
 import { AssignmentNote } from '@/components/triage/TriageNotes';
 import { HAS_KEYS } from '@/lib/device/keys';
+import { useTranslation } from '@/lib/i18n';
 import type { IconName } from '@/lib/theme/marks';
 import { caseTitle } from '@/lib/vehicles/name';
 import { useDepotName, useStaff } from '@/store/common/pickers';

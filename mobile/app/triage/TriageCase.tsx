@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { SEVERITIES, type FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CaseSummary } from '@/components/cases/CaseSummary';
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { SeverityButtons } from '@/components/triage/SeverityButtons';
 import { TriageBar } from '@/components/triage/TriageBar';
 import { LowRatingNote, SeverityScale } from '@/components/triage/TriageNotes';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { caseTitle } from '@/lib/vehicles/name';
 import { useReadWhileOpen } from '@/store/alerts/queries';

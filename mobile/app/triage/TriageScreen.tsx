@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import { EmptyCard } from '@/components/common/EmptyCard';
+import { useTranslation } from '@/lib/i18n';
 import { useDepotFilter } from '@/store/cases/filters';
 import { useOpenCase } from '@/store/cases/shown-version';
 import { useDepotName } from '@/store/common/pickers';

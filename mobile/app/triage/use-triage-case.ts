@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { isClosed, type CaseAction, type Severity } from '@vehicle-cases/domain';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Option } from '@/components/common/options';
 import { casesPassedOver } from '@/lib/cases/action-form';
+import { useTranslation } from '@/lib/i18n';
 import { useMarks } from '@/lib/theme/marks';
 import { useCaseAction, type ActionSender } from '@/store/cases/actions';
 import type { OpenCase } from '@/store/cases/shown-version';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
+import { useTranslation } from '@/lib/i18n';
 import { VehicleChooser } from './VehicleChooser';
 
 /** For staff, the way to any vehicle's screen. */

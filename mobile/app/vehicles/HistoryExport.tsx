@@ -1,6 +1,5 @@
 import { messageText, type Vehicle } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ButtonPair } from '@/components/common/ButtonPair';
@@ -9,7 +8,7 @@ import { DateField } from '@/components/common/DateField';
 import { Dialog } from '@/components/common/Dialog';
 import { Notice } from '@/components/common/Notice';
 import { Progress } from '@/components/common/Progress';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { useOffline } from '@/store/api/connection';
 import { errorText } from '@/store/api/errors';
 import { HISTORY_LIMITS, useHistoryPdf, type HistoryRequest } from '@/store/vehicles/history-pdf';

@@ -1,5 +1,4 @@
 import { use, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { vehicleOption } from '@/components/common/options';
@@ -7,6 +6,7 @@ import { PagedList } from '@/components/common/PagedList';
 import { SavedAt } from '@/components/vehicles/StateCard';
 import { MarkLine, StopLine } from '@/components/vehicles/StopLine';
 import { NowContext } from '@/lib/common/now';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { StopsContext } from '@/lib/vehicles/state';
 import { useDepotFilter } from '@/store/cases/filters';

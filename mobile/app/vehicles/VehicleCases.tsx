@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { CaseRow, Page } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CaseCard } from '@/components/cases/CaseCard';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
+import { useTranslation } from '@/lib/i18n';
 import { caseGroupFilters, useVehicleCases, type CaseGroup } from '@/store/vehicles/queries';
 import { useOpenCaseList } from '../cases/use-open-case-list';
 import { Loaded } from '../frame/Loaded';

@@ -1,7 +1,7 @@
 import { use, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChooserList } from '@/components/common/ChooserList';
 import { vehicleOption } from '@/components/common/options';
+import { useTranslation } from '@/lib/i18n';
 import { vehiclesToOffer } from '@/lib/report/vehicle-order';
 import { StopsContext } from '@/lib/vehicles/state';
 import { useVehicles } from '@/store/common/pickers';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/common/EmptyCard';
 import { vehicleOption } from '@/components/common/options';
 import { StateCard } from '@/components/vehicles/StateCard';
+import { useTranslation } from '@/lib/i18n';
 import { useVehicleState } from '@/lib/vehicles/state';
 import { isRefusal } from '@/store/api/lost-answer';
 import { useDepotName } from '@/store/common/pickers';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
 import { KeyFigures } from '@/components/statistics/KeyFigures';
+import { useTranslation } from '@/lib/i18n';
 import { useStats } from '@/store/statistics/queries';
 import { useOpenCaseList } from '../cases/use-open-case-list';
 import { Loaded } from '../frame/Loaded';

@@ -1,9 +1,9 @@
 import { isClosed, type FullCase } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/common/Choices';
 import { Notice } from '@/components/common/Notice';
+import { useTranslation } from '@/lib/i18n';
 import { vehicleLabel } from '@/lib/vehicles/name';
 import type { ActionFields, ActionSpec, FieldSpec, PickerProps } from '../cases/action-spec';
 

@@ -1,7 +1,7 @@
 import { use, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { StateCard } from '@/components/vehicles/StateCard';
+import { useTranslation } from '@/lib/i18n';
 import { vehicleName } from '@/lib/vehicles/name';
 import { StopsContext, vehicleState } from '@/lib/vehicles/state';
 import { useVehicles } from '@/store/common/pickers';

@@ -1,12 +1,12 @@
 import type { Invite } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
 import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { space } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';

@@ -1,6 +1,6 @@
 import type { Invite } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { useMarks } from '@/lib/theme/marks';
 import { depotPill, RecordRow } from './RecordRow';

@@ -1,10 +1,10 @@
 import type { AdminLogEntry } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { logDetails, logSentence, type LogWording } from '@/lib/admin/log-words';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 
 interface Props extends Pick<LogWording, 'depotName'> {

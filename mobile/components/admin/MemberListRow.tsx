@@ -1,7 +1,7 @@
 import type { MemberRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { translated } from '@/lib/common/names';
+import { useTranslation } from '@/lib/i18n';
 import { useMarks } from '@/lib/theme/marks';
 import { depotPill, RecordRow } from './RecordRow';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { Pill, PillRow } from '@/components/common/Pill';
+import { useTranslation } from '@/lib/i18n';
 import type { IconName, Mark } from '@/lib/theme/marks';
 
 interface Props {

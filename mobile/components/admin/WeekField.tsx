@@ -1,10 +1,9 @@
 import { checkInput, messageText, spansField, WEEKDAYS, type Weekday } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/common/Choices';
 import { TextField } from '@/components/common/TextField';
 import { spansText, typedSpans, type TypedWeek } from '@/lib/admin/typed-hours';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 
 const DAYTIME = '07:00–16:00';
 const USUAL_WEEK = { mon: DAYTIME, tue: DAYTIME, wed: DAYTIME, thu: DAYTIME, fri: DAYTIME, sat: '', sun: '' };

@@ -1,6 +1,5 @@
 import type { Alert } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { LiveRegion } from '@/components/common/LiveRegion';
 import { Touchable } from '@/components/common/Touchable';
 import { useAnnounced } from '@/lib/device/announce';
+import { useTranslation } from '@/lib/i18n';
 import { COLUMN, LARGEST_PINNED_TEXT, radius, space, useToneStyles } from '@/lib/theme';
 import { caseTitle, useAlertMark } from './marks';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, radius } from '@/lib/theme';
 
 const MOST_SHOWN = 99;

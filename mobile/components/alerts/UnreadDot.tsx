@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useRowTranslation } from '@/lib/i18n';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, radius } from '@/lib/theme';
 
 export function UnreadDot(): ReactElement {
-  const { t } = useRowTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   return <View accessible role="img" aria-label={t('alerts.unread')} style={styles.dot} />;
 }

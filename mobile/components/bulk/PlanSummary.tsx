@@ -1,9 +1,8 @@
 import { messageText } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { BULK_FLAGS, type BulkPlan, type ReviewedCase } from '@/lib/bulk/plan';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { useMarks } from '@/lib/theme/marks';
 import { CaseLines, type CaseLine } from './CaseLines';
 

@@ -1,8 +1,8 @@
 import { reopenDeadline, type FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { casesPassedOver } from '@/lib/cases/action-form';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 
 interface Props {

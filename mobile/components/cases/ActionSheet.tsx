@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppIcon } from '@/components/common/AppIcon';
@@ -8,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { TileRow } from '@/components/common/CountTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import type { IconName } from '@/lib/theme/marks';
 

@@ -1,10 +1,10 @@
 import { MAX_TEXT_LENGTH } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
 import { TextField } from '@/components/common/TextField';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { Audience, type Readers } from './Audience';
 

@@ -1,12 +1,12 @@
 import type { CaseFilters } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Touchable } from '@/components/common/Touchable';
 import { cleared, toggled } from '@/lib/cases/filters';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';

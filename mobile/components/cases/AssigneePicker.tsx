@@ -1,10 +1,10 @@
 import type { MemberRow } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/common/Choices';
 import { Chooser } from '@/components/common/Chooser';
 import type { Option } from '@/components/common/options';
+import { useTranslation } from '@/lib/i18n';
 
 const MOST_IN_VIEW = 8;
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pill, PillRow } from '@/components/common/Pill';
+import { useTranslation } from '@/lib/i18n';
 
 /** Who reads a text besides its author: only staff, also the reporter, or for a reporter the workshop. */
 export type Readers = 'onlyStaff' | 'seenByReporter' | 'seenByStaff';

@@ -3,7 +3,7 @@ import { use, type ReactElement } from 'react';
 import { Pill, PillRow } from '@/components/common/Pill';
 import { duplicateStatus } from '@/lib/cases/duplicates';
 import { NowContext } from '@/lib/common/now';
-import { useRowTranslation } from '@/lib/i18n';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { useMarks } from '@/lib/theme/marks';
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function CasePills({ row, flags, queuePlace }: Props): ReactElement {
-  const { t } = useRowTranslation();
+  const { t } = useTranslation();
   const marks = useMarks();
   const format = useFormat();
   const open = !isClosed(row.status);
@@ -57,7 +57,7 @@ export function CasePills({ row, flags, queuePlace }: Props): ReactElement {
 }
 
 function DeadlinePill({ row, dueAt }: { row: CaseRow; dueAt: string }): ReactElement {
-  const { t } = useRowTranslation();
+  const { t } = useTranslation();
   const marks = useMarks();
   const now = use(NowContext);
   const time = useFormat().duration(Date.parse(dueAt) - now.getTime());

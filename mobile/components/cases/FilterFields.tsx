@@ -1,12 +1,12 @@
 import { SEVERITIES, SORTS, type CaseFilters, type Flag, type Status } from '@vehicle-cases/domain';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/common/Choices';
 import { Chooser } from '@/components/common/Chooser';
 import { DateField } from '@/components/common/DateField';
 import type { Option } from '@/components/common/options';
 import { Select } from '@/components/common/Select';
 import { chosenStatuses, toggled, withDate, withStatusToggled } from '@/lib/cases/filters';
+import { useTranslation } from '@/lib/i18n';
 import { useMarks } from '@/lib/theme/marks';
 
 interface Props {

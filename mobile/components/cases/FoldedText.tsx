@@ -1,9 +1,9 @@
 import { excerpt } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { useTranslation } from '@/lib/i18n';
 
 const FOLDED = { characters: 140, lines: 3 };
 

@@ -1,9 +1,9 @@
 import { isClosed, reopenDeadline, type FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
 import { rejectReason } from '@/lib/cases/duplicates';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 
 export function HandlingFacts({ item, canReopen }: { item: FullCase; canReopen: boolean }): ReactElement {

@@ -1,9 +1,8 @@
 import { notableReportTime, type FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { formatOdometer, formatPosition } from '@/lib/report/format';
 

@@ -1,10 +1,10 @@
 import type { NamedNote, TimelineEvent } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { holdLines } from '@/lib/cases/hold-sentences';
 import { erasableIn, keyOf, timelineOf } from '@/lib/cases/timeline';
+import { useTranslation } from '@/lib/i18n';
 import { TimelineEntry } from './TimelineEntry';
 
 const LATEST_SHOWN = 30;

@@ -7,7 +7,7 @@ import { PlainView } from '@/components/common/Plain';
 import { erasureMark, eventChanges, eventLook, eventSentence, eventText } from '@/lib/cases/event-table';
 import type { HoldLine } from '@/lib/cases/hold-sentences';
 import { authorOf, type TimelineItem } from '@/lib/cases/timeline';
-import { useLanguage, useRowTranslation } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { makeStyles, radius, space, useToneStyles } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
@@ -33,7 +33,7 @@ export function TimelineEntry({
   continues,
   onErase,
 }: Props): ReactElement {
-  const { t } = useRowTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const marks = useMarks();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { hasPlaceholder, translatedLine } from '@/lib/common/names';
-import { useRowTranslation } from '@/lib/i18n';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, TYPE_SCALE, useToneStyles, type TextVariant, type Tone } from '@/lib/theme';
 import { PlainText } from './Plain';
 
@@ -53,7 +53,7 @@ export function AppText({
 
 /** Every text on screen passes here, so no screen has to remember that a name or a text may have been erased. */
 function Translated({ line }: { line: string }): string {
-  return translatedLine(line, useRowTranslation().t);
+  return translatedLine(line, useTranslation().t);
 }
 
 const useStyles = makeStyles((colors) => ({

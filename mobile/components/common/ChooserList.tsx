@@ -1,8 +1,8 @@
 import { searchMatcher } from '@vehicle-cases/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useTranslation } from '@/lib/i18n';
 import { COLUMN, makeStyles, space } from '@/lib/theme';
 import { EmptyCard } from './EmptyCard';
 import { ListCell, RowDrawingContext } from './ListCell';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { AppText } from './AppText';
 import type { ButtonProps } from './Button';
 import { ButtonPair } from './ButtonPair';

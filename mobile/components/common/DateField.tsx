@@ -1,8 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { asDate, isoDate, useFormat } from '@/lib/i18n/format';
 import { useScheme } from '@/lib/theme';
 import { Button } from './Button';

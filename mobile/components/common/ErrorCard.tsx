@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import { EmptyCard } from './EmptyCard';
 
 interface Props {

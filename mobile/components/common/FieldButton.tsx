@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import type { IconName } from '@/lib/theme/marks';
 import { AppIcon } from './AppIcon';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   type FlatList,
   Platform,
@@ -10,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { Paged } from '@/lib/common/paged';
+import { useTranslation } from '@/lib/i18n';
 import { COLUMN, space } from '@/lib/theme';
 import { AddButton, type AddButtonProps } from './AddButton';
 import { EmptyCard, type EmptyCardProps } from './EmptyCard';

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import { LARGEST_TEXT, makeStyles, radius, space, TOUCH_TARGET, TYPE_SCALE, useColors } from '@/lib/theme';
 import { AppIcon } from './AppIcon';
 import { IconButton } from './IconButton';

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, radius, space, useColors } from '@/lib/theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useRowTranslation } from '@/lib/i18n';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, radius, space } from '@/lib/theme';
 import { Card } from './Card';
 import { PlainView } from './Plain';
 
 export function Skeleton({ rows = 4 }: { rows?: number }): ReactElement {
-  const { t } = useRowTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { authorOf, type ErasablePart, type TimelineItem } from '@/lib/cases/timeline';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { formatPosition } from '@/lib/report/format';
 

@@ -6,10 +6,10 @@ import {
   type Status,
 } from '@vehicle-cases/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountTile, TileRow } from '@/components/common/CountTile';
 import { Section } from '@/components/common/Section';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
 import { FlagCount } from './FlagCount';

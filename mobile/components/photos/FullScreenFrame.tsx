@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import type { Picture } from '@/lib/photos/picture';
 import { makeStyles, radius, space, useColors } from '@/lib/theme';
 import { IconButton } from '../common/IconButton';

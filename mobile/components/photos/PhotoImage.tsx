@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import type { Picture } from '@/lib/photos/picture';
 import { makeStyles, space } from '@/lib/theme';
 import { AppIcon } from '../common/AppIcon';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { visitSettings, type Denial } from '@/lib/device/permission';
+import { useTranslation } from '@/lib/i18n';
 import { askForCamera } from '@/lib/photos/camera';
 import { space } from '@/lib/theme';
 import { Button } from '../common/Button';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import type { Picture } from '@/lib/photos/picture';
 import { space } from '@/lib/theme';
 import { AppText } from '../common/AppText';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import type { Picture } from '@/lib/photos/picture';
 import { makeStyles, radius } from '@/lib/theme';
 import { Touchable } from '../common/Touchable';

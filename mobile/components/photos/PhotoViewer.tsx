@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import type { Picture } from '@/lib/photos/picture';
 import { IconButton } from '../common/IconButton';
 import { FULL_SCREEN_COLORS, FullScreenFrame } from './FullScreenFrame';

@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import { capture } from '@/lib/photos/camera';
 import { radius, space } from '@/lib/theme';
 import { Notice } from '../common/Notice';

@@ -1,6 +1,6 @@
 import { CATEGORY_KINDS, type CategoryKind } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import type { ChosenCategory } from '@/lib/report/draft';
 import type { ReportForm } from '@/lib/report/form';
 import { useMarks } from '@/lib/theme/marks';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { visitSettings } from '@/lib/device/permission';
+import { useTranslation } from '@/lib/i18n';
 import type { ReportForm } from '@/lib/report/form';
 import { formatPosition } from '@/lib/report/format';
 import { WORST_ACCURACY_M, type LocationProblem, type PositionSearch } from '@/lib/report/position';

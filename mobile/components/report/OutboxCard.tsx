@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { canWithdraw, type Draft, type DraftState } from '@/lib/report/draft';
 import type { Mark } from '@/lib/theme/marks';

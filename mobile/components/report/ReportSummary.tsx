@@ -1,7 +1,6 @@
 import { typedOdometerField } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import type { Picture } from '@/lib/photos/picture';
 import type { ReportForm } from '@/lib/report/form';
 import { formatOdometer, formatPosition } from '@/lib/report/format';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import type { ReportForm } from '@/lib/report/form';
 import { formTitle } from '@/lib/report/format';
 import { Notice } from '../common/Notice';

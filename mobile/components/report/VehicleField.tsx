@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import type { ChosenVehicle } from '@/lib/report/draft';
 import { vehicleName } from '@/lib/vehicles/name';
 import { Chooser } from '../common/Chooser';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import emblem from '@/assets/emblem.png';
+import { useTranslation } from '@/lib/i18n';
 import { useMarks } from '@/lib/theme/marks';
 import { space } from '@/lib/theme';
 import { AppText } from '../common/AppText';

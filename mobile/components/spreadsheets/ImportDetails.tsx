@@ -1,7 +1,7 @@
 import type { ImportChange, ImportResult } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import { changeText, fieldName } from '@/lib/spreadsheets/change-text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

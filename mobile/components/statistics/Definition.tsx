@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { IconButton } from '@/components/common/IconButton';
+import { useTranslation } from '@/lib/i18n';
 import type { EnglishTexts } from '@/lib/locales';
 
 export type FigureName = keyof EnglishTexts['statistics']['figure'];

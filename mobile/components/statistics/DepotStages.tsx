@@ -1,6 +1,6 @@
 import { missedCount, type CaseFilters, type DepotGroups } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { useRowText } from '@/lib/statistics/use-row-text';
 import { DepotCard } from './DepotCard';
 import { ShowMoreList } from './ShowMoreList';

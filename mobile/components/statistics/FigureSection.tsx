@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Section } from '@/components/common/Section';
+import { useTranslation } from '@/lib/i18n';
 import { Definition, type FigureName } from './Definition';
 
 export function FigureSection({

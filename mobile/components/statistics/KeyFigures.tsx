@@ -1,9 +1,9 @@
 import type { CaseFilters, Stats } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { KEY_FIGURES, type KeyFigure } from '@/lib/statistics/key-figures';
 import { useFigureText } from '@/lib/statistics/use-figure-text';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
+import { useTranslation } from '@/lib/i18n';
 
 const STEP = 50;
 

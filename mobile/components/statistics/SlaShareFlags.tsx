@@ -1,10 +1,10 @@
 import { LASTING_FLAGS, type Fairness, type LastingFlag } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { FlagCount } from '@/components/overview/FlagCount';
+import { useTranslation } from '@/lib/i18n';
 import { useFigureText } from '@/lib/statistics/use-figure-text';
 import { space } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';

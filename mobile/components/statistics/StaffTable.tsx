@@ -1,9 +1,9 @@
 import type { StaffRow } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { useTranslation } from '@/lib/i18n';
 import { useRowText } from '@/lib/statistics/use-row-text';
 import { space } from '@/lib/theme';
 import { FigureCells, spokenCells } from './FigureCells';

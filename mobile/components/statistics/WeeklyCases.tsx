@@ -1,10 +1,10 @@
 import type { Stats } from '@vehicle-cases/domain';
 import { addDays } from 'date-fns/addDays';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { useTranslation } from '@/lib/i18n';
 import { asDate, isoDate, useFormat } from '@/lib/i18n/format';
 import { useRowText } from '@/lib/statistics/use-row-text';
 import { BarList } from './BarList';

@@ -1,10 +1,10 @@
 import { SEVERITIES, type FullCase, type Severity } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
+import { useTranslation } from '@/lib/i18n';
 import { LARGEST_PINNED_TEXT, makeStyles, radius, space, useToneStyles } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
+import { useTranslation } from '@/lib/i18n';
 import { LARGEST_PINNED_TEXT, radius, space } from '@/lib/theme';
 import type { IconName } from '@/lib/theme/marks';
 

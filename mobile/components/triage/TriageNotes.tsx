@@ -1,6 +1,5 @@
 import { SEVERITIES, type FullCase } from '@vehicle-cases/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Fact } from '@/components/common/Fact';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { casesPassedOver } from '@/lib/cases/action-form';
 import { HAS_KEYS } from '@/lib/device/keys';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { LARGEST_PINNED_TEXT } from '@/lib/theme';
 import { useMarks } from '@/lib/theme/marks';

@@ -1,8 +1,8 @@
 import { use, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NowContext } from '@/lib/common/now';
 import { useAnnounced } from '@/lib/device/announce';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { space } from '@/lib/theme';
 import type { Mark } from '@/lib/theme/marks';

@@ -2,7 +2,7 @@ import { isClosed, type CaseRow } from '@vehicle-cases/domain';
 import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { NowContext } from '@/lib/common/now';
-import { useRowTranslation } from '@/lib/i18n';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { space } from '@/lib/theme';
 import type { Mark } from '@/lib/theme/marks';
@@ -21,7 +21,7 @@ interface Props {
 
 /** "Do not drive", and since when, under a vehicle's name. Nothing for one that is not stopped. */
 export function StopLine({ id, heldSince, brief }: Props): ReactElement | null {
-  const { t } = useRowTranslation();
+  const { t } = useTranslation();
   const state = useVehicleState(id, heldSince);
   if (state.kind !== 'stopped' && state.kind !== 'unsent') return null;
   if (state.kind === 'stopped' && !brief)
@@ -30,7 +30,7 @@ export function StopLine({ id, heldSince, brief }: Props): ReactElement | null {
 }
 
 function StoppedSince({ since, byOtherCase }: { since: string; byOtherCase: boolean }): ReactElement {
-  const { t } = useRowTranslation();
+  const { t } = useTranslation();
   const time = useFormat().moment(since, use(NowContext));
   const label = t(byOtherCase ? 'vehicles.stoppedByOther' : 'vehicles.stoppedSince', { time });
   return <MarkLine tone="red" icon="car-off" label={label} />;
@@ -38,7 +38,7 @@ function StoppedSince({ since, byOtherCase }: { since: string; byOtherCase: bool
 
 /** The state of a case's vehicle, on the case's row. */
 export function CaseStopLine({ row, brief }: { row: CaseRow; brief?: boolean }): ReactElement {
-  const { t } = useRowTranslation();
+  const { t } = useTranslation();
   const state = useVehicleState(row.vehicle_id, row.off_road_since);
   return !row.drivable && hasNoStopNow(state) ? (
     <MarkLine tone="neutral" icon="car-side" label={t('vehicles.backInService')} />
@@ -48,7 +48,7 @@ export function CaseStopLine({ row, brief }: { row: CaseRow; brief?: boolean }):
 }
 
 export function ClosedHoldLine({ row }: { row: CaseRow }): ReactElement | null {
-  const { t } = useRowTranslation();
+  const { t } = useTranslation();
   if (!row.off_road || !isClosed(row.status)) return null;
   return <MarkLine tone="amber" icon="alert" label={t('vehicles.offRoad.closedPill')} />;
 }

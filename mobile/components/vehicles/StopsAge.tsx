@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NowContext } from '@/lib/common/now';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/i18n/format';
 import { StopsContext } from '@/lib/vehicles/state';
 import { AppText } from '../common/AppText';

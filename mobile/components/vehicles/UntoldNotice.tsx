@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { Notice } from '../common/Notice';
 
 /** On a report of a vehicle that is not drivable, until the server has confirmed it. */

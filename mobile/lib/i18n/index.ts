@@ -3,7 +3,6 @@ import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@vehicle-cases/domain';
 import { createInstance, type TFunction } from 'i18next';
 import { useSyncExternalStore } from 'react';
-import { initReactI18next } from 'react-i18next';
 import { translated } from '../common/names';
 import { deviceLanguageCodes } from '../device/languages';
 import { textsIn, type EnglishTexts } from '../locales';
@@ -16,7 +15,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: deviceLanguage(),
   resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: textsIn(language) }])),
   initAsync: false,
@@ -30,8 +29,8 @@ export function useLanguage(): Language {
 
 const TRANSLATORS: Record<Language, TFunction> = { en: i18n.getFixedT('en'), sv: i18n.getFixedT('sv') };
 
-/** For what every row of a list draws: `useTranslation` copies the whole i18next instance each time it mounts. */
-export function useRowTranslation(): { t: TFunction } {
+/** Nearly every component calls it, and react-i18next's copies the whole i18next instance each time it mounts. */
+export function useTranslation(): { t: TFunction } {
   return { t: TRANSLATORS[useLanguage()] };
 }
 

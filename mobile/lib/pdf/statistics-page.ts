@@ -11,8 +11,7 @@ import {
   type StatsQuery,
 } from '@vehicle-cases/domain';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../i18n';
+import { useLanguage, useTranslation } from '../i18n';
 import { useFormat, type Formats } from '../i18n/format';
 import { depotsWithMissed, latestFirst } from '../statistics/depot-rows';
 import { commonestFirst, KEY_FIGURES, reportedCount } from '../statistics/key-figures';

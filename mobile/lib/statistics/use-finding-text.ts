@@ -1,5 +1,5 @@
 import type { Finding, LeftOut } from '@vehicle-cases/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n';
 import { useMarks } from '../theme/marks';
 import { useFigureText } from './use-figure-text';
 import type { Verdict } from './verdict';

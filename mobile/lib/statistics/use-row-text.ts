@@ -7,7 +7,7 @@ import {
   type StaffRow,
   type Stats,
 } from '@vehicle-cases/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n';
 import { useFormat } from '../i18n/format';
 import type { Tone } from '../theme';
 import { useMarks } from '../theme/marks';
