@@ -139,9 +139,8 @@ test('the copy for a new tab is written again only when something in it has chan
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   expect(await page.evaluate(() => window.writes)).toBe(0);
 
-  expect(await offlineCopies(page)).not.toContain('off_road_since');
-  await reportCase(org, { drivable: false });
-  await expect.poll(() => offlineCopies(page)).toContain('off_road_since');
+  const { off_road_since } = await reportCase(org, { drivable: false });
+  await expect.poll(() => offlineCopies(page)).toContain(off_road_since);
 });
 
 test('a new tab opens on no copy while online, on none of staff, and on none after a sign-out made offline', async ({
