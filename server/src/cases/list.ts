@@ -64,7 +64,7 @@ export async function endWithList(
     const numbers = await searchNumbers(db, query.q, selection, limit, isEveryday);
     return numbers.length === 0 ? present([]) : new LastRead(numbered(numbers), present);
   }
-  if (isEverydayList(query)) return new LastRead(named(firstCases(selection, limit)), present);
+  if (isEverydayList(query)) return new LastRead(named(firstCases(selection, limit, sql`*`)), present);
   return present(await runPlanned(db, numbered(sql`array(${firstNumbers(selection, limit)})`)));
 }
 

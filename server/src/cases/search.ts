@@ -2,6 +2,7 @@ import { searchWords, type SearchWord } from '@vehicle-cases/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned, runPrepared } from '../db/prepared';
+import { trigramBits } from '../db/trigram-bits';
 import { allOf, type Condition } from './filters';
 import { firstCases, type Selection } from './selection';
 
@@ -36,8 +37,9 @@ export async function searchNumbers(
   if (!words.some(isRare)) {
     const run = isEveryday && !words.some(namesCaseOrVehicle) ? runPrepared : runPlanned;
     const numbers: number[] = [];
-    for (const [look, depth] of LOOK_DEPTHS.entries()) {
-      const start = LOOK_DEPTHS[look - 1] ?? 1;
+    const depths = lookDepths(selection, isEveryday);
+    for (const [look, depth] of depths.entries()) {
+      const start = depths[look - 1] ?? 1;
       const rows = await run(db, matchesAtTop(words, selection, limit - numbers.length, start, depth));
       const matches = rows.filter(({ place }) => place < depth);
       numbers.push(...matches.map(({ number }) => number));
@@ -73,6 +75,12 @@ function isRare({ text, vehicleIds }: Word): boolean {
   return /\d/.test(text) && text.length >= 5 && vehicleIds.length <= 1;
 }
 
+/** A filter may pass over many cases for each that it keeps, so it starts with a short look, unless it gathers all. */
+function lookDepths({ gatherFirst }: Selection, isEveryday: boolean): number[] {
+  if (gatherFirst) return [DEEPEST_LOOK];
+  return isEveryday ? LOOK_DEPTHS.slice(1) : LOOK_DEPTHS;
+}
+
 /** The matches from the place `start` on. The row at `depth` is given in any case, to show that the list goes on. */
 function matchesAtTop(
   words: Word[],
@@ -81,14 +89,12 @@ function matchesAtTop(
   start: number,
   depth: number,
 ): RawBuilder<{ number: number; place: number }> {
-  const { order } = selection;
+  const { columns, clause } = selection.order;
+  const top = firstCases(selection, depth, sql`${columns}, c.org_id, c.vehicle_id, c.trigram_bits`);
   return sql`
-    select c.number, c.place from (
-      select ${order.columns}, c.org_id, c.vehicle_id, row_number() over (${order.clause} rows current row) as place
-      from ${firstCases(selection, depth)} c
-    ) c
+    select c.number, c.place from (select *, row_number() over (${clause} rows current row) as place from ${top} c) c
     where c.place = ${sql.lit(depth)} or (c.place >= ${sql.lit(start)} and ${matchesEvery(words)})
-    ${order.clause} limit ${limit}`;
+    ${clause} limit ${limit}`;
 }
 
 /**
@@ -110,30 +116,37 @@ function indexedMatches(
     inText.some(({ text }) => text.length >= 3) && (narrowest?.vehicleIds.length ?? 0) > FEW_VEHICLES;
   const other = textIsNarrower ? undefined : narrowest;
   const texts = [...inText, ...(other ? [other] : [])].map(({ text }) => text);
-  const candidates = sql`select * from cases_with_text(variadic ${texts}::text[])
-    ${other ? sql`union all select ${other.number}::integer union all select number from cases c where ${onVehicle(other)}` : sql``}`;
   const areAllMatches = other ? words.length === 1 : inText.length === words.length;
+  const matching = (cases: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`select ${order.columns} from ${cases} c where ${allOf([where, !areAllMatches && matchesEvery(words)])}`;
   // The planner cannot know how many there are. OFFSET keeps it from reading a filter's cases once for each.
-  return sql`
-    select c.number from (select distinct * from (${candidates}) found (number)) found,
-      lateral (select * from cases where number = found.number offset 0) c
-    where ${allOf([where, !areAllMatches && matchesEvery(words)])}
-    ${order.clause} limit ${sql.lit(limit)}`;
+  const byNumber = matching(sql`(
+    select * from cases_with_text(variadic ${texts}::text[]) union all select ${other?.number ?? null}::integer
+  ) found (listed), lateral (select * from cases where number = found.listed offset 0)`);
+  const byVehicle = other
+    ? sql`union ${matching(sql`(select * from cases c where ${onVehicle(other)})`)}`
+    : sql``;
+  return sql`select c.number from (${byNumber} ${byVehicle}) c ${order.clause} limit ${sql.lit(limit)}`;
 }
 
 /** The domain's `matchesSearch` in SQL. */
 function matchesEvery(words: Word[]): Condition {
-  const inText = words.filter((word) => !namesCaseOrVehicle(word)).map(({ text }) => containing(text));
-  const each = [
-    sql`t.folded like all(${inText}::text[])`,
+  const inText = words.filter((word) => !namesCaseOrVehicle(word));
+  return allOf([
+    inText.length > 0 && inDescription(inText),
     ...words
       .filter(namesCaseOrVehicle)
-      .map(
-        (word) =>
-          sql`(c.number = ${word.number} or ${onVehicle(word)} or t.folded like ${containing(word.text)})`,
-      ),
-  ];
-  return sql`(select ${allOf(each)} from case_texts t where t.org_id = c.org_id and t.number = c.number) is true`;
+      .map((word) => sql`(c.number = ${word.number} or ${onVehicle(word)} or ${inDescription([word])})`),
+  ]);
+}
+
+/** The bits rule out most cases, which saves a look-up of each one's text. */
+function inDescription(words: Word[]): Condition {
+  const texts = words.map(({ text }) => text);
+  const bits = sql`${trigramBits(texts.join(' '))}::bit(128)`;
+  return sql`(c.trigram_bits & ${bits} = ${bits} and (
+    select folded like all(${texts.map(containing)}::text[]) from case_texts where org_id = c.org_id and number = c.number
+  ) is true)`;
 }
 
 function onVehicle(word: Word): Condition {

@@ -41,9 +41,13 @@ function earliestDeadline({ time_zone }: Caller, { severity, date, from }: CaseQ
   return from && date !== 'closed' ? sql`c.due_order >= ${dayStart(from, time_zone)}` : null;
 }
 
-/** A subquery, of which PostgreSQL reads only the columns that are used. */
-export function firstCases({ where, order, gatherFirst }: Selection, count: number): RawBuilder<unknown> {
-  const all = sql`select * from cases c where ${where}`;
+/** A subquery. A column that is asked for and not used is never read, but still costs a little for each case. */
+export function firstCases(
+  { where, order, gatherFirst }: Selection,
+  count: number,
+  columns = order.columns,
+): RawBuilder<unknown> {
+  const all = sql`select ${columns} from cases c where ${where}`;
   // OFFSET keeps the planner from merging the two levels.
   const source = gatherFirst ? sql`select * from (${all} offset 0) c` : all;
   return sql`(${source} ${order.clause} limit ${sql.lit(count)})`;

@@ -12,9 +12,9 @@ afterAll(() => server.close());
 
 /** Has a colleague act just after the search has first read the top of the list. */
 function afterFirstLook(change: () => Promise<unknown>) {
-  const { executeQuery } = Db.prototype;
-  const spy = vi.spyOn(Db.prototype, 'executeQuery').mockImplementation(async function (query) {
-    const result = await executeQuery.call(this, query);
+  const { send } = Db.prototype;
+  const spy = vi.spyOn(Db.prototype, 'send').mockImplementation(async function (query) {
+    const result = await send.call(this, query);
     if (query.sql.includes('row_number()')) {
       spy.mockRestore();
       await change();
@@ -46,6 +46,7 @@ test.each([
   });
 
   afterFirstLook(rate);
-  expect(others(await numbers(org.handler, 'q=rattles'))).toEqual(others(matches));
+  // Under a filter, the first look is the shortest.
+  expect(others(await numbers(org.handler, 'duplicate=false&q=rattles'))).toEqual(others(matches));
   expect(rate).toHaveResolvedTimes(1);
 });

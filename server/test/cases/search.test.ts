@@ -21,11 +21,14 @@ const DESCRIPTIONS = [
   'Won’t start, and the brake  pedal is soft',
 ];
 
+// Under a filter, even one that keeps every case, the first look is the shortest.
+const FILTERED = 'duplicate=false';
+
 // The same searches are answered by reading the top of the list, and by the indexes when the list is long.
 describe.each([
-  ['a short list', 0],
-  ['behind a long list of other cases', LOOK_DEPTHS[0]],
-])('search in %s', async (_, others) => {
+  ['a short list', 0, ''],
+  ['behind a long list of other cases', LOOK_DEPTHS[0], FILTERED],
+])('search in %s', async (_, others, filter) => {
   const org = await makeOrganisation(server);
   const createdAt = server.clock.now();
   const descriptions = [...oneTo(others).map(() => 'Nothing special'), ...DESCRIPTIONS];
@@ -52,7 +55,9 @@ describe.each([
   await reportCase(await makeOrganisation(server), { description: DESCRIPTIONS.join() });
 
   async function found(q: string, by = org.handler): Promise<number[]> {
-    return (await numbers(by, `sort=age&q=${encodeURIComponent(q)}`)).map((number) => number - others);
+    return (await numbers(by, `${filter}&sort=age&q=${encodeURIComponent(q)}`)).map(
+      (number) => number - others,
+    );
   }
 
   test.each([
@@ -96,8 +101,8 @@ describe.each([
   });
 
   test('no match is cut off, however many pages they fill', async () => {
-    expect(await numbers(org.handler, 'sort=age&q=abc123')).toEqual(oneTo(descriptions.length));
-    expect(await numbers(org.handler, 'sort=newest&q=special')).toEqual(oneTo(others).reverse());
+    expect(await numbers(org.handler, `${filter}&sort=age&q=abc123`)).toEqual(oneTo(descriptions.length));
+    expect(await numbers(org.handler, `${filter}&sort=newest&q=special`)).toEqual(oneTo(others).reverse());
   });
 });
 
@@ -114,6 +119,8 @@ test('matches spread thinly through a long list are all found, also where one lo
     all.map((number) => ({ createdAt, description: description(number) })),
   );
   for (const [word, spacing] of Object.entries(spacings)) {
-    expect(await numbers(org.handler, `q=${word}`)).toEqual(all.filter((number) => number % spacing === 0));
+    const expected = all.filter((number) => number % spacing === 0);
+    for (const filter of ['', FILTERED])
+      expect(await numbers(org.handler, `${filter}&q=${word}`)).toEqual(expected);
   }
 });

@@ -1,5 +1,7 @@
 export const indexes = `
--- Open cases: the queue, Mine and Overview. A search reads trigram_bits from the indexes of the everyday lists.
+-- A search reads trigram_bits from a list's index, wherever it would otherwise visit many rows.
+
+-- Open cases: the queue, Mine and Overview.
 create index cases_open_by_priority on cases (org_id, priority, created_at, number)
   include (status, depot_id, due_at, vehicle_id, waiting_until, half_time_at, trigram_bits) where closed_at is null;
 create index cases_open_by_depot on cases (depot_id, priority, created_at, number)
@@ -23,22 +25,23 @@ create index cases_by_deadline on cases
 create index cases_by_category on cases
   (category_id, created_at, number, priority, closed_at, depot_id, vehicle_id, status) include (org_id, due_order);
 create index cases_by_assignee on cases (org_id, assignee_id, created_at) where assignee_id is not null;
-create index cases_by_vehicle on cases (vehicle_id, created_at);
+create index cases_by_vehicle on cases (vehicle_id, created_at)
+  include (org_id, number, priority, closed_at, depot_id, trigram_bits);
 create index cases_by_reporter on cases (reporter_id, created_at, number);
 create index cases_closed_by_reporter on cases (reporter_id, closed_at, number) where closed_at is not null;
 create index cases_flagged on cases
   (org_id, created_at, number, priority, closed_at, depot_id, vehicle_id, category_id, assignee_id, status)
-  include (lasting_flags, duplicate_of) where lasting_flags <> '{}';
+  include (lasting_flags, duplicate_of, trigram_bits) where lasting_flags <> '{}';
 create index cases_flagged_by_priority on cases
   (org_id, priority, created_at, number, closed_at, depot_id, vehicle_id, category_id, assignee_id, status)
-  include (due_order, lasting_flags, duplicate_of) where lasting_flags <> '{}';
+  include (due_order, lasting_flags, duplicate_of, trigram_bits) where lasting_flags <> '{}';
 
 -- Statistics read all that they need from these.
 create index cases_by_age on cases (org_id, created_at, number)
   include (depot_id, vehicle_id, category_id, due_at, closed_at, status, duplicate_of, trigram_bits);
 create index cases_by_depot on cases (org_id, depot_id, priority, created_at, number) include (
   vehicle_id, category_id, first_rated_at, first_assigned_at, due_at, due_order, closed_at, status, lasting_flags,
-  duplicate_of, queue_ms, not_started_ms, work_ms, waiting_ms);
+  duplicate_of, queue_ms, not_started_ms, work_ms, waiting_ms, trigram_bits);
 create index cases_by_closing on cases (org_id, closed_at, number)
   include (depot_id, vehicle_id, created_at, due_at, closed_ms, status, closed_by, duplicate_of, trigram_bits)
   where closed_at is not null;
