@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 // Races and row security under an ordinary owner need a real server, which TEST_DATABASE_URL names.
+// Tests that need any other program are among these too, so that the rest need only Node.
 const NEEDS_POSTGRES = process.env.TEST_DATABASE_URL ? [] : ['**/*.pg.test.ts'];
 const MOCKS_A_MODULE = ['server/test/admin/invites.test.ts', 'server/test/photos/folder-store.test.ts'];
 

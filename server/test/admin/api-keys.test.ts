@@ -1,7 +1,4 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
 import type { AdminLogEntry, ApiKey, CreatedApiKey, FullCase, Page } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, it, onTestFinished } from 'vitest';
@@ -137,24 +134,4 @@ it('has its own rate limit, and works from an address that is flooded with unkno
     statuses.push((await callWith(limited.app, () => token)('GET', '/cases')).status);
 
   expect(statuses).toEqual([200, 200, 200, 429]);
-});
-
-it("runs the program on the API's page", async () => {
-  const page = await readFile(new URL('../../../docs/api.md', import.meta.url), 'utf8');
-  const [report, follow] = [...page.split('## A program')[1]!.matchAll(/```sh\n(.*?)```/gs)].map(
-    ([, script]) => script!,
-  );
-  const { token } = await makeApiKey(server, org, 'handler');
-  const env = { PATH: process.env.PATH, PUBLIC_URL: server.url, KEY: token, FAULT_ID: randomUUID() };
-  const run = async (script: string): Promise<string> =>
-    (await promisify(execFile)('sh', ['-ec', script], { env })).stdout;
-
-  const id = (await run(report!)).trim();
-  expect((await run(report!)).trim()).toBe(id);
-  await act(org.handler, succeeded(await org.handler.call<FullCase>('GET', `/cases/${id}`)), 'take');
-  await server.app.worker.runUntilIdle('entries');
-
-  // The program never ends by itself, so here its third pause ends it.
-  const printed = await run(`sleep() { pauses="x$pauses"; [ "$pauses" != xxx ] || exit 0; }\n${follow}`);
-  expect(printed).toBe(`${id} created\n${id} assigned\n${id} status_changed\n`);
 });
