@@ -10,7 +10,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { deadlineCondition, openFlagCondition } from '../cases/filters';
 import type { Db, MemberDatabase } from '../db/database';
 import { runPlanned } from '../db/prepared';
-import { countEachFlag, median, secondsUntil } from './measures';
+import { countEachFlag, medianSeconds, msUntil } from './measures';
 import type { Scope } from './scope';
 
 /** PostgreSQL finds medians on one core, so this many connections share the depots. */
@@ -25,8 +25,8 @@ const MISSED_SECONDS = STAGES.map(
 
 interface Share {
   groups: FairnessGroup[];
-  /** A digest of which depot each transferred case was at, as this connection saw it. */
-  transfers: string;
+  /** A digest of how many depots there were and which one each transferred case was at, as this connection saw it. */
+  placement: string;
 }
 
 export async function readFairness(database: MemberDatabase, scope: Scope): Promise<Fairness> {
@@ -37,14 +37,14 @@ export async function readFairness(database: MemberDatabase, scope: Scope): Prom
   return { ...scope.period, groups: groups.sort(bySeverityAndDepot), flags };
 }
 
-/** A case that moves to another depot between two connections' snapshots would be counted twice, or not at all. */
+/** After a transfer or a new depot between two connections' snapshots, cases would be counted twice or not at all. */
 async function readGroups(database: MemberDatabase, scope: Scope, parts: number): Promise<FairnessGroup[]> {
   const shares = await Promise.all(
     Array.from({ length: parts }, (_, part) =>
       database.asMember(scope.caller, (db) => readShare(db, scope, part, parts)),
     ),
   );
-  const agree = new Set(shares.map(({ transfers }) => transfers)).size === 1;
+  const agree = new Set(shares.map(({ placement }) => placement)).size === 1;
   return agree ? shares.flatMap(({ groups }) => groups) : readGroups(database, scope, 1);
 }
 
@@ -53,9 +53,10 @@ async function readShare(db: Db, scope: Scope, part: number, parts: number): Pro
   const [share] = await runPlanned(
     db,
     sql<Share>`
-      with own_depots as (
-        select id, name from depots
-        where org_id = ${scope.caller.org_id} and get_byte(uuid_send(id), 0) % ${parts} = ${part}
+      with all_depots as (
+        select id, name, row_number() over (order by id) as place from depots where org_id = ${scope.caller.org_id}
+      ), own_depots as (
+        select id, name from all_depots where place % ${parts} = ${part}
       ), groups as (
         select depot.id as depot_id, depot.name as depot_name, levels.severity,
           count, resolved_count, rejected_count, overdue_count, slow_start_count, needs_triage_count,
@@ -75,8 +76,9 @@ async function readShare(db: Db, scope: Scope, part: number, parts: number): Pro
       )
       select
         (select coalesce(json_agg(groups), '[]') from groups) as groups,
-        (select coalesce(sum(hashtext(number || ' ' || depot_id)), 0)::text from cases c
-          where ${scope.created} and 'transferred' = any(lasting_flags)) as transfers`,
+        (select count(*) from all_depots) || ' ' || (
+          select coalesce(sum(hashtext(number || ' ' || depot_id)), 0) from cases c
+          where ${scope.created} and 'transferred' = any(lasting_flags)) as placement`,
   );
   return share!;
 }
@@ -99,8 +101,8 @@ function measures({ caller, now }: Scope): RawBuilder<unknown> {
       where ${missed} and status <> 'rejected'
         and (first_assigned_at is null or first_assigned_at - created_at > due_at - first_assigned_at)
     ) as slow_start_count,
-    ${median(secondsUntil('first_rated_at'))} as median_first_rating_seconds,
-    ${median(secondsUntil('first_assigned_at'))} as median_first_assignment_seconds`;
+    ${medianSeconds(msUntil('first_rated_at'))} as median_first_rating_seconds,
+    ${medianSeconds(msUntil('first_assigned_at'))} as median_first_assignment_seconds`;
 }
 
 async function countFlags(db: Db, scope: Scope): Promise<Fairness['flags']> {

@@ -2,12 +2,12 @@ import type { Stats } from '@vehicle-cases/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { runPlanned } from '../db/prepared';
-import { median, notNegative, ROOM_TO_SORT, secondsUntil } from './measures';
+import { medianSeconds, msUntil, ROOM_TO_SORT } from './measures';
 import type { Scope } from './scope';
 
 type Resolving = Pick<Stats, 'resolved_count' | 'median_resolve_seconds' | 'within_sla_percent'>;
 
-const SECONDS_OPEN = notNegative(sql`${secondsUntil('closed_at')} - closed_ms / 1000::float8`);
+const MS_OPEN = sql<number>`${msUntil('closed_at')} - closed_ms`;
 
 /** Measures the cases that are resolved now, and were last closed in the period. */
 export async function measureResolved(db: Db, scope: Scope): Promise<Resolving> {
@@ -17,7 +17,7 @@ export async function measureResolved(db: Db, scope: Scope): Promise<Resolving> 
     sql<Resolving>`
       select
         count(*) as resolved_count,
-        ${median(SECONDS_OPEN)} as median_resolve_seconds,
+        ${medianSeconds(MS_OPEN)} as median_resolve_seconds,
         100 * count(*) filter (where closed_at <= due_at)::float8 / nullif(count(due_at), 0) as within_sla_percent
       from cases c where ${scope.closed} and status = 'resolved'`,
   );

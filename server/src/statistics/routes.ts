@@ -3,9 +3,8 @@ import { previousPeriod } from '@vehicle-cases/domain/calendar';
 import { callerOf } from '../platform/guard';
 import { languageOf } from '../platform/errors';
 import type { Routes } from '../platform/routes';
-import { countDeadlines } from './deadlines';
 import { readFairness } from './fairness';
-import { countReported } from './reported';
+import { countReported, findTopVehicles } from './reported';
 import { measureResolved } from './resolved';
 import { scopeOf } from './scope';
 import { readStaff } from './staff';
@@ -26,13 +25,13 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
       const caller = callerOf(request);
       const scope = scopeOf(request.query, caller, clock());
       // Each part is a pass over the period's cases, so each gets a connection.
-      const [counts, resolving, deadlines] = await Promise.all([
-        database.asMember(caller, (db) => countReported(db, scope)),
+      const [resolving, counts, top_vehicles] = await Promise.all([
         database.asMember(caller, (db) => measureResolved(db, scope)),
-        database.asMember(caller, (db) => countDeadlines(db, scope)),
+        database.asMember(caller, (db) => countReported(db, scope)),
+        database.asMember(caller, (db) => findTopVehicles(db, scope)),
       ]);
       const previous = previousPeriod(request.query, scope.period);
-      return { ...scope.period, previous, ...counts, ...resolving, ...deadlines };
+      return { ...scope.period, previous, ...counts, ...resolving, top_vehicles };
     },
   );
 
@@ -45,6 +44,8 @@ export const statisticsRoutes: Routes = async (app, { database, clock }) => {
         querystring: statsQuerySchema,
         response: { 200: fairnessSchema },
       },
+      // The query names each field of a group, and there are hundreds.
+      serializerCompiler: () => JSON.stringify,
     },
     async (request) => readFairness(database, scopeOf(request.query, callerOf(request), clock())),
   );
