@@ -28,19 +28,24 @@ export async function readOverview(
     (flag) => [flag, openFlagCondition(flag, caller, now)] as const,
   );
 
-  // The pass over every open case takes longer than all the rest, so it gets a connection of its own.
+  // The pass over every open case gets a connection of its own. The rest is as much work again, and gets two.
   const [
     { overdue, needs_triage, stalled, ...openCounts },
-    [closed, { duplicates }, { needs_owner }, off_road, oldest],
+    [closed, { duplicates }, oldest],
+    [{ needs_owner }, off_road],
   ] = await Promise.all([
     database.asMember(caller, (db) => count(db, among(open), [...OPEN_STATUSES.map(inStatus), ...flags])),
     database.asMember(caller, (db) =>
       Promise.all([
         count(db, among({ depot, date: 'closed', from }), CLOSED_STATUSES.map(inStatus)),
         count(db, among({ depot, date: 'closed', from, duplicate: true }), [['duplicates', sql`true`]]),
+        listCases(db, caller, open, now, OLDEST_OPEN_COUNT),
+      ]),
+    ),
+    database.asMember(caller, (db) =>
+      Promise.all([
         count(db, among({ depot, flag: 'needs_owner' }), [['needs_owner', sql`true`]]),
         countOffRoad(db, caller, depot),
-        listCases(db, caller, open, now, OLDEST_OPEN_COUNT),
       ]),
     ),
   ]);

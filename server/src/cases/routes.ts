@@ -167,7 +167,7 @@ export const caseRoutes: Routes = async (app, services) => {
   app.get(
     '/overview',
     {
-      config: { access: 'handle_cases' },
+      config: { access: 'handle_cases', queue: 'overview' },
       schema: {
         summary: 'Counts by status and flag, and the oldest open cases',
         querystring: overviewQuerySchema,

@@ -14,13 +14,14 @@ interface QueueRules extends QueueLimits {
 }
 
 /**
- * No queue lets one organisation take all of the pool's connections, and a statistics call uses up to four.
+ * No queue lets one organisation take all of the pool's connections. Overview uses three, and statistics up to four.
  * Where an organisation may run fewer than the whole, another's request starts without waiting.
  */
 export const QUEUES = {
   // When something changes, every open app of an organisation may ask at once.
   everyday: { running: Infinity, runningEach: 12, waitingEach: 5000, isQuick: true },
   searches: { running: 10, runningEach: 6, waitingEach: 1000, isQuick: true },
+  overview: { running: 6, runningEach: 4, waitingEach: 5000, isQuick: true },
   heavy: { running: 3, runningEach: 2, waitingEach: 200 },
   uploads: { running: 8, runningEach: 4, waitingEach: 1000 },
   downloads: { running: 36, runningEach: 12, waitingEach: 1000, isQuick: true, sendsFile: true },

@@ -64,6 +64,7 @@ const statuses = async (calls: Promise<{ status: number }>[]) => [
 test.each([
   ['everyday', '/cases', STATS],
   ['searches', '/cases?q=brakes', '/cases'],
+  ['overview', '/overview', '/cases'],
   ['heavy', STATS, '/cases'],
   ['exports', '/exports/cases.xlsx', '/cases'],
 ] as const)(
