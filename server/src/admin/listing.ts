@@ -48,18 +48,35 @@ export async function pageByName<Tables, From extends keyof Tables, Row extends 
   const entries = await rows
     .clearSelect()
     .select([sql`id`.as('id'), sql.ref(column).as('name'), searched.as('searched')])
-    // Nearly the final order, which makes the sort below quick.
-    .orderBy(sql.ref(column))
     .$castTo<Entry>()
     .execute();
-  const wanted = entries
-    .filter(
-      (entry) => (!after || inOrder(entry, { name: after[0], id: after[1] }) > 0) && matches(entry.searched),
-    )
-    .sort(inOrder);
+  const wanted = firstInOrder(
+    entries,
+    limit + 1,
+    inOrder,
+    (entry) => (!after || inOrder(entry, { name: after[0], id: after[1] }) > 0) && matches(entry.searched),
+  );
 
   const page = pageOf(wanted, limit, ({ name, id }) => [name, id]);
   const found = await rows.where(sql<boolean>`id = any(${page.items.map(({ id }) => id)})`).execute();
   const byId = new Map(found.map((row) => [row.id, row]));
   return { ...page, items: page.items.flatMap(({ id }) => byId.get(id) ?? []) };
+}
+
+/** As filtering, sorting and cutting would give. Most entries cost one comparison, and are never filtered. */
+function firstInOrder(
+  entries: Entry[],
+  count: number,
+  inOrder: (a: Entry, b: Entry) => number,
+  isWanted: (entry: Entry) => boolean,
+): Entry[] {
+  let first: Entry[] = [];
+  let last: Entry | undefined;
+  for (const entry of entries) {
+    if ((last && inOrder(entry, last) > 0) || !isWanted(entry)) continue;
+    if (first.push(entry) < 2 * count) continue;
+    first = first.sort(inOrder).slice(0, count);
+    last = first.at(-1);
+  }
+  return first.sort(inOrder).slice(0, count);
 }
