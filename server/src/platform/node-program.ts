@@ -7,8 +7,8 @@ import { FairQueue } from './fair-queue';
 const LIMITS = { timeout: 20_000, maxBuffer: 16 * 1024 * 1024, killSignal: 'SIGKILL' } as const;
 // Has glibc give large blocks back as soon as they are freed, and lets each thread use what another has freed.
 const ENVIRONMENT = { MALLOC_MMAP_THRESHOLD_: '131072', MALLOC_ARENA_MAX: '1' };
-// V8 would let its space for new objects grow to 32 MB, and these short programs are no quicker for it.
-const NODE_OPTIONS = ['--max-semi-space-size=1'];
+// These short programs are no quicker for V8's 32 MB of space for new objects, or for its helper threads.
+const NODE_OPTIONS = ['--max-semi-space-size=1', '--single-threaded'];
 
 /** Where a request waits to call `runNode`. The server has one child at a time, so their memory never adds up. */
 export const childProcesses = new FairQueue({ running: 1, runningEach: 1, waitingEach: Infinity });
