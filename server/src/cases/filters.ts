@@ -110,10 +110,15 @@ function flagCondition(flag: Flag, caller: Caller, now: Date): Condition {
   return sql`c.lasting_flags <> '{}' and ${sql.lit(flag)} = any(c.lasting_flags)`;
 }
 
+export function isOnlyClosed({ status, date }: CaseQuery): boolean {
+  return status?.every(isClosed) || date === 'closed';
+}
+
 /** Open or closed, where the filters settle it. The planner would search in earnest for a case that is both. */
-function sideCondition({ status, flag, date }: CaseQuery): Condition | null {
+function sideCondition(query: CaseQuery): Condition | null {
+  const { status, flag } = query;
   const onlyOpen = (status && !status.some(isClosed)) || (flag && !isLasting(flag));
-  const onlyClosed = status?.every(isClosed) || date === 'closed';
+  const onlyClosed = isOnlyClosed(query);
   if (onlyOpen) return onlyClosed ? sql`false` : sql`c.closed_at is null`;
   return onlyClosed ? sql`c.closed_at is not null` : null;
 }

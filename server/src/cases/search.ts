@@ -7,7 +7,7 @@ import { allOf, type Condition } from './filters';
 import { firstCases, type Selection } from './selection';
 
 // How far down the list each look reads. A look that asked for all of it would be planned as a sort of every case.
-export const LOOK_DEPTHS = [500, 3000, 10_000];
+export const LOOK_DEPTHS = [500, 3000, 10_000] as const;
 const DEEPEST_LOOK = Math.max(...LOOK_DEPTHS);
 // The cases of this many vehicles can be checked one by one.
 const FEW_VEHICLES = 50;
@@ -33,11 +33,17 @@ export async function searchNumbers(
   limit: number,
   isEveryday = false,
 ): Promise<number[]> {
-  const [, words] = await Promise.all([runPlanned(db, READ_ONE_MOMENT), withVehicles(db, searchWords(q))]);
-  if (!words.some(isRare)) {
+  const [, [counter], words] = await Promise.all([
+    runPlanned(db, READ_ONE_MOMENT),
+    runPrepared(db, sql<{ last_number: number }>`select last_number from case_counters`),
+    withVehicles(db, searchWords(q)),
+  ]);
+  // The trigram index holds every organisation's texts, so a small one does better to read all its own.
+  const isSmall = (counter?.last_number ?? 0) < LOOK_DEPTHS[1];
+  if (isSmall || !words.some(isRare)) {
     const run = isEveryday && !words.some(namesCaseOrVehicle) ? runPrepared : runPlanned;
     const numbers: number[] = [];
-    const depths = lookDepths(selection, isEveryday);
+    const depths = lookDepths(selection, isEveryday || isSmall);
     for (const [look, depth] of depths.entries()) {
       const start = depths[look - 1] ?? 1;
       const rows = await run(db, matchesAtTop(words, selection, limit - numbers.length, start, depth));
@@ -76,9 +82,9 @@ function isRare({ text, vehicleIds }: Word): boolean {
 }
 
 /** A filter may pass over many cases for each that it keeps, so it starts with a short look, unless it gathers all. */
-function lookDepths({ gatherFirst }: Selection, isEveryday: boolean): number[] {
+function lookDepths({ gatherFirst }: Selection, isQuickToRead: boolean): readonly number[] {
   if (gatherFirst) return [DEEPEST_LOOK];
-  return isEveryday ? LOOK_DEPTHS.slice(1) : LOOK_DEPTHS;
+  return isQuickToRead ? LOOK_DEPTHS.slice(1) : LOOK_DEPTHS;
 }
 
 /** The matches from the place `start` on. The row at `depth` is given in any case, to show that the list goes on. */

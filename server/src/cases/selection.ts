@@ -3,7 +3,7 @@ import { dayStart } from '@vehicle-cases/domain/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import { refuse } from '../platform/errors';
 import type { Caller } from '../platform/sessions';
-import { allOf, filterCondition, type Condition } from './filters';
+import { allOf, filterCondition, isOnlyClosed, type Condition } from './filters';
 import { orderOf, type Order } from './order';
 
 /** The cases of a list from its cursor onwards, apart from its search. */
@@ -21,11 +21,13 @@ export function selectionOf(caller: Caller, query: CaseQuery, now: Date): Select
   const { cursor, flag, sort = 'priority', date } = query;
   if (flag && !can(caller.role, 'see_all_cases')) refuse(refusal('forbidden'));
   const order = orderOf(query);
+  const isByClosing = (sort === 'age' || sort === 'newest') && date === 'closed';
   // Flagged cases have indexes of their own in the other orders.
-  const isUnindexed = sort === 'due' || (sort !== 'priority' && date === 'closed');
+  const isUnindexed = sort === 'due' || isByClosing;
   return {
     where: allOf([
       filterCondition(caller, query, now),
+      isOnlyClosed(query) && !isByClosing && hasClosedAny(caller),
       sort === 'due' && earliestDeadline(caller, query),
       cursor && order.after(cursor),
     ]),
@@ -33,6 +35,11 @@ export function selectionOf(caller: Caller, query: CaseQuery, now: Date): Select
     gatherFirst:
       query.off_road === true || flag === 'needs_owner' || (!!flag && isLasting(flag) && isUnindexed),
   };
+}
+
+/** The planner goes by other organisations' share of closed cases, and would read every open one in search of any. */
+function hasClosedAny({ org_id }: Caller): Condition {
+  return sql`(select max(closed_at) from cases where org_id = ${org_id}) is not null`;
 }
 
 /** Where the order by deadline can start. Unrated cases come last, and a deadline comes after its report. */

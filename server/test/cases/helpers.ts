@@ -12,6 +12,7 @@ import {
   type Severity,
   type Status,
 } from '@vehicle-cases/domain';
+import { LOOK_DEPTHS } from '../../src/cases/search';
 import { eventContext, saveChange } from '../../src/cases/store';
 import { succeeded } from '../../../test-support/call';
 import { act, reportCase, sampleReport } from '../../../test-support/cases';
@@ -66,6 +67,17 @@ export function oneTo(last: number): number[] {
 export async function deactivate({ database }: TestServer, { id }: Person): Promise<void> {
   await database.asOwner((db) =>
     db.updateTable('members').set({ active: false }).where('id', '=', id).execute(),
+  );
+}
+
+/** A search tells a large organisation by its counter, and only then uses short looks and the trigram index. */
+export async function countAsLarge({ database }: TestServer, { id }: TestOrganisation): Promise<void> {
+  await database.asOwner((db) =>
+    db
+      .insertInto('case_counters')
+      .values({ org_id: id, last_number: LOOK_DEPTHS[1] })
+      .onConflict((conflict) => conflict.column('org_id').doUpdateSet({ last_number: LOOK_DEPTHS[1] }))
+      .execute(),
   );
 }
 

@@ -5,7 +5,7 @@ import { Db } from '../../src/db/transaction';
 import { act, readCase } from '../../../test-support/cases';
 import { makeOrganisation } from '../../../test-support/organisation';
 import { startServer } from '../../../test-support/server';
-import { numbers, oneTo, storeCases } from './helpers';
+import { countAsLarge, numbers, oneTo, storeCases } from './helpers';
 
 const server = await startServer();
 afterAll(() => server.close());
@@ -38,6 +38,7 @@ test.each([
       description: matches.includes(number) ? 'The door rattles' : 'Nothing special',
     })),
   );
+  await countAsLarge(server, org);
   const others = (found: number[]) => found.filter((number) => !moved.includes(number));
   const rate = vi.fn(async () => {
     for (const number of moved) {

@@ -4,7 +4,7 @@ import { LOOK_DEPTHS } from '../../src/cases/search';
 import { reportCase } from '../../../test-support/cases';
 import { makeOrganisation } from '../../../test-support/organisation';
 import { startServer } from '../../../test-support/server';
-import { numbers, oneTo, storeCases } from './helpers';
+import { countAsLarge, numbers, oneTo, storeCases } from './helpers';
 
 const server = await startServer();
 afterAll(() => server.close());
@@ -53,6 +53,7 @@ describe.each([
     org.otherReporter,
   );
   await reportCase(await makeOrganisation(server), { description: DESCRIPTIONS.join() });
+  if (others > 0) await countAsLarge(server, org);
 
   async function found(q: string, by = org.handler): Promise<number[]> {
     return (await numbers(by, `${filter}&sort=age&q=${encodeURIComponent(q)}`)).map(
@@ -118,6 +119,7 @@ test('matches spread thinly through a long list are all found, also where one lo
     org,
     all.map((number) => ({ createdAt, description: description(number) })),
   );
+  await countAsLarge(server, org);
   for (const [word, spacing] of Object.entries(spacings)) {
     const expected = all.filter((number) => number % spacing === 0);
     for (const filter of ['', FILTERED])
