@@ -18,7 +18,7 @@ test('the first screen needs at most 600 kB, and a screen that was not fetched c
   await page.goto('home');
   await expect(button(page, 'Report case')).toBeVisible();
   const sizes = (await Promise.all(bodies)).map((body) => gzipSync(body, { level: 9 }).length);
-  expect(sizes).toHaveLength(4);
+  expect(sizes).toHaveLength(6);
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(600_000);
 
   await button(page, 'Report case').click();

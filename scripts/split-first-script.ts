@@ -1,7 +1,7 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const PARTS = 4;
+const PARTS = 6;
 const SCRIPT_TAG = /<script src="\/app\/([^"]+)" defer><\/script>/;
 const BEFORE_MODULE = /^(?=__d\(function\()/m;
 

@@ -18,9 +18,10 @@ export function OpenedCase({ id, preview, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useOpenCase(id);
-  // A quick answer would otherwise hold up the preview, and the slide to it, until all of the case is drawn.
-  const hasArrived = useDeferredValue(query.data !== undefined);
-  if (query.data && hasArrived && !query.missing) return children(query.data);
+  // A quick answer would otherwise hold up the preview, and the slide to it. A later one is drawn at once, since
+  // a deferred drawing starts again whenever anything else changes.
+  const isPastPreview = useDeferredValue(true, query.data !== undefined);
+  if (query.data && isPastPreview && !query.missing) return children(query.data);
   if (preview && !query.error) return preview;
   return (
     <ScreenFrame title={t('handling.untitled')}>

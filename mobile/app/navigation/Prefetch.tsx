@@ -4,7 +4,8 @@ import { useLiveUpdates } from '@/store/cases/live-updates';
 import { usePickersKeptReady } from '@/store/common/pickers';
 import { useDeferredScreensPrefetch } from './use-deferred-screens';
 
-const PAINT_MS = 50;
+/** Long enough for a slow phone to draw the answers. */
+const PAINT_MS = 300;
 /** On a weak signal the lists for a report matter more than the first screen's speed. */
 const LONGEST_WAIT_MS = 3000;
 

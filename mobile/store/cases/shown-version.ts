@@ -32,6 +32,9 @@ interface OpenCaseQuery {
   refetch(): unknown;
 }
 
+/** Always the same list, so that pinning a version with nothing new does not draw the case again. */
+const NO_EVENTS: ShownVersion['newEvents'] = [];
+
 const useShownVersions = create<Record<string, ShownVersion | undefined>>(() => ({}));
 const readers = new Map<string, number>();
 
@@ -59,8 +62,9 @@ export function useOpenCase(id: string): OpenCaseQuery {
   }, [pinned, latest, savedCopy, isFetchedAfterMount, memberId]);
 
   const shown = useMemo(() => {
-    if (!latest || !pinned) return latest && { version: latest, newEvents: [] };
+    if (!latest || !pinned) return latest && { version: latest, newEvents: NO_EVENTS };
     const version = withoutErased(pinned.version, latest);
+    if (pinned.newEvents.length === 0) return { version, newEvents: NO_EVENTS };
     return {
       version,
       newEvents: version.events.filter(({ seq }) => pinned.newEvents.some((event) => event.seq === seq)),

@@ -5,21 +5,36 @@ import { useEffect } from 'react';
 import { onResumeOrNetworkChange } from '@/lib/device/app-state';
 import { api, refreshMembership, sessionKeys } from '../api';
 import { isRefusal } from '../api/lost-answer';
+import { queryClient } from '../query/query-client';
 import { forgetReadableVehicles } from '../report/recent-vehicles';
-import { beginSession, currentMembership, currentToken, endSession, setMe, useSession } from './index';
+import {
+  beginSession,
+  currentMembership,
+  currentToken,
+  endSession,
+  restoreSession,
+  setMe,
+  useSession,
+} from './index';
 import { retireSession } from './retired-sessions';
 
 const RECHECK_MS = 60_000;
 /** The first answer has the app mounted afresh, which need not ask again. */
 const FRESH_MS = 5000;
 
+const ME = { queryKey: sessionKeys.me, queryFn: fetchMe, staleTime: FRESH_MS };
+
+/** Asks before anything is drawn, since the first screen may wait for the answer. */
+export function prefetchMe(): void {
+  restoreSession();
+  if (currentToken() !== null) void queryClient.prefetchQuery(ME);
+}
+
 /** Keeps the session's idea of who is signed in, and in what role, up to date. */
 export function useMeQuery(): UseQueryResult<Me> {
   useEffect(() => onResumeOrNetworkChange(refreshMembership), []);
   return useQuery({
-    queryKey: sessionKeys.me,
-    queryFn: fetchMe,
-    staleTime: FRESH_MS,
+    ...ME,
     // A member has a stream, which ends when their access changes.
     refetchInterval: ({ state }) => !state.data?.membership && RECHECK_MS,
   });
