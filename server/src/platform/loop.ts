@@ -3,6 +3,9 @@ import type { BaseLogger } from 'pino';
 
 // What arrives during a run or this pause is handled together in the next run.
 const SHORTEST_PAUSE_MS = 100;
+// Much of a run's cost is the same for one change as for many, so a job that was woken this often waits longer.
+const BUSY_WAKES = 20;
+const BUSY_PAUSE_MS = 250;
 // Short, but it lets requests and other jobs have the locks and the connection.
 const BACKLOG_PAUSE_MS = 20;
 
@@ -22,6 +25,7 @@ export interface TimedJob {
 /** Runs one job again and again, never twice at once. */
 export class Loop {
   private woken = new AbortController();
+  private wakes = 0;
   private lastFailure: string | null = null;
 
   constructor(
@@ -31,6 +35,7 @@ export class Loop {
 
   /** Has the job run again soon, also if it is running now. */
   wake(): void {
+    this.wakes++;
     // Aborting makes an error with a stack, even when it has no effect.
     if (!this.woken.signal.aborted) this.woken.abort();
   }
@@ -39,9 +44,11 @@ export class Loop {
     stopping.addEventListener('abort', () => this.wake());
     while (!stopping.aborted) {
       this.woken = new AbortController();
+      this.wakes = 0;
       const hasMore = await this.runOnce(stopping);
       await pause(hasMore ? BACKLOG_PAUSE_MS : SHORTEST_PAUSE_MS);
       if (hasMore) continue;
+      if (this.wakes >= BUSY_WAKES) await pause(BUSY_PAUSE_MS);
       await pause(this.job.everyMs, null, { signal: this.woken.signal, ref: false }).catch(() => null);
     }
   }
