@@ -47,13 +47,14 @@ async function readToEnd(bytes: Buffer): Promise<Buffer> {
 async function reencode(upload: Buffer, maxBytes: number): Promise<Buffer> {
   const header = await readHeader(upload);
   const image = decoder(upload).flatten({ background: 'white' });
-  const turnable = bytesToTurn(header) > MAX_TURNED_WHOLE_BYTES ? await inTiles(image, header) : image;
+  const turnable = bytesToTurn(header) > MAX_TURNED_WHOLE_BYTES ? await inTiles(image) : image;
   return encodeWithin(turnable.autoOrient(), maxBytes);
 }
 
 /** A JPEG or PNG can only be read from the top. Tiles are read in any order, and stay compressed until then. */
-async function inTiles(image: Sharp, { orientation }: Metadata): Promise<Sharp> {
-  return sharp(await image.withMetadata({ orientation }).tiff(TILES).toBuffer(), { sequentialRead: false });
+async function inTiles(image: Sharp): Promise<Sharp> {
+  // A TIFF keeps the orientation by itself. `withMetadata` would take a 16-bit image with no profile for Display P3.
+  return sharp(await image.tiff(TILES).toBuffer(), { sequentialRead: false });
 }
 
 async function encodeWithin(

@@ -105,14 +105,22 @@ describe('an image that is accepted', () => {
   );
 
   test.each([
-    ['a JPEG in Display P3', () => picture(3010, 2310).withIccProfile('p3').jpeg()],
-    ['a CMYK JPEG', () => picture(3010, 2310).withIccProfile('cmyk').toColourspace('cmyk').jpeg()],
+    ['a JPEG in Display P3', 'srgb', true, (image) => image.withIccProfile('p3').jpeg()],
+    ['a CMYK JPEG', 'cmyk', false, (image) => image.toColourspace('cmyk').jpeg()],
+    ['a progressive JPEG', 'srgb', false, (image) => image.jpeg({ progressive: true })],
     [
       'a 16-bit PNG with transparency',
-      () => picture(2000, 1500).ensureAlpha(0.5).toColourspace('rgb16').png(),
+      'rgb16',
+      false,
+      (image) => image.ensureAlpha(0.9).toColourspace('rgb16').png(),
     ],
-  ])('looks the same when it is %s, too large to be turned whole', async (_, source) => {
-    const upload = await source().withMetadata({ orientation: 7 }).toBuffer();
+  ])('looks the same when it is %s, too large to be turned whole', async (_, space, hasProfile, encode) => {
+    // Pure red would stay the same under a wrong profile.
+    const dull = picture(3010, 2310).linear(0.5, 64);
+    const onItsSide = await dull.withMetadata({ orientation: 7 }).jpeg().toBuffer();
+    // A second step, since `withMetadata` would give each of them the sRGB profile.
+    const upload = await encode(sharp(onItsSide).keepExif()).toBuffer();
+    expect(await sharp(upload).metadata()).toMatchObject({ space, hasProfile, orientation: 7 });
     const [turnedWhole, stored] = await Promise.all([
       sharp(upload).autoOrient().flatten({ background: 'white' }).raw().toBuffer(),
       accepted(upload).then(({ bytes }) => sharp(bytes).raw().toBuffer()),
@@ -121,7 +129,7 @@ describe('an image that is accepted', () => {
     for (let place = 0; place < stored.length; place++)
       difference += Math.abs(stored[place]! - turnedWhole[place]!);
     expect(stored.length).toBe(turnedWhole.length);
-    expect(difference / stored.length).toBeLessThan(3);
+    expect(difference / stored.length).toBeLessThan(1);
   });
 
   test('may have exactly 25 megapixels', async () => {
