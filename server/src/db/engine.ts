@@ -9,6 +9,8 @@ export interface Connection {
   /** Without values, `text` may hold several statements. With a name, its plan may be kept. */
   query(text: string, values?: readonly unknown[], name?: string): Promise<QueryResult>;
   release(broken?: boolean): void;
+  /** Whether its user may call `pg_logical_emit_message`. By default, everyone may. */
+  mayEmitMessage: boolean;
 }
 
 export interface Listener {

@@ -15,6 +15,9 @@ const POOLER_CHECK_ROUNDS = 5;
 // Lost connection, out of disk or memory, shutdown or timeout, I/O failure, a standby that takes no writes,
 // and a transaction that lay idle for too long.
 const UNAVAILABLE_CODES = /^(08|53|57|58|25006|25P03)/;
+// The function has one more argument from PostgreSQL 17.
+const MAY_EMIT_MESSAGE = `select from pg_proc
+  where proname = 'pg_logical_emit_message' and proargtypes[2] = 'text'::regtype and has_function_privilege(oid, 'execute')`;
 
 /** Connects to a PostgreSQL server and brings its schema up to date. */
 export async function openPostgres(url: string, log?: UpgradeLog): Promise<Database> {
@@ -28,9 +31,12 @@ export async function openPostgres(url: string, log?: UpgradeLog): Promise<Datab
     onConnect: setUpSession,
   });
   pool.on('error', ignore);
+  const check = { text: MAY_EMIT_MESSAGE, query_timeout: SILENCE_LIMIT_MS };
+  const mayEmitMessage = await pool.query(check).then(({ rows }) => rows.length > 0, unavailable);
   return openDatabase(
     {
-      connect: (patient) => pool.connect().then((client) => connection(client, patient), unavailable),
+      connect: (patient) =>
+        pool.connect().then((client) => connection(client, mayEmitMessage, patient), unavailable),
       listen: (channel, listener) => listen(config, channel, listener),
       close: () => pool.end(),
     },
@@ -87,7 +93,7 @@ function singleClient(config: pg.ClientConfig): pg.Client {
   return new pg.Client({ ...config, query_timeout: STATEMENT_LIMIT_MS });
 }
 
-function connection(client: pg.PoolClient, patient = false): Connection {
+function connection(client: pg.PoolClient, mayEmitMessage: boolean, patient = false): Connection {
   // A database that freezes or loses its network closes nothing.
   const timeoutMs = patient ? undefined : SILENCE_LIMIT_MS;
   return {
@@ -99,6 +105,7 @@ function connection(client: pg.PoolClient, patient = false): Connection {
       return sendStatement(client, { text, values, name, timeoutMs }, failed);
     },
     release: (broken) => client.release(broken),
+    mayEmitMessage,
   };
 }
 

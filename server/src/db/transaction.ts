@@ -31,7 +31,7 @@ export class LastRead<T> {
 class Scope {
   readonly db: Db = new Db(this);
   ended = false;
-  commit = 'commit';
+  unlocksBeforeFlush = false;
   readonly enqueued: Promise<unknown>[] = [];
   readonly afterCommit: (() => void)[] = [];
 
@@ -55,6 +55,11 @@ class Scope {
     sent.catch(() => null);
     this.enqueued.push(sent);
     return sent;
+  }
+
+  commit(): Promise<QueryResult> {
+    const flushesAfter = this.unlocksBeforeFlush && this.connection.mayEmitMessage;
+    return this.connection.query(flushesAfter ? COMMIT_THEN_FLUSH : 'commit');
   }
 
   release(): void {}
@@ -96,7 +101,7 @@ export class Db extends Kysely<Tables> {
    * serves several transactions. This one still returns only when it is durable, but others can read it that much sooner.
    */
   unlockBeforeFlush(): void {
-    this.scope.commit = COMMIT_THEN_FLUSH;
+    this.scope.unlocksBeforeFlush = true;
   }
 
   afterCommit(callback: () => void): void {
@@ -136,7 +141,7 @@ export async function inTransaction<T>(
     void scope.track(connection.query(begin));
     const [done] = await Promise.allSettled([scope.run(workAndLastRead)]);
     // A statement that failed is the cause of whatever failed after it, so it is reported first.
-    const commit = done.status === 'fulfilled' ? connection.query(scope.commit) : null;
+    const commit = done.status === 'fulfilled' ? scope.commit() : null;
     const [, committed] = await Promise.all([Promise.all(scope.enqueued), commit]);
     if (done.status === 'rejected') throw done.reason;
     if (committed?.command === 'ROLLBACK')

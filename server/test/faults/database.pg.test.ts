@@ -71,6 +71,19 @@ test('a report frees its number for the next one at once, and is answered only w
   expect(answered.sort()).toEqual([1, 1, 2]);
 });
 
+test('a report is answered also where the database user may not write a message to the log', async () => {
+  const cluster = await startCluster();
+  const asSuperuser = cluster.url.replace('vehicle_cases@', 'postgres@');
+  const variants = `select oid::regprocedure::text as name from pg_proc where proname = 'pg_logical_emit_message'`;
+  for (const { name } of await query(asSuperuser, variants)) {
+    await query(asSuperuser, `revoke execute on function ${name} from public`);
+  }
+  const site = await Installation.create(cluster.url);
+  const server = await site.serve();
+  const api = (await site.found(server)).on(server);
+  expect(await api.cases.report(await draftFor(api))).toMatchObject({ number: 1 });
+});
+
 test("the manual's backup, taken over TLS and restored into a fresh cluster, serves the same cases and passes verify-audit", async () => {
   const [oldCluster, freshCluster, backups] = await Promise.all([
     startCluster(),
