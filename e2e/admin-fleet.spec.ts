@@ -17,7 +17,7 @@ test('acceptance check 2: “ab-123” is stored as “AB-123”, and adding it 
   apiOf,
 }) => {
   const page = await openAs(emptyOrg.admin, 'admin/vehicles');
-  await expect(page.getByText('Add a depot first')).toBeVisible();
+  await expect(shown(page, 'Add a depot first')).toBeVisible();
   await button(page, 'Add depot').click();
   await field(page, 'Name').fill('North');
   await button(page, 'Save').click();
@@ -122,7 +122,8 @@ test('a second depot or category of one name is questioned, and a deactivated de
   await confirm(page, 'Cancel');
   await page.getByRole('radio', { name: 'Damage' }).click();
   await button(page, 'Save').click();
-  await expect(page).not.toHaveURL(/new$/);
+  await expect(page).toHaveURL(/\/admin\/categories$/);
+  await expect(button(page, /^brakes/)).toContainText('Damage');
   expect((await api.categories.list({ q: 'brakes' })).items.map(({ kind }) => kind).sort()).toEqual([
     'damage',
     'fault',

@@ -26,9 +26,20 @@ export function memberLinking(role: Role): Linking {
     },
     getStateFromPath(path, config) {
       if (START.test(path)) return { routes: [{ name: 'Tabs' }] };
-      return getStateFromPath(path, config) ?? { routes: [{ name: 'Tabs' }, { name: 'Unavailable' }] };
+      const state = getStateFromPath(path, config) ?? { routes: [{ name: 'Tabs' }, { name: 'Unavailable' }] };
+      const routes = state.routes.flatMap((route) => [...screensLeadingTo(route.name, role), route]);
+      return { routes, index: routes.length - 1 };
     },
   };
+}
+
+/** Those whose address begins this screen's: `admin` and `admin/depots` lie beneath `admin/depots/:id`. */
+function screensLeadingTo(name: string, role: Role): { name: string }[] {
+  const screens = screensFor(role);
+  const opened = screens.find((screen) => screen.name === name);
+  return screens
+    .filter(({ path }) => !path.includes(':') && opened?.path.startsWith(`${path}/`))
+    .map((screen) => ({ name: screen.name }));
 }
 
 /** Before there is a membership, every address leads to the one screen that there is. */

@@ -36,6 +36,17 @@ test('an edited vehicle shows in its list, and leaving a changed form is questio
   expect(screen.queryByText('ABC-123')).toBeNull();
 });
 
+test('a form opened by its address returns to its list, and that to Admin', async () => {
+  const org = await makeOrganisation();
+  await openAs(org.admin, 'admin/depots/new');
+  await type('Name', 'Harbour');
+  await press('Save');
+  expect(await screen.findByRole('button', { name: /^Harbour/ })).toBeOnTheScreen();
+
+  await press('Back');
+  expect(await screen.findByRole('heading', { name: 'Admin' })).toBeOnTheScreen();
+});
+
 test('the last admin is told why they cannot be deactivated', async () => {
   const org = await makeOrganisation();
   await openAs(org.admin, `admin/members/${org.admin.id}`);
