@@ -202,6 +202,19 @@ test('a rough position is refused in view, and the next try takes a better one',
   await expect(page.getByText('57.70890, 11.97460')).toBeInViewport();
 });
 
+test("the vehicle search's Swedish hint fits its field", async ({ org, openAs }) => {
+  const page = await openAs(org.reporter, 'report', { locale: 'sv-SE' });
+  await button(page, /^Fordon:/).click();
+  const spare = await page.getByRole('searchbox').evaluate((input: HTMLInputElement) => {
+    const { fontSize, fontFamily, paddingLeft, paddingRight } = getComputedStyle(input);
+    const pen = document.createElement('canvas').getContext('2d')!;
+    pen.font = `${fontSize} ${fontFamily}`;
+    const room = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    return room - pen.measureText(input.placeholder).width;
+  });
+  expect(spare).toBeGreaterThanOrEqual(0);
+});
+
 test('on a small phone, a new photo and the pencil beside the photos bring them into view', async ({
   org,
   openAs,

@@ -44,7 +44,7 @@ export function SearchField({ label, hint, value, onChange }: Props): ReactEleme
         enterKeyHint="search"
         maxLength={200}
         maxFontSizeMultiplier={LARGEST_TEXT}
-        style={[styles.input, focused && styles.focused]}
+        style={[styles.input, value !== '' && styles.beforeClear, focused && styles.focused]}
       />
       <View style={styles.glass}>
         <AppIcon name="magnify" size={22} />
@@ -62,7 +62,8 @@ const useStyles = makeStyles((colors) => ({
   search: { justifyContent: 'center' },
   input: {
     minHeight: 48,
-    paddingHorizontal: TOUCH_TARGET,
+    paddingLeft: TOUCH_TARGET,
+    paddingRight: space.md,
     borderWidth: 2,
     borderColor: colors.card,
     borderRadius: radius.sheet,
@@ -74,6 +75,7 @@ const useStyles = makeStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  beforeClear: { paddingRight: TOUCH_TARGET },
   focused: { borderColor: colors.primary },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: space.xs },
