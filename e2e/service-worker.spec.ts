@@ -40,6 +40,8 @@ test.afterEach(async ({ server, webFolder }) => {
 });
 
 const SLOWLY = { timeout: 40_000 };
+/** Longer than the pause between two writes of the offline copy. */
+const PAST_WRITES_MS = 1500;
 const release = (page) => page.locator('html');
 const signInButton = (page) => button(page, 'Continue with Google');
 
@@ -124,8 +126,7 @@ test('the copy for a new tab is written again only when something in it has chan
 }) => {
   const page = await visit(context, org.reporter);
   await expect.poll(() => offlineCopies(page)).toContain('DEF-456');
-  // Past the pause between two writes.
-  await page.waitForTimeout(1500);
+  await page.waitForTimeout(PAST_WRITES_MS);
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
     window.writes = 0;
@@ -141,6 +142,21 @@ test('the copy for a new tab is written again only when something in it has chan
 
   const { off_road_since } = await reportCase(org, { drivable: false });
   await expect.poll(() => offlineCopies(page)).toContain(off_road_since);
+});
+
+test('the copy is of the reporter who last used the app, whatever another tab did to it', async ({
+  context,
+  org,
+}) => {
+  const rita = await visit(context, org.reporter);
+  await expect.poll(() => offlineCopies(rita)).toContain('DEF-456');
+  await rita.waitForTimeout(PAST_WRITES_MS);
+  const olof = await visit(context, org.otherReporter);
+  await expect.poll(() => offlineCopies(olof)).toContain(org.otherReporter.id);
+  await olof.close();
+
+  await rita.getByRole('tab', { name: 'History' }).click();
+  await expect.poll(() => offlineCopies(rita)).toContain(org.reporter.id);
 });
 
 test('a new tab opens on no copy while online, on none of staff, and on none after a sign-out made offline', async ({

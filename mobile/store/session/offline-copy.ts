@@ -1,4 +1,3 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Me } from '@vehicle-cases/domain';
 import { throttle } from '@/lib/common/throttle';
 import { deleteOfflineCopy, readOfflineCopy, writeOfflineCopy } from '@/lib/session/offline-copy';
@@ -14,9 +13,6 @@ const WRITE_GAP_MS = 500;
 const OFFLINE_TOKEN = 'offline';
 /** Who reports, the pickers and the stopped vehicles. The browser's next user must find no token and no case. */
 const COPIED_KEYS = /^(me$|query:\["(pickers|vehicles)")/;
-
-/** What this tab last copied. Most answers change none of it, and a large fleet is over a megabyte. */
-let copied: [key: string, value: string][] | undefined;
 
 /**
  * In a browser each tab has its own session, and signing in needs the server. So that a driver can still report from
@@ -34,7 +30,7 @@ export function watchOfflineCopy(): () => void {
     useSession.subscribe((now, before) => {
       // A moment's signal must not take the copy from a driver who cannot finish signing in.
       if (before.token === null || (before.token === OFFLINE_TOKEN && now.lost)) return;
-      if (now.token !== before.token || (isReporter(before.me) && !isReporter(now.me))) deleteCopy();
+      if (now.token !== before.token || (isReporter(before.me) && !isReporter(now.me))) deleteOfflineCopy();
     }),
   ];
   return () => stops.forEach((stop) => stop());
@@ -56,19 +52,7 @@ async function restoreCopy(): Promise<void> {
 async function writeIfReporter(): Promise<void> {
   const { token, me } = useSession.getState();
   if (token === OFFLINE_TOKEN || !isReporter(me)) return;
-  const entries = cacheStorage
-    .keys()
-    .filter((key) => COPIED_KEYS.test(key))
-    .sort()
-    .map((key): [string, string] => [key, cacheStorage.getItem(key)!]);
-  if (replaceEqualDeep(copied, entries) === copied) return;
-  copied = entries;
-  await writeOfflineCopy(entries).catch(() => (copied = undefined));
-}
-
-function deleteCopy(): void {
-  copied = undefined;
-  deleteOfflineCopy();
+  await writeOfflineCopy(COPIED_KEYS);
 }
 
 function isReporter(me: Me | null): boolean {
