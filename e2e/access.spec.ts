@@ -51,9 +51,11 @@ test('a session that grows too old gives its screen and typed text back, and onl
   await field(admin, 'Name').fill('North gate');
   await handler.getByRole('textbox').fill('Parts are ordered');
   await expect(shown(shared, /ABC-123/).first()).toBeVisible();
+  // These two learn of it as they open, and not from a call that was under way.
+  await Promise.all([handler.goto('/health'), shared.goto('/health')]);
   clock.advance(30 * DAY);
   await button(admin, 'Save').click();
-  await Promise.all([handler.reload(), shared.reload()]);
+  await Promise.all([handler.goBack(), shared.goBack()]);
   for (const page of [admin, handler, shared]) await expect(shown(page, SESSION_ENDED)).toBeVisible();
   // The stand-in for Google dates its tokens by the real time.
   clock.reset();

@@ -159,6 +159,24 @@ test('the copy is of the reporter who last used the app, whatever another tab di
   await expect.poll(() => offlineCopies(rita)).toContain(org.reporter.id);
 });
 
+test('a reporter who was deactivated while away is told so, and leaves no copy', async ({
+  context,
+  org,
+  apiOf,
+}) => {
+  const page = await visit(context, org.reporter);
+  await expect.poll(() => offlineCopies(page)).toContain(org.reporter.id);
+  await page.goto('/health');
+  await apiOf(org.admin).members.change(org.reporter.id, { active: false });
+  // So slow that the server answers before anything is drawn.
+  await (await context.newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  await page.goto('home');
+
+  await expect(signInButton(page)).toBeVisible(SLOWLY);
+  await expect(shown(page, /an admin has deactivated your membership/)).toBeVisible();
+  await expect.poll(() => offlineCopies(page)).toBe('[]');
+});
+
 test('a new tab opens on no copy while online, on none of staff, and on none after a sign-out made offline', async ({
   context,
   server,

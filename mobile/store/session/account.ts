@@ -1,40 +1,40 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { ApiUnreachable } from '@vehicle-cases/client';
+import { ApiUnreachable, createHttpCaseApi } from '@vehicle-cases/client';
 import type { Me } from '@vehicle-cases/domain';
 import { useEffect } from 'react';
+import { SERVER_URL } from '@/lib/device/addresses';
 import { onResumeOrNetworkChange } from '@/lib/device/app-state';
+import { readToken } from '@/lib/session/token';
 import { api, refreshMembership, sessionKeys } from '../api';
 import { isRefusal } from '../api/lost-answer';
-import { queryClient } from '../query/query-client';
 import { forgetReadableVehicles } from '../report/recent-vehicles';
-import {
-  beginSession,
-  currentMembership,
-  currentToken,
-  endSession,
-  restoreSession,
-  setMe,
-  useSession,
-} from './index';
+import { beginSession, currentMembership, currentToken, endSession, setMe, useSession } from './index';
 import { retireSession } from './retired-sessions';
 
 const RECHECK_MS = 60_000;
 /** The first answer has the app mounted afresh, which need not ask again. */
 const FRESH_MS = 5000;
 
-const ME = { queryKey: sessionKeys.me, queryFn: fetchMe, staleTime: FRESH_MS };
+let early: { token: string; answer: Promise<Me | null> } | null = null;
 
-/** Asks before anything is drawn, since the first screen may wait for the answer. */
+/**
+ * Asks before anything is drawn, since the first screen may wait for the answer. Nothing follows the session yet, so
+ * the answer waits for `fetchMe`, and after a refusal or a failure that asks again.
+ */
 export function prefetchMe(): void {
-  restoreSession();
-  if (currentToken() !== null) void queryClient.prefetchQuery(ME);
+  const token = readToken();
+  if (token === null) return;
+  const { auth } = createHttpCaseApi({ baseUrl: SERVER_URL, token: () => token });
+  early = { token, answer: auth.me().catch(() => null) };
 }
 
 /** Keeps the session's idea of who is signed in, and in what role, up to date. */
 export function useMeQuery(): UseQueryResult<Me> {
   useEffect(() => onResumeOrNetworkChange(refreshMembership), []);
   return useQuery({
-    ...ME,
+    queryKey: sessionKeys.me,
+    queryFn: fetchMe,
+    staleTime: FRESH_MS,
     // A member has a stream, which ends when their access changes.
     refetchInterval: ({ state }) => !state.data?.membership && RECHECK_MS,
   });
@@ -77,7 +77,9 @@ export async function signOut(): Promise<void> {
 
 async function fetchMe(): Promise<Me> {
   const token = currentToken();
-  const me = await api.auth.me();
+  const prefetched = early?.token === token ? early.answer : null;
+  early = null;
+  const me = (prefetched && (await prefetched)) ?? (await api.auth.me());
   if (token !== currentToken()) return me;
   // A session that began with no membership is not given one by a reactivation, or by joining on another device.
   const [waiting] = me.membership ? [] : me.memberships;

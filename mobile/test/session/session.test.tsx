@@ -55,6 +55,7 @@ test('a keychain that cannot be read gives an error screen, and Retry finds the 
   screen.unmount();
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   keychain.locked = true;
+  jest.requireActual('@/index');
   render(<App />);
   await screen.findByText('Something went wrong');
   keychain.locked = false;
