@@ -15,12 +15,14 @@ test('the first screen needs at most 600 kB, and a screen that was not fetched c
   });
   await page.route(DEFERRED_SCREENS, (route) => route.abort());
   await startSignedIn(page, org.reporter.token);
+  const prefetch = page.waitForEvent('requestfailed', (request) => request.resourceType() === 'script');
   await page.goto('home');
   await expect(button(page, 'Report case')).toBeVisible();
   const sizes = (await Promise.all(bodies)).map((body) => gzipSync(body, { level: 9 }).length);
   expect(sizes).toHaveLength(6);
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(600_000);
 
+  await prefetch;
   await button(page, 'Report case').click();
   await expect(page.getByText('This screen could not be fetched')).toBeVisible();
   await page.unroute(DEFERRED_SCREENS);
