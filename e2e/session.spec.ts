@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { makeOrganisation } from '../test-support/organisation';
 import { makePerson } from '../test-support/person';
 import { expect, expectAccessible, reportCase, test } from './support';
-import { button } from './support/locators';
+import { button, radio, rows } from './support/locators';
 
 const tab = (page: Page, name: string) => page.getByRole('navigation').getByRole('tab', { name });
 
@@ -173,6 +173,18 @@ test('a user joins a second organisation and switches back', async ({ server, or
   await button(page, /Switch to Sample Haulage/).click();
   await expect(page.getByText(description)).toBeVisible();
   await expect(tab(page, 'Overview')).toHaveCount(0);
+});
+
+test('a change of language reaches the rows of a tab that is behind', async ({ org, openAs }) => {
+  await reportCase(org, { drivable: false });
+  const page = await openAs(org.handler, 'cases');
+  await expect(rows(page)).toContainText('Do not drive');
+  await tab(page, 'Profile').click();
+  await radio(page, 'Svenska').click();
+  await tab(page, 'Ärenden').click();
+
+  await expect(rows(page)).toContainText('Kör inte');
+  await expect(page).toHaveTitle(/^(\(1\) )?Ärenden · /);
 });
 
 test('Swedish reaches the screens and the server’s messages, and survives a reload with dark mode', async ({
