@@ -8,7 +8,8 @@ import { firstCases, type Selection } from './selection';
 
 // How far down the list each look reads. A look that asked for all of it would be planned as a sort of every case.
 export const LOOK_DEPTHS = [500, 3000, 10_000] as const;
-const DEEPEST_LOOK = Math.max(...LOOK_DEPTHS);
+// Words too short for the trigram index get one more look, since the alternative is to read every description.
+const SHORT_WORDS_DEPTH = 30_000;
 // The cases of this many vehicles can be checked one by one.
 const FEW_VEHICLES = 50;
 // A case that moved between two statements would shift the places of the others, or the cursor of the next page.
@@ -43,7 +44,7 @@ export async function searchNumbers(
   if (isSmall || !words.some(isRare)) {
     const run = isEveryday && !words.some(namesCaseOrVehicle) ? runPrepared : runPlanned;
     const numbers: number[] = [];
-    const depths = lookDepths(selection, isEveryday || isSmall);
+    const depths = lookDepths(words, selection, isEveryday || isSmall);
     for (const [look, depth] of depths.entries()) {
       const start = depths[look - 1] ?? 1;
       const rows = await run(db, matchesAtTop(words, selection, limit - numbers.length, start, depth));
@@ -52,7 +53,7 @@ export async function searchNumbers(
       // Without the row at `depth`, the page is full or the list has ended.
       if (matches.length === rows.length) return numbers;
       // At the rate so far, even the deepest look would leave the page short.
-      if ((numbers.length / depth) * DEEPEST_LOOK < limit) break;
+      if ((numbers.length / depth) * depths.at(-1)! < limit) break;
     }
   }
   const rows = await runPlanned(db, indexedMatches(words, selection, limit));
@@ -76,15 +77,20 @@ function namesCaseOrVehicle({ number, vehicleIds }: Word): boolean {
   return number !== null || vehicleIds.length > 0;
 }
 
+function hasTrigram({ text }: Word): boolean {
+  return text.length >= 3;
+}
+
 /** A whole registration, a fault code or a long case number, which few descriptions hold. */
 function isRare({ text, vehicleIds }: Word): boolean {
   return /\d/.test(text) && text.length >= 5 && vehicleIds.length <= 1;
 }
 
 /** A filter may pass over many cases for each that it keeps, so it starts with a short look, unless it gathers all. */
-function lookDepths({ gatherFirst }: Selection, isQuickToRead: boolean): readonly number[] {
-  if (gatherFirst) return [DEEPEST_LOOK];
-  return isQuickToRead ? LOOK_DEPTHS.slice(1) : LOOK_DEPTHS;
+function lookDepths(words: Word[], { gatherFirst }: Selection, isQuickToRead: boolean): readonly number[] {
+  if (gatherFirst) return LOOK_DEPTHS.slice(-1);
+  if (!isQuickToRead) return LOOK_DEPTHS;
+  return [...LOOK_DEPTHS.slice(1), ...(words.some(hasTrigram) ? [] : [SHORT_WORDS_DEPTH])];
 }
 
 /** The matches from the place `start` on. The row at `depth` is given in any case, to show that the list goes on. */
@@ -118,8 +124,7 @@ function indexedMatches(
   const [narrowest] = lookedUp
     .filter(namesCaseOrVehicle)
     .sort((a, b) => a.vehicleIds.length - b.vehicleIds.length);
-  const textIsNarrower =
-    inText.some(({ text }) => text.length >= 3) && (narrowest?.vehicleIds.length ?? 0) > FEW_VEHICLES;
+  const textIsNarrower = inText.some(hasTrigram) && (narrowest?.vehicleIds.length ?? 0) > FEW_VEHICLES;
   const other = textIsNarrower ? undefined : narrowest;
   const texts = [...inText, ...(other ? [other] : [])].map(({ text }) => text);
   const areAllMatches = other ? words.length === 1 : inText.length === words.length;

@@ -5,9 +5,11 @@ import { inBatches } from './batches';
 
 const CASES_WITH_TEXT = `
 -- Row security keeps LIKE off the trigram index, so this runs as the owner and applies the same limits itself.
+-- A word with no trigram has it read every text, which a table of about 500,000 or more shares with a third worker.
 drop function cases_with_text;
 create function cases_with_text(variadic words text[]) returns setof integer
-language plpgsql stable strict security definer set search_path = public, pg_temp as $$
+language plpgsql stable strict security definer set search_path = public, pg_temp
+set max_parallel_workers_per_gather = 3 as $$
 declare
   -- A word with no trigram is kept off the index, since reading all of that is slower than reading the table.
   conditions text := (
