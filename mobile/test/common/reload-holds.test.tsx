@@ -9,6 +9,12 @@ import { makeOrganisation, openAs, press, reportCase } from '../support';
 jest.mock('@/lib/device/releases', () => ({ followReleases: jest.fn(() => () => {}), lookForRelease() {} }));
 beforeEach(() => jest.mocked(followReleases).mockClear());
 
+/** The app begins to watch for releases a second or more after it opens. */
+async function openWatching(...args: Parameters<typeof openAs>): Promise<void> {
+  await openAs(...args);
+  await waitFor(() => expect(followReleases).toHaveBeenCalled());
+}
+
 /** What a browser is told when it has a new release. A snackbar would hold the reload too, so it goes first. */
 function canReload(): boolean | undefined {
   hideSnackbar();
@@ -34,7 +40,7 @@ async function goBackHome(): Promise<void> {
 
 test("a new release waits while a report's photo is being sent", async () => {
   const { reporter } = await makeOrganisation();
-  await openAs(reporter);
+  await openWatching(reporter);
   await waitFor(() => expect(canReload()).toBe(true));
   const upload = stall(/\/photos$/);
   await beginReport();
@@ -53,7 +59,7 @@ test("a new release waits while a report's photo is being sent", async () => {
 test('it waits for a work photo, also when its form has been left', async () => {
   const org = await makeOrganisation();
   const { id } = await reportCase(org);
-  await openAs(org.handler, `cases/${id}/photo`);
+  await openWatching(org.handler, `cases/${id}/photo`);
   const upload = stall(/\/photos$/);
   await pickPhoto();
   await press('Add to the case');
@@ -70,7 +76,7 @@ test('it waits for a selection, and for a run over many cases that has been left
   const org = await makeOrganisation();
   await reportCase(org);
   await reportCase(org);
-  await openAs(org.handler, 'cases');
+  await openWatching(org.handler, 'cases');
   await waitFor(() => expect(canReload()).toBe(true));
   await press('Select cases');
   await press('Select all');
