@@ -59,6 +59,31 @@ test('an invite is made once, with the role last chosen, and is revoked', async 
   await expect(shown(page, 'No open invites')).toBeVisible();
 });
 
+test('revoking leads to the list, also if the invite is seen to be gone first', async ({
+  org,
+  openAs,
+  apiOf,
+}) => {
+  const { code } = await apiOf(org.admin).invites.create({ role: 'handler' });
+  const page = await openAs(org.admin, 'admin/invites');
+  // A stream that opens has the invite read again.
+  let openStream;
+  const revoked = new Promise((resolve) => (openStream = resolve));
+  await page.route('**/cases/stream', (route) => revoked.then(() => route.continue()));
+  await page.route(`**/invites/${code}`, async (route) => {
+    if (route.request().method() !== 'DELETE') return route.fallback();
+    const response = await route.fetch();
+    openStream();
+    await expect(shown(page, 'This code no longer works')).toBeVisible();
+    await route.fulfill({ response });
+  });
+  await page.reload();
+  await button(page, new RegExp(code)).click();
+  await button(page, 'Revoke').click();
+  await confirm(page, 'Revoke');
+  await expect(shown(page, 'No open invites')).toBeVisible();
+});
+
 test('a reload after a lost answer leads to no second invite or depot', async ({ org, openAs, apiOf }) => {
   const live = async () => (await apiOf(org.admin).invites.list()).items;
   const page = await openAs(org.admin, 'admin/members');

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Invite } from '@vehicle-cases/domain';
 import { useEffect, type ReactElement } from 'react';
 import { ADMIN_ICONS } from '@/components/admin/icons';
@@ -23,6 +23,9 @@ const MAIL_CHECK_MS = 3000;
 
 export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): ReactElement {
   const { t } = useTranslation();
+  // Kept here, since the invite may be seen to be gone before the answer comes.
+  const revoking = useMutation({ mutationFn: revokeInvite });
+  const revoke = (code: string): void => revoking.mutate(code, { onSuccess: () => navigation.goBack() });
   const gone = {
     icon: ADMIN_ICONS.invites,
     title: t('admin.invites.goneTitle'),
@@ -30,12 +33,18 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): Reac
   };
   return (
     <OpenedRow title={t('admin.invites.one')} source={INVITES} rowKey={route.params.code} missing={gone}>
-      {(invite) => <OpenInvite invite={invite} onRevoked={navigation.goBack} />}
+      {(invite) => <OpenInvite invite={invite} revoking={revoking} onRevoke={revoke} />}
     </OpenedRow>
   );
 }
 
-function OpenInvite({ invite, onRevoked }: { invite: Invite; onRevoked: () => void }): ReactElement {
+interface OpenInviteProps {
+  invite: Invite;
+  revoking: UseMutationResult<void, Error, string>;
+  onRevoke: (code: string) => void;
+}
+
+function OpenInvite({ invite, revoking, onRevoke }: OpenInviteProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const offline = useOffline();
@@ -43,7 +52,6 @@ function OpenInvite({ invite, onRevoked }: { invite: Invite; onRevoked: () => vo
   const { org_name } = useMembership();
   const { ask, dialog } = useQuestion();
   const sharing = useMutation({ mutationFn: shareText });
-  const revoking = useMutation({ mutationFn: revokeInvite });
   const { code } = invite;
   const revokeLabel = t('admin.invites.revoke');
 
@@ -66,7 +74,7 @@ function OpenInvite({ invite, onRevoked }: { invite: Invite; onRevoked: () => vo
     if (
       await ask({ title, message: t('admin.invites.revocation'), confirmLabel: revokeLabel, danger: true })
     ) {
-      revoking.mutate(code, { onSuccess: () => onRevoked() });
+      onRevoke(code);
     }
   }
 
