@@ -265,6 +265,8 @@ test('a page goes back to a release that has no service worker', async ({
   const page = await visit(context, org.handler);
   await page.goto(server.url);
   await expect(button(page, 'New: 0')).toBeVisible();
+  // It has the page look for a release once more, after the worker has been removed.
+  await page.evaluate(() => addEventListener('beforeunload', () => dispatchEvent(new Event('online'))));
   await server.stop();
   replaceRelease(webFolder, 'earlier');
   await rm(join(webFolder, SERVICE_WORKER));

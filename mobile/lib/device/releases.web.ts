@@ -10,6 +10,7 @@ const TEXT_FIELDS = 'textarea, input:not([type=checkbox], [type=radio])';
 // It is missing where the page is not served over HTTPS or from this machine.
 const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
 let isOutdated = false;
+let isWithdrawn = false;
 
 /**
  * Has the service worker keep the app's files, and reloads the page once it holds a later release and nothing
@@ -52,6 +53,8 @@ export function followReleases(canReload: () => boolean): () => void {
 
 /** It also registers the worker, which a failed first install leaves undone. Any failure waits for the next look. */
 export function lookForRelease(): void {
+  // Chromium would bring back the worker that was just removed, as long as a page still uses it.
+  if (isWithdrawn) return;
   workers
     ?.register(SCRIPT, { scope: '/' })
     .then((registration) => registration.update())
@@ -65,6 +68,7 @@ async function leaveIfWithdrawn(): Promise<void> {
   const { status, headers } = await fetch(SCRIPT, { method: 'HEAD' });
   // Some proxies answer 404 while the server is away.
   if (status !== 404 || !headers.has('X-Server-Time')) return;
+  isWithdrawn = true;
   await (await workers.getRegistration())?.unregister();
   isOutdated = true;
 }
