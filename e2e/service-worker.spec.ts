@@ -45,12 +45,23 @@ const PAST_WRITES_MS = 1500;
 const release = (page) => page.locator('html');
 const signInButton = (page) => button(page, 'Continue with Google');
 
-/** A new tab, once the browser has all the app's files. */
+/**
+ * A new tab, once the browser has all the app's files and the tab has asked for a release. Asking later could wake
+ * a worker that is being replaced, which Chromium then keeps for five minutes, since a debugger is attached.
+ */
 async function visit(context, person, address = 'home') {
   const page = await context.newPage();
   await startSignedIn(page, person.token);
+  await page.addInitScript(() => {
+    if (!isSecureContext) return;
+    const { postMessage } = ServiceWorker.prototype;
+    ServiceWorker.prototype.postMessage = function (message) {
+      window.hasAsked = true;
+      postMessage.call(this, message);
+    };
+  });
   await page.goto(address);
-  await page.waitForFunction(() => navigator.serviceWorker.controller, null, SLOWLY);
+  await page.waitForFunction(() => window.hasAsked, null, SLOWLY);
   return page;
 }
 
@@ -213,13 +224,14 @@ test('each tab takes up a new release once it has no form or sheet open, and kee
   org,
   webFolder,
 }) => {
+  // First, since a page cannot clear a timer that it set on the real clock.
+  await context.clock.install();
   const resting = await visit(context, org.handler);
   const typing = await visit(context, org.reporter);
   await beginReport(typing);
   await field(typing, 'Description').fill(DESCRIPTION);
   const filtering = await visit(context, org.manager, 'cases');
   await button(filtering, /^Filter and sort/).click();
-  await context.clock.install();
 
   await server.stop();
   const gone = replaceRelease(webFolder, 'second');
