@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { FullCase, Page } from '@vehicle-cases/domain';
+import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { photoForm, upload } from '../../../test-support/upload';
 import { succeeded, type Call } from '../../../test-support/call';
@@ -141,7 +142,9 @@ async function send(
 ): Promise<{ status: number; text: string }> {
   const method = place.split(' ')[0] as Parameters<Call>[0];
   const { status, bytes } = await own.admin.call(method, ...request(id, own));
-  return { status, text: bytes.toString() };
+  // A workbook's zip headers hold the time at which it was made.
+  const parts = place.includes('.xlsx') && status === 200 ? Object.values(unzipSync(bytes)) : [bytes];
+  return { status, text: parts.map((part) => strFromU8(part)).join('\n') };
 }
 
 async function everyRowOfBoth(own: Scene): Promise<string[]> {
