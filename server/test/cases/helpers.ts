@@ -12,6 +12,7 @@ import {
   type Severity,
   type Status,
 } from '@vehicle-cases/domain';
+import { sql } from 'kysely';
 import { LOOK_DEPTHS } from '../../src/cases/search';
 import { eventContext, saveChange } from '../../src/cases/store';
 import { succeeded } from '../../../test-support/call';
@@ -113,6 +114,8 @@ export function storeCases(
       );
       saveChange(db, { publish() {} }, { before: null, state, events: [...opened.events, ...events] });
       states.push(state);
+      // A write's timeout runs while it waits behind the others.
+      if (states.length % 200 === 0) await sql`select`.execute(db);
     }
     return states;
   });
